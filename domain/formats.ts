@@ -1,0 +1,117 @@
+import { type Hundredths, toAmount } from "./money";
+import { type ClockTime, type Day, type Month, noonOf } from "./time";
+
+/** What the device says of how its owner writes numbers and dates. */
+export interface Conventions {
+  languageTag: string;
+  currencySymbol: string;
+  /** Sunday is 0. */
+  firstWeekday: number;
+  uses24Hours: boolean;
+}
+
+export interface Formats {
+  firstWeekday: number;
+  uses24Hours: boolean;
+  /** Full names, starting at `firstWeekday`. */
+  weekdays: string[];
+  currency: string;
+  currencyLeads: boolean;
+  /** `$1,200`, `1 200,50 kr`. */
+  money(value: Hundredths): string;
+  /** What an amount field starts with: `1200`, `1200,50`. */
+  editableMoney(value: Hundredths): string;
+  /** `Saturday 12 June`. */
+  weekdayAndDay(day: Day): string;
+  /** `Saturday 12 June 2027`. */
+  fullDay(day: Day): string;
+  /** `Sat 12 June 2027`. */
+  mediumDay(day: Day): string;
+  /** `12 Jun 2027`. */
+  shortDay(day: Day): string;
+  /** `June 2027`. */
+  month(month: Month): string;
+  /** `Jun`. */
+  shortMonth(dayOrMonth: Day | Month): string;
+  /** `09:30`, `9:30 AM`. */
+  time(time: ClockTime): string;
+  /** `09:30–10:30`. */
+  timeSpan(span: { start: ClockTime; end: ClockTime }): string;
+}
+
+// The app speaks English, so only the order of a date follows the device, not its words.
+const WEEKDAYS = "Sunday Monday Tuesday Wednesday Thursday Friday Saturday".split(" ");
+const MONTHS =
+  "January February March April May June July August September October November December".split(
+    " ",
+  );
+const UNBREAKABLE_SPACE = "\u00A0";
+
+const weekdayName = (day: Day): string => WEEKDAYS[noonOf(day).getDay()] ?? "";
+const monthName = (day: Day | Month): string => MONTHS[Number(day.slice(5, 7)) - 1] ?? "";
+const shortMonth = (day: Day | Month): string => monthName(day).slice(0, 3);
+
+type MoneyFormats = Pick<Formats, "currency" | "currencyLeads" | "money" | "editableMoney">;
+
+function moneyFormats(locale: string, currency: string): MoneyFormats {
+  const whole = new Intl.NumberFormat(locale);
+  const exact = new Intl.NumberFormat(locale, { minimumFractionDigits: 2 });
+  // Hermes has formatToParts on Android alone, so the marks are read off samples.
+  const sample = new Intl.NumberFormat(locale, { style: "currency", currency: "EUR" }).format(1);
+  const currencyLeads = /\d$/.test(sample);
+  const decimalMark = exact.format(1).charAt(1);
+  const gap = /[\p{L}.]$/u.test(currency) ? UNBREAKABLE_SPACE : "";
+  return {
+    currency,
+    currencyLeads,
+    money(value) {
+      const digits = (value % 100 === 0 ? whole : exact).format(toAmount(Math.abs(value)));
+      const sign = value < 0 ? "−" : "";
+      return (
+        sign + (currencyLeads ? currency + gap + digits : digits + UNBREAKABLE_SPACE + currency)
+      );
+    },
+    editableMoney: (value) =>
+      toAmount(value)
+        .toFixed(value % 100 === 0 ? 0 : 2)
+        .replace(".", decimalMark),
+  };
+}
+
+/** Makes its `Intl` formatters once, since that is slow on phones. */
+export function createFormats(conventions: Conventions, chosenCurrency?: string): Formats {
+  const { firstWeekday, uses24Hours } = conventions;
+  const locale = `${conventions.languageTag.split("-u-")[0]}-u-ca-gregory-nu-latn`;
+  const dayLeads = new Intl.DateTimeFormat(locale, { day: "numeric", month: "long" })
+    .format(noonOf("2027-11-22"))
+    .startsWith("22");
+  const comma = dayLeads ? "" : ",";
+
+  function dayAndMonth(day: Day, name = monthName(day)): string {
+    const number = Number(day.slice(8));
+    return dayLeads ? `${number} ${name}` : `${name} ${number}`;
+  }
+  const withYear = (day: Day, name?: string): string =>
+    `${dayAndMonth(day, name)}${comma} ${day.slice(0, 4)}`;
+
+  function time(clock: ClockTime): string {
+    if (uses24Hours) return clock;
+    const hour = Number(clock.slice(0, 2));
+    return `${hour % 12 || 12}${clock.slice(2)}${UNBREAKABLE_SPACE}${hour < 12 ? "AM" : "PM"}`;
+  }
+
+  return {
+    ...moneyFormats(locale, chosenCurrency ?? conventions.currencySymbol),
+    firstWeekday,
+    uses24Hours,
+    weekdays: [...WEEKDAYS.slice(firstWeekday), ...WEEKDAYS.slice(0, firstWeekday)],
+    weekdayAndDay: (day) => `${weekdayName(day)}${comma} ${dayAndMonth(day)}`,
+    fullDay: (day) => `${weekdayName(day)}${comma} ${withYear(day)}`,
+    mediumDay: (day) => `${weekdayName(day).slice(0, 3)}${comma} ${withYear(day)}`,
+    shortDay: (day) => withYear(day, shortMonth(day)),
+    month: (month) => `${monthName(month)} ${month.slice(0, 4)}`,
+    shortMonth,
+    time,
+    timeSpan: ({ start, end }) => `${time(start)}–${time(end)}`,
+  };
+}

@@ -1,0 +1,89 @@
+import { addDays } from "date-fns/addDays";
+import { addMonths } from "date-fns/addMonths";
+import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
+import { endOfMonth } from "date-fns/endOfMonth";
+
+/** A wall-clock date, `2027-06-12`. It does not move with the time zone, and sorts as text. */
+export type Day = string;
+/** `2027-06`. */
+export type Month = string;
+/** A wall-clock time, `09:30`. */
+export type ClockTime = string;
+
+export const MINUTES_IN_DAY = 24 * 60;
+
+const DAY_PATTERN = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const CLOCK_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
+const TYPED_CLOCK_PATTERN =
+  /^(\d{1,2}?)(?:[:.,h ]?(\d{2})|h)?(?::\d{2})?\s*(?:([ap])\.?\s?m?\.?)?$/;
+
+const twoDigits = (value: number): string => String(value).padStart(2, "0");
+
+/** The day that the device's calendar shows at an instant. */
+export function dayAt(instant: Date): Day {
+  const month = twoDigits(instant.getMonth() + 1);
+  return `${instant.getFullYear()}-${month}-${twoDigits(instant.getDate())}`;
+}
+
+export function clockAt(instant: Date): ClockTime {
+  return fromMinutes(instant.getHours() * 60 + instant.getMinutes());
+}
+
+/** Local noon, which exists on every day, whereas a clock change can skip midnight. */
+export function noonOf(day: Day): Date {
+  return new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8)), 12);
+}
+
+export function isDay(value: unknown): value is Day {
+  if (typeof value !== "string" || !DAY_PATTERN.test(value)) return false;
+  return value.slice(8) <= "28" || dayAt(noonOf(value)) === value;
+}
+
+export function isClockTime(value: unknown): value is ClockTime {
+  return typeof value === "string" && CLOCK_PATTERN.test(value);
+}
+
+export function daysAfter(day: Day, count: number): Day {
+  return dayAt(addDays(noonOf(day), count));
+}
+
+export function monthContaining(day: Day): Month {
+  return day.slice(0, 7);
+}
+
+export function monthsAfter(month: Month, count: number): Month {
+  return monthContaining(dayAt(addMonths(noonOf(`${month}-01`), count)));
+}
+
+export function daysOfMonth(month: Month): Day[] {
+  const start = noonOf(`${month}-01`);
+  return eachDayOfInterval({ start, end: endOfMonth(start) }).map(dayAt);
+}
+
+/** A month as rows of seven, with null for the days of its neighbours. Sunday is weekday 0. */
+export function weeksOfMonth(month: Month, firstWeekday: number): (Day | null)[][] {
+  const days = daysOfMonth(month);
+  const blanks = (noonOf(`${month}-01`).getDay() - firstWeekday + 7) % 7;
+  return Array.from({ length: Math.ceil((blanks + days.length) / 7) }, (_, week) =>
+    Array.from({ length: 7 }, (_, column) => days[week * 7 + column - blanks] ?? null),
+  );
+}
+
+export function toMinutes(time: ClockTime): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+export function fromMinutes(minutes: number): ClockTime {
+  return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+}
+
+/** Reads a time as people type it: `9`, `930`, `9.30`, `21:05`, `9:30 pm`. */
+export function readClockTime(typed: string): ClockTime | null {
+  const match = TYPED_CLOCK_PATTERN.exec(typed.trim().toLowerCase());
+  if (!match) return null;
+  const [, hourText, minuteText = "0", half] = match;
+  const [hour, minute] = [Number(hourText), Number(minuteText)];
+  if (minute > 59 || (half ? hour < 1 || hour > 12 : hour > 23)) return null;
+  const hourOfDay = half ? (hour % 12) + (half === "p" ? 12 : 0) : hour;
+  return fromMinutes(hourOfDay * 60 + minute);
+}

@@ -1,0 +1,30 @@
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+
+import { clockAt, type ClockTime, type Day, dayAt } from "@/domain/time";
+
+const MINUTE = 60_000;
+
+/** Calls back as each minute turns, and on return to the foreground, where timers were frozen. */
+function watchClock(onTick: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  function tick(): void {
+    clearTimeout(timer);
+    timer = setTimeout(tick, MINUTE - (Date.now() % MINUTE));
+    onTick();
+  }
+  tick();
+  const foreground = AppState.addEventListener("change", tick);
+  return () => {
+    clearTimeout(timer);
+    foreground.remove();
+  };
+}
+
+export function useToday(): Day {
+  return useSyncExternalStore(watchClock, () => dayAt(new Date()));
+}
+
+export function useTimeOfDay(): ClockTime {
+  return useSyncExternalStore(watchClock, () => clockAt(new Date()));
+}
