@@ -1,7 +1,31 @@
 import type { ReactElement } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
-import { Txt } from "@/components/Txt";
+import { AppFrame } from "@/components/app/AppFrame";
+import { CrashGuard } from "@/components/app/CrashGuard";
+import { Look } from "@/components/app/Look";
+import { KeyboardRoot } from "@/components/keyboard";
+import { useLaunch } from "@/hooks/useLaunch";
+import { AppStack } from "@/navigation/AppStack";
 
-export function App(): ReactElement {
-  return <Txt variant="title">Shutterday</Txt>;
+export function App(): ReactElement | null {
+  if (!useLaunch()) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardRoot>
+          <Look>
+            <CrashGuard>
+              {(restarted) => (
+                <AppFrame>
+                  <AppStack ignoreOpeningLink={restarted} />
+                </AppFrame>
+              )}
+            </CrashGuard>
+          </Look>
+        </KeyboardRoot>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
 }

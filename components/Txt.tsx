@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { type ColorRole, lettering } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
@@ -7,9 +7,45 @@ import { usePalette } from "@/hooks/usePalette";
 interface TxtProps extends TextProps {
   variant?: keyof typeof lettering;
   color?: ColorRole;
+  centered?: boolean;
+  /** Takes the room that its siblings in a row leave. */
+  fill?: boolean;
+  struck?: boolean;
 }
 
-export function Txt({ variant = "body", color = "ink", style, ...rest }: TxtProps): ReactElement {
+export function Txt({
+  variant = "body",
+  color = "ink",
+  centered,
+  fill,
+  struck,
+  style,
+  ...rest
+}: TxtProps): ReactElement {
   const palette = usePalette();
-  return <Text {...rest} style={[lettering[variant], { color: palette[color] }, style]} />;
+  return (
+    <Text
+      {...rest}
+      style={[
+        variants[variant],
+        { color: palette[color] },
+        centered && styles.centered,
+        fill && styles.fill,
+        struck && styles.struck,
+        style,
+      ]}
+    />
+  );
 }
+
+export function Caption(props: TxtProps): ReactElement {
+  return <Txt variant="caption" color="quiet" {...props} />;
+}
+
+const variants = StyleSheet.create(lettering);
+
+const styles = StyleSheet.create({
+  centered: { textAlign: "center" },
+  fill: { flex: 1 },
+  struck: { textDecorationLine: "line-through" },
+});

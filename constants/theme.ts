@@ -15,6 +15,8 @@ export interface Palette {
   outline: string;
   highlight: string;
   highlightEdge: string;
+  /** A busy day in the calendar. */
+  busy: string;
   ink: string;
   quiet: string;
   link: string;
@@ -50,6 +52,7 @@ const inBothSchemes = {
   gold: "#E8B930",
   onGold: "#0B0B0B",
   highlightEdge: "#E8B93080",
+  busy: "#E8B93038",
   danger: "#B3201A",
   onDanger: "#FFFFFF",
 };
@@ -117,8 +120,10 @@ export const size = {
   mainButton: 52,
   bar: 52,
   row: 60,
+  tabBar: 58,
   /** Pages and sheets stop growing here, so that lines stay easy to read on a tablet. */
   readableWidth: 680,
+  sheetWidth: 560,
 } as const;
 
 export const inter = {

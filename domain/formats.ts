@@ -65,7 +65,7 @@ function moneyFormats(locale: string, currency: string): MoneyFormats {
     currency,
     currencyLeads,
     money(value) {
-      const digits = (value % 100 === 0 ? whole : exact).format(toAmount(Math.abs(value)));
+      const digits = (value % 100 === 0 ? whole : exact).format(Math.abs(toAmount(value)));
       const sign = value < 0 ? "−" : "";
       return (
         sign + (currencyLeads ? currency + gap + digits : digits + UNBREAKABLE_SPACE + currency)

@@ -6,7 +6,6 @@ export type TabRoutes = {
   Calendar: undefined;
   Shoots: undefined;
   Clients: undefined;
-  More: undefined;
 };
 
 /** Parameters can come from a link, so a screen checks them before it trusts them. */

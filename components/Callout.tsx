@@ -1,0 +1,35 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { radius, space } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+
+import { Txt } from "./Txt";
+
+const ICONS = { neutral: "information-circle", caution: "warning", bad: "alert-circle" } as const;
+
+interface CalloutProps {
+  tone: keyof typeof ICONS;
+  children: string;
+}
+
+export function Callout({ tone, children }: CalloutProps): ReactElement {
+  const { tint, ink } = usePalette().tones[tone];
+  return (
+    <View
+      role={tone === "bad" ? "alert" : "status"}
+      aria-live="polite"
+      style={[styles.callout, { backgroundColor: tint }]}
+    >
+      <Ionicons aria-hidden name={ICONS[tone]} size={19} color={ink} />
+      <Txt variant="caption" fill style={{ color: ink }}>
+        {children}
+      </Txt>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { flexDirection: "row", gap: space.sm, padding: space.snug, borderRadius: radius.input },
+});

@@ -1,0 +1,37 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { radius, space } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+
+export function Card({ style, ...rest }: ViewProps): ReactElement {
+  const palette = usePalette();
+  return <View {...rest} style={[styles.card, { backgroundColor: palette.card }, style]} />;
+}
+
+export function Divider(): ReactElement {
+  const palette = usePalette();
+  return <View style={[styles.divider, { backgroundColor: palette.well }]} />;
+}
+
+/** A card of rows with a line between them. Rows bring their own padding. */
+export function RowCard({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Card style={styles.rows}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, position) => (
+          <Fragment key={row.key}>
+            {position > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.card, padding: space.md },
+  rows: { padding: 0, overflow: "hidden" },
+  divider: { height: 1, marginHorizontal: space.md },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { space } from "@/constants/theme";
+
+import { Card } from "./Card";
+import { Caption, Txt } from "./Txt";
+
+interface FigureTileProps {
+  label: string;
+  figure: string;
+  note?: string;
+}
+
+export function FigureTile({ label, figure, note }: FigureTileProps): ReactElement {
+  return (
+    <Card role="group" aria-label={label} style={styles.tile}>
+      <Caption>{label}</Caption>
+      <Txt variant="figure">{figure}</Txt>
+      {note ? (
+        <View style={styles.noteLine}>
+          <Caption style={styles.note}>{note}</Caption>
+        </View>
+      ) : null}
+    </Card>
+  );
+}
+
+/** Two tiles abreast. One whose figure needs more room takes a line of its own. */
+export function TilePair({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.pair}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  tile: { flexGrow: 1, minWidth: "48%", paddingVertical: 14 },
+  // A note wraps within its tile instead of widening it.
+  noteLine: { flexDirection: "row" },
+  note: { flexGrow: 1, width: 0 },
+});

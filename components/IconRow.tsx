@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { radius, size, space } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+import { spoken } from "@/utils/text";
+
+import { Icon, type IconName } from "./Icon";
+import { Stack } from "./Stack";
+import { Tappable } from "./Tappable";
+import { Caption, Txt } from "./Txt";
+
+interface IconRowProps {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  /** A short text at the right. */
+  value?: string;
+  destroys?: boolean;
+  onPress?(): void;
+  /** A control of its own at the right, in place of the chevron. */
+  control?: ReactNode;
+}
+
+export function IconRow({
+  icon,
+  title,
+  detail,
+  value,
+  destroys,
+  onPress,
+  control,
+}: IconRowProps): ReactElement {
+  const palette = usePalette();
+  const content = (
+    <>
+      <View style={[styles.well, { backgroundColor: palette.well }]}>
+        <Icon name={icon} size={19} color={destroys ? "error" : "emblem"} />
+      </View>
+      <Stack fill>
+        <Txt variant="strong" color={destroys ? "error" : "ink"}>
+          {title}
+        </Txt>
+        {detail ? <Caption>{detail}</Caption> : null}
+      </Stack>
+      {value ? (
+        <Txt color="quiet" style={styles.value}>
+          {value}
+        </Txt>
+      ) : null}
+      {onPress && !control && <Icon name="chevron-forward" size={19} color="quiet" />}
+    </>
+  );
+  const style = [rowStyle, Boolean(control) && styles.beforeControl];
+  const row = onPress ? (
+    <Tappable label={spoken(title, detail, value)} onPress={() => onPress()} style={style}>
+      {content}
+    </Tappable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+  if (!control) return row;
+  return (
+    <View style={styles.withControl}>
+      {row}
+      {control}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.snug,
+    minHeight: size.row,
+    paddingHorizontal: space.md,
+    paddingVertical: space.snug,
+  },
+  well: {
+    width: size.well,
+    height: size.well,
+    borderRadius: radius.well,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  value: { maxWidth: "45%", textAlign: "right" },
+  withControl: { flexDirection: "row", alignItems: "center", paddingRight: space.sm },
+  beforeControl: { flex: 1, paddingRight: space.xs },
+});
+
+/** The measures that every row in a card shares. */
+export const rowStyle = styles.row;

@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { size, space } from "@/constants/theme";
+
+import { Icon, type IconName } from "./Icon";
+import type { Action } from "./Pill";
+import { Tappable } from "./Tappable";
+import { Txt } from "./Txt";
+
+interface LinkButtonProps extends Action {
+  icon?: IconName;
+  /** For screen readers, where the label alone says too little. */
+  spokenAs?: string;
+}
+
+export function LinkButton({ label, onPress, icon, spokenAs }: LinkButtonProps): ReactElement {
+  return (
+    <Tappable label={spokenAs ?? label} onPress={() => onPress()} style={styles.link}>
+      {icon && <Icon name={icon} color="link" />}
+      <Txt variant="strong" color="link" style={styles.label}>
+        {label}
+      </Txt>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xs + 2,
+    minHeight: size.target,
+    minWidth: size.target,
+    maxWidth: "100%",
+  },
+  label: { flexShrink: 1 },
+});

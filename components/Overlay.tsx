@@ -1,0 +1,51 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+} from "react";
+import { BackHandler, Keyboard, StyleSheet } from "react-native";
+import { Portal } from "react-native-paper";
+import Animated, { FadeOut } from "react-native-reanimated";
+
+import { countOverlay } from "@/store/overlays";
+
+export interface OverlayProps {
+  label: string;
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+/**
+ * The layer for sheets and dialogs. It is no native modal, since iOS can't show one of those while
+ * another closes, and toasts would lie beneath it. Its children are outside their screen's contexts.
+ */
+export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElement {
+  const onBack = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+  useEffect(countOverlay, []);
+  // Before the portal mounts its children, one of which may want the keyboard.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    const back = BackHandler.addEventListener("hardwareBackPress", () => onBack());
+    return () => back.remove();
+  }, []);
+
+  return (
+    <Portal>
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onDismiss}
+        exiting={FadeOut.duration(120)}
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+      </Animated.View>
+    </Portal>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "react-native-paper";
+
+import { lettering, radius, size, space } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+
+import type { IconName } from "./Icon";
+
+export interface Action {
+  label: string;
+  onPress(): void;
+}
+
+interface PillProps extends Action {
+  /** The gold one. A screen has one at most. */
+  main?: boolean;
+  destroys?: boolean;
+  icon?: IconName;
+  /** Shares a row's width with the pills beside it. */
+  grow?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export function Pill({
+  label,
+  onPress,
+  main,
+  destroys,
+  icon,
+  grow,
+  busy,
+  disabled,
+}: PillProps): ReactElement {
+  const palette = usePalette();
+  const outlinedInk = destroys ? palette.error : palette.ink;
+  return (
+    <Button
+      mode={main ? "contained" : "outlined"}
+      buttonColor={main ? palette.gold : undefined}
+      textColor={main ? palette.onGold : outlinedInk}
+      accessibilityLabel={label}
+      icon={icon}
+      loading={busy}
+      disabled={disabled}
+      onPress={() => onPress()}
+      // Paper keeps a label on one line, so larger text would be cut off on a small phone.
+      maxFontSizeMultiplier={1.6}
+      style={[styles.pill, grow && styles.grow]}
+      contentStyle={main ? styles.main : styles.outlined}
+      labelStyle={main ? styles.mainLabel : [styles.label, !icon && styles.plainLabel]}
+    >
+      {label}
+    </Button>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { borderRadius: radius.pill },
+  grow: { flexGrow: 1 },
+  main: { minHeight: size.mainButton },
+  outlined: { minHeight: size.target },
+  mainLabel: { ...lettering.strong, letterSpacing: 0 },
+  label: { ...lettering.control, letterSpacing: 0 },
+  plainLabel: { marginHorizontal: space.md },
+});

@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { type ColorRole, radius, size } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+
+import { Icon, type IconName } from "./Icon";
+import type { Action } from "./Pill";
+import { Tappable } from "./Tappable";
+
+interface RoundButtonProps extends Action {
+  icon: IconName;
+  color?: ColorRole;
+  ground?: ColorRole;
+  disabled?: boolean;
+}
+
+export function RoundButton({
+  label,
+  onPress,
+  icon,
+  color,
+  ground,
+  disabled,
+}: RoundButtonProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Tappable
+      label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={[styles.round, ground && { backgroundColor: palette[ground] }]}
+    >
+      <Icon name={icon} size={color === "quiet" ? 20 : 24} color={color} />
+    </Tappable>
+  );
+}
+
+export function AddButton(action: Action): ReactElement {
+  return <RoundButton {...action} icon="add" color="onGold" ground="gold" />;
+}
+
+const styles = StyleSheet.create({
+  round: {
+    width: size.target,
+    height: size.target,
+    borderRadius: radius.pill,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

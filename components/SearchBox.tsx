@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { radius, size, space } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+
+import { BareInput, type BareInputProps } from "./form/BareInput";
+import { Icon } from "./Icon";
+import { RoundButton } from "./RoundButton";
+
+interface SearchBoxProps extends BareInputProps {
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchBox(props: SearchBoxProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <View style={[styles.box, { backgroundColor: palette.well }]}>
+      <Icon name="search" size={19} color="quiet" />
+      <BareInput
+        role="searchbox"
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        {...props}
+      />
+      {props.value !== "" && (
+        <RoundButton
+          label="Clear search"
+          icon="close-circle"
+          color="quiet"
+          onPress={() => props.onChangeText("")}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    minHeight: size.target,
+    paddingLeft: space.md,
+    borderRadius: radius.pill,
+  },
+});

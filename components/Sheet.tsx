@@ -1,0 +1,146 @@
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { scheduleOnRN } from "react-native-worklets";
+
+import { radius, size, space } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+
+import { AboveKeyboard } from "./keyboard";
+import { Overlay } from "./Overlay";
+import { RoundButton } from "./RoundButton";
+import { Inline, Stack } from "./Stack";
+import { Caption, Txt } from "./Txt";
+
+const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
+const CLOSING_DISTANCE = 90;
+const CLOSING_SPEED = 800;
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** A button beside Close. */
+  accessory?: ReactNode;
+  /** For content that scrolls by itself, such as a long list: the sheet takes a fixed height. */
+  tall?: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted and its screen is in front. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  if (!useIsFocused()) return null;
+  return (
+    <Overlay label={props.title} onDismiss={props.onClose}>
+      <Panel {...props} />
+    </Overlay>
+  );
+}
+
+function Panel({ title, subtitle, accessory, tall, onClose, children }: SheetProps): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const drop = useSharedValue(height / 2);
+  useEffect(() => drop.set(withTiming(0, SLIDE)), [drop]);
+
+  const pullDown = usePanGesture({
+    activeOffsetY: 8,
+    onUpdate: ({ translationY }) => {
+      "worklet";
+      drop.set(Math.max(translationY, 0));
+    },
+    onDeactivate: ({ translationY, velocityY }) => {
+      "worklet";
+      if (translationY > CLOSING_DISTANCE || velocityY > CLOSING_SPEED) scheduleOnRN(onClose);
+      // Back up in any case, since closing may first ask about unsaved edits.
+      drop.set(withTiming(0, SLIDE));
+    },
+  });
+  const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const fading = useAnimatedStyle(() => ({ opacity: 1 - drop.get() / (height / 2) }));
+
+  return (
+    <>
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fading]}>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+          style={[styles.fill, { backgroundColor: palette.scrim }]}
+        />
+      </Animated.View>
+      <AboveKeyboard style={[styles.stage, { paddingTop: insets.top + space.md }]}>
+        <Animated.View
+          style={[styles.panel, tall && styles.tall, { backgroundColor: palette.page }, sliding]}
+        >
+          <GestureDetector gesture={pullDown}>
+            <View collapsable={false} style={styles.head}>
+              <View style={[styles.handle, { backgroundColor: palette.outline }]} />
+              <Inline>
+                <Stack fill>
+                  <Txt role="heading" variant="heading" numberOfLines={2}>
+                    {title}
+                  </Txt>
+                  {subtitle ? <Caption>{subtitle}</Caption> : null}
+                </Stack>
+                <RoundButton
+                  label="Close"
+                  icon="close"
+                  color="quiet"
+                  ground="well"
+                  onPress={onClose}
+                />
+                {accessory}
+              </Inline>
+            </View>
+          </GestureDetector>
+          {tall ? (
+            <Stack fill style={{ paddingBottom: insets.bottom }}>
+              {children}
+            </Stack>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: insets.bottom + space.gutter },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </Animated.View>
+      </AboveKeyboard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stage: { flex: 1, justifyContent: "flex-end", alignItems: "center", pointerEvents: "box-none" },
+  panel: {
+    width: "100%",
+    maxWidth: size.sheetWidth,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  tall: { height: 640 },
+  head: { paddingHorizontal: space.gutter, paddingBottom: space.snug },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    borderRadius: radius.pill,
+    marginVertical: space.sm,
+  },
+  content: { gap: space.snug, paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { space } from "@/constants/theme";
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof space;
+  /** Takes the room that its siblings leave. */
+  fill?: boolean;
+}
+
+/** Children from top to bottom. */
+export function Stack({ gap, fill, style, ...rest }: StackProps): ReactElement {
+  return <View {...rest} style={[gap && { gap: space[gap] }, fill && styles.fill, style]} />;
+}
+
+interface InlineProps extends StackProps {
+  wrap?: boolean;
+  /** Pushes the first and last child to the two ends. */
+  apart?: boolean;
+}
+
+/** Children side by side. */
+export function Inline({ gap = "sm", wrap, apart, style, ...rest }: InlineProps): ReactElement {
+  return (
+    <Stack
+      {...rest}
+      gap={gap}
+      style={[styles.inline, wrap && styles.wrap, apart && styles.apart, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  inline: { flexDirection: "row", alignItems: "center" },
+  wrap: { flexWrap: "wrap" },
+  apart: { justifyContent: "space-between" },
+});

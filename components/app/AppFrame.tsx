@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from "react";
+import { Portal } from "react-native-paper";
+import { useStore } from "zustand";
+
+import { usePlanner } from "@/hooks/usePlanner";
+import { NewerFormatError } from "@/services/storage/recordStorage";
+import { openOverlays } from "@/store/overlays";
+import { planner } from "@/store/planner";
+
+import { Stack } from "../Stack";
+import { Mishap } from "./Mishap";
+import { QuestionDialog } from "./QuestionDialog";
+import { ToastBar } from "./ToastBar";
+
+/** The screens with what floats over them, or the reason why the data could not be opened. */
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const failed = usePlanner(({ phase }) => phase === "failed");
+  const failure = usePlanner((state) => state.failure);
+  const covered = useStore(openOverlays, (count) => count > 0);
+
+  if (failed) {
+    return (
+      <Mishap
+        title="Your data could not be opened"
+        sentence={
+          failure instanceof NewerFormatError
+            ? failure.message
+            : "Nothing has been changed or removed. Check that the device has free space."
+        }
+        action={{ label: "Try again", onPress: planner.open }}
+      />
+    );
+  }
+  return (
+    // A host of its own, so that a crash inside a sheet reaches the crash guard.
+    <Portal.Host>
+      <Stack fill role="main" aria-hidden={covered}>
+        {children}
+      </Stack>
+      <ToastBar />
+      <QuestionDialog />
+    </Portal.Host>
+  );
+}

@@ -1,0 +1,35 @@
+import { Component, type ReactNode } from "react";
+
+import { Mishap } from "./Mishap";
+
+interface CrashGuardProps {
+  /** `restarted` lets the app start from Today instead of from the link that crashed it. */
+  children(restarted: boolean): ReactNode;
+}
+
+interface CrashGuardState {
+  crashed: boolean;
+  restarted: boolean;
+}
+
+export class CrashGuard extends Component<CrashGuardProps, CrashGuardState> {
+  state = { crashed: false, restarted: false };
+
+  static getDerivedStateFromError(): Partial<CrashGuardState> {
+    return { crashed: true };
+  }
+
+  render(): ReactNode {
+    if (!this.state.crashed) return this.props.children(this.state.restarted);
+    return (
+      <Mishap
+        title="Something went wrong"
+        sentence="Everything that you saved is safe."
+        action={{
+          label: "Go to Today",
+          onPress: () => this.setState({ crashed: false, restarted: true }),
+        }}
+      />
+    );
+  }
+}

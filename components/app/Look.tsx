@@ -1,0 +1,36 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { StatusBar } from "expo-status-bar";
+import { type ComponentProps, type ReactElement, type ReactNode, useEffect } from "react";
+import { useColorScheme } from "react-native";
+import { PaperProvider } from "react-native-paper";
+
+import { palettes } from "@/constants/theme";
+import { PaletteContext } from "@/hooks/usePalette";
+import { useSetting } from "@/hooks/usePlanner";
+import { applyAppearance } from "@/services/systemAppearance";
+
+import type { IconName } from "../Icon";
+import { paperThemeFor } from "./paperTheme";
+
+const paperSettings: ComponentProps<typeof PaperProvider>["settings"] = {
+  icon: ({ name, color }) => (
+    <Ionicons aria-hidden name={name as IconName} size={18} color={color} />
+  ),
+};
+
+/** Gives the chosen appearance to our components, to Paper's and to the system. */
+export function Look({ children }: { children: ReactNode }): ReactElement {
+  const appearance = useSetting("appearance");
+  const system = useColorScheme() === "dark" ? "dark" : "light";
+  const palette = palettes[appearance === "system" ? system : appearance];
+  useEffect(() => applyAppearance(appearance, palette), [appearance, palette]);
+
+  return (
+    <PaletteContext value={palette}>
+      <PaperProvider theme={paperThemeFor(palette)} settings={paperSettings}>
+        <StatusBar style={palette.scheme === "dark" ? "light" : "dark"} />
+        {children}
+      </PaperProvider>
+    </PaletteContext>
+  );
+}

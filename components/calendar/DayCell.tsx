@@ -1,0 +1,85 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { radius } from "@/constants/theme";
+import { isBusy } from "@/domain/shoots/schedule";
+import type { Day } from "@/domain/time";
+import { usePalette } from "@/hooks/usePalette";
+import { counted, spoken } from "@/utils/text";
+
+import { Tappable } from "../Tappable";
+import { Txt } from "../Txt";
+
+const MOST_DOTS = 4;
+
+export const CELL_HEIGHT = 48;
+
+interface DayCellProps {
+  day: Day;
+  name: string;
+  slots: number;
+  isToday: boolean;
+  chosen: boolean;
+  onPick(day: Day): void;
+}
+
+export function SlotDot(): ReactElement {
+  const palette = usePalette();
+  return <View style={[styles.dot, { backgroundColor: palette.emblem }]} />;
+}
+
+export function DayCell({ day, name, slots, isToday, chosen, onPick }: DayCellProps): ReactElement {
+  const palette = usePalette();
+  const busy = isBusy(slots);
+  return (
+    <Tappable
+      label={spoken(
+        name,
+        isToday && "today",
+        slots > 0 && counted(slots, "slot"),
+        busy && "busy",
+        chosen && "selected",
+      )}
+      onPress={() => onPick(day)}
+      style={[
+        styles.cell,
+        busy && { backgroundColor: palette.busy },
+        isToday && { borderColor: palette.gold },
+      ]}
+    >
+      <View style={[styles.disc, chosen && { backgroundColor: palette.gold }]}>
+        <Txt
+          variant={isToday || busy || chosen ? "strong" : "body"}
+          color={chosen ? "onGold" : "ink"}
+          maxFontSizeMultiplier={1.25}
+        >
+          {Number(day.slice(8))}
+        </Txt>
+      </View>
+      <View style={styles.marks}>
+        {slots > MOST_DOTS ? (
+          <Txt variant="badge" color="emblem" allowFontScaling={false} style={styles.count}>
+            {slots}
+          </Txt>
+        ) : (
+          Array.from({ length: slots }, (_, position) => <SlotDot key={position} />)
+        )}
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.cell,
+    borderWidth: 2,
+    borderColor: "transparent",
+  },
+  disc: { width: 30, height: 30, borderRadius: 15, alignItems: "center", justifyContent: "center" },
+  marks: { flexDirection: "row", alignItems: "center", gap: 2, height: 12 },
+  dot: { width: 5, height: 5, borderRadius: radius.pill },
+  count: { fontSize: 11, lineHeight: 12 },
+});

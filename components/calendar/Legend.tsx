@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { space } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+
+import { Inline } from "../Stack";
+import { Caption } from "../Txt";
+import { SlotDot } from "./DayCell";
+
+function Entry({ meaning, children }: { meaning: string; children: ReactNode }): ReactElement {
+  return (
+    <Inline>
+      {children}
+      <Caption>{meaning}</Caption>
+    </Inline>
+  );
+}
+
+export function Legend(): ReactElement {
+  const palette = usePalette();
+  return (
+    <View aria-hidden style={styles.legend}>
+      <Entry meaning="Slot">
+        <SlotDot />
+      </Entry>
+      <Entry meaning="Busy">
+        <View style={[styles.swatch, { backgroundColor: palette.busy }]} />
+      </Entry>
+      <Entry meaning="Today">
+        <View style={[styles.swatch, styles.outlined, { borderColor: palette.gold }]} />
+      </Entry>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: space.md },
+  swatch: { width: 14, height: 14, borderRadius: 4 },
+  outlined: { borderWidth: 2 },
+});

@@ -1,0 +1,89 @@
+import { type ReactElement, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+
+import { size, space } from "@/constants/theme";
+import { type Month, monthsAfter } from "@/domain/time";
+import { useFormats } from "@/hooks/useFormats";
+
+import { Card } from "../Card";
+import { Stepper } from "../Stepper";
+import { DayGrid, type DayGridProps, SIX_WEEKS_HEIGHT } from "./DayGrid";
+import { MonthChooser, ZoomTitle } from "./MonthChooser";
+
+const TURNING_DISTANCE = 40;
+
+interface MonthCardProps extends DayGridProps {
+  onMonthChange(month: Month): void;
+  /** A sheet grows upwards, so there the height is fixed, or the arrows would move between taps. */
+  inSheet?: boolean;
+}
+
+function SwipedGrid({ month, onMonthChange, chosen, onPick }: MonthCardProps): ReactElement {
+  const shift = useSharedValue(0);
+  const swiping = useRef(false);
+  const swipe = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-12, 12],
+    failOffsetY: [-16, 16],
+    onActivate: () => {
+      swiping.current = true;
+    },
+    onUpdate: ({ translationX }) => shift.set(translationX / 3),
+    onDeactivate: ({ translationX }) => {
+      if (Math.abs(translationX) > TURNING_DISTANCE) {
+        onMonthChange(monthsAfter(month, translationX < 0 ? 1 : -1));
+        shift.set(-translationX / 3);
+      }
+      shift.set(withTiming(0, { duration: 160 }));
+      // A browser ends a drag with a click on the day under the pointer.
+      setTimeout(() => (swiping.current = false));
+    },
+  });
+  const shifted = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
+
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <Animated.View style={shifted}>
+        <DayGrid month={month} chosen={chosen} onPick={(day) => swiping.current || onPick(day)} />
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+/** A month with its bookings. Arrows and a swipe turn it, and its title jumps to any other. */
+export function MonthCard(props: MonthCardProps): ReactElement {
+  const { month, onMonthChange, inSheet } = props;
+  const formats = useFormats();
+  const [jumping, setJumping] = useState(false);
+  return (
+    <Card style={[styles.card, inSheet && styles.steady]}>
+      {jumping ? (
+        <MonthChooser
+          chosen={month}
+          onPick={(picked) => {
+            onMonthChange(picked);
+            setJumping(false);
+          }}
+        />
+      ) : (
+        <>
+          <Stepper unit="month" onStep={(step) => onMonthChange(monthsAfter(month, step))}>
+            <ZoomTitle
+              title={formats.month(month)}
+              purpose="choose a month"
+              onPress={() => setJumping(true)}
+            />
+          </Stepper>
+          <SwipedGrid {...props} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.sm, overflow: "hidden" },
+  steady: { minHeight: size.target + SIX_WEEKS_HEIGHT + 2 * space.sm },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+
+import { accountOf } from "@/domain/clients/clientHistory";
+import type { Client } from "@/domain/records";
+import { useFormats } from "@/hooks/useFormats";
+import { useStudio } from "@/hooks/usePlanner";
+import { counted, dotted } from "@/utils/text";
+
+import { Monogram } from "../Monogram";
+import { Stack } from "../Stack";
+import { Caption, Txt } from "../Txt";
+
+/** `3 shoots · owes $600`. */
+export function useAccountLine(client: Client): string {
+  const { money } = useFormats();
+  const { shootCount, owed } = accountOf(useStudio(), client.id);
+  if (shootCount === 0) return "No shoots yet";
+  return dotted(counted(shootCount, "shoot"), owed > 0 && `owes ${money(owed)}`);
+}
+
+/** The inside of a client's row. */
+export function ClientSummary({ name, detail }: { name: string; detail: string }): ReactElement {
+  return (
+    <>
+      <Monogram name={name} />
+      <Stack fill>
+        <Txt variant="strong" numberOfLines={2}>
+          {name}
+        </Txt>
+        <Caption numberOfLines={2}>{detail}</Caption>
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ComponentProps, ComponentRef, ReactElement } from "react";
+import { StyleSheet, TextInput } from "react-native";
+
+import { lettering, size } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+
+export type InputHandle = ComponentRef<typeof TextInput>;
+
+export interface BareInputProps extends ComponentProps<typeof TextInput> {
+  label: string;
+}
+
+/** Typed text in our lettering, to be put inside a box of some kind. */
+export function BareInput({ label, style, ...rest }: BareInputProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <TextInput
+      aria-label={label}
+      autoComplete="off"
+      placeholderTextColor={palette.quiet}
+      cursorColor={palette.link}
+      selectionColor={palette.gold}
+      {...rest}
+      style={[styles.input, { color: palette.ink }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    alignSelf: "stretch",
+    minWidth: 0,
+    minHeight: size.target,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    fontFamily: lettering.body.fontFamily,
+    fontSize: lettering.body.fontSize,
+    // The caret and the box around it show the focus.
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+});

@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from "react";
+import { type FieldValues, useController } from "react-hook-form";
+
+import { type Day, monthContaining } from "@/domain/time";
+import { useToday } from "@/hooks/useClock";
+import { useFormats } from "@/hooks/useFormats";
+
+import { MonthCard } from "../calendar/MonthCard";
+import { Pill } from "../Pill";
+import { Sheet } from "../Sheet";
+import type { FieldProps } from "./Labelled";
+import { PickerButton } from "./PickerButton";
+
+interface DayChooserProps {
+  chosen: Day;
+  onPick(day: Day): void;
+}
+
+function DayChooser({ chosen, onPick }: DayChooserProps): ReactElement {
+  const today = useToday();
+  const [month, setMonth] = useState(monthContaining(chosen));
+  return (
+    <>
+      <MonthCard month={month} onMonthChange={setMonth} chosen={chosen} onPick={onPick} inSheet />
+      <Pill label="Today" onPress={() => onPick(today)} />
+    </>
+  );
+}
+
+interface DayButtonProps extends DayChooserProps {
+  label: string;
+  problem?: string;
+  /** Given for a field that shares a row, which then shows a shorter date. */
+  width?: number;
+}
+
+export function DayButton({ chosen, onPick, ...field }: DayButtonProps): ReactElement {
+  const formats = useFormats();
+  return (
+    <PickerButton
+      {...field}
+      icon="calendar"
+      shown={field.width ? formats.shortDay(chosen) : formats.mediumDay(chosen)}
+      renderSheet={(close) => (
+        <Sheet title={field.label} onClose={close}>
+          <DayChooser
+            chosen={chosen}
+            onPick={(day) => {
+              close();
+              onPick(day);
+            }}
+          />
+        </Sheet>
+      )}
+    />
+  );
+}
+
+export function DayField<Form extends FieldValues>({
+  control,
+  name,
+  ...rest
+}: FieldProps<Form>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <DayButton
+      {...rest}
+      chosen={field.value}
+      onPick={field.onChange}
+      problem={fieldState.error?.message}
+    />
+  );
+}

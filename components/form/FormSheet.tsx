@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from "react";
+
+import type { EditorStatus } from "@/hooks/useEditor";
+import { confirmDiscard } from "@/store/questions";
+
+import { Callout } from "../Callout";
+import { Pill } from "../Pill";
+import { Sheet } from "../Sheet";
+
+interface FormSheetProps {
+  title: string;
+  subtitle?: string;
+  editor: EditorStatus;
+  saveLabel?: string;
+  /** Further buttons, under the main one. */
+  footer?: ReactNode;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A form of a few fields, in a sheet. */
+export function FormSheet({
+  title,
+  subtitle,
+  editor,
+  saveLabel = "Save",
+  footer,
+  onClose,
+  children,
+}: FormSheetProps): ReactElement {
+  async function close(): Promise<void> {
+    if (!editor.dirty || (await confirmDiscard())) onClose();
+  }
+  return (
+    <Sheet title={title} subtitle={subtitle} onClose={close}>
+      {children}
+      {editor.failure ? <Callout tone="bad">{editor.failure}</Callout> : null}
+      <Pill main label={saveLabel} onPress={editor.save} />
+      {footer}
+    </Sheet>
+  );
+}

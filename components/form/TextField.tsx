@@ -1,0 +1,53 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { type FieldValues, useController } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { size, space } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+
+import { BareInput, type BareInputProps } from "./BareInput";
+import { boxStyle, type FieldProps, Labelled } from "./Labelled";
+
+export interface TextFieldProps<Form extends FieldValues> extends FieldProps<Form>, BareInputProps {
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+export function TextField<Form extends FieldValues>({
+  control,
+  name,
+  label,
+  width,
+  before,
+  after,
+  ...input
+}: TextFieldProps<Form>): ReactElement {
+  const palette = usePalette();
+  const { field, fieldState } = useController({ control, name });
+  const [focused, setFocused] = useState(false);
+  return (
+    <Labelled label={label} width={width} problem={fieldState.error?.message}>
+      <View style={boxStyle(palette, { invalid: fieldState.invalid, focused })}>
+        {before}
+        <BareInput
+          {...input}
+          label={label}
+          aria-invalid={fieldState.invalid}
+          value={field.value}
+          onChangeText={(text) => {
+            field.onChange(text);
+            input.onChangeText?.(text);
+          }}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[input.multiline && styles.long, input.style]}
+        />
+        {after}
+      </View>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  long: { minHeight: size.longInput, paddingVertical: space.snug, textAlignVertical: "top" },
+});

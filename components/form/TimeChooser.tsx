@@ -1,0 +1,133 @@
+import { type ReactElement, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { radius, size, space } from "@/constants/theme";
+import { type ClockTime, fromMinutes, readClockTime, toMinutes } from "@/domain/time";
+import { useFormats } from "@/hooks/useFormats";
+import { usePalette } from "@/hooks/usePalette";
+
+import { Pill } from "../Pill";
+import { Inline, Stack } from "../Stack";
+import { Tappable } from "../Tappable";
+import { Txt } from "../Txt";
+import { BareInput } from "./BareInput";
+import { boxStyle } from "./Labelled";
+import { Problem } from "./Problem";
+
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const QUARTERS = [0, 15, 30, 45];
+const ROW_HEIGHT = size.target + space.sm;
+const HALF_A_DAY = 12 * 60;
+
+interface TimeChooserProps {
+  chosen: ClockTime;
+  onPick(time: ClockTime): void;
+}
+
+/** On a 12-hour clock "3:30" can be either half of the day, and the user says which. */
+function readingsOf(typed: string, uses24Hours: boolean): ClockTime[] {
+  const time = readClockTime(typed);
+  if (!time) return [];
+  if (uses24Hours || /^\s*0|[ap]/i.test(typed) || time >= "13:00") return [time];
+  const morning = toMinutes(time) % HALF_A_DAY;
+  return [fromMinutes(morning), fromMinutes(morning + HALF_A_DAY)];
+}
+
+function TypedTime({ onPick }: Pick<TimeChooserProps, "onPick">): ReactElement {
+  const palette = usePalette();
+  const formats = useFormats();
+  const [typed, setTyped] = useState("");
+  const [problem, setProblem] = useState<string>();
+  const readings = readingsOf(typed, formats.uses24Hours);
+
+  function submit(): void {
+    const [only, other] = readings;
+    if (only && !other) onPick(only);
+    else setProblem(other ? "Choose AM or PM." : `Enter a time such as ${formats.time("14:05")}.`);
+  }
+
+  return (
+    <Stack gap="sm" style={styles.typed}>
+      <Inline wrap>
+        <View style={[boxStyle(palette, { invalid: Boolean(problem) }), styles.typedBox]}>
+          <BareInput
+            label="Type a time"
+            placeholder="Type a time"
+            keyboardType="numbers-and-punctuation"
+            autoCorrect={false}
+            enterKeyHint="done"
+            value={typed}
+            onChangeText={(text) => {
+              setTyped(text);
+              setProblem(undefined);
+            }}
+            onSubmitEditing={submit}
+          />
+        </View>
+        {readings.length > 1 ? (
+          readings.map((time) => (
+            <Pill key={time} label={formats.time(time).slice(-2)} onPress={() => onPick(time)} />
+          ))
+        ) : (
+          <Pill label="Set time" onPress={submit} />
+        )}
+      </Inline>
+      <Problem message={problem} />
+    </Stack>
+  );
+}
+
+function HourRow({ hour, chosen, onPick }: TimeChooserProps & { hour: number }): ReactElement {
+  const palette = usePalette();
+  const formats = useFormats();
+  return (
+    <View style={styles.hour}>
+      {QUARTERS.map((minute) => fromMinutes(hour * 60 + minute)).map((time) => (
+        <Tappable
+          key={time}
+          label={formats.time(time)}
+          onPress={() => onPick(time)}
+          style={[styles.time, { backgroundColor: time === chosen ? palette.gold : palette.card }]}
+        >
+          <Txt
+            variant={formats.uses24Hours ? "strong" : "badge"}
+            color={time === chosen ? "onGold" : "ink"}
+            maxFontSizeMultiplier={1.3}
+            centered
+          >
+            {formats.time(time)}
+          </Txt>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+/** The day in quarters of an hour, and a field for any other minute. */
+export function TimeChooser({ chosen, onPick }: TimeChooserProps): ReactElement {
+  const hour = Math.floor(toMinutes(chosen) / 60);
+  return (
+    <>
+      <TypedTime onPick={onPick} />
+      <FlatList
+        data={HOURS}
+        initialScrollIndex={Math.min(Math.max(hour - 3, 0), 15)}
+        getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: ROW_HEIGHT * index })}
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ item }) => <HourRow hour={item} chosen={chosen} onPick={onPick} />}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  typed: { paddingHorizontal: space.gutter, paddingBottom: space.snug },
+  typedBox: { flexGrow: 1, flexBasis: 120 },
+  hour: {
+    flexDirection: "row",
+    gap: space.sm,
+    height: ROW_HEIGHT,
+    paddingHorizontal: space.gutter,
+  },
+  time: { flex: 1, height: size.target, borderRadius: radius.input, justifyContent: "center" },
+});

@@ -1,0 +1,76 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { View } from "react-native";
+
+import { space } from "@/constants/theme";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useBottomClearance } from "@/hooks/useBottomClearance";
+import type { EditorStatus } from "@/hooks/useEditor";
+import { useOpening } from "@/hooks/useOpening";
+import { confirmDiscard } from "@/store/questions";
+
+import { Callout } from "../Callout";
+import { type ProblemView, ShownProblems } from "../form/Problem";
+import { FormScroller, type FormScrollerHandle } from "../keyboard";
+import { LinkButton } from "../LinkButton";
+import { columnStyle, PageFrame } from "./PageFrame";
+import { TopBar } from "./TopBar";
+
+/** Enough to show the label and the box above a problem. */
+const FIELD_HEIGHT = 160;
+
+interface FormPageProps {
+  title: string;
+  editor: EditorStatus;
+  children: ReactNode;
+}
+
+function topWithin(view: ProblemView, content: ProblemView): Promise<number> {
+  return new Promise((resolve) => view.measureLayout(content, (_left, top) => resolve(top)));
+}
+
+export function FormPage({ title, editor, children }: FormPageProps): ReactElement {
+  const navigation = useAppNavigation();
+  const paddingBottom = useBottomClearance();
+  const scroller = useRef<FormScrollerHandle>(null);
+  const content = useRef<ProblemView>(null);
+  const problems = useOpening(() => new Set<ProblemView>());
+
+  usePreventRemove(editor.dirty, async ({ data }) => {
+    if (editor.isSettled() || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    // A frame later, when the problems have been laid out.
+    const frame = requestAnimationFrame(async () => {
+      const page = content.current;
+      if (!page || problems.size === 0) return;
+      const tops = await Promise.all([...problems].map((view) => topWithin(view, page)));
+      scroller.current?.scrollTo({ y: Math.max(Math.min(...tops) - FIELD_HEIGHT, 0) });
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [editor.rejections, problems]);
+
+  return (
+    <PageFrame
+      header={
+        <>
+          <TopBar title={title} closes>
+            <LinkButton label="Save" onPress={editor.save} />
+          </TopBar>
+          {editor.failure ? <Callout tone="bad">{editor.failure}</Callout> : null}
+        </>
+      }
+    >
+      <FormScroller ref={scroller} keyboardShouldPersistTaps="handled">
+        <View
+          ref={content}
+          collapsable={false}
+          style={[columnStyle, { gap: space.md, paddingBottom }]}
+        >
+          <ShownProblems value={problems}>{children}</ShownProblems>
+        </View>
+      </FormScroller>
+    </PageFrame>
+  );
+}

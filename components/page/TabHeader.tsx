@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { size, space } from "@/constants/theme";
+
+import { Inline, Stack } from "../Stack";
+import { Caption, Txt } from "../Txt";
+
+interface TabHeaderProps {
+  title: string;
+  eyebrow?: string;
+  /** Buttons at the right. */
+  children?: ReactNode;
+}
+
+export function TabHeader({ title, eyebrow, children }: TabHeaderProps): ReactElement {
+  return (
+    <Inline gap="md" style={styles.header}>
+      <Stack fill>
+        {eyebrow ? <Caption maxFontSizeMultiplier={1.4}>{eyebrow}</Caption> : null}
+        <Txt role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+          {title}
+        </Txt>
+      </Stack>
+      {children}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ header: { minHeight: size.bar, marginTop: space.snug } });

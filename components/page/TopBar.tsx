@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { size, space } from "@/constants/theme";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+
+import { RoundButton } from "../RoundButton";
+import { Inline } from "../Stack";
+import { Txt } from "../Txt";
+
+interface TopBarProps {
+  title: string;
+  /** An editor is closed, where other pages are left by going back. */
+  closes?: boolean;
+  /** The button at the right. */
+  children?: ReactNode;
+}
+
+export function TopBar({ title, closes, children }: TopBarProps): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Inline style={styles.bar}>
+      <View style={styles.side}>
+        <View style={styles.leave}>
+          <RoundButton
+            label={closes ? "Close" : "Back"}
+            icon={closes ? "close" : "chevron-back"}
+            onPress={() => navigation.goBack()}
+          />
+        </View>
+      </View>
+      <Txt
+        role="heading"
+        variant="subheading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
+        {title}
+      </Txt>
+      <View style={[styles.side, styles.right]}>{children}</View>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: size.bar, marginTop: space.xs },
+  side: { flexGrow: 1, minWidth: size.target },
+  leave: { marginLeft: -space.snug },
+  title: { flexShrink: 1 },
+  right: { alignItems: "flex-end" },
+});

@@ -1,0 +1,7 @@
+import type { UseFormReturn } from "react-hook-form";
+
+import type { ShootForm } from "@/domain/shoots/shootForm";
+
+export interface ShootFormPart {
+  form: UseFormReturn<ShootForm>;
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { inter, radius, size } from "@/constants/theme";
+import type { Day } from "@/domain/time";
+import { useFormats } from "@/hooks/useFormats";
+import { usePalette } from "@/hooks/usePalette";
+
+import { Txt } from "../Txt";
+
+export function DayBadge({ day }: { day: Day }): ReactElement {
+  const palette = usePalette();
+  const formats = useFormats();
+  return (
+    <View style={[styles.badge, { backgroundColor: palette.well }]}>
+      <Txt variant="inputLabel" color="quiet" allowFontScaling={false} style={styles.month}>
+        {formats.shortMonth(day)}
+      </Txt>
+      <Txt variant="subheading" allowFontScaling={false} style={styles.number}>
+        {Number(day.slice(8))}
+      </Txt>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignSelf: "flex-start",
+    width: size.target,
+    height: size.target,
+    borderRadius: radius.well,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  month: { fontSize: 11, lineHeight: 14, letterSpacing: 0.2 },
+  number: { fontFamily: inter.bold, lineHeight: 21 },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+
+import { remove } from "@/domain/edits";
+import type { Shoot, ShootStatus } from "@/domain/records";
+import { moveToStatus } from "@/domain/shoots/shootEdits";
+import { statusesAfter } from "@/domain/shoots/status";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useFormats } from "@/hooks/useFormats";
+import { useShootFacts } from "@/hooks/useShootFacts";
+import { perform } from "@/store/perform";
+import { confirmDelete } from "@/store/questions";
+
+import { Pill } from "../Pill";
+import { Inline } from "../Stack";
+
+const MOVES: Record<ShootStatus, { label: string; done: string }> = {
+  planned: { label: "Restore to planned", done: "Shoot restored" },
+  confirmed: { label: "Mark confirmed", done: "Shoot confirmed" },
+  completed: { label: "Mark completed", done: "Shoot completed" },
+  cancelled: { label: "Cancel shoot", done: "Shoot cancelled" },
+};
+
+export function ShootActions({
+  shoot,
+  onDeleted,
+}: {
+  shoot: Shoot;
+  onDeleted?(): void;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const formats = useFormats();
+  const { clientName } = useShootFacts(shoot);
+
+  async function askAndDelete(): Promise<void> {
+    const which = `${clientName}, ${formats.fullDay(shoot.date)}.`;
+    if (!(await confirmDelete("Delete this shoot?", which))) return;
+    if (await perform(() => [remove(shoot)], "Shoot deleted")) onDeleted?.();
+  }
+
+  return (
+    <Inline wrap>
+      {statusesAfter(shoot.status)
+        .filter((status) => status !== shoot.status)
+        .map((status) => (
+          <Pill
+            key={status}
+            grow
+            label={MOVES[status].label}
+            onPress={() => perform(moveToStatus(shoot, status), MOVES[status].done)}
+          />
+        ))}
+      <Pill
+        grow
+        label="Duplicate"
+        onPress={() => navigation.navigate("NewShoot", { copyOf: shoot.id })}
+      />
+      <Pill grow destroys label="Delete" onPress={askAndDelete} />
+    </Inline>
+  );
+}

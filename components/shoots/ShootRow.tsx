@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { space } from "@/constants/theme";
+import type { Shoot } from "@/domain/records";
+import { isActive } from "@/domain/shoots/status";
+import { useFormats } from "@/hooks/useFormats";
+import { useShootFacts } from "@/hooks/useShootFacts";
+import { dotted, spoken } from "@/utils/text";
+
+import { rowStyle } from "../IconRow";
+import { Stack } from "../Stack";
+import { Tappable } from "../Tappable";
+import { Caption, Txt } from "../Txt";
+import { DayBadge } from "./DayBadge";
+import { StatusTags } from "./StatusTags";
+
+interface ShootRowProps {
+  shoot: Shoot;
+  onOpen(shootId: string): void;
+}
+
+export function ShootRow({ shoot, onOpen }: ShootRowProps): ReactElement {
+  const formats = useFormats();
+  const { clientName, typeName, balance } = useShootFacts(shoot);
+  const about = dotted(typeName, shoot.location);
+  const amount = formats.money(balance.price);
+  return (
+    <Tappable
+      label={spoken(
+        clientName,
+        formats.fullDay(shoot.date),
+        about,
+        amount,
+        shoot.status,
+        balance.status,
+      )}
+      onPress={() => onOpen(shoot.id)}
+      style={rowStyle}
+    >
+      <DayBadge day={shoot.date} />
+      <Stack fill gap="sm">
+        <View>
+          <View style={styles.top}>
+            <Txt variant="strong" numberOfLines={2} style={styles.name}>
+              {clientName}
+            </Txt>
+            <Txt variant="strong" struck={!isActive(shoot)}>
+              {amount}
+            </Txt>
+          </View>
+          <Caption numberOfLines={1}>{about}</Caption>
+        </View>
+        <StatusTags status={shoot.status} payment={balance.status} />
+      </Stack>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
+  name: { flexGrow: 1, flexBasis: "55%" },
+});

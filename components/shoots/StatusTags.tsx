@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+
+import type { Tone } from "@/constants/theme";
+import type { PaymentStatus } from "@/domain/payments/balance";
+import type { ShootStatus } from "@/domain/records";
+import { capitalised } from "@/utils/text";
+
+import { Inline } from "../Stack";
+import { Tag } from "../Tag";
+
+const TONES: Record<ShootStatus | PaymentStatus, Tone> = {
+  planned: "neutral",
+  confirmed: "info",
+  completed: "good",
+  cancelled: "neutral",
+  unpaid: "bad",
+  "partly paid": "caution",
+  "deposit paid": "gold",
+  paid: "good",
+};
+
+interface StatusTagsProps {
+  status: ShootStatus;
+  payment: PaymentStatus;
+}
+
+export function StatusTags({ status, payment }: StatusTagsProps): ReactElement {
+  return (
+    <Inline wrap gap="xs">
+      <Tag label={capitalised(status)} tone={TONES[status]} />
+      {/* Nothing is owed for a cancelled shoot, so its payment raises no alarm. */}
+      <Tag
+        label={capitalised(payment)}
+        tone={status === "cancelled" ? "neutral" : TONES[payment]}
+      />
+    </Inline>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+
+import type { Shoot } from "@/domain/records";
+import { appointmentsOf } from "@/domain/shoots/schedule";
+import { useFormats } from "@/hooks/useFormats";
+import { useShootFacts } from "@/hooks/useShootFacts";
+import { counted, dotted } from "@/utils/text";
+
+import { RowCard } from "../Card";
+import { IconRow } from "../IconRow";
+import { Section } from "../Section";
+
+export function WhenAndWhere({ shoot }: { shoot: Shoot }): ReactElement {
+  const formats = useFormats();
+  const { typeName } = useShootFacts(shoot);
+  const slots = appointmentsOf([shoot]).map(({ slot }) => slot);
+  const onlySlot = slots.length === 1 ? slots[0] : undefined;
+  return (
+    <>
+      <RowCard>
+        <IconRow
+          icon="calendar"
+          title={formats.fullDay(shoot.date)}
+          detail={dotted(onlySlot && formats.timeSpan(onlySlot), onlySlot?.label, typeName)}
+        />
+        <IconRow
+          icon="location"
+          title={shoot.location || "No location yet"}
+          detail={`${shoot.travelMinutes} min travel`}
+        />
+      </RowCard>
+      {!onlySlot && (
+        <Section title={counted(slots.length, "slot")}>
+          <RowCard>
+            {slots.map((slot) => (
+              <IconRow
+                key={slot.id}
+                icon="time"
+                title={formats.timeSpan(slot)}
+                detail={slot.label}
+              />
+            ))}
+          </RowCard>
+        </Section>
+      )}
+    </>
+  );
+}

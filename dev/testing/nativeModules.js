@@ -1,0 +1,24 @@
+/* global jest */
+// Stand-ins for what only a phone has. The app's SQL runs on a real SQLite.
+require("@shopify/flash-list/jestSetup");
+
+jest.mock("expo-sqlite", () => ({ openDatabaseAsync: () => require("./sqlite").openSqlite() }));
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageTag: "en-GB", currencySymbol: "£" }],
+  getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
+}));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-worklets", () => ({
+  ...jest.requireActual("react-native-worklets"),
+  getUIRuntimeHolder: () => ({}),
+}));

@@ -1,0 +1,51 @@
+import { createFormats } from "@/domain/formats";
+import { NEW_STUDIO, withRecords } from "@/domain/studio";
+
+export const TODAY = "2027-06-12";
+export const NOW = "2027-06-12T06:00:00.000Z";
+export const EARLIER = "2027-01-07T10:00:00.000Z";
+
+let serial = 0;
+
+export function record(kind, fields) {
+  return { kind, id: `${kind}-${++serial}`, updatedAt: EARLIER, deleted: false, ...fields };
+}
+
+export const client = (name, fields = {}) => record("client", { name, ...fields });
+
+/** `slots("10:00-11:00", "11:00-12:00")`. */
+export const slots = (...spans) =>
+  spans.map((span, order) => ({
+    id: `slot-${++serial}`,
+    start: span.slice(0, 5),
+    end: span.slice(6),
+    order,
+  }));
+
+export const shoot = (owner, fields = {}) =>
+  record("shoot", {
+    clientId: owner.id,
+    typeId: "type-portrait",
+    date: TODAY,
+    slots: slots("10:00-11:00"),
+    travelMinutes: 0,
+    price: 0,
+    deposit: 0,
+    status: "planned",
+    ...fields,
+  });
+
+export const payment = (paidFor, amount, fields = {}) =>
+  record("payment", { shootId: paidFor.id, amount, date: TODAY, ...fields });
+
+export const studioOf = (...records) => withRecords(NEW_STUDIO, records);
+
+export const formats = createFormats({
+  languageTag: "en-GB",
+  currencySymbol: "£",
+  firstWeekday: 1,
+  uses24Hours: true,
+});
+
+/** For fast-check: the same cases on every run. */
+export const SEEDED = { seed: 20270612, numRuns: 300 };

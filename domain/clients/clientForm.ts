@@ -1,0 +1,50 @@
+import { object, type ObjectSchema } from "yup";
+
+import { unlessBlank } from "@/utils/text";
+
+import { lengthProblem, optionalText, requiredText, TEXT_LIMITS, textRule } from "../inputRules";
+import type { Client, Content } from "../records";
+import { normalizePhone } from "./phones";
+
+export interface ClientForm {
+  name: string;
+  phone: string;
+  email: string;
+  social: string;
+  notes: string;
+}
+
+const ROUGHLY_AN_ADDRESS = /^[^\s@]+@[^\s@]+$/;
+
+export const clientFormSchema: ObjectSchema<ClientForm> = object({
+  name: requiredText(TEXT_LIMITS.name, "Enter the client's name."),
+  phone: optionalText(TEXT_LIMITS.name),
+  email: textRule((text) =>
+    text && !ROUGHLY_AN_ADDRESS.test(text)
+      ? "Enter an address such as name@example.com."
+      : lengthProblem(text, TEXT_LIMITS.line),
+  ),
+  social: optionalText(TEXT_LIMITS.line),
+  notes: optionalText(TEXT_LIMITS.notes),
+});
+
+export function clientToForm(client: Partial<Client> = {}): ClientForm {
+  return {
+    name: client.name ?? "",
+    phone: client.phone ?? "",
+    email: client.email ?? "",
+    social: client.social ?? "",
+    notes: client.notes ?? "",
+  };
+}
+
+export function clientFromForm(form: ClientForm): Content<Client> {
+  return {
+    name: form.name.trim(),
+    phone: unlessBlank(form.phone),
+    phoneNormalized: unlessBlank(normalizePhone(form.phone)),
+    email: unlessBlank(form.email),
+    social: unlessBlank(form.social),
+    notes: unlessBlank(form.notes),
+  };
+}

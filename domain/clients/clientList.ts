@@ -1,0 +1,50 @@
+import { oncePer } from "@/utils/collections";
+import { ordering } from "@/utils/indexes";
+import { fold, searchWords, sortKey } from "@/utils/text";
+
+import type { Client } from "../records";
+import type { Studio } from "../studio";
+import { significantDigits } from "./phones";
+
+const PHONE_LIKE = /^[\d\s+().\-/]+$/;
+const WHOLE_NUMBER_DIGITS = 7;
+
+/** The heading that a name stands under: its first letter, or "#". */
+export function letterOf(name: string): string {
+  return /^\p{L}/u.exec(fold(name.trim()))?.[0].toUpperCase() ?? "#";
+}
+
+const alphabetically = ordering<Client>(({ name }) => {
+  const key = sortKey(name);
+  return /^\p{L}/u.test(key) ? `a${key}` : `z${key}`;
+});
+
+const searchText = oncePer(({ name, email, social }: Client) =>
+  fold(`${name}\n${email ?? ""}\n${social ?? ""}`),
+);
+
+/** Finds `+46 70 111` from `070-111`, and the other way round once the number is whole. */
+function phoneMatches(phone: string, typedDigits: string, typedSignificant: string): boolean {
+  if (phone.replace(/\D/g, "").includes(typedDigits)) return true;
+  const own = significantDigits(phone);
+  if (typedSignificant.length >= 2 && own.includes(typedSignificant)) return true;
+  return own.length >= WHOLE_NUMBER_DIGITS && typedSignificant.endsWith(own);
+}
+
+/** Clients in alphabetical order; all of them for an empty query. */
+export function findClients(studio: Studio, query: string): Client[] {
+  const clients = alphabetically(studio.client);
+  const words = searchWords(query);
+  if (words.length === 0) return clients;
+  const digits = PHONE_LIKE.test(query) ? query.replace(/\D/g, "") : "";
+  const significant = significantDigits(query);
+  return clients.filter(
+    (client) =>
+      words.every((word) => searchText(client).includes(word)) ||
+      (digits && client.phone && phoneMatches(client.phone, digits, significant)),
+  );
+}
+
+export function clientNameOf(studio: Studio, { clientId }: { clientId: string }): string {
+  return studio.client.get(clientId)?.name ?? "Deleted client";
+}

@@ -1,0 +1,45 @@
+import { grouping } from "@/utils/indexes";
+
+import type { Client } from "../records";
+import type { Studio } from "../studio";
+
+/** Fewer shared digits than this are a coincidence. */
+const SHORTEST_NATIONAL_NUMBER = 7;
+const LONGEST_COUNTRY_CODE = 3;
+
+/** Digits, and a "+" that comes before them. */
+export function normalizePhone(phone: string): string {
+  const digits = phone.replace(/\D/g, "");
+  return digits && /^\D*\+/.test(phone) ? `+${digits}` : digits;
+}
+
+/** The digits without what only says how to dial: "+", "00", "011" and a trunk "0". */
+export function significantDigits(phone: string): string {
+  return phone
+    .replace("(0)", "")
+    .replace(/\D/g, "")
+    .replace(/^(011(?=\d{10})|0+)/, "");
+}
+
+const ending = (phone: string): string => phone.replace(/\D/g, "").slice(-SHORTEST_NATIONAL_NUMBER);
+
+const withEnding = grouping<Client>(({ phone }) => (phone && ending(phone)) || undefined);
+
+function differOnlyByCountryCode(a: string, b: string): boolean {
+  const [first, second] = [significantDigits(a), significantDigits(b)];
+  const [short, long] = first.length <= second.length ? [first, second] : [second, first];
+  return (
+    short.length >= SHORTEST_NATIONAL_NUMBER &&
+    long.length - short.length <= LONGEST_COUNTRY_CODE &&
+    long.endsWith(short)
+  );
+}
+
+/** The warning for a number that another client has, or seems to have. It never blocks a save. */
+export function phoneWarning(studio: Studio, phone: string, ownId: string): string | undefined {
+  const others = withEnding(studio.client, ending(phone)).filter(({ id }) => id !== ownId);
+  const same = others.find((other) => normalizePhone(other.phone ?? "") === normalizePhone(phone));
+  if (same) return `Another client uses this number: ${same.name}`;
+  const similar = others.find((other) => differOnlyByCountryCode(other.phone ?? "", phone));
+  return similar && `This may be the same number as ${similar.name}'s`;
+}

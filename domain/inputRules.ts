@@ -1,0 +1,80 @@
+import { string, type StringSchema } from "yup";
+
+import { withCommas } from "@/utils/text";
+
+import { type Hundredths, LARGEST_AMOUNT, NO_MONEY, readMoney, toHundredths } from "./money";
+import { isDay, MINUTES_IN_DAY } from "./time";
+
+/** In characters. The longest keeps a record far below the 1 MB that sync takes. */
+export const TEXT_LIMITS = { name: 100, line: 300, notes: 100_000 } as const;
+
+type TextRule = StringSchema<string>;
+
+/** A rule from a function that gives the sentence to show, or nothing when the text is fine. */
+export function textRule(problemWith: (text: string) => string | false | undefined): TextRule {
+  return string()
+    .defined()
+    .test((text, { createError }) => {
+      const problem = problemWith(text.trim());
+      // As a function, or yup would fill in anything of the user's that looks like ${this}.
+      return problem ? createError({ message: () => problem }) : true;
+    });
+}
+
+export function lengthProblem(text: string, limit: number): string | undefined {
+  const length = text.length > limit ? [...text].length : text.length;
+  if (length <= limit) return undefined;
+  return `Use at most ${withCommas(limit)} characters. This has ${withCommas(length)}.`;
+}
+
+export const optionalText = (limit: number): TextRule =>
+  textRule((text) => lengthProblem(text, limit));
+
+export const requiredText = (limit: number, whenEmpty: string): TextRule =>
+  textRule((text) => (text ? lengthProblem(text, limit) : whenEmpty));
+
+export const dayRule = textRule((text) => !isDay(text) && "Choose a date.");
+
+/** An empty field means no money. So does a bad one, which `moneyProblem` keeps from being saved. */
+export function typedMoney(text: string, currency: string): Hundredths {
+  return readMoney(text, currency) ?? NO_MONEY;
+}
+
+export function moneyProblem(text: string, currency: string): string | undefined {
+  if (!text.trim()) return undefined;
+  const value = readMoney(text, currency);
+  if (value === null) {
+    return /^\D*[-−]\D*\d/.test(text)
+      ? "An amount can't be negative."
+      : "Enter an amount with at most two decimals, such as 800 or 249.50.";
+  }
+  if (value <= toHundredths(LARGEST_AMOUNT)) return undefined;
+  return `An amount can be at most ${withCommas(LARGEST_AMOUNT)}.`;
+}
+
+export const moneyRule = (currency: string): TextRule =>
+  textRule((text) => moneyProblem(text, currency));
+
+export const positiveMoneyRule = (currency: string): TextRule =>
+  textRule(
+    (text) =>
+      moneyProblem(text, currency) ?? (!typedMoney(text, currency) && "Enter an amount above 0."),
+  );
+
+const HOURS_AND_MINUTES =
+  /^(?:(\d+)\s*(?::|h(?:ours?|rs?)?))?\s*(?:(\d+)\s*(?:m(?:in(?:ute)?s?)?\.?)?)?$/i;
+
+/** Reads `45`, `45 min`, `1 h 30` or `1:30`. An empty field is 0. */
+export function readMinutes(text: string): number | null {
+  const match = HOURS_AND_MINUTES.exec(text.trim());
+  return match && Number(match[1] ?? 0) * 60 + Number(match[2] ?? 0);
+}
+
+export function minutesProblem(text: string): string | undefined {
+  const minutes = readMinutes(text);
+  if (minutes === null) return "Enter whole minutes, 0 or more.";
+  if (minutes <= MINUTES_IN_DAY) return undefined;
+  return `Use at most ${withCommas(MINUTES_IN_DAY)} minutes, which is a whole day.`;
+}
+
+export const minutesRule = textRule(minutesProblem);

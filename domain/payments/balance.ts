@@ -1,0 +1,81 @@
+import { sortedBy } from "@/utils/collections";
+import { grouping } from "@/utils/indexes";
+
+import { excess, type Hundredths, lesser, NO_MONEY, toHundredths, total } from "../money";
+import type { Payment, Shoot } from "../records";
+import { isActive } from "../shoots/status";
+import type { Studio } from "../studio";
+
+export type PaymentStatus = "unpaid" | "partly paid" | "deposit paid" | "paid";
+
+/** Every figure about one shoot's money. Screens, totals and documents all start from here. */
+export interface Balance {
+  price: Hundredths;
+  deposit: Hundredths;
+  paid: Hundredths;
+  /** What was paid, up to the price. */
+  received: Hundredths;
+  remaining: Hundredths;
+  overpaid: Hundredths;
+  depositMissing: Hundredths;
+  status: PaymentStatus;
+}
+
+export interface Totals {
+  count: number;
+  booked: Hundredths;
+  deposits: Hundredths;
+  received: Hundredths;
+  remaining: Hundredths;
+}
+
+const forShoot = grouping<Payment>((payment) => payment.shootId);
+
+export const sumOfAmounts = (entries: Iterable<{ amount: number }>): Hundredths =>
+  total(entries, ({ amount }) => toHundredths(amount));
+
+/** Never below zero, though two offline devices can each refund the same payment. */
+export const netPaid = (payments: readonly Payment[]): Hundredths =>
+  excess(sumOfAmounts(payments), NO_MONEY);
+
+/** Oldest first. */
+export function paymentsOf(studio: Studio, shootId: string): Payment[] {
+  return sortedBy(
+    forShoot(studio.payment, shootId),
+    ({ date, createdAt, updatedAt, id }) => date + (createdAt ?? updatedAt) + id,
+  );
+}
+
+function paymentStatus(price: Hundredths, deposit: Hundredths, paid: Hundredths): PaymentStatus {
+  if (paid >= price) return "paid";
+  if (paid === 0) return "unpaid";
+  return paid >= deposit ? "deposit paid" : "partly paid";
+}
+
+export function balanceOf(studio: Studio, shoot: Shoot): Balance {
+  const price = toHundredths(shoot.price);
+  const deposit = toHundredths(shoot.deposit);
+  const paid = netPaid(forShoot(studio.payment, shoot.id));
+  return {
+    price,
+    deposit,
+    paid,
+    received: lesser(paid, price),
+    remaining: excess(price, paid),
+    overpaid: excess(paid, price),
+    depositMissing: excess(deposit, paid),
+    status: paymentStatus(price, deposit, paid),
+  };
+}
+
+/** Cancelled shoots count in no total. */
+export function totalsOf(studio: Studio, shoots: readonly Shoot[]): Totals {
+  const balances = shoots.filter(isActive).map((shoot) => balanceOf(studio, shoot));
+  return {
+    count: balances.length,
+    booked: total(balances, ({ price }) => price),
+    deposits: total(balances, ({ deposit }) => deposit),
+    received: total(balances, ({ received }) => received),
+    remaining: total(balances, ({ remaining }) => remaining),
+  };
+}

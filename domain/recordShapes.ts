@@ -1,0 +1,100 @@
+import { isObject } from "@/utils/json";
+import {
+  between,
+  type Check,
+  isFlag,
+  isNumber,
+  isText,
+  listOf,
+  oneOf,
+  optional,
+  shaped,
+} from "@/utils/shape";
+
+import {
+  APPEARANCES,
+  type Client,
+  type Content,
+  type Envelope,
+  type Kind,
+  type KnownRecord,
+  type Payment,
+  type Settings,
+  type Shoot,
+  SHOOT_STATUSES,
+  type ShootType,
+  type Slot,
+} from "./records";
+import { isClockTime, isDay } from "./time";
+
+// Plain checks, not yup: they run on every record at every launch.
+const maybeText = optional(isText);
+const maybeFlag = optional(isFlag);
+const isNotNegative = between(0, Number.MAX_SAFE_INTEGER);
+
+const isSlot = shaped<Slot>({
+  id: isText,
+  start: isClockTime,
+  end: isClockTime,
+  label: maybeText,
+  order: isNumber,
+});
+
+const shapes: Record<Kind, Check> = {
+  client: shaped<Content<Client>>({
+    name: isText,
+    phone: maybeText,
+    phoneNormalized: maybeText,
+    email: maybeText,
+    social: maybeText,
+    notes: maybeText,
+    createdAt: maybeText,
+  }),
+  shootType: shaped<Content<ShootType>>({ name: isText, builtIn: maybeFlag }),
+  shoot: shaped<Content<Shoot>>({
+    clientId: isText,
+    typeId: isText,
+    date: isDay,
+    slots: listOf(isSlot, 1),
+    location: maybeText,
+    travelMinutes: isNotNegative,
+    price: isNotNegative,
+    deposit: isNotNegative,
+    status: oneOf(SHOOT_STATUSES),
+    notes: maybeText,
+    createdAt: maybeText,
+    deletedWithClient: maybeFlag,
+  }),
+  payment: shaped<Content<Payment>>({
+    shootId: isText,
+    amount: isNumber,
+    date: isDay,
+    method: maybeText,
+    note: maybeText,
+    createdAt: maybeText,
+  }),
+  settings: shaped<Settings>({
+    appearance: optional(oneOf(APPEARANCES)),
+    currency: maybeText,
+    defaultTravelMinutes: optional(isNotNegative),
+  }),
+};
+
+export const KINDS = Object.keys(shapes) as Kind[];
+
+export function isKnownKind(kind: string): kind is Kind {
+  return Object.hasOwn(shapes, kind);
+}
+
+export function isEnvelope(value: unknown): value is Envelope {
+  return isObject(value) && isText(value.kind) && isText(value.id) && isText(value.updatedAt);
+}
+
+/** Whether the screens can show this record. One that they can't is still kept and passed on. */
+export function isReadable(record: Envelope): record is KnownRecord {
+  return isKnownKind(record.kind) && shapes[record.kind](record);
+}
+
+export function areSettings(value: unknown): value is Partial<Settings> {
+  return shapes.settings(value);
+}

@@ -1,0 +1,28 @@
+import { type Change, create } from "./edits";
+import type { Settings } from "./records";
+import type { Studio } from "./studio";
+
+export const DEFAULT_SETTINGS: Settings = {
+  appearance: "system" as const,
+  currency: undefined,
+  defaultTravelMinutes: 0,
+} satisfies Record<keyof Settings, unknown>;
+
+const settingId = (name: string): string => `settings-${name}`;
+
+export function settingsOf(studio: Studio): Settings {
+  const chosen = Object.entries(DEFAULT_SETTINGS).map(([name, fallback]) => [
+    name,
+    studio.settings.get(settingId(name))?.[name as keyof Settings] ?? fallback,
+  ]);
+  return Object.fromEntries(chosen);
+}
+
+export function setSetting<Name extends keyof Settings>(name: Name, value: Settings[Name]): Change {
+  return create("settings", settingId(name), { [name]: value });
+}
+
+/** Stores the device's symbol with a first price, so that changing region can't relabel money. */
+export function pinCurrency(studio: Studio, symbol: string): Change[] {
+  return settingsOf(studio).currency === undefined ? [setSetting("currency", symbol)] : [];
+}

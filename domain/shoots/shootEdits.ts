@@ -1,0 +1,106 @@
+import {
+  type Change,
+  create,
+  type Edit,
+  type EditContext,
+  Refusal,
+  saveFields,
+  update,
+} from "../edits";
+import type { Formats } from "../formats";
+import { typedMoney } from "../inputRules";
+import { paymentsOf } from "../payments/balance";
+import { adjustPaid } from "../payments/paymentEdits";
+import type { Content, Payment, Shoot, ShootStatus } from "../records";
+import { pinCurrency } from "../settings";
+import type { Studio } from "../studio";
+import { type ShootForm, shootFromForm, shootToForm } from "./shootForm";
+import { typeNamed } from "./shootTypes";
+import { statusesAfter } from "./status";
+
+/** A shoot as its editor found it. */
+export interface OpenedShoot {
+  shoot: Shoot;
+  payments: Payment[];
+  form: ShootForm;
+}
+
+export function openShoot(studio: Studio, id: string, formats: Formats): OpenedShoot | undefined {
+  const shoot = studio.shoot.get(id);
+  return (
+    shoot && { shoot, payments: paymentsOf(studio, id), form: shootToForm(studio, shoot, formats) }
+  );
+}
+
+/** The shoot's fields, and the client, type and currency that have to be stored along with them. */
+function readForm(
+  studio: Studio,
+  form: ShootForm,
+  currency: string,
+  { newId, now }: EditContext,
+): { fields: Content<Shoot>; companions: Change[] } {
+  const fields = shootFromForm(form, currency);
+  const companions = fields.price > 0 ? pinCurrency(studio, currency) : [];
+  const [clientName, typeName] = [form.newClientName.trim(), form.newTypeName.trim()];
+  if (clientName)
+    companions.push(create("client", form.clientId, { name: clientName, createdAt: now }));
+  if (typeName) {
+    const existing = typeNamed(studio, typeName);
+    fields.typeId = existing?.id ?? newId();
+    if (!existing)
+      companions.push(create("shootType", fields.typeId, { name: typeName, builtIn: false }));
+  }
+  return { fields, companions };
+}
+
+/** Holds a change to the rules once it has met the stored shoot, which the form never saw. */
+function checked(change: Change): Change {
+  return {
+    id: change.id,
+    apply(stored, stamp) {
+      const next = change.apply(stored, stamp) as Shoot;
+      const { status, price, deposit } = (stored ?? {}) as Partial<Shoot>;
+      if (status && !statusesAfter(status).includes(next.status)) {
+        throw new Refusal(`This shoot is now ${status}, so it can't be marked ${next.status}.`);
+      }
+      if (next.deposit > next.price && (next.price !== price || next.deposit !== deposit)) {
+        throw new Refusal(
+          "The price or deposit was just changed elsewhere, and the deposit can't be more than the price.",
+        );
+      }
+      return next.deleted ? next : { ...next, deletedWithClient: undefined };
+    },
+  };
+}
+
+export function bookShoot(id: string, form: ShootForm, currency: string): Edit {
+  return (studio, context) => {
+    const { fields, companions } = readForm(studio, form, currency, context);
+    return [
+      ...companions,
+      create("shoot", id, { ...fields, createdAt: context.now }),
+      ...adjustPaid({ id, date: form.date }, [], typedMoney(form.paid, currency), context),
+    ];
+  };
+}
+
+export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: string): Edit {
+  return (studio, context) => {
+    const { shoot, payments } = opened;
+    const { fields, companions } = readForm(studio, form, currency, context);
+    return [
+      ...companions,
+      checked(saveFields<Shoot>(shoot, shootFromForm(opened.form, currency), fields)),
+      ...adjustPaid(
+        { id: shoot.id, date: form.date },
+        payments,
+        typedMoney(form.paid, currency),
+        context,
+      ),
+    ];
+  };
+}
+
+export function moveToStatus(shoot: Shoot, status: ShootStatus): Edit {
+  return () => [checked(update(shoot, { status }))];
+}

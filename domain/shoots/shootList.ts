@@ -1,0 +1,69 @@
+import { oncePer } from "@/utils/collections";
+import { grouping, ordering } from "@/utils/indexes";
+import { fold, searchWords } from "@/utils/text";
+
+import { clientNameOf } from "../clients/clientList";
+import type { Client, Shoot } from "../records";
+import type { Studio } from "../studio";
+import { type ClockTime, type Day, daysAfter } from "../time";
+import { isActive } from "./status";
+
+export type ShootFilter = "upcoming" | "past" | "all";
+
+/** Both ends are included, and a missing one is open. */
+export interface DayRange {
+  from?: Day;
+  to?: Day;
+}
+
+const UPCOMING_ON_TODAY = 5;
+
+export function firstStart({ slots }: { slots: readonly { start: ClockTime }[] }): ClockTime {
+  return slots.reduce((first, { start }) => (start < first ? start : first), "23:59");
+}
+
+export const startKey = (shoot: Shoot): string => shoot.date + firstStart(shoot);
+
+const chronologically = ordering(startKey);
+const forClient = grouping<Shoot>((shoot) => shoot.clientId);
+
+/** Earliest first, cancelled ones included. */
+export function shootsIn(studio: Studio, range: DayRange = {}): Shoot[] {
+  return chronologically(studio.shoot, range);
+}
+
+export const shootsOn = (studio: Studio, day: Day): Shoot[] =>
+  shootsIn(studio, { from: day, to: day });
+
+export function shootsOfClient(studio: Studio, clientId: string): readonly Shoot[] {
+  return forClient(studio.shoot, clientId);
+}
+
+export function nextShoots(studio: Studio, today: Day): Shoot[] {
+  return shootsIn(studio, { from: daysAfter(today, 1) })
+    .filter(isActive)
+    .slice(0, UPCOMING_ON_TODAY);
+}
+
+const foldedName = oncePer((client: Client) => fold(client.name));
+const foldedLocation = oncePer((shoot: Shoot) => fold(shoot.location ?? ""));
+
+/** Upcoming shoots, today's included, run forwards; the other two lists start with the newest. */
+export function findShoots(
+  studio: Studio,
+  filter: ShootFilter,
+  query: string,
+  today: Day,
+): Shoot[] {
+  const shoots =
+    filter === "upcoming"
+      ? shootsIn(studio, { from: today })
+      : shootsIn(studio, filter === "past" ? { to: daysAfter(today, -1) } : {}).reverse();
+  const words = searchWords(query);
+  if (words.length === 0) return shoots;
+  return shoots.filter((shoot) => {
+    const client = studio.client.get(shoot.clientId);
+    const name = client ? foldedName(client) : fold(clientNameOf(studio, shoot));
+    return words.every((word) => name.includes(word) || foldedLocation(shoot).includes(word));
+  });
+}

@@ -1,0 +1,42 @@
+import { type ClockTime, fromMinutes, MINUTES_IN_DAY, toMinutes } from "../time";
+
+export const MOST_SLOTS = 20;
+export const USUAL_SLOT_MINUTES = 60;
+
+const LAST_MINUTE = MINUTES_IN_DAY - 1;
+
+export interface Span {
+  start: ClockTime;
+  end: ClockTime;
+}
+
+export const startMinute = (span: Span): number => toMinutes(span.start);
+export const endMinute = (span: Span): number => toMinutes(span.end);
+export const lengthOf = (span: Span): number => endMinute(span) - startMinute(span);
+
+/** Spans that only touch do not overlap. */
+export function overlap(a: Span, b: Span): boolean {
+  return startMinute(a) < endMinute(b) && startMinute(b) < endMinute(a);
+}
+
+/** Stops at the end of the day. */
+export function spanFrom(start: ClockTime, minutes: number): Span {
+  const length = minutes > 0 ? minutes : USUAL_SLOT_MINUTES;
+  return { start, end: fromMinutes(Math.min(toMinutes(start) + length, LAST_MINUTE)) };
+}
+
+/** What "Add slot" offers: it starts where the last one ends, and is as long. */
+export function spanAfter(last: Span): Span {
+  return spanFrom(last.end, lengthOf(last));
+}
+
+/** For each slot of a shoot, what is wrong with it, if anything. */
+export function slotProblems(spans: readonly Span[]): (string | undefined)[] {
+  return spans.map((span, position) => {
+    if (lengthOf(span) <= 0) return "The end must be after the start.";
+    const other = spans
+      .slice(0, position)
+      .findIndex((earlier) => lengthOf(earlier) > 0 && overlap(earlier, span));
+    return other < 0 ? undefined : `Slots can't overlap: this one overlaps slot ${other + 1}.`;
+  });
+}

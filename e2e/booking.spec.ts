@@ -1,0 +1,108 @@
+import { client, payment, shoot, slots } from "@/dev/testing/records";
+
+import { expect, test } from "./support/app";
+
+const mara = client("Mara Lind");
+const portrait = shoot(mara, { price: 800, deposit: 200, location: "Rosendal Garden" });
+
+test("booking a known client takes four taps, and finds a free hour", async ({ app }) => {
+  await app.open("/today", [mara, portrait]);
+  for (const name of ["New shoot", "Client", "Mara Lind", "Save"]) await app.tap(name);
+  await expect(app.text("Saturday 12 June 2027")).toBeVisible();
+  await expect(app.text("11:00–12:00 · Portrait")).toBeVisible();
+});
+
+test("the deposit and the balance are recorded without typing, and can be undone", async ({
+  app,
+}) => {
+  await app.open("/today", [mara, portrait]);
+  await app.tap(/^10:00.*Mara Lind/);
+  await app.tap("Record payment");
+  await app.choice("Deposit £200").click();
+  await app.tap("Save");
+  await app.tap("Record payment");
+  await app.choice("Full balance £600").click();
+  await app.tap("Save");
+  await expect(app.text("Paid")).toBeVisible();
+  await app.tap("Undo");
+  await expect(app.group("Remaining balance")).toContainText("£600");
+});
+
+test("a double tap on Save makes one shoot and one new client", async ({ app }) => {
+  await app.open("/shoots/new");
+  await app.addClientInline("Ines Duarte");
+  await app.type({ Price: "100", "Amount paid": "40" });
+  await app.button("Save").evaluate((save) => [save.click(), save.click()]);
+  await app.tap("Back");
+  await app.tab("Clients");
+  await expect(app.button("Ines Duarte")).toContainText("1 shoot · owes £60");
+});
+
+test("bad input is scrolled to, explained and kept", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await app.open("/shoots/new", [mara]);
+  await app.type({ Price: "800", Deposit: "900", Notes: "East gate" });
+  await app.tap("Save");
+  await expect(app.text("Choose a client.")).toBeInViewport();
+  await app.chooseClient("Mara Lind");
+  await app.tap("Save");
+  await expect(app.text("The deposit can't be more than the price.")).toBeInViewport();
+  await expect(app.field("Notes")).toHaveValue("East gate");
+  await app.type({ Price: "1.200,50" });
+  await expect(app.alert()).toHaveCount(0);
+  await app.tap("Save");
+  await expect(app.text("Price £1,200.50")).toBeVisible();
+});
+
+test("a clash names the other shoot and its time, and does not block", async ({ app }) => {
+  await app.open("/shoots/new", [mara, portrait]);
+  await app.addClientInline("Zoë Hart");
+  await app.tap("Start");
+  await app.tap("10:30");
+  await expect(app.text("Clashes with Mara Lind (Portrait), 10:00–11:00.")).toBeVisible();
+  await app.tap("Save");
+  await expect(app.text("10:30–11:30 · Portrait")).toBeVisible();
+});
+
+test("closing and going back ask before they drop edits", async ({ app, page }) => {
+  await app.open();
+  await app.tap("New shoot");
+  await app.type({ Location: "Pier 4" });
+  await page.goBack();
+  await app.tap("Keep editing");
+  await expect(app.field("Location")).toHaveValue("Pier 4");
+  await expect(page).toHaveURL(/shoots\/new/);
+  await app.tap("Close");
+  await app.tap("Discard");
+  await expect(app.text("No shoots today")).toBeVisible();
+  await expect(page).toHaveURL(/today/);
+});
+
+test("a duplicate is planned and unpaid, and stored only on Save", async ({ app }) => {
+  const done = shoot(mara, { price: 300, status: "completed", slots: slots("14:00-15:30") });
+  await app.open(`/shoots/${done.id}`, [mara, done, payment(done, 300)]);
+  await app.tap("Duplicate");
+  await app.tap("Close");
+  await app.tap("Duplicate");
+  await app.setDay("Date", "3 March 2028");
+  await app.tap("Save");
+  await app.tap("Mara Lind");
+  await expect(app.button("Mara Lind")).toHaveText([
+    /Mar3.*£300.*PlannedUnpaid/,
+    /Jun12.*CompletedPaid/,
+  ]);
+});
+
+test("statuses move as allowed, and a delete can be undone", async ({ app }) => {
+  await app.open(`/shoots/${portrait.id}`, [mara, portrait]);
+  await app.tap("Mark completed");
+  await expect(app.button("Cancel shoot")).toHaveCount(0);
+  await app.tap("Undo");
+  await app.tap("Cancel shoot");
+  await app.tap("Restore to planned");
+  await app.tap("Delete");
+  await app.tap("Delete", app.sheet());
+  await expect(app.text("No shoots today")).toBeVisible();
+  await app.tap("Undo");
+  await expect(app.group("Planned earnings")).toContainText("£800");
+});

@@ -1,0 +1,136 @@
+import { expect, type Locator, type Page, test as base } from "@playwright/test";
+
+import { NOW } from "@/dev/testing/records";
+
+const escaped = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
+
+/** A whole name, or the part of a longer one that comes before a comma. */
+const named = (name: string | RegExp) =>
+  typeof name === "string" ? new RegExp(`^${escaped(name)}(,|$)`) : name;
+
+/** The app as its user handles it: by what controls are called. */
+export class App {
+  constructor(readonly page: Page) {}
+
+  button = (name, within: Page | Locator = this.page) =>
+    within.getByRole("button", { name: named(name) });
+  choice = (name) => this.page.getByRole("radio", { name: named(name) });
+  box = (name) => this.page.getByRole("checkbox", { name: named(name) });
+  group = (name) => this.page.getByRole("group", { name, exact: true });
+  field = (name) => this.page.getByRole("textbox", { name, exact: true });
+  heading = (name) => this.page.getByRole("heading", { name, exact: true });
+  alert = () => this.page.getByRole("alert");
+  sheet = () => this.page.getByRole("dialog");
+
+  /** Text that is on show, not on a tab that lies behind. */
+  text = (text) =>
+    this.page
+      .getByText(text, { exact: true })
+      .and(this.page.locator(":not([aria-hidden=true] *)"))
+      .filter({ visible: true });
+
+  tap = (name, within?) => this.button(name, within).click();
+  tab = (name) => this.page.getByRole("tab", { name }).click();
+  search = (query) => this.page.getByRole("searchbox").fill(query);
+
+  /** Opens a link, after putting these records on the device. */
+  async open(path = "/today", records = []) {
+    if (records.length > 0) {
+      await this.open();
+      await this.store(records.map((record) => [record.id, JSON.stringify(record)]));
+    }
+    await this.page.goto(path);
+    await this.page.getByRole("heading").first().waitFor();
+  }
+
+  store = (rows) =>
+    this.page.evaluate(
+      (rows) =>
+        new Promise((resolve) => {
+          indexedDB.open("shutterday").onsuccess = ({ target: { result: database } }) => {
+            const transaction = database.transaction("records", "readwrite");
+            for (const [id, body] of rows) transaction.objectStore("records").put(body, id);
+            transaction.oncomplete = () => resolve(database.close());
+          };
+        }),
+      rows,
+    );
+
+  async type(fields: Record<string, string>) {
+    for (const [name, text] of Object.entries(fields)) {
+      await this.field(name).clear();
+      await this.field(name).pressSequentially(text);
+    }
+  }
+
+  async setTime(label, time, within?) {
+    await this.tap(label, within);
+    await this.field("Type a time").fill(time);
+    await this.page.keyboard.press("Enter");
+  }
+
+  async setSlot(number, start, end) {
+    await this.setTime("Start", start, this.group(`Slot ${number}`));
+    await this.setTime("End", end, this.group(`Slot ${number}`));
+  }
+
+  /** `setDay("Date", "19 June 2027")`. */
+  async setDay(label, day) {
+    const [, month, year] = day.split(" ");
+    await this.tap(label);
+    await this.tap(/choose a month/);
+    await this.tap(/choose a year/);
+    await this.tap(year);
+    await this.tap(`${month} ${year}`);
+    await this.tap(new RegExp(`day ${day}`));
+  }
+
+  async chooseClient(name) {
+    await this.tap("Client");
+    await this.tap(name);
+  }
+
+  async addClientInline(name) {
+    await this.tap("Client");
+    await this.search(name);
+    await this.tap(`Add “${name}”`);
+  }
+
+  async drag(target: Locator, { right = 0, down = 0, holdFor = 0 }) {
+    await target.hover();
+    const box = await target.boundingBox();
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    await this.page.mouse.down();
+    await this.page.waitForTimeout(holdFor);
+    for (let step = 1; step <= 15; step++) {
+      await this.page.mouse.move(x + (right * step) / 15, y + (down * step) / 15);
+      await this.page.waitForTimeout(16);
+    }
+    await this.page.mouse.up();
+  }
+}
+
+/** Collects what a page complains of, so that a test can fail on it. */
+export function complaintsOf(page: Page) {
+  const complaints = [];
+  page.on("pageerror", (error) => complaints.push(error.stack));
+  page.on(
+    "console",
+    (message) => ["error", "warning"].includes(message.type()) && complaints.push(message.text()),
+  );
+  return complaints;
+}
+
+export const test = base.extend({
+  baseURL: ({ browserName: _ }, provide) => provide(process.env.APP_URL),
+  /** Where the device's clock starts: 08:00 on Saturday 12 June 2027 in Stockholm. */
+  startTime: [NOW, { option: true }],
+  app: async ({ page, startTime }, provide) => {
+    const complaints = complaintsOf(page);
+    if (startTime) await page.clock.install({ time: startTime });
+    await provide(new App(page));
+    expect(complaints).toEqual([]);
+  },
+});
+
+export { expect };

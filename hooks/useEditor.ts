@@ -1,0 +1,96 @@
+import { yupResolver } from "@hookform/resolvers/yup";
+import { useEffect, useRef, useState } from "react";
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Resolver,
+  useForm,
+  type UseFormReturn,
+  useFormState,
+} from "react-hook-form";
+import type { AnyObjectSchema, ObjectSchema } from "yup";
+
+import { warnBeforeClosing } from "@/services/leaveWarning";
+import { whyNotSaved } from "@/store/perform";
+
+interface EditorOptions<Form extends FieldValues> {
+  schema: ObjectSchema<Form>;
+  initial: Form;
+  /** If it throws, the editor stays open with its text and says why. */
+  store(form: Form): Promise<unknown>;
+  onStored(): void;
+}
+
+/** What a page or a sheet needs to know of the form inside it. */
+export interface EditorStatus {
+  dirty: boolean;
+  failure: string | undefined;
+  /** Counts the saves that were turned down for bad input. */
+  rejections: number;
+  save(): void;
+  /** Whether leaving can no longer lose anything. */
+  isSettled(): boolean;
+  /** Leaves without the question about unsaved edits, as after a delete. */
+  abandon(): void;
+}
+
+export interface Editor<Form extends FieldValues> extends EditorStatus {
+  form: UseFormReturn<Form>;
+}
+
+export function useEditor<Form extends FieldValues>({
+  schema,
+  initial,
+  store,
+  onStored,
+}: EditorOptions<Form>): Editor<Form> {
+  const form = useForm<Form>({
+    defaultValues: initial as DefaultValues<Form>,
+    resolver: yupResolver(schema as AnyObjectSchema) as Resolver<Form>,
+    shouldFocusError: false,
+  });
+  const { isDirty } = useFormState({ control: form.control });
+  const [failure, setFailure] = useState<string>();
+  const [rejections, setRejections] = useState(0);
+  // A ref, since a second tap can come before the next render.
+  const progress = useRef<"editing" | "storing" | "settled">("editing");
+  useEffect(() => (isDirty ? warnBeforeClosing() : undefined), [isDirty]);
+
+  // Mending one field can mend another, as a higher price does a deposit, so all are checked anew.
+  useEffect(() => {
+    if (rejections === 0) return undefined;
+    return form.subscribe({ formState: { values: true }, callback: () => void form.trigger() });
+  }, [form, rejections]);
+
+  function leave(): void {
+    progress.current = "settled";
+    onStored();
+  }
+
+  async function storeOnce(values: Form): Promise<void> {
+    if (progress.current !== "editing") return;
+    progress.current = "storing";
+    setFailure(undefined);
+    try {
+      await store(values);
+    } catch (error) {
+      progress.current = "editing";
+      setFailure(whyNotSaved(error));
+      return;
+    }
+    leave();
+  }
+
+  return {
+    form,
+    dirty: isDirty,
+    failure,
+    rejections,
+    save: () => void form.handleSubmit(storeOnce, () => setRejections((count) => count + 1))(),
+    isSettled: () => progress.current === "settled",
+    abandon: leave,
+  };
+}
+
+/** For `setValue`, so that a value set by a tap counts as an unsaved edit. */
+export const AS_EDIT = { shouldDirty: true };

@@ -1,0 +1,68 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs";
+import { BlurView } from "expo-blur";
+import type { ReactElement } from "react";
+import { Platform, StyleSheet, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Icon, type IconName } from "@/components/Icon";
+import { inter, size, space } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+import { CalendarScreen } from "@/screens/calendar/CalendarScreen";
+import { ClientsScreen } from "@/screens/clients/ClientsScreen";
+import { ShootsScreen } from "@/screens/shoots/ShootsScreen";
+import { TodayScreen } from "@/screens/today/TodayScreen";
+
+import type { TabRoutes } from "./routes";
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const BLURRED = Platform.OS === "ios";
+
+function withIcon(name: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused }) => <Icon name={name} size={23} color={focused ? "link" : "quiet"} />,
+  };
+}
+
+export function BottomTabs(): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: palette.link,
+        tabBarInactiveTintColor: palette.quiet,
+        tabBarLabelPosition: "below-icon",
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [
+          styles.bar,
+          {
+            height: size.tabBar + insets.bottom,
+            paddingHorizontal: Math.max((width - size.readableWidth) / 2, insets.left),
+            backgroundColor: BLURRED ? "transparent" : palette.card,
+          },
+        ],
+        tabBarBackground: () =>
+          BLURRED ? (
+            <BlurView intensity={100} tint="systemChromeMaterial" style={StyleSheet.absoluteFill} />
+          ) : null,
+      }}
+    >
+      <Tabs.Screen name="Today" component={TodayScreen} options={withIcon("sunny")} />
+      <Tabs.Screen name="Calendar" component={CalendarScreen} options={withIcon("calendar")} />
+      <Tabs.Screen name="Shoots" component={ShootsScreen} options={withIcon("camera")} />
+      <Tabs.Screen name="Clients" component={ClientsScreen} options={withIcon("people")} />
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: "absolute", borderTopWidth: 0, elevation: 0, paddingTop: space.xs / 2 },
+  label: { fontFamily: inter.semibold, fontSize: 11, lineHeight: 14 },
+});

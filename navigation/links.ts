@@ -1,0 +1,23 @@
+import type { LinkingOptions } from "@react-navigation/native";
+import { createURL } from "expo-linking";
+
+import type { AppRoutes } from "./routes";
+
+export const links: LinkingOptions<AppRoutes> = {
+  prefixes: [createURL("/"), "shutterday://"],
+  config: {
+    // Puts the tabs under any page that a link opens, so that it has a way back.
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: {
+        screens: { Today: "today", Calendar: "calendar", Shoots: "shoots", Clients: "clients" },
+      },
+      NewShoot: "shoots/new",
+      Shoot: "shoots/:id",
+      EditShoot: "shoots/:id/edit",
+      NewClient: "clients/new",
+      Client: "clients/:id",
+      EditClient: "clients/:id/edit",
+    },
+  },
+};

@@ -1,0 +1,22 @@
+import { defineConfig } from "@playwright/test";
+
+import { chromiumOptions } from "./dev/chromium";
+
+export default defineConfig({
+  testDir: "e2e",
+  globalSetup: "./e2e/support/serve.ts",
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: "100%",
+  reporter: "list",
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  use: {
+    launchOptions: chromiumOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    timezoneId: "Europe/Stockholm",
+    actionTimeout: 10_000,
+    screenshot: "only-on-failure",
+  },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+
+import { PhoneWarning } from "@/components/clients/PhoneWarning";
+import { TextField } from "@/components/form/TextField";
+import { FormPage } from "@/components/page/FormPage";
+import { GonePage } from "@/components/page/GonePage";
+import { addClient, changeClient } from "@/domain/clients/clientEdits";
+import { clientFormSchema, clientToForm } from "@/domain/clients/clientForm";
+import { useEditor } from "@/hooks/useEditor";
+import { useOpening } from "@/hooks/useOpening";
+import { useStudio } from "@/hooks/usePlanner";
+import type { RouteProps } from "@/navigation/routes";
+import { newId } from "@/services/ids";
+import { commit } from "@/store/perform";
+
+const AS_TYPED = { autoCapitalize: "none", autoCorrect: false } as const;
+
+export function ClientEditorScreen({
+  navigation,
+  route,
+}: RouteProps<"NewClient" | "EditClient">): ReactElement {
+  const studio = useStudio();
+  const id = useOpening(() => route.params?.id ?? newId());
+  const opened = useOpening(() => studio.client.get(id));
+  const editor = useEditor({
+    schema: clientFormSchema,
+    initial: clientToForm(opened),
+    store: (form) => commit(opened ? changeClient(opened, form) : addClient(id, form)),
+    onStored: () => (opened ? navigation.goBack() : navigation.replace("Client", { id })),
+  });
+  const { control } = editor.form;
+  if (route.name === "EditClient" && !opened) return <GonePage thing="client" />;
+
+  return (
+    <FormPage title={opened ? "Edit client" : "New client"} editor={editor}>
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus={!opened}
+      />
+      <TextField control={control} name="phone" label="Phone" inputMode="tel" />
+      <PhoneWarning control={control} clientId={id} />
+      <TextField control={control} name="email" label="E-mail" inputMode="email" {...AS_TYPED} />
+      <TextField
+        control={control}
+        name="social"
+        label="Social handle"
+        placeholder="@name"
+        {...AS_TYPED}
+      />
+      <TextField control={control} name="notes" label="Notes" multiline />
+    </FormPage>
+  );
+}

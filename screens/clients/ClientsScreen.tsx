@@ -1,0 +1,58 @@
+import { type ReactElement, useDeferredValue, useState } from "react";
+
+import { ClientRow } from "@/components/clients/ClientRow";
+import { NothingHere } from "@/components/NothingHere";
+import { ListPage } from "@/components/page/ListPage";
+import { TabHeader } from "@/components/page/TabHeader";
+import { AddButton } from "@/components/RoundButton";
+import { SearchBox } from "@/components/SearchBox";
+import { findClients, letterOf } from "@/domain/clients/clientList";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useStudio } from "@/hooks/usePlanner";
+
+export function ClientsScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const [typed, setTyped] = useState("");
+  const query = useDeferredValue(typed).trim();
+  const clients = findClients(useStudio(), query);
+  const add = (): void => navigation.navigate("NewClient");
+  const open = (id: string): void => navigation.navigate("Client", { id });
+
+  return (
+    <ListPage
+      header={
+        <>
+          <TabHeader title="Clients">
+            <AddButton label="New client" onPress={add} />
+          </TabHeader>
+          <SearchBox
+            label="Search clients"
+            placeholder="Name, phone or e-mail"
+            value={typed}
+            onChangeText={setTyped}
+          />
+        </>
+      }
+      items={clients}
+      resetKey={query}
+      headingOf={(client) => letterOf(client.name)}
+      renderRow={(client) => <ClientRow client={client} onOpen={open} />}
+      empty={
+        query ? (
+          <NothingHere
+            icon="search"
+            title="No clients found"
+            sentence="Try a name, a phone number or an e-mail address."
+          />
+        ) : (
+          <NothingHere
+            icon="people"
+            title="No clients yet"
+            sentence="Add the people you photograph."
+            action={{ label: "Add client", onPress: add }}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+
+import { GonePage } from "@/components/page/GonePage";
+import { ShootEditor } from "@/components/shootEditor/ShootEditor";
+import { changeShoot, openShoot } from "@/domain/shoots/shootEdits";
+import { statusesAfter } from "@/domain/shoots/status";
+import { useFormats } from "@/hooks/useFormats";
+import { useOpening } from "@/hooks/useOpening";
+import { useStudio } from "@/hooks/usePlanner";
+import type { RouteProps } from "@/navigation/routes";
+
+export function EditShootScreen({ navigation, route }: RouteProps<"EditShoot">): ReactElement {
+  const studio = useStudio();
+  const formats = useFormats();
+  const opened = useOpening(() => openShoot(studio, route.params.id, formats));
+  if (!opened) return <GonePage thing="shoot" />;
+
+  return (
+    <ShootEditor
+      title="Edit shoot"
+      shootId={opened.shoot.id}
+      initial={opened.form}
+      statuses={statusesAfter(opened.shoot.status)}
+      toEdit={(form, currency) => changeShoot(opened, form, currency)}
+      onStored={navigation.goBack}
+    />
+  );
+}

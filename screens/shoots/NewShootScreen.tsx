@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+
+import { ShootEditor } from "@/components/shootEditor/ShootEditor";
+import { firstFreeHour } from "@/domain/shoots/schedule";
+import { bookShoot } from "@/domain/shoots/shootEdits";
+import { blankShootForm, copyToForm } from "@/domain/shoots/shootForm";
+import { statusesAfter } from "@/domain/shoots/status";
+import { clockAt, dayAt, isDay } from "@/domain/time";
+import { useFormats } from "@/hooks/useFormats";
+import { useOpening } from "@/hooks/useOpening";
+import { useStudio } from "@/hooks/usePlanner";
+import type { RouteProps } from "@/navigation/routes";
+import { newId } from "@/services/ids";
+
+export function NewShootScreen({
+  navigation,
+  route: { params },
+}: RouteProps<"NewShoot">): ReactElement {
+  const studio = useStudio();
+  const formats = useFormats();
+  const id = useOpening(newId);
+  const initial = useOpening(() => {
+    const original = studio.shoot.get(params?.copyOf);
+    if (original) return copyToForm(studio, original, formats, newId);
+    const now = new Date();
+    const date = isDay(params?.date) ? params.date : dayAt(now);
+    const hour = firstFreeHour(studio, date, date === dayAt(now) ? clockAt(now) : undefined);
+    return blankShootForm(studio, {
+      clientId: studio.client.get(params?.clientId)?.id ?? "",
+      date,
+      slots: [{ id: newId(), ...hour, label: "" }],
+    });
+  });
+
+  return (
+    <ShootEditor
+      title="New shoot"
+      shootId={id}
+      initial={initial}
+      statuses={statusesAfter(undefined)}
+      toEdit={(form, currency) => bookShoot(id, form, currency)}
+      onStored={() => navigation.replace("Shoot", { id })}
+    />
+  );
+}

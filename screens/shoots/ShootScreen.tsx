@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+
+import { LinkButton } from "@/components/LinkButton";
+import { GonePage } from "@/components/page/GonePage";
+import { ScrollPage } from "@/components/page/ScrollPage";
+import { TopBar } from "@/components/page/TopBar";
+import { ShootDetails } from "@/components/shoots/ShootDetails";
+import { useStudio } from "@/hooks/usePlanner";
+import type { RouteProps } from "@/navigation/routes";
+
+export function ShootScreen({ navigation, route }: RouteProps<"Shoot">): ReactElement {
+  const shoot = useStudio().shoot.get(route.params.id);
+  if (!shoot) return <GonePage thing="shoot" />;
+
+  return (
+    <ScrollPage
+      header={
+        <TopBar title="Shoot">
+          <LinkButton
+            label="Edit"
+            onPress={() => navigation.navigate("EditShoot", { id: shoot.id })}
+          />
+        </TopBar>
+      }
+    >
+      <ShootDetails shoot={shoot} onDeleted={navigation.goBack} />
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,31 @@
+import { deleteClient } from "@/domain/clients/clientEdits";
+import type { Client } from "@/domain/records";
+import { shootsOfClient } from "@/domain/shoots/shootList";
+import { counted } from "@/utils/text";
+
+import { perform } from "./perform";
+import { planner } from "./planner";
+import { ask } from "./questions";
+
+/** Asks first, and what is to become of the shoots. Resolves with whether the client is gone. */
+export async function askAndDeleteClient(client: Client): Promise<boolean> {
+  const shoots = shootsOfClient(planner.state.getState().studio, client.id);
+  const title = `Delete ${client.name}?`;
+  const answer =
+    shoots.length === 0
+      ? await ask({
+          title,
+          message: "This client has no shoots.",
+          answers: [{ label: "Delete", destroys: true }],
+        })
+      : await ask({
+          title,
+          message: `This client has ${counted(shoots.length, "shoot")}. Shoots that you keep will show “Deleted client”.`,
+          answers: [{ label: "Keep shoots" }, { label: "Delete shoots too", destroys: true }],
+        });
+  if (!answer) return false;
+  return perform(
+    deleteClient(client, { withShoots: answer === "Delete shoots too" }),
+    "Client deleted",
+  );
+}

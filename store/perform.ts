@@ -1,0 +1,30 @@
+import { type Edit, Refusal } from "@/domain/edits";
+
+import { planner } from "./planner";
+import { showToast } from "./toasts";
+
+export function whyNotSaved(error: unknown): string {
+  return error instanceof Refusal
+    ? error.message
+    : "That could not be saved. Check that the device has free space, then try again.";
+}
+
+/**
+ * Stores an edit, and throws if that fails. Given a confirmation, it shows it with Undo.
+ * For forms, which show a failure themselves, beside what was typed.
+ */
+export async function commit(edit: Edit, confirmation?: string): Promise<void> {
+  const undo = await planner.apply(edit);
+  if (confirmation) showToast(confirmation, { label: "Undo", run: () => void perform(undo) });
+}
+
+/** The same for a single tap: a failure becomes a toast. Resolves with whether it was stored. */
+export async function perform(edit: Edit, confirmation?: string): Promise<boolean> {
+  try {
+    await commit(edit, confirmation);
+    return true;
+  } catch (error) {
+    showToast(whyNotSaved(error));
+    return false;
+  }
+}

@@ -1,0 +1,37 @@
+/** Items without a key are left out. Hermes has no `Map.groupBy`. */
+export function groupBy<Item, Key>(
+  items: Iterable<Item>,
+  keyOf: (item: Item) => Key | undefined,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (key === undefined) continue;
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** A sorted copy. Items with equal keys keep their order. */
+export function sortedBy<Item>(
+  items: Iterable<Item>,
+  keyOf: (item: Item) => string | number,
+): Item[] {
+  return Array.from(items, (item) => ({ item, key: keyOf(item) }))
+    .sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0))
+    .map(({ item }) => item);
+}
+
+/** Remembers a result for as long as the immutable object that it came from lives. */
+export function oncePer<Source extends object, Result>(
+  work: (source: Source) => Result,
+): (source: Source) => Result {
+  const results = new WeakMap<Source, Result>();
+  return (source) => {
+    let result = results.get(source);
+    if (result === undefined) results.set(source, (result = work(source)));
+    return result;
+  };
+}

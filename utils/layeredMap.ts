@@ -1,0 +1,40 @@
+const FLATTEN_AT = 500;
+
+/**
+ * An immutable map whose cost of change does not grow with its size: recent changes lie in a small
+ * layer over a large base that all versions share.
+ */
+export class LayeredMap<Value> {
+  constructor(
+    private readonly base: ReadonlyMap<string, Value> = new Map(),
+    private readonly recent: ReadonlyMap<string, Value | undefined> = new Map(),
+  ) {}
+
+  get(key: string): Value | undefined {
+    return this.recent.has(key) ? this.recent.get(key) : this.base.get(key);
+  }
+
+  values(): Value[] {
+    const all = this.recent.size > 0 ? flattened(this.base, this.recent) : this.base;
+    return Array.from(all.values());
+  }
+
+  /** An undefined value removes its key. */
+  with(changes: ReadonlyMap<string, Value | undefined>): LayeredMap<Value> {
+    if (this.recent.size + changes.size > FLATTEN_AT) {
+      return new LayeredMap(flattened(this.base, this.recent, changes));
+    }
+    return new LayeredMap(this.base, new Map([...this.recent, ...changes]));
+  }
+}
+
+function flattened<Value>(
+  base: ReadonlyMap<string, Value>,
+  ...layers: ReadonlyMap<string, Value | undefined>[]
+): Map<string, Value> {
+  const all = new Map(base);
+  for (const layer of layers) {
+    layer.forEach((value, key) => (value === undefined ? all.delete(key) : all.set(key, value)));
+  }
+  return all;
+}
