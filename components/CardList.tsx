@@ -8,6 +8,7 @@ import { usePalette } from "@/hooks/usePalette";
 
 import { Divider } from "./Card";
 import { LIST_KEYBOARD_DISMISSAL } from "./keyboard";
+import { ListCell } from "./ListCell";
 import { columnStyle } from "./page/PageFrame";
 import { SectionHeading } from "./Section";
 import { Stack } from "./Stack";
@@ -30,7 +31,7 @@ export interface CardListProps<Item> {
 const FREE_POSITION = { disabled: true };
 
 /** A virtualised list, drawn as cards of rows under headings. */
-export function CardList<Item extends { id: string }>({
+export function CardList<Item>({
   items,
   renderRow,
   headingOf,
@@ -66,12 +67,13 @@ export function CardList<Item extends { id: string }>({
     );
   }
 
+  // Rows are keyed by position, so that a new one is read out in its place and not last.
   return (
     <FlashList
       ref={list}
       data={items}
-      keyExtractor={(item) => item.id}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <Stack gap="snug" style={[columnStyle, Boolean(intro) && styles.lastCell]}>
           {intro}

@@ -12,11 +12,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { radius, size, space } from "@/constants/theme";
+import { useFadeIn } from "@/hooks/useFadeIn";
 import { usePalette } from "@/hooks/usePalette";
 
 import { AboveKeyboard } from "./keyboard";
 import { Overlay } from "./Overlay";
 import { RoundButton } from "./RoundButton";
+import { Scrim } from "./Scrim";
 import { Inline, Stack } from "./Stack";
 import { Caption, Txt } from "./Txt";
 
@@ -66,16 +68,12 @@ function Panel({ title, subtitle, accessory, tall, onClose, children }: SheetPro
     },
   });
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
-  const fading = useAnimatedStyle(() => ({ opacity: 1 - drop.get() / (height / 2) }));
+  const fading = useFadeIn();
 
   return (
     <>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fading]}>
-        <View
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onClose()}
-          style={[styles.fill, { backgroundColor: palette.scrim }]}
-        />
+        <Scrim onTap={onClose} />
       </Animated.View>
       <AboveKeyboard style={[styles.stage, { paddingTop: insets.top + space.md }]}>
         <Animated.View
@@ -124,7 +122,6 @@ function Panel({ title, subtitle, accessory, tall, onClose, children }: SheetPro
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   stage: { flex: 1, justifyContent: "flex-end", alignItems: "center", pointerEvents: "box-none" },
   panel: {
     width: "100%",

@@ -106,6 +106,9 @@ export const palettes: Record<Scheme, Palette> = {
   },
 };
 
+export const oppositeOf = ({ scheme }: Palette): Palette =>
+  palettes[scheme === "dark" ? "light" : "dark"];
+
 export const space = { xs: 4, sm: 8, snug: 12, md: 16, gutter: 20, lg: 24, xl: 32 } as const;
 
 export const radius = { cell: 8, well: 10, input: 12, card: 18, sheet: 20, pill: 999 } as const;

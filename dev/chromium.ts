@@ -7,9 +7,10 @@ const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 /** How the tests and the benchmark start the machine's own Chromium. */
 export function chromiumOptions(): LaunchOptions {
-  const { CHROMIUM_PATH, PATH = "" } = process.env;
-  const onPath = PATH.split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)));
-  const executablePath = (CHROMIUM_PATH ? [CHROMIUM_PATH] : onPath).find(existsSync);
+  const chosen: string | undefined = process.env.CHROMIUM_PATH;
+  const folders: string[] = process.env.PATH?.split(delimiter) ?? [];
+  const onPath = folders.flatMap((folder) => NAMES.map((name) => join(folder, name)));
+  const executablePath = (chosen ? [chosen] : onPath).find(existsSync);
   if (!executablePath) {
     throw new Error("Chromium was not found. Install it, or set CHROMIUM_PATH to its program.");
   }

@@ -8,7 +8,7 @@ export interface Question<Label extends string = string> {
   decline?: string;
 }
 
-interface OpenQuestion extends Question {
+export interface OpenQuestion extends Question {
   answer(label: string | undefined): void;
 }
 

@@ -1,48 +1,53 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { Dialog } from "react-native-paper";
+import Animated from "react-native-reanimated";
 import { useStore } from "zustand";
 
-import { radius, space } from "@/constants/theme";
-import { questions } from "@/store/questions";
+import { space } from "@/constants/theme";
+import { useFadeIn } from "@/hooks/useFadeIn";
+import { type OpenQuestion, questions } from "@/store/questions";
 
+import { Card } from "../Card";
 import { Overlay } from "../Overlay";
 import { Pill } from "../Pill";
+import { Scrim } from "../Scrim";
 import { Txt } from "../Txt";
+
+function Box({ title, message, answers, decline = "Cancel", answer }: OpenQuestion): ReactElement {
+  return (
+    <Animated.View style={[styles.stage, useFadeIn()]}>
+      <Scrim onTap={() => answer(undefined)} />
+      <Card style={styles.box}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <Txt role="heading" variant="heading">
+            {title}
+          </Txt>
+          <Txt color="quiet" style={styles.message}>
+            {message}
+          </Txt>
+          {answers.map((choice) => (
+            <Pill key={choice.label} {...choice} onPress={() => answer(choice.label)} />
+          ))}
+          <Pill label={decline} onPress={() => answer(undefined)} />
+        </ScrollView>
+      </Card>
+    </Animated.View>
+  );
+}
 
 export function QuestionDialog(): ReactElement | null {
   const question = useStore(questions, ({ current }) => current);
   if (!question) return null;
-  const decline = (): void => question.answer(undefined);
   return (
-    <Overlay label={question.title} onDismiss={decline}>
-      <Dialog visible onDismiss={decline} style={styles.dialog}>
-        <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
-          <Txt role="heading" variant="heading">
-            {question.title}
-          </Txt>
-          <Txt color="quiet" style={styles.message}>
-            {question.message}
-          </Txt>
-          {question.answers.map((answer) => (
-            <Pill key={answer.label} {...answer} onPress={() => question.answer(answer.label)} />
-          ))}
-          <Pill label={question.decline ?? "Cancel"} onPress={decline} />
-        </ScrollView>
-      </Dialog>
+    <Overlay label={question.title} onDismiss={() => question.answer(undefined)}>
+      <Box {...question} />
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    alignSelf: "center",
-    width: "88%",
-    maxWidth: 400,
-    maxHeight: "90%",
-    borderRadius: radius.sheet,
-  },
-  scroller: { marginTop: 0 },
-  content: { gap: space.sm, padding: space.lg },
+  stage: { flex: 1, alignItems: "center", justifyContent: "center" },
+  box: { width: "88%", maxWidth: 400, maxHeight: "85%", padding: 0 },
   message: { marginBottom: space.sm },
+  content: { gap: space.sm, padding: space.lg },
 });

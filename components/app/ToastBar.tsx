@@ -1,43 +1,57 @@
 import { type ReactElement, useEffect } from "react";
 import { AccessibilityInfo, StyleSheet } from "react-native";
-import { Snackbar } from "react-native-paper";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
-import { radius, size, space } from "@/constants/theme";
-import { dismissToast, toasts } from "@/store/toasts";
+import { oppositeOf, radius, size, space } from "@/constants/theme";
+import { useFadeIn } from "@/hooks/useFadeIn";
+import { PaletteContext, usePalette } from "@/hooks/usePalette";
+import { dismissToast, type Toast, toasts } from "@/store/toasts";
 
 import { AboveKeyboard } from "../keyboard";
+import { LinkButton } from "../LinkButton";
+import { Txt } from "../Txt";
 
 const SHOWN_FOR = 7000;
 
-export function ToastBar(): ReactElement {
-  const { current: toast, serial } = useStore(toasts);
+function Message({ toast }: { toast: Toast }): ReactElement {
+  const { message, action } = toast;
+  const palette = oppositeOf(usePalette());
+  const marginBottom = useSafeAreaInsets().bottom + size.tabBar + space.sm;
   useEffect(() => {
-    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => dismissToast(toast), SHOWN_FOR);
+    return () => clearTimeout(timer);
   }, [toast]);
 
   return (
+    <Animated.View
+      style={[styles.toast, { backgroundColor: palette.card, marginBottom }, useFadeIn()]}
+    >
+      <PaletteContext value={palette}>
+        <Txt variant="caption" fill style={styles.message}>
+          {message}
+        </Txt>
+        {action && (
+          <LinkButton
+            label={action.label}
+            onPress={() => {
+              dismissToast(toast);
+              action.run();
+            }}
+          />
+        )}
+      </PaletteContext>
+    </Animated.View>
+  );
+}
+
+export function ToastBar(): ReactElement {
+  const { current, serial } = useStore(toasts);
+  return (
     <AboveKeyboard role="status" style={styles.stage}>
-      {toast && (
-        <Snackbar
-          key={serial}
-          visible
-          elevation={0}
-          duration={SHOWN_FOR}
-          onDismiss={() => dismissToast(toast)}
-          action={
-            toast.action && {
-              label: toast.action.label,
-              onPress: toast.action.run,
-              contentStyle: styles.action,
-            }
-          }
-          wrapperStyle={styles.wrapper}
-          style={styles.toast}
-        >
-          {toast.message}
-        </Snackbar>
-      )}
+      {current && <Message key={serial} toast={current} />}
     </AboveKeyboard>
   );
 }
@@ -47,9 +61,17 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     justifyContent: "flex-end",
     alignItems: "center",
+    paddingHorizontal: space.gutter,
     pointerEvents: "box-none",
   },
-  wrapper: { position: "relative", maxWidth: size.sheetWidth, marginBottom: size.tabBar },
-  toast: { borderRadius: radius.input, marginHorizontal: space.gutter },
-  action: { minHeight: size.target },
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    width: "100%",
+    maxWidth: size.sheetWidth,
+    paddingHorizontal: space.md,
+    borderRadius: radius.input,
+  },
+  message: { paddingVertical: 14 },
 });

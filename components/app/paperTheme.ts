@@ -1,6 +1,6 @@
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
 
-import { inter, type Palette, palettes } from "@/constants/theme";
+import { inter, oppositeOf, type Palette } from "@/constants/theme";
 
 const fonts = configureFonts({
   config: { fontFamily: inter.regular, fontWeight: "400", letterSpacing: 0 },
@@ -9,7 +9,7 @@ const fonts = configureFonts({
 /** Every Material role is set, so that none of Paper's purple can show. */
 export function paperThemeFor(palette: Palette): MD3Theme {
   const isDark = palette.scheme === "dark";
-  const opposite = palettes[isDark ? "light" : "dark"];
+  const opposite = oppositeOf(palette);
   const { card, ink, link, quiet, well } = palette;
   return {
     ...(isDark ? MD3DarkTheme : MD3LightTheme),

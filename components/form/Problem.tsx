@@ -1,4 +1,4 @@
-import { type ComponentRef, createContext, type ReactElement, use } from "react";
+import { type ComponentRef, createContext, type ReactElement, use, useEffect, useRef } from "react";
 import { View } from "react-native";
 
 import { Caption } from "../Txt";
@@ -10,15 +10,17 @@ export const ShownProblems = createContext<Set<ProblemView> | undefined>(undefin
 
 export function Problem({ message }: { message: string | undefined }): ReactElement | null {
   const shown = use(ShownProblems);
+  const view = useRef<ProblemView>(null);
+  useEffect(() => {
+    const mounted = view.current;
+    if (!mounted) return undefined;
+    shown?.add(mounted);
+    return () => void shown?.delete(mounted);
+  }, [message, shown]);
   if (!message) return null;
 
-  function enlist(view: ProblemView): () => void {
-    shown?.add(view);
-    return () => void shown?.delete(view);
-  }
-
   return (
-    <View ref={enlist} collapsable={false} role="alert" aria-live="polite">
+    <View ref={view} collapsable={false} role="alert" aria-live="polite">
       <Caption color="error">{message}</Caption>
     </View>
   );

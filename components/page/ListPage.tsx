@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { CardList, type CardListProps } from "../CardList";
 import { PageFrame } from "./PageFrame";
 
-export function ListPage<Item extends { id: string }>({
+export function ListPage<Item>({
   header,
   ...list
 }: CardListProps<Item> & { header: ReactNode }): ReactElement {

@@ -4,6 +4,7 @@ require("@shopify/flash-list/jestSetup");
 
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: () => require("./sqlite").openSqlite() }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-linking", () => ({ createURL: (path) => `shutterday:/${path}` }));
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "en-GB", currencySymbol: "£" }],
   getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],

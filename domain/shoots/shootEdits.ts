@@ -1,12 +1,6 @@
-import {
-  type Change,
-  create,
-  type Edit,
-  type EditContext,
-  Refusal,
-  saveFields,
-  update,
-} from "../edits";
+import { differences, sameJson } from "@/utils/json";
+
+import { type Change, create, type Edit, type EditContext, Refusal, update } from "../edits";
 import type { Formats } from "../formats";
 import { typedMoney } from "../inputRules";
 import { paymentsOf } from "../payments/balance";
@@ -86,11 +80,14 @@ export function bookShoot(id: string, form: ShootForm, currency: string): Edit {
 
 export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: string): Edit {
   return (studio, context) => {
+    if (sameJson(opened.form, form)) return [];
     const { shoot, payments } = opened;
     const { fields, companions } = readForm(studio, form, currency, context);
+    const changed = differences(shootFromForm(opened.form, currency), fields);
     return [
       ...companions,
-      checked(saveFields<Shoot>(shoot, shootFromForm(opened.form, currency), fields)),
+      // Revived for any change, since even a payment is lost with its shoot.
+      checked(update<Shoot>(shoot, { ...changed, deleted: false })),
       ...adjustPaid(
         { id: shoot.id, date: form.date },
         payments,

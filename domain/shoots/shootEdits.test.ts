@@ -1,0 +1,142 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { deviceWith } from "@/dev/testing/device";
+import {
+  client,
+  formats,
+  payment,
+  record,
+  shoot,
+  slots,
+  studioOf,
+  TODAY,
+} from "@/dev/testing/records";
+
+import { remove, update } from "../edits";
+import { paymentsOf } from "../payments/balance";
+import { recordPayment } from "../payments/paymentEdits";
+import { bookShoot, changeShoot, moveToStatus, openShoot } from "./shootEdits";
+import { shootFormSchema, shootToForm } from "./shootForm";
+import { listTypes, typeOf } from "./shootTypes";
+
+const mara = client("Mara Lind");
+const booked = shoot(mara, { price: 800, deposit: 200 });
+const form = (fields) => ({ ...shootToForm(studioOf(), booked, formats), ...fields });
+const paid = (device, id = booked.id) =>
+  paymentsOf(device.studio(), id).map(({ amount, date }) => `${amount} ${date}`);
+
+/** Opens the editor now, and gives the function that saves it later. */
+function openEditor(device) {
+  const opened = openShoot(device.studio(), booked.id, formats);
+  return (fields) => device.apply(changeShoot(opened, { ...opened.form, ...fields }, "£"));
+}
+
+for (const [fields, message] of [
+  [{ clientId: "" }, /Choose a client/],
+  [{ deposit: "800.01" }, /more than the price/],
+  [{ price: "10,000,001" }, /at most 10,000,000/],
+  [{ travelMinutes: "-5" }, /whole minutes/],
+  [{ slots: [] }, /at least one/],
+  [{ slots: [{ id: "a", start: "11:00", end: "11:00", label: "" }] }, /after the start/],
+]) {
+  test(`${JSON.stringify(fields)} is turned down`, () =>
+    assert.rejects(shootFormSchema("£").validate(form(fields)), message));
+}
+
+test("a shoot takes 20 slots and no more", () => {
+  const minutes = (count) =>
+    Array.from({ length: count }, (_, at) => ({
+      id: "s",
+      start: `10:${10 + at}`,
+      end: `10:${11 + at}`,
+      label: "",
+    }));
+  assert.deepEqual(
+    [20, 21].map((count) => shootFormSchema("£").isValidSync(form({ slots: minutes(count) }))),
+    [true, false],
+  );
+});
+
+test("an amount paid is dated the earlier of today and the shoot's day", async () => {
+  const device = await deviceWith([mara]);
+  await device.apply(bookShoot("past", form({ date: "2027-03-01", paid: "50" }), "£"));
+  await device.apply(bookShoot("future", form({ date: "2027-09-01", paid: "60" }), "£"));
+  assert.deepEqual(
+    [paid(device, "past"), paid(device, "future")],
+    [["50 2027-03-01"], [`60 ${TODAY}`]],
+  );
+});
+
+test("lowering the amount paid corrects the newest payments, and spares one that came meanwhile", async () => {
+  const device = await deviceWith([
+    booked,
+    payment(booked, 200, { date: "2027-01-01" }),
+    payment(booked, 100, { date: "2027-02-01" }),
+  ]);
+  const save = openEditor(device);
+  await device.apply(recordPayment("meanwhile", booked.id, 4000));
+  await save({ paid: "150.50" });
+  assert.deepEqual(paid(device), ["150.5 2027-01-01", `40 ${TODAY}`]);
+});
+
+test("an editor stores only what was changed, and keeps fields that it does not know", async () => {
+  const device = await deviceWith([
+    { ...booked, mood: "airy", slots: [{ ...slots("10:00-11:00")[0], lens: 85 }] },
+  ]);
+  const save = openEditor(device);
+  await device.apply(() => [update(booked, { price: 950 })]);
+  await save({ location: "Pier 4" });
+  const stored = (await device.restart()).studio().shoot.get(booked.id);
+  assert.deepEqual(
+    [stored.price, stored.location, stored.mood, stored.slots[0].lens],
+    [950, "Pier 4", "airy", 85],
+  );
+});
+
+test("two edits that are each fine can't together put the deposit above the price", async () => {
+  const device = await deviceWith([booked]);
+  const save = openEditor(device);
+  await device.apply(() => [update(booked, { price: 300 })]);
+  await assert.rejects(save({ deposit: "500", paid: "10" }), /changed elsewhere/);
+  assert.deepEqual(paid(device), []);
+});
+
+for (const fields of [{ location: "Pier 4" }, { paid: "10" }]) {
+  test(`saving ${Object.keys(fields)} revives a shoot that was deleted meanwhile`, async () => {
+    const device = await deviceWith([booked]);
+    const save = openEditor(device);
+    await device.apply(() => [remove(booked)]);
+    await save(fields);
+    assert.ok(device.studio().shoot.get(booked.id));
+  });
+}
+
+test("a completed shoot can't be cancelled, even from a stale screen", async () => {
+  const device = await deviceWith([booked]);
+  await device.apply(moveToStatus(booked, "completed"));
+  await assert.rejects(device.apply(moveToStatus(booked, "cancelled")), /now completed/);
+});
+
+test("adding a type whose name exists selects that type", async () => {
+  const device = await deviceWith([mara]);
+  await device.apply(bookShoot("new", form({ newTypeName: " WEDDING " }), "£"));
+  assert.equal(device.studio().shoot.get("new").typeId, "type-wedding");
+  assert.equal(listTypes(device.studio()).length, 4);
+});
+
+test("one type added on two devices shows as one", () => {
+  const twins = ["Newborn", "newborn "].map((name) => record("shootType", { name }));
+  const studio = studioOf(...twins);
+  assert.equal(listTypes(studio).length, 5);
+  assert.equal(typeOf(studio, { typeId: twins[0].id }), typeOf(studio, { typeId: twins[1].id }));
+  assert.equal(typeOf(studio, { typeId: "missing" }).name, "Other");
+});
+
+test("the first price stores the currency, and later ones leave it", async () => {
+  const device = await deviceWith([mara]);
+  await device.apply(bookShoot("free", form({ price: "", deposit: "" }), "€"));
+  await device.apply(bookShoot("first", form({}), "kr"));
+  await device.apply(bookShoot("second", form({}), "$"));
+  assert.equal((await device.restart()).state.getState().settings.currency, "kr");
+});

@@ -1,0 +1,83 @@
+import "fake-indexeddb/auto";
+
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { describe, test } from "node:test";
+
+import { openDB } from "idb";
+
+import { openSqlite } from "@/dev/testing/sqlite";
+
+import { createIndexedDbStorage } from "./indexedDbStorage";
+import { NewerFormatError, STORAGE_FORMAT } from "./recordStorage";
+import { createSqliteStorage } from "./sqliteStorage";
+
+const noOtherTabs = { postMessage() {} };
+const row = (id, changed = true) => ({ id, body: JSON.stringify({ id }), changed });
+
+for (const [name, create] of Object.entries({
+  SQLite: () => createSqliteStorage(openSqlite),
+  IndexedDB: () => createIndexedDbStorage(randomUUID(), noOtherTabs),
+})) {
+  describe(name, () => {
+    test("rows come back as they were written, whatever their ids hold", async () => {
+      const storage = create();
+      const rows = [
+        row("plain"),
+        row("'; DROP TABLE records; --", false),
+        row("nul\0"),
+        row("half \ud83d"),
+        row("007"),
+      ];
+      await storage.transact((transaction) => transaction.write(rows));
+      for (const written of rows) {
+        assert.deepEqual(
+          await storage.transact((transaction) => transaction.read([written.id, "absent"])),
+          [written],
+        );
+      }
+    });
+
+    test("a failed transaction stores nothing, and takes no other with it", async () => {
+      const storage = create();
+      const failing = storage.transact(async (transaction) => {
+        await transaction.write([row("lost")]);
+        throw new Error("Full");
+      });
+      const other = storage.transact((transaction) => transaction.write([row("kept")]));
+      await assert.rejects(failing, /Full/);
+      await other;
+      assert.deepEqual(await storage.readBodies(), [row("kept").body]);
+    });
+  });
+}
+
+test("3 MB of notes are all there when the SQLite file is opened again", async (context) => {
+  const folder = mkdtempSync(join(tmpdir(), "shutterday-"));
+  context.after(() => rmSync(folder, { recursive: true }));
+  const rows = Array.from({ length: 30 }, (_, id) => ({
+    ...row(String(id)),
+    body: JSON.stringify("åb📷\n".repeat(20_000)),
+  }));
+  const first = await openSqlite(join(folder, "records.db"));
+  await createSqliteStorage(async () => first).transact((transaction) => transaction.write(rows));
+  first.close();
+  const bodies = await createSqliteStorage(() =>
+    openSqlite(join(folder, "records.db")),
+  ).readBodies();
+  assert.deepEqual(
+    bodies,
+    rows.map(({ body }) => body),
+  );
+});
+
+test("a database of a newer format is refused", async () => {
+  const sqlite = await openSqlite();
+  await sqlite.execAsync(`PRAGMA user_version = ${STORAGE_FORMAT + 1}`);
+  await assert.rejects(createSqliteStorage(async () => sqlite).readBodies(), NewerFormatError);
+  (await openDB("newer", STORAGE_FORMAT + 1)).close();
+  await assert.rejects(createIndexedDbStorage("newer", noOtherTabs).readBodies(), NewerFormatError);
+});
