@@ -41,7 +41,7 @@ export function IconRow({
         <Txt variant="strong" color={destroys ? "error" : "ink"}>
           {title}
         </Txt>
-        {detail ? <Caption>{detail}</Caption> : null}
+        {detail ? <Caption numberOfLines={3}>{detail}</Caption> : null}
       </Stack>
       {value ? (
         <Txt color="quiet" style={styles.value}>

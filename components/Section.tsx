@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { space } from "@/constants/theme";
 
+import { RowCard } from "./Card";
 import { Stack } from "./Stack";
 import { Txt } from "./Txt";
 
@@ -20,6 +21,22 @@ export function Section({ title, children }: { title: string; children: ReactNod
       <SectionHeading title={title} />
       {children}
     </Stack>
+  );
+}
+
+/** A card of rows under a heading, or nothing when there are no rows. */
+export function RowSection({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement | null {
+  if (Children.toArray(children).length === 0) return null;
+  return (
+    <Section title={title}>
+      <RowCard>{children}</RowCard>
+    </Section>
   );
 }
 

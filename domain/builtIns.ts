@@ -1,4 +1,4 @@
-import { DAWN_OF_TIME, type KnownRecord, type ShootType } from "./records";
+import { type ChecklistTemplate, DAWN_OF_TIME, type KnownRecord, type ShootType } from "./records";
 
 // Fixed ids and the oldest stamp: a new device neither doubles these nor resets a changed one.
 const untouched = { updatedAt: DAWN_OF_TIME, deleted: false };
@@ -17,7 +17,18 @@ export const BUILT_IN_TYPES = [
   OTHER_TYPE,
 ];
 
+function starter(id: string, title: string): ChecklistTemplate {
+  return { kind: "checklistTemplate", id, ...untouched, title, items: [] };
+}
+
+const STARTER_CHECKLISTS = [
+  starter("checklist-wedding", "Wedding"),
+  starter("checklist-portrait", "Portrait"),
+  starter("checklist-corporate-event", "Corporate event"),
+  starter("checklist-other", "Other"),
+];
+
 /** Present on every device, and stored only once they are changed. */
 export const BUILT_INS: ReadonlyMap<string, KnownRecord> = new Map(
-  BUILT_IN_TYPES.map((record) => [record.id, record]),
+  [...BUILT_IN_TYPES, ...STARTER_CHECKLISTS].map((record) => [record.id, record]),
 );

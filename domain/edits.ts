@@ -1,6 +1,7 @@
 import { differences, type JsonObject, sameJson } from "@/utils/json";
 
 import { BUILT_INS } from "./builtIns";
+import { newestStamp } from "./checklists/items";
 import type { Content, Envelope, Kind, KnownRecord, RecordOf, Stamp } from "./records";
 import { isReadable } from "./recordShapes";
 import type { Studio } from "./studio";
@@ -45,7 +46,9 @@ export function update<R extends KnownRecord>(
     apply(stored, stamp) {
       // A purge leaves only the envelope, and then the screen's copy is all there is.
       const current = stored?.kind === seen.kind && isReadable(stored) ? (stored as R) : seen;
-      return { ...current, ...(typeof patch === "function" ? patch(current, stamp) : patch) };
+      const fields = typeof patch === "function" ? patch(current, stamp) : patch;
+      if (Object.keys(fields).length === 0) return undefined;
+      return { ...current, deleted: stored?.deleted ?? false, ...fields };
     },
   };
 }
@@ -69,7 +72,7 @@ export function remove({ id }: { id: string }): Change {
 
 /** Never earlier than the version that it replaces, however slow the clock is. */
 function stampAfter(record: Envelope | undefined, earliest: number): Stamp {
-  const last = record ? Date.parse(record.updatedAt) || 0 : 0;
+  const last = record ? Date.parse(newestStamp(record)) || 0 : 0;
   return new Date(Math.max(earliest, last + 1)).toISOString();
 }
 

@@ -1,5 +1,5 @@
 import { type Hundredths, toAmount } from "./money";
-import { type ClockTime, type Day, type Month, noonOf } from "./time";
+import { clockAt, type ClockTime, type Day, dayAt, daysBetween, type Month, noonOf } from "./time";
 
 /** What the device says of how its owner writes numbers and dates. */
 export interface Conventions {
@@ -35,6 +35,8 @@ export interface Formats {
   shortMonth(dayOrMonth: Day | Month): string;
   /** `09:30`, `9:30 AM`. */
   time(time: ClockTime): string;
+  /** An instant on the device's clock: `Today, 09:30`, `12 Jun 2027, 09:30`. */
+  moment(instant: string, today: Day): string;
   /** `09:30–10:30`. */
   timeSpan(span: { start: ClockTime; end: ClockTime }): string;
 }
@@ -45,6 +47,7 @@ const MONTHS =
   "January February March April May June July August September October November December".split(
     " ",
   );
+const NEAR_DAYS = ["Yesterday", "Today", "Tomorrow"];
 const UNBREAKABLE_SPACE = "\u00A0";
 
 const weekdayName = (day: Day): string => WEEKDAYS[noonOf(day).getDay()] ?? "";
@@ -112,6 +115,11 @@ export function createFormats(conventions: Conventions, chosenCurrency?: string)
     month: (month) => `${monthName(month)} ${month.slice(0, 4)}`,
     shortMonth,
     time,
+    moment(instant, today) {
+      const day = dayAt(new Date(instant));
+      const name = NEAR_DAYS[daysBetween(today, day) + 1] ?? withYear(day, shortMonth(day));
+      return `${name}, ${time(clockAt(new Date(instant)))}`;
+    },
     timeSpan: ({ start, end }) => `${time(start)}–${time(end)}`,
   };
 }

@@ -13,15 +13,20 @@ import {
 
 import {
   APPEARANCES,
+  type ChecklistItem,
+  type ChecklistTemplate,
   type Client,
   type Content,
   type Envelope,
   type Kind,
   type KnownRecord,
+  type Note,
   type Payment,
+  type Reminder,
   type Settings,
   type Shoot,
   SHOOT_STATUSES,
+  type ShootChecklist,
   type ShootType,
   type Slot,
 } from "./records";
@@ -39,6 +44,17 @@ const isSlot = shaped<Slot>({
   label: maybeText,
   order: isNumber,
 });
+
+const isItem = shaped<ChecklistItem>({
+  id: isText,
+  text: isText,
+  order: isNumber,
+  done: maybeFlag,
+  updatedAt: maybeText,
+  deleted: maybeFlag,
+});
+
+const isInstant: Check = (value) => typeof value === "string" && !Number.isNaN(Date.parse(value));
 
 const shapes: Record<Kind, Check> = {
   client: shaped<Content<Client>>({
@@ -72,6 +88,20 @@ const shapes: Record<Kind, Check> = {
     method: maybeText,
     note: maybeText,
     createdAt: maybeText,
+  }),
+  checklistTemplate: shaped<Content<ChecklistTemplate>>({ title: isText, items: listOf(isItem) }),
+  shootChecklist: shaped<Content<ShootChecklist>>({
+    shootId: isText,
+    templateId: maybeText,
+    title: isText,
+    items: listOf(isItem),
+  }),
+  note: shaped<Content<Note>>({ title: isText, body: isText, shootId: maybeText }),
+  reminder: shaped<Content<Reminder>>({
+    title: isText,
+    dueAt: isInstant,
+    shootId: maybeText,
+    done: isFlag,
   }),
   settings: shaped<Settings>({
     appearance: optional(oneOf(APPEARANCES)),

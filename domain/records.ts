@@ -70,6 +70,49 @@ export interface Payment extends Envelope {
   createdAt?: Stamp;
 }
 
+export interface ChecklistItem {
+  id: string;
+  text: string;
+  order: number;
+  done?: boolean;
+  /** Where it is absent, the list's stamp applies. */
+  updatedAt?: Stamp;
+  /** A deleted item stays in its list, or a merge would revive it. */
+  deleted?: boolean;
+}
+
+export interface ChecklistTemplate extends Envelope {
+  kind: "checklistTemplate";
+  title: string;
+  items: ChecklistItem[];
+}
+
+export interface ShootChecklist extends Envelope {
+  kind: "shootChecklist";
+  shootId: string;
+  templateId?: string;
+  title: string;
+  items: ChecklistItem[];
+}
+
+export type Checklist = ChecklistTemplate | ShootChecklist;
+
+export interface Note extends Envelope {
+  kind: "note";
+  title: string;
+  body: string;
+  shootId?: string;
+}
+
+export interface Reminder extends Envelope {
+  kind: "reminder";
+  title: string;
+  /** An instant, unlike a shoot's times. */
+  dueAt: string;
+  shootId?: string;
+  done: boolean;
+}
+
 export const APPEARANCES = ["system", "light", "dark"] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
@@ -85,7 +128,16 @@ export interface SettingRecord extends Envelope, Partial<Settings> {
   kind: "settings";
 }
 
-export type KnownRecord = Client | ShootType | Shoot | Payment | SettingRecord;
+export type KnownRecord =
+  | Client
+  | ShootType
+  | Shoot
+  | Payment
+  | ChecklistTemplate
+  | ShootChecklist
+  | Note
+  | Reminder
+  | SettingRecord;
 export type Kind = KnownRecord["kind"];
 export type RecordOf<K extends Kind> = Extract<KnownRecord, { kind: K }>;
 

@@ -1,4 +1,5 @@
 import { type Change, create } from "./edits";
+import { lengthProblem, textRule } from "./inputRules";
 import type { Settings } from "./records";
 import type { Studio } from "./studio";
 
@@ -7,6 +8,14 @@ export const DEFAULT_SETTINGS: Settings = {
   currency: undefined,
   defaultTravelMinutes: 0,
 } satisfies Record<keyof Settings, unknown>;
+
+const LONGEST_SYMBOL = 5;
+
+export const currencyRule = textRule((symbol) =>
+  !symbol || /\d|^[.,-]/.test(symbol)
+    ? "Enter a symbol such as $, € or kr."
+    : lengthProblem(symbol, LONGEST_SYMBOL),
+);
 
 const settingId = (name: string): string => `settings-${name}`;
 

@@ -1,5 +1,6 @@
 import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
 import { endOfMonth } from "date-fns/endOfMonth";
 
@@ -34,6 +35,13 @@ export function noonOf(day: Day): Date {
   return new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8)), 12);
 }
 
+/** The instant at which the device's clock shows this day and time. */
+export function instantOf(day: Day, time: ClockTime): Date {
+  const instant = noonOf(day);
+  instant.setHours(0, toMinutes(time));
+  return instant;
+}
+
 export function isDay(value: unknown): value is Day {
   if (typeof value !== "string" || !DAY_PATTERN.test(value)) return false;
   return value.slice(8) <= "28" || dayAt(noonOf(value)) === value;
@@ -45,6 +53,10 @@ export function isClockTime(value: unknown): value is ClockTime {
 
 export function daysAfter(day: Day, count: number): Day {
   return dayAt(addDays(noonOf(day), count));
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return differenceInCalendarDays(noonOf(to), noonOf(from));
 }
 
 export function monthContaining(day: Day): Month {

@@ -1,4 +1,4 @@
-import { client, shoot } from "@/dev/testing/records";
+import { client, payment, shoot, template } from "@/dev/testing/records";
 
 import { expect, test } from "./support/app";
 
@@ -84,6 +84,24 @@ test("7. a type added while booking is there for the next shoot", async ({ app }
   await app.tap("Back");
   await app.tap("New shoot");
   await expect(app.choice("Newborn")).toBeVisible();
+  await app.open("/statistics");
+  await expect(app.group("By shoot type")).toContainText("Newborn1 shoot£450");
+});
+
+test("8. ticking a shoot's checklist leaves the template unticked", async ({ app }) => {
+  const booked = shoot(mara);
+  await app.open(`/shoots/${booked.id}`, [
+    mara,
+    booked,
+    template("Wedding kit", "Two bodies", "Flash", "Cards"),
+  ]);
+  await app.attach("Wedding kit");
+  await app.tap("Wedding kit");
+  await app.box("Flash").click();
+  await app.tap("Back");
+  await expect(app.button("Wedding kit")).toContainText("1/3 done");
+  await app.attach("Wedding kit");
+  await expect(app.button("Wedding kit, 0/3 done")).toBeVisible();
 });
 
 test("9. a client is swiped away, and the shoot is kept", async ({ app }) => {
@@ -94,4 +112,45 @@ test("9. a client is swiped away, and the shoot is kept", async ({ app }) => {
   await expect(app.text("No clients yet")).toBeVisible();
   await app.tab("Shoots");
   await expect(app.button("Deleted client")).toBeVisible();
+});
+
+test("10. Statistics adds up the month and lists what is unpaid", async ({ app }) => {
+  const zoe = client("Zoë Hart");
+  const paid = shoot(mara, { date: "2027-06-01", price: 500 });
+  await app.open("/more", [
+    mara,
+    zoe,
+    paid,
+    payment(paid, 500),
+    shoot(zoe, { date: "2027-06-30", price: 300 }),
+  ]);
+  await app.tap("Statistics");
+  await expect(app.group("Booked revenue")).toContainText("£800");
+  await expect(app.group("Received")).toContainText("£500");
+  await expect(app.group("Remaining")).toContainText("£300");
+  await expect(app.button(/June 2027, Portrait/)).toHaveText([/Zoë Hart/]);
+  await app.tap("Zoë Hart");
+  await expect(app.group("Remaining balance")).toContainText("£300");
+});
+
+test("11. Dark redraws every screen, and is kept after a restart", async ({ app, page }) => {
+  const white = "rgb(255, 255, 255)";
+  await app.open("/settings");
+  await expect(app.choice("System")).toBeChecked();
+  await app.choice("Dark").click();
+  await expect(app.heading("Settings")).toHaveCSS("color", white);
+  await app.tap("Back");
+  for (const tab of ["Calendar", "Shoots", "Clients", "More", "Today"]) {
+    await app.tab(tab);
+    await expect(app.heading(tab)).toHaveCSS("color", white);
+  }
+  await page.reload();
+  await expect(app.group("Travel")).toHaveCSS("background-color", "rgb(30, 30, 32)");
+
+  // With the app's code held back, this is what the launch looks like.
+  await page.route("**/_expo/**", (route) =>
+    route.fulfill({ contentType: "text/javascript", body: "" }),
+  );
+  await page.reload();
+  await expect(page.locator("html")).toHaveCSS("background-color", "rgb(18, 18, 18)");
 });

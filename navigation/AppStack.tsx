@@ -3,11 +3,21 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
 import { usePalette } from "@/hooks/usePalette";
+import { ChecklistsScreen } from "@/screens/checklists/ChecklistsScreen";
+import { ShootChecklistScreen } from "@/screens/checklists/ShootChecklistScreen";
+import { TemplateEditorScreen } from "@/screens/checklists/TemplateEditorScreen";
 import { ClientEditorScreen } from "@/screens/clients/ClientEditorScreen";
 import { ClientScreen } from "@/screens/clients/ClientScreen";
+import { SettingsScreen } from "@/screens/settings/SettingsScreen";
+import { ShootTypesScreen } from "@/screens/settings/ShootTypesScreen";
 import { EditShootScreen } from "@/screens/shoots/EditShootScreen";
 import { NewShootScreen } from "@/screens/shoots/NewShootScreen";
 import { ShootScreen } from "@/screens/shoots/ShootScreen";
+import { StatisticsScreen } from "@/screens/statistics/StatisticsScreen";
+import { UnpaidScreen } from "@/screens/statistics/UnpaidScreen";
+import { NoteEditorScreen } from "@/screens/workspace/NoteEditorScreen";
+import { ReminderEditorScreen } from "@/screens/workspace/ReminderEditorScreen";
+import { WorkspaceScreen } from "@/screens/workspace/WorkspaceScreen";
 
 import { BottomTabs } from "./BottomTabs";
 import { links } from "./links";
@@ -32,11 +42,24 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
         <Pages.Screen name="Tabs" component={BottomTabs} />
         <Pages.Screen name="Shoot" component={ShootScreen} />
         <Pages.Screen name="Client" component={ClientScreen} />
+        <Pages.Screen name="Checklists" component={ChecklistsScreen} />
+        <Pages.Screen name="ShootChecklist" component={ShootChecklistScreen} />
+        <Pages.Screen name="Workspace" component={WorkspaceScreen} />
+        <Pages.Screen name="Statistics" component={StatisticsScreen} />
+        <Pages.Screen name="Unpaid" component={UnpaidScreen} />
+        <Pages.Screen name="Settings" component={SettingsScreen} />
+        <Pages.Screen name="ShootTypes" component={ShootTypesScreen} />
         <Pages.Group screenOptions={editorOptions}>
           <Pages.Screen name="NewShoot" component={NewShootScreen} />
           <Pages.Screen name="EditShoot" component={EditShootScreen} />
           <Pages.Screen name="NewClient" component={ClientEditorScreen} />
           <Pages.Screen name="EditClient" component={ClientEditorScreen} />
+          <Pages.Screen name="NewTemplate" component={TemplateEditorScreen} />
+          <Pages.Screen name="EditTemplate" component={TemplateEditorScreen} />
+          <Pages.Screen name="NewNote" component={NoteEditorScreen} />
+          <Pages.Screen name="EditNote" component={NoteEditorScreen} />
+          <Pages.Screen name="NewReminder" component={ReminderEditorScreen} />
+          <Pages.Screen name="EditReminder" component={ReminderEditorScreen} />
         </Pages.Group>
       </Pages.Navigator>
     </NavigationContainer>

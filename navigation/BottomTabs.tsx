@@ -12,6 +12,7 @@ import { inter, size, space } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { CalendarScreen } from "@/screens/calendar/CalendarScreen";
 import { ClientsScreen } from "@/screens/clients/ClientsScreen";
+import { MoreScreen } from "@/screens/more/MoreScreen";
 import { ShootsScreen } from "@/screens/shoots/ShootsScreen";
 import { TodayScreen } from "@/screens/today/TodayScreen";
 
@@ -58,6 +59,7 @@ export function BottomTabs(): ReactElement {
       <Tabs.Screen name="Calendar" component={CalendarScreen} options={withIcon("calendar")} />
       <Tabs.Screen name="Shoots" component={ShootsScreen} options={withIcon("camera")} />
       <Tabs.Screen name="Clients" component={ClientsScreen} options={withIcon("people")} />
+      <Tabs.Screen name="More" component={MoreScreen} options={withIcon("grid")} />
     </Tabs.Navigator>
   );
 }

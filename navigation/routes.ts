@@ -6,6 +6,7 @@ export type TabRoutes = {
   Calendar: undefined;
   Shoots: undefined;
   Clients: undefined;
+  More: undefined;
 };
 
 /** Parameters can come from a link, so a screen checks them before it trusts them. */
@@ -17,6 +18,19 @@ export type AppRoutes = {
   Client: { id: string };
   NewClient: undefined;
   EditClient: { id: string };
+  Checklists: undefined;
+  NewTemplate: undefined;
+  EditTemplate: { id: string };
+  ShootChecklist: { id: string };
+  Workspace: undefined;
+  NewNote: { shootId?: string } | undefined;
+  EditNote: { id: string };
+  NewReminder: { shootId?: string } | undefined;
+  EditReminder: { id: string };
+  Statistics: undefined;
+  Unpaid: { before?: string } | undefined;
+  Settings: undefined;
+  ShootTypes: undefined;
 };
 
 export type RouteProps<Name extends keyof AppRoutes> = NativeStackScreenProps<AppRoutes, Name>;

@@ -24,6 +24,9 @@
       #root {
         display: flex;
       }
+      textarea {
+        field-sizing: content;
+      }
     </style>
     <script src="/appearance.js"></script>
   </head>

@@ -34,6 +34,9 @@ export interface Planner {
   open(): Promise<void>;
   /** Resolves, with the edit that would undo this one, once it is stored and on screen. */
   apply(edit: Edit): Promise<Edit>;
+  /** Every stored record, deleted ones and those of unknown kinds included. */
+  everything(): Promise<Envelope[]>;
+  erase(): Promise<void>;
 }
 
 const recordsIn = (bodies: string[]): Envelope[] => bodies.map(parseJson).filter(isEnvelope);
@@ -99,11 +102,24 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
     return undoOf(revisions);
   }
 
-  storage.watch?.((ids) => {
+  async function erase(): Promise<void> {
+    await storage.transact((transaction) => transaction.clear());
+    await publish(NEW_STUDIO, { garbledRows: 0 });
+  }
+
+  storage.watch?.(({ ids, cleared }) => {
     void inTurn(() =>
-      storage.transact((transaction) => transaction.read(ids)).then(publishRows, load),
+      cleared
+        ? load()
+        : storage.transact((transaction) => transaction.read(ids)).then(publishRows, load),
     );
   });
 
-  return { state, open: () => inTurn(load), apply: (edit) => inTurn(() => store(edit)) };
+  return {
+    state,
+    open: () => inTurn(load),
+    apply: (edit) => inTurn(() => store(edit)),
+    erase: () => inTurn(erase),
+    everything: () => inTurn(async () => recordsIn(await storage.readBodies())),
+  };
 }

@@ -15,7 +15,7 @@ export function whyNotSaved(error: unknown): string {
  */
 export async function commit(edit: Edit, confirmation?: string): Promise<void> {
   const undo = await planner.apply(edit);
-  if (confirmation) showToast(confirmation, { label: "Undo", run: () => void perform(undo) });
+  if (confirmation) offerUndo(confirmation, undo);
 }
 
 /** The same for a single tap: a failure becomes a toast. Resolves with whether it was stored. */
@@ -27,4 +27,8 @@ export async function perform(edit: Edit, confirmation?: string): Promise<boolea
     showToast(whyNotSaved(error));
     return false;
   }
+}
+
+export function offerUndo(confirmation: string, undo: Edit): void {
+  showToast(confirmation, { label: "Undo", run: () => void perform(undo) });
 }

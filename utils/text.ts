@@ -66,3 +66,14 @@ export function capitalised(text: string): string {
 export function unlessBlank(text: string): string | undefined {
   return text.trim() || undefined;
 }
+
+/** The start of a long text, on one line. */
+export function excerpt(text: string, length = 80): string {
+  const letters = [
+    ...text
+      .slice(0, length * 4)
+      .trim()
+      .replace(/\s+/g, " "),
+  ];
+  return letters.slice(0, length).join("") + (letters.length > length ? "…" : "");
+}

@@ -1,7 +1,5 @@
 import { type ReactElement, useDeferredValue, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { space } from "@/constants/theme";
 import { findClients } from "@/domain/clients/clientList";
 import type { Client } from "@/domain/records";
 import { useStudio } from "@/hooks/usePlanner";
@@ -12,7 +10,7 @@ import { RowCard } from "../Card";
 import { CardList } from "../CardList";
 import { IconRow, rowStyle } from "../IconRow";
 import { NothingHere } from "../NothingHere";
-import { SearchBox } from "../SearchBox";
+import { SheetSearch } from "../SheetSearch";
 import { Tappable } from "../Tappable";
 import { ClientSummary, useAccountLine } from "./ClientSummary";
 
@@ -49,16 +47,14 @@ export function ClientChooser({ onPick }: ClientChooserProps): ReactElement {
   const name = typed.trim();
   return (
     <>
-      <View style={styles.search}>
-        <SearchBox
-          label="Search or add a client"
-          placeholder="Search, or type a new name"
-          autoCapitalize="words"
-          autoFocus={clients.length === 0}
-          value={typed}
-          onChangeText={setTyped}
-        />
-      </View>
+      <SheetSearch
+        label="Search or add a client"
+        placeholder="Search, or type a new name"
+        autoCapitalize="words"
+        autoFocus={clients.length === 0}
+        value={typed}
+        onChangeText={setTyped}
+      />
       <CardList
         items={clients}
         resetKey={query}
@@ -89,7 +85,3 @@ export function ClientChooser({ onPick }: ClientChooserProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.gutter, paddingBottom: space.snug },
-});

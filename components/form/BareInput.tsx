@@ -1,7 +1,7 @@
 import type { ComponentProps, ComponentRef, ReactElement } from "react";
-import { StyleSheet, TextInput } from "react-native";
+import { Platform, StyleSheet, TextInput } from "react-native";
 
-import { lettering, size } from "@/constants/theme";
+import { lettering, size, space } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
 export type InputHandle = ComponentRef<typeof TextInput>;
@@ -41,3 +41,10 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
   },
 });
+
+/** Takes line breaks, and is as high as its text. On a phone `rows` would cap that height. */
+export const GROWS_FROM_ONE_LINE = {
+  multiline: true,
+  rows: Platform.select({ web: 1 }),
+  style: { paddingVertical: space.snug },
+};

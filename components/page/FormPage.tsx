@@ -1,6 +1,7 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { View } from "react-native";
+import { type AnimatedRef, useAnimatedRef } from "react-native-reanimated";
 
 import { space } from "@/constants/theme";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -19,6 +20,9 @@ import { TopBar } from "./TopBar";
 /** Enough to show the label and the box above a problem. */
 const FIELD_HEIGHT = 160;
 
+/** For a field that scrolls the page, as dragging a checklist item does. */
+export const PageScroller = createContext<AnimatedRef<FormScrollerHandle> | undefined>(undefined);
+
 interface FormPageProps {
   title: string;
   editor: EditorStatus;
@@ -32,7 +36,7 @@ function topWithin(view: ProblemView, content: ProblemView): Promise<number> {
 export function FormPage({ title, editor, children }: FormPageProps): ReactElement {
   const navigation = useAppNavigation();
   const paddingBottom = useBottomClearance();
-  const scroller = useRef<FormScrollerHandle>(null);
+  const scroller = useAnimatedRef<FormScrollerHandle>();
   const content = useRef<ProblemView>(null);
   const problems = useOpening(() => new Set<ProblemView>());
 
@@ -49,7 +53,7 @@ export function FormPage({ title, editor, children }: FormPageProps): ReactEleme
       scroller.current?.scrollTo({ y: Math.max(Math.min(...tops) - FIELD_HEIGHT, 0) });
     });
     return () => cancelAnimationFrame(frame);
-  }, [editor.rejections, problems]);
+  }, [editor.rejections, problems, scroller]);
 
   return (
     <PageFrame
@@ -68,7 +72,9 @@ export function FormPage({ title, editor, children }: FormPageProps): ReactEleme
           collapsable={false}
           style={[columnStyle, { gap: space.md, paddingBottom }]}
         >
-          <ShownProblems value={problems}>{children}</ShownProblems>
+          <PageScroller value={scroller}>
+            <ShownProblems value={problems}>{children}</ShownProblems>
+          </PageScroller>
         </View>
       </FormScroller>
     </PageFrame>

@@ -13,6 +13,7 @@ import { FieldRow } from "../form/Labelled";
 import { MoneyField } from "../form/MoneyField";
 import { TextField } from "../form/TextField";
 import { FormPage } from "../page/FormPage";
+import { ChecklistField } from "./ChecklistField";
 import { ClashWarnings } from "./ClashWarnings";
 import { ClientField } from "./ClientField";
 import { SlotFields } from "./SlotFields";
@@ -76,6 +77,7 @@ export function ShootEditor({
       </FieldRow>
       <ChoiceField control={control} name="status" label="Shoot status" choices={statuses} />
       <TextField control={control} name="notes" label="Notes" multiline />
+      <ChecklistField form={form} />
     </FormPage>
   );
 }

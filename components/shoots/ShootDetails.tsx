@@ -2,10 +2,11 @@ import type { ReactElement } from "react";
 
 import type { Shoot } from "@/domain/records";
 
+import { ChecklistSection } from "../checklists/ChecklistSection";
 import { NotesSection } from "../NotesSection";
 import { PaymentSection } from "../payments/PaymentSection";
+import { LinkedEntries } from "../workspace/LinkedEntries";
 import { ShootActions } from "./ShootActions";
-import { ShootHeading } from "./ShootHeading";
 import { WhenAndWhere } from "./WhenAndWhere";
 
 interface ShootDetailsProps {
@@ -16,10 +17,11 @@ interface ShootDetailsProps {
 export function ShootDetails({ shoot, onDeleted }: ShootDetailsProps): ReactElement {
   return (
     <>
-      <ShootHeading shoot={shoot} />
       <WhenAndWhere shoot={shoot} />
       <PaymentSection shoot={shoot} />
+      <ChecklistSection shootId={shoot.id} />
       <NotesSection notes={shoot.notes} />
+      <LinkedEntries shootId={shoot.id} />
       <ShootActions shoot={shoot} onDeleted={onDeleted} />
     </>
   );

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { space } from "@/constants/theme";
+import { radius, space } from "@/constants/theme";
 import type { Shoot } from "@/domain/records";
 import { isActive } from "@/domain/shoots/status";
 import { useFormats } from "@/hooks/useFormats";
+import { usePalette } from "@/hooks/usePalette";
 import { useShootFacts } from "@/hooks/useShootFacts";
 import { dotted, spoken } from "@/utils/text";
 
@@ -18,13 +19,22 @@ import { StatusTags } from "./StatusTags";
 interface ShootRowProps {
   shoot: Shoot;
   onOpen(shootId: string): void;
+  /** Which amount stands at the right. */
+  figure?: "price" | "remaining";
+  selected?: boolean;
 }
 
-export function ShootRow({ shoot, onOpen }: ShootRowProps): ReactElement {
+export function ShootRow({
+  shoot,
+  onOpen,
+  figure = "price",
+  selected,
+}: ShootRowProps): ReactElement {
+  const palette = usePalette();
   const formats = useFormats();
   const { clientName, typeName, balance } = useShootFacts(shoot);
   const about = dotted(typeName, shoot.location);
-  const amount = formats.money(balance.price);
+  const amount = formats.money(balance[figure]);
   return (
     <Tappable
       label={spoken(
@@ -38,6 +48,14 @@ export function ShootRow({ shoot, onOpen }: ShootRowProps): ReactElement {
       onPress={() => onOpen(shoot.id)}
       style={rowStyle}
     >
+      {selected && (
+        <View
+          style={[
+            styles.selection,
+            { backgroundColor: palette.highlight, borderColor: palette.highlightEdge },
+          ]}
+        />
+      )}
       <DayBadge day={shoot.date} />
       <Stack fill gap="sm">
         <View>
@@ -58,6 +76,7 @@ export function ShootRow({ shoot, onOpen }: ShootRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  selection: { ...StyleSheet.absoluteFill, borderRadius: radius.card, borderWidth: 1 },
   top: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
   name: { flexGrow: 1, flexBasis: "55%" },
 });

@@ -49,3 +49,9 @@ export const formats = createFormats({
 
 /** For fast-check: the same cases on every run. */
 export const SEEDED = { seed: 20270612, numRuns: 300 };
+
+export const items = (...texts) =>
+  texts.map((text, order) => ({ id: `item-${text}`, text, order }));
+
+export const template = (title, ...texts) =>
+  record("checklistTemplate", { title, items: items(...texts) });

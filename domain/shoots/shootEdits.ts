@@ -1,5 +1,6 @@
 import { differences, sameJson } from "@/utils/json";
 
+import { reattach } from "../checklists/attachments";
 import { type Change, create, type Edit, type EditContext, Refusal, update } from "../edits";
 import type { Formats } from "../formats";
 import { typedMoney } from "../inputRules";
@@ -73,6 +74,7 @@ export function bookShoot(id: string, form: ShootForm, currency: string): Edit {
     return [
       ...companions,
       create("shoot", id, { ...fields, createdAt: context.now }),
+      ...reattach(id, [], form.checklists, context),
       ...adjustPaid({ id, date: form.date }, [], typedMoney(form.paid, currency), context),
     ];
   };
@@ -88,6 +90,7 @@ export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: stri
       ...companions,
       // Revived for any change, since even a payment is lost with its shoot.
       checked(update<Shoot>(shoot, { ...changed, deleted: false })),
+      ...reattach(shoot.id, opened.form.checklists, form.checklists, context),
       ...adjustPaid(
         { id: shoot.id, date: form.date },
         payments,

@@ -1,9 +1,10 @@
-import { array, object, type ObjectSchema, string, ValidationError } from "yup";
+import { array, mixed, object, type ObjectSchema, string, ValidationError } from "yup";
 
 import { sortedBy } from "@/utils/collections";
 import { unlessBlank } from "@/utils/text";
 
 import { PORTRAIT_TYPE } from "../builtIns";
+import { type Attachment, checklistsOf, copyOf } from "../checklists/attachments";
 import type { Formats } from "../formats";
 import {
   dayRule,
@@ -44,6 +45,7 @@ export interface ShootForm {
   paid: string;
   status: ShootStatus;
   notes: string;
+  checklists: Attachment[];
 }
 
 const slotSchema: ObjectSchema<SlotForm> = object({
@@ -85,6 +87,7 @@ export function shootFormSchema(currency: string): ObjectSchema<ShootForm> {
     paid: moneyRule(currency),
     status: string().oneOf(SHOOT_STATUSES).defined(),
     notes: optionalText(TEXT_LIMITS.notes),
+    checklists: mixed<Attachment[]>().defined(),
   });
 }
 
@@ -103,6 +106,7 @@ export function blankShootForm(
     paid: "",
     status: "planned",
     notes: "",
+    checklists: [],
     ...known,
   };
 }
@@ -123,6 +127,7 @@ export function shootToForm(studio: Studio, shoot: Shoot, formats: Formats): Sho
     paid: asText(balanceOf(studio, shoot).paid),
     status: shoot.status,
     notes: shoot.notes ?? "",
+    checklists: checklistsOf(studio, shoot.id).map((list) => copyOf(list, list.id)),
   };
 }
 
@@ -138,6 +143,7 @@ export function copyToForm(
     ...form,
     clientId: studio.client.get(shoot.clientId)?.id ?? "",
     slots: form.slots.map((slot) => ({ ...slot, id: newId() })),
+    checklists: form.checklists.map((list) => ({ ...list, id: newId() })),
     paid: "",
     status: "planned",
   };

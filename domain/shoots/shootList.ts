@@ -3,6 +3,7 @@ import { grouping, ordering } from "@/utils/indexes";
 import { fold, searchWords } from "@/utils/text";
 
 import { clientNameOf } from "../clients/clientList";
+import type { Formats } from "../formats";
 import type { Client, Shoot } from "../records";
 import type { Studio } from "../studio";
 import { type ClockTime, type Day, daysAfter } from "../time";
@@ -43,6 +44,19 @@ export function nextShoots(studio: Studio, today: Day): Shoot[] {
   return shootsIn(studio, { from: daysAfter(today, 1) })
     .filter(isActive)
     .slice(0, UPCOMING_ON_TODAY);
+}
+
+/** Names the shoot that another record links to, if it links to one. */
+export function shootInWords(
+  studio: Studio,
+  id: string | undefined,
+  formats: Formats,
+): string | undefined {
+  if (!id) return undefined;
+  const shoot = studio.shoot.get(id);
+  return shoot
+    ? `${clientNameOf(studio, shoot)}, ${formats.shortDay(shoot.date)}`
+    : "Deleted shoot";
 }
 
 const foldedName = oncePer((client: Client) => fold(client.name));

@@ -1,9 +1,10 @@
 import { groupBy, oncePer, sortedBy } from "@/utils/collections";
+import { grouping } from "@/utils/indexes";
 import type { Table } from "@/utils/table";
 import { sortKey } from "@/utils/text";
 
 import { BUILT_IN_TYPES, OTHER_TYPE } from "../builtIns";
-import type { ShootType } from "../records";
+import type { Shoot, ShootType } from "../records";
 import type { Studio } from "../studio";
 
 export const typeKey = (name: string): string => name.trim().normalize().toLowerCase();
@@ -39,4 +40,13 @@ export function twinsOf(studio: Studio, typeId: string): ShootType[] {
 /** A shoot whose type is gone counts as "Other". */
 export function typeOf(studio: Studio, { typeId }: { typeId: string }): ShootType {
   return twinsOf(studio, typeId)[0] ?? studio.shootType.get(OTHER_TYPE.id) ?? OTHER_TYPE;
+}
+
+const withType = grouping<Shoot>((shoot) => shoot.typeId);
+
+export function countOfType(studio: Studio, type: ShootType): number {
+  return twinsOf(studio, type.id).reduce(
+    (count, { id }) => count + withType(studio.shoot, id).length,
+    0,
+  );
 }

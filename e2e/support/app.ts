@@ -1,3 +1,5 @@
+import { readFile } from "node:fs/promises";
+
 import { expect, type Locator, type Page, test as base } from "@playwright/test";
 
 import { NOW } from "@/dev/testing/records";
@@ -94,6 +96,18 @@ export class App {
     await this.tap("Client");
     await this.search(name);
     await this.tap(`Add “${name}”`);
+  }
+
+  async attach(...titles) {
+    await this.tap("Attach checklist");
+    for (const title of titles) await this.box(title).click();
+    await this.tap("Attach");
+  }
+
+  /** Taps a button, and gives the text of the file that it saves. */
+  async download(name) {
+    const [file] = await Promise.all([this.page.waitForEvent("download"), this.tap(name)]);
+    return readFile(await file.path(), "utf8");
   }
 
   async drag(target: Locator, { right = 0, down = 0, holdFor = 0 }) {

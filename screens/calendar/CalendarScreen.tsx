@@ -1,47 +1,72 @@
 import { type ReactElement, useState } from "react";
 
-import { DaySheet } from "@/components/calendar/DaySheet";
+import { DayView } from "@/components/calendar/DayView";
 import { Legend } from "@/components/calendar/Legend";
 import { MonthCard } from "@/components/calendar/MonthCard";
 import { LinkButton } from "@/components/LinkButton";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TabHeader } from "@/components/page/TabHeader";
 import { AddButton } from "@/components/RoundButton";
+import { BesideShoot } from "@/components/shoots/BesideShoot";
+import { shootsOn } from "@/domain/shoots/shootList";
 import { type Day, type Month, monthContaining } from "@/domain/time";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useToday } from "@/hooks/useClock";
+import { useStudio } from "@/hooks/usePlanner";
+import { useShootSelection } from "@/hooks/useShootSelection";
+import { useTwoPanes } from "@/hooks/useWindowShape";
 
 export function CalendarScreen(): ReactElement {
   const navigation = useAppNavigation();
+  const twoPanes = useTwoPanes();
   const today = useToday();
   const [turnedTo, setTurnedTo] = useState<Month>();
-  const [day, setDay] = useState<Day>();
+  const [picked, setPicked] = useState<Day>();
+  const [sheetOpen, setSheetOpen] = useState(false);
   const month = turnedTo ?? monthContaining(today);
-  const showsToday = month === monthContaining(today);
+  const day = picked ?? today;
+  const showsDay = twoPanes || sheetOpen;
+  const selection = useShootSelection(shootsOn(useStudio(), day)[0]?.id);
+  const likelyDay = showsDay ? day : today;
+  const date = likelyDay.startsWith(month) ? likelyDay : `${month}-01`;
+
+  function pick(next: Day | undefined): void {
+    setPicked(next);
+    setSheetOpen(next !== undefined && !twoPanes);
+    selection.clear();
+  }
+
+  function backToToday(): void {
+    setTurnedTo(undefined);
+    pick(undefined);
+  }
 
   return (
-    <ScrollPage
-      header={
-        <TabHeader title="Calendar">
-          {!showsToday && (
-            <LinkButton
-              label="Today"
-              spokenAs="Back to today"
-              onPress={() => setTurnedTo(undefined)}
+    <BesideShoot shootId={selection.paneId}>
+      <ScrollPage
+        header={
+          <TabHeader title="Calendar">
+            {!today.startsWith(month) && (
+              <LinkButton label="Today" spokenAs="Back to today" onPress={backToToday} />
+            )}
+            <AddButton
+              label="New shoot"
+              onPress={() => navigation.navigate("NewShoot", { date })}
             />
-          )}
-          <AddButton
-            label="New shoot"
-            onPress={() =>
-              navigation.navigate("NewShoot", { date: showsToday ? today : `${month}-01` })
-            }
-          />
-        </TabHeader>
-      }
-    >
-      <MonthCard month={month} onMonthChange={setTurnedTo} chosen={day} onPick={setDay} />
-      <Legend />
-      {day !== undefined && <DaySheet day={day} onClose={() => setDay(undefined)} />}
-    </ScrollPage>
+          </TabHeader>
+        }
+      >
+        <MonthCard
+          month={month}
+          onMonthChange={setTurnedTo}
+          chosen={showsDay ? day : undefined}
+          onPick={pick}
+        />
+        <Legend />
+        {showsDay && (
+          <DayView day={day} selection={selection} onClose={() => setSheetOpen(false)} />
+        )}
+      </ScrollPage>
+    </BesideShoot>
   );
 }

@@ -5,6 +5,7 @@ import { GonePage } from "@/components/page/GonePage";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TopBar } from "@/components/page/TopBar";
 import { ShootDetails } from "@/components/shoots/ShootDetails";
+import { ShootHeading } from "@/components/shoots/ShootHeading";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 
@@ -23,6 +24,7 @@ export function ShootScreen({ navigation, route }: RouteProps<"Shoot">): ReactEl
         </TopBar>
       }
     >
+      <ShootHeading shoot={shoot} />
       <ShootDetails shoot={shoot} onDeleted={navigation.goBack} />
     </ScrollPage>
   );

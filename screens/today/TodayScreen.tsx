@@ -1,21 +1,24 @@
 import type { ReactElement } from "react";
 
-import { RowCard } from "@/components/Card";
 import { FigureTile, TilePair } from "@/components/FigureTile";
 import { NothingHere } from "@/components/NothingHere";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TabHeader } from "@/components/page/TabHeader";
 import { AddButton } from "@/components/RoundButton";
-import { Section } from "@/components/Section";
+import { RowSection, Section } from "@/components/Section";
 import { Agenda } from "@/components/shoots/Agenda";
+import { BesideShoot } from "@/components/shoots/BesideShoot";
 import { ShootRow } from "@/components/shoots/ShootRow";
 import { UnreadableNotice } from "@/components/today/UnreadableNotice";
+import { ReminderRow } from "@/components/workspace/ReminderRow";
 import { nextAppointment, planOf } from "@/domain/shoots/schedule";
 import { nextShoots } from "@/domain/shoots/shootList";
+import { dueReminders } from "@/domain/workspace/reminders";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useTimeOfDay, useToday } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
+import { useShootSelection } from "@/hooks/useShootSelection";
 
 export function TodayScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -25,44 +28,60 @@ export function TodayScreen(): ReactElement {
   const plan = planOf(studio, today);
   const next = nextAppointment(plan, useTimeOfDay());
   const upcoming = nextShoots(studio, today);
+  const { paneId, selectedId, open } = useShootSelection(
+    ((next ?? plan.appointments[0])?.shoot ?? upcoming[0])?.id,
+  );
   const add = (): void => navigation.navigate("NewShoot");
-  const open = (id: string): void => navigation.navigate("Shoot", { id });
 
   return (
-    <ScrollPage
-      header={
-        <TabHeader title="Today" eyebrow={formats.weekdayAndDay(today)}>
-          <AddButton label="New shoot" onPress={add} />
-        </TabHeader>
-      }
-    >
-      <UnreadableNotice />
-      <TilePair>
-        <FigureTile label="Planned earnings" figure={formats.money(plan.earnings)} />
-        <FigureTile label="Travel" figure={`${plan.travelMinutes} min`} />
-      </TilePair>
-      {plan.appointments.length > 0 ? (
-        <Section title="Schedule">
-          <Agenda plan={plan} isHighlighted={({ slot }) => slot === next?.slot} onOpen={open} />
-        </Section>
-      ) : (
-        <NothingHere
-          icon="camera"
-          title="No shoots today"
-          sentence="Book one and your day appears here."
-          action={{ label: "Add shoot", onPress: add }}
-          compact={upcoming.length > 0}
-        />
-      )}
-      {upcoming.length > 0 && (
-        <Section title="Upcoming">
-          <RowCard>
-            {upcoming.map((shoot) => (
-              <ShootRow key={shoot.id} shoot={shoot} onOpen={open} />
-            ))}
-          </RowCard>
-        </Section>
-      )}
-    </ScrollPage>
+    <BesideShoot shootId={paneId}>
+      <ScrollPage
+        header={
+          <TabHeader title="Today" eyebrow={formats.weekdayAndDay(today)}>
+            <AddButton label="New shoot" onPress={add} />
+          </TabHeader>
+        }
+      >
+        <UnreadableNotice />
+        <TilePair>
+          <FigureTile label="Planned earnings" figure={formats.money(plan.earnings)} />
+          <FigureTile label="Travel" figure={`${plan.travelMinutes} min`} />
+        </TilePair>
+        <RowSection title="Reminders">
+          {dueReminders(studio, today).map((reminder) => (
+            <ReminderRow key={reminder.id} reminder={reminder} />
+          ))}
+        </RowSection>
+        {plan.appointments.length > 0 ? (
+          <Section title="Schedule">
+            <Agenda
+              plan={plan}
+              isHighlighted={({ shoot, slot }) =>
+                selectedId ? shoot.id === selectedId : slot === next?.slot
+              }
+              onOpen={open}
+            />
+          </Section>
+        ) : (
+          <NothingHere
+            icon="camera"
+            title="No shoots today"
+            sentence="Book one and your day appears here."
+            action={{ label: "Add shoot", onPress: add }}
+            compact={upcoming.length > 0}
+          />
+        )}
+        <RowSection title="Upcoming">
+          {upcoming.map((shoot) => (
+            <ShootRow
+              key={shoot.id}
+              shoot={shoot}
+              selected={shoot.id === selectedId}
+              onOpen={open}
+            />
+          ))}
+        </RowSection>
+      </ScrollPage>
+    </BesideShoot>
   );
 }

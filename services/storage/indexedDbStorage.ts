@@ -7,6 +7,7 @@ import {
   type RecordStorage,
   STORAGE_FORMAT,
   type Transaction,
+  type Written,
 } from "./recordStorage";
 
 /** Bodies are stored as text, apart from their flags: that loads far faster than objects do. */
@@ -36,7 +37,7 @@ async function open(name: string, onClosed: () => void): Promise<IDBPDatabase<Sc
   }
 }
 
-function transactionOn(stores: Stores, written: string[]): Transaction {
+function transactionOn(stores: Stores, written: Written): Transaction {
   const records = stores.objectStore("records");
   const changed = stores.objectStore("changed");
   return {
@@ -55,8 +56,12 @@ function transactionOn(stores: Stores, written: string[]): Transaction {
         unwrap(records).put(row.body, row.id);
         if (row.changed) unwrap(changed).put(true, row.id);
         else unwrap(changed).delete(row.id);
-        written.push(row.id);
+        written.ids.push(row.id);
       }
+    },
+    async clear() {
+      await Promise.all(STORES.map((store) => stores.objectStore(store).clear()));
+      written.cleared = true;
     },
   };
 }
@@ -70,13 +75,13 @@ export function createIndexedDbStorage(name: string, otherTabs: BroadcastChannel
     readBodies: async () => (await connect()).getAll("records"),
     async transact(work) {
       const stores = (await connect()).transaction(STORES, "readwrite", { durability: "strict" });
-      const written: string[] = [];
+      const written: Written = { ids: [], cleared: false };
       const working = work(transactionOn(stores, written)).catch((error: unknown) => {
         if (!stores.error) stores.abort();
         throw error;
       });
       const [result] = await Promise.all([working, stores.done]);
-      if (written.length > 0) otherTabs.postMessage(written);
+      if (written.cleared || written.ids.length > 0) otherTabs.postMessage(written);
       return result;
     },
     watch: (onWritten) => otherTabs.addEventListener("message", ({ data }) => onWritten(data)),

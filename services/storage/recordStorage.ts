@@ -12,6 +12,13 @@ export interface Row {
 export interface Transaction {
   read(ids: string[]): Promise<Row[]>;
   write(rows: Row[]): Promise<void>;
+  /** Removes everything, and leaves no trace for sync to send. */
+  clear(): Promise<void>;
+}
+
+export interface Written {
+  ids: string[];
+  cleared: boolean;
 }
 
 /** The device's records: SQLite on phones, IndexedDB in the browser. */
@@ -22,8 +29,8 @@ export interface RecordStorage {
    * await only the transaction's own calls, since IndexedDB commits as soon as it falls idle.
    */
   transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
-  /** Reports the ids that another browser tab has written. */
-  watch?(onWritten: (ids: string[]) => void): void;
+  /** Reports what another browser tab has written. */
+  watch?(onWritten: (written: Written) => void): void;
 }
 
 export class NewerFormatError extends Error {

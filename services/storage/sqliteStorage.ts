@@ -60,6 +60,7 @@ function transactionOn(database: SqliteDatabase): Transaction {
       );
       return rows.map((row) => ({ ...row, id: JSON.parse(row.id), changed: row.changed === 1 }));
     },
+    clear: () => database.execAsync("DELETE FROM records"),
     async write(rows) {
       await database.runAsync(
         `INSERT OR REPLACE INTO records (id, body, changed)

@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+
+import { isBusy, planOf } from "@/domain/shoots/schedule";
+import type { Day } from "@/domain/time";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useFormats } from "@/hooks/useFormats";
+import { useStudio } from "@/hooks/usePlanner";
+import type { ShootSelection } from "@/hooks/useShootSelection";
+import { useTwoPanes } from "@/hooks/useWindowShape";
+import { counted, dotted } from "@/utils/text";
+
+import { NothingHere } from "../NothingHere";
+import { AddButton } from "../RoundButton";
+import { Section } from "../Section";
+import { Sheet } from "../Sheet";
+import { Agenda } from "../shoots/Agenda";
+
+interface DayViewProps {
+  day: Day;
+  selection: ShootSelection;
+  onClose(): void;
+}
+
+/** A day's slots: in a sheet, or under the month where there are two panes. */
+export function DayView({ day, selection, onClose }: DayViewProps): ReactElement {
+  const navigation = useAppNavigation();
+  const twoPanes = useTwoPanes();
+  const title = useFormats().weekdayAndDay(day);
+  const plan = planOf(useStudio(), day);
+  const { activeSlots } = plan;
+  const load =
+    activeSlots > 0 ? dotted(counted(activeSlots, "slot"), isBusy(activeSlots) && "Busy") : "Free";
+
+  const content = (
+    <>
+      {plan.appointments.length > 0 ? (
+        <Agenda
+          plan={plan}
+          isHighlighted={({ shoot }) => shoot.id === selection.selectedId}
+          onOpen={selection.open}
+        />
+      ) : (
+        <NothingHere
+          compact
+          icon="calendar"
+          title="Nothing booked"
+          sentence="Tap + to book a shoot on this day."
+        />
+      )}
+    </>
+  );
+
+  if (twoPanes) return <Section title={dotted(title, load)}>{content}</Section>;
+  return (
+    <Sheet
+      title={title}
+      subtitle={load}
+      accessory={
+        <AddButton
+          label="Add shoot"
+          onPress={() => navigation.navigate("NewShoot", { date: day })}
+        />
+      }
+      onClose={onClose}
+    >
+      {content}
+    </Sheet>
+  );
+}

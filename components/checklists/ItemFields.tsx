@@ -1,0 +1,90 @@
+import { type ReactElement, use, useRef, useState } from "react";
+import type { UseFormReturn } from "react-hook-form";
+import Sortable from "react-native-sortables";
+
+import { space } from "@/constants/theme";
+import { MOST_ITEMS, TOO_MANY_ITEMS } from "@/domain/checklists/itemEdits";
+import type { TemplateForm } from "@/domain/checklists/templates";
+import { useItemLines } from "@/hooks/useItemLines";
+import { feelTick } from "@/services/haptics";
+
+import { Labelled } from "../form/Labelled";
+import { LinkButton } from "../LinkButton";
+import { PageScroller } from "../page/FormPage";
+import { Pill } from "../Pill";
+import { Sheet } from "../Sheet";
+import { Inline } from "../Stack";
+import { ItemEditorRow } from "./ItemEditorRow";
+
+/** A template's items. A handle is dragged, or tapped for Move up and Move down. */
+export function ItemFields({ form }: { form: UseFormReturn<TemplateForm> }): ReactElement {
+  const { ids, newestId, actions } = useItemLines(form);
+  const scroller = use(PageScroller);
+  const [movingId, setMovingId] = useState("");
+  const position = ids.indexOf(movingId);
+  const dragging = useRef(false);
+
+  function onHandleTap(id: string): void {
+    if (!dragging.current) setMovingId(id);
+  }
+
+  return (
+    <Labelled label="Items" problem={ids.length > MOST_ITEMS ? TOO_MANY_ITEMS : undefined}>
+      <Sortable.Grid
+        data={ids}
+        customHandle
+        rowGap={space.sm}
+        overDrag="vertical"
+        dragActivationDelay={0}
+        activeItemScale={1.02}
+        inactiveItemOpacity={1}
+        itemEntering={null}
+        itemExiting={null}
+        scrollableRef={scroller}
+        onDragStart={feelTick}
+        onOrderChange={() => (dragging.current = true)}
+        onDragEnd={({ key, toIndex }) => {
+          actions.move(key, toIndex);
+          // A browser ends a drag with a click on the handle.
+          setTimeout(() => (dragging.current = false));
+        }}
+        renderItem={({ item: id }) => (
+          <ItemEditorRow
+            id={id}
+            control={form.control}
+            takesFocus={id === newestId}
+            actions={actions}
+            onHandleTap={onHandleTap}
+          />
+        )}
+      />
+      <Inline>
+        <LinkButton icon="add-circle" label="Add item" onPress={actions.append} />
+      </Inline>
+      {position >= 0 && (
+        <Sheet
+          title="Move item"
+          subtitle={`Number ${position + 1} of ${ids.length}`}
+          onClose={() => setMovingId("")}
+        >
+          <Inline wrap>
+            <Pill
+              grow
+              icon="arrow-up"
+              label="Move up"
+              disabled={position === 0}
+              onPress={() => actions.move(movingId, position - 1)}
+            />
+            <Pill
+              grow
+              icon="arrow-down"
+              label="Move down"
+              disabled={position === ids.length - 1}
+              onPress={() => actions.move(movingId, position + 1)}
+            />
+          </Inline>
+        </Sheet>
+      )}
+    </Labelled>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+
+import { changeItem } from "@/domain/checklists/itemEdits";
+import type { ChecklistItem, ShootChecklist } from "@/domain/records";
+import { feelTick } from "@/services/haptics";
+import { offerUndo, perform } from "@/store/perform";
+
+import { RoundButton } from "../RoundButton";
+import { TickRow } from "../TickRow";
+
+export function TaskRow({
+  list,
+  item,
+}: {
+  list: ShootChecklist;
+  item: ChecklistItem;
+}): ReactElement {
+  function tick(done: boolean): void {
+    feelTick();
+    void perform(changeItem(list, item.id, { done }));
+  }
+
+  async function removeItem(): Promise<void> {
+    if (!(await perform(changeItem(list, item.id, { deleted: true })))) return;
+    // An undo of its own, which still works after other items have been ticked.
+    offerUndo("Item removed", changeItem(list, item.id, { deleted: false }));
+  }
+
+  return (
+    <TickRow title={item.text} ticked={item.done === true} crossesOut onChange={tick}>
+      <RoundButton label={`Remove ${item.text}`} icon="close" color="quiet" onPress={removeItem} />
+    </TickRow>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+
+import { minutesRule, readMinutes } from "@/domain/inputRules";
+import { currencyRule, setSetting } from "@/domain/settings";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useFormats } from "@/hooks/useFormats";
+import { useSetting } from "@/hooks/usePlanner";
+
+import { IconRow } from "../IconRow";
+import { RowSection } from "../Section";
+import { SettingRow } from "./SettingRow";
+
+export function BookingSettings(): ReactElement {
+  const navigation = useAppNavigation();
+  const { currency } = useFormats();
+  const travelMinutes = useSetting("defaultTravelMinutes");
+  return (
+    <RowSection title="Bookings">
+      <SettingRow
+        icon="cash"
+        title="Currency symbol"
+        explanation="Amounts are not converted."
+        shown={currency}
+        text={currency}
+        rule={currencyRule}
+        input={{ autoCapitalize: "none", autoCorrect: false }}
+        toChange={(symbol) => setSetting("currency", symbol)}
+      />
+      <SettingRow
+        icon="car"
+        title="Default travel minutes"
+        explanation="New shoots start with this."
+        shown={`${travelMinutes} min`}
+        text={String(travelMinutes || "")}
+        rule={minutesRule}
+        input={{ inputMode: "numeric", placeholder: "0" }}
+        toChange={(text) => setSetting("defaultTravelMinutes", readMinutes(text) ?? 0)}
+      />
+      <IconRow
+        icon="pricetags"
+        title="Shoot types"
+        onPress={() => navigation.navigate("ShootTypes")}
+      />
+    </RowSection>
+  );
+}

@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from "react";
+import { object, type StringSchema } from "yup";
+
+import type { Change } from "@/domain/edits";
+import { useEditor } from "@/hooks/useEditor";
+import { commit } from "@/store/perform";
+
+import type { BareInputProps } from "../form/BareInput";
+import { FormSheet } from "../form/FormSheet";
+import { TextField } from "../form/TextField";
+import type { IconName } from "../Icon";
+import { IconRow } from "../IconRow";
+
+interface SettingRowProps {
+  icon: IconName;
+  title: string;
+  explanation: string;
+  /** The setting as the row shows it, and as its field starts. */
+  shown: string;
+  text: string;
+  rule: StringSchema<string>;
+  input?: Omit<BareInputProps, "label">;
+  toChange(text: string): Change;
+}
+
+function SettingSheet({
+  title,
+  explanation,
+  text,
+  rule,
+  input,
+  toChange,
+  onClose,
+}: SettingRowProps & { onClose(): void }): ReactElement {
+  const editor = useEditor({
+    schema: object({ text: rule }),
+    initial: { text },
+    store: (form) => commit(() => [toChange(form.text.trim())]),
+    onStored: onClose,
+  });
+  return (
+    <FormSheet title={title} subtitle={explanation} editor={editor} onClose={onClose}>
+      <TextField
+        control={editor.form.control}
+        name="text"
+        label={title}
+        autoFocus
+        onSubmitEditing={editor.save}
+        {...input}
+      />
+    </FormSheet>
+  );
+}
+
+/** A setting that is typed in a sheet. */
+export function SettingRow(props: SettingRowProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconRow
+        icon={props.icon}
+        title={props.title}
+        value={props.shown}
+        onPress={() => setOpen(true)}
+      />
+      {open && <SettingSheet {...props} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+
+import type { ShootType } from "@/domain/records";
+import {
+  canRemoveType,
+  removeType,
+  saveType,
+  typeFormSchema,
+  typeToForm,
+} from "@/domain/shoots/typeEdits";
+import { useEditor } from "@/hooks/useEditor";
+import { useStudio } from "@/hooks/usePlanner";
+import { commit, perform } from "@/store/perform";
+
+import { FormSheet } from "../form/FormSheet";
+import { TextField } from "../form/TextField";
+import { Pill } from "../Pill";
+
+export function TypeSheet({ type, onClose }: { type?: ShootType; onClose(): void }): ReactElement {
+  const studio = useStudio();
+  const editor = useEditor({
+    schema: typeFormSchema(studio, type),
+    initial: typeToForm(type),
+    store: (form) => commit(saveType(type, form)),
+    onStored: onClose,
+  });
+  const { control } = editor.form;
+  return (
+    <FormSheet
+      title={type?.name ?? "New type"}
+      editor={editor}
+      onClose={onClose}
+      footer={
+        type &&
+        canRemoveType(studio, type) && (
+          <Pill
+            destroys
+            label="Remove type"
+            onPress={async () => (await perform(removeType(type), "Type removed")) && onClose()}
+          />
+        )
+      }
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="Type name"
+        autoFocus={!type}
+        onSubmitEditing={editor.save}
+      />
+    </FormSheet>
+  );
+}

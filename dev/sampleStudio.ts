@@ -1,0 +1,173 @@
+import type {
+  ChecklistItem,
+  Content,
+  Envelope,
+  Kind,
+  RecordOf,
+  ShootStatus,
+} from "@/domain/records";
+import { type Day, daysAfter, instantOf } from "@/domain/time";
+
+// Everyone here is made up.
+const CLIENTS = [
+  "Mara Lind",
+  "Northwind Studio",
+  "Zoë Hart",
+  "Ines Duarte",
+  "Amara and Tom Okafor",
+  "Émile Roy",
+  "Priya Nair",
+  "Eva Berg",
+  "Mateo Silva",
+  "Harbour Dance School",
+];
+
+const idOf = (kind: Kind, number: number): string => `sample-${kind}-${number}`;
+
+const [PORTRAIT, WEDDING, CORPORATE, NEWBORN] = [
+  "type-portrait",
+  "type-wedding",
+  "type-corporate-event",
+  idOf("shootType", 0),
+];
+
+type Booking = [
+  daysAway: number,
+  client: number,
+  typeId: string,
+  times: string,
+  location: string,
+  travelMinutes: number,
+  price: number,
+  deposit: number,
+  paid: number,
+  status: ShootStatus,
+];
+
+const BOOKINGS: Booking[] = [
+  [0, 0, PORTRAIT, "09:30-10:30", "Rosendal Garden", 30, 800, 200, 200, "confirmed"],
+  [0, 1, CORPORATE, "13:00-15:00", "Pier 4", 25, 1200, 300, 1200, "confirmed"],
+  [0, 2, PORTRAIT, "19:30-20:30", "Old Harbour", 20, 350, 100, 0, "planned"],
+  [3, 3, NEWBORN, "10:00-12:00", "At home", 15, 450, 150, 50, "confirmed"],
+  [7, 4, WEDDING, "12:00-15:00 17:00-23:00", "Lakeside Manor", 55, 3200, 800, 800, "confirmed"],
+  [12, 5, PORTRAIT, "14:00-15:00", "Studio", 0, 300, 0, 0, "planned"],
+  [16, 9, PORTRAIT, "10:00-11:00 11:00-12:00 13:00-14:00", "Hall", 20, 900, 250, 250, "confirmed"],
+  [21, 6, WEDDING, "11:00-16:00", "City Hall", 20, 2400, 600, 2400, "confirmed"],
+  [27, 1, CORPORATE, "09:00-12:00", "Pier 4", 25, 900, 0, 0, "planned"],
+  [-4, 7, PORTRAIT, "16:00-17:00", "Rosendal Garden", 30, 400, 100, 400, "completed"],
+  [-9, 5, PORTRAIT, "11:00-12:00", "Studio", 0, 300, 0, 0, "cancelled"],
+  [-18, 4, PORTRAIT, "18:00-19:30", "Old Harbour", 20, 550, 150, 550, "completed"],
+  [-41, 1, CORPORATE, "17:00-21:00", "Grand Hotel", 35, 1500, 400, 400, "completed"],
+  [-66, 3, PORTRAIT, "10:00-11:00", "Studio", 0, 350, 100, 350, "completed"],
+  [-95, 7, WEDDING, "13:00-22:00", "Birch Island", 70, 2900, 700, 2900, "completed"],
+  [-130, 0, PORTRAIT, "12:00-13:00", "Studio", 0, 400, 100, 400, "completed"],
+];
+
+const PORTRAIT_KIT = ["85 mm lens", "Reflector", "Spare batteries"];
+const WEDDING_KIT = [
+  "Two camera bodies",
+  "Flashes and triggers",
+  "Empty cards",
+  "Family shot list",
+  "Umbrella",
+];
+
+const itemsOf = (texts: string[]): ChecklistItem[] =>
+  texts.map((text, order) => ({ id: `item-${order}`, text, order }));
+
+/** A believable studio around a given day. */
+export function sampleStudio(today: Day): Envelope[] {
+  const day = (offset: number): Day => daysAfter(today, offset);
+  const at = (offset: number, time: string): string => instantOf(day(offset), time).toISOString();
+  const updatedAt = at(-2, "12:00");
+  const all = <K extends Kind>(kind: K, contents: Content<RecordOf<K>>[]): Envelope[] =>
+    contents.map((content, number) => ({
+      kind,
+      id: idOf(kind, number),
+      updatedAt,
+      deleted: false,
+      ...content,
+    }));
+
+  const shoots = BOOKINGS.map(
+    (
+      [daysAway, client, typeId, times, location, travelMinutes, price, deposit, , status],
+      number,
+    ) => ({
+      clientId: idOf("client", client),
+      typeId,
+      date: day(daysAway),
+      slots: times
+        .split(" ")
+        .map((span, order) => ({
+          id: `slot-${order}`,
+          start: span.slice(0, 5),
+          end: span.slice(6),
+          order,
+        })),
+      location,
+      travelMinutes,
+      price,
+      deposit,
+      status,
+      notes: number === 0 ? "Wants a few with the dog. Meet at the east gate." : undefined,
+      createdAt: at(Math.min(daysAway, 0) - 20, "12:00"),
+    }),
+  );
+
+  const payments = BOOKINGS.flatMap(([daysAway, , , , , , , deposit, paid], number) =>
+    [
+      { amount: Math.min(deposit, paid), date: day(Math.min(daysAway, 0) - 18) },
+      { amount: paid - deposit, date: day(Math.min(daysAway, -2)) },
+    ]
+      .filter(({ amount }) => amount > 0)
+      .map((payment) => ({ shootId: idOf("shoot", number), ...payment, method: "Bank transfer" })),
+  );
+
+  return [
+    ...all(
+      "client",
+      CLIENTS.map((name, number) => ({
+        name,
+        phone: `+1 202 555 01${10 + number * 7}`,
+        email: `${name.split(" ").at(-1)?.toLowerCase()}@example.com`,
+      })),
+    ),
+    ...all("shootType", [{ name: "Newborn", builtIn: false }]),
+    ...all("shoot", shoots),
+    ...all("payment", payments),
+    ...all("checklistTemplate", [
+      { title: "Portrait kit", items: itemsOf(PORTRAIT_KIT) },
+      { title: "Wedding kit", items: itemsOf(WEDDING_KIT) },
+    ]),
+    ...all("shootChecklist", [
+      {
+        shootId: idOf("shoot", 0),
+        title: "Portrait kit",
+        items: itemsOf(PORTRAIT_KIT).map((item) => ({ ...item, done: item.order === 0 })),
+      },
+      { shootId: idOf("shoot", 4), title: "Wedding kit", items: itemsOf(WEDDING_KIT) },
+    ]),
+    ...all("note", [
+      {
+        title: "Family groups",
+        body: "Grandparents first, since they leave early. The jetty is in shade after four.",
+        shootId: idOf("shoot", 4),
+      },
+      {
+        title: "Places to scout",
+        body: "The glasshouse behind the library, and the old tram depot.",
+      },
+    ]),
+    ...all("reminder", [
+      { title: "Charge spare batteries", dueAt: at(0, "08:30"), done: false },
+      {
+        title: "Ask for the wedding timeline",
+        dueAt: at(2, "10:00"),
+        done: false,
+        shootId: idOf("shoot", 4),
+      },
+      { title: "Renew gear insurance", dueAt: at(-5, "09:00"), done: true },
+    ]),
+  ];
+}

@@ -1,0 +1,41 @@
+import { type Edit, Refusal, update } from "../edits";
+import { lengthProblem, TEXT_LIMITS } from "../inputRules";
+import type { ChecklistItem, ShootChecklist } from "../records";
+import { liveItems, stampedItems } from "./items";
+
+export const MOST_ITEMS = 500;
+export const TOO_MANY_ITEMS = `A checklist can have at most ${MOST_ITEMS} items.`;
+
+export function changeItem(
+  list: ShootChecklist,
+  itemId: string,
+  patch: Pick<ChecklistItem, "done" | "deleted">,
+): Edit {
+  return () => [
+    update(list, (current, updatedAt) => ({
+      items: stampedItems(current).map((item) =>
+        item.id === itemId ? { ...item, ...patch, updatedAt } : item,
+      ),
+    })),
+  ];
+}
+
+export function addItems(list: ShootChecklist, texts: string[]): Edit {
+  return (_studio, { newId }) => [
+    update(list, (current, updatedAt) => {
+      const problem = texts.map((text) => lengthProblem(text, TEXT_LIMITS.line)).find(Boolean);
+      if (problem) throw new Refusal(problem);
+      if (liveItems(current).length + texts.length > MOST_ITEMS) throw new Refusal(TOO_MANY_ITEMS);
+      const added = texts.map((text) => ({
+        id: newId(),
+        text,
+        done: false,
+        updatedAt,
+        deleted: false,
+      }));
+      return {
+        items: [...stampedItems(current), ...added].map((item, order) => ({ ...item, order })),
+      };
+    }),
+  ];
+}

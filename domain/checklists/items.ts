@@ -1,0 +1,59 @@
+import { sortedBy } from "@/utils/collections";
+
+import type { Checklist, ChecklistItem, Envelope, Stamp } from "../records";
+import { isReadable } from "../recordShapes";
+
+export type StampedItem = ChecklistItem & { updatedAt: Stamp; deleted: boolean };
+
+export function isChecklist(record: Envelope): record is Checklist {
+  return (
+    (record.kind === "checklistTemplate" || record.kind === "shootChecklist") && isReadable(record)
+  );
+}
+
+/** Every item in order, each with its own stamp, so that stamping the list changes none of them. */
+export function stampedItems(list: Checklist): StampedItem[] {
+  return sortedBy(list.items, ({ order }) => order).map((item) => ({
+    ...item,
+    updatedAt: item.updatedAt ?? list.updatedAt,
+    deleted: item.deleted ?? false,
+  }));
+}
+
+export function liveItems(list: Checklist): ChecklistItem[] {
+  return sortedBy(
+    list.items.filter(({ deleted }) => !deleted),
+    ({ order }) => order,
+  );
+}
+
+/** The record's own stamp, or that of an item if one is newer. */
+export function newestStamp(record: Envelope): Stamp {
+  const items = isChecklist(record) ? record.items : [];
+  return items.reduce(
+    (newest, { updatedAt }) => (updatedAt && updatedAt > newest ? updatedAt : newest),
+    record.updatedAt,
+  );
+}
+
+export interface Progress {
+  done: number;
+  all: number;
+}
+
+export function progressOf(lists: readonly Checklist[]): Progress {
+  const items = lists.flatMap(liveItems);
+  return { done: items.filter(({ done }) => done).length, all: items.length };
+}
+
+export const progressInWords = ({ done, all }: Progress): string => `${done}/${all} done`;
+
+const LIST_MARK = /^\s*(?:[-*•–☐]|\d+[.)])\s+(?:\[[ x]\]\s+)?/i;
+
+/** One item for each line that has something on it, without the bullets of a pasted list. */
+export function itemsInText(text: string): string[] {
+  return text
+    .split(/[\r\n]+/)
+    .map((line) => line.replace(LIST_MARK, "").trim())
+    .filter(Boolean);
+}

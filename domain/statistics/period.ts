@@ -1,0 +1,81 @@
+import type { Formats } from "../formats";
+import { type Day, daysAfter, daysBetween, monthContaining, monthsAfter } from "../time";
+
+export type PeriodKind = "month" | "year" | "custom";
+
+/** Both ends are included. */
+export interface Period {
+  kind: PeriodKind;
+  from: Day;
+  to: Day;
+}
+
+export interface Division {
+  unit: "day" | "month" | "year";
+  /** Each is what the dates in that part of the period start with. */
+  keys: string[];
+}
+
+const MOST_DAY_COLUMNS = 45;
+const MOST_MONTH_COLUMNS = 24;
+
+export function periodAround(kind: "month" | "year", day: Day): Period {
+  if (kind === "year")
+    return { kind, from: `${day.slice(0, 4)}-01-01`, to: `${day.slice(0, 4)}-12-31` };
+  const month = monthContaining(day);
+  return { kind, from: `${month}-01`, to: daysAfter(`${monthsAfter(month, 1)}-01`, -1) };
+}
+
+/** Stays near what was on show: at today if the period holds it, else at the period's start. */
+export function asKind(period: Period, kind: PeriodKind, today: Day): Period {
+  if (kind === "custom") return { ...period, kind };
+  return periodAround(kind, period.from <= today && today <= period.to ? today : period.from);
+}
+
+function monthCount({ from, to }: Period): number {
+  const index = (day: Day): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
+  return index(to) - index(from) + 1;
+}
+
+/** Whole months, such as a quarter, step by months. Any other range steps by its length. */
+export function stepped(period: Period, step: number): Period {
+  const { from, to } = period;
+  if (periodProblem(period)) return period;
+  if (from.endsWith("-01") && daysAfter(to, 1).endsWith("-01")) {
+    const moved = (day: Day): Day =>
+      `${monthsAfter(monthContaining(day), step * monthCount(period))}-01`;
+    return { ...period, from: moved(from), to: daysAfter(moved(daysAfter(to, 1)), -1) };
+  }
+  const days = step * (daysBetween(from, to) + 1);
+  return { ...period, from: daysAfter(from, days), to: daysAfter(to, days) };
+}
+
+export function periodProblem({ from, to }: Pick<Period, "from" | "to">): string | undefined {
+  return to < from ? "The range can't end before it starts." : undefined;
+}
+
+export function periodInWords({ kind, from, to }: Period, formats: Formats): string {
+  if (kind === "custom") return `${formats.shortDay(from)} – ${formats.shortDay(to)}`;
+  return kind === "year" ? from.slice(0, 4) : formats.month(from);
+}
+
+/** The columns of a chart over the period. */
+export function divide(period: Period): Division {
+  const { from, to } = period;
+  const series = (length: number, key: (offset: number) => string): string[] =>
+    Array.from({ length }, (_, offset) => key(offset));
+  const days = daysBetween(from, to) + 1;
+  if (days <= MOST_DAY_COLUMNS)
+    return { unit: "day", keys: series(days, (offset) => daysAfter(from, offset)) };
+  if (monthCount(period) <= MOST_MONTH_COLUMNS) {
+    return {
+      unit: "month",
+      keys: series(monthCount(period), (offset) => monthsAfter(monthContaining(from), offset)),
+    };
+  }
+  const firstYear = Number(from.slice(0, 4));
+  return {
+    unit: "year",
+    keys: series(Number(to.slice(0, 4)) - firstYear + 1, (offset) => String(firstYear + offset)),
+  };
+}

@@ -1,0 +1,54 @@
+import { object, type ObjectSchema, string } from "yup";
+
+import { oncePer, sortedBy } from "@/utils/collections";
+import { grouping, ordering } from "@/utils/indexes";
+import { fold, searchWords, unlessBlank } from "@/utils/text";
+
+import { create, type Edit, saveFields } from "../edits";
+import { optionalText, requiredText, TEXT_LIMITS } from "../inputRules";
+import type { Content, Note } from "../records";
+import type { Studio } from "../studio";
+
+export interface NoteForm {
+  title: string;
+  body: string;
+  shootId: string;
+}
+
+const byAge = ordering<Note>((note) => note.updatedAt);
+const forShoot = grouping<Note>((note) => note.shootId);
+const searchText = oncePer((note: Note) => fold(`${note.title} ${note.body}`));
+
+/** Last changed first. */
+export function findNotes(studio: Studio, query: string): Note[] {
+  const words = searchWords(query);
+  return byAge(studio.note)
+    .reverse()
+    .filter((note) => words.every((word) => searchText(note).includes(word)));
+}
+
+export function notesOf(studio: Studio, shootId: string): Note[] {
+  return sortedBy(forShoot(studio.note, shootId), (note) => note.updatedAt).reverse();
+}
+
+export const noteFormSchema: ObjectSchema<NoteForm> = object({
+  title: requiredText(TEXT_LIMITS.line, "Give the note a title."),
+  body: optionalText(TEXT_LIMITS.notes),
+  shootId: string().defined(),
+});
+
+export function noteToForm(note: Partial<Note>): NoteForm {
+  return { title: note.title ?? "", body: note.body ?? "", shootId: note.shootId ?? "" };
+}
+
+function noteFromForm({ title, body, shootId }: NoteForm): Content<Note> {
+  return { title: title.trim(), body, shootId: unlessBlank(shootId) };
+}
+
+export function saveNote(opened: Note | undefined, form: NoteForm): Edit {
+  return (_studio, { newId }) => [
+    opened
+      ? saveFields(opened, noteFromForm(noteToForm(opened)), noteFromForm(form))
+      : create("note", newId(), noteFromForm(form)),
+  ];
+}

@@ -1,0 +1,96 @@
+import { addHours } from "date-fns/addHours";
+import { startOfHour } from "date-fns/startOfHour";
+import { object, type ObjectSchema, string } from "yup";
+
+import { sortedBy } from "@/utils/collections";
+import { grouping, ordering } from "@/utils/indexes";
+import { fold, searchWords, unlessBlank } from "@/utils/text";
+
+import { create, type Edit, saveFields, update } from "../edits";
+import { dayRule, requiredText, TEXT_LIMITS } from "../inputRules";
+import type { Content, Reminder } from "../records";
+import type { Studio } from "../studio";
+import { clockAt, type ClockTime, type Day, dayAt, daysAfter, instantOf } from "../time";
+
+export interface ReminderForm {
+  title: string;
+  date: Day;
+  time: ClockTime;
+  shootId: string;
+}
+
+const dueKey = ({ done, dueAt }: Reminder): string =>
+  (done ? "done" : "open") + new Date(dueAt).toISOString();
+const byDue = ordering(dueKey);
+const forShoot = grouping<Reminder>((reminder) => reminder.shootId);
+
+/** Open ones soonest first, done ones latest first. */
+export function findReminders(studio: Studio, state: "open" | "done", query = ""): Reminder[] {
+  const words = searchWords(query);
+  const found = byDue(studio.reminder, { from: state, to: state }).filter(({ title }) =>
+    words.every((word) => fold(title).includes(word)),
+  );
+  return state === "open" ? found : found.reverse();
+}
+
+/** Every open reminder that is due today or earlier, the overdue ones first. */
+export function dueReminders(studio: Studio, today: Day): Reminder[] {
+  return findReminders(studio, "open").filter(({ dueAt }) => dayAt(new Date(dueAt)) <= today);
+}
+
+export function remindersOf(studio: Studio, shootId: string): Reminder[] {
+  return sortedBy(forShoot(studio.reminder, shootId), ({ dueAt }) => Date.parse(dueAt));
+}
+
+export const reminderFormSchema: ObjectSchema<ReminderForm> = object({
+  title: requiredText(TEXT_LIMITS.line, "Say what to be reminded of."),
+  date: dayRule,
+  time: string().defined(),
+  shootId: string().defined(),
+});
+
+export const nextWholeHour = (now: Date): string => startOfHour(addHours(now, 1)).toISOString();
+
+export function reminderToForm(reminder: Partial<Reminder> & { dueAt: string }): ReminderForm {
+  const due = new Date(reminder.dueAt);
+  return {
+    title: reminder.title ?? "",
+    date: dayAt(due),
+    time: clockAt(due),
+    shootId: reminder.shootId ?? "",
+  };
+}
+
+function reminderFromForm({
+  title,
+  date,
+  time,
+  shootId,
+}: ReminderForm): Omit<Content<Reminder>, "done"> {
+  return {
+    title: title.trim(),
+    dueAt: instantOf(date, time).toISOString(),
+    shootId: unlessBlank(shootId),
+  };
+}
+
+export function saveReminder(opened: Reminder | undefined, form: ReminderForm): Edit {
+  return (_studio, { newId }) => [
+    opened
+      ? saveFields(opened, reminderFromForm(reminderToForm(opened)), reminderFromForm(form))
+      : create("reminder", newId(), { ...reminderFromForm(form), done: false }),
+  ];
+}
+
+export function markReminder(reminder: Reminder, done: boolean): Edit {
+  return () => [update(reminder, { done })];
+}
+
+/** Keeps the time of day, however overdue the reminder is. */
+export function putOffUntilTomorrow(reminder: Reminder): Edit {
+  return (_studio, { today }) => [
+    update(reminder, ({ dueAt }) => ({
+      dueAt: instantOf(daysAfter(today, 1), clockAt(new Date(dueAt))).toISOString(),
+    })),
+  ];
+}

@@ -1,0 +1,54 @@
+import { client, shoot, slots } from "@/dev/testing/records";
+
+import { expect, test } from "./support/app";
+
+const LANDSCAPE = { width: 1180, height: 820 };
+const [mara, zoe] = [client("Mara Lind"), client("Zoë Hart")];
+const records = [
+  mara,
+  zoe,
+  shoot(mara, { price: 800 }),
+  shoot(zoe, { price: 350, slots: slots("19:30-20:30") }),
+  shoot(zoe, { price: 120, date: "2027-06-19" }),
+];
+
+test.use({ viewport: LANDSCAPE });
+
+test("Today has two panes, and a rotation loses neither selection nor typing", async ({
+  app,
+  page,
+}) => {
+  await app.open("/today", records);
+  await expect(app.group("Remaining balance")).toContainText("£800");
+  await app.tap(/^19:30/);
+  await app.tap("Record payment");
+  await app.type({ Amount: "50" });
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await app.tap("Save");
+  await expect(app.heading("Today")).toBeVisible();
+  await expect(app.group("Shoot detail")).toBeHidden();
+  await page.setViewportSize(LANDSCAPE);
+  await expect(app.group("Remaining balance")).toContainText("£300");
+});
+
+test("the Calendar shows a day under the month, and its shoot beside it", async ({ app }) => {
+  await app.open("/calendar", records);
+  await app.tap("Saturday 19 June 2027");
+  await expect(app.group("Remaining balance")).toContainText("£120");
+  await expect(app.sheet()).toHaveCount(0);
+});
+
+test("Statistics opens an unpaid shoot beside its figures", async ({ app }) => {
+  await app.open("/statistics", records);
+  await app.tap("Zoë Hart, Saturday 19 June 2027");
+  await app.tap("Record payment");
+  await app.choice("Full balance £120").click();
+  await app.tap("Save");
+  await expect(app.group("Received")).toContainText("£120");
+});
+
+test("a phone on its side is not a tablet", async ({ app, page }) => {
+  await page.setViewportSize({ width: 932, height: 430 });
+  await app.open("/today", records);
+  await expect(app.group("Shoot detail")).toHaveCount(0);
+});

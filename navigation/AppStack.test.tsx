@@ -1,0 +1,30 @@
+import { render, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+
+import { App } from "@/App";
+import { sampleStudio } from "@/dev/sampleStudio";
+import { asRow } from "@/dev/testing/device";
+import { SCREENS } from "@/dev/testing/screens";
+import { dayAt } from "@/domain/time";
+import { deviceStorage } from "@/services/storage/deviceStorage";
+import { planner } from "@/store/planner";
+
+import { links } from "./links";
+
+beforeAll(async () => {
+  const rows = sampleStudio(dayAt(new Date())).map(asRow);
+  await deviceStorage.transact((transaction) => transaction.write(rows));
+  await planner.open();
+});
+
+test("every route is in the list of screens that the tests visit", () => {
+  const { Tabs, ...pages } = links.config.screens;
+  expect(SCREENS).toHaveLength(Object.keys({ ...Tabs.screens, ...pages }).length);
+});
+
+test.each(SCREENS)("shutterday:/%s opens %s", async (path, heading) => {
+  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`shutterday:/${path}`);
+  await render(<App />);
+  expect(await screen.findByRole("heading", { name: heading })).toBeOnTheScreen();
+  expect(screen.queryByText(/isn't here/)).toBeNull();
+});

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+
+import { ItemFields } from "@/components/checklists/ItemFields";
+import { DeleteButton } from "@/components/form/DeleteButton";
+import { TextField } from "@/components/form/TextField";
+import { FormPage } from "@/components/page/FormPage";
+import { GonePage } from "@/components/page/GonePage";
+import { saveTemplate, templateFormSchema, templateToForm } from "@/domain/checklists/templates";
+import { useEditor } from "@/hooks/useEditor";
+import { useOpening } from "@/hooks/useOpening";
+import { useStudio } from "@/hooks/usePlanner";
+import type { RouteProps } from "@/navigation/routes";
+import { newId } from "@/services/ids";
+import { commit } from "@/store/perform";
+
+export function TemplateEditorScreen({
+  navigation,
+  route,
+}: RouteProps<"NewTemplate" | "EditTemplate">): ReactElement {
+  const studio = useStudio();
+  const opened = useOpening(() => studio.checklistTemplate.get(route.params?.id));
+  const initial = useOpening(() => {
+    const { title, items } = opened ? templateToForm(opened) : { title: "", items: [] };
+    return { title, items: items.length > 0 ? items : [{ id: newId(), text: "" }] };
+  });
+  const editor = useEditor({
+    schema: templateFormSchema,
+    initial,
+    store: (form) => commit(saveTemplate(opened, form)),
+    onStored: navigation.goBack,
+  });
+  if (route.name === "EditTemplate" && !opened) return <GonePage thing="checklist" />;
+
+  return (
+    <FormPage title={opened ? "Edit checklist" : "New checklist"} editor={editor}>
+      <TextField control={editor.form.control} name="title" label="Title" autoFocus={!opened} />
+      <ItemFields form={editor.form} />
+      {opened && <DeleteButton record={opened} thing="checklist" onDeleted={editor.abandon} />}
+    </FormPage>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+
+import { IconRow } from "@/components/IconRow";
+import { ScrollPage } from "@/components/page/ScrollPage";
+import { TabHeader } from "@/components/page/TabHeader";
+import { RowSection } from "@/components/Section";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+
+export function MoreScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <ScrollPage header={<TabHeader title="More" />}>
+      <RowSection title="Plan">
+        <IconRow
+          icon="checkbox"
+          title="Checklists"
+          detail="What to pack and prepare"
+          onPress={() => navigation.navigate("Checklists")}
+        />
+        <IconRow
+          icon="document-text"
+          title="Workspace"
+          detail="Notes and reminders"
+          onPress={() => navigation.navigate("Workspace")}
+        />
+      </RowSection>
+      <RowSection title="Studio">
+        <IconRow
+          icon="stats-chart"
+          title="Statistics"
+          detail="Booked, received and owed"
+          onPress={() => navigation.navigate("Statistics")}
+        />
+        <IconRow
+          icon="settings"
+          title="Settings"
+          detail="Appearance, sync and your data"
+          onPress={() => navigation.navigate("Settings")}
+        />
+      </RowSection>
+    </ScrollPage>
+  );
+}

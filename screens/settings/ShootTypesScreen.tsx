@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from "react";
+
+import { IconRow } from "@/components/IconRow";
+import { ListPage } from "@/components/page/ListPage";
+import { TopBar } from "@/components/page/TopBar";
+import { AddButton } from "@/components/RoundButton";
+import { TypeSheet } from "@/components/settings/TypeSheet";
+import { Caption } from "@/components/Txt";
+import type { ShootType } from "@/domain/records";
+import { countOfType, listTypes } from "@/domain/shoots/shootTypes";
+import { useStudio } from "@/hooks/usePlanner";
+import { counted } from "@/utils/text";
+
+export function ShootTypesScreen(): ReactElement {
+  const studio = useStudio();
+  const [editing, setEditing] = useState<{ type?: ShootType }>();
+  return (
+    <>
+      <ListPage
+        header={
+          <TopBar title="Shoot types">
+            <AddButton label="Add type" onPress={() => setEditing({})} />
+          </TopBar>
+        }
+        items={listTypes(studio)}
+        headingOf={({ builtIn }) => (builtIn ? "Built in" : "Your own")}
+        renderRow={(type) => (
+          <IconRow
+            icon="pricetag"
+            title={type.name}
+            detail={counted(countOfType(studio, type), "shoot")}
+            onPress={type.builtIn ? undefined : () => setEditing({ type })}
+          />
+        )}
+        outro={
+          <Caption>Your own types can be renamed, and removed while no shoot uses them.</Caption>
+        }
+      />
+      {editing && <TypeSheet type={editing.type} onClose={() => setEditing(undefined)} />}
+    </>
+  );
+}

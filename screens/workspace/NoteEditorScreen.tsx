@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { DeleteButton } from "@/components/form/DeleteButton";
+import { TextField } from "@/components/form/TextField";
+import { FormPage } from "@/components/page/FormPage";
+import { GonePage } from "@/components/page/GonePage";
+import { ShootLinkField } from "@/components/shoots/ShootLinkField";
+import { noteFormSchema, noteToForm, saveNote } from "@/domain/workspace/notes";
+import { useEditor } from "@/hooks/useEditor";
+import { useOpening } from "@/hooks/useOpening";
+import { useStudio } from "@/hooks/usePlanner";
+import type { RouteProps } from "@/navigation/routes";
+import { commit } from "@/store/perform";
+
+export function NoteEditorScreen({
+  navigation,
+  route,
+}: RouteProps<"NewNote" | "EditNote">): ReactElement {
+  const { id, shootId }: { id?: string; shootId?: string } = route.params ?? {};
+  const studio = useStudio();
+  const opened = useOpening(() => studio.note.get(id));
+  const editor = useEditor({
+    schema: noteFormSchema,
+    initial: noteToForm(opened ?? { shootId }),
+    store: (form) => commit(saveNote(opened, form)),
+    onStored: navigation.goBack,
+  });
+  const { control } = editor.form;
+  if (id && !opened) return <GonePage thing="note" />;
+
+  return (
+    <FormPage title={opened ? "Edit note" : "New note"} editor={editor}>
+      <TextField control={control} name="title" label="Title" autoFocus={!opened} />
+      <TextField control={control} name="body" label="Body" multiline style={styles.body} />
+      <ShootLinkField control={control} name="shootId" label="Linked shoot" />
+      {opened && <DeleteButton record={opened} thing="note" onDeleted={editor.abandon} />}
+    </FormPage>
+  );
+}
+
+const styles = StyleSheet.create({ body: { minHeight: 220 } });

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+
+import { DayField } from "@/components/form/DayField";
+import { DeleteButton } from "@/components/form/DeleteButton";
+import { FieldRow } from "@/components/form/Labelled";
+import { TextField } from "@/components/form/TextField";
+import { TimeField } from "@/components/form/TimeField";
+import { FormPage } from "@/components/page/FormPage";
+import { GonePage } from "@/components/page/GonePage";
+import { ShootLinkField } from "@/components/shoots/ShootLinkField";
+import { Caption } from "@/components/Txt";
+import {
+  nextWholeHour,
+  reminderFormSchema,
+  reminderToForm,
+  saveReminder,
+} from "@/domain/workspace/reminders";
+import { useEditor } from "@/hooks/useEditor";
+import { useOpening } from "@/hooks/useOpening";
+import { useStudio } from "@/hooks/usePlanner";
+import type { RouteProps } from "@/navigation/routes";
+import { commit } from "@/store/perform";
+
+export function ReminderEditorScreen({
+  navigation,
+  route,
+}: RouteProps<"NewReminder" | "EditReminder">): ReactElement {
+  const { id, shootId }: { id?: string; shootId?: string } = route.params ?? {};
+  const studio = useStudio();
+  const opened = useOpening(() => studio.reminder.get(id));
+  const editor = useEditor({
+    schema: reminderFormSchema,
+    initial: useOpening(() =>
+      reminderToForm(opened ?? { shootId, dueAt: nextWholeHour(new Date()) }),
+    ),
+    store: (form) => commit(saveReminder(opened, form)),
+    onStored: navigation.goBack,
+  });
+  const { control } = editor.form;
+  if (id && !opened) return <GonePage thing="reminder" />;
+
+  return (
+    <FormPage title={opened ? "Edit reminder" : "New reminder"} editor={editor}>
+      <TextField control={control} name="title" label="Title" autoFocus={!opened} />
+      <FieldRow control={control} names={["date", "time"]}>
+        <DayField control={control} name="date" label="Due date" width={150} />
+        <TimeField control={control} name="time" label="Time" width={120} />
+      </FieldRow>
+      <ShootLinkField control={control} name="shootId" label="Linked shoot" />
+      <Caption>A reminder shows on Today from the day it is due. It sends no notification.</Caption>
+      {opened && <DeleteButton record={opened} thing="reminder" onDeleted={editor.abandon} />}
+    </FormPage>
+  );
+}

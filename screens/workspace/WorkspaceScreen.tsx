@@ -1,0 +1,94 @@
+import { type ReactElement, useDeferredValue, useState } from "react";
+
+import { ChipGroup, ChoiceChip } from "@/components/ChoiceChip";
+import { NothingHere } from "@/components/NothingHere";
+import { ListPage } from "@/components/page/ListPage";
+import { TopBar } from "@/components/page/TopBar";
+import { AddButton } from "@/components/RoundButton";
+import { SearchBox } from "@/components/SearchBox";
+import { NoteRow } from "@/components/workspace/NoteRow";
+import { ReminderRow } from "@/components/workspace/ReminderRow";
+import type { Note, Reminder } from "@/domain/records";
+import { findNotes } from "@/domain/workspace/notes";
+import { findReminders } from "@/domain/workspace/reminders";
+import { useStudio } from "@/hooks/usePlanner";
+import type { RouteProps } from "@/navigation/routes";
+
+const FILTERS = ["Notes", "Reminders", "Done"] as const;
+
+const WHEN_EMPTY = {
+  Notes: {
+    icon: "document-text",
+    title: "No notes yet",
+    sentence: "Keep ideas, places and plans here. Only you see them.",
+  },
+  Reminders: {
+    icon: "alarm",
+    title: "No reminders",
+    sentence: "A reminder shows on Today when it is due.",
+  },
+  Done: {
+    icon: "checkmark-circle",
+    title: "Nothing done yet",
+    sentence: "Reminders that you tick off end up here.",
+  },
+} as const;
+
+export function WorkspaceScreen({ navigation }: RouteProps<"Workspace">): ReactElement {
+  const studio = useStudio();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>("Notes");
+  const [typed, setTyped] = useState("");
+  const query = useDeferredValue(typed).trim();
+  const showsNotes = filter === "Notes";
+  const entries: (Note | Reminder)[] = showsNotes
+    ? findNotes(studio, query)
+    : findReminders(studio, filter === "Done" ? "done" : "open", query);
+  const add = (): void =>
+    showsNotes ? navigation.navigate("NewNote") : navigation.navigate("NewReminder");
+  const thing = showsNotes ? "note" : "reminder";
+
+  return (
+    <ListPage
+      header={
+        <>
+          <TopBar title="Workspace">
+            <AddButton label={`New ${thing}`} onPress={add} />
+          </TopBar>
+          <SearchBox
+            label="Search the workspace"
+            placeholder={`Search ${thing}s`}
+            value={typed}
+            onChangeText={setTyped}
+          />
+          <ChipGroup label="Show">
+            {FILTERS.map((name) => (
+              <ChoiceChip
+                key={name}
+                filter
+                label={name}
+                chosen={name === filter}
+                onPress={() => setFilter(name)}
+              />
+            ))}
+          </ChipGroup>
+        </>
+      }
+      items={entries}
+      resetKey={filter + query}
+      renderRow={(entry) =>
+        entry.kind === "note" ? <NoteRow note={entry} /> : <ReminderRow reminder={entry} />
+      }
+      empty={
+        query ? (
+          <NothingHere
+            icon="search"
+            title="Nothing found"
+            sentence="Try other words, or another filter."
+          />
+        ) : (
+          <NothingHere {...WHEN_EMPTY[filter]} action={{ label: `Add ${thing}`, onPress: add }} />
+        )
+      }
+    />
+  );
+}
