@@ -35,7 +35,7 @@ export function ChoiceChip(props: ChoiceChipProps): ReactElement {
       label={label}
       role={chosen === undefined ? "button" : "radio"}
       aria-checked={chosen}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}
     >
       <View style={[styles.chip, { backgroundColor: ground, borderColor: edge }]}>

@@ -53,7 +53,7 @@ export function IconRow({
   );
   const style = [rowStyle, Boolean(control) && styles.beforeControl];
   const row = onPress ? (
-    <Tappable label={spoken(title, detail, value)} onPress={() => onPress()} style={style}>
+    <Tappable label={spoken(title, detail, value)} onPress={onPress} style={style}>
       {content}
     </Tappable>
   ) : (

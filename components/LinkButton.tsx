@@ -16,7 +16,7 @@ interface LinkButtonProps extends Action {
 
 export function LinkButton({ label, onPress, icon, spokenAs }: LinkButtonProps): ReactElement {
   return (
-    <Tappable label={spokenAs ?? label} onPress={() => onPress()} style={styles.link}>
+    <Tappable label={spokenAs ?? label} onPress={onPress} style={styles.link}>
       {icon && <Icon name={icon} color="link" />}
       <Txt variant="strong" color="link" style={styles.label}>
         {label}

@@ -17,7 +17,7 @@ interface PillProps extends Action {
   main?: boolean;
   destroys?: boolean;
   icon?: IconName;
-  /** Shares a row's width with the pills beside it. */
+  /** Shares a row's width with one other pill. */
   grow?: boolean;
   busy?: boolean;
   disabled?: boolean;
@@ -58,7 +58,7 @@ export function Pill({
 
 const styles = StyleSheet.create({
   pill: { borderRadius: radius.pill },
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 1, minWidth: "47%" },
   main: { minHeight: size.mainButton },
   outlined: { minHeight: size.target },
   mainLabel: { ...lettering.strong, letterSpacing: 0 },

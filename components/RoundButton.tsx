@@ -27,7 +27,7 @@ export function RoundButton({
   return (
     <Tappable
       label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled}
       style={[styles.round, ground && { backgroundColor: palette[ground] }]}
     >

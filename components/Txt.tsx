@@ -27,6 +27,7 @@ export function Txt({
     <Text
       {...rest}
       style={[
+        styles.text,
         variants[variant],
         { color: palette[color] },
         centered && styles.centered,
@@ -46,6 +47,8 @@ const variants = StyleSheet.create(lettering);
 
 const styles = StyleSheet.create({
   centered: { textAlign: "center" },
+  // A browser would rather overflow than break a long word in a row.
+  text: { minWidth: 0, maxWidth: "100%" },
   fill: { flex: 1 },
   struck: { textDecorationLine: "line-through" },
 });

@@ -33,3 +33,6 @@ export function AboveKeyboard(props: ViewProps): ReactElement {
 
 /** Scrolling a list puts the keyboard away, so that it hides no search results. */
 export const LIST_KEYBOARD_DISMISSAL: ScrollViewProps["keyboardDismissMode"] = "on-drag";
+
+/** A phone presses any focused control with Space by itself. */
+export const pressedBySpace = (_press: () => void): ViewProps => ({});

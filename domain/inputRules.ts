@@ -46,7 +46,7 @@ export function moneyProblem(text: string, currency: string): string | undefined
   if (value === null) {
     return /^\D*[-−]\D*\d/.test(text)
       ? "An amount can't be negative."
-      : "Enter an amount with at most two decimals, such as 800 or 249.50.";
+      : "Enter an amount in digits, with at most two decimals.";
   }
   if (value <= toHundredths(LARGEST_AMOUNT)) return undefined;
   return `An amount can be at most ${withCommas(LARGEST_AMOUNT)}.`;

@@ -40,6 +40,12 @@ test("a long list mounts only what is near the screen", async ({ app }) => {
   await app.open("/clients", [...many, zoe]);
   await expect(app.button("Family 2")).toBeVisible();
   expect(await app.button(/^Family/).count()).toBeLessThan(40);
+  await app.tap("New client");
+  await app.type({ Name: "Ada Berg" });
+  await app.tap("Save");
+  await app.tap("Back");
+  await expect(app.button("Ada Berg")).toBeVisible();
+  expect(await app.button(/^Family/).count()).toBeLessThan(40);
   await app.search("070-111");
   await expect(app.button("Zoë Hart")).toBeInViewport();
 });

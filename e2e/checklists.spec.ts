@@ -2,6 +2,9 @@ import { client, template } from "@/dev/testing/records";
 
 import { expect, test } from "./support/app";
 
+// Scrolling under a drag goes by the frames of the real clock.
+test.use({ startTime: null });
+
 async function storedItems(app, title) {
   await app.tap("Save");
   await expect(app.button("Save")).toHaveCount(0);

@@ -11,7 +11,7 @@ import {
 import type { AnyObjectSchema, ObjectSchema } from "yup";
 
 import { warnBeforeClosing } from "@/services/leaveWarning";
-import { whyNotSaved } from "@/store/perform";
+import { whyNotSaved, withdrawUndo } from "@/store/perform";
 
 interface EditorOptions<Form extends FieldValues> {
   schema: ObjectSchema<Form>;
@@ -54,6 +54,8 @@ export function useEditor<Form extends FieldValues>({
   const [rejections, setRejections] = useState(0);
   // A ref, since a second tap can come before the next render.
   const progress = useRef<"editing" | "storing" | "settled">("editing");
+  // An Undo tapped now would change what the form has already read.
+  useEffect(withdrawUndo, []);
   useEffect(() => (isDirty ? warnBeforeClosing() : undefined), [isDirty]);
 
   // Mending one field can mend another, as a higher price does a deposit, so all are checked anew.

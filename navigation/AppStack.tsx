@@ -18,7 +18,9 @@ import { UnpaidScreen } from "@/screens/statistics/UnpaidScreen";
 import { NoteEditorScreen } from "@/screens/workspace/NoteEditorScreen";
 import { ReminderEditorScreen } from "@/screens/workspace/ReminderEditorScreen";
 import { WorkspaceScreen } from "@/screens/workspace/WorkspaceScreen";
+import { withdrawQuestion } from "@/store/questions";
 
+import { withBackstage } from "./Backstage";
 import { BottomTabs } from "./BottomTabs";
 import { links } from "./links";
 import type { AppRoutes } from "./routes";
@@ -34,11 +36,12 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
   return (
     <NavigationContainer
       linking={links}
+      onStateChange={withdrawQuestion}
       initialState={ignoreOpeningLink ? AT_TODAY : undefined}
       theme={navigationThemeFor(palette)}
       documentTitle={BROWSER_TITLE}
     >
-      <Pages.Navigator screenOptions={pageOptions}>
+      <Pages.Navigator screenOptions={pageOptions} screenLayout={withBackstage}>
         <Pages.Screen name="Tabs" component={BottomTabs} />
         <Pages.Screen name="Shoot" component={ShootScreen} />
         <Pages.Screen name="Client" component={ClientScreen} />

@@ -16,6 +16,7 @@ import { MoreScreen } from "@/screens/more/MoreScreen";
 import { ShootsScreen } from "@/screens/shoots/ShootsScreen";
 import { TodayScreen } from "@/screens/today/TodayScreen";
 
+import { withBackstage } from "./Backstage";
 import type { TabRoutes } from "./routes";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -34,6 +35,7 @@ export function BottomTabs(): ReactElement {
   const { width } = useWindowDimensions();
   return (
     <Tabs.Navigator
+      screenLayout={withBackstage}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: palette.link,

@@ -3,8 +3,10 @@ import type { NativeStackNavigationOptions } from "@react-navigation/native-stac
 
 import { inter, type Palette } from "@/constants/theme";
 
+import { COVERING } from "./Backstage";
+
 /** Pages draw their own bars, which are the same on every platform. */
-export const pageOptions: NativeStackNavigationOptions = { headerShown: false };
+export const pageOptions: NativeStackNavigationOptions = { headerShown: false, ...COVERING };
 
 /** An editor rises like a modal but is none, so that sheets, dialogs and toasts show above it. */
 export const editorOptions: NativeStackNavigationOptions = {

@@ -1,7 +1,7 @@
 import { type Edit, Refusal } from "@/domain/edits";
 
 import { planner } from "./planner";
-import { showToast } from "./toasts";
+import { dismissToast, showToast, toasts } from "./toasts";
 
 export function whyNotSaved(error: unknown): string {
   return error instanceof Refusal
@@ -31,4 +31,9 @@ export async function perform(edit: Edit, confirmation?: string): Promise<boolea
 
 export function offerUndo(confirmation: string, undo: Edit): void {
   showToast(confirmation, { label: "Undo", run: () => void perform(undo) });
+}
+
+export function withdrawUndo(): void {
+  const { current } = toasts.getState();
+  if (current?.action?.label === "Undo") dismissToast(current);
 }

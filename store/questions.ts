@@ -14,9 +14,13 @@ export interface OpenQuestion extends Question {
 
 export const questions = createStore<{ current?: OpenQuestion }>(() => ({}));
 
+export function withdrawQuestion(): void {
+  questions.getState().current?.answer(undefined);
+}
+
 /** Shows a dialog, and resolves with the chosen label, or undefined if the user backs out. */
 export function ask<Label extends string>(question: Question<Label>): Promise<Label | undefined> {
-  questions.getState().current?.answer(undefined);
+  withdrawQuestion();
   return new Promise((resolve) => {
     function answer(label: string | undefined): void {
       questions.setState({ current: undefined });

@@ -1,6 +1,6 @@
 import { type ReactElement, useDeferredValue, useState } from "react";
 
-import { findClients } from "@/domain/clients/clientList";
+import { clientsNamed, findClients } from "@/domain/clients/clientList";
 import type { Client } from "@/domain/records";
 import { useStudio } from "@/hooks/usePlanner";
 import { newId } from "@/services/ids";
@@ -13,6 +13,8 @@ import { NothingHere } from "../NothingHere";
 import { SheetSearch } from "../SheetSearch";
 import { Tappable } from "../Tappable";
 import { ClientSummary, useAccountLine } from "./ClientSummary";
+
+const FEW_MATCHES = 4;
 
 export interface ClientChoice {
   clientId: string;
@@ -41,10 +43,32 @@ function Candidate({ client, onPick }: ClientChooserProps & { client: Client }):
 
 /** Searches the clients, and offers to make one from what was typed. For a tall sheet. */
 export function ClientChooser({ onPick }: ClientChooserProps): ReactElement {
+  const studio = useStudio();
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed);
-  const clients = findClients(useStudio(), query);
+  const clients = findClients(studio, query);
   const name = typed.trim();
+  const known = clientsNamed(studio, name).length > 0;
+  const addNew = (): void => onPick({ clientId: newId(), newClientName: name });
+  const addRow = name !== "" && (
+    <RowCard>
+      <IconRow
+        icon="person-add"
+        title={known ? `Add another “${name}”` : `Add “${name}”`}
+        detail="As a new client"
+        onPress={addNew}
+      />
+    </RowCard>
+  );
+  // Matches come first, so that nobody is added twice, unless they would bury the row.
+  const addFirst = clients.length > FEW_MATCHES && !known;
+
+  function takeTheObvious(): void {
+    const [match, another] = findClients(studio, typed);
+    if (match && !another) onPick({ clientId: match.id, newClientName: "" });
+    else if (!match && name) addNew();
+  }
+
   return (
     <>
       <SheetSearch
@@ -52,25 +76,18 @@ export function ClientChooser({ onPick }: ClientChooserProps): ReactElement {
         placeholder="Search, or type a new name"
         autoCapitalize="words"
         autoFocus={clients.length === 0}
+        enterKeyHint="done"
+        blurOnSubmit={false}
         value={typed}
         onChangeText={setTyped}
+        onSubmitEditing={takeTheObvious}
       />
       <CardList
         items={clients}
         resetKey={query}
         renderRow={(client) => <Candidate client={client} onPick={onPick} />}
-        intro={
-          name !== "" && (
-            <RowCard>
-              <IconRow
-                icon="person-add"
-                title={`Add “${name}”`}
-                detail="As a new client"
-                onPress={() => onPick({ clientId: newId(), newClientName: name })}
-              />
-            </RowCard>
-          )
-        }
+        intro={addFirst && addRow}
+        outro={!addFirst && addRow}
         empty={
           name === "" && (
             <NothingHere

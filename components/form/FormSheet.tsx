@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import type { EditorStatus } from "@/hooks/useEditor";
 import { confirmDiscard } from "@/store/questions";
 
@@ -28,6 +29,7 @@ export function FormSheet({
   onClose,
   children,
 }: FormSheetProps): ReactElement {
+  useDiscardGuard(editor);
   async function close(): Promise<void> {
     if (!editor.dirty || (await confirmDiscard())) onClose();
   }

@@ -1,14 +1,12 @@
-import { usePreventRemove } from "@react-navigation/native";
 import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { type AnimatedRef, useAnimatedRef } from "react-native-reanimated";
 
 import { space } from "@/constants/theme";
-import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useBottomClearance } from "@/hooks/useBottomClearance";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import type { EditorStatus } from "@/hooks/useEditor";
 import { useOpening } from "@/hooks/useOpening";
-import { confirmDiscard } from "@/store/questions";
 
 import { Callout } from "../Callout";
 import { type ProblemView, ShownProblems } from "../form/Problem";
@@ -34,15 +32,12 @@ function topWithin(view: ProblemView, content: ProblemView): Promise<number> {
 }
 
 export function FormPage({ title, editor, children }: FormPageProps): ReactElement {
-  const navigation = useAppNavigation();
   const paddingBottom = useBottomClearance();
   const scroller = useAnimatedRef<FormScrollerHandle>();
   const content = useRef<ProblemView>(null);
   const problems = useOpening(() => new Set<ProblemView>());
 
-  usePreventRemove(editor.dirty, async ({ data }) => {
-    if (editor.isSettled() || (await confirmDiscard())) navigation.dispatch(data.action);
-  });
+  useDiscardGuard(editor);
 
   useEffect(() => {
     // A frame later, when the problems have been laid out.

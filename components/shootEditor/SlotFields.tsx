@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { useFieldArray } from "react-hook-form";
 
 import { lengthOf, MOST_SLOTS, spanAfter, spanFrom } from "@/domain/shoots/slots";
@@ -30,8 +30,15 @@ function OneSlot({
   const path = `slots.${position}` as const;
   const title = `Slot ${position + 1}`;
 
+  // The length that was meant, in case a start near midnight had to cut it short.
+  const meant = useRef({ end: "", minutes: 0 });
+
   function keepLength(start: ClockTime): void {
-    setValue(`${path}.end`, spanFrom(start, lengthOf(getValues(path))).end, AS_EDIT);
+    const slot = getValues(path);
+    const minutes = slot.end === meant.current.end ? meant.current.minutes : lengthOf(slot);
+    const { end } = spanFrom(start, minutes);
+    meant.current = { end, minutes };
+    setValue(`${path}.end`, end, AS_EDIT);
   }
 
   return (

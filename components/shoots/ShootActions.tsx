@@ -6,6 +6,7 @@ import { moveToStatus } from "@/domain/shoots/shootEdits";
 import { statusesAfter } from "@/domain/shoots/status";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFormats } from "@/hooks/useFormats";
+import { useOpening } from "@/hooks/useOpening";
 import { useShootFacts } from "@/hooks/useShootFacts";
 import { perform } from "@/store/perform";
 import { confirmDelete } from "@/store/questions";
@@ -19,6 +20,9 @@ const MOVES: Record<ShootStatus, { label: string; done: string }> = {
   completed: { label: "Mark completed", done: "Shoot completed" },
   cancelled: { label: "Cancel shoot", done: "Shoot cancelled" },
 };
+
+const movesFrom = (status: ShootStatus): ShootStatus[] =>
+  statusesAfter(status).filter((next) => next !== status);
 
 export function ShootActions({
   shoot,
@@ -37,23 +41,28 @@ export function ShootActions({
     if (await perform(() => [remove(shoot)], "Shoot deleted")) onDeleted?.();
   }
 
+  const possible = movesFrom(shoot.status);
+  // Buttons keep their places while the page is open, or a double tap would press a neighbour.
+  const offeredAtFirst = useOpening(() => possible);
+  const moveButton = (status: ShootStatus): ReactElement => (
+    <Pill
+      key={status}
+      grow
+      label={MOVES[status].label}
+      disabled={!possible.includes(status)}
+      onPress={() => perform(moveToStatus(shoot, status), MOVES[status].done)}
+    />
+  );
+
   return (
     <Inline wrap>
-      {statusesAfter(shoot.status)
-        .filter((status) => status !== shoot.status)
-        .map((status) => (
-          <Pill
-            key={status}
-            grow
-            label={MOVES[status].label}
-            onPress={() => perform(moveToStatus(shoot, status), MOVES[status].done)}
-          />
-        ))}
+      {offeredAtFirst.map(moveButton)}
       <Pill
         grow
         label="Duplicate"
         onPress={() => navigation.navigate("NewShoot", { copyOf: shoot.id })}
       />
+      {possible.filter((status) => !offeredAtFirst.includes(status)).map(moveButton)}
       <Pill grow destroys label="Delete" onPress={askAndDelete} />
     </Inline>
   );

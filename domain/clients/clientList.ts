@@ -1,5 +1,5 @@
 import { oncePer } from "@/utils/collections";
-import { ordering } from "@/utils/indexes";
+import { grouping, ordering } from "@/utils/indexes";
 import { fold, searchWords, sortKey } from "@/utils/text";
 
 import type { Client } from "../records";
@@ -43,6 +43,15 @@ export function findClients(studio: Studio, query: string): Client[] {
       words.every((word) => searchText(client).includes(word)) ||
       (digits && client.phone && phoneMatches(client.phone, digits, significant)),
   );
+}
+
+/** What two spellings of one name have in common. */
+export const nameKey = (name: string): string => searchWords(name).join(" ");
+
+const withName = grouping<Client>(({ name }) => nameKey(name));
+
+export function clientsNamed(studio: Studio, name: string): readonly Client[] {
+  return name ? withName(studio.client, nameKey(name)) : [];
 }
 
 export function clientNameOf(studio: Studio, { clientId }: { clientId: string }): string {

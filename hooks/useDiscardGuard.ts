@@ -1,0 +1,14 @@
+import { usePreventRemove } from "@react-navigation/native";
+
+import { confirmDiscard } from "@/store/questions";
+
+import { useAppNavigation } from "./useAppNavigation";
+import type { EditorStatus } from "./useEditor";
+
+/** Asks before any way of leaving the screen drops what was typed. */
+export function useDiscardGuard(editor: EditorStatus): void {
+  const navigation = useAppNavigation();
+  usePreventRemove(editor.dirty, async ({ data }) => {
+    if (editor.isSettled() || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+}
