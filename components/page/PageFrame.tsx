@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     maxWidth: size.readableWidth,
     paddingHorizontal: space.gutter,
   },
-  header: { gap: space.sm, paddingBottom: space.sm },
+  header: { gap: 10, paddingBottom: 10 },
 });
 
 /** The page gutter, and a width that stays readable on a tablet. */

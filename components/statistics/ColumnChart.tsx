@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   },
   column: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
   bar: { width: "76%", maxWidth: 48, borderRadius: 4 },
-  label: { position: "absolute", top: HEIGHT + 2, width: 40, fontSize: 12 },
+  label: { position: "absolute", top: HEIGHT + 2, minWidth: 40, fontSize: 12 },
 });
