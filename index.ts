@@ -2,8 +2,8 @@ import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 
 import { App } from "./App";
-import { planner } from "./store/planner";
+import { startApp } from "./store/planner";
 
 void preventAutoHideAsync();
-void planner.open();
+startApp();
 registerRootComponent(App);

@@ -14,15 +14,17 @@ interface FigureTileProps {
 
 export function FigureTile({ label, figure, note }: FigureTileProps): ReactElement {
   return (
-    <Card role="group" aria-label={label} style={styles.tile}>
-      <Caption>{label}</Caption>
-      <Txt variant="figure">{figure}</Txt>
-      {note ? (
-        <View style={styles.noteLine}>
-          <Caption style={styles.note}>{note}</Caption>
-        </View>
-      ) : null}
-    </Card>
+    <View style={styles.place}>
+      <Card role="group" aria-label={label} style={styles.tile}>
+        <Caption>{label}</Caption>
+        <Txt variant="figure">{figure}</Txt>
+        {note ? (
+          <View style={styles.noteLine}>
+            <Caption style={styles.note}>{note}</Caption>
+          </View>
+        ) : null}
+      </Card>
+    </View>
   );
 }
 
@@ -32,8 +34,10 @@ export function TilePair({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  tile: { flexGrow: 1, minWidth: "48%", paddingVertical: 14 },
+  pair: { flexDirection: "row", flexWrap: "wrap", margin: -space.xs },
+  // Just under half, so that rounding to pixels can't wrap the second tile.
+  place: { flexGrow: 1, minWidth: "49.9%", padding: space.xs },
+  tile: { flexGrow: 1, paddingVertical: 14 },
   // A note wraps within its tile instead of widening it.
   noteLine: { flexDirection: "row" },
   note: { flexGrow: 1, width: 0 },

@@ -19,7 +19,6 @@ interface PillProps extends Action {
   icon?: IconName;
   /** Shares a row's width with one other pill. */
   grow?: boolean;
-  busy?: boolean;
   disabled?: boolean;
 }
 
@@ -30,7 +29,6 @@ export function Pill({
   destroys,
   icon,
   grow,
-  busy,
   disabled,
 }: PillProps): ReactElement {
   const palette = usePalette();
@@ -42,7 +40,6 @@ export function Pill({
       textColor={main ? palette.onGold : outlinedInk}
       accessibilityLabel={label}
       icon={icon}
-      loading={busy}
       disabled={disabled}
       onPress={() => onPress()}
       // Paper keeps a label on one line, so larger text would be cut off on a small phone.

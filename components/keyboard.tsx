@@ -12,7 +12,7 @@ export { KeyboardProvider as KeyboardRoot } from "react-native-keyboard-controll
 const CLEARANCE = 64;
 
 export interface FormScrollerProps extends ScrollViewProps {
-  ref: Ref<KeyboardAwareScrollViewRef>;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 export type FormScrollerHandle = KeyboardAwareScrollViewRef;

@@ -1,10 +1,10 @@
 import { differences, type JsonObject, sameJson } from "@/utils/json";
 
 import { BUILT_INS } from "./builtIns";
-import { newestStamp } from "./checklists/items";
 import type { Content, Envelope, Kind, KnownRecord, RecordOf, Stamp } from "./records";
 import { isReadable } from "./recordShapes";
 import type { Studio } from "./studio";
+import { newestStamp } from "./sync/stamps";
 import type { Day } from "./time";
 
 /** A change to one record. It works on the stored version, which may be newer than the screen's. */
@@ -72,19 +72,19 @@ export function remove({ id }: { id: string }): Change {
 
 /** Never earlier than the version that it replaces, however slow the clock is. */
 function stampAfter(record: Envelope | undefined, earliest: number): Stamp {
-  const last = record ? Date.parse(newestStamp(record)) || 0 : 0;
+  const last = record ? newestStamp(record) : 0;
   return new Date(Math.max(earliest, last + 1)).toISOString();
 }
 
 /** Applies and stamps changes. Those that leave their record as it was are dropped. */
 export function revise(
   changes: Change[],
-  stored: ReadonlyMap<string, Envelope>,
+  stored: (id: string) => Envelope | undefined,
   earliestStamp: number,
 ): Revision[] {
   const revisions = new Map<string, Revision>();
   for (const { id, apply } of changes) {
-    const before = stored.get(id) ?? BUILT_INS.get(id);
+    const before = stored(id) ?? BUILT_INS.get(id);
     const current = revisions.get(id)?.after ?? before;
     const updatedAt = stampAfter(before, earliestStamp);
     const next = apply(current, updatedAt);

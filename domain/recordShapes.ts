@@ -37,6 +37,11 @@ const maybeText = optional(isText);
 const maybeFlag = optional(isFlag);
 const isNotNegative = between(0, Number.MAX_SAFE_INTEGER);
 
+const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+
+export const isInstant = (value: unknown): value is string =>
+  typeof value === "string" && ISO_INSTANT.test(value) && !Number.isNaN(Date.parse(value));
+
 const isSlot = shaped<Slot>({
   id: isText,
   start: isClockTime,
@@ -50,11 +55,9 @@ const isItem = shaped<ChecklistItem>({
   text: isText,
   order: isNumber,
   done: maybeFlag,
-  updatedAt: maybeText,
+  updatedAt: optional(isInstant),
   deleted: maybeFlag,
 });
-
-const isInstant: Check = (value) => typeof value === "string" && !Number.isNaN(Date.parse(value));
 
 const shapes: Record<Kind, Check> = {
   client: shaped<Content<Client>>({

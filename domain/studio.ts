@@ -3,11 +3,14 @@ import { Table } from "@/utils/table";
 import { BUILT_INS } from "./builtIns";
 import type { Envelope, Kind, KnownRecord, RecordOf } from "./records";
 import { isKnownKind, isReadable, KINDS } from "./recordShapes";
+import { isBare } from "./sync/deletes";
 
 /** Everything that the photographer has, as one immutable value: a table of live records a kind. */
 export type Studio = { readonly [K in Kind]: Table<RecordOf<K>> } & {
   /** Deleted records that still have their content. */
   readonly trash: Table<KnownRecord>;
+  /** Shoots of which only the envelope is left. */
+  readonly purgedShoots: Table<Envelope>;
   /** Records of a known kind whose fields make no sense. */
   readonly damaged: Table<Envelope>;
 };
@@ -15,9 +18,11 @@ export type Studio = { readonly [K in Kind]: Table<RecordOf<K>> } & {
 type Shelf = keyof Studio;
 type Shelves = Record<Shelf, Table<Envelope>>;
 
-const SHELVES: Shelf[] = [...KINDS, "trash", "damaged"];
+const BACK_SHELVES: Shelf[] = ["trash", "purgedShoots", "damaged"];
+const SHELVES = [...KINDS, ...BACK_SHELVES];
 
 function shelfFor(record: Envelope): Shelf | undefined {
+  if (isBare(record)) return record.kind === "shoot" ? "purgedShoots" : undefined;
   if (isReadable(record)) return record.deleted ? "trash" : record.kind;
   return isKnownKind(record.kind) && !record.deleted ? "damaged" : undefined;
 }
@@ -37,8 +42,7 @@ export function withRecords(studio: Studio, records: Iterable<Envelope>): Studio
   for (const record of records) {
     const home = shelfFor(record);
     if (home !== record.kind && isKnownKind(record.kind)) takeOff(record.kind, record.id);
-    if (home !== "trash") takeOff("trash", record.id);
-    if (home !== "damaged") takeOff("damaged", record.id);
+    for (const shelf of BACK_SHELVES) if (shelf !== home) takeOff(shelf, record.id);
     if (home) put(home, record.id, record);
   }
 

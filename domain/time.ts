@@ -12,6 +12,8 @@ export type Month = string;
 export type ClockTime = string;
 
 export const MINUTES_IN_DAY = 24 * 60;
+export const HOUR_IN_MS = 3_600_000;
+export const DAY_IN_MS = 24 * HOUR_IN_MS;
 
 const DAY_PATTERN = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const CLOCK_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;

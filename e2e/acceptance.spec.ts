@@ -154,3 +154,29 @@ test("11. Dark redraws every screen, and is kept after a restart", async ({ app,
   await page.reload();
   await expect(page.locator("html")).toHaveCSS("background-color", "rgb(18, 18, 18)");
 });
+
+test("12. a note reaches a second device; offline, Sync now says so and keeps it", async ({
+  deployment,
+  signedInDevice,
+}) => {
+  const { url } = await deployment.start();
+  const [a, b] = [
+    await signedInDevice(url, deployment.codes),
+    await signedInDevice(url, deployment.codes),
+  ];
+  await a.goTo("Workspace");
+  await a.tap("Add note");
+  await a.type({ Title: "Scout the pier" });
+  await Promise.all([a.page.waitForResponse("**/sync"), a.tap("Save")]);
+
+  await b.tap("Sync now");
+  await b.goTo("Workspace");
+  await expect(b.button("Scout the pier")).toBeVisible();
+
+  await b.page.context().setOffline(true);
+  await b.goTo("Settings");
+  await b.tap("Sync now");
+  await expect(b.text(/^Sync failed/)).toBeVisible();
+  await b.goTo("Workspace");
+  await expect(b.button("Scout the pier")).toBeVisible();
+});

@@ -20,7 +20,14 @@ test("items are typed, pasted, deleted, dragged and moved", async ({ app, page }
   await app.open("/checklists");
   await app.tap("New checklist");
   await app.field("Item").click();
-  await page.keyboard.type("Body\nLens\n", { delay: 30 });
+  await page.keyboard.type("Lens");
+  await page.keyboard.press("Home");
+  await page.keyboard.press("Enter");
+  await expect(page.locator(":focus")).toHaveValue("");
+  await page.keyboard.type("Body");
+  await app.field("Item").last().click();
+  await page.keyboard.press("Enter");
+  await expect(page.locator(":focus")).toHaveValue("");
   await page.keyboard.insertText("- Flash\n- Cards\n- Tape");
   await app.tap("Delete Tape");
   await app.tap("Save");
@@ -56,7 +63,11 @@ test("lists attached while booking can be added to and taken from", async ({ app
   await expect(app.button("Wedding, 0/0 done")).toBeVisible();
   await app.tap("Kit");
   await app.field("New item").pressSequentially("Ladder\n");
-  await app.tap("Remove Body");
+  await app.field("New item").fill(`Tape\n${"x".repeat(301)}`);
+  await expect(app.alert()).toContainText("at most 300 characters");
+  await expect(app.field("New item")).toHaveValue(/^Tape/);
+  await app.field("New item").clear();
+  await app.button("Remove Body").dblclick({ delay: 30 });
   await app.box("Ladder").click();
   await expect(app.text("1/2 done")).toBeVisible();
   await app.tap("Undo");

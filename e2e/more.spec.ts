@@ -30,7 +30,7 @@ test("a reminder started from a shoot shows on Today, is put off and is ticked o
   await app.tap("Tomorrow");
   await expect(app.group("Reminders")).toHaveCount(0);
   await app.tap("Undo");
-  await app.box("Charge batteries").click();
+  await app.box("Charge batteries").click({ delay: 300 });
   await expect(app.group("Reminders")).toHaveCount(0);
   await app.open("/workspace");
   await app.choice("Done").click();

@@ -6,7 +6,7 @@ import { useAppNavigation } from "./useAppNavigation";
 import type { EditorStatus } from "./useEditor";
 
 /** Asks before any way of leaving the screen drops what was typed. */
-export function useDiscardGuard(editor: EditorStatus): void {
+export function useDiscardGuard(editor: Pick<EditorStatus, "dirty" | "isSettled">): void {
   const navigation = useAppNavigation();
   usePreventRemove(editor.dirty, async ({ data }) => {
     if (editor.isSettled() || (await confirmDiscard())) navigation.dispatch(data.action);

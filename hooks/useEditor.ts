@@ -24,6 +24,7 @@ interface EditorOptions<Form extends FieldValues> {
 /** What a page or a sheet needs to know of the form inside it. */
 export interface EditorStatus {
   dirty: boolean;
+  busy: boolean;
   failure: string | undefined;
   /** Counts the saves that were turned down for bad input. */
   rejections: number;
@@ -49,7 +50,7 @@ export function useEditor<Form extends FieldValues>({
     resolver: yupResolver(schema as AnyObjectSchema) as Resolver<Form>,
     shouldFocusError: false,
   });
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [failure, setFailure] = useState<string>();
   const [rejections, setRejections] = useState(0);
   // A ref, since a second tap can come before the next render.
@@ -86,6 +87,7 @@ export function useEditor<Form extends FieldValues>({
   return {
     form,
     dirty: isDirty,
+    busy: isSubmitting,
     failure,
     rejections,
     save: () => void form.handleSubmit(storeOnce, () => setRejections((count) => count + 1))(),

@@ -42,6 +42,14 @@ export function useItemLines({
     retype(id, typed) {
       const [text = "", ...further] = typed.includes("\n") ? itemsInText(typed) : [typed];
       if (text && typed.endsWith("\n")) further.push("");
+      // Return at the start of an item makes room above it, and the caret stays in that room.
+      if (text && typed === `\n${getValues("items").find((line) => line.id === id)?.text}`) {
+        const above = { id: newId(), text: "" };
+        return replaceAll(
+          getValues("items").flatMap((line) => (line.id === id ? [above, line] : line)),
+          above.id,
+        );
+      }
       const added = further.map((line) => ({ id: newId(), text: line }));
       replaceAll(
         getValues("items").flatMap((line) => (line.id === id ? [{ id, text }, ...added] : line)),

@@ -15,6 +15,8 @@ import { NewShootScreen } from "@/screens/shoots/NewShootScreen";
 import { ShootScreen } from "@/screens/shoots/ShootScreen";
 import { StatisticsScreen } from "@/screens/statistics/StatisticsScreen";
 import { UnpaidScreen } from "@/screens/statistics/UnpaidScreen";
+import { SignInScreen } from "@/screens/sync/SignInScreen";
+import { VersionsScreen } from "@/screens/sync/VersionsScreen";
 import { NoteEditorScreen } from "@/screens/workspace/NoteEditorScreen";
 import { ReminderEditorScreen } from "@/screens/workspace/ReminderEditorScreen";
 import { WorkspaceScreen } from "@/screens/workspace/WorkspaceScreen";
@@ -23,7 +25,7 @@ import { withdrawQuestion } from "@/store/questions";
 import { withBackstage } from "./Backstage";
 import { BottomTabs } from "./BottomTabs";
 import { links } from "./links";
-import type { AppRoutes } from "./routes";
+import { appNavigator, type AppRoutes } from "./routes";
 import { editorOptions, navigationThemeFor, pageOptions } from "./stackOptions";
 
 const Pages = createNativeStackNavigator<AppRoutes>();
@@ -35,6 +37,7 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
   const palette = usePalette();
   return (
     <NavigationContainer
+      ref={appNavigator}
       linking={links}
       onStateChange={withdrawQuestion}
       initialState={ignoreOpeningLink ? AT_TODAY : undefined}
@@ -52,7 +55,9 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
         <Pages.Screen name="Unpaid" component={UnpaidScreen} />
         <Pages.Screen name="Settings" component={SettingsScreen} />
         <Pages.Screen name="ShootTypes" component={ShootTypesScreen} />
+        <Pages.Screen name="Versions" component={VersionsScreen} />
         <Pages.Group screenOptions={editorOptions}>
+          <Pages.Screen name="SignIn" component={SignInScreen} />
           <Pages.Screen name="NewShoot" component={NewShootScreen} />
           <Pages.Screen name="EditShoot" component={EditShootScreen} />
           <Pages.Screen name="NewClient" component={ClientEditorScreen} />

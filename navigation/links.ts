@@ -36,6 +36,8 @@ export const links: LinkingOptions<AppRoutes> = {
       Statistics: "statistics",
       Unpaid: "statistics/unpaid",
       Settings: "settings",
+      SignIn: "settings/sign-in",
+      Versions: "earlier-versions",
       ShootTypes: "settings/shoot-types",
     },
   },

@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from "@react-navigation/native";
+import { createNavigationContainerRef, type NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabRoutes = {
@@ -22,7 +22,7 @@ export type AppRoutes = {
   NewTemplate: undefined;
   EditTemplate: { id: string };
   ShootChecklist: { id: string };
-  Workspace: undefined;
+  Workspace: { show?: "reminders" } | undefined;
   NewNote: { shootId?: string } | undefined;
   EditNote: { id: string };
   NewReminder: { shootId?: string } | undefined;
@@ -31,6 +31,11 @@ export type AppRoutes = {
   Unpaid: { before?: string } | undefined;
   Settings: undefined;
   ShootTypes: undefined;
+  SignIn: undefined;
+  Versions: { id?: string } | undefined;
 };
 
 export type RouteProps<Name extends keyof AppRoutes> = NativeStackScreenProps<AppRoutes, Name>;
+
+/** For what lies outside the screens, such as a toast's button. */
+export const appNavigator = createNavigationContainerRef<AppRoutes>();

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { type Edit, Refusal, revise, undoOf } from "@/domain/edits";
+import { type Edit, Refusal, undoOf } from "@/domain/edits";
 import type { Envelope, Settings } from "@/domain/records";
-import { areSettings, isEnvelope } from "@/domain/recordShapes";
+import { areSettings } from "@/domain/recordShapes";
 import { DEFAULT_SETTINGS, settingsOf } from "@/domain/settings";
 import { NEW_STUDIO, type Studio, withRecords } from "@/domain/studio";
 import { dayAt } from "@/domain/time";
@@ -10,6 +10,9 @@ import type { RecordStorage } from "@/services/storage/recordStorage";
 import type { SmallStorage } from "@/services/storage/smallStorage";
 import { parseJson, sameJson } from "@/utils/json";
 import { createQueue } from "@/utils/queue";
+
+import { createDeviceFlags, type DeviceFlags } from "./deviceFlags";
+import { type Effects, recordsIn, storeChanges, type Writing, writingOn } from "./writing";
 
 const SETTINGS_KEY = "shutterday.settings";
 
@@ -27,19 +30,30 @@ export interface PlannerState {
   settings: Settings;
   /** Stored rows that are not records at all. They are left as they are. */
   garbledRows: number;
+  /** Goes up with each write that leaves something for sync to send. */
+  edits: number;
 }
 
 export interface Planner {
   state: StoreApi<PlannerState>;
+  flags: DeviceFlags;
   open(): Promise<void>;
   /** Resolves, with the edit that would undo this one, once it is stored and on screen. */
   apply(edit: Edit): Promise<Edit>;
+  /**
+   * The one way in which records are stored and published. What is stored `unseen` stays off the
+   * screens for now, so that a sync of many pages shows as a whole.
+   */
+  write<Result>(
+    work: (writing: Writing) => Promise<Result>,
+    options?: { unseen: boolean },
+  ): Promise<Result>;
+  showUnseen(): Promise<void>;
+  /** No edit made now is stamped earlier than this. */
+  earliestStamp(): number;
   /** Every stored record, deleted ones and those of unknown kinds included. */
   everything(): Promise<Envelope[]>;
-  erase(): Promise<void>;
 }
-
-const recordsIn = (bodies: string[]): Envelope[] => bodies.map(parseJson).filter(isEnvelope);
 
 export function createPlanner({ storage, smallStorage, now, newId }: PlannerServices): Planner {
   const state = createStore<PlannerState>(() => ({
@@ -47,8 +61,11 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
     studio: NEW_STUDIO,
     settings: DEFAULT_SETTINGS,
     garbledRows: 0,
+    edits: 0,
   }));
+  const flags = createDeviceFlags(smallStorage);
   const inTurn = createQueue();
+  const unpublished: Envelope[][] = [];
 
   async function publish(studio: Studio, rest?: Partial<PlannerState>): Promise<void> {
     const settings = settingsOf(studio);
@@ -58,68 +75,76 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
     await smallStorage.setItem(SETTINGS_KEY, JSON.stringify(settings)).catch(() => undefined);
   }
 
-  const publishRows = (rows: { body: string }[]): Promise<void> =>
-    publish(withRecords(state.getState().studio, recordsIn(rows.map(({ body }) => body))));
+  function publishRecords(records: Envelope[], flagged = false): Promise<void> {
+    const { studio, edits } = state.getState();
+    return publish(withRecords(studio, [...unpublished.splice(0), records].flat()), {
+      edits: edits + Number(flagged),
+    });
+  }
 
   /** The settings come first, so that even the launch has the chosen appearance. */
   async function loadSettings(): Promise<void> {
-    const text = await smallStorage.getItem(SETTINGS_KEY).catch(() => null);
-    const saved = parseJson(text ?? "{}");
+    const saved = parseJson((await smallStorage.getItem(SETTINGS_KEY)) ?? "{}");
     if (areSettings(saved)) state.setState({ settings: { ...DEFAULT_SETTINGS, ...saved } });
   }
 
   async function load(): Promise<void> {
     try {
-      const [bodies] = await Promise.all([storage.readBodies(), loadSettings()]);
+      const [bodies] = await Promise.all([
+        storage.readBodies(),
+        Promise.allSettled([loadSettings(), flags.load()]),
+      ]);
       const records = recordsIn(bodies);
-      const garbledRows = bodies.length - records.length;
-      await publish(withRecords(NEW_STUDIO, records), { phase: "open", garbledRows });
+      unpublished.length = 0;
+      await publish(withRecords(NEW_STUDIO, records), {
+        phase: "open",
+        garbledRows: bodies.length - records.length,
+      });
     } catch (failure) {
       state.setState({ phase: "failed", failure });
     }
   }
 
-  async function store(edit: Edit): Promise<Edit> {
-    const { phase, studio } = state.getState();
-    if (phase !== "open") throw new Refusal("Your data is not open, so nothing was saved.");
-    const instant = new Date(now());
-    const changes = edit(studio, { today: dayAt(instant), now: instant.toISOString(), newId });
-    const { revisions, rows } = await storage.transact(async (transaction) => {
-      const current = await transaction.read(changes.map(({ id }) => id));
-      const stored = new Map(
-        recordsIn(current.map(({ body }) => body)).map((record) => [record.id, record]),
-      );
-      const revisions = revise(changes, stored, instant.getTime());
-      const rows = revisions.map(({ after }) => ({
-        id: after.id,
-        body: JSON.stringify(after),
-        changed: true,
-      }));
-      await transaction.write(rows);
-      return { revisions, rows };
+  const write: Planner["write"] = (work, options) =>
+    inTurn(async () => {
+      if (state.getState().phase !== "open")
+        throw new Refusal("Your data is not open, so nothing was saved.");
+      const effects: Effects = { records: [], flagged: false, dropped: false };
+      const result = await storage.transact((transaction) => work(writingOn(transaction, effects)));
+      if (effects.dropped) await load();
+      else if (options?.unseen) unpublished.push(effects.records);
+      else await publishRecords(effects.records, effects.flagged);
+      return result;
     });
-    await publishRows(rows);
-    return undoOf(revisions);
+
+  function earliestStamp(): number {
+    const { clockOffset, lastSyncAt } = flags.state.getState();
+    return Math.max(now() + clockOffset, lastSyncAt ? Date.parse(lastSyncAt) + 1 : 0);
   }
 
-  async function erase(): Promise<void> {
-    await storage.transact((transaction) => transaction.clear());
-    await publish(NEW_STUDIO, { garbledRows: 0 });
-  }
+  const apply: Planner["apply"] = (edit) =>
+    write(async (writing) => {
+      const stamp = earliestStamp();
+      const context = { today: dayAt(new Date(now())), now: new Date(stamp).toISOString(), newId };
+      return undoOf(await storeChanges(writing, edit(state.getState().studio, context), stamp));
+    });
 
-  storage.watch?.(({ ids, cleared }) => {
-    void inTurn(() =>
-      cleared
-        ? load()
-        : storage.transact((transaction) => transaction.read(ids)).then(publishRows, load),
-    );
+  storage.watch?.(({ ids, dropped }) => {
+    const catchUp = (): Promise<void> =>
+      storage
+        .transact((transaction) => transaction.read(ids))
+        .then((rows) => publishRecords(recordsIn(rows.map(({ body }) => body))), load);
+    void inTurn(dropped ? load : catchUp);
   });
 
   return {
     state,
+    flags,
     open: () => inTurn(load),
-    apply: (edit) => inTurn(() => store(edit)),
-    erase: () => inTurn(erase),
+    apply,
+    write,
+    showUnseen: () => inTurn(() => publishRecords([])),
+    earliestStamp,
     everything: () => inTurn(async () => recordsIn(await storage.readBodies())),
   };
 }

@@ -1,13 +1,53 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { SERVER_URL } from "@/constants/server";
+import { appNavigator } from "@/navigation/routes";
 import { newId } from "@/services/ids";
 import { deviceStorage } from "@/services/storage/deviceStorage";
+import { secrets } from "@/services/storage/secrets";
+import { onChanceToSync } from "@/services/sync/chances";
+import { exclusively, watchSmallStorage } from "@/services/sync/otherTabs";
+import { createSyncApi } from "@/services/sync/syncApi";
 
 import { createPlanner } from "./createPlanner";
+import { createAccount } from "./sync/createAccount";
+import { createAutoSync } from "./sync/createAutoSync";
+import { createSync, type SyncServices } from "./sync/createSync";
+import { showToast } from "./toasts";
 
-export const planner = createPlanner({
+const TOAST_LINKS = { SignIn: "Sign in", Versions: "Compare" };
+
+const services: SyncServices = {
   storage: deviceStorage,
   smallStorage: AsyncStorage,
+  secrets,
+  api: createSyncApi(SERVER_URL),
+  exclusively,
   now: () => Date.now(),
   newId,
-});
+};
+
+export const planner = createPlanner(services);
+export const sync = createSync(planner, services);
+export const account = createAccount(planner, sync, services);
+export const autoSync = createAutoSync(planner, sync, (message, screen) =>
+  showToast(
+    message,
+    screen && { label: TOAST_LINKS[screen], run: () => appNavigator.navigate(screen) },
+  ),
+);
+
+export async function openApp(): Promise<void> {
+  await planner.open();
+  if (planner.state.getState().phase !== "open") return;
+  // If this fails, the sync after it fails too, and says so.
+  await account.open().catch(() => undefined);
+  await autoSync.quietly();
+}
+
+/** Called once, at launch. */
+export function startApp(): void {
+  onChanceToSync(autoSync.quietly);
+  watchSmallStorage(() => void planner.flags.load().then(sync.refresh));
+  void openApp();
+}

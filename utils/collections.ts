@@ -24,6 +24,26 @@ export function sortedBy<Item>(
     .map(({ item }) => item);
 }
 
+/** Splits items, in order, into runs within both limits. An item over the size goes alone. */
+export function inBatches<Item>(
+  items: Iterable<Item>,
+  limits: { count: number; size: number },
+  sizeOf: (item: Item) => number,
+): Item[][] {
+  const batches: Item[][] = [];
+  let room = 0;
+  for (const item of items) {
+    const [last, size] = [batches.at(-1), sizeOf(item)];
+    if (last && last.length < limits.count && size <= room) last.push(item);
+    else {
+      batches.push([item]);
+      room = limits.size;
+    }
+    room -= size;
+  }
+  return batches;
+}
+
 /** Remembers a result for as long as the immutable object that it came from lives. */
 export function oncePer<Source extends object, Result>(
   work: (source: Source) => Result,

@@ -22,8 +22,17 @@ export function canonicalJson(value: unknown): string {
   );
 }
 
+/** Whether two values would be stored alike, whatever the order of their keys. */
 export function sameJson(a: unknown, b: unknown): boolean {
-  return a === b || canonicalJson(a) === canonicalJson(b);
+  if (a === b) return true;
+  if (Array.isArray(a) && Array.isArray(b)) {
+    return a.length === b.length && a.every((item, position) => sameJson(item, b[position]));
+  }
+  return (
+    isObject(a) &&
+    isObject(b) &&
+    Object.keys({ ...a, ...b }).every((key) => sameJson(a[key], b[key]))
+  );
 }
 
 /** The fields in which `after` differs from `before`. A field that it lost is there as undefined. */

@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { usePlanner } from "@/hooks/usePlanner";
 import { NewerFormatError } from "@/services/storage/recordStorage";
 import { openOverlays } from "@/store/overlays";
-import { planner } from "@/store/planner";
+import { openApp } from "@/store/planner";
 
 import { Stack } from "../Stack";
 import { Mishap } from "./Mishap";
@@ -27,7 +27,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
             ? failure.message
             : "Nothing has been changed or removed. Check that the device has free space."
         }
-        action={{ label: "Try again", onPress: planner.open }}
+        action={{ label: "Try again", onPress: openApp }}
       />
     );
   }

@@ -6,7 +6,7 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import type { ShootSelection } from "@/hooks/useShootSelection";
-import { useTwoPanes } from "@/hooks/useWindowShape";
+import { useTablet } from "@/hooks/useWindowShape";
 import { counted, dotted } from "@/utils/text";
 
 import { NothingHere } from "../NothingHere";
@@ -21,10 +21,10 @@ interface DayViewProps {
   onClose(): void;
 }
 
-/** A day's slots: in a sheet, or under the month where there are two panes. */
+/** A day's slots: in a sheet, or under the month on a tablet. */
 export function DayView({ day, selection, onClose }: DayViewProps): ReactElement {
   const navigation = useAppNavigation();
-  const twoPanes = useTwoPanes();
+  const tablet = useTablet();
   const title = useFormats().weekdayAndDay(day);
   const plan = planOf(useStudio(), day);
   const { activeSlots } = plan;
@@ -50,7 +50,7 @@ export function DayView({ day, selection, onClose }: DayViewProps): ReactElement
     </>
   );
 
-  if (twoPanes) return <Section title={dotted(title, load)}>{content}</Section>;
+  if (tablet) return <Section title={dotted(title, load)}>{content}</Section>;
   return (
     <Sheet
       title={title}

@@ -1,37 +1,55 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { size } from "@/constants/theme";
 import { addItems } from "@/domain/checklists/itemEdits";
 import { itemsInText } from "@/domain/checklists/items";
 import type { ShootChecklist } from "@/domain/records";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { usePalette } from "@/hooks/usePalette";
-import { perform } from "@/store/perform";
+import { commit, whyNotSaved } from "@/store/perform";
 
 import { BareInput, GROWS_FROM_ONE_LINE } from "../form/BareInput";
 import { boxStyle } from "../form/Labelled";
+import { Problem } from "../form/Problem";
 import { LinkButton } from "../LinkButton";
 
 export function AddItemBox({ list }: { list: ShootChecklist }): ReactElement {
   const palette = usePalette();
   const [typed, setTyped] = useState("");
+  const [problem, setProblem] = useState<string>();
+  useDiscardGuard({ dirty: typed.trim() !== "", isSettled: () => false });
 
   async function add(text: string): Promise<void> {
     // Emptied at once, so that the next item can be typed while this one is stored.
     setTyped("");
-    const texts = itemsInText(text);
-    if (texts.length > 0 && !(await perform(addItems(list, texts)))) setTyped(text.trim());
+    setProblem(undefined);
+    if (!text.trim()) return;
+    await commit(addItems(list, itemsInText(text))).catch((error) => {
+      setProblem(whyNotSaved(error));
+      setTyped((since) => text.trim() + since);
+    });
   }
 
   return (
-    <View style={boxStyle(palette, {})}>
-      <BareInput
-        label="New item"
-        placeholder="Add an item for this shoot"
-        {...GROWS_FROM_ONE_LINE}
-        value={typed}
-        onChangeText={(text) => (text.includes("\n") ? add(text) : setTyped(text))}
-      />
-      <LinkButton label="Add" spokenAs="Add item" onPress={() => add(typed)} />
-    </View>
+    <>
+      <View style={boxStyle(palette, { invalid: Boolean(problem) })}>
+        <BareInput
+          label="New item"
+          placeholder="Add an item for this shoot"
+          {...GROWS_FROM_ONE_LINE}
+          style={[GROWS_FROM_ONE_LINE.style, styles.input]}
+          value={typed}
+          // Lines that were turned down stay for correcting, until Add is tapped.
+          onChangeText={(text) =>
+            text.includes("\n") && !typed.includes("\n") ? add(text) : setTyped(text)
+          }
+        />
+        <LinkButton label="Add" spokenAs="Add item" onPress={() => add(typed)} />
+      </View>
+      <Problem message={problem} />
+    </>
   );
 }
+
+const styles = StyleSheet.create({ input: { maxHeight: size.longInput } });

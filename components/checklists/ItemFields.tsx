@@ -45,6 +45,8 @@ export function ItemFields({ form }: { form: UseFormReturn<TemplateForm> }): Rea
         onOrderChange={() => (dragging.current = true)}
         onDragEnd={({ key, toIndex }) => {
           actions.move(key, toIndex);
+          // On a phone even a tap starts a drag, which cancels the handle's own press.
+          onHandleTap(key);
           // A browser ends a drag with a click on the handle.
           setTimeout(() => (dragging.current = false));
         }}

@@ -4,6 +4,7 @@ import { changeItem } from "@/domain/checklists/itemEdits";
 import type { ChecklistItem, ShootChecklist } from "@/domain/records";
 import { feelTick } from "@/services/haptics";
 import { offerUndo, perform } from "@/store/perform";
+import { isSecondTap } from "@/utils/doubleTap";
 
 import { RoundButton } from "../RoundButton";
 import { TickRow } from "../TickRow";
@@ -21,7 +22,7 @@ export function TaskRow({
   }
 
   async function removeItem(): Promise<void> {
-    if (!(await perform(changeItem(list, item.id, { deleted: true })))) return;
+    if (isSecondTap() || !(await perform(changeItem(list, item.id, { deleted: true })))) return;
     // An undo of its own, which still works after other items have been ticked.
     offerUndo("Item removed", changeItem(list, item.id, { deleted: false }));
   }

@@ -5,6 +5,7 @@ import type { Shoot } from "@/domain/records";
 import { ChecklistSection } from "../checklists/ChecklistSection";
 import { NotesSection } from "../NotesSection";
 import { PaymentSection } from "../payments/PaymentSection";
+import { EarlierVersionsLink } from "../sync/EarlierVersionsLink";
 import { LinkedEntries } from "../workspace/LinkedEntries";
 import { ShootActions } from "./ShootActions";
 import { WhenAndWhere } from "./WhenAndWhere";
@@ -22,6 +23,7 @@ export function ShootDetails({ shoot, onDeleted }: ShootDetailsProps): ReactElem
       <ChecklistSection shootId={shoot.id} />
       <NotesSection notes={shoot.notes} />
       <LinkedEntries shootId={shoot.id} />
+      <EarlierVersionsLink id={shoot.id} />
       <ShootActions shoot={shoot} onDeleted={onDeleted} />
     </>
   );

@@ -19,7 +19,7 @@ import { Stepper } from "../Stepper";
 import { Txt } from "../Txt";
 
 const KINDS = { month: "Month", year: "Year", custom: "Custom" };
-const END_WIDTH = 136;
+const END_WIDTH = 150;
 
 interface PeriodPickerProps {
   period: Period;

@@ -12,6 +12,7 @@ import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import { feelTick } from "@/services/haptics";
 import { perform } from "@/store/perform";
+import { isSecondTap } from "@/utils/doubleTap";
 import { dotted, spoken } from "@/utils/text";
 
 import { Tappable } from "../Tappable";
@@ -35,6 +36,7 @@ export function ReminderRow({
   const when = dotted(formats.moment(dueAt, today), overdue && "Overdue");
 
   function tick(): void {
+    if (isSecondTap()) return;
     feelTick();
     void perform(markReminder(reminder, !done), done ? "Reminder reopened" : "Reminder done");
   }
@@ -64,7 +66,9 @@ export function ReminderRow({
       {!done && dayAt(new Date(dueAt)) <= today && (
         <Tappable
           label={`Tomorrow, put off ${title}`}
-          onPress={() => perform(putOffUntilTomorrow(reminder), "Put off until tomorrow")}
+          onPress={() =>
+            isSecondTap() || perform(putOffUntilTomorrow(reminder), "Put off until tomorrow")
+          }
           style={styles.later}
         >
           <Txt variant="control" color="link" maxFontSizeMultiplier={1.3}>

@@ -3,19 +3,16 @@ import { randomUUID } from "node:crypto";
 import { createSqliteStorage } from "@/services/storage/sqliteStorage";
 import { createPlanner } from "@/store/createPlanner";
 
+import { smallStorageInMemory } from "../memoryStorage";
 import { TODAY } from "./records";
 import { openSqlite } from "./sqlite";
 
-export function smallStorageInMemory() {
-  const items = new Map();
-  return {
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async (key) => void items.delete(key),
-  };
-}
-
-export const asRow = (record) => ({ id: record.id, body: JSON.stringify(record), changed: false });
+export const asRow = (record) => ({
+  id: record.id,
+  body: JSON.stringify(record),
+  changed: false,
+  ownEdit: null,
+});
 
 /** The real planner on a real SQLite that holds these records. Its clock stands at today's noon. */
 export async function deviceWith(records = [], overrides = {}) {

@@ -23,5 +23,7 @@ export const SCREENS = [
   ["/statistics", "Statistics"],
   ["/statistics/unpaid", "Unpaid shoots"],
   ["/settings", "Settings"],
+  ["/settings/sign-in", "Sign in"],
+  ["/earlier-versions", "Earlier versions"],
   ["/settings/shoot-types", "Shoot types"],
 ];

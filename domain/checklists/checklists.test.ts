@@ -91,7 +91,7 @@ test("the starters are empty, and stay filled or deleted after a restart", async
 });
 
 test("a pasted list loses its bullets and empty lines", () => {
-  assert.deepEqual(itemsInText("- [ ] Body\r\n\r\n2. Lens\n• Flash \n2 batteries"), [
+  assert.deepEqual(itemsInText("- [ ] Body\r\n\r\n* Lens\n• Flash \n2 batteries"), [
     "Body",
     "Lens",
     "Flash",

@@ -20,19 +20,10 @@ export function stampedItems(list: Checklist): StampedItem[] {
   }));
 }
 
-export function liveItems(list: Checklist): ChecklistItem[] {
+export function liveItems(list: Pick<Checklist, "items">): ChecklistItem[] {
   return sortedBy(
     list.items.filter(({ deleted }) => !deleted),
     ({ order }) => order,
-  );
-}
-
-/** The record's own stamp, or that of an item if one is newer. */
-export function newestStamp(record: Envelope): Stamp {
-  const items = isChecklist(record) ? record.items : [];
-  return items.reduce(
-    (newest, { updatedAt }) => (updatedAt && updatedAt > newest ? updatedAt : newest),
-    record.updatedAt,
   );
 }
 
@@ -48,7 +39,7 @@ export function progressOf(lists: readonly Checklist[]): Progress {
 
 export const progressInWords = ({ done, all }: Progress): string => `${done}/${all} done`;
 
-const LIST_MARK = /^\s*(?:[-*•–☐]|\d+[.)])\s+(?:\[[ x]\]\s+)?/i;
+const LIST_MARK = /^\s*[-*•–☐]\s+(?:\[[ x]\]\s+)?/i;
 
 /** One item for each line that has something on it, without the bullets of a pasted list. */
 export function itemsInText(text: string): string[] {

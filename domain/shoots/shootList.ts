@@ -62,6 +62,12 @@ export function shootInWords(
 const foldedName = oncePer((client: Client) => fold(client.name));
 const foldedLocation = oncePer((shoot: Shoot) => fold(shoot.location ?? ""));
 
+/** The name of a linked shoot's client, folded for searching. */
+export function linkedClientText(studio: Studio, { shootId }: { shootId?: string }): string {
+  const client = studio.client.get(studio.shoot.get(shootId)?.clientId);
+  return client ? foldedName(client) : "";
+}
+
 /** Upcoming shoots, today's included, run forwards; the other two lists start with the newest. */
 export function findShoots(
   studio: Studio,

@@ -7,6 +7,7 @@ import { fold, searchWords, unlessBlank } from "@/utils/text";
 import { create, type Edit, saveFields } from "../edits";
 import { optionalText, requiredText, TEXT_LIMITS } from "../inputRules";
 import type { Content, Note } from "../records";
+import { linkedClientText } from "../shoots/shootList";
 import type { Studio } from "../studio";
 
 export interface NoteForm {
@@ -24,7 +25,11 @@ export function findNotes(studio: Studio, query: string): Note[] {
   const words = searchWords(query);
   return byAge(studio.note)
     .reverse()
-    .filter((note) => words.every((word) => searchText(note).includes(word)));
+    .filter((note) =>
+      words.every(
+        (word) => searchText(note).includes(word) || linkedClientText(studio, note).includes(word),
+      ),
+    );
 }
 
 export function notesOf(studio: Studio, shootId: string): Note[] {

@@ -9,6 +9,7 @@ import { fold, searchWords, unlessBlank } from "@/utils/text";
 import { create, type Edit, saveFields, update } from "../edits";
 import { dayRule, requiredText, TEXT_LIMITS } from "../inputRules";
 import type { Content, Reminder } from "../records";
+import { linkedClientText } from "../shoots/shootList";
 import type { Studio } from "../studio";
 import { clockAt, type ClockTime, type Day, dayAt, daysAfter, instantOf } from "../time";
 
@@ -27,8 +28,11 @@ const forShoot = grouping<Reminder>((reminder) => reminder.shootId);
 /** Open ones soonest first, done ones latest first. */
 export function findReminders(studio: Studio, state: "open" | "done", query = ""): Reminder[] {
   const words = searchWords(query);
-  const found = byDue(studio.reminder, { from: state, to: state }).filter(({ title }) =>
-    words.every((word) => fold(title).includes(word)),
+  const found = byDue(studio.reminder, { from: state, to: state }).filter((reminder) =>
+    words.every(
+      (word) =>
+        fold(reminder.title).includes(word) || linkedClientText(studio, reminder).includes(word),
+    ),
   );
   return state === "open" ? found : found.reverse();
 }
@@ -75,11 +79,19 @@ function reminderFromForm({
 }
 
 export function saveReminder(opened: Reminder | undefined, form: ReminderForm): Edit {
-  return (_studio, { newId }) => [
-    opened
-      ? saveFields(opened, reminderFromForm(reminderToForm(opened)), reminderFromForm(form))
-      : create("reminder", newId(), { ...reminderFromForm(form), done: false }),
-  ];
+  const after = reminderFromForm(form);
+  return (_studio, { newId }) => {
+    if (!opened) return [create("reminder", newId(), { ...after, done: false })];
+    const before = reminderFromForm(reminderToForm(opened));
+    // A new time means that it is wanted again.
+    return [
+      saveFields<Reminder>(
+        opened,
+        before,
+        after.dueAt === before.dueAt ? after : { ...after, done: false },
+      ),
+    ];
+  };
 }
 
 export function markReminder(reminder: Reminder, done: boolean): Edit {

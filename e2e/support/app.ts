@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { expect, type Locator, type Page, test as base } from "@playwright/test";
 
+import { deploy } from "@/dev/testing/builtServer";
 import { NOW } from "@/dev/testing/records";
 
 const escaped = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
@@ -98,6 +99,21 @@ export class App {
     await this.tap(`Add “${name}”`);
   }
 
+  async signIn(email, codes) {
+    await this.field("E-mail").fill(email);
+    await this.tap("Send code");
+    await this.field("Code").waitFor();
+    await this.field("Code").fill(`Your Shutterday code is ${codes.get(email)}`);
+    await this.tap("Sign in");
+  }
+
+  /** From a page of More to another, without reloading. */
+  async goTo(page) {
+    await this.tap("Back");
+    await this.tab("More");
+    await this.tap(page);
+  }
+
   async attach(...titles) {
     await this.tap("Attach checklist");
     for (const title of titles) await this.box(title).click();
@@ -137,6 +153,25 @@ export function complaintsOf(page: Page) {
 
 export const test = base.extend({
   baseURL: ({ browserName: _ }, provide) => provide(process.env.APP_URL),
+  deployment: async ({ browserName: _ }, provide) => {
+    const deployment = await deploy();
+    await provide(deployment);
+    await deployment.remove();
+  },
+  /** Opens Settings in a browser of its own, on the real clock, and signs in. */
+  signedInDevice: async ({ browser }, provide) => {
+    const contexts = [];
+    await provide(async (baseURL, codes, email = "studio@example.com") => {
+      contexts.push(await browser.newContext({ baseURL }));
+      const app = new App(await contexts.at(-1).newPage());
+      await app.open("/settings");
+      await app.tap("Sign in");
+      await app.signIn(email, codes);
+      await expect(app.text(/^Last sync/)).toBeVisible();
+      return app;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
   /** Where the device's clock starts: 08:00 on Saturday 12 June 2027 in Stockholm. */
   startTime: [NOW, { option: true }],
   app: async ({ page, startTime }, provide) => {

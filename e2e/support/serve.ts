@@ -1,15 +1,7 @@
-import { once } from "node:events";
-import { resolve } from "node:path";
-
-import express from "express";
-
-import { webApp } from "@/server/webApp";
+import { deploy } from "@/dev/testing/builtServer";
 
 export default async function serveBuiltApp() {
-  const server = express()
-    .use(webApp(resolve("dist/web")))
-    .listen(0, "127.0.0.1");
-  await once(server, "listening");
-  process.env.APP_URL = `http://127.0.0.1:${server.address().port}`;
-  return () => void server.close();
+  const deployment = await deploy();
+  process.env.APP_URL = (await deployment.start()).url;
+  return deployment.remove;
 }

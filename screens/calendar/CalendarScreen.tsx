@@ -14,25 +14,25 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useToday } from "@/hooks/useClock";
 import { useStudio } from "@/hooks/usePlanner";
 import { useShootSelection } from "@/hooks/useShootSelection";
-import { useTwoPanes } from "@/hooks/useWindowShape";
+import { useTablet } from "@/hooks/useWindowShape";
 
 export function CalendarScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const twoPanes = useTwoPanes();
+  const tablet = useTablet();
   const today = useToday();
   const [turnedTo, setTurnedTo] = useState<Month>();
   const [picked, setPicked] = useState<Day>();
   const [sheetOpen, setSheetOpen] = useState(false);
   const month = turnedTo ?? monthContaining(today);
   const day = picked ?? today;
-  const showsDay = twoPanes || sheetOpen;
+  const showsDay = tablet || sheetOpen;
   const selection = useShootSelection(shootsOn(useStudio(), day)[0]?.id);
   const likelyDay = showsDay ? day : today;
   const date = likelyDay.startsWith(month) ? likelyDay : `${month}-01`;
 
   function pick(next: Day | undefined): void {
     setPicked(next);
-    setSheetOpen(next !== undefined && !twoPanes);
+    setSheetOpen(next !== undefined && !tablet);
     selection.clear();
   }
 

@@ -9,6 +9,7 @@ import { GonePage } from "@/components/page/GonePage";
 import { ListPage } from "@/components/page/ListPage";
 import { TopBar } from "@/components/page/TopBar";
 import { Inline, Stack } from "@/components/Stack";
+import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
 import { Caption } from "@/components/Txt";
 import { liveItems, progressInWords, progressOf } from "@/domain/checklists/items";
 import { useStudio } from "@/hooks/usePlanner";
@@ -45,7 +46,12 @@ export function ShootChecklistScreen({
           sentence="Items that you add here are for this shoot only."
         />
       }
-      outro={<DeleteButton record={list} thing="checklist" onDeleted={navigation.goBack} />}
+      outro={
+        <>
+          <EarlierVersionsLink id={list.id} />
+          <DeleteButton record={list} thing="checklist" onDeleted={navigation.goBack} />
+        </>
+      }
     />
   );
 }

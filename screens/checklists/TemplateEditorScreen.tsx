@@ -5,6 +5,7 @@ import { DeleteButton } from "@/components/form/DeleteButton";
 import { TextField } from "@/components/form/TextField";
 import { FormPage } from "@/components/page/FormPage";
 import { GonePage } from "@/components/page/GonePage";
+import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
 import { saveTemplate, templateFormSchema, templateToForm } from "@/domain/checklists/templates";
 import { useEditor } from "@/hooks/useEditor";
 import { useOpening } from "@/hooks/useOpening";
@@ -35,6 +36,7 @@ export function TemplateEditorScreen({
     <FormPage title={opened ? "Edit checklist" : "New checklist"} editor={editor}>
       <TextField control={editor.form.control} name="title" label="Title" autoFocus={!opened} />
       <ItemFields form={editor.form} />
+      {opened && <EarlierVersionsLink id={opened.id} inEditor />}
       {opened && <DeleteButton record={opened} thing="checklist" onDeleted={editor.abandon} />}
     </FormPage>
   );

@@ -12,6 +12,7 @@ import { TopBar } from "@/components/page/TopBar";
 import { Pill } from "@/components/Pill";
 import { ShootRow } from "@/components/shoots/ShootRow";
 import { Inline } from "@/components/Stack";
+import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
 import { Txt } from "@/components/Txt";
 import { accountOf, historyOf } from "@/domain/clients/clientHistory";
 import { useFormats } from "@/hooks/useFormats";
@@ -53,6 +54,7 @@ export function ClientScreen({ navigation, route }: RouteProps<"Client">): React
             onPress={() => navigation.navigate("NewShoot", { clientId: id })}
           />
           <NotesSection notes={client.notes} />
+          <EarlierVersionsLink id={id} />
         </>
       }
       items={historyOf(studio, id)}

@@ -6,6 +6,7 @@ import { TopBar } from "@/components/page/TopBar";
 import { RowSection, Section } from "@/components/Section";
 import { Segments } from "@/components/Segments";
 import { BookingSettings } from "@/components/settings/BookingSettings";
+import { SyncSection } from "@/components/sync/SyncSection";
 import { setSetting } from "@/domain/settings";
 import { useSetting } from "@/hooks/usePlanner";
 import { askAndEraseDevice, exportBackup } from "@/store/dataActions";
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactElement {
         />
       </Section>
       <BookingSettings />
+      <SyncSection />
       <RowSection title="Your data">
         <IconRow
           icon="archive"

@@ -16,7 +16,7 @@ export function StatisticsScreen(): ReactElement {
   const today = useToday();
   const [period, setPeriod] = useState(periodAround("month", today));
   const unpaid = unpaidIn(useStudio(), period);
-  const { paneId, selectedId, open } = useShootSelection(unpaid[0]?.id);
+  const { paneId, selectedId, open, clear } = useShootSelection(unpaid[0]?.id);
   const withinOneYear = period.to.startsWith(period.from.slice(0, 4));
 
   return (
@@ -25,7 +25,13 @@ export function StatisticsScreen(): ReactElement {
         header={<TopBar title="Statistics" />}
         intro={
           <>
-            <PeriodPicker period={period} onChange={setPeriod} />
+            <PeriodPicker
+              period={period}
+              onChange={(next) => {
+                setPeriod(next);
+                clear();
+              }}
+            />
             {!periodProblem(period) && <BookingFigures period={period} />}
           </>
         }

@@ -9,6 +9,7 @@ import { RowSection, Section } from "@/components/Section";
 import { Agenda } from "@/components/shoots/Agenda";
 import { BesideShoot } from "@/components/shoots/BesideShoot";
 import { ShootRow } from "@/components/shoots/ShootRow";
+import { ShortSection } from "@/components/today/ShortSection";
 import { UnreadableNotice } from "@/components/today/UnreadableNotice";
 import { ReminderRow } from "@/components/workspace/ReminderRow";
 import { nextAppointment, planOf } from "@/domain/shoots/schedule";
@@ -47,11 +48,13 @@ export function TodayScreen(): ReactElement {
           <FigureTile label="Planned earnings" figure={formats.money(plan.earnings)} />
           <FigureTile label="Travel" figure={`${plan.travelMinutes} min`} />
         </TilePair>
-        <RowSection title="Reminders">
-          {dueReminders(studio, today).map((reminder) => (
-            <ReminderRow key={reminder.id} reminder={reminder} />
-          ))}
-        </RowSection>
+        <ShortSection
+          title="Reminders"
+          items={dueReminders(studio, today)}
+          renderRow={(reminder) => <ReminderRow key={reminder.id} reminder={reminder} />}
+          onShowAll={() => navigation.navigate("Workspace", { show: "reminders" })}
+          most={6}
+        />
         {plan.appointments.length > 0 ? (
           <Section title="Schedule">
             <Agenda

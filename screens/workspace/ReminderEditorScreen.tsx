@@ -8,6 +8,7 @@ import { TimeField } from "@/components/form/TimeField";
 import { FormPage } from "@/components/page/FormPage";
 import { GonePage } from "@/components/page/GonePage";
 import { ShootLinkField } from "@/components/shoots/ShootLinkField";
+import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
 import { Caption } from "@/components/Txt";
 import {
   nextWholeHour,
@@ -48,6 +49,7 @@ export function ReminderEditorScreen({
       </FieldRow>
       <ShootLinkField control={control} name="shootId" label="Linked shoot" />
       <Caption>A reminder shows on Today from the day it is due. It sends no notification.</Caption>
+      {opened && <EarlierVersionsLink id={opened.id} inEditor />}
       {opened && <DeleteButton record={opened} thing="reminder" onDeleted={editor.abandon} />}
     </FormPage>
   );

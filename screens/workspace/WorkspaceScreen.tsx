@@ -34,9 +34,11 @@ const WHEN_EMPTY = {
   },
 } as const;
 
-export function WorkspaceScreen({ navigation }: RouteProps<"Workspace">): ReactElement {
+export function WorkspaceScreen({ navigation, route }: RouteProps<"Workspace">): ReactElement {
   const studio = useStudio();
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>("Notes");
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>(
+    route.params?.show ? "Reminders" : "Notes",
+  );
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed).trim();
   const showsNotes = filter === "Notes";

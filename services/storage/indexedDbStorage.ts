@@ -5,6 +5,7 @@ import { untilItWorks } from "@/utils/retryable";
 import {
   NewerFormatError,
   type RecordStorage,
+  type Row,
   STORAGE_FORMAT,
   type Transaction,
   type Written,
@@ -14,9 +15,11 @@ import {
 interface Schema extends DBSchema {
   records: { key: string; value: string };
   changed: { key: string; value: true };
+  ownEdits: { key: string; value: Row["ownEdit"] };
+  memos: { key: string; value: unknown };
 }
 
-const STORES = ["records", "changed"] as const;
+const STORES = ["records", "changed", "ownEdits", "memos"] as const;
 
 type Stores = IDBPTransaction<Schema, typeof STORES, "readwrite">;
 
@@ -37,31 +40,53 @@ async function open(name: string, onClosed: () => void): Promise<IDBPDatabase<Sc
   }
 }
 
+// A failed write aborts the transaction, so none needs a promise of its own.
+function putOrDelete(store: IDBObjectStore, key: string, value: unknown): void {
+  if (value) store.put(value, key);
+  else store.delete(key);
+}
+
 function transactionOn(stores: Stores, written: Written): Transaction {
   const records = stores.objectStore("records");
   const changed = stores.objectStore("changed");
+  const ownEdits = stores.objectStore("ownEdits");
+  const memos = stores.objectStore("memos");
+
+  async function readRow(id: string): Promise<Row | []> {
+    const body = await records.get(id);
+    if (body === undefined) return [];
+    const [flag, ownEdit = null] = await Promise.all([changed.get(id), ownEdits.get(id)]);
+    return { id, body, changed: flag === true, ownEdit };
+  }
+
   return {
-    async read(ids) {
-      const rows = await Promise.all(
-        ids.map(async (id) => {
-          const body = await records.get(id);
-          return body === undefined ? [] : { id, body, changed: (await changed.get(id)) === true };
-        }),
-      );
-      return rows.flat();
-    },
-    // A failed request aborts the transaction, so none needs a promise of its own.
+    read: async (ids) => (await Promise.all(ids.map(readRow))).flat(),
     async write(rows) {
       for (const row of rows) {
         unwrap(records).put(row.body, row.id);
-        if (row.changed) unwrap(changed).put(true, row.id);
-        else unwrap(changed).delete(row.id);
+        putOrDelete(unwrap(changed), row.id, row.changed);
+        putOrDelete(unwrap(ownEdits), row.id, row.ownEdit);
         written.ids.push(row.id);
       }
     },
+    async drop(ids) {
+      await Promise.all(
+        [records, changed, ownEdits].flatMap((store) => ids.map((id) => store.delete(id))),
+      );
+      written.dropped = true;
+    },
     async clear() {
       await Promise.all(STORES.map((store) => stores.objectStore(store).clear()));
-      written.cleared = true;
+      written.dropped = true;
+    },
+    changedIds: () => changed.getAllKeys(),
+    async flagAll() {
+      for (const id of await records.getAllKeys()) unwrap(changed).put(true, id);
+    },
+    readMemos: <Value>(prefix: string) =>
+      memos.getAll(IDBKeyRange.bound(prefix, `${prefix}\uffff`)) as Promise<Value[]>,
+    async writeMemos(entries) {
+      for (const [key, value] of Object.entries(entries)) putOrDelete(unwrap(memos), key, value);
     },
   };
 }
@@ -75,13 +100,13 @@ export function createIndexedDbStorage(name: string, otherTabs: BroadcastChannel
     readBodies: async () => (await connect()).getAll("records"),
     async transact(work) {
       const stores = (await connect()).transaction(STORES, "readwrite", { durability: "strict" });
-      const written: Written = { ids: [], cleared: false };
+      const written: Written = { ids: [], dropped: false };
       const working = work(transactionOn(stores, written)).catch((error: unknown) => {
         if (!stores.error) stores.abort();
         throw error;
       });
       const [result] = await Promise.all([working, stores.done]);
-      if (written.cleared || written.ids.length > 0) otherTabs.postMessage(written);
+      if (written.dropped || written.ids.length > 0) otherTabs.postMessage(written);
       return result;
     },
     watch: (onWritten) => otherTabs.addEventListener("message", ({ data }) => onWritten(data)),

@@ -9,6 +9,7 @@ import { describe, test } from "node:test";
 
 import { openDB } from "idb";
 
+import { recordStorageInMemory } from "@/dev/memoryStorage";
 import { openSqlite } from "@/dev/testing/sqlite";
 
 import { createIndexedDbStorage } from "./indexedDbStorage";
@@ -16,10 +17,16 @@ import { NewerFormatError, STORAGE_FORMAT } from "./recordStorage";
 import { createSqliteStorage } from "./sqliteStorage";
 
 const noOtherTabs = { postMessage() {} };
-const row = (id, changed = true) => ({ id, body: JSON.stringify({ id }), changed });
+const row = (id, changed = true) => ({
+  id,
+  body: JSON.stringify({ id }),
+  changed,
+  ownEdit: changed ? "unsent" : null,
+});
 
 for (const [name, create] of Object.entries({
   SQLite: () => createSqliteStorage(openSqlite),
+  "The stand-in in memory": recordStorageInMemory,
   IndexedDB: () => createIndexedDbStorage(randomUUID(), noOtherTabs),
 })) {
   describe(name, () => {
@@ -40,6 +47,30 @@ for (const [name, create] of Object.entries({
         );
       }
     });
+
+    test("rows are flagged, dropped and cleared", () =>
+      create().transact(async (transaction) => {
+        await transaction.write([row("a"), row("b", false), row("c", false)]);
+        assert.deepEqual(await transaction.changedIds(), ["a"]);
+        await transaction.flagAll();
+        await transaction.drop(["c"]);
+        assert.deepEqual(await transaction.changedIds(), ["a", "b"]);
+        await transaction.clear();
+        assert.deepEqual([await transaction.changedIds(), await transaction.read(["a"])], [[], []]);
+      }));
+
+    test("memos are found by the start of their keys", () =>
+      create().transact(async (transaction) => {
+        await transaction.writeMemos({
+          "version 1": { number: 1 },
+          "version 2": { number: 2 },
+          link: {},
+        });
+        await transaction.writeMemos({ "version 1": undefined, "version 2": { number: 3 } });
+        assert.deepEqual(await transaction.readMemos("version "), [{ number: 3 }]);
+        await transaction.clear();
+        assert.deepEqual(await transaction.readMemos("link"), []);
+      }));
 
     test("a failed transaction stores nothing, and takes no other with it", async () => {
       const storage = create();

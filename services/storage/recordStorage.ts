@@ -7,18 +7,30 @@ export interface Row {
   body: string;
   /** Whether sync has yet to send this version. */
   changed: boolean;
+  /** Set if this version was edited here: whether a server has ever had it. */
+  ownEdit: "unsent" | "sent" | null;
 }
+
+/** Bookkeeping that has to change together with the records, such as sync's cursor. */
+export type Memos = Record<string, unknown>;
 
 export interface Transaction {
   read(ids: string[]): Promise<Row[]>;
   write(rows: Row[]): Promise<void>;
-  /** Removes everything, and leaves no trace for sync to send. */
+  /** Like `clear`, it leaves no trace for sync to send. */
+  drop(ids: string[]): Promise<void>;
   clear(): Promise<void>;
+  changedIds(): Promise<string[]>;
+  flagAll(): Promise<void>;
+  /** The values whose keys start with this. */
+  readMemos<Value>(prefix: string): Promise<Value[]>;
+  /** An undefined value removes its key. */
+  writeMemos(memos: Memos): Promise<void>;
 }
 
 export interface Written {
   ids: string[];
-  cleared: boolean;
+  dropped: boolean;
 }
 
 /** The device's records: SQLite on phones, IndexedDB in the browser. */

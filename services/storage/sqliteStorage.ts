@@ -4,6 +4,7 @@ import { untilItWorks } from "@/utils/retryable";
 import {
   NewerFormatError,
   type RecordStorage,
+  type Row,
   STORAGE_FORMAT,
   type Transaction,
 } from "./recordStorage";
@@ -18,9 +19,12 @@ export interface SqliteDatabase {
 }
 
 const SCHEMA = `
-  CREATE TABLE records (id TEXT PRIMARY KEY, body TEXT NOT NULL, changed INTEGER NOT NULL);
+  CREATE TABLE records (id TEXT PRIMARY KEY, body TEXT NOT NULL, changed INTEGER NOT NULL, ownEdit TEXT);
+  CREATE TABLE memos (key TEXT PRIMARY KEY, value TEXT);
   CREATE INDEX records_changed ON records (id) WHERE changed;
   PRAGMA user_version = ${STORAGE_FORMAT};`;
+
+const LISTED = "(SELECT listed.value FROM json_each(?) AS listed)";
 
 /** An id may hold NUL or half an emoji, which survive the trip into SQLite only when escaped. */
 const keyOf = (id: string): string => JSON.stringify(id);
@@ -52,20 +56,43 @@ async function prepare(database: SqliteDatabase): Promise<SqliteDatabase> {
 
 // Rows go in as one JSON parameter: a statement a row is several times as slow.
 function transactionOn(database: SqliteDatabase): Transaction {
+  const run = async (sql: string, list: unknown[]): Promise<void> =>
+    void (await database.runAsync(sql, [JSON.stringify(list)]));
   return {
     async read(ids) {
-      const rows = await database.getAllAsync<{ id: string; body: string; changed: number }>(
-        "SELECT id, body, changed FROM records WHERE id IN (SELECT value FROM json_each(?))",
-        [JSON.stringify(ids.map(keyOf))],
-      );
-      return rows.map((row) => ({ ...row, id: JSON.parse(row.id), changed: row.changed === 1 }));
+      const rows = await database.getAllAsync<Row>(`SELECT * FROM records WHERE id IN ${LISTED}`, [
+        JSON.stringify(ids.map(keyOf)),
+      ]);
+      return rows.map((row) => ({ ...row, id: JSON.parse(row.id), changed: Boolean(row.changed) }));
     },
-    clear: () => database.execAsync("DELETE FROM records"),
-    async write(rows) {
-      await database.runAsync(
-        `INSERT OR REPLACE INTO records (id, body, changed)
-         SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
-        [JSON.stringify(rows.map(({ id, body, changed }) => [keyOf(id), body, changed]))],
+    write: (rows) =>
+      run(
+        `INSERT OR REPLACE INTO records (id, body, changed, ownEdit)
+         SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
+        rows.map(({ id, body, changed, ownEdit }) => [keyOf(id), body, changed, ownEdit]),
+      ),
+    drop: (ids) => run(`DELETE FROM records WHERE id IN ${LISTED}`, ids.map(keyOf)),
+    clear: () => database.execAsync("DELETE FROM records; DELETE FROM memos"),
+    async changedIds() {
+      const [all] = await database.getAllAsync<{ ids: string | null }>(
+        "SELECT group_concat(id) AS ids FROM records WHERE changed",
+        [],
+      );
+      return JSON.parse(`[${all?.ids ?? ""}]`);
+    },
+    flagAll: () => database.execAsync("UPDATE records SET changed = 1 WHERE NOT changed"),
+    async readMemos(prefix) {
+      const rows = await database.getAllAsync<{ value: string }>(
+        "SELECT value FROM memos WHERE key >= ? AND key < ? || char(1114111)",
+        [prefix, prefix],
+      );
+      return rows.map(({ value }) => JSON.parse(value));
+    },
+    async writeMemos(memos) {
+      await run(`DELETE FROM memos WHERE key IN ${LISTED}`, Object.keys(memos));
+      await run(
+        "INSERT INTO memos SELECT value ->> 0, value ->> 1 FROM json_each(?) WHERE value ->> 1 NOT NULL",
+        Object.entries(memos).map(([key, value]) => [key, JSON.stringify(value)]),
       );
     },
   };

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useEarlierVersions } from "@/hooks/useEarlierVersions";
+
+import { RowCard } from "../Card";
+import { IconRow } from "../IconRow";
+
+interface EarlierVersionsLinkProps {
+  id?: string;
+  /** An editor is left, since it would go on showing the version that it opened with. */
+  inEditor?: boolean;
+}
+
+export function EarlierVersionsLink({
+  id,
+  inEditor,
+}: EarlierVersionsLinkProps): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { length } = useEarlierVersions(id);
+  if (length === 0) return null;
+  const params = id === undefined ? undefined : { id };
+  return (
+    <RowCard>
+      <IconRow
+        icon="albums"
+        title="Earlier versions"
+        value={String(length)}
+        onPress={() =>
+          inEditor
+            ? navigation.replace("Versions", params)
+            : navigation.navigate("Versions", params)
+        }
+      />
+    </RowCard>
+  );
+}

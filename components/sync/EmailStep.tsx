@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { object } from "yup";
+
+import { textRule } from "@/domain/inputRules";
+import { NOT_AN_ADDRESS, readEmail } from "@/domain/sync/email";
+import { useEditor } from "@/hooks/useEditor";
+import { account } from "@/store/planner";
+
+import { Problem } from "../form/Problem";
+import { TextField } from "../form/TextField";
+import { Pill } from "../Pill";
+import { Txt } from "../Txt";
+
+const schema = object({ email: textRule((text) => !readEmail(text) && NOT_AN_ADDRESS) });
+
+interface EmailStepProps {
+  suggested: string;
+  onSent(email: string): void;
+}
+
+export function EmailStep({ suggested, onSent }: EmailStepProps): ReactElement {
+  const { form, save, busy, failure } = useEditor({
+    schema,
+    initial: { email: suggested },
+    store: ({ email }) => account.requestCode(email),
+    onStored: () => onSent(readEmail(form.getValues("email")) ?? ""),
+  });
+  return (
+    <>
+      <Txt variant="title">Sync your devices</Txt>
+      <Txt color="quiet">
+        We e-mail you a code, so there is no password. Use the same address on each device.
+      </Txt>
+      <TextField
+        control={form.control}
+        name="email"
+        label="E-mail"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="send"
+        onSubmitEditing={save}
+      />
+      <Problem message={failure} />
+      <Pill main label={busy ? "Sending…" : "Send code"} onPress={save} />
+    </>
+  );
+}

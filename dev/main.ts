@@ -1,0 +1,58 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { createServer } from "node:http";
+import { join } from "node:path";
+
+import { lanNetwork } from "lan-network";
+import { pino } from "pino";
+
+import { openPostgresStore } from "@/server/postgres/postgresStore";
+
+import { createMemoryStore } from "./standIn/memoryStore";
+import { createStandIn, TEST_LOGIN } from "./standIn/standIn";
+
+const APP_PORT = "8081";
+const port = Number(process.env.PORT ?? 8082);
+
+async function main(): Promise<void> {
+  const log = pino({ level: "warn" });
+  const databaseUrl = process.env.DATABASE_URL;
+  const app = await createStandIn({
+    store: databaseUrl
+      ? await openPostgresStore(databaseUrl, "server/migrations", log)
+      : createMemoryStore(),
+    mailer: {
+      sendCode: async (email, code) => console.log(`\nThe code for ${email} is ${code}\n`),
+    },
+    clock: Date.now,
+    log,
+  });
+  await once(createServer(app).listen(port, process.env.HOST), "listening");
+  const serverUrl = `http://${process.env.HOST ?? (await lanNetwork()).address}:${port}`;
+
+  console.log(`
+  Shutterday      http://localhost:${APP_PORT}, or the QR code in Expo Go
+  Sync server     ${serverUrl}, with its data in ${databaseUrl ? "PostgreSQL" : "memory"}
+  Its switches    http://localhost:${port}/switches
+
+  For a sample studio, open More > Settings > Sign in, and enter ${TEST_LOGIN}.
+  The code is printed here.
+`);
+
+  const bundler = spawn(
+    process.execPath,
+    [join(__dirname, "expo.cjs"), "start", "--port", APP_PORT],
+    {
+      stdio: "inherit",
+      env: { EXPO_PUBLIC_API_URL: serverUrl, ...process.env },
+    },
+  );
+  for (const signal of ["SIGINT", "SIGTERM"] as const)
+    process.on(signal, () => bundler.kill(signal));
+  bundler.on("exit", (code) => process.exit(code ?? 0));
+}
+
+main().catch((error: Error) => {
+  console.error(`Shutterday could not start. ${error.message}`);
+  process.exit(1);
+});

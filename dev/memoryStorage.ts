@@ -1,0 +1,63 @@
+import type { RecordStorage, Row, Transaction } from "@/services/storage/recordStorage";
+import type { SmallStorage } from "@/services/storage/smallStorage";
+import { createQueue } from "@/utils/queue";
+
+export function smallStorageInMemory(): SmallStorage {
+  const items = new Map<string, string>();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+/** A device's records in memory, for the simulation and the benchmark. */
+export function recordStorageInMemory(): RecordStorage {
+  const rows = new Map<string, Row>();
+  const changed = new Map<string, true>();
+  const memos = new Map<string, string>();
+  const inTurn = createQueue();
+  let undoLog: (() => void)[] = [];
+
+  function set<Value>(map: Map<string, Value>, key: string, value: Value | undefined): void {
+    const place = (next: Value | undefined): unknown =>
+      next === undefined ? map.delete(key) : map.set(key, next);
+    const before = map.get(key);
+    if (before === value) return;
+    undoLog.push(() => place(before));
+    place(value);
+  }
+
+  function setRow(id: string, row: Row | undefined): void {
+    set(rows, id, row);
+    set(changed, id, row?.changed || undefined);
+  }
+
+  const transaction: Transaction = {
+    read: async (ids) => ids.map((id) => rows.get(id)).filter((row) => row !== undefined),
+    write: async (written) => written.forEach((row) => setRow(row.id, row)),
+    drop: async (ids) => ids.forEach((id) => setRow(id, undefined)),
+    async clear() {
+      rows.forEach(({ id }) => setRow(id, undefined));
+      memos.forEach((_value, key) => set(memos, key, undefined));
+    },
+    changedIds: async () => [...changed.keys()],
+    flagAll: async () => rows.forEach((row) => setRow(row.id, { ...row, changed: true })),
+    readMemos: async (prefix) =>
+      [...memos].filter(([key]) => key.startsWith(prefix)).map(([, value]) => JSON.parse(value)),
+    writeMemos: async (entries) =>
+      Object.entries(entries).forEach(([key, value]) => set(memos, key, JSON.stringify(value))),
+  };
+
+  return {
+    readBodies: () => inTurn(async () => Array.from(rows.values(), ({ body }) => body)),
+    transact: (work) =>
+      inTurn(() => {
+        undoLog = [];
+        return work(transaction).catch((error: unknown) => {
+          undoLog.reverse().forEach((undo) => undo());
+          throw error;
+        });
+      }),
+  };
+}

@@ -1,0 +1,152 @@
+import type {
+  AccountStore,
+  Ledger,
+  Session,
+  SignInStore,
+  Store,
+  StoredRecord,
+} from "@/server/store";
+import { sortedBy } from "@/utils/collections";
+import { createQueue } from "@/utils/queue";
+
+interface Account {
+  head: number;
+  records: Map<string, StoredRecord>;
+}
+
+/** Plain data, so that `structuredClone` makes a backup of it. An account's id is its address. */
+export interface Tables {
+  accounts: Map<string, Account>;
+  sessions: Map<string, Omit<Session, "head">>;
+  codes: Map<string, { codeHash: string; expiresAt: number; tries: number }>;
+  counters: Map<string, { count: number; endsAt: number }>;
+}
+
+export const emptyTables = (): Tables => ({
+  accounts: new Map(),
+  sessions: new Map(),
+  codes: new Map(),
+  counters: new Map(),
+});
+
+function dropWhere<Value>(map: Map<string, Value>, matches: (value: Value) => boolean): void {
+  map.forEach((value, key) => matches(value) && map.delete(key));
+}
+
+function signInStore({ accounts, sessions, codes, counters }: Tables): SignInStore {
+  return {
+    async count(key, now, endsAt) {
+      const running = counters.get(key);
+      const counter = running && running.endsAt > now ? running : { count: 0, endsAt };
+      counters.set(key, counter);
+      return ++counter.count;
+    },
+    saveCode: async (email, codeHash, expiresAt) =>
+      void codes.set(email, { codeHash, expiresAt, tries: 0 }),
+    async takeTry(email, now, mostTries) {
+      const code = codes.get(email);
+      return code && code.expiresAt > now && code.tries++ < mostTries ? code.codeHash : undefined;
+    },
+    async redeemCode(email, codeHash, tokenHash, now) {
+      if (codes.get(email)?.codeHash !== codeHash) return false;
+      codes.delete(email);
+      if (!accounts.has(email)) accounts.set(email, { head: 0, records: new Map() });
+      sessions.set(tokenHash, { tokenHash, accountId: email, mark: 0, usedAt: now });
+      return true;
+    },
+    async findSession(tokenHash) {
+      const session = sessions.get(tokenHash);
+      return session && { ...session, head: accounts.get(session.accountId)?.head ?? 0 };
+    },
+    async noteUse(read, mark, usedAt) {
+      const session = sessions.get(read.tokenHash);
+      if (session && session.mark >= read.mark)
+        Object.assign(session, { mark: Math.max(session.mark, mark), usedAt });
+    },
+    endSession: async ({ tokenHash }) => void sessions.delete(tokenHash),
+    endOtherSessions: async (own) =>
+      dropWhere(
+        sessions,
+        ({ accountId, tokenHash }) => accountId === own.accountId && tokenHash !== own.tokenHash,
+      ),
+    async dropExpired(now, sessionsUnusedSince) {
+      dropWhere(codes, ({ expiresAt }) => expiresAt <= now);
+      dropWhere(counters, ({ endsAt }) => endsAt <= now);
+      dropWhere(sessions, ({ usedAt }) => usedAt < sessionsUnusedSince);
+    },
+  };
+}
+
+const deletedBefore =
+  (time: number) =>
+  ({ deletedAt }: StoredRecord) =>
+    deletedAt !== null && deletedAt < time;
+const ownedByPurgedShoot =
+  ({ records }: Account) =>
+  ({ owningShoot }: StoredRecord) =>
+    owningShoot !== null && records.get(owningShoot)?.purged === true;
+
+function accountStore({ accounts, sessions }: Tables): AccountStore {
+  const inTurn = createQueue();
+  const recordsOf = (accountId: string): StoredRecord[] => [
+    ...(accounts.get(accountId)?.records.values() ?? []),
+  ];
+
+  const ledgerOf = (accountId: string, account: Account): Ledger => ({
+    head: account.head,
+    read: async (ids) => ids.flatMap((id) => account.records.get(id) ?? []),
+    async write(records) {
+      for (const record of records) {
+        account.records.set(record.id, record);
+        account.head = record.stamp;
+      }
+    },
+    readDeletedBefore: async (time) =>
+      recordsOf(accountId)
+        .filter(deletedBefore(time))
+        .map(({ body }) => body),
+    dropWhatPurgedShootsOwn: async () => dropWhere(account.records, ownedByPurgedShoot(account)),
+    async forgetMarks() {
+      for (const session of sessions.values()) {
+        if (session.accountId === accountId) session.mark = Math.min(session.mark, 0) - 1;
+      }
+    },
+  });
+
+  return {
+    withLedger: (accountId, work) =>
+      inTurn(async () => {
+        const account = accounts.get(accountId);
+        return account && work(ledgerOf(accountId, account));
+      }),
+    async readPage(accountId, { after, upTo, records, bytes }) {
+      const wanted = recordsOf(accountId).filter(({ stamp }) => stamp > after && stamp <= upTo);
+      const bodies: string[] = [];
+      let [size, last] = [0, after];
+      for (const { body, stamp } of sortedBy(wanted, (record) => record.stamp)) {
+        if (stamp > last && (bodies.length >= records || size >= bytes))
+          return { bodies: bodies.join(), stoppedAt: last };
+        bodies.push(body);
+        size += Buffer.byteLength(body);
+        last = stamp;
+      }
+      return { bodies: bodies.join(), stoppedAt: null };
+    },
+    accountsToPurge: async (time) =>
+      [...accounts]
+        .filter(([id, account]) =>
+          [deletedBefore(time), ownedByPurgedShoot(account)].some((isDue) =>
+            recordsOf(id).some(isDue),
+          ),
+        )
+        .map(([id]) => id),
+    async deleteAccount(id) {
+      accounts.delete(id);
+      dropWhere(sessions, ({ accountId }) => accountId === id);
+    },
+  };
+}
+
+export function createMemoryStore(tables = emptyTables()): Store {
+  return { ...signInStore(tables), ...accountStore(tables), ping: async () => undefined };
+}

@@ -1,0 +1,36 @@
+import { randomUUID } from "node:crypto";
+
+import cors from "cors";
+import express, { type Express } from "express";
+
+import { dayAt } from "@/domain/time";
+import { type AppParts, createApp } from "@/server/createApp";
+import { exchange } from "@/server/exchange";
+import { createSignIn } from "@/server/signIn";
+
+import { sampleStudio } from "../sampleStudio";
+import { switches } from "./switches";
+
+export const TEST_LOGIN = "demo@shutterday.test";
+
+/** Signs in as a device would, and uploads the sample studio if the account is new. */
+async function fillTestAccount(parts: AppParts): Promise<void> {
+  let code = "";
+  const signIn = createSignIn({
+    ...parts,
+    mailer: { sendCode: async (_email, sent) => void (code = sent) },
+  });
+  await signIn.requestCode(TEST_LOGIN, "stand-in");
+  const session = await signIn.authenticate(await signIn.verify(TEST_LOGIN, code));
+  const changes = sampleStudio(dayAt(new Date(parts.clock())));
+  if (session.head === 0) await exchange(parts.store, session, { changes }, parts.clock());
+  await parts.store.endSession(session);
+}
+
+/** The real server behind the switches, with a test login. */
+export async function createStandIn(given: Omit<AppParts, "secret">): Promise<Express> {
+  const parts = { ...given, secret: randomUUID() };
+  await fillTestAccount(parts);
+  // In development the browser gets the app from the bundler, which is another origin.
+  return express().use(cors(), switches(), createApp(parts));
+}

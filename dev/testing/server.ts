@@ -1,0 +1,50 @@
+import { randomUUID } from "node:crypto";
+import { after, before, beforeEach, describe } from "node:test";
+
+import { pino } from "pino";
+
+import { DAY_IN_MS } from "@/domain/time";
+import { createApp } from "@/server/createApp";
+import { openPostgresStore } from "@/server/postgres/postgresStore";
+
+import { createMemoryStore } from "../standIn/memoryStore";
+import { clientOf, listen } from "./http";
+import { createTestDatabase } from "./postgres";
+import { NOW } from "./records";
+
+export const newAddress = () => `${randomUUID()}@example.com`;
+
+/** Runs the same tests against the real server on each store. They move its clock by `time`. */
+export function onBothStores(defineTests) {
+  for (const name of ["memory", "PostgreSQL"]) {
+    describe(`in ${name}`, () => {
+      const server = { time: Date.parse(NOW), codes: new Map(), logged: [] };
+      let database, listener;
+      before(async () => {
+        const log = pino({}, { write: (line) => server.logged.push(line) });
+        database = name === "PostgreSQL" ? await createTestDatabase() : undefined;
+        server.store = database
+          ? await openPostgresStore(database.url, "server/migrations", log)
+          : createMemoryStore();
+        const mailer = { sendCode: async (email, code) => server.codes.set(email, code) };
+        listener = await listen(
+          createApp({
+            store: server.store,
+            mailer,
+            clock: () => server.time,
+            secret: "secret",
+            log,
+          }),
+        );
+        Object.assign(server, clientOf(listener.url, server.codes));
+      });
+      beforeEach(() => void (server.time += DAY_IN_MS));
+      after(async () => {
+        listener?.close();
+        await server.store?.close?.();
+        await database?.drop();
+      });
+      defineTests(server);
+    });
+  }
+}

@@ -1,0 +1,89 @@
+import { DAY_IN_MS, HOUR_IN_MS } from "@/domain/time";
+import { ServerFailure } from "@/services/sync/syncApi";
+import { purgeDevice } from "@/store/purge";
+
+import { diceFrom } from "../../random";
+import { World } from "../world";
+import { ACTIONS, add } from "./actions";
+import { check, noFacts, observe } from "./checks";
+
+const STEPS = 70;
+const CLOCK_ERRORS = [0, HOUR_IN_MS, -3 * HOUR_IN_MS, 800 * DAY_IN_MS, -800 * DAY_IN_MS];
+
+const lost = () => Promise.reject(new ServerFailure("unreachable", "Lost"));
+const act = (turn) => turn.pick(ACTIONS)(turn);
+
+/** Syncs as the app does, signing in again if the server has forgotten the device. */
+async function sync({ device, world, devices, facts }, network = (send) => send()) {
+  device.network = network;
+  try {
+    if (!device.status.signedIn) await device.signIn();
+    if (await device.sync()) await purgeDevice(device.planner);
+  } catch (error) {
+    if (!(error instanceof ServerFailure) && device.stepsToLive >= 0) throw error;
+  }
+  if (device.stepsToLive !== Infinity) await device.start();
+  await observe(facts, world, devices);
+}
+
+/** Each with how often it happens. */
+const EVENTS = [
+  [40, act],
+  [22, (turn) => sync(turn)],
+  [2, (turn) => sync(turn, lost)],
+  [6, (turn) => sync(turn, (send) => (turn.oneIn(2) ? send().then(lost) : send()))],
+  [
+    5,
+    function editInFlight(turn) {
+      let calls = 0;
+      return sync(turn, (send) => send().finally(() => calls++ === 0 && act(turn)));
+    },
+  ],
+  [
+    6,
+    function crash(turn) {
+      turn.device.stepsToLive = turn.between(0, 12);
+      return sync(turn);
+    },
+  ],
+  [5, ({ device, pick }) => (device.clockError = pick(CLOCK_ERRORS))],
+  [3, ({ world, backups }) => backups.push(world.backUp())],
+  [2, ({ world, backups, pick }) => world.restore(pick(backups))],
+  [
+    3,
+    async function daysAway({ world, devices, facts, pick }) {
+      world.time += pick([1, 20, 45]) * DAY_IN_MS;
+      await world.purge();
+      await observe(facts, world, devices);
+    },
+  ],
+].flatMap(([weight, event]) => Array(weight).fill(event));
+
+/** Plays one seeded history of three devices and a server, and throws if a promise of sync is broken. */
+export async function playHistory(seed) {
+  const dice = diceFrom(seed);
+  const world = new World();
+  world.pageRecords = dice.pick([1, 4, undefined]);
+  const devices = await world.devices(3);
+  const shared = { ...dice, world, devices, facts: noFacts(), backups: [undefined] };
+  const syncAll = async () => {
+    for (const device of devices) await sync({ ...shared, device });
+  };
+
+  for (const kind of ["shoot", "shootChecklist", "payment"])
+    await add({ ...shared, device: devices[0] }, kind);
+  await syncAll();
+  for (let step = 0; step < STEPS; step++)
+    await dice.pick(EVENTS)({ ...shared, device: dice.pick(devices) });
+  for (let round = 0; round < 3; round++) await syncAll();
+
+  // A new device shows that the server, too, has everything.
+  devices.push(...(await world.devices(1)));
+  await syncAll();
+  await check(shared.facts, devices, { allPurged: false });
+
+  world.time += 31 * DAY_IN_MS;
+  await world.purge();
+  await syncAll();
+  await check(shared.facts, devices, { allPurged: true });
+}

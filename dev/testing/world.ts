@@ -1,0 +1,137 @@
+import { exchange } from "@/server/exchange";
+import { purge } from "@/server/purge";
+import { createSignIn } from "@/server/signIn";
+import { ServerFailure, syncRequestText } from "@/services/sync/syncApi";
+import { createPlanner } from "@/store/createPlanner";
+import { createAccount } from "@/store/sync/createAccount";
+import { createSync } from "@/store/sync/createSync";
+import { createQueue } from "@/utils/queue";
+
+import { recordStorageInMemory, smallStorageInMemory } from "../memoryStorage";
+import { createMemoryStore, emptyTables } from "../standIn/memoryStore";
+import { NOW } from "./records";
+
+export const EMAIL = "studio@example.com";
+
+/** The server's real logic and any number of real devices in one process, under one clock. */
+export class World {
+  time = Date.parse(NOW);
+  tables = emptyTables();
+  codes = new Map();
+  ids = 0;
+  /** Makes the server's pages this small. */
+  pageRecords = undefined;
+
+  get store() {
+    const store = createMemoryStore(this.tables);
+    return {
+      ...store,
+      readPage: (id, page) =>
+        store.readPage(id, { ...page, records: this.pageRecords ?? page.records }),
+    };
+  }
+
+  get signIn() {
+    const mailer = { sendCode: async (email, code) => this.codes.set(email, code) };
+    return createSignIn({ store: this.store, mailer, clock: () => this.time, secret: "secret" });
+  }
+
+  session = (token) =>
+    this.signIn
+      .authenticate(token)
+      .catch(({ message }) => Promise.reject(new ServerFailure("unauthorised", message)));
+
+  api = {
+    requestCode: (email) => this.signIn.requestCode(email, "caller"),
+    verify: (email, code) => this.signIn.verify(email, code),
+    sync: async (token, position, bodies) =>
+      JSON.parse(
+        await exchange(
+          this.store,
+          await this.session(token),
+          JSON.parse(syncRequestText(position, bodies)),
+          this.time,
+        ),
+      ),
+    signOut: async (token) => this.store.endSession(await this.session(token)),
+  };
+
+  backUp = () => structuredClone(this.tables);
+  restore = (backup = emptyTables()) => void (this.tables = structuredClone(backup));
+  purge = () => purge(this.store, this.time);
+
+  async devices(count) {
+    const devices = Array.from({ length: count }, () => new Device(this));
+    for (const device of devices) await device.start().then(() => device.signIn());
+    return devices;
+  }
+}
+
+export class Device {
+  clockError = 0;
+  /** The device dies when this many more calls to its storage have been made. */
+  stepsToLive = Infinity;
+  /** Wraps each sync call, so that a test can lose the reply or act while it is under way. */
+  network = (send) => send();
+
+  constructor(readonly world: World) {
+    this.services = {
+      storage: this.mortal(recordStorageInMemory()),
+      smallStorage: this.mortal(smallStorageInMemory()),
+      secrets: this.mortal(smallStorageInMemory()),
+      api: {
+        ...world.api,
+        sync: (...request) => this.network(() => world.api.sync(...request), request),
+      },
+      exclusively: createQueue(),
+      now: () => world.time + this.clockError,
+      newId: () => `id-${++world.ids}`,
+    };
+  }
+
+  mortal(storage) {
+    const guard =
+      (method) =>
+      async (...parameters) => {
+        if (--this.stepsToLive < 0) throw new Error("The battery died");
+        return method(...parameters);
+      };
+    return Object.fromEntries(
+      Object.entries(storage).map(([name, method]) => [name, guard(method)]),
+    );
+  }
+
+  /** Also a restart: only what was stored is kept. */
+  async start() {
+    this.stepsToLive = Infinity;
+    this.planner = createPlanner(this.services);
+    this.engine = createSync(this.planner, this.services);
+    this.account = createAccount(this.planner, this.engine, this.services);
+    await this.planner.open();
+    await this.account.open();
+  }
+
+  async signIn(email = EMAIL, handover = undefined) {
+    this.world.tables.counters.clear();
+    await this.account.requestCode(email);
+    return this.account.signIn(email, this.world.codes.get(email), async () => handover);
+  }
+
+  get studio() {
+    return this.planner.state.getState().studio;
+  }
+
+  get status() {
+    return this.engine.state.getState();
+  }
+
+  apply(edit) {
+    this.world.time += 1000;
+    return this.planner.apply(edit);
+  }
+
+  sync() {
+    this.world.time += 1000;
+    return this.engine.run();
+  }
+}

@@ -1,0 +1,66 @@
+import { isObject } from "@/utils/json";
+import { isFlag, isText, listOf, optional, shaped } from "@/utils/shape";
+
+import type { Envelope, Stamp } from "../records";
+import { isEnvelope, isInstant } from "../recordShapes";
+
+const MEGABYTE = 1024 * 1024;
+
+/** What the server takes. */
+export const SYNC_LIMITS = { records: 1000, requestBytes: 8 * MEGABYTE, recordBytes: MEGABYTE };
+
+/** What either side aims for in one message, so that a slow link fits the timeout. */
+export const PAGE_BYTES = MEGABYTE / 2;
+
+/** How far a device has come. */
+export interface Position {
+  since: Stamp | null;
+  /** The `head` of the last reply. It shows a restore even when `since` has not moved. */
+  seen?: Stamp;
+}
+
+export interface Rejection {
+  id: string | null;
+  reason: string;
+}
+
+export interface SyncReply {
+  /** The point up to which the device is now complete. */
+  serverTime: Stamp;
+  changes: Envelope[];
+  /** The server's clock. */
+  now: Stamp;
+  /** The account's newest stamp. */
+  head?: Stamp;
+  more?: boolean;
+  reset?: boolean;
+  rejected?: Rejection[];
+}
+
+const replyShape = shaped<SyncReply>({
+  serverTime: isInstant,
+  changes: listOf(isEnvelope),
+  now: isInstant,
+  head: optional(isInstant),
+  more: optional(isFlag),
+  reset: optional(isFlag),
+  rejected: optional(listOf(shaped<Rejection>({ id: optional(isText), reason: isText }))),
+});
+
+export const isSyncReply = (value: unknown): value is SyncReply => replyShape(value);
+
+const LONGEST_ID = 128;
+
+const isName = (value: unknown): boolean =>
+  typeof value === "string" &&
+  value !== "" &&
+  (value.length <= LONGEST_ID || [...value].length <= LONGEST_ID);
+
+/** Looks at the envelope alone, so that what a newer app writes passes through. */
+export function envelopeProblem(value: unknown): string | undefined {
+  if (!isObject(value)) return "A record must be an object.";
+  if (!isName(value.id)) return `The id must be text of 1 to ${LONGEST_ID} characters.`;
+  if (!isName(value.kind)) return `The kind must be text of 1 to ${LONGEST_ID} characters.`;
+  if (!isInstant(value.updatedAt)) return "updatedAt must be an ISO 8601 time with a zone.";
+  return isFlag(value.deleted) ? undefined : "deleted must be true or false.";
+}

@@ -1,0 +1,128 @@
+import { resolve } from "node:path";
+
+import { pino } from "pino";
+
+import { createMemoryStore } from "@/dev/standIn/memoryStore";
+import { createStandIn, TEST_LOGIN } from "@/dev/standIn/standIn";
+import { listen } from "@/dev/testing/http";
+
+import { App, expect, test as base } from "./support/app";
+
+const test = base.extend({
+  standIn: async ({ signedInDevice }, provide) => {
+    const codes = new Map();
+    const { url, close } = await listen(
+      await createStandIn({
+        store: createMemoryStore(),
+        mailer: { sendCode: async (email, code) => codes.set(email, code) },
+        clock: Date.now,
+        log: pino({ enabled: false }),
+        webFolder: resolve("dist/web"),
+      }),
+    );
+    const flip = (switches = {}) =>
+      fetch(`${url}/switches`, { method: "POST", body: new URLSearchParams(switches) });
+    await provide({ codes, flip, device: () => signedInDevice(url, codes, TEST_LOGIN) });
+    close();
+  },
+});
+
+const flagsOf = (app) => app.page.evaluate(() => localStorage.getItem("shutterday.device"));
+
+for (const [switches, words, comeBack] of [
+  [{ delay: 10_500 }, /took too long/, "visibilitychange"],
+  [{ offline: true }, /can't be reached/, "online"],
+  [{ refuse: 503 }, /refused/, "visibilitychange"],
+  [{ refuse: "portal" }, /may need a login/, "online"],
+]) {
+  test(`with ${JSON.stringify(switches)} a toast shows, nothing changes, and "${comeBack}" retries`, async ({
+    standIn,
+  }) => {
+    const app = await standIn.device();
+    const before = await flagsOf(app);
+    await standIn.flip(switches);
+    await app.tap("Sync now");
+    await app.choice("Dark").click();
+    await expect(app.text(words)).toBeVisible({ timeout: 15_000 });
+    expect(await flagsOf(app)).toBe(before);
+    // Past the sync that follows the edit, so that only the event can bring the retry.
+    await app.page.waitForTimeout(2000);
+    await standIn.flip();
+    await expect(app.text("1 change waiting")).toBeVisible({ timeout: 15_000 });
+    await app.page.evaluate(
+      (name) => document.dispatchEvent(new Event(name, { bubbles: true })),
+      comeBack,
+    );
+    await expect(app.text("No changes waiting")).toBeVisible();
+    await app.goTo("Workspace");
+    await expect(app.button("Places to scout")).toBeVisible();
+  });
+}
+
+test("a 401 keeps the data and offers sign-in, where a wrong code is an inline error", async ({
+  standIn,
+}) => {
+  const app = await standIn.device();
+  await standIn.flip({ refuse: 401 });
+  await app.tap("Sync now");
+  await expect(app.button("Sign in again")).toBeVisible();
+  await standIn.flip();
+  await app.tap("Sign in");
+  await app.tap("Send code");
+  await app.type({ Code: standIn.codes.get(TEST_LOGIN) === "000000" ? "111111" : "000000" });
+  await app.tap("Sign in");
+  await expect(app.alert()).toHaveText("That code is wrong or has expired.");
+  await app.tap("Resend code");
+  await expect(app.text("A new code is on its way")).toBeVisible();
+
+  await app.tap("Change address");
+  await app.signIn("other@example.com", standIn.codes);
+  await app.tap("Merge it in");
+  await expect(app.text("Everything is synced")).toBeVisible();
+  await app.goTo("Workspace");
+  await expect(app.button("Places to scout")).toBeVisible();
+});
+
+test("an edit that loses is reported, compared and brought back", async ({ standIn }) => {
+  const [phone, tablet] = [await standIn.device(), await standIn.device()];
+  await phone.page.getByRole("switch", { name: "Sync" }).click();
+  for (const [app, Price] of [
+    [phone, "900"],
+    [tablet, "950"],
+  ]) {
+    await app.open("/shoots/sample-shoot-0/edit");
+    await app.type({ Price });
+    await app.tap("Save");
+    await app.tab("More");
+    await app.tap("Settings");
+  }
+  await tablet.tap("Sync now");
+  await expect(tablet.text("Everything is synced")).toBeVisible();
+  await phone.page.getByRole("switch", { name: "Sync" }).click();
+  await phone.tap("Compare");
+  await expect(phone.text("Earlier: £900")).toBeVisible();
+  await expect(phone.text("Now: £950")).toBeVisible();
+  await Promise.all([phone.page.waitForResponse("**/sync"), phone.tap("Bring back")]);
+  await tablet.open("/shoots/sample-shoot-0");
+  await expect(tablet.text("Price £900")).toBeVisible();
+  await expect(tablet.button("Earlier versions")).toBeVisible();
+});
+
+test("a lost phone is signed out, and deleting the account signs out every tab", async ({
+  standIn,
+}) => {
+  const [lost, kept] = [await standIn.device(), await standIn.device()];
+  await kept.tap("Sign out other devices");
+  await kept.tap("Sign them out");
+  await expect(kept.text("Your other devices are signed out")).toBeVisible();
+  await lost.tap("Sync now");
+  await expect(lost.button("Sign in again")).toBeVisible();
+
+  const secondTab = new App(await kept.page.context().newPage());
+  await secondTab.open("/settings");
+  await secondTab.tap("Delete account");
+  await secondTab.tap("Delete account", secondTab.sheet());
+  await expect(kept.button("Sign in")).toBeVisible();
+  await kept.goTo("Workspace");
+  await expect(kept.button("Places to scout")).toBeVisible();
+});

@@ -1,0 +1,52 @@
+import express, { type Request, type RequestHandler, type Router } from "express";
+
+import { SYNC_LIMITS } from "@/domain/sync/protocol";
+
+import { exchange } from "./exchange";
+import { createSignIn, type SignInParts } from "./signIn";
+
+const bearerToken = (request: Request): string =>
+  /^Bearer (.+)$/i.exec(request.get("authorization") ?? "")?.[1] ?? "";
+
+export function api(parts: SignInParts): Router {
+  const { store, clock } = parts;
+  const signIn = createSignIn(parts);
+  const smallJson = express.json({ limit: "4kb" });
+  // Comes before the body is read, so that a stranger can't make the server parse megabytes.
+  const signedIn: RequestHandler = async (request, response, next) => {
+    response.locals.session = await signIn.authenticate(bearerToken(request));
+    next();
+  };
+
+  return express
+    .Router()
+    .post(
+      "/sync",
+      signedIn,
+      express.json({ limit: SYNC_LIMITS.requestBytes }),
+      async ({ body }, response) => {
+        const reply = await exchange(store, response.locals.session, body, clock());
+        response.type("json").send(reply);
+      },
+    )
+    .post("/auth/request-code", smallJson, async ({ body, ip = "" }, response) => {
+      await signIn.requestCode(body?.email, ip);
+      response.sendStatus(204);
+    })
+    .post("/auth/verify", smallJson, async ({ body }, response) => {
+      response.json({ token: await signIn.verify(body?.email, body?.code) });
+    })
+    .post("/auth/sign-out", signedIn, smallJson, async ({ body }, response) => {
+      const { session } = response.locals;
+      await (body?.others === true ? store.endOtherSessions(session) : store.endSession(session));
+      response.sendStatus(204);
+    })
+    .delete("/account", signedIn, async (_request, response) => {
+      await store.deleteAccount(response.locals.session.accountId);
+      response.sendStatus(204);
+    })
+    .get("/health", async (_request, response) => {
+      await store.ping();
+      response.json({ status: "ok" });
+    });
+}

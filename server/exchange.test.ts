@@ -1,0 +1,166 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { Client } from "pg";
+
+import {
+  client,
+  EARLIER,
+  items,
+  NOW,
+  payment,
+  record,
+  shoot,
+  template,
+} from "@/dev/testing/records";
+import { newAddress, onBothStores } from "@/dev/testing/server";
+import { DAWN_OF_TIME } from "@/domain/records";
+import { bare } from "@/domain/sync/deletes";
+import { DAY_IN_MS } from "@/domain/time";
+
+import { purge } from "./purge";
+
+const note = (fields = {}) => record("note", { title: "Note", body: "", ...fields });
+const notes = (count, fields) => Array.from({ length: count }, () => note(fields));
+const ids = (records) => records.map(({ id }) => id).sort();
+
+onBothStores((server) => {
+  async function twoDevices() {
+    const email = newAddress();
+    return [await server.signIn(email), await server.signIn(email)];
+  }
+
+  test("an old edit that arrives late is still pulled, and is not echoed", async () => {
+    const [phone, tablet] = await twoDevices();
+    const { serverTime } = await server.sync(tablet, null, [note({ updatedAt: NOW })]);
+    const late = note({ updatedAt: "2020-01-01T00:00:00Z" });
+    assert.ok(!ids((await server.sync(phone, null, [late])).changes).includes(late.id));
+    assert.deepEqual((await server.sync(tablet, serverTime)).changes, [late]);
+  });
+
+  test("sending twice changes nothing, and a push that loses gets the winner once", async () => {
+    const [phone] = await twoDevices();
+    const winner = note({ updatedAt: NOW });
+    const { serverTime } = await server.sync(phone, null, [winner]);
+    assert.equal((await server.sync(phone, null, [winner])).serverTime, serverTime);
+    for (const since of [null, serverTime]) {
+      assert.deepEqual(
+        (await server.sync(phone, since, [{ ...winner, updatedAt: EARLIER }])).changes,
+        [winner],
+      );
+    }
+  });
+
+  test("unknown kinds, odd ids, NUL and half an emoji pass through whole", async () => {
+    const [phone, tablet] = await twoDevices();
+    const odd = [
+      "nul\0",
+      "half\ud83d",
+      "half\ud83e",
+      "line\nbreak",
+      '{"\\,}',
+      "NULL",
+      "__proto__",
+    ].map((id) => record("drone", { id, text: id }));
+    await server.sync(phone, null, [...odd, odd[0]]);
+    assert.deepEqual(new Set((await server.sync(tablet)).changes), new Set(odd));
+  });
+
+  test("a bad record is rejected and holds up no other", async () => {
+    const [phone, tablet] = await twoDevices();
+    const ahead = (minutes) => new Date(server.time + minutes * 60_000).toISOString();
+    const good = note({ updatedAt: ahead(5) });
+    const bad = [
+      note({ updatedAt: ahead(6) }),
+      { ...template("Kit"), items: [{ ...items("Lens")[0], updatedAt: ahead(6) }] },
+      note({ updatedAt: "yesterday" }),
+      note({ deleted: "no" }),
+      note({ id: "x".repeat(129) }),
+      note({ body: "å".repeat(600_000) }),
+      note({ body: JSON.parse("[".repeat(50) + "]".repeat(50)) }),
+    ];
+    const { rejected } = await server.sync(phone, null, [null, ...bad, good]);
+    assert.deepEqual(
+      rejected.map(({ id }) => id),
+      [null, ...bad.map(({ id }) => id)],
+    );
+    assert.deepEqual((await server.sync(tablet)).changes, [good]);
+  });
+
+  test("a bad request gets a sentence and no 500", async () => {
+    const [phone] = await twoDevices();
+    for (const [body, expected] of [
+      ["{", 400],
+      ["[]", 400],
+      [undefined, 400],
+      [{ changes: {} }, 400],
+      [{ since: 5, changes: [] }, 400],
+      [{ changes: notes(1001) }, 413],
+      [{ changes: notes(9, { body: "x".repeat(1e6) }) }, 413],
+    ]) {
+      const { status, error } = await server.call("/sync", body, phone);
+      assert.equal(status, expected);
+      assert.match(error, /\.$/);
+    }
+    assert.equal((await server.sync("made-up")).status, 401);
+  });
+
+  test("replies are paged by count and by bytes, with nothing missed or doubled", async () => {
+    const [phone, tablet] = await twoDevices();
+    const pushes = [notes(1000), notes(130), notes(1000), notes(30, { body: "x".repeat(100_000) })];
+    for (const changes of pushes) await server.sync(phone, null, changes);
+    const pages = await server.pages(tablet);
+    assert.deepEqual(ids(pages.flat()), ids(pushes.flat()));
+    assert.ok(pages.every((page) => page.length <= 1000 && JSON.stringify(page).length < 530_000));
+  });
+
+  test("one account can't read or change another's records, even with the same ids", async () => {
+    const [[mine], [theirs]] = [await twoDevices(), await twoDevices()];
+    const own = note();
+    await server.sync(mine, null, [own]);
+    assert.deepEqual(
+      (await server.sync(theirs, null, [{ ...own, updatedAt: DAWN_OF_TIME }])).changes,
+      [],
+    );
+    await server.sync(theirs, null, [{ ...own, updatedAt: NOW, deleted: true }]);
+    await server.call("/account", undefined, theirs, "DELETE");
+    assert.deepEqual((await server.sync(mine)).changes, [own]);
+  });
+
+  test("a cursor beyond what a token was given resets it, again and again, whoever has written since", async () => {
+    const [phone, tablet] = await twoDevices();
+    const beforeRestore = new Date(server.time - 1000).toISOString();
+    await server.sync(tablet, null, [note()]);
+    for (let tries = 0; tries < 2; tries++) {
+      const { reset, serverTime } = await server.sync(phone, beforeRestore, [note()]);
+      assert.deepEqual([reset, serverTime], [true, DAWN_OF_TIME]);
+    }
+    assert.equal((await server.sync(phone, DAWN_OF_TIME)).changes.length, 3);
+  });
+
+  test("thirty days after it learns of a delete, the server keeps only the envelope", async () => {
+    const [phone] = await twoDevices();
+    const gone = shoot(client("Mara"), { deleted: true });
+    const linked = note({ shootId: gone.id });
+    await server.sync(phone, null, [gone, payment(gone, 200), linked]);
+    const after = async (days) => {
+      await purge(server.store, server.time + days * DAY_IN_MS);
+      return (await server.sync(phone)).changes;
+    };
+    assert.equal((await after(29)).length, 3);
+    assert.deepEqual(new Set(await after(31)), new Set([linked, bare(gone)]));
+  });
+
+  test("a thousand records take no more statements than one, and an idle sync takes one at most", async (context) => {
+    const [phone] = await twoDevices();
+    const { mock } = context.mock.method(Client.prototype, "query");
+    let since = null;
+    async function statementsFor(changes) {
+      mock.resetCalls();
+      since = (await server.sync(phone, since, changes)).serverTime;
+      return mock.callCount();
+    }
+    assert.equal(await statementsFor(notes(1000)), await statementsFor(notes(1)));
+    assert.ok((await statementsFor([])) <= 1);
+  });
+});

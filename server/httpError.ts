@@ -1,0 +1,11 @@
+/** Its message is a sentence that the caller may see. */
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export const notSignedIn = (): HttpError => new HttpError(401, "Sign in to sync.");

@@ -1,0 +1,44 @@
+-- Up Migration
+-- Times are milliseconds since 1970.
+
+CREATE TABLE accounts (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  email text NOT NULL UNIQUE,
+  head bigint NOT NULL DEFAULT 0
+);
+
+CREATE TABLE sessions (
+  token_hash text PRIMARY KEY,
+  account_id bigint NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  mark bigint NOT NULL DEFAULT 0,
+  used_at bigint NOT NULL
+);
+CREATE INDEX ON sessions (account_id);
+
+CREATE TABLE codes (
+  email text PRIMARY KEY,
+  code_hash text NOT NULL,
+  tries integer NOT NULL DEFAULT 0,
+  expires_at bigint NOT NULL
+);
+
+CREATE TABLE counters (
+  key text PRIMARY KEY,
+  count integer NOT NULL,
+  ends_at bigint NOT NULL
+);
+
+-- Bodies are text, and ids are JSON strings, because jsonb refuses NUL and half an emoji.
+-- Every write holds the account's lock, so a foreign key would only check each row again.
+CREATE TABLE records (
+  account_id bigint NOT NULL,
+  stamp bigint NOT NULL,
+  deleted_at bigint,
+  purged boolean NOT NULL,
+  id text COLLATE "C" NOT NULL,
+  owning_shoot text COLLATE "C",
+  body text NOT NULL,
+  PRIMARY KEY (id, account_id)
+);
+CREATE INDEX ON records (account_id, stamp);
+CREATE INDEX ON records (deleted_at) WHERE deleted_at IS NOT NULL;

@@ -1,0 +1,49 @@
+import { runner as migrate } from "node-pg-migrate";
+import { Pool } from "pg";
+import type { Logger } from "pino";
+
+import { logFailure } from "../log";
+import type { Store } from "../store";
+import { accountQueries } from "./accountQueries";
+import { queryOn } from "./database";
+import { signInQueries } from "./signInQueries";
+
+export interface PostgresStore extends Store {
+  close(): Promise<void>;
+}
+
+/** Migrates the database, waiting for any other process that is doing so, then connects. */
+export async function openPostgresStore(
+  url: string,
+  migrationsFolder: string,
+  log: Logger,
+): Promise<PostgresStore> {
+  const connection = { connectionString: url, connectionTimeoutMillis: 8000 };
+  await migrate({
+    databaseUrl: connection,
+    dir: migrationsFolder,
+    direction: "up",
+    migrationsTable: "migrations",
+    advisoryLockMode: "wait",
+    log: (message) => log.debug(message),
+  });
+
+  // The timeout frees an account's lock if the process that holds it vanishes.
+  const pool = new Pool({
+    ...connection,
+    keepAlive: true,
+    idle_in_transaction_session_timeout: 30_000,
+  });
+  // With no listener a lost connection would end the process, whether it was idle or lent out.
+  pool.on("error", () => undefined);
+  pool.on("connect", (client) =>
+    client.on("error", (error) => logFailure(log, "A database connection was lost", error)),
+  );
+
+  return {
+    ...signInQueries(queryOn(pool)),
+    ...accountQueries(pool),
+    ping: async () => void (await pool.query("SELECT 1")),
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,95 @@
+import type { Session, SignInStore } from "../store";
+import type { Query } from "./database";
+
+export function signInQueries(query: Query): SignInStore {
+  return {
+    async count(key, now, endsAt) {
+      const [counter] = await query<{ count: number }>(
+        `INSERT INTO counters AS counter (key, count, ends_at) VALUES ($1, 1, $3)
+         ON CONFLICT (key) DO UPDATE SET
+           count = CASE WHEN counter.ends_at > $2 THEN counter.count + 1 ELSE 1 END,
+           ends_at = CASE WHEN counter.ends_at > $2 THEN counter.ends_at ELSE $3 END
+         RETURNING count`,
+        key,
+        now,
+        endsAt,
+      );
+      return counter?.count ?? Infinity;
+    },
+
+    async saveCode(email, codeHash, expiresAt) {
+      await query(
+        `INSERT INTO codes (email, code_hash, expires_at) VALUES ($1, $2, $3)
+         ON CONFLICT (email) DO UPDATE SET code_hash = $2, expires_at = $3, tries = 0`,
+        email,
+        codeHash,
+        expiresAt,
+      );
+    },
+
+    async takeTry(email, now, mostTries) {
+      const [code] = await query<{ code_hash: string }>(
+        `UPDATE codes SET tries = tries + 1
+         WHERE email = $1 AND expires_at > $2 AND tries < $3 RETURNING code_hash`,
+        email,
+        now,
+        mostTries,
+      );
+      return code?.code_hash;
+    },
+
+    async redeemCode(email, codeHash, tokenHash, now) {
+      const sessions = await query(
+        `WITH used AS (DELETE FROM codes WHERE email = $1 AND code_hash = $2 RETURNING email),
+         account AS (
+           INSERT INTO accounts (email) SELECT email FROM used
+           ON CONFLICT (email) DO UPDATE SET email = excluded.email RETURNING id)
+         INSERT INTO sessions (token_hash, account_id, used_at) SELECT $3, id, $4 FROM account
+         RETURNING account_id`,
+        email,
+        codeHash,
+        tokenHash,
+        now,
+      );
+      return sessions.length > 0;
+    },
+
+    async findSession(tokenHash) {
+      const [session] = await query<Session>(
+        `SELECT token_hash AS "tokenHash", account_id AS "accountId",
+           head::float8, mark::float8, used_at::float8 AS "usedAt"
+         FROM sessions JOIN accounts ON accounts.id = account_id WHERE token_hash = $1`,
+        tokenHash,
+      );
+      return session;
+    },
+
+    async noteUse(session, mark, now) {
+      await query(
+        "UPDATE sessions SET mark = greatest(mark, $3), used_at = $4 WHERE token_hash = $1 AND mark >= $2",
+        session.tokenHash,
+        session.mark,
+        mark,
+        now,
+      );
+    },
+
+    async endSession({ tokenHash }) {
+      await query("DELETE FROM sessions WHERE token_hash = $1", tokenHash);
+    },
+
+    async endOtherSessions({ accountId, tokenHash }) {
+      await query(
+        "DELETE FROM sessions WHERE account_id = $1 AND token_hash <> $2",
+        accountId,
+        tokenHash,
+      );
+    },
+
+    async dropExpired(now, sessionsUnusedSince) {
+      await query("DELETE FROM codes WHERE expires_at <= $1", now);
+      await query("DELETE FROM counters WHERE ends_at <= $1", now);
+      await query("DELETE FROM sessions WHERE used_at < $1", sessionsUnusedSince);
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import type { Envelope } from "@/domain/records";
+import { isInstant } from "@/domain/recordShapes";
+import { envelopeProblem, type Rejection, SYNC_LIMITS } from "@/domain/sync/protocol";
+import { isFromTheFuture } from "@/domain/sync/stamps";
+import { isObject } from "@/utils/json";
+
+import { HttpError } from "./httpError";
+
+const DEEPEST_NESTING = 32;
+
+/** A record with its JSON, which is worked out once. */
+export interface Serialised {
+  record: Envelope;
+  body: string;
+}
+
+export interface SyncRequest {
+  since: number;
+  seen: number;
+  accepted: Serialised[];
+  rejected: Rejection[];
+}
+
+export const isTooLarge = (body: string): boolean =>
+  Buffer.byteLength(body) > SYNC_LIMITS.recordBytes;
+
+function timeIn(value: unknown, name: string): number {
+  if (value === undefined || value === null) return 0;
+  if (!isInstant(value))
+    throw new HttpError(400, `${name} must be null or a time from an earlier reply.`);
+  return Date.parse(value);
+}
+
+function nestsDeeperThan(levels: number, value: unknown): boolean {
+  if (typeof value !== "object" || value === null) return false;
+  return levels === 0 || Object.values(value).some((inner) => nestsDeeperThan(levels - 1, inner));
+}
+
+/** The record, or the reason why it is turned down. */
+function vet(value: unknown, now: number): Serialised | string {
+  const problem = envelopeProblem(value);
+  if (problem) return problem;
+  if (nestsDeeperThan(DEEPEST_NESTING, value)) return "The record is nested too deeply.";
+  const record = value as Envelope;
+  if (isFromTheFuture(record, now))
+    return "updatedAt is more than five minutes ahead of the server's clock.";
+  const body = JSON.stringify(record);
+  return isTooLarge(body) ? "A record can be at most 1 MB." : { record, body };
+}
+
+export function readSyncRequest(body: unknown, now: number): SyncRequest {
+  if (!isObject(body) || !Array.isArray(body.changes)) {
+    throw new HttpError(400, "Send JSON with since and a list of changes.");
+  }
+  if (body.changes.length > SYNC_LIMITS.records)
+    throw new HttpError(413, "Send at most 1,000 records at a time.");
+  const request: SyncRequest = {
+    since: timeIn(body.since, "since"),
+    seen: timeIn(body.seen, "seen"),
+    accepted: [],
+    rejected: [],
+  };
+  for (const change of body.changes) {
+    const vetted = vet(change, now);
+    if (typeof vetted !== "string") request.accepted.push(vetted);
+    else
+      request.rejected.push({
+        id: typeof change?.id === "string" ? change.id : null,
+        reason: vetted,
+      });
+  }
+  return request;
+}

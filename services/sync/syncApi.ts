@@ -1,0 +1,97 @@
+import { type AxiosRequestConfig, create as createClient, isAxiosError } from "axios";
+
+import { Refusal } from "@/domain/edits";
+import { isSyncReply, type Position, type SyncReply } from "@/domain/sync/protocol";
+import { isObject } from "@/utils/json";
+
+const TIMEOUT = 10_000;
+const NO_CONTENT = 204;
+
+export interface SyncApi {
+  requestCode(email: string): Promise<void>;
+  verify(email: string, code: string): Promise<string>;
+  /** `bodies` are records as JSON. */
+  sync(token: string, position: Position, bodies: string[]): Promise<SyncReply>;
+  signOut(token: string, others: boolean): Promise<void>;
+  deleteAccount(token: string): Promise<void>;
+}
+
+export class ServerFailure extends Refusal {
+  constructor(
+    readonly reason: "slow" | "unreachable" | "unauthorised" | "refused" | "foreign",
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+const foreignReply = (): ServerFailure =>
+  new ServerFailure(
+    "foreign",
+    "The answer did not come from the sync server. This Wi-Fi may need a login.",
+  );
+
+function failureFrom(error: unknown): unknown {
+  if (!isAxiosError(error)) return error;
+  const { response, code } = error;
+  if (code === "ETIMEDOUT")
+    return new ServerFailure("slow", "The sync server took too long to answer.");
+  if (!response) return new ServerFailure("unreachable", "The sync server can't be reached.");
+  const said: unknown = response.data?.error;
+  if (typeof said === "string")
+    return new ServerFailure(response.status === 401 ? "unauthorised" : "refused", said);
+  return response.status >= 500
+    ? new ServerFailure("refused", "The sync server is not working right now.")
+    : foreignReply();
+}
+
+/** Stored bodies go out as they are, without being parsed. */
+export function syncRequestText({ since, seen }: Position, bodies: string[]): string {
+  return `${JSON.stringify({ since, seen }).slice(0, -1)},"changes":[${bodies.join(",")}]}`;
+}
+
+export function createSyncApi(baseURL: string | undefined): SyncApi {
+  const client = createClient({
+    baseURL,
+    timeout: TIMEOUT,
+    headers: { "Content-Type": "application/json" },
+    // Otherwise axios would parse the text again, only to check it.
+    transformRequest: [],
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  async function call(
+    url: string,
+    token: string | null,
+    request: AxiosRequestConfig,
+  ): Promise<{ status: number; data: unknown }> {
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    try {
+      return await client.request({ url, method: "post", headers, ...request });
+    } catch (error) {
+      throw failureFrom(error);
+    }
+  }
+
+  async function command(...request: Parameters<typeof call>): Promise<void> {
+    if ((await call(...request)).status !== NO_CONTENT) throw foreignReply();
+  }
+
+  return {
+    requestCode: (email) =>
+      command("/auth/request-code", null, { data: JSON.stringify({ email }) }),
+    async verify(email, code) {
+      const { data } = await call("/auth/verify", null, { data: JSON.stringify({ email, code }) });
+      if (!isObject(data) || typeof data.token !== "string") throw foreignReply();
+      return data.token;
+    },
+    async sync(token, position, bodies) {
+      const { data } = await call("/sync", token, { data: syncRequestText(position, bodies) });
+      if (!isSyncReply(data)) throw foreignReply();
+      return data;
+    },
+    signOut: (token, others) =>
+      command("/auth/sign-out", token, { data: JSON.stringify({ others }) }),
+    deleteAccount: (token) => command("/account", token, { method: "delete" }),
+  };
+}

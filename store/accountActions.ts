@@ -1,0 +1,74 @@
+import { counted } from "@/utils/text";
+
+import { whyNotSaved } from "./perform";
+import { account, autoSync, planner, sync } from "./planner";
+import { ask, type Question } from "./questions";
+import type { Handover } from "./sync/createAccount";
+import { orToast, showToast } from "./toasts";
+
+/** A sentence on what exists only on this device, if it has ever been signed in. */
+export async function unsyncedWarning(): Promise<string> {
+  await sync.refresh();
+  const { email, waiting } = sync.state.getState();
+  if (!email) return "";
+  return waiting > 0
+    ? ` ${counted(waiting, "change is", "changes are")} not yet synced.`
+    : " Every change has been synced.";
+}
+
+async function askHandover(previousEmail: string): Promise<Handover> {
+  const answer = await ask({
+    title: "What about the data on this device?",
+    message: `It belongs to ${previousEmail}.${await unsyncedWarning()} You can merge it into this account, or remove it and take this account's instead.`,
+    answers: [{ label: "Merge it in" }, { label: "Replace it", destroys: true }],
+  });
+  return answer && (answer === "Merge it in" ? "merge" : "replace");
+}
+
+export async function signIn(email: string, code: string): Promise<void> {
+  if (await account.signIn(email, code, askHandover)) void autoSync.now();
+}
+
+export function switchSync(syncEnabled: boolean): Promise<void> {
+  return orToast("That could not be saved.", () =>
+    planner.flags.set({ syncEnabled }).then(autoSync.quietly),
+  );
+}
+
+async function askThen(question: Question, work: () => Promise<void>, done: string): Promise<void> {
+  if (await ask(question)) showToast(await work().then(() => done, whyNotSaved));
+}
+
+export async function askAndSignOut(): Promise<void> {
+  const message = `Your data stays on this device.${await unsyncedWarning()}`;
+  await askThen(
+    { title: "Sign out?", message, answers: [{ label: "Sign out" }] },
+    account.signOut,
+    "Signed out",
+  );
+}
+
+export function askAndSignOutOthers(): Promise<void> {
+  return askThen(
+    {
+      title: "Sign out your other devices?",
+      message: "They stop syncing until they sign in again. What they already hold stays on them.",
+      answers: [{ label: "Sign them out", destroys: true }],
+    },
+    account.signOutOthers,
+    "Your other devices are signed out",
+  );
+}
+
+export function askAndDeleteAccount(): Promise<void> {
+  return askThen(
+    {
+      title: "Delete your account?",
+      message:
+        "Everything on the server is removed for good, and all devices are signed out. Each keeps its own data.",
+      answers: [{ label: "Delete account", destroys: true }],
+    },
+    account.deleteAccount,
+    "Account deleted",
+  );
+}

@@ -1,0 +1,44 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { Stamp } from "@/domain/records";
+import type { SmallStorage } from "@/services/storage/smallStorage";
+import { parseJson } from "@/utils/json";
+import { createQueue } from "@/utils/queue";
+
+const KEY = "shutterday.device";
+
+/** What belongs to this device and never syncs. */
+export interface Flags {
+  syncEnabled: boolean;
+  /** By the server's clock. */
+  lastSyncAt: Stamp | null;
+  /** What to add to this device's clock to get the server's, in milliseconds. */
+  clockOffset: number;
+}
+
+export const NEW_FLAGS: Flags = { syncEnabled: false, lastSyncAt: null, clockOffset: 0 };
+
+export interface DeviceFlags {
+  state: StoreApi<Flags>;
+  load(): Promise<void>;
+  set(changes: Partial<Flags>): Promise<void>;
+}
+
+export function createDeviceFlags(smallStorage: SmallStorage): DeviceFlags {
+  const state = createStore(() => NEW_FLAGS);
+  const inTurn = createQueue();
+  const read = async (): Promise<Flags> => ({
+    ...NEW_FLAGS,
+    ...(parseJson((await smallStorage.getItem(KEY)) ?? "{}") as object),
+  });
+  return {
+    state,
+    load: () => inTurn(async () => state.setState(await read())),
+    set: (changes) =>
+      inTurn(async () => {
+        const flags = { ...(await read()), ...changes };
+        await smallStorage.setItem(KEY, JSON.stringify(flags));
+        state.setState(flags);
+      }),
+  };
+}

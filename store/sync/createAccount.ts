@@ -1,0 +1,103 @@
+import { Refusal } from "@/domain/edits";
+
+import type { Planner } from "../createPlanner";
+import { NEW_FLAGS } from "../deviceFlags";
+import type { Sync, SyncServices } from "./createSync";
+import { dropToken, readLink, saveToken, startOver, tokenFor, writeLink } from "./link";
+
+/** What becomes of records that belong to another address. Undefined calls the sign-in off. */
+export type Handover = "merge" | "replace" | undefined;
+
+export interface Account {
+  open(): Promise<void>;
+  requestCode(email: string): Promise<void>;
+  /** Resolves with whether the device is now signed in. */
+  signIn(
+    email: string,
+    code: string,
+    askHandover: (previousEmail: string) => Promise<Handover>,
+  ): Promise<boolean>;
+  /** Keeps the records, and works offline. */
+  signOut(): Promise<void>;
+  signOutOthers(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  /** Signs out and empties the device. No delete reaches the server. */
+  eraseDevice(): Promise<void>;
+}
+
+export function createAccount(
+  planner: Planner,
+  sync: Sync,
+  { api, storage, secrets, newId }: SyncServices,
+): Account {
+  const currentToken = async (): Promise<string | undefined> =>
+    tokenFor(secrets, await storage.transact(readLink));
+
+  async function neededToken(): Promise<string> {
+    const token = await currentToken();
+    if (!token) throw new Refusal("Sign in first.");
+    return token;
+  }
+
+  // Not awaited: with no signal the token is merely forgotten, and lapses on the server.
+  const revoke = (token: string): void => void api.signOut(token, false).catch(() => undefined);
+
+  async function signOut(): Promise<void> {
+    const token = await currentToken();
+    await planner.flags.set({ syncEnabled: false });
+    await storage.transact(async (transaction) => {
+      const link = await readLink(transaction);
+      // Under a new id, a reply that is still on its way is dropped.
+      if (link) await writeLink(transaction, { ...link, id: newId() });
+    });
+    await dropToken(secrets);
+    if (token) revoke(token);
+    await sync.refresh();
+  }
+
+  return {
+    async open() {
+      // The iOS keychain outlives an uninstall.
+      if (!(await storage.transact(readLink))) await dropToken(secrets);
+      await sync.refresh();
+    },
+    requestCode: (email) => api.requestCode(email),
+    async signIn(email, code, askHandover) {
+      const token = await api.verify(email, code);
+      const previous = await storage.transact(readLink);
+      const handover =
+        previous && previous.email !== email ? await askHandover(previous.email) : "merge";
+      if (!handover) {
+        revoke(token);
+        return false;
+      }
+      const id = newId();
+      await planner.write(async (writing) => {
+        if (handover === "replace") await writing.clear();
+        await startOver(writing, { id, email });
+      });
+      await planner.flags.set(
+        previous?.email === email ? { syncEnabled: true } : { syncEnabled: true, lastSyncAt: null },
+      );
+      await saveToken(secrets, id, token);
+      await sync.refresh();
+      return true;
+    },
+    signOut,
+    signOutOthers: async () => api.signOut(await neededToken(), true),
+    async deleteAccount() {
+      await api.deleteAccount(await neededToken());
+      await dropToken(secrets);
+      await signOut();
+      // This device now holds what may be the only copy.
+      await storage.transact((transaction) => transaction.flagAll());
+      await planner.flags.set({ lastSyncAt: null });
+    },
+    async eraseDevice() {
+      await signOut();
+      await planner.write((writing) => writing.clear());
+      await planner.flags.set(NEW_FLAGS);
+      await sync.refresh();
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import { HOUR_IN_MS } from "@/domain/time";
+import { ServerFailure } from "@/services/sync/syncApi";
+import { counted } from "@/utils/text";
+
+import type { Planner } from "../createPlanner";
+import { purgeDevice } from "../purge";
+import type { Sync } from "./createSync";
+
+const PAUSE_AFTER_EDIT = 1500;
+
+/** Shows a toast, which may lead to a screen. */
+export type Tell = (message: string, leadsTo?: "SignIn" | "Versions") => void;
+
+export interface AutoSync {
+  /** For "Sync now", which always answers. */
+  now(): Promise<void>;
+  /** For every other trigger. A run of failures is reported once. */
+  quietly(): Promise<void>;
+}
+
+/** Decides when to sync and purge, and what to tell the user of it. */
+export function createAutoSync(planner: Planner, sync: Sync, tell: Tell): AutoSync {
+  let complained = false;
+  let pause: ReturnType<typeof setTimeout> | undefined;
+  let purgedAt = 0;
+
+  async function purgeIfDue(): Promise<void> {
+    if (Math.abs(planner.earliestStamp() - purgedAt) < HOUR_IN_MS) return;
+    purgedAt = planner.earliestStamp();
+    // Nothing is lost by a purge that fails, and the next one makes up for it.
+    await purgeDevice(planner)
+      .then(sync.refresh)
+      .catch(() => undefined);
+  }
+
+  async function attempt(asked: boolean): Promise<void> {
+    function complain(message: string): void {
+      if (asked || !complained) tell(message);
+      complained = true;
+    }
+
+    clearTimeout(pause);
+    if (!planner.flags.state.getState().syncEnabled) return purgeIfDue();
+    try {
+      const refusals = await sync.run();
+      if (!refusals) return;
+      // Only now: the clock is known, and no newer edit is waiting to revive what would go.
+      await purgeIfDue();
+      if (refusals.length > 0)
+        return complain(
+          `${counted(refusals.length, "change")} could not be synced. ${refusals[0]}`,
+        );
+      complained = false;
+      if (asked && sync.state.getState().lostEdits === 0) tell("Everything is synced");
+    } catch (error) {
+      if (!(error instanceof ServerFailure))
+        complain("Sync failed. Check that the device has free space.");
+      else if (error.reason !== "unauthorised")
+        complain(`Sync failed. ${error.message} Your data is safe on this device.`);
+      else if (!sync.state.getState().signedIn)
+        tell("Sync failed, as you were signed out. Your data is safe on this device.", "SignIn");
+    } finally {
+      const { lostEdits } = sync.state.getState();
+      sync.state.setState({ lostEdits: 0 });
+      if (lostEdits > 0)
+        tell(
+          `Newer changes from another device replaced ${counted(lostEdits, "edit")} made here.`,
+          "Versions",
+        );
+    }
+  }
+
+  planner.state.subscribe(({ edits }, before) => {
+    if (edits === before.edits || !planner.flags.state.getState().syncEnabled) return;
+    clearTimeout(pause);
+    pause = setTimeout(() => void attempt(false), PAUSE_AFTER_EDIT);
+  });
+
+  return { now: () => attempt(true), quietly: () => attempt(false) };
+}

@@ -1,0 +1,234 @@
+import assert from "node:assert/strict";
+import { beforeEach, test } from "node:test";
+import { setImmediate as settle } from "node:timers/promises";
+
+import { client, payment, shoot } from "@/dev/testing/records";
+import { Device, World } from "@/dev/testing/world";
+import { create, remove, update } from "@/domain/edits";
+import { balanceOf } from "@/domain/payments/balance";
+import { setSetting } from "@/domain/settings";
+import { bringBack } from "@/domain/sync/versions";
+import { DAY_IN_MS, HOUR_IN_MS } from "@/domain/time";
+import { ServerFailure } from "@/services/sync/syncApi";
+
+import { purgeDevice } from "../purge";
+import { createAutoSync } from "./createAutoSync";
+
+let world, phone, tablet;
+
+const write = (device, id, title, body = "") =>
+  device.apply(() => [create("note", id, { title, body })]);
+const titles = (device) =>
+  device.studio.note
+    .rows()
+    .map(({ title }) => title)
+    .sort()
+    .join();
+const offline = () => Promise.reject(new ServerFailure("unreachable", "No signal."));
+
+async function syncInTurn(...devices) {
+  for (const device of devices) await device.sync();
+}
+
+/** Runs something once, after the server has answered and before the device hears of it. */
+function inFlight(device, work) {
+  device.network = async (send) => {
+    device.network = (later) => later();
+    const reply = await send();
+    await work();
+    return reply;
+  };
+}
+
+async function letDaysPass(days, device) {
+  await purgeDevice(device.planner);
+  world.time += days * DAY_IN_MS;
+  await purgeDevice(device.planner);
+  await world.purge();
+}
+
+beforeEach(async () => {
+  world = new World();
+  [phone, tablet] = await world.devices(2);
+  await write(phone, "note", "First");
+  await syncInTurn(phone, tablet);
+});
+
+test("a deleted note stays deleted when a device returns after 45 days", async () => {
+  await phone.apply(() => [remove({ id: "note" })]);
+  await phone.sync();
+  await letDaysPass(45, phone);
+  assert.doesNotMatch(JSON.stringify(await phone.planner.everything()), /First/);
+  await tablet.signIn();
+  await syncInTurn(tablet, phone);
+  assert.deepEqual([titles(phone), titles(tablet)], ["", ""]);
+});
+
+test("a purged shoot that a newer edit revives has its payments again everywhere", async () => {
+  const booked = shoot(client("Mara"), { price: 800 });
+  await phone.apply(() => [booked, payment(booked, 200)].map(bringBack));
+  await syncInTurn(phone, tablet);
+  await phone.apply(() => [remove(booked)]);
+  await phone.sync();
+  await tablet.apply(() => [update(booked, { location: "Pier 4" })]);
+  await letDaysPass(45, phone);
+  assert.deepEqual(phone.studio.payment.rows(), []);
+  await syncInTurn(tablet, phone);
+  assert.equal(balanceOf(phone.studio, phone.studio.shoot.get(booked.id)).paid, 20000);
+});
+
+test("a device whose clock is an hour slow wins with its edit of what it has synced", async () => {
+  tablet.clockError = -HOUR_IN_MS;
+  await write(tablet, "note", "Second");
+  await syncInTurn(tablet, phone);
+  assert.equal(titles(phone), "Second");
+});
+
+test("a clock that is years fast gets its edit through, and does not win for ever", async () => {
+  tablet.clockError = 900 * DAY_IN_MS;
+  await write(tablet, "note", "Second");
+  await syncInTurn(tablet, phone);
+  assert.equal(titles(phone), "Second");
+  await write(tablet, "note", "Third");
+  await write(phone, "note", "Fourth");
+  await syncInTurn(phone, tablet);
+  assert.equal(titles(tablet), "Fourth");
+});
+
+test("an edit made while its record is in flight is sent too", async () => {
+  await write(phone, "note", "Second");
+  inFlight(phone, () => write(phone, "note", "Third"));
+  await syncInTurn(phone, tablet);
+  assert.equal(titles(tablet), "Third");
+});
+
+test("a server from last week's backup is filled again, though another device wrote first", async () => {
+  const backup = world.backUp();
+  await write(phone, "lost", "Lost");
+  await phone.sync();
+  world.restore(backup);
+  await write(tablet, "new", "New");
+  await syncInTurn(tablet, phone, tablet);
+  assert.deepEqual([titles(phone), titles(tablet)], ["First,Lost,New", "First,Lost,New"]);
+});
+
+test("an empty server signs the device out, takes nothing from it, and is filled again", async () => {
+  world.restore();
+  await assert.rejects(phone.sync(), { reason: "unauthorised" });
+  assert.deepEqual([phone.status.signedIn, titles(phone)], [false, "First"]);
+  await phone.signIn();
+  const [newcomer] = await world.devices(1);
+  await syncInTurn(phone, newcomer);
+  assert.equal(titles(newcomer), "First");
+});
+
+test("a new tablet's Dark leaves the currency and a changed starter checklist alone", async () => {
+  const starter = phone.studio.checklistTemplate.get("checklist-wedding");
+  await phone.apply(() => [setSetting("currency", "kr"), update(starter, { title: "Big day" })]);
+  const [newcomer] = await world.devices(1);
+  await newcomer.apply(() => [setSetting("appearance", "dark")]);
+  await syncInTurn(phone, newcomer);
+  assert.match(await newcomer.services.smallStorage.getItem("shutterday.settings"), /"dark".*"kr"/);
+  assert.equal(newcomer.studio.checklistTemplate.get(starter.id).title, "Big day");
+  assert.equal(newcomer.studio.checklistTemplate.rows().length, 4);
+});
+
+test("a replaced edit is kept for 30 days and can be brought back; only an unsent one is reported", async () => {
+  await write(phone, "note", "Mine");
+  await write(tablet, "note", "Theirs");
+  await syncInTurn(tablet, phone);
+  assert.deepEqual([titles(phone), phone.status.lostEdits], ["Theirs", 1]);
+  await phone.apply(() => [bringBack(phone.status.versions[0].record)]);
+  await syncInTurn(phone, tablet);
+  assert.deepEqual(
+    [titles(tablet), tablet.status.lostEdits, tablet.status.versions[0].record.title],
+    ["Mine", 0, "Theirs"],
+  );
+  await letDaysPass(31, tablet);
+  await tablet.start();
+  assert.deepEqual(tablet.status.versions, []);
+});
+
+for (const [handover, expected] of [
+  ["merge", "First,Other"],
+  ["replace", "Other"],
+  [undefined, "First"],
+]) {
+  test(`under another address, the answer "${handover}" leaves ${expected}`, async () => {
+    await tablet.signIn("other@example.com", "replace");
+    await write(tablet, "other", "Other");
+    await phone.signIn("other@example.com", handover);
+    await syncInTurn(tablet, phone);
+    assert.equal(titles(phone), expected);
+  });
+}
+
+test("a late reply to an earlier sign-in is dropped", async () => {
+  await write(tablet, "secret", "Secret");
+  await tablet.sync();
+  inFlight(phone, () => phone.signIn("other@example.com", "replace"));
+  await phone.sync();
+  assert.equal(titles(phone), "");
+});
+
+test("deleting all local data signs out and sends no deletes", async () => {
+  await write(tablet, "new", "New");
+  await tablet.sync();
+  inFlight(phone, phone.account.eraseDevice);
+  await syncInTurn(phone, tablet);
+  assert.deepEqual(
+    [await phone.planner.everything(), phone.status.signedIn, titles(tablet)],
+    [[], false, "First,New"],
+  );
+});
+
+test("a token that outlived an uninstall is dropped", async () => {
+  const reinstalled = new Device(world);
+  reinstalled.services.secrets = phone.services.secrets;
+  await reinstalled.start();
+  assert.equal(await phone.services.secrets.getItem("shutterday.token"), null);
+});
+
+test("a long sync goes in pages, and shows no part of itself before the whole", async () => {
+  await phone.apply(() =>
+    Array.from({ length: 2500 }, (_, id) =>
+      create("note", `n${id}`, { title: "", body: "x".repeat(id < 20 ? 90_000 : 0) }),
+    ),
+  );
+  const [pages, shown] = [[], new Set()];
+  phone.network = (send, [, , bodies]) => pages.push(bodies) && send();
+  tablet.planner.state.subscribe(({ studio }) => shown.add(studio.note.rows().length));
+  await syncInTurn(phone, tablet);
+  assert.ok(pages.every((bodies) => bodies.length <= 1000 && bodies.join().length < 530_000));
+  assert.deepEqual([...shown], [2501]);
+});
+
+test("a record that the server refuses keeps waiting and holds up no other", async () => {
+  await write(phone, "huge", "Huge", "x".repeat(1_100_000));
+  await write(phone, "small", "Small");
+  assert.deepEqual(await phone.sync(), ["A record can be at most 1 MB."]);
+  await tablet.sync();
+  assert.deepEqual([phone.status.waiting, titles(tablet)], [1, "First,Small"]);
+});
+
+test("edits sync shortly after; offline that is one toast, while Sync now always answers", async (context) => {
+  context.mock.timers.enable({ apis: ["setTimeout"] });
+  const told = [];
+  const autoSync = createAutoSync(phone.planner, phone.engine, (message) => told.push(message));
+  const { lastSyncAt } = phone.planner.flags.state.getState();
+  async function editAndPause(title) {
+    await write(phone, "note", title);
+    context.mock.timers.tick(2000);
+    await settle();
+  }
+
+  phone.network = offline;
+  for (const title of ["A", "B", "C"]) await editAndPause(title);
+  assert.equal(told.length, 1);
+  await autoSync.now();
+  assert.deepEqual([told.length, phone.planner.flags.state.getState().lastSyncAt], [2, lastSyncAt]);
+  phone.network = (send) => send();
+  await editAndPause("D");
+  await tablet.sync();
+  assert.deepEqual([told.length, titles(tablet)], [2, "D"]);
+});

@@ -1,0 +1,156 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { PAGE_BYTES, type Position, type SyncReply } from "@/domain/sync/protocol";
+import type { EarlierVersion } from "@/domain/sync/versions";
+import type { Row } from "@/services/storage/recordStorage";
+import type { SmallStorage } from "@/services/storage/smallStorage";
+import { ServerFailure, type SyncApi } from "@/services/sync/syncApi";
+import type { Queue } from "@/utils/queue";
+
+import type { Planner, PlannerServices } from "../createPlanner";
+import { readVersions } from "./keptVersions";
+import { dropToken, type Link, readLink, tokenFor } from "./link";
+import { outboxOf } from "./outbox";
+import { positionAfter, storeReply } from "./storeReply";
+
+/** Enough for a reset and a restamp. Someone who edits all the while gets the next sync. */
+const MOST_ROUNDS = 6;
+const SMALLEST_PAGE = PAGE_BYTES / 32;
+
+export interface SyncServices extends PlannerServices {
+  api: SyncApi;
+  secrets: SmallStorage;
+  exclusively: Queue;
+}
+
+export interface SyncState {
+  /** The account that the records were last tied to. */
+  email?: string;
+  signedIn: boolean;
+  waiting: number;
+  /** Set while a sync runs. */
+  progress?: { sent: number; toSend: number; received: number };
+  versions: EarlierVersion[];
+  /** Counts the edits that were replaced before they were ever sent. */
+  lostEdits: number;
+}
+
+export interface Sync {
+  state: StoreApi<SyncState>;
+  /** Rereads the state from the device. */
+  refresh(): Promise<void>;
+  /** Resolves with the server's reason for each record that it refused, or null if sync is off. */
+  run(): Promise<string[] | null>;
+}
+
+interface Round {
+  link: Link;
+  token: string;
+  ids: string[];
+  refused: Map<string, string>;
+}
+
+export function createSync(
+  planner: Planner,
+  { api, storage, secrets, exclusively, now }: SyncServices,
+): Sync {
+  const state = createStore<SyncState>(() => ({
+    signedIn: false,
+    waiting: 0,
+    versions: [],
+    lostEdits: 0,
+  }));
+  const isOn = (): boolean => planner.flags.state.getState().syncEnabled;
+  let pageSize = PAGE_BYTES;
+
+  async function readStanding(): Promise<Partial<Round> & Pick<Round, "ids">> {
+    const [link, ids] = await storage.transact(
+      async (transaction) => [await readLink(transaction), await transaction.changedIds()] as const,
+    );
+    const token = await tokenFor(secrets, link);
+    state.setState({ email: link?.email, signedIn: token !== undefined, waiting: ids.length });
+    return { link, token, ids };
+  }
+
+  const showVersions = async (): Promise<void> =>
+    state.setState({ versions: await storage.transact(readVersions) });
+
+  async function send({ link, token }: Round, position: Position, rows: Row[]): Promise<SyncReply> {
+    try {
+      return await api.sync(
+        token,
+        position,
+        rows.map(({ body }) => body),
+      );
+    } catch (error) {
+      const reason = error instanceof ServerFailure && error.reason;
+      // So that even the slowest link gets somewhere at the next try.
+      if (reason === "slow") pageSize = Math.max(pageSize / 4, SMALLEST_PAGE);
+      if (reason === "unauthorised" && (await tokenFor(secrets, link))) {
+        await dropToken(secrets);
+        state.setState({ signedIn: false });
+      }
+      throw error;
+    }
+  }
+
+  /** Sends and fetches page after page. Gives the last reply, or nothing if it was interrupted. */
+  async function exchangePages(round: Round): Promise<SyncReply | undefined> {
+    let progress = { sent: 0, toSend: round.ids.length, received: 0 };
+    state.setState({ progress });
+    const nextPage = outboxOf(storage, round.ids, pageSize);
+    const begin = (position: Position, rows: Row[]): Promise<[Row[], SyncReply, Row[]]> =>
+      Promise.all([rows, send(round, position, rows), nextPage()]);
+
+    let flight = begin(round.link, await nextPage());
+    for (;;) {
+      const [sent, reply, upcoming] = await flight;
+      const finished = !reply.more && upcoming.length === 0;
+      const goesOn = !finished && !reply.reset && isOn();
+      // The next page travels while this one is stored. If the round ends first, it is dropped.
+      if (goesOn) (flight = begin(positionAfter(reply), upcoming)).catch(() => undefined);
+      const outcome = await planner.write(
+        (writing) => storeReply(writing, round.link, sent, reply),
+        { unseen: true },
+      );
+
+      outcome.refused.forEach((reason, id) => round.refused.set(id, reason));
+      if (outcome.keptVersions > 0) await showVersions();
+      progress = {
+        ...progress,
+        sent: progress.sent + sent.length,
+        received: progress.received + reply.changes.length,
+      };
+      state.setState(({ lostEdits }) => ({ progress, lostEdits: lostEdits + outcome.lostEdits }));
+      if (outcome.interrupted) return undefined;
+      if (!goesOn) return finished ? reply : undefined;
+    }
+  }
+
+  async function runRounds(): Promise<string[] | null> {
+    const refused = new Map<string, string>();
+    let last: SyncReply | undefined;
+    for (let count = 0; ; count++) {
+      const { link, token, ids: waiting } = await readStanding();
+      if (!link || !token || !isOn()) return null;
+      const ids = waiting.filter((id) => !refused.has(id));
+      if ((last && ids.length === 0) || count === MOST_ROUNDS) break;
+      last = await exchangePages({ link, token, ids, refused });
+    }
+    if (!last) throw new ServerFailure("refused", "The sync server keeps starting over.");
+    await planner.flags.set({ lastSyncAt: last.now, clockOffset: Date.parse(last.now) - now() });
+    return [...refused.values()];
+  }
+
+  return {
+    state,
+    refresh: () => readStanding().then(showVersions),
+    run: () =>
+      exclusively(() =>
+        runRounds().finally(async () => {
+          await planner.showUnseen();
+          state.setState({ progress: undefined });
+        }),
+      ),
+  };
+}

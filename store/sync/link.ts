@@ -1,0 +1,44 @@
+import type { Position } from "@/domain/sync/protocol";
+import type { Transaction } from "@/services/storage/recordStorage";
+import type { SmallStorage } from "@/services/storage/smallStorage";
+
+const TOKEN_KEY = "shutterday.token";
+
+/** Ties this device's records to an account. It outlasts a sign-out, to remember whose they are. */
+export interface Link extends Position {
+  /** New at every sign-in. */
+  id: string;
+  email: string;
+}
+
+export async function readLink(transaction: Transaction): Promise<Link | undefined> {
+  return (await transaction.readMemos<Link>("link"))[0];
+}
+
+export function writeLink(transaction: Transaction, link: Link): Promise<void> {
+  return transaction.writeMemos({ link });
+}
+
+/** Absence never means deletion: everything is sent again, and everything is fetched again. */
+export async function startOver(
+  transaction: Transaction,
+  { id, email }: Pick<Link, "id" | "email">,
+): Promise<void> {
+  await transaction.flagAll();
+  await writeLink(transaction, { id, email, since: null });
+}
+
+/** A token is kept with its link's id, so that it can never carry another account's records. */
+export function saveToken(secrets: SmallStorage, linkId: string, token: string): Promise<void> {
+  return secrets.setItem(TOKEN_KEY, `${linkId} ${token}`);
+}
+
+export async function tokenFor(
+  secrets: SmallStorage,
+  link: Link | undefined,
+): Promise<string | undefined> {
+  const [linkId, token] = (await secrets.getItem(TOKEN_KEY))?.split(" ") ?? [];
+  return linkId === link?.id ? token : undefined;
+}
+
+export const dropToken = (secrets: SmallStorage): Promise<void> => secrets.removeItem(TOKEN_KEY);

@@ -1,0 +1,109 @@
+import { returnsFromPurge } from "@/domain/sync/deletes";
+import { merge } from "@/domain/sync/merge";
+import type { Position, SyncReply } from "@/domain/sync/protocol";
+import { isFromTheFuture, stampedNoLaterThan } from "@/domain/sync/stamps";
+import { type EarlierVersion, losesContent } from "@/domain/sync/versions";
+import type { Row } from "@/services/storage/recordStorage";
+import { sameJson } from "@/utils/json";
+
+import type { Entry, Writing } from "../writing";
+import { keepVersions } from "./keptVersions";
+import { type Link, readLink, startOver, writeLink } from "./link";
+
+export interface Outcome {
+  /** Whether the position in the reply is void, and sync has to begin again from what is stored. */
+  interrupted: boolean;
+  /** Records that the server will not take as they are, with its reasons. */
+  refused: Map<string, string>;
+  keptVersions: number;
+  /** Edits that were replaced before any server had them. */
+  lostEdits: number;
+}
+
+export const positionAfter = ({ serverTime, head }: SyncReply): Position => ({
+  since: serverTime,
+  seen: head,
+});
+
+/** A record that was edited again in flight keeps its flag. */
+async function unflagDelivered(
+  writing: Writing,
+  sent: Row[],
+  { rejected = [] }: SyncReply,
+): Promise<void> {
+  const delivered = new Map<string | null, string>(sent.map(({ id, body }) => [id, body]));
+  for (const { id } of rejected) delivered.delete(id);
+  const rows = await writing.read(sent.map(({ id }) => id));
+  await writing.write(
+    rows
+      .filter(({ id, body }) => delivered.get(id) === body)
+      .map(({ id, body, ownEdit }) => ({ id, body, changed: false, ownEdit: ownEdit && "sent" })),
+  );
+}
+
+/** Restamps what a fast clock got rejected, and gives back the rest. */
+async function mendRejected(
+  writing: Writing,
+  { rejected = [], now }: SyncReply,
+): Promise<Outcome["refused"]> {
+  const refused = new Map(rejected.map(({ id, reason }) => [id ?? "", reason]));
+  const entries = [...(await writing.get([...refused.keys()])).values()];
+  const early = entries.filter(({ record }) => isFromTheFuture(record, Date.parse(now)));
+  await writing.put(
+    early.map((entry) => ({ ...entry, record: stampedNoLaterThan(entry.record, now) })),
+  );
+  for (const { record } of early) refused.delete(record.id);
+  return refused;
+}
+
+async function takeChanges(
+  writing: Writing,
+  sent: Row[],
+  { changes, now }: SyncReply,
+): Promise<Omit<Outcome, "refused">> {
+  const held = await writing.get(changes.map(({ id }) => id));
+  const justSent = new Set(
+    sent.filter(({ id, ownEdit }) => ownEdit === "unsent" && held.has(id)).map(({ id }) => id),
+  );
+  const entries: Entry[] = [];
+  const versions: EarlierVersion[] = [];
+  let [lostEdits, interrupted] = [0, false];
+
+  for (const arriving of changes) {
+    const own = held.get(arriving.id);
+    const record = merge(own?.record, arriving);
+    const changed = !sameJson(record, arriving);
+    if (record === own?.record && changed === own.changed) continue;
+    entries.push({ record, changed, ownEdit: record === arriving ? null : (own?.ownEdit ?? null) });
+    interrupted ||= returnsFromPurge(own?.record, record);
+    if (own?.ownEdit && losesContent(own.record, record)) {
+      versions.push({ record: own.record, replacedAt: now });
+      if (own.ownEdit === "unsent" || justSent.has(record.id)) lostEdits++;
+    }
+  }
+
+  await writing.put(entries);
+  await keepVersions(writing, versions);
+  return { interrupted, lostEdits, keptVersions: versions.length };
+}
+
+/** Stores a reply's records and its cursor, which must share one transaction. */
+export async function storeReply(
+  writing: Writing,
+  link: Link,
+  sent: Row[],
+  reply: SyncReply,
+): Promise<Outcome> {
+  // A late reply to an earlier sign-in.
+  if ((await readLink(writing))?.id !== link.id)
+    return { interrupted: true, refused: new Map(), keptVersions: 0, lostEdits: 0 };
+
+  await unflagDelivered(writing, sent, reply);
+  const refused = await mendRejected(writing, reply);
+  const taken = await takeChanges(writing, sent, reply);
+  const interrupted = taken.interrupted || reply.reset === true;
+  await (interrupted
+    ? startOver(writing, link)
+    : writeLink(writing, { ...link, ...positionAfter(reply) }));
+  return { ...taken, interrupted, refused };
+}

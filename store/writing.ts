@@ -1,0 +1,73 @@
+import { type Change, revise, type Revision } from "@/domain/edits";
+import type { Envelope } from "@/domain/records";
+import { isEnvelope } from "@/domain/recordShapes";
+import type { Row, Transaction } from "@/services/storage/recordStorage";
+import { parseJson } from "@/utils/json";
+
+export interface Entry extends Pick<Row, "changed" | "ownEdit"> {
+  record: Envelope;
+}
+
+/** A transaction that deals in records, and keeps track of what the screens have to be told. */
+export interface Writing extends Transaction {
+  get(ids: string[]): Promise<Map<string, Entry>>;
+  put(entries: Entry[]): Promise<void>;
+}
+
+export interface Effects {
+  records: Envelope[];
+  flagged: boolean;
+  dropped: boolean;
+}
+
+export const recordsIn = (bodies: string[]): Envelope[] => bodies.map(parseJson).filter(isEnvelope);
+
+export function writingOn(transaction: Transaction, effects: Effects): Writing {
+  return {
+    ...transaction,
+    async get(ids) {
+      const entries = new Map<string, Entry>();
+      for (const { id, body, changed, ownEdit } of await transaction.read(ids)) {
+        const record = parseJson(body);
+        if (isEnvelope(record)) entries.set(id, { record, changed, ownEdit });
+      }
+      return entries;
+    },
+    put(entries) {
+      for (const { record, changed } of entries) {
+        effects.records.push(record);
+        effects.flagged ||= changed;
+      }
+      return transaction.write(
+        entries.map(({ record, changed, ownEdit }) => ({
+          id: record.id,
+          body: JSON.stringify(record),
+          changed,
+          ownEdit,
+        })),
+      );
+    },
+    drop(ids) {
+      effects.dropped = true;
+      return transaction.drop(ids);
+    },
+    clear() {
+      effects.dropped = true;
+      return transaction.clear();
+    },
+  };
+}
+
+/** Rereads the records that are to change, then stamps and stores the new versions. */
+export async function storeChanges(
+  writing: Writing,
+  changes: Change[],
+  earliestStamp: number,
+): Promise<Revision[]> {
+  const stored = await writing.get(changes.map(({ id }) => id));
+  const revisions = revise(changes, (id) => stored.get(id)?.record, earliestStamp);
+  await writing.put(
+    revisions.map(({ after }) => ({ record: after, changed: true, ownEdit: "unsent" })),
+  );
+  return revisions;
+}
