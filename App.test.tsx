@@ -1,4 +1,6 @@
 import { render, screen, userEvent } from "@testing-library/react-native";
+import { Contact, requestPermissionsAsync } from "expo-contacts";
+import { Platform } from "react-native";
 
 import { App } from "./App";
 import { planner } from "./store/planner";
@@ -28,4 +30,26 @@ test("a shoot is booked, paid in part, and still there after a restart", async (
   await planner.open();
   await render(<App />);
   expect(await screen.findByRole("button", { name: /Mara Lind.*deposit paid/ })).toBeOnTheScreen();
+});
+
+test("the client editor takes a person from the contacts, or says that it may not", async () => {
+  const phones = [
+    { label: "work", number: "020 7946 0000" },
+    { label: "mobile", number: "07700 900123" },
+  ];
+  Contact.presentPicker.mockResolvedValue({
+    getDetails: async () => ({ fullName: "Zoë Hart", phones, emails: [] }),
+  });
+  requestPermissionsAsync
+    .mockResolvedValueOnce({ granted: false })
+    .mockResolvedValue({ granted: true });
+  await planner.open();
+  await render(<App />);
+  await tap(/^Clients/, Platform.select({ ios: "button", android: "tab" }));
+  await tap("New client");
+  await tap("Choose from contacts");
+  expect(await screen.findByText(/may not read your contacts/)).toBeOnTheScreen();
+  await tap("Choose from contacts");
+  expect(screen.getByLabelText("Phone")).toHaveDisplayValue("07700 900123");
+  expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Other phone: 020 7946 0000");
 });

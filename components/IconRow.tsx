@@ -41,7 +41,7 @@ export function IconRow({
         <Txt variant="strong" color={destroys ? "error" : "ink"}>
           {title}
         </Txt>
-        {detail ? <Caption numberOfLines={3}>{detail}</Caption> : null}
+        {detail ? <Caption>{detail}</Caption> : null}
       </Stack>
       {value ? (
         <Txt color="quiet" style={styles.value}>
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   value: { maxWidth: "45%", textAlign: "right" },
-  withControl: { flexDirection: "row", alignItems: "center", paddingRight: space.sm },
+  withControl: { flexDirection: "row", alignItems: "center", paddingRight: space.snug },
   beforeControl: { flex: 1, paddingRight: space.xs },
 });
 

@@ -98,6 +98,7 @@ const WORDINGS: { [Name in keyof Fields]: Wording<Fields[Name]> } = {
   builtIn: null,
   createdAt: null,
   deletedWithClient: null,
+  importKey: null,
   phoneNormalized: null,
   templateId: null,
 };

@@ -46,6 +46,7 @@ const isSlot = shaped<Slot>({
   id: isText,
   start: isClockTime,
   end: isClockTime,
+  endsNextDay: maybeFlag,
   label: maybeText,
   order: isNumber,
 });
@@ -66,6 +67,7 @@ const shapes: Record<Kind, Check> = {
     phoneNormalized: maybeText,
     email: maybeText,
     social: maybeText,
+    importKey: maybeText,
     notes: maybeText,
     createdAt: maybeText,
   }),
@@ -83,6 +85,7 @@ const shapes: Record<Kind, Check> = {
     notes: maybeText,
     createdAt: maybeText,
     deletedWithClient: maybeFlag,
+    importKey: maybeText,
   }),
   payment: shaped<Content<Payment>>({
     shootId: isText,

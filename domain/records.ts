@@ -21,6 +21,8 @@ export interface Client extends Envelope {
   phoneNormalized?: string;
   email?: string;
   social?: string;
+  /** What an import knew it by, so that the same file adds nothing even after edits. */
+  importKey?: string;
   notes?: string;
   createdAt?: Stamp;
 }
@@ -35,6 +37,7 @@ export interface Slot {
   id: string;
   start: ClockTime;
   end: ClockTime;
+  endsNextDay?: boolean;
   label?: string;
   order: number;
 }
@@ -57,6 +60,7 @@ export interface Shoot extends Envelope {
   createdAt?: Stamp;
   /** Set while the shoot is deleted because its client is, so that the two return together. */
   deletedWithClient?: boolean;
+  importKey?: string;
 }
 
 export interface Payment extends Envelope {

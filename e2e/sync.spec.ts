@@ -27,7 +27,8 @@ const test = base.extend({
   },
 });
 
-const flagsOf = (app) => app.page.evaluate(() => localStorage.getItem("shutterday.device"));
+const lastSyncOf = (app) =>
+  app.page.evaluate(() => JSON.parse(localStorage.getItem("shutterday.device")).lastSyncAt);
 
 for (const [switches, words, comeBack] of [
   [{ delay: 10_500 }, /took too long/, "visibilitychange"],
@@ -39,12 +40,12 @@ for (const [switches, words, comeBack] of [
     standIn,
   }) => {
     const app = await standIn.device();
-    const before = await flagsOf(app);
+    const before = await lastSyncOf(app);
     await standIn.flip(switches);
     await app.tap("Sync now");
     await app.choice("Dark").click();
     await expect(app.text(words)).toBeVisible({ timeout: 15_000 });
-    expect(await flagsOf(app)).toBe(before);
+    expect(await lastSyncOf(app)).toBe(before);
     // Past the sync that follows the edit, so that only the event can bring the retry.
     await app.page.waitForTimeout(2000);
     await standIn.flip();

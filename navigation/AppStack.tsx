@@ -8,6 +8,7 @@ import { ShootChecklistScreen } from "@/screens/checklists/ShootChecklistScreen"
 import { TemplateEditorScreen } from "@/screens/checklists/TemplateEditorScreen";
 import { ClientEditorScreen } from "@/screens/clients/ClientEditorScreen";
 import { ClientScreen } from "@/screens/clients/ClientScreen";
+import { RecentlyDeletedScreen } from "@/screens/settings/RecentlyDeletedScreen";
 import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 import { ShootTypesScreen } from "@/screens/settings/ShootTypesScreen";
 import { EditShootScreen } from "@/screens/shoots/EditShootScreen";
@@ -17,6 +18,8 @@ import { StatisticsScreen } from "@/screens/statistics/StatisticsScreen";
 import { UnpaidScreen } from "@/screens/statistics/UnpaidScreen";
 import { SignInScreen } from "@/screens/sync/SignInScreen";
 import { VersionsScreen } from "@/screens/sync/VersionsScreen";
+import { ExportScreen } from "@/screens/transfer/ExportScreen";
+import { ImportScreen } from "@/screens/transfer/ImportScreen";
 import { NoteEditorScreen } from "@/screens/workspace/NoteEditorScreen";
 import { ReminderEditorScreen } from "@/screens/workspace/ReminderEditorScreen";
 import { WorkspaceScreen } from "@/screens/workspace/WorkspaceScreen";
@@ -56,6 +59,8 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
         <Pages.Screen name="Settings" component={SettingsScreen} />
         <Pages.Screen name="ShootTypes" component={ShootTypesScreen} />
         <Pages.Screen name="Versions" component={VersionsScreen} />
+        <Pages.Screen name="Export" component={ExportScreen} />
+        <Pages.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
         <Pages.Group screenOptions={editorOptions}>
           <Pages.Screen name="SignIn" component={SignInScreen} />
           <Pages.Screen name="NewShoot" component={NewShootScreen} />
@@ -68,6 +73,7 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
           <Pages.Screen name="EditNote" component={NoteEditorScreen} />
           <Pages.Screen name="NewReminder" component={ReminderEditorScreen} />
           <Pages.Screen name="EditReminder" component={ReminderEditorScreen} />
+          <Pages.Screen name="Import" component={ImportScreen} />
         </Pages.Group>
       </Pages.Navigator>
     </NavigationContainer>

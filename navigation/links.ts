@@ -39,6 +39,9 @@ export const links: LinkingOptions<AppRoutes> = {
       SignIn: "settings/sign-in",
       Versions: "earlier-versions",
       ShootTypes: "settings/shoot-types",
+      Import: "import",
+      Export: "export",
+      RecentlyDeleted: "settings/recently-deleted",
     },
   },
 };

@@ -33,6 +33,9 @@ export type AppRoutes = {
   ShootTypes: undefined;
   SignIn: undefined;
   Versions: { id?: string } | undefined;
+  Import: undefined;
+  Export: undefined;
+  RecentlyDeleted: undefined;
 };
 
 export type RouteProps<Name extends keyof AppRoutes> = NativeStackScreenProps<AppRoutes, Name>;

@@ -12,7 +12,14 @@ import { parseJson, sameJson } from "@/utils/json";
 import { createQueue } from "@/utils/queue";
 
 import { createDeviceFlags, type DeviceFlags } from "./deviceFlags";
-import { type Effects, recordsIn, storeChanges, type Writing, writingOn } from "./writing";
+import {
+  type Effects,
+  type OnProgress,
+  recordsIn,
+  storeChanges,
+  type Writing,
+  writingOn,
+} from "./writing";
 
 const SETTINGS_KEY = "shutterday.settings";
 
@@ -39,7 +46,7 @@ export interface Planner {
   flags: DeviceFlags;
   open(): Promise<void>;
   /** Resolves, with the edit that would undo this one, once it is stored and on screen. */
-  apply(edit: Edit): Promise<Edit>;
+  apply(edit: Edit, onProgress?: OnProgress): Promise<Edit>;
   /**
    * The one way in which records are stored and published. What is stored `unseen` stays off the
    * screens for now, so that a sync of many pages shows as a whole.
@@ -114,6 +121,10 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
       if (effects.dropped) await load();
       else if (options?.unseen) unpublished.push(effects.records);
       else await publishRecords(effects.records, effects.flagged);
+      if (effects.flagged && !flags.state.getState().onlyHereSince) {
+        // The edit is stored, so a failure here must not be reported as a failed save.
+        await flags.set({ onlyHereSince: dayAt(new Date(now())) }).catch(() => undefined);
+      }
       return result;
     });
 
@@ -122,11 +133,13 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
     return Math.max(now() + clockOffset, lastSyncAt ? Date.parse(lastSyncAt) + 1 : 0);
   }
 
-  const apply: Planner["apply"] = (edit) =>
+  const apply: Planner["apply"] = (edit, onProgress) =>
     write(async (writing) => {
       const stamp = earliestStamp();
       const context = { today: dayAt(new Date(now())), now: new Date(stamp).toISOString(), newId };
-      return undoOf(await storeChanges(writing, edit(state.getState().studio, context), stamp));
+      return undoOf(
+        await storeChanges(writing, edit(state.getState().studio, context), stamp, onProgress),
+      );
     });
 
   storage.watch?.(({ ids, dropped }) => {

@@ -1,22 +1,8 @@
-import { dayAt } from "@/domain/time";
-import { writeBackup } from "@/domain/transfer/backup";
-import { shareFile } from "@/services/files/shareFile";
-
 import { unsyncedWarning } from "./accountActions";
-import { account, planner } from "./planner";
+import { exportBackup } from "./exportActions";
+import { account } from "./planner";
 import { ask } from "./questions";
 import { orToast, showToast } from "./toasts";
-
-export function exportBackup(): Promise<void> {
-  return orToast(
-    "The backup could not be made. Check that the device has free space.",
-    async () => {
-      const now = new Date();
-      const text = writeBackup(await planner.everything(), now.toISOString());
-      await shareFile({ name: `shutterday-backup-${dayAt(now)}`, type: "json", text });
-    },
-  );
-}
 
 export async function askAndEraseDevice(): Promise<void> {
   const unsynced = await unsyncedWarning();

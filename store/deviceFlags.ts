@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Stamp } from "@/domain/records";
+import type { Day } from "@/domain/time";
 import type { SmallStorage } from "@/services/storage/smallStorage";
 import { parseJson } from "@/utils/json";
 import { createQueue } from "@/utils/queue";
@@ -14,9 +15,16 @@ export interface Flags {
   lastSyncAt: Stamp | null;
   /** What to add to this device's clock to get the server's, in milliseconds. */
   clockOffset: number;
+  /** The day of the oldest change that neither a sync nor a backup has taken off the device. */
+  onlyHereSince: Day | null;
 }
 
-export const NEW_FLAGS: Flags = { syncEnabled: false, lastSyncAt: null, clockOffset: 0 };
+export const NEW_FLAGS: Flags = {
+  syncEnabled: false,
+  lastSyncAt: null,
+  clockOffset: 0,
+  onlyHereSince: null,
+};
 
 export interface DeviceFlags {
   state: StoreApi<Flags>;

@@ -58,16 +58,37 @@ export function writingOn(transaction: Transaction, effects: Effects): Writing {
   };
 }
 
+export type OnProgress = (share: number) => void;
+
+const STEP = 1000;
+
+/** Works through a long list in parts, so that the screen can answer and show progress between them. */
+export async function inSteps<Item>(
+  items: Item[],
+  onProgress: OnProgress | undefined,
+  work: (part: Item[]) => Promise<void>,
+): Promise<void> {
+  for (let done = 0; done < items.length; done += STEP) {
+    onProgress?.(done / items.length);
+    await work(items.slice(done, done + STEP));
+  }
+}
+
 /** Rereads the records that are to change, then stamps and stores the new versions. */
 export async function storeChanges(
   writing: Writing,
   changes: Change[],
   earliestStamp: number,
+  onProgress?: OnProgress,
 ): Promise<Revision[]> {
-  const stored = await writing.get(changes.map(({ id }) => id));
-  const revisions = revise(changes, (id) => stored.get(id)?.record, earliestStamp);
-  await writing.put(
-    revisions.map(({ after }) => ({ record: after, changed: true, ownEdit: "unsent" })),
-  );
-  return revisions;
+  const all: Revision[] = [];
+  await inSteps(changes, onProgress, async (part) => {
+    const stored = await writing.get(part.map(({ id }) => id));
+    const revisions = revise(part, (id) => stored.get(id)?.record, earliestStamp);
+    await writing.put(
+      revisions.map(({ after }) => ({ record: after, changed: true, ownEdit: "unsent" })),
+    );
+    all.push(...revisions);
+  });
+  return all;
 }

@@ -8,6 +8,7 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFormats } from "@/hooks/useFormats";
 import { useOpening } from "@/hooks/useOpening";
 import { useShootFacts } from "@/hooks/useShootFacts";
+import { exportCalendar } from "@/store/exportActions";
 import { perform } from "@/store/perform";
 import { confirmDelete } from "@/store/questions";
 
@@ -62,6 +63,7 @@ export function ShootActions({
         label="Duplicate"
         onPress={() => navigation.navigate("NewShoot", { copyOf: shoot.id })}
       />
+      <Pill grow label="Calendar file" onPress={() => exportCalendar(shoot)} />
       {possible.filter((status) => !offeredAtFirst.includes(status)).map(moveButton)}
       <Pill grow destroys label="Delete" onPress={askAndDelete} />
     </Inline>

@@ -3,6 +3,11 @@
 require("@shopify/flash-list/jestSetup");
 
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: () => require("./sqlite").openSqlite() }));
+jest.mock("expo-contacts", () => ({
+  Contact: { presentPicker: jest.fn() },
+  ContactField: {},
+  requestPermissionsAsync: jest.fn(),
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-linking", () => ({ createURL: (path) => `shutterday:/${path}` }));
 jest.mock("expo-localization", () => ({

@@ -26,4 +26,7 @@ export const SCREENS = [
   ["/settings/sign-in", "Sign in"],
   ["/earlier-versions", "Earlier versions"],
   ["/settings/shoot-types", "Shoot types"],
+  ["/import", "Import"],
+  ["/export", "Export"],
+  ["/settings/recently-deleted", "Recently deleted"],
 ];

@@ -14,13 +14,13 @@ export interface ClientForm {
   notes: string;
 }
 
-const ROUGHLY_AN_ADDRESS = /^[^\s@]+@[^\s@]+$/;
+export const isRoughlyAnAddress = (text: string): boolean => /^[^\s@]+@[^\s@]+$/.test(text);
 
 export const clientFormSchema: ObjectSchema<ClientForm> = object({
   name: requiredText(TEXT_LIMITS.name, "Enter the client's name."),
   phone: optionalText(TEXT_LIMITS.name),
   email: textRule((text) =>
-    text && !ROUGHLY_AN_ADDRESS.test(text)
+    text && !isRoughlyAnAddress(text)
       ? "Enter an address such as name@example.com."
       : lengthProblem(text, TEXT_LIMITS.line),
   ),

@@ -6,6 +6,8 @@ import type { Client } from "../records";
 import type { Studio } from "../studio";
 import { significantDigits } from "./phones";
 
+export const DELETED_CLIENT = "Deleted client";
+
 const PHONE_LIKE = /^[\d\s+().\-/]+$/;
 const WHOLE_NUMBER_DIGITS = 7;
 
@@ -55,5 +57,5 @@ export function clientsNamed(studio: Studio, name: string): readonly Client[] {
 }
 
 export function clientNameOf(studio: Studio, { clientId }: { clientId: string }): string {
-  return studio.client.get(clientId)?.name ?? "Deleted client";
+  return studio.client.get(clientId)?.name ?? DELETED_CLIENT;
 }

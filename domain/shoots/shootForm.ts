@@ -1,4 +1,4 @@
-import { array, mixed, object, type ObjectSchema, string, ValidationError } from "yup";
+import { array, boolean, mixed, object, type ObjectSchema, string, ValidationError } from "yup";
 
 import { sortedBy } from "@/utils/collections";
 import { unlessBlank } from "@/utils/text";
@@ -52,6 +52,7 @@ const slotSchema: ObjectSchema<SlotForm> = object({
   id: string().defined(),
   start: string().defined(),
   end: string().defined(),
+  endsNextDay: boolean(),
   label: optionalText(TEXT_LIMITS.name),
 });
 

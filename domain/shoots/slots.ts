@@ -8,10 +8,12 @@ const LAST_MINUTE = MINUTES_IN_DAY - 1;
 export interface Span {
   start: ClockTime;
   end: ClockTime;
+  endsNextDay?: boolean;
 }
 
 export const startMinute = (span: Span): number => toMinutes(span.start);
-export const endMinute = (span: Span): number => toMinutes(span.end);
+export const endMinute = (span: Span): number =>
+  toMinutes(span.end) + (span.endsNextDay ? MINUTES_IN_DAY : 0);
 export const lengthOf = (span: Span): number => endMinute(span) - startMinute(span);
 
 /** Spans that only touch do not overlap. */

@@ -11,11 +11,14 @@ export interface EarlierVersion {
   replacedAt: Stamp;
 }
 
+export const sameContent = (a: Envelope, b: Envelope): boolean =>
+  a === b || sameJson(a, { ...b, updatedAt: a.updatedAt });
+
 /** Whether the merge dropped something that the user might want back. */
 export function losesContent(own: Envelope, merged: Envelope): own is KnownRecord {
   if (own === merged || own.deleted || !isReadable(own)) return false;
   if (!isChecklist(own) || !isChecklist(merged) || merged.deleted) {
-    return !sameJson(own, { ...merged, updatedAt: own.updatedAt });
+    return !sameContent(own, merged);
   }
   const texts = new Set(liveItems(merged).map(({ text }) => text));
   return own.title !== merged.title || liveItems(own).some(({ text }) => !texts.has(text));

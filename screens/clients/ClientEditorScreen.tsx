@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { FromContactsButton } from "@/components/clients/FromContactsButton";
 import { PhoneWarning } from "@/components/clients/PhoneWarning";
 import { TextField } from "@/components/form/TextField";
 import { FormPage } from "@/components/page/FormPage";
@@ -33,6 +34,7 @@ export function ClientEditorScreen({
 
   return (
     <FormPage title={opened ? "Edit client" : "New client"} editor={editor}>
+      {!opened && <FromContactsButton form={editor.form} />}
       <TextField
         control={control}
         name="name"

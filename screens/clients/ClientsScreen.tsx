@@ -1,6 +1,7 @@
 import { type ReactElement, useDeferredValue, useState } from "react";
 
 import { ClientRow } from "@/components/clients/ClientRow";
+import { LinkButton } from "@/components/LinkButton";
 import { NothingHere } from "@/components/NothingHere";
 import { ListPage } from "@/components/page/ListPage";
 import { TabHeader } from "@/components/page/TabHeader";
@@ -50,7 +51,9 @@ export function ClientsScreen(): ReactElement {
             title="No clients yet"
             sentence="Add the people you photograph."
             action={{ label: "Add client", onPress: add }}
-          />
+          >
+            <LinkButton label="Import clients" onPress={() => navigation.navigate("Import")} />
+          </NothingHere>
         )
       }
     />

@@ -9,12 +9,14 @@ import { BookingSettings } from "@/components/settings/BookingSettings";
 import { SyncSection } from "@/components/sync/SyncSection";
 import { setSetting } from "@/domain/settings";
 import { useSetting } from "@/hooks/usePlanner";
-import { askAndEraseDevice, exportBackup } from "@/store/dataActions";
+import type { RouteProps } from "@/navigation/routes";
+import { askAndEraseDevice } from "@/store/dataActions";
+import { exportBackup } from "@/store/exportActions";
 import { perform } from "@/store/perform";
 
 const APPEARANCES = { system: "System", light: "Light", dark: "Dark" };
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({ navigation }: RouteProps<"Settings">): ReactElement {
   const appearance = useSetting("appearance");
   return (
     <ScrollPage header={<TopBar title="Settings" />}>
@@ -30,10 +32,27 @@ export function SettingsScreen(): ReactElement {
       <SyncSection />
       <RowSection title="Your data">
         <IconRow
+          icon="download"
+          title="Import"
+          detail="Contacts, spreadsheets, calendars, backups"
+          onPress={() => navigation.navigate("Import")}
+        />
+        <IconRow
           icon="archive"
           title="Export backup"
           detail="Everything, in one file"
           onPress={exportBackup}
+        />
+        <IconRow
+          icon="share"
+          title="Export for other apps"
+          detail="Spreadsheets and calendars"
+          onPress={() => navigation.navigate("Export")}
+        />
+        <IconRow
+          icon="arrow-undo"
+          title="Recently deleted"
+          onPress={() => navigation.navigate("RecentlyDeleted")}
         />
         <IconRow icon="trash" title="Delete all local data" destroys onPress={askAndEraseDevice} />
       </RowSection>

@@ -1,5 +1,6 @@
 import { type ReactElement, useDeferredValue, useState } from "react";
 
+import { LinkButton } from "@/components/LinkButton";
 import { NothingHere } from "@/components/NothingHere";
 import { ListPage } from "@/components/page/ListPage";
 import { TabHeader } from "@/components/page/TabHeader";
@@ -68,7 +69,9 @@ export function ShootsScreen(): ReactElement {
             title={EMPTY_TITLES[filter]}
             sentence="Shoots that you book are listed here."
             action={{ label: "Add shoot", onPress: add }}
-          />
+          >
+            <LinkButton label="Import shoots" onPress={() => navigation.navigate("Import")} />
+          </NothingHere>
         )
       }
     />

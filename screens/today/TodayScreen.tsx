@@ -9,6 +9,7 @@ import { RowSection, Section } from "@/components/Section";
 import { Agenda } from "@/components/shoots/Agenda";
 import { BesideShoot } from "@/components/shoots/BesideShoot";
 import { ShootRow } from "@/components/shoots/ShootRow";
+import { BackupNudge } from "@/components/today/BackupNudge";
 import { ShortSection } from "@/components/today/ShortSection";
 import { UnreadableNotice } from "@/components/today/UnreadableNotice";
 import { ReminderRow } from "@/components/workspace/ReminderRow";
@@ -48,6 +49,7 @@ export function TodayScreen(): ReactElement {
           <FigureTile label="Planned earnings" figure={formats.money(plan.earnings)} />
           <FigureTile label="Travel" figure={`${plan.travelMinutes} min`} />
         </TilePair>
+        <BackupNudge />
         <ShortSection
           title="Reminders"
           items={dueReminders(studio, today)}

@@ -1,5 +1,7 @@
 export const FILE_TYPES = {
   json: { mimeType: "application/json", UTI: "public.json" },
+  csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+  ics: { mimeType: "text/calendar", UTI: "com.apple.ical.ics" },
 } as const;
 
 export interface OutgoingFile {

@@ -138,7 +138,11 @@ export function createSync(
       last = await exchangePages({ link, token, ids, refused });
     }
     if (!last) throw new ServerFailure("refused", "The sync server keeps starting over.");
-    await planner.flags.set({ lastSyncAt: last.now, clockOffset: Date.parse(last.now) - now() });
+    await planner.flags.set({
+      lastSyncAt: last.now,
+      clockOffset: Date.parse(last.now) - now(),
+      ...(state.getState().waiting === 0 && { onlyHereSince: null }),
+    });
     return [...refused.values()];
   }
 

@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from "react";
+
+import type { RestorePlan } from "@/domain/importing/restore";
+import { tally } from "@/domain/importing/tally";
+import type { Envelope } from "@/domain/records";
+import type { Import } from "@/hooks/useImport";
+import { planner } from "@/store/planner";
+import { restoreBackup } from "@/store/restoreBackup";
+import { counted } from "@/utils/text";
+
+import { RowCard } from "../Card";
+import { CardList } from "../CardList";
+import { TickRow } from "../TickRow";
+import { FoundRow } from "./FoundRow";
+import { PreviewIntro } from "./PreviewIntro";
+
+interface BackupPreviewProps {
+  flow: Import;
+  name: string;
+  plan: RestorePlan;
+}
+
+const inWords = (records: Envelope[]): string => tally(records.map(({ kind }) => kind));
+
+export function BackupPreview({ flow, name, plan }: BackupPreviewProps): ReactElement {
+  const { arriving, added, updated, removed, same, outdated, leftOut } = plan;
+  const [bringsBack, setBringsBack] = useState(false);
+  const wantedBack = bringsBack ? outdated : [];
+  const changesSomething = arriving.length + wantedBack.length > 0;
+  return (
+    <CardList
+      intro={
+        <PreviewIntro
+          flow={flow}
+          fileName={name}
+          headline={added.length > 0 ? `Adds ${inWords(added)}` : "Nothing to add"}
+          facts={[
+            updated.length > 0 && `It has newer versions of ${inWords(updated)}.`,
+            removed.length > 0 &&
+              `It deletes ${inWords(removed)}, deleted before the backup was made.`,
+            same > 0 && `${counted(same, "entry is", "entries are")} already here.`,
+            leftOut.length > 0 &&
+              `${counted(leftOut.length, "entry", "entries")} can't be read, and will be left out.`,
+            changesSomething && "A restore has no Undo.",
+          ]}
+          obstacle={changesSomething ? undefined : ""}
+          work={async (onProgress) => {
+            await restoreBackup(planner, arriving, wantedBack, onProgress);
+            return { what: inWords([...added, ...updated, ...wantedBack]) || "the backup" };
+          }}
+        >
+          {outdated.length > 0 && (
+            <RowCard>
+              <TickRow
+                title={`Also bring back ${inWords(outdated)}`}
+                detail="Deleted or changed here since the backup. They return as they were then."
+                ticked={bringsBack}
+                onChange={setBringsBack}
+              />
+            </RowCard>
+          )}
+        </PreviewIntro>
+      }
+      items={leftOut}
+      headingOf={() => "Can't be read"}
+      renderRow={(entry) => <FoundRow entry={entry} />}
+    />
+  );
+}

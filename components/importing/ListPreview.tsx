@@ -1,0 +1,144 @@
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+
+import { isOnBookedDay } from "@/domain/importing/plan";
+import type { Answers, Found, Reading } from "@/domain/importing/reading";
+import { guessLayout, readSpreadsheet } from "@/domain/importing/spreadsheet";
+import type { Table } from "@/domain/importing/table";
+import { useFormats } from "@/hooks/useFormats";
+import type { Import, ListSource } from "@/hooks/useImport";
+import { useImportChoices } from "@/hooks/useImportChoices";
+import { useStudio } from "@/hooks/usePlanner";
+import { planner } from "@/store/planner";
+import { counted, withCommas } from "@/utils/text";
+
+import { CardList } from "../CardList";
+import { LinkButton } from "../LinkButton";
+import { Inline } from "../Stack";
+import { ColumnsCard } from "./ColumnsCard";
+import { FoundRow } from "./FoundRow";
+import { OpenPointCard } from "./OpenPointCard";
+import { PreviewIntro } from "./PreviewIntro";
+
+/** Further questions appear as these are answered. */
+const QUESTIONS_AHEAD = 5;
+
+interface ListPreviewProps {
+  flow: Import;
+  name: string;
+  source: ListSource;
+}
+
+interface Answering extends ListPreviewProps {
+  answers: Answers;
+  setAnswers(answers: Answers): void;
+}
+
+function Entries({
+  flow,
+  name,
+  source,
+  answers,
+  setAnswers,
+  reading,
+  children,
+}: Answering & { reading: Reading; children?: ReactNode }): ReactElement {
+  const studio = useStudio();
+  const isCalendar = source.format === "calendar";
+  const hasTicks = source.format !== "spreadsheet";
+  const { leftOut, known, fresh, wanted, tick, openPoints, additions, edit } = useImportChoices(
+    reading,
+    answers,
+    isCalendar,
+  );
+  const firstOpen = openPoints.findIndex(({ question }) => !answers[question]);
+
+  function renderRow(entry: Found): ReactElement {
+    if (!hasTicks || entry.found === "nothing" || known.has(entry))
+      return <FoundRow entry={entry} />;
+    return (
+      <FoundRow
+        entry={entry}
+        remark={
+          isCalendar && isOnBookedDay(entry, studio)
+            ? "You already have a shoot on this day."
+            : undefined
+        }
+        tick={{ ticked: wanted.has(entry), onChange: (ticked) => tick([entry], ticked) }}
+      />
+    );
+  }
+
+  return (
+    <CardList
+      intro={
+        <PreviewIntro
+          flow={flow}
+          fileName={name}
+          headline={additions ? `Adds ${additions}` : "Nothing to add"}
+          facts={[
+            known.size > 0 && `${counted(known.size, "is", "are")} already here.`,
+            leftOut.length > 0 &&
+              `${withCommas(leftOut.length)} can't be read, and will be left out.`,
+            ...reading.remarks,
+          ]}
+          obstacle={
+            firstOpen >= 0 ? "Answer what is asked above first." : additions ? undefined : ""
+          }
+          work={async (onProgress) => ({
+            what: additions,
+            undo: await planner.apply(edit, onProgress),
+          })}
+        >
+          {children}
+          {openPoints
+            .slice(0, firstOpen < 0 ? undefined : firstOpen + QUESTIONS_AHEAD)
+            .map((point) => (
+              <OpenPointCard
+                key={point.question}
+                {...point}
+                chosen={answers[point.question]}
+                onAnswer={(answer) => setAnswers({ ...answers, [point.question]: answer })}
+              />
+            ))}
+          {hasTicks && fresh.length > 1 && (
+            <Inline apart>
+              <LinkButton label="Tick all" onPress={() => tick(fresh, true)} />
+              <LinkButton label="Tick none" onPress={() => tick(fresh, false)} />
+            </Inline>
+          )}
+        </PreviewIntro>
+      }
+      items={[...leftOut, ...fresh, ...known]}
+      headingOf={(entry) =>
+        entry.found === "nothing" ? "Can't be read" : known.has(entry) ? "Already here" : "New"
+      }
+      renderRow={renderRow}
+    />
+  );
+}
+
+function TableEntries({ table, ...props }: Answering & { table: Table }): ReactElement {
+  const formats = useFormats();
+  const [layout, setLayout] = useState(() => guessLayout(table));
+  const reading = useMemo(
+    () => readSpreadsheet(table, layout, props.answers, formats),
+    [table, layout, props.answers, formats],
+  );
+  return (
+    <Entries {...props} reading={reading}>
+      <ColumnsCard table={table} layout={layout} onChange={setLayout} />
+    </Entries>
+  );
+}
+
+/** The preview of contacts, a calendar or a spreadsheet. */
+export function ListPreview(props: ListPreviewProps): ReactElement {
+  const [answers, setAnswers] = useState<Answers>({});
+  const { source } = props;
+  const answering = { ...props, answers, setAnswers };
+  return source.format === "spreadsheet" ? (
+    <TableEntries {...answering} table={source.table} />
+  ) : (
+    <Entries {...answering} reading={source.reading} />
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from "react";
+
+import type { Import } from "@/hooks/useImport";
+
+import { Callout } from "../Callout";
+import { Card } from "../Card";
+import { LinkButton } from "../LinkButton";
+import { Meter } from "../Meter";
+import { Pill } from "../Pill";
+import { Inline, Stack } from "../Stack";
+import { Caption, Txt } from "../Txt";
+
+interface PreviewIntroProps {
+  flow: Import;
+  fileName: string;
+  headline: string;
+  facts: (string | false)[];
+  /** Why the import can't start, if it can't. Empty where the headline says it already. */
+  obstacle: string | undefined;
+  work: Parameters<Import["store"]>[0];
+  /** What the user can decide. */
+  children: ReactNode;
+}
+
+export function PreviewIntro({
+  flow,
+  fileName,
+  headline,
+  facts,
+  obstacle,
+  work,
+  children,
+}: PreviewIntroProps): ReactElement {
+  if (flow.progress !== undefined) {
+    return (
+      <Card>
+        <Stack gap="snug">
+          <Txt variant="subheading">{`Importing… ${Math.round(flow.progress * 100)}%`}</Txt>
+          <Meter part={flow.progress} whole={1} />
+        </Stack>
+      </Card>
+    );
+  }
+  return (
+    <>
+      <Inline>
+        <Caption fill numberOfLines={2}>
+          {fileName}
+        </Caption>
+        <LinkButton label="Choose file" onPress={flow.choose} />
+      </Inline>
+      <Card role="group" aria-label="Preview">
+        <Stack gap="xs">
+          <Txt variant="subheading">{headline}</Txt>
+          {facts.map((fact) => (fact ? <Caption key={fact}>{fact}</Caption> : null))}
+        </Stack>
+      </Card>
+      {children}
+      {flow.problem ? <Callout tone="bad">{flow.problem}</Callout> : null}
+      <Pill
+        main
+        label="Import"
+        disabled={obstacle !== undefined}
+        onPress={() => flow.store(work)}
+      />
+      {obstacle ? <Caption centered>{obstacle}</Caption> : null}
+    </>
+  );
+}

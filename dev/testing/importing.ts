@@ -1,0 +1,64 @@
+import { clientNameOf, findClients } from "@/domain/clients/clientList";
+import { alreadyHere } from "@/domain/importing/alreadyHere";
+import { planImport, pointsToSettle } from "@/domain/importing/plan";
+import { openSource } from "@/domain/importing/source";
+import { guessLayout, readSpreadsheet } from "@/domain/importing/spreadsheet";
+import { balanceOf } from "@/domain/payments/balance";
+import { shootsIn } from "@/domain/shoots/shootList";
+import { typeOf } from "@/domain/shoots/shootTypes";
+
+import { deviceWith } from "./device";
+import { formats, TODAY } from "./records";
+
+export function fileOf(content, name = "file.csv") {
+  const bytes = Buffer.from(content);
+  return { name, size: bytes.length, bytes: async () => bytes };
+}
+
+/** Imports all of a file. `answer` is given each question's labels, and picks one by its position. */
+export async function importInto(device, content, answer = () => 0) {
+  const source = await openSource(fileOf(content), device.studio());
+  const answers = {};
+  const read = () =>
+    source.reading ?? readSpreadsheet(source.table, guessLayout(source.table), answers, formats);
+  const settle = (points) =>
+    points.forEach(
+      (point) =>
+        (answers[point.question] = Object.keys(point.answers)[
+          answer(Object.values(point.answers))
+        ]),
+    );
+
+  settle(read().openPoints);
+  const { entries, remarks } = read();
+  const known = alreadyHere(entries, device.studio());
+  const fresh = entries.filter((entry) => !known.has(entry));
+  settle(pointsToSettle(fresh, device.studio(), TODAY));
+  const undo = await device.apply(
+    (studio, context) => planImport(fresh, answers, "£", studio, context).changes,
+  );
+
+  const studio = device.studio();
+  return {
+    undo,
+    studio,
+    asked: Object.keys(answers),
+    said: [
+      ...remarks,
+      ...entries.flatMap(({ place, remark }) => (remark ? `${place}: ${remark}` : [])),
+    ],
+    clients: findClients(studio, "").map(({ name, phone, email, notes }) =>
+      [name, phone, email, notes].filter(Boolean).join(" | "),
+    ),
+    shoots: shootsIn(studio).map((shoot) => {
+      const { date, slots, price, status } = shoot;
+      const times = slots.map(
+        ({ start, end, endsNextDay }) => `${start}-${end}${endsNextDay ? "+1" : ""}`,
+      );
+      return `${date} ${times} ${clientNameOf(studio, shoot)}, ${typeOf(studio, shoot).name}, ${balanceOf(studio, shoot).paid / 100}/${price} ${status}`;
+    }),
+  };
+}
+
+export const importAnew = async (content, answer) =>
+  importInto(await deviceWith(), content, answer);

@@ -1,0 +1,51 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { deviceWith } from "@/dev/testing/device";
+import { importAnew, importInto } from "@/dev/testing/importing";
+import { client } from "@/dev/testing/records";
+
+process.env.TZ = "Europe/London";
+
+const OWN_ZONE =
+  "BEGIN:VTIMEZONE\nTZID:Gulf Time\nBEGIN:STANDARD\nDTSTART:16010101T000000\nTZOFFSETFROM:+0400\nTZOFFSETTO:+0400\nEND:STANDARD\nEND:VTIMEZONE";
+const calendar = (lines, title = "Noor") =>
+  `BEGIN:VCALENDAR\n${OWN_ZONE}\nBEGIN:VEVENT\nUID:1\nSUMMARY:${title}\n${lines}\nEND:VEVENT\nEND:VCALENDAR\n`;
+
+for (const [lines, when, remark = /^$/] of [
+  ["DTSTART:20270619T233000Z\nDURATION:PT2H", "2027-06-20 00:30-02:30"],
+  [
+    "DTSTART;TZID=America/New_York:20270119T100000\nDTEND;TZID=America/New_York:20270119T110000",
+    "2027-01-19 15:00-16:00",
+  ],
+  ["DTSTART;TZID=Gulf Time:20270619T100000", "2027-06-19 07:00-08:00"],
+  ["DTSTART:20270619T200000\nDTEND:20270620T010000", "2027-06-19 20:00-01:00+1"],
+  [
+    "DTSTART;VALUE=DATE:20270619\nDTEND;VALUE=DATE:20270620",
+    "2027-06-19 09:00-17:00",
+    /all day[^.]*\.$/,
+  ],
+  ["DTSTART:20270619\nDTEND:20270621", "2027-06-19 09:00-17:00", /several days/],
+  ["DTSTART:20270619T100000\nRRULE:FREQ=DAILY", "2027-06-19 10:00-11:00", /repeats/],
+  ["DTSTART;TZID=Nowhere:20270619T100000", undefined, /Nowhere, is unknown/],
+  ["DTSTART:20270231T100000", undefined, /no date/],
+]) {
+  test(`${lines.replace("\n", " ")} is ${when ?? "left out"}`, async () => {
+    const { shoots, said } = await importAnew(calendar(lines));
+    assert.deepEqual(
+      shoots.map((shoot) => shoot.split(" Noor")[0]),
+      when ? [when] : [],
+    );
+    assert.match(said.join(), remark);
+  });
+}
+
+test("a title is matched to a known client and type, and a moved event is not added again", async () => {
+  const device = await deviceWith([client("Zoë Hart")]);
+  await importInto(device, calendar("DTSTART:20270619T100000", "Zoe Hart's wedding"));
+  const { shoots } = await importInto(
+    device,
+    calendar("DTSTART:20270626T100000", "Zoe Hart's wedding"),
+  );
+  assert.deepEqual(shoots, ["2027-06-19 10:00-11:00 Zoë Hart, Wedding, 0/0 planned"]);
+});

@@ -1,0 +1,158 @@
+import { fold } from "@/utils/text";
+
+export type Subject = "clients" | "shoots";
+
+interface Meaning {
+  label: string;
+  /** Its usual headings, as a pattern over folded words. */
+  headings: string;
+  onlyShoots?: true;
+}
+
+const WHOSE = "((client|customer|contact|primary)s? )?";
+const WHAT = "((shoot|session|event|job|booking|project|wedding) )?";
+
+/** The first that matches a heading is taken. */
+export const COLUMNS = {
+  name: {
+    label: "Name",
+    headings: `${WHOSE}(full |display )?names?|clients?|customers?|couple|namn|navn|nom|nombre|naam|kunde?|cliente`,
+  },
+  firstName: {
+    label: "First name",
+    headings: `${WHOSE}(first|given) ?name|first|forename|fornamn|vorname|prenom`,
+  },
+  middleName: { label: "Middle name", headings: "(middle|additional) name" },
+  lastName: {
+    label: "Last name",
+    headings: `${WHOSE}(last|family) ?name|last|surname|efternamn|nachname`,
+  },
+  company: { label: "Company", headings: "(company|organi[sz]ation|business)( 1)?( name)?" },
+  mobile: { label: "Mobile", headings: `${WHOSE}(mobile?|cell|handy)( ?phone)?( number| no)?` },
+  phoneKind: { label: "Kind of the phone after it", headings: "phone \\d+ (label|type)" },
+  phone: {
+    label: "Phone",
+    headings: `${WHOSE}((home|work|business|other|main|company main) )?(phone|tel|telephone|telefono?)( number| no)?( \\d+)?( value)?|contact (number|no)`,
+  },
+  email: { label: "E-mail", headings: `${WHOSE}(e ?)?(mail|post)( \\d+)?( address| value)?` },
+  social: {
+    label: "Social handle",
+    headings: "(social( media)?|instagram|insta|ig|facebook|tiktok)( handle)?|handle",
+  },
+  date: {
+    label: "Date",
+    headings: `${WHAT}(start )?date( time)?|date of (shoot|session|event)|when|datum|dato|fecha`,
+    onlyShoots: true,
+  },
+  start: {
+    label: "Start",
+    headings: `${WHAT}(starts?( time)?|times?)|from|begins?|tid|uhrzeit`,
+    onlyShoots: true,
+  },
+  end: {
+    label: "End",
+    headings: `${WHAT}(ends?|finish)( time)?|to|until|slut|ende`,
+    onlyShoots: true,
+  },
+  slots: { label: "Time slots", headings: "(time )?slots", onlyShoots: true },
+  type: {
+    label: "Shoot type",
+    headings: `${WHAT}type?|type of (shoot|session)|session|shoot|category|service`,
+    onlyShoots: true,
+  },
+  location: {
+    label: "Location",
+    headings: `${WHAT}(location|venue|address)|place|where|plats|ort`,
+    onlyShoots: true,
+  },
+  travel: { label: "Travel minutes", headings: "travel (minutes|mins?|time)", onlyShoots: true },
+  price: {
+    label: "Price",
+    headings: `${WHAT}(total |package )?(price|fee|cost|amount)|total|pris|preis|prix|precio`,
+    onlyShoots: true,
+  },
+  deposit: {
+    label: "Deposit",
+    headings: "(deposit|retainer)( amount)?|handpenning|anzahlung",
+    onlyShoots: true,
+  },
+  paid: {
+    label: "Amount paid",
+    headings: "(amount |total )?(paid|received)( amount| to date| so far)?|betalt|bezahlt",
+    onlyShoots: true,
+  },
+  balance: {
+    label: "Remaining balance",
+    headings: "(remaining |outstanding )?balance( due)?|remaining|outstanding|amount due|owed|owes",
+    onlyShoots: true,
+  },
+  status: { label: "Shoot status", headings: `${WHAT}status`, onlyShoots: true },
+  notes: {
+    label: "Notes",
+    headings: "notes?|comments?|remarks?|description|details|anteckningar|notizen",
+  },
+} satisfies Record<string, Meaning>;
+
+export type Column = keyof typeof COLUMNS;
+
+/** What each column of a table holds. Null for one that is left over. */
+export type Mapping = (Column | null)[];
+
+const ALL = Object.keys(COLUMNS) as Column[];
+const PATTERNS = ALL.map((column) => ({
+  column,
+  pattern: new RegExp(`^(?:${COLUMNS[column].headings})$`),
+}));
+
+export function columnsFor(subject: Subject): Column[] {
+  return ALL.filter((column) => subject === "shoots" || !("onlyShoots" in COLUMNS[column]));
+}
+
+/** A heading counts with what it has in brackets, as in "Travel (min)", or without: "Price (€)". */
+export function recognise(heading: string): Column | null {
+  const spellings = [
+    heading,
+    heading.replace(/[([].*/s, ""),
+    heading.replace(/([a-z])([A-Z])/g, "$1 $2"),
+  ].map((text) =>
+    fold(text)
+      .replace(/'/g, "")
+      .replace(/[^a-z\d]+/g, " ")
+      .trim(),
+  );
+  return (
+    PATTERNS.find(({ pattern }) => spellings.some((spelling) => pattern.test(spelling)))?.column ??
+    null
+  );
+}
+
+const REPEATABLE: Mapping = ["mobile", "phoneKind", "phone", "email", "social", "notes", null];
+
+/** Gives a column a meaning, and takes it from any other if only one can have it. */
+export function withMeaning(mapping: Mapping, position: number, column: Column | null): Mapping {
+  return mapping.map((other, at) =>
+    at === position ? column : other === column && !REPEATABLE.includes(column) ? null : other,
+  );
+}
+
+/** Where two headings could mean the same, the first is taken, unless it is the vaguer. */
+export function guessMapping(header: string[]): Mapping {
+  const isVague = (position: number): boolean =>
+    /^\W*(booking date|session|shoot|address|cost|amount)\W*$/i.test(header[position] ?? "");
+  const positions = [...header.keys()].reverse();
+  return [
+    ...positions.filter(isVague),
+    ...positions.filter((position) => !isVague(position)),
+  ].reduce<Mapping>(
+    (mapping, position) => withMeaning(mapping, position, recognise(header[position] ?? "")),
+    header.map(() => null),
+  );
+}
+
+export function guessSubject(mapping: Mapping): Subject {
+  const has = (...columns: Column[]): boolean => columns.some((column) => mapping.includes(column));
+  return has("date") &&
+    (has("price", "start", "type", "location", "paid") || !has("mobile", "phone", "email"))
+    ? "shoots"
+    : "clients";
+}

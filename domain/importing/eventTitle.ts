@@ -1,0 +1,32 @@
+import { excerpt, searchWords } from "@/utils/text";
+
+import { clientsNamed } from "../clients/clientList";
+import { TEXT_LIMITS } from "../inputRules";
+import { listTypes, typeNamed } from "../shoots/shootTypes";
+import type { Studio } from "../studio";
+
+const MOST_WORDS_IN_NAME = 6;
+
+/** A first name alone could be anyone's, so within a title only two words or more count. */
+function knownNameIn(words: string[], studio: Studio): string | undefined {
+  for (let length = Math.min(words.length, MOST_WORDS_IN_NAME); length >= 2; length--) {
+    for (let start = 0; start + length <= words.length; start++) {
+      const [client] = clientsNamed(studio, words.slice(start, start + length).join(" "));
+      if (client) return client.name;
+    }
+  }
+  return undefined;
+}
+
+/** Finds a known client and a type in an event's title. Otherwise the title is the client's name. */
+export function readTitle(title: string, studio: Studio): { clientName: string; typeName: string } {
+  const [, lead = "", rest = ""] = /^(.*?): (.+)$/s.exec(title) ?? [];
+  if (typeNamed(studio, lead)) return { clientName: rest, typeName: lead };
+
+  const words = searchWords(excerpt(title, TEXT_LIMITS.line).replace(/['’]s\b|[,:;()/|!]/g, " "));
+  const type = listTypes(studio).find(({ name }) =>
+    ` ${words.join(" ")} `.includes(` ${searchWords(name).join(" ")} `),
+  );
+  const known = clientsNamed(studio, title)[0]?.name ?? knownNameIn(words, studio);
+  return { clientName: known ?? excerpt(title, TEXT_LIMITS.name - 1), typeName: type?.name ?? "" };
+}

@@ -1,0 +1,114 @@
+import { counted } from "@/utils/text";
+
+import { OTHER_TYPE } from "../builtIns";
+import { clientFromForm } from "../clients/clientForm";
+import { type Change, create, type EditContext } from "../edits";
+import { type Hundredths, NO_MONEY, toHundredths } from "../money";
+import { undatedPayment } from "../payments/paymentEdits";
+import type { Content, Kind, RecordOf } from "../records";
+import { pinCurrency } from "../settings";
+import { shootsOn } from "../shoots/shootList";
+import { typeKey, typeNamed } from "../shoots/shootTypes";
+import type { Studio } from "../studio";
+import type { Day } from "../time";
+import { importKeyOf } from "./alreadyHere";
+import { clientMatcher, clientPoints } from "./clientMatcher";
+import type { Answers, Found, FoundShoot, OpenPoint } from "./reading";
+
+const WERE_THEY_PAID = "The file doesn't say what was paid. Were its past shoots paid in full?";
+
+export interface Plan {
+  changes: Change[];
+  /** The kind of each record that is added. */
+  kinds: Kind[];
+}
+
+const isShoot = (entry: Found): entry is FoundShoot => entry.found === "shoot";
+
+const paymentIsUnknown = ({ paid, date, fields }: FoundShoot, today: Day): boolean =>
+  paid === undefined && date < today && Boolean(fields.price) && fields.status !== "cancelled";
+
+/** Such an event is most likely that shoot itself, under another title. */
+export const isOnBookedDay = (entry: Found, studio: Studio): boolean =>
+  isShoot(entry) && shootsOn(studio, entry.date).length > 0;
+
+/** What has to be asked before these entries can be added. */
+export function pointsToSettle(entries: Found[], studio: Studio, today: Day): OpenPoint[] {
+  const shoots = entries.filter(isShoot);
+  const unknown = shoots.filter((shoot) => paymentIsUnknown(shoot, today)).length;
+  const paid = {
+    question: WERE_THEY_PAID,
+    answers: { yes: `Yes, mark ${counted(unknown, "shoot")} paid`, no: "No, leave unpaid" },
+  };
+  return [
+    ...(unknown > 0 ? [paid] : []),
+    ...clientPoints(
+      shoots.map(({ client }) => client),
+      studio,
+    ),
+  ];
+}
+
+/** An import only ever creates, so its Undo can't touch what was there before. */
+export function planImport(
+  entries: Found[],
+  answers: Answers,
+  currency: string,
+  studio: Studio,
+  context: EditContext,
+): Plan {
+  const { today, now: createdAt, newId } = context;
+  const hasPrices = entries.some((entry) => isShoot(entry) && entry.fields.price);
+  const plan: Plan = { changes: hasPrices ? pinCurrency(studio, currency) : [], kinds: [] };
+  const addedTypes = new Map<string, string>();
+
+  function add<K extends Kind>(kind: K, content: Content<RecordOf<K>>): string {
+    const id = newId();
+    plan.changes.push(create(kind, id, content));
+    plan.kinds.push(kind);
+    return id;
+  }
+
+  const clientIdFor = clientMatcher(studio, answers, (client) =>
+    add("client", { ...clientFromForm(client), createdAt }),
+  );
+
+  function typeIdFor(name: string): string {
+    const known = name
+      ? (typeNamed(studio, name)?.id ?? addedTypes.get(typeKey(name)))
+      : OTHER_TYPE.id;
+    const id = known ?? add("shootType", { name, builtIn: false });
+    addedTypes.set(typeKey(name), id);
+    return id;
+  }
+
+  function paidFor(entry: FoundShoot): Hundredths {
+    const inFull = paymentIsUnknown(entry, today) && answers[WERE_THEY_PAID] === "yes";
+    return inFull ? toHundredths(entry.fields.price ?? 0) : (entry.paid ?? NO_MONEY);
+  }
+
+  function addShoot(entry: FoundShoot): void {
+    const { date, fields } = entry;
+    const id = add("shoot", {
+      clientId: clientIdFor(entry.client),
+      typeId: typeIdFor(entry.typeName),
+      date,
+      slots: entry.slots.map((slot, order) => ({ id: newId(), ...slot, order })),
+      travelMinutes: 0,
+      price: 0,
+      deposit: 0,
+      ...fields,
+      status: fields.status ?? (date < today ? "completed" : "planned"),
+      importKey: importKeyOf(entry),
+      createdAt,
+    });
+    if (paidFor(entry) > 0) add("payment", undatedPayment({ id, date }, paidFor(entry), context));
+  }
+
+  for (const entry of entries) {
+    if (isShoot(entry)) addShoot(entry);
+    else if (entry.found === "client")
+      add("client", { ...clientFromForm(entry.client), importKey: importKeyOf(entry), createdAt });
+  }
+  return plan;
+}

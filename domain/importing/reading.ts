@@ -1,0 +1,68 @@
+import type { ClientForm } from "../clients/clientForm";
+import type { Hundredths } from "../money";
+import type { Content, Shoot, Slot } from "../records";
+import type { Day } from "../time";
+
+/** Thrown for one row, card or event. Its message says why, and the rest of the file goes on. */
+export class Unreadable extends Error {}
+
+interface Placed {
+  /** Such as "Row 4". No two entries of a file share it. */
+  place: string;
+  /** What the preview says of how it was read. */
+  remark?: string;
+}
+
+export interface FoundClient extends Placed {
+  found: "client";
+  client: ClientForm;
+}
+
+export interface FoundShoot extends Placed {
+  found: "shoot";
+  client: ClientForm;
+  typeName: string;
+  date: Day;
+  slots: Omit<Slot, "id" | "order">[];
+  fields: Partial<Content<Shoot>>;
+  /** Undefined where the file does not say. */
+  paid?: Hundredths;
+  /** A calendar's own id for it. */
+  uid?: string;
+}
+
+export interface LeftOut extends Placed {
+  found: "nothing";
+  remark: string;
+}
+
+export type Found = FoundClient | FoundShoot | LeftOut;
+
+/** Something that the file can't tell, and that has to be answered before anything is imported. */
+export interface OpenPoint {
+  question: string;
+  /** Each answer with its label. */
+  answers: Record<string, string>;
+}
+
+/** By question. */
+export type Answers = Readonly<Record<string, string>>;
+
+/** What a file holds, whatever its format. */
+export interface Reading {
+  entries: Found[];
+  remarks: string[];
+  openPoints: OpenPoint[];
+}
+
+export function orLeftOut(place: string, read: () => Found): Found {
+  try {
+    return read();
+  } catch (error) {
+    return {
+      found: "nothing",
+      place,
+      remark: error instanceof Unreadable ? error.message : "It is damaged.",
+    };
+  }
+}

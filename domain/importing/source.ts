@@ -1,0 +1,83 @@
+import { isObject, parseJson } from "@/utils/json";
+
+import { Refusal } from "../edits";
+import type { Studio } from "../studio";
+import { BACKUP_FORMAT } from "../transfer/backup";
+import { readCalendar } from "./calendar";
+import { readContacts } from "./contacts";
+import type { Reading } from "./reading";
+import { readTable, type Table } from "./table";
+
+const MOST_MEGABYTES = { backup: 400, other: 100 };
+
+export type Source =
+  | { format: "backup"; records: unknown[] }
+  | { format: "contacts" | "calendar"; reading: Reading }
+  | { format: "spreadsheet"; table: Table };
+
+export interface ChosenFile {
+  name: string;
+  size: number;
+  bytes(): Promise<Uint8Array>;
+}
+
+const wrongFile = (): Refusal =>
+  new Refusal(
+    "This is not a file that can be imported. Choose a Shutterday backup, contacts (.vcf), a spreadsheet (.csv) or a calendar (.ics).",
+  );
+
+function decode(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    throw new Refusal(
+      'This file is not UTF-8 text, so names could come out garbled. If it is a spreadsheet, save it as "CSV UTF-8" and choose it again.',
+    );
+  }
+}
+
+function readBackup(text: string): Source {
+  const backup = parseJson(text);
+  if (backup === undefined && /"app"\s*:\s*"shutterday"/.test(text))
+    throw new Refusal("This backup is cut off or damaged.");
+  if (!isObject(backup) || backup.app !== "shutterday" || typeof backup.format !== "number")
+    throw wrongFile();
+  if (backup.format > BACKUP_FORMAT)
+    throw new Refusal(
+      "This backup was made by a newer Shutterday. Update the app, then import it.",
+    );
+  if (!Array.isArray(backup.records)) throw wrongFile();
+  return { format: "backup", records: backup.records };
+}
+
+function readSheet(name: string, text: string): Source {
+  const table = readTable(text);
+  const headings = table.header.filter(Boolean);
+  if (headings.length === 0 && !/\.[ct]sv$/i.test(name)) throw wrongFile();
+  if (/^payment date$/i.test(headings[0] ?? "")) {
+    throw new Refusal(
+      "This is a list of payments. They are imported with their shoots, or from a backup.",
+    );
+  }
+  return { format: "spreadsheet", table };
+}
+
+/** Tells the format by what the file holds. Throws a refusal for one that can't be used at all. */
+export async function openSource(
+  { name, size, bytes }: ChosenFile,
+  studio: Studio,
+): Promise<Source> {
+  const limit = /\.json$/i.test(name) ? MOST_MEGABYTES.backup : MOST_MEGABYTES.other;
+  if (size > limit * 1e6) throw new Refusal(`This file is too large. The limit is ${limit} MB.`);
+  const raw = decode(await bytes());
+  if (!/\S/.test(raw)) throw new Refusal("This file is empty.");
+  if (/^\s*(\{|\[\s*[{[\]])/.test(raw)) return readBackup(raw);
+  if (/^\s*(<|%PDF)|\0/.test(raw)) throw wrongFile();
+
+  const text = raw.replace(/\r+\n?/g, "\n");
+  if (/^\s*BEGIN:VCARD/i.test(text))
+    return { format: "contacts", reading: readContacts(text.trim()) };
+  if (/^\s*BEGIN:VCALENDAR/i.test(text))
+    return { format: "calendar", reading: readCalendar(text.trim(), studio) };
+  return readSheet(name, text);
+}

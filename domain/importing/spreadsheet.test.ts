@@ -1,0 +1,112 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { deviceWith } from "@/dev/testing/device";
+import { importAnew, importInto } from "@/dev/testing/importing";
+import { client } from "@/dev/testing/records";
+
+import { update } from "../edits";
+
+const CLEAN =
+  "Date,Client,Type,Start,End,Price,Paid\n2027-04-03,Märta Ek,Portrait,09:30,13:00,1249.50,50\n2027-06-19,Noor Aziz,Family,16:00,17:00,300,\n";
+const SHOOTS = [
+  "2027-04-03 09:30-13:00 Märta Ek, Portrait, 50/1249.5 completed",
+  "2027-06-19 16:00-17:00 Noor Aziz, Family, 0/300 planned",
+];
+const dated = (first, second) => CLEAN.replace("2027-04-03", first).replace("2027-06-19", second);
+
+for (const [form, text] of Object.entries({
+  "as it is": CLEAN,
+  "with tabs and old Mac line ends": CLEAN.replaceAll(",", "\t").replaceAll("\n", "\r"),
+  "from a European Excel": `\uFEFFsep=;\r\n${dated("03.04.2027", "19.06.2027").replaceAll(",", ";").replace("1249.50", "1.249,50 €").replace("09:30", "9.30")}`,
+  "under a title, with empty rows and a total": `Clients, shoots and more\n\n,,,\n${CLEAN.replaceAll("\n", "\n,,,,,,\n")},Total,,,,1549.50,50\n`,
+  "with other headings": CLEAN.replace(
+    /.*/,
+    "SESSION DATE, client_name ,Shoot Type,startTime,End time,Price (GBP),Amount Paid",
+  ).replace("Portrait", "PORTRAIT"),
+  "with American dates and times": dated("4/3/27", "6/19/27")
+    .replace("16:00,17:00", "4pm,5:00")
+    .replace("13:00", "1:00 PM"),
+  "with months in words": dated('"Saturday, April 3rd, 2027"', "19-jun-27"),
+  "with a spreadsheet's day numbers": dated("46480", "46557"),
+  "with the time in the date, and a range": dated("2027/04/03 09:30", "2027-06-19 00:00:00")
+    .replace(",09:30,", ",,")
+    .replace("16:00,17:00", "4-5pm,"),
+})) {
+  test(`a table of shoots is read ${form}`, async () => {
+    const { shoots, asked } = await importAnew(text);
+    assert.deepEqual([shoots, asked], [SHOOTS, []]);
+  });
+}
+
+test("where no date tells the order, it is asked once, as is whether past shoots were paid", async () => {
+  const { asked, shoots } = await importAnew(
+    "Client,Date,Price\nEva,03/04/2027,300\nZara,08/09/2027,400\n",
+    (labels) => labels.findIndex((label) => /4 March|^Yes/.test(label)),
+  );
+  assert.equal(asked.length, 2);
+  assert.deepEqual(shoots, [
+    "2027-03-04 10:00-11:00 Eva, Other, 300/300 completed",
+    "2027-08-09 10:00-11:00 Zara, Other, 0/400 planned",
+  ]);
+});
+
+test("a row that can't be read says why, and holds up no other", async () => {
+  const rows = [
+    "A,31/02/2027,5,",
+    "B,2027-04-03,5k,",
+    ",2027-04-03,5,",
+    "D,2027-04-03,5,9",
+    "E,2027-04-03,1,200,50",
+    "Fine,2027-08-03,5,",
+    "G,2027-04-0",
+  ];
+  const { said, shoots } = await importAnew(["Client,Date,Price,Deposit", ...rows].join("\n"));
+  assert.equal(shoots.length, 1);
+  assert.match(
+    said.join("\n"),
+    /2: “31\/02\/2027” is not.*3: Price is “5k”.*4: It has no name.*5: The deposit.*6: It has more cells.*8: The file is cut off/s,
+  );
+});
+
+test("a shoot joins the client of its name, and asks only if the row can't tell which", async () => {
+  const namesakes = [
+    client("Eva Berg", { phone: "+46 70 111 11 11" }),
+    client("Eva Berg", { phone: "+46 70 222 22 22" }),
+  ];
+  const text =
+    "Client,Date,Start,Phone\neva  berg,2027-08-01,10:00,070-111 11 11\nEva Berg,2027-08-02,10:00,\n";
+  const { studio, asked } = await importInto(await deviceWith(namesakes), text, () => 1);
+  assert.deepEqual(
+    [asked.length, ...studio.shoot.rows().map(({ clientId }) => clientId)],
+    [1, ...namesakes.map(({ id }) => id)],
+  );
+});
+
+test("the same file adds nothing, even after edits, and Undo removes only what it made", async () => {
+  const device = await deviceWith([client("Noor Aziz")]);
+  const { undo } = await importInto(device, CLEAN);
+  await device.apply((studio) =>
+    studio.shoot.rows().map((shoot) => update(shoot, { date: "2028-01-01" })),
+  );
+  assert.equal((await importInto(device, CLEAN)).shoots.length, 2);
+  await device.apply(undo);
+  assert.deepEqual(
+    ["client", "shoot", "payment", "shootType"].map((kind) => device.studio()[kind].rows().length),
+    [1, 0, 0, 4],
+  );
+  assert.deepEqual((await importInto(device, CLEAN)).shoots, SHOOTS);
+});
+
+for (const [maker, text] of Object.entries({
+  Google:
+    "Name,Given Name,Family Name,E-mail 1 - Value,Phone 1 - Type,Phone 1 - Value,Phone 2 - Type,Phone 2 - Value\nNoor Aziz,Noor,Aziz,n@example.com,Home,020 1,Mobile,077 2\n",
+  Outlook:
+    "First Name,Last Name,Home Phone,Mobile Phone,E-mail Address,Location,Priority\nNoor,Aziz,020 1,077 2,n@example.com,,Normal\n",
+  "a person": 'Name;Surname;Tel.;Cell;Mail\nNoor;Aziz;020 1;="077 2";n@example.com\n',
+})) {
+  test(`in clients from ${maker}, the mobile number is the phone`, async () =>
+    assert.deepEqual((await importAnew(text)).clients, [
+      "Noor Aziz | 077 2 | n@example.com | Other phone: 020 1",
+    ]));
+}

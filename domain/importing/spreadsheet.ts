@@ -1,0 +1,154 @@
+import { groupBy } from "@/utils/collections";
+import { capitalised } from "@/utils/text";
+
+import type { Formats } from "../formats";
+import { SHOOT_STATUSES } from "../records";
+import {
+  type Column,
+  columnsFor,
+  guessMapping,
+  guessSubject,
+  type Mapping,
+  recognise,
+  type Subject,
+} from "./columns";
+import { type DateOrder, likelyOrders, readDate, splitMoment } from "./dates";
+import {
+  type Answers,
+  type Found,
+  type OpenPoint,
+  orLeftOut,
+  type Reading,
+  Unreadable,
+} from "./reading";
+import { clientIn, type SheetRow } from "./sheetRow";
+import { knownStatus, shootIn, statusQuestion } from "./shootRow";
+import type { Table, TableRow } from "./table";
+
+const TOTAL = /^((grand |sub ?)?totals?|sum|summa|summe|totalt|gesamt):?( \d{4})?$/i;
+const MOST_STATUS_QUESTIONS = 12;
+const ORDER_NAMES = {
+  dmy: "The day comes first",
+  mdy: "The month comes first",
+  ymd: "The year comes first",
+};
+const FIRST_ROW: OpenPoint = {
+  question: "Does the first row hold the columns' names?",
+  answers: { yes: "Yes", no: "No" },
+};
+
+/** How a table is to be read. It is guessed, and the user can correct it. */
+export interface Layout {
+  subject: Subject;
+  mapping: Mapping;
+  leftoversToNotes: boolean;
+}
+
+export function guessLayout({ header }: Table): Layout {
+  const mapping = guessMapping(header);
+  return { subject: guessSubject(mapping), mapping, leftoversToNotes: false };
+}
+
+export function meaningsIn({ subject, mapping }: Layout): Mapping {
+  return mapping.map((column) => (column && columnsFor(subject).includes(column) ? column : null));
+}
+
+export const headingOf = ({ header }: Table, position: number): string =>
+  header[position] || `Column ${position + 1}`;
+
+function rowViewer(table: Table, layout: Layout): (row: TableRow) => SheetRow {
+  const meanings = meaningsIn(layout);
+  const positions = groupBy(
+    meanings.keys(),
+    (at) => meanings[at] ?? (layout.leftoversToNotes ? "notes" : undefined),
+  );
+  const where = (column: Column): number[] => positions.get(column) ?? [];
+  const noteLeads = table.header.map((heading) =>
+    !heading || recognise(heading) === "notes" ? "" : `${heading}: `,
+  );
+
+  return ({ number, cells }) => {
+    const filled = (wanted: number[]): string[] =>
+      wanted.map((at) => cells[at] ?? "").filter(Boolean);
+    const saidToBeMobile = (at: number): boolean =>
+      meanings[at - 1] === "phoneKind" && /mobile|cell/i.test(cells[at - 1] ?? "");
+    return {
+      place: `Row ${number}`,
+      one: (column) => cells[where(column)[0] ?? -1] ?? "",
+      all: (column) =>
+        filled(
+          column === "mobile"
+            ? [...where(column), ...where("phone").filter(saidToBeMobile)]
+            : where(column),
+        ),
+      has: (column) => positions.has(column),
+      notes: () =>
+        where("notes").flatMap((at) => (cells[at] ? `${noteLeads[at]}${cells[at]}` : [])),
+    };
+  };
+}
+
+/** The order of day and month is settled once, for the whole column. */
+function settleDates(
+  rows: SheetRow[],
+  answers: Answers,
+  formats: Formats,
+): { dateOrder: DateOrder; asked: OpenPoint[] } {
+  const { orders, disputed } = likelyOrders(rows.map((row) => splitMoment(row.one("date")).date));
+  const question = `Which day is ${disputed}?`;
+  const dateOrder = orders.find((order) => order === answers[question]) ?? orders[0] ?? "dmy";
+  if (!disputed) return { dateOrder, asked: [] };
+  const labels = orders.map((order) => {
+    const day = readDate(disputed, order);
+    return [order, day ? formats.fullDay(day) : ORDER_NAMES[order]];
+  });
+  return { dateOrder, asked: [{ question, answers: Object.fromEntries(labels) }] };
+}
+
+function statusPoints(rows: SheetRow[]): OpenPoint[] {
+  const odd = [...new Set(rows.map((row) => row.one("status")))].filter(
+    (cell) => cell && !knownStatus(cell),
+  );
+  const answers = Object.fromEntries(SHOOT_STATUSES.map((status) => [status, capitalised(status)]));
+  return [...new Set(odd.map(statusQuestion))]
+    .slice(0, MOST_STATUS_QUESTIONS)
+    .map((question) => ({ question, answers }));
+}
+
+export function readSpreadsheet(
+  table: Table,
+  layout: Layout,
+  answers: Answers,
+  formats: Formats,
+): Reading {
+  const view = rowViewer(table, layout);
+  const ofShoots = layout.subject === "shoots";
+  const headless = !table.header.some(Boolean);
+  const isTotal = (row: TableRow): boolean =>
+    TOTAL.test(row.cells.find(Boolean) ?? "") &&
+    !/\d\D+\d/.test(view(row).one(ofShoots ? "date" : "phone"));
+  const all = table.rows.slice(headless && answers[FIRST_ROW.question] === "yes" ? 1 : 0);
+  const rows = all.filter((row) => !isTotal(row)).map((row) => ({ ...view(row), source: row }));
+  const { dateOrder, asked } = settleDates(rows, answers, formats);
+
+  function read(row: (typeof rows)[number]): Found {
+    if (table.endsShort && row.source === table.rows.at(-1))
+      throw new Unreadable("The file is cut off in this row.");
+    if (row.source.cells.slice(table.header.length).some(Boolean))
+      throw new Unreadable("It has more cells than there are columns.");
+    if (ofShoots) return shootIn(row, { dateOrder, currency: formats.currency, answers });
+    return { found: "client", place: row.place, client: clientIn(row, row.notes()) };
+  }
+
+  const totals = all.filter(isTotal).map(({ number }) => number);
+  return {
+    entries: rows.map((row) => orLeftOut(row.place, () => read(row))),
+    remarks:
+      totals.length > 0
+        ? [
+            `Left out as a total: row ${totals.slice(0, 12).join(", ")}${totals.length > 12 ? "…" : "."}`,
+          ]
+        : [],
+    openPoints: [...(headless ? [FIRST_ROW] : []), ...asked, ...statusPoints(rows)],
+  };
+}

@@ -1,0 +1,90 @@
+import { parse } from "papaparse";
+
+import { sortedBy } from "@/utils/collections";
+import { withCommas } from "@/utils/text";
+
+import { Refusal } from "../edits";
+import { withoutTextMark } from "../transfer/spreadsheetText";
+import { recognise } from "./columns";
+
+const MOST_ROWS = 100_000;
+const MOST_COLUMNS = 300;
+const SEPARATORS = [",", ";", "\t", "|"];
+const LOOK_AHEAD = { rows: 30, characters: 50_000 };
+
+export interface TableRow {
+  /** As the spreadsheet numbers it. */
+  number: number;
+  cells: string[];
+}
+
+export interface Table {
+  /** Empty texts where no row could be told to be the header. */
+  header: string[];
+  rows: TableRow[];
+  /** Whether the file stops in the middle of its last row. */
+  endsShort: boolean;
+}
+
+const isFilled = (cell: string): boolean => cell.trim() !== "";
+
+/** The header is the row, under whichever separator, in which most headings are known. */
+function findHeader(text: string): { delimiter: string; position: number; known: number } {
+  const candidates = SEPARATORS.flatMap((delimiter) =>
+    parse<string[]>(text.slice(0, LOOK_AHEAD.characters), {
+      delimiter,
+      newline: "\n",
+      preview: LOOK_AHEAD.rows,
+    }).data.map((cells, position) => ({
+      delimiter,
+      position,
+      known: new Set(
+        cells.slice(0, MOST_COLUMNS).flatMap((cell) => recognise(cell.slice(0, 80)) ?? []),
+      ).size,
+      width: cells.filter(isFilled).length,
+    })),
+  );
+  const [best] = sortedBy(
+    candidates,
+    ({ known, width }) => -(known * LOOK_AHEAD.characters + width),
+  );
+  return best ?? { delimiter: ",", position: 0, known: 0 };
+}
+
+export function readTable(text: string): Table {
+  const { delimiter, position, known } = findHeader(text);
+  let header: string[] = [];
+  const rows: TableRow[] = [];
+  let number = 0;
+  parse<string[]>(text, {
+    delimiter,
+    newline: "\n",
+    step({ data, errors }) {
+      number++;
+      if (
+        errors.some(
+          ({ code }) => code === "MissingQuotes" || data.some((cell) => cell.includes("\n")),
+        )
+      ) {
+        throw new Refusal(
+          `A quotation mark in row ${number} is never closed, so the file is cut off or damaged.`,
+        );
+      }
+      if (data.slice(MOST_COLUMNS).some(isFilled))
+        throw new Refusal(`A table can have at most ${MOST_COLUMNS} columns.`);
+      const cells = data.slice(0, MOST_COLUMNS).map((cell) => withoutTextMark(cell.trim()));
+      if (known > 0 && number <= position + 1) header = cells;
+      else if (cells.some(isFilled) && !cells.every((cell, at) => cell === header[at]))
+        rows.push({ number, cells });
+      if (rows.length > MOST_ROWS)
+        throw new Refusal(
+          `A table can have at most ${withCommas(MOST_ROWS)} rows. Split this one.`,
+        );
+    },
+  });
+
+  if (known === 0)
+    header = Array(rows.reduce((most, { cells }) => Math.max(most, cells.length), 0)).fill("");
+  const firstShort = rows.findIndex(({ cells }) => cells.length < header.length);
+  return { header, rows, endsShort: firstShort === rows.length - 1 && !text.endsWith("\n") };
+}

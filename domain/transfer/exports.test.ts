@@ -1,0 +1,77 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { deviceWith } from "@/dev/testing/device";
+import { importInto } from "@/dev/testing/importing";
+import { client, formats, payment, record, shoot, slots, studioOf } from "@/dev/testing/records";
+
+import { createFormats } from "../formats";
+import { ownCalendar } from "./calendarFile";
+import { clientsCsv, paymentsCsv, shootsCsv } from "./spreadsheets";
+
+const sum = client("=1+1", {
+  phone: "+46 70 111 22 33",
+  social: "@sum",
+  notes: 'Says "hi";\nthen, leaves',
+});
+const evas = ["0701", "0702"].map((phone) => client("Eva Berg", { phone }));
+const newborn = record("shootType", { name: "Newborn" });
+const group = shoot(sum, {
+  typeId: newborn.id,
+  price: 1200.5,
+  deposit: 200,
+  travelMinutes: 35,
+  location: "-3",
+  notes: "'Private'",
+  status: "cancelled",
+  slots: [
+    { ...slots("10:00-11:00")[0], label: "Class 1b" },
+    { ...slots("20:00-01:00")[0], endsNextDay: true },
+  ],
+});
+const records = [
+  sum,
+  ...evas,
+  client("'t Hart"),
+  client("'=x"),
+  newborn,
+  group,
+  payment(group, 300),
+  payment(group, -100.25, { note: "@home" }),
+  ...[...evas, client("Gone")].map((owner, day) =>
+    shoot(owner, { date: `2020-01-0${day + 1}`, price: 5 }),
+  ),
+];
+const studio = studioOf(...records);
+
+test("what a user typed stays text in a spreadsheet, and amounts stay numbers", () => {
+  assert.match(
+    clientsCsv(studio, formats),
+    /^\uFEFFName,.*Eva Berg,'0701,.*'=1\+1,'\+46 70 111 22 33,,'@sum,/s,
+  );
+  assert.match(paymentsCsv(studio, formats), /2027-06-12,-100.25,,'@home,'=1\+1/);
+});
+
+for (const languageTag of ["en-GB", "de-DE"]) {
+  test(`in ${languageTag}, exported clients and shoots import back unchanged, and add nothing where they came from`, async () => {
+    const local = createFormats({ languageTag, currencySymbol: "€" });
+    const files = (from) => [clientsCsv(from, local), shootsCsv(from, local)];
+    const lines = (from) => files(from).map((file) => file.split("\r\n").sort());
+    for (const device of [await deviceWith(), await deviceWith(records)]) {
+      for (const file of files(studio)) await importInto(device, file);
+      assert.deepEqual(lines(device.studio()), lines(studio));
+    }
+  });
+}
+
+test("a calendar file keeps its ids when a shoot moves, keeps text as text, and is known again", async () => {
+  const file = ownCalendar(studio, [{ ...group, location: "A, B\r\nEND:VEVENT" }]);
+  const uids = (text) => text.match(/^UID:.*/gm);
+  assert.deepEqual(uids(ownCalendar(studio, [{ ...group, date: "2028-01-01" }])), uids(file));
+  assert.match(
+    file,
+    /DTEND:20270613T010000\r\nSUMMARY:Newborn: =1\+1\r\nLOCATION:A\\, B\\nEND:VEVENT/,
+  );
+  assert.doesNotMatch(file, /Private/);
+  assert.equal((await importInto(await deviceWith(records), file)).shoots.length, 4);
+});

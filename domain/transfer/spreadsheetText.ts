@@ -1,0 +1,11 @@
+/** What a spreadsheet would run as a formula, or turn into a number or a date. */
+const NOT_KEPT_AS_TEXT = /^'*(?:\s*[=+\-@＝＋－＠]|[\t\r]|[\d(.][\d\s().,:/%e+-]*$)/i;
+
+/** A leading apostrophe is the mark by which spreadsheets know text. */
+export const asText = (text = ""): string => (NOT_KEPT_AS_TEXT.test(text) ? `'${text}` : text);
+
+/** Takes off that mark, or the `="…"` that other programs use to the same end. */
+export function withoutTextMark(cell: string): string {
+  if (cell.startsWith("'") && NOT_KEPT_AS_TEXT.test(cell)) return cell.slice(1);
+  return cell.startsWith('="') ? (/^="([^"]*)"$/.exec(cell)?.[1] ?? cell) : cell;
+}

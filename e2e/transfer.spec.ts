@@ -1,0 +1,116 @@
+import { client, shoot } from "@/dev/testing/records";
+
+import { expect, test } from "./support/app";
+
+const mara = client("Mara Lind");
+const booked = shoot(mara, { price: 800 });
+
+async function choose(app, name, content) {
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent("filechooser"),
+    app.tap("Choose file"),
+  ]);
+  await chooser.setFiles({
+    name,
+    mimeType: "application/octet-stream",
+    buffer: Buffer.from(content),
+  });
+}
+
+test("contacts are ticked, imported, known the second time, and undone", async ({ app }) => {
+  const cards = ["Noor Aziz", "The Dentist"]
+    .map((name) => `BEGIN:VCARD\nVERSION:3.0\nFN:${name}\nEND:VCARD\n`)
+    .join("");
+  await app.open("/clients");
+  await app.tap("Import clients");
+  await choose(app, "all.vcf", cards);
+  await app.box("The Dentist").click();
+  await app.button("Import").dblclick();
+  await expect(app.text("Imported 1 client")).toBeVisible();
+  await choose(app, "all.vcf", cards);
+  await expect(app.group("Preview")).toHaveText("Adds 1 client1 is already here.");
+  for (const name of ["Import", "Undo", "Close"]) await app.tap(name);
+  await expect(app.button(/No shoots yet/)).toHaveText([/Noor Aziz/]);
+});
+
+test("a spreadsheet's columns are corrected and its questions answered", async ({ app }) => {
+  await app.open("/shoots", [mara]);
+  await app.tap("Import shoots");
+  await choose(app, "jobs.csv", "Client;Date;Honorar;Mood\nmara lind;03/04/2027;249,50;Airy\n");
+  for (const name of ["Columns", "Honorar"]) await app.tap(name);
+  await app.choice("Price").click();
+  await app.tap("Close");
+  await app.box("Add the other columns to the notes").click();
+  await expect(app.button("Import")).toBeDisabled();
+  await app.choice("Thursday 4 March 2027").click();
+  await app.choice("Yes").click();
+  await app.tap("Import");
+  await expect(app.text("Imported 1 shoot and 1 payment")).toBeVisible();
+  await app.tap("Done");
+  await app.choice("Past").click();
+  await app.tap("Mara Lind, Thursday 4 March 2027, Other, £249.50, completed, paid");
+  await expect(app.group("Notes")).toContainText("Mood: Airy");
+});
+
+test("an event on a day that has a shoot starts unticked", async ({ app }) => {
+  const event = (title, day) =>
+    `BEGIN:VEVENT\nUID:${day}\nSUMMARY:${title}\nDTSTART:${day}T120000Z\nEND:VEVENT\n`;
+  await app.open("/import", [mara, booked]);
+  await choose(
+    app,
+    "work.ics",
+    `BEGIN:VCALENDAR\n${event("Garden", 20270612)}${event("Wedding with Mara Lind", 20270619)}END:VCALENDAR`,
+  );
+  await expect(app.box("Garden")).not.toBeChecked();
+  await expect(app.box("Mara Lind, 19 Jun 2027 · 14:00–15:00 · Wedding")).toBeChecked();
+  await app.tap("Import");
+  await expect(app.text("Imported 1 shoot")).toBeVisible();
+});
+
+test("after deleting all, bad files change nothing and the backup brings everything back", async ({
+  app,
+}) => {
+  await app.open("/settings", [mara, booked]);
+  const backup = await app.download("Export backup");
+  for (const name of ["Delete all local data", "Delete everything", "Import"]) await app.tap(name);
+  for (const [content, message] of [
+    [backup.slice(0, -9), /cut off/],
+    ["", /empty/],
+    ["<html>", /not a file that can/],
+  ]) {
+    await choose(app, "backup.json", content);
+    await expect(app.alert()).toHaveText(message);
+  }
+  await choose(app, "backup.json", backup);
+  await app.tap("Import");
+  await expect(app.text("Imported 1 client and 1 shoot")).toBeVisible();
+  await expect(app.button("Undo")).toHaveCount(0);
+  await app.open();
+  await expect(app.group("Planned earnings")).toContainText("£800");
+});
+
+test("spreadsheets and calendars are exported", async ({ app }) => {
+  await app.open("/export", [mara, booked]);
+  expect(await app.download("Shoots")).toContain("2027-06-12,10:00,11:00,Mara Lind");
+  expect(await app.download("All shoots")).toContain("SUMMARY:Portrait: Mara Lind");
+});
+
+test("a deleted client is restored with their shoots, and a month on Today offers a backup", async ({
+  app,
+  page,
+}) => {
+  await app.open(`/clients/${mara.id}`, [mara, booked]);
+  await app.tap("Delete client");
+  await app.tap("Delete shoots too");
+  await expect(app.text("No shoots today")).toBeVisible();
+  await expect(app.button("Export backup")).toHaveCount(0);
+  await app.open("/settings/recently-deleted");
+  await app.tap("Restore");
+  await app.tap("Back");
+  await expect(app.group("Planned earnings")).toContainText("£800");
+
+  await page.clock.setSystemTime("2027-07-13T10:00:00Z");
+  await app.open();
+  await app.download("Export backup");
+  await expect(app.button("Export backup")).toHaveCount(0);
+});

@@ -1,0 +1,75 @@
+import { useState } from "react";
+
+import { type Edit, Refusal } from "@/domain/edits";
+import { planRestore, type RestorePlan } from "@/domain/importing/restore";
+import { openSource, type Source } from "@/domain/importing/source";
+import { chooseFile } from "@/services/files/chooseFile";
+import { whyNotSaved } from "@/store/perform";
+import { planner } from "@/store/planner";
+import type { OnProgress } from "@/store/writing";
+
+export type ListSource = Exclude<Source, { format: "backup" }>;
+
+export interface Imported {
+  what: string;
+  undo?: Edit;
+}
+
+type Stage =
+  | { is: "choosing" | "reading" }
+  | { is: "previewing"; name: string; source: ListSource }
+  | { is: "previewingBackup"; name: string; plan: RestorePlan }
+  | ({ is: "done" } & Imported);
+
+export interface Import {
+  stage: Stage;
+  problem: string | undefined;
+  /** From 0 to 1 while the records are being stored. */
+  progress: number | undefined;
+  choose(): Promise<void>;
+  store(work: (onProgress: OnProgress) => Promise<Imported>): Promise<void>;
+  startAgain(): void;
+}
+
+export function useImport(): Import {
+  const [stage, setStage] = useState<Stage>({ is: "choosing" });
+  const [problem, setProblem] = useState<string>();
+  const [progress, setProgress] = useState<number>();
+  const startAgain = (): void => setStage({ is: "choosing" });
+
+  async function chooseAndRead(): Promise<void> {
+    const file = await chooseFile();
+    if (!file) return;
+    setProblem(undefined);
+    setStage({ is: "reading" });
+    const source = await openSource(file, planner.state.getState().studio);
+    if (source.format !== "backup") setStage({ is: "previewing", name: file.name, source });
+    else
+      setStage({
+        is: "previewingBackup",
+        name: file.name,
+        plan: planRestore(source.records, await planner.everything()),
+      });
+  }
+
+  return {
+    stage,
+    problem,
+    progress,
+    startAgain,
+    choose: () =>
+      chooseAndRead().catch((error: unknown) => {
+        startAgain();
+        setProblem(error instanceof Refusal ? error.message : "This file could not be read.");
+      }),
+    async store(work) {
+      setProblem(undefined);
+      setProgress(0);
+      await work(setProgress).then(
+        (imported) => setStage({ is: "done", ...imported }),
+        (error: unknown) => setProblem(whyNotSaved(error)),
+      );
+      setProgress(undefined);
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+
+import { IconRow } from "@/components/IconRow";
+import { ScrollPage } from "@/components/page/ScrollPage";
+import { TopBar } from "@/components/page/TopBar";
+import { RowSection } from "@/components/Section";
+import { Caption } from "@/components/Txt";
+import { useFormats } from "@/hooks/useFormats";
+import { exportCalendar, exportSpreadsheet } from "@/store/exportActions";
+
+export function ExportScreen(): ReactElement {
+  const formats = useFormats();
+  return (
+    <ScrollPage header={<TopBar title="Export" />}>
+      <RowSection title="For a spreadsheet">
+        <IconRow
+          icon="people"
+          title="Clients"
+          value="CSV"
+          onPress={() => exportSpreadsheet("clients", formats)}
+        />
+        <IconRow
+          icon="camera"
+          title="Shoots"
+          value="CSV"
+          onPress={() => exportSpreadsheet("shoots", formats)}
+        />
+        <IconRow
+          icon="wallet"
+          title="Payments"
+          value="CSV"
+          onPress={() => exportSpreadsheet("payments", formats)}
+        />
+      </RowSection>
+      <RowSection title="For a calendar">
+        <IconRow icon="calendar" title="All shoots" value="ICS" onPress={exportCalendar} />
+      </RowSection>
+      <Caption>These are for other apps. Only a backup holds everything.</Caption>
+    </ScrollPage>
+  );
+}

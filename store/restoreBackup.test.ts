@@ -1,0 +1,87 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import fc from "fast-check";
+
+import { sampleStudio } from "@/dev/sampleStudio";
+import { anyStudio } from "@/dev/testing/arbitraries";
+import { deviceWith } from "@/dev/testing/device";
+import { fileOf } from "@/dev/testing/importing";
+import { client, NOW, record, SEEDED, shoot, TODAY } from "@/dev/testing/records";
+import { deleteClient } from "@/domain/clients/clientEdits";
+import { remove, update } from "@/domain/edits";
+import { planRestore } from "@/domain/importing/restore";
+import { openSource } from "@/domain/importing/source";
+import { writeBackup } from "@/domain/transfer/backup";
+import { recentlyDeleted, restoreDeleted } from "@/domain/trash";
+
+import { restoreBackup } from "./restoreBackup";
+
+const names = (device) =>
+  device
+    .studio()
+    .client.rows()
+    .map(({ name }) => name)
+    .sort();
+
+test("export, delete all and restore gives back the same records", async () => {
+  const unknown = fc
+    .tuple(fc.string({ unit: "binary" }), fc.jsonValue())
+    .map(([text, more]) => record("drone", { text, more }));
+  await fc.assert(
+    fc.asyncProperty(anyStudio, unknown, async (records, other) => {
+      const device = await deviceWith([...sampleStudio(TODAY), ...records, other]);
+      const before = await device.everything();
+      const file = fileOf(writeBackup(before, NOW));
+      await device.write((writing) => writing.clear());
+      const plan = planRestore((await openSource(file)).records, await device.everything());
+      await restoreBackup(device, plan.arriving, []);
+      assert.deepEqual(await device.everything(), before);
+    }),
+    { ...SEEDED, numRuns: 40 },
+  );
+});
+
+test("what was deleted or changed since a backup returns only when asked for", async () => {
+  const [gone, renamed, same] = ["Gone", "Old name", "Same"].map((name) => client(name));
+  const device = await deviceWith([gone, renamed, same]);
+  await device.apply(() => [remove(gone), update(renamed, { name: "New name" })]);
+  const plan = planRestore(
+    [gone, renamed, same, client("Added"), { id: 5 }],
+    await device.everything(),
+  );
+  assert.deepEqual(
+    [plan.added.length, plan.same, plan.outdated.length, plan.leftOut.length],
+    [1, 1, 2, 1],
+  );
+  await restoreBackup(device, plan.arriving, []);
+  assert.deepEqual(names(device), ["Added", "New name", "Same"]);
+  await restoreBackup(device, plan.arriving, plan.outdated);
+  assert.deepEqual(names(device), ["Added", "Gone", "Old name", "Same"]);
+});
+
+test("a restore that fails part-way stores nothing", async () => {
+  const device = await deviceWith();
+  const many = Array.from({ length: 1500 }, () => client("Many"));
+  await assert.rejects(restoreBackup(device, many, [], (share) => assert.equal(share, 0)));
+  assert.deepEqual([await device.everything(), names(device)], [[], []]);
+});
+
+test("a restored client brings back the shoots deleted with them, and no other", async () => {
+  const mara = client("Mara Lind");
+  const [earlier, along] = [shoot(mara), shoot(mara)];
+  const device = await deviceWith([mara, { ...earlier, deleted: true }, along]);
+  await device.apply(deleteClient(mara, { withShoots: true }));
+  assert.deepEqual(
+    recentlyDeleted(device.studio()).map(({ id }) => id),
+    [mara.id, earlier.id],
+  );
+  await device.apply(restoreDeleted(mara));
+  assert.deepEqual(
+    device
+      .studio()
+      .shoot.rows()
+      .map(({ id }) => id),
+    [along.id],
+  );
+});
