@@ -14,6 +14,8 @@ import { createStandIn, TEST_LOGIN } from "./standIn/standIn";
 const APP_PORT = "8081";
 const port = Number(process.env.PORT ?? 8082);
 
+const staysLocal = ["127.0.0.1", "localhost"].includes(process.env.HOST ?? "");
+
 async function main(): Promise<void> {
   const log = pino({ level: "warn" });
   const databaseUrl = process.env.DATABASE_URL;
@@ -41,7 +43,13 @@ async function main(): Promise<void> {
 
   const bundler = spawn(
     process.execPath,
-    [join(__dirname, "expo.cjs"), "start", "--port", APP_PORT],
+    [
+      join(__dirname, "expo.cjs"),
+      "start",
+      "--port",
+      APP_PORT,
+      ...(staysLocal ? ["--localhost"] : []),
+    ],
     {
       stdio: "inherit",
       env: { EXPO_PUBLIC_API_URL: serverUrl, ...process.env },

@@ -13,6 +13,8 @@ const hundredths = fc.integer({ min: 0, max: 1_000_000_000 });
 
 for (const [typed, expected] of Object.entries({
   "249,50": 249.5,
+  "２４９．５": 249.5,
+  "٢٤٩٫٥": 249.5,
   "1 200": 1200,
   "1,200.50": 1200.5,
   "1.200,50": 1200.5,

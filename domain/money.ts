@@ -1,3 +1,5 @@
+import { withPlainDigits } from "@/utils/text";
+
 /** Money as records hold it: a decimal with at most two places. Never do sums on it. */
 export type Amount = number;
 
@@ -49,7 +51,7 @@ function isCurrency(text: string, ownSymbol: string): boolean {
  * mark before three digits groups thousands, and the locale is never needed.
  */
 export function readMoney(typed: string, ownSymbol = ""): Hundredths | null {
-  const text = typed
+  const text = withPlainDigits(typed)
     .trim()
     .replace(/\s/g, " ")
     .replace(/[.,:][-–]$/, "");

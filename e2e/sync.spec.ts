@@ -127,3 +127,16 @@ test("a lost phone is signed out, and deleting the account signs out every tab",
   await kept.goTo("Workspace");
   await expect(kept.button("Places to scout")).toBeVisible();
 });
+
+test("two tabs take turns to sync", async ({ standIn }) => {
+  const first = await standIn.device();
+  const second = new App(await first.page.context().newPage());
+  await Promise.all([second.page.waitForResponse("**/sync"), second.open("/settings")]);
+  await standIn.flip({ delay: 1500 });
+  const events = [];
+  for (const event of ["request", "response"]) {
+    first.page.context().on(event, (call) => call.url().endsWith("/sync") && events.push(event));
+  }
+  await Promise.all([first.tap("Sync now"), second.tap("Sync now")]);
+  await expect.poll(() => events).toEqual(["request", "response", "request", "response"]);
+});

@@ -114,6 +114,16 @@ onBothStores((server) => {
     assert.ok(pages.every((page) => page.length <= 1000 && JSON.stringify(page).length < 530_000));
   });
 
+  test("a slow link can ask for smaller pages, and many winners wait for their page", async () => {
+    const [phone, tablet] = await twoDevices();
+    const winners = notes(200, { updatedAt: NOW, body: "x".repeat(10_000) });
+    await server.sync(phone, null, winners);
+    const changes = winners.map(({ id }) => note({ id }));
+    const reply = await server.call("/sync", { since: null, pageBytes: 1000, changes }, tablet);
+    assert.deepEqual([reply.changes.length, reply.overruled.length], [12, 200]);
+    assert.equal((await server.pages(tablet, reply.serverTime)).flat().length, 188);
+  });
+
   test("one account can't read or change another's records, even with the same ids", async () => {
     const [[mine], [theirs]] = [await twoDevices(), await twoDevices()];
     const own = note();

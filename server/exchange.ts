@@ -1,4 +1,4 @@
-import { PAGE_BYTES, SYNC_LIMITS, type SyncReply } from "@/domain/sync/protocol";
+import { SYNC_LIMITS, type SyncReply } from "@/domain/sync/protocol";
 import { DAY_IN_MS } from "@/domain/time";
 
 import { notSignedIn } from "./httpError";
@@ -6,8 +6,6 @@ import { BATCH, push, type Pushed } from "./push";
 import type { Page, Session, Store } from "./store";
 import { readSyncRequest, type Serialised } from "./syncRequest";
 
-/** With the batch that it ends on, a page is within the protocol's limits. */
-const PAGE = { records: SYNC_LIMITS.records - BATCH.count + 1, bytes: PAGE_BYTES - BATCH.size };
 const EMPTY_PAGE: Page = { bodies: "", stoppedAt: null };
 
 const iso = (time: number): string => new Date(time).toISOString();
@@ -37,32 +35,41 @@ export async function exchange(
   request: unknown,
   now: number,
 ): Promise<string> {
-  const { since, seen, accepted, rejected } = readSyncRequest(request, now);
+  const { since, seen, pageBytes, accepted, rejected } = readSyncRequest(request, now);
   const pushed = await pushIfAny(store, session, accepted, now);
   const { headBefore, head, corrections } = pushed;
-  const common = { now: iso(now), rejected: [...rejected, ...pushed.rejected] };
+  const common = {
+    now: iso(now),
+    rejected: [...rejected, ...pushed.rejected],
+    overruled: corrections.map(({ id }) => id),
+  };
 
   // The device knows of more than this server told it, so the server was restored from a backup.
   // The mark stays where it is, since this reply may be lost.
   if (Math.max(since, seen) > Math.max(session.mark, 0) || pushed.everyoneStartsOver) {
-    return replyText(
-      { ...common, serverTime: iso(0), reset: true, more: true },
-      corrections.map(({ body }) => body),
-    );
+    return replyText({ ...common, serverTime: iso(0), reset: true, more: true }, []);
   }
 
-  // The page stops short of what was just pushed, which the device has.
+  // The page stops short of what was just pushed, and leaves room for the batch that it ends on.
+  const page = {
+    after: since,
+    upTo: headBefore,
+    records: SYNC_LIMITS.records - BATCH.count + 1,
+    bytes: Math.max(pageBytes - BATCH.size, 1),
+  };
   const [{ bodies, stoppedAt }] = await Promise.all([
-    since < headBefore
-      ? store.readPage(session.accountId, { after: since, upTo: headBefore, ...PAGE })
-      : EMPTY_PAGE,
+    since < headBefore ? store.readPage(session.accountId, page) : EMPTY_PAGE,
     (head > session.mark || now - session.usedAt > DAY_IN_MS) && store.noteUse(session, head, now),
   ]);
-  const notInPage = corrections.filter(
-    ({ stamp }) => stamp <= since || stamp > (stoppedAt ?? headBefore),
+
+  const more = stoppedAt !== null;
+  const canWait =
+    more && corrections.reduce((size, { body }) => size + body.length, 0) > BATCH.size;
+  const due = corrections.filter(
+    ({ stamp }) => stamp <= since || (stamp > (stoppedAt ?? headBefore) && !canWait),
   );
-  return replyText(
-    { ...common, serverTime: iso(stoppedAt ?? head), head: iso(head), more: stoppedAt !== null },
-    [bodies, ...notInPage.map(({ body }) => body)],
-  );
+  return replyText({ ...common, serverTime: iso(stoppedAt ?? head), head: iso(head), more }, [
+    bodies,
+    ...due.map(({ body }) => body),
+  ]);
 }

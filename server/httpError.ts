@@ -8,4 +8,4 @@ export class HttpError extends Error {
   }
 }
 
-export const notSignedIn = (): HttpError => new HttpError(401, "Sign in to sync.");
+export const notSignedIn = (): HttpError => new HttpError(401, "This device is not signed in.");

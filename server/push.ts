@@ -15,7 +15,7 @@ export interface Pushed {
   headBefore: number;
   head: number;
   /** What the server holds where that is not what the device sent. */
-  corrections: { body: string; stamp: number }[];
+  corrections: { id: string; body: string; stamp: number }[];
   rejected: Rejection[];
   everyoneStartsOver: boolean;
 }
@@ -74,6 +74,7 @@ export async function push(ledger: Ledger, arriving: Serialised[], now: number):
   const headBefore = ledger.head;
   const head = await append(ledger, changed.values(), now);
   const corrections = Array.from(differing, ([id, body]) => ({
+    id,
     body,
     stamp: changed.has(id) ? head : (held.get(id)?.stamp ?? head),
   }));

@@ -69,11 +69,22 @@ onBothStores((server) => {
     assert.equal((await request(email)).status, 204);
   });
 
+  test("while mail is down, asking again costs neither the live code nor the address's turns", async (context) => {
+    const email = await addressWithCode();
+    context.mock.method(server.mailer, "sendCode", () => Promise.reject(new Error("Down")), {
+      times: 10,
+    });
+    for (let tries = 0; tries < 10; tries++) assert.equal((await request(email)).status, 503);
+    assert.equal((await verify(email.replace("@e", "@ｅ"), server.codes.get(email))).status, 200);
+    assert.equal((await request(email)).status, 204);
+  });
+
   test("one address means one recipient", async () => {
     for (const email of [
       "a@example.com, b@example.com",
       "a@example.com\nBcc: b@example.com",
       "A <a@example.com>",
+      "a..b@example.com",
       "a\0@example.com",
       ["a@example.com"],
       null,

@@ -1,4 +1,5 @@
 import { createHash, createHmac, randomBytes, randomInt, timingSafeEqual } from "node:crypto";
+import { domainToASCII } from "node:url";
 
 import { NOT_AN_ADDRESS, readEmail } from "@/domain/sync/email";
 import { DAY_IN_MS, HOUR_IN_MS } from "@/domain/time";
@@ -35,9 +36,10 @@ export interface SignIn {
 const hashToken = (token: string): string => createHash("sha256").update(token).digest("hex");
 
 function addressIn(value: unknown): string {
-  const email = readEmail(value);
-  if (!email) throw new HttpError(400, NOT_AN_ADDRESS);
-  return email;
+  const [mailbox, domain = ""] = readEmail(value)?.split("@") ?? [];
+  // Spellings of a domain that reach the same inbox are one address.
+  if (!domainToASCII(domain)) throw new HttpError(400, NOT_AN_ADDRESS);
+  return `${mailbox}@${domainToASCII(domain)}`;
 }
 
 export function createSignIn({ store, mailer, clock, secret }: SignInParts): SignIn {
@@ -57,8 +59,12 @@ export function createSignIn({ store, mailer, clock, secret }: SignInParts): Sig
       await countAgainst("caller", caller);
       await countAgainst("address", email);
       const code = String(randomInt(1_000_000)).padStart(6, "0");
+      // A mail that fails costs the address neither its live code nor one of its turns.
+      await mailer.sendCode(email, code).catch(async (error: unknown) => {
+        await store.uncount(sign("address", email));
+        throw error;
+      });
       await store.saveCode(email, sign(email, code), clock() + CODE_MINUTES * 60_000);
-      await mailer.sendCode(email, code);
     },
 
     async verify(typedEmail, code) {

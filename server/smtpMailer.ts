@@ -1,5 +1,6 @@
 import { createTransport } from "nodemailer";
 
+import { HttpError } from "./httpError";
 import { CODE_MINUTES } from "./signIn";
 import type { Mailer } from "./store";
 
@@ -15,14 +16,21 @@ export function createSmtpMailer(url: string, from: string): Mailer {
   });
   return {
     async sendCode(address, code) {
-      await transport.sendMail({
-        from,
-        to: { name: "", address },
-        subject: "Your Shutterday code",
-        text:
-          `Your Shutterday code is ${code}\n\n` +
-          `It works once, within ${CODE_MINUTES} minutes.\nIf you did not ask for it, you can ignore this message.\n`,
-      });
+      await transport
+        .sendMail({
+          from,
+          to: { name: "", address },
+          subject: "Your Shutterday code",
+          text:
+            `Your Shutterday code is ${code}\n\n` +
+            `It works once, within ${CODE_MINUTES} minutes.\nIf you did not ask for it, you can ignore this message.\n`,
+        })
+        .catch((error: { command?: string; responseCode?: number }) => {
+          const unknownRecipient = error.command === "RCPT TO" && (error.responseCode ?? 0) >= 500;
+          throw unknownRecipient
+            ? new HttpError(400, "Mail can't be sent to that address.")
+            : error;
+        });
     },
   };
 }

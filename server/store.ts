@@ -49,6 +49,7 @@ export interface Ledger {
 export interface SignInStore {
   /** Counts one more under a key and gives the count. A new count runs until `endsAt`. */
   count(key: string, now: number, endsAt: number): Promise<number>;
+  uncount(key: string): Promise<void>;
   saveCode(email: string, codeHash: string, expiresAt: number): Promise<void>;
   /** Spends a try on the address's live code, and gives its hash if a try was left. */
   takeTry(email: string, now: number, mostTries: number): Promise<string | undefined>;

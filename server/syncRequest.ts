@@ -1,6 +1,6 @@
 import type { Envelope } from "@/domain/records";
 import { isInstant } from "@/domain/recordShapes";
-import { envelopeProblem, type Rejection, SYNC_LIMITS } from "@/domain/sync/protocol";
+import { envelopeProblem, PAGE_BYTES, type Rejection, SYNC_LIMITS } from "@/domain/sync/protocol";
 import { isFromTheFuture } from "@/domain/sync/stamps";
 import { isObject } from "@/utils/json";
 
@@ -17,6 +17,7 @@ export interface Serialised {
 export interface SyncRequest {
   since: number;
   seen: number;
+  pageBytes: number;
   accepted: Serialised[];
   rejected: Rejection[];
 }
@@ -57,6 +58,10 @@ export function readSyncRequest(body: unknown, now: number): SyncRequest {
   const request: SyncRequest = {
     since: timeIn(body.since, "since"),
     seen: timeIn(body.seen, "seen"),
+    pageBytes:
+      typeof body.pageBytes === "number"
+        ? Math.min(Math.floor(body.pageBytes), PAGE_BYTES)
+        : PAGE_BYTES,
     accepted: [],
     rejected: [],
   };

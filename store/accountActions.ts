@@ -9,8 +9,9 @@ import { orToast, showToast } from "./toasts";
 /** A sentence on what exists only on this device, if it has ever been signed in. */
 export async function unsyncedWarning(): Promise<string> {
   await sync.refresh();
-  const { email, waiting } = sync.state.getState();
+  const { email, signedIn, waiting } = sync.state.getState();
   if (!email) return "";
+  if (!signedIn) return " This device is signed out, so it may hold the only copy.";
   return waiting > 0
     ? ` ${counted(waiting, "change is", "changes are")} not yet synced.`
     : " Every change has been synced.";

@@ -8,7 +8,7 @@ export async function askAndEraseDevice(): Promise<void> {
   const unsynced = await unsyncedWarning();
   const answer = await ask({
     title: "Delete all local data?",
-    message: `Every client, shoot, payment, checklist, note and setting is removed from this device. This can't be undone.${unsynced && `${unsynced} You are signed out, and your other devices keep their data.`}`,
+    message: `Every client, shoot, payment, checklist, note and setting is removed from this device. This can't be undone.${unsynced && `${unsynced} Sync ends here, and your other devices keep their data.`}`,
     answers: [{ label: "Export backup first" }, { label: "Delete everything", destroys: true }],
   });
   if (answer === "Export backup first") return exportBackup();

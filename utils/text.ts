@@ -32,6 +32,13 @@ export function sortKey(text: string): string {
   return fold(text.trim()).replace(/\d+/g, (digits) => digits.padStart(12, "0"));
 }
 
+/** Arabic, Persian and Japanese keypads have digits of their own. Each set starts at a multiple of 16. */
+export function withPlainDigits(text: string): string {
+  return text
+    .replace(/[٠-٩۰-۹０-９]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/(?<=\d)[٫．](?=\d)/g, ".");
+}
+
 export function searchWords(query: string): string[] {
   return fold(query).split(/\s+/).filter(Boolean);
 }

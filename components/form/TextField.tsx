@@ -11,6 +11,8 @@ import { boxStyle, type FieldProps, Labelled } from "./Labelled";
 export interface TextFieldProps<Form extends FieldValues> extends FieldProps<Form>, BareInputProps {
   before?: ReactNode;
   after?: ReactNode;
+  /** A problem that the form's own rules can't know of. */
+  problem?: string;
 }
 
 export function TextField<Form extends FieldValues>({
@@ -20,19 +22,21 @@ export function TextField<Form extends FieldValues>({
   width,
   before,
   after,
+  problem,
   ...input
 }: TextFieldProps<Form>): ReactElement {
   const palette = usePalette();
   const { field, fieldState } = useController({ control, name });
+  const invalid = fieldState.invalid || Boolean(problem);
   const [focused, setFocused] = useState(false);
   return (
-    <Labelled label={label} width={width} problem={fieldState.error?.message}>
-      <View style={boxStyle(palette, { invalid: fieldState.invalid, focused })}>
+    <Labelled label={label} width={width} problem={fieldState.error?.message ?? problem}>
+      <View style={boxStyle(palette, { invalid, focused })}>
         {before}
         <BareInput
           {...input}
           label={label}
-          aria-invalid={fieldState.invalid}
+          aria-invalid={invalid}
           value={field.value}
           onChangeText={(text) => {
             field.onChange(text);

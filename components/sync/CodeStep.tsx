@@ -8,7 +8,6 @@ import { whyNotSaved } from "@/store/perform";
 import { account } from "@/store/planner";
 import { showToast } from "@/store/toasts";
 
-import { Problem } from "../form/Problem";
 import { TextField } from "../form/TextField";
 import { LinkButton } from "../LinkButton";
 import { Pill } from "../Pill";
@@ -54,8 +53,8 @@ export function CodeStep({ email, onOtherAddress, onDone }: CodeStepProps): Reac
         autoComplete="one-time-code"
         autoFocus
         onSubmitEditing={save}
+        problem={failure}
       />
-      <Problem message={failure} />
       <Pill main label={busy ? "Signing in…" : "Sign in"} onPress={save} />
       <Inline wrap apart>
         <LinkButton label="Resend code" onPress={resend} />

@@ -6,7 +6,6 @@ import { NOT_AN_ADDRESS, readEmail } from "@/domain/sync/email";
 import { useEditor } from "@/hooks/useEditor";
 import { account } from "@/store/planner";
 
-import { Problem } from "../form/Problem";
 import { TextField } from "../form/TextField";
 import { Pill } from "../Pill";
 import { Txt } from "../Txt";
@@ -42,8 +41,8 @@ export function EmailStep({ suggested, onSent }: EmailStepProps): ReactElement {
         autoFocus
         enterKeyHint="send"
         onSubmitEditing={save}
+        problem={failure}
       />
-      <Problem message={failure} />
       <Pill main label={busy ? "Sending…" : "Send code"} onPress={save} />
     </>
   );

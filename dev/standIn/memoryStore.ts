@@ -41,6 +41,10 @@ function signInStore({ accounts, sessions, codes, counters }: Tables): SignInSto
       counters.set(key, counter);
       return ++counter.count;
     },
+    async uncount(key) {
+      const counter = counters.get(key);
+      if (counter) counter.count--;
+    },
     saveCode: async (email, codeHash, expiresAt) =>
       void codes.set(email, { codeHash, expiresAt, tries: 0 }),
     async takeTry(email, now, mostTries) {

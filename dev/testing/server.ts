@@ -26,11 +26,11 @@ export function onBothStores(defineTests) {
         server.store = database
           ? await openPostgresStore(database.url, "server/migrations", log)
           : createMemoryStore();
-        const mailer = { sendCode: async (email, code) => server.codes.set(email, code) };
+        server.mailer = { sendCode: async (email, code) => server.codes.set(email, code) };
         listener = await listen(
           createApp({
             store: server.store,
-            mailer,
+            mailer: server.mailer,
             clock: () => server.time,
             secret: "secret",
             log,

@@ -56,7 +56,14 @@ function readCard(block: string, place: string): Found {
   const { text, incomplete } = asVersion3(block);
   const card = new ICAL.Component(ICAL.parse(text));
   const partsOf = (property: ICAL.Property | null): string[] =>
-    [property?.getFirstValue() ?? []].flat().map((part) => [part].flat().join(" ").trim());
+    // An unescaped comma, which vCard 2.1 allows, makes the parser see several values.
+    [
+      property?.isMultiValue && !property.isStructuredValue
+        ? property.getValues().join(",")
+        : (property?.getFirstValue() ?? []),
+    ]
+      .flat()
+      .map((part) => [part].flat().join(" ").trim());
   const all = (name: string): string[] =>
     card.getAllProperties(name).map((property) => partsOf(property).filter(Boolean).join(", "));
 

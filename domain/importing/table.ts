@@ -1,7 +1,7 @@
 import { parse } from "papaparse";
 
 import { sortedBy } from "@/utils/collections";
-import { withCommas } from "@/utils/text";
+import { withCommas, withPlainDigits } from "@/utils/text";
 
 import { Refusal } from "../edits";
 import { withoutTextMark } from "../transfer/spreadsheetText";
@@ -72,7 +72,9 @@ export function readTable(text: string): Table {
       }
       if (data.slice(MOST_COLUMNS).some(isFilled))
         throw new Refusal(`A table can have at most ${MOST_COLUMNS} columns.`);
-      const cells = data.slice(0, MOST_COLUMNS).map((cell) => withoutTextMark(cell.trim()));
+      const cells = data
+        .slice(0, MOST_COLUMNS)
+        .map((cell) => withoutTextMark(withPlainDigits(cell).trim()));
       if (known > 0 && number <= position + 1) header = cells;
       else if (cells.some(isFilled) && !cells.every((cell, at) => cell === header[at]))
         rows.push({ number, cells });

@@ -19,6 +19,11 @@ export interface Position {
   seen?: Stamp;
 }
 
+export interface Pull extends Position {
+  /** Asks for smaller pages than usual. */
+  pageBytes?: number;
+}
+
 export interface Rejection {
   id: string | null;
   reason: string;
@@ -35,6 +40,8 @@ export interface SyncReply {
   more?: boolean;
   reset?: boolean;
   rejected?: Rejection[];
+  /** The pushes that did not stand as sent. What did is in this page or, if it is much, a later one. */
+  overruled?: string[];
 }
 
 const replyShape = shaped<SyncReply>({
@@ -44,6 +51,7 @@ const replyShape = shaped<SyncReply>({
   head: optional(isInstant),
   more: optional(isFlag),
   reset: optional(isFlag),
+  overruled: optional(listOf(isText)),
   rejected: optional(listOf(shaped<Rejection>({ id: optional(isText), reason: isText }))),
 });
 

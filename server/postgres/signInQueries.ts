@@ -17,6 +17,10 @@ export function signInQueries(query: Query): SignInStore {
       return counter?.count ?? Infinity;
     },
 
+    async uncount(key) {
+      await query("UPDATE counters SET count = count - 1 WHERE key = $1", key);
+    },
+
     async saveCode(email, codeHash, expiresAt) {
       await query(
         `INSERT INTO codes (email, code_hash, expires_at) VALUES ($1, $2, $3)

@@ -1,7 +1,7 @@
 import { type AxiosRequestConfig, create as createClient, isAxiosError } from "axios";
 
 import { Refusal } from "@/domain/edits";
-import { isSyncReply, type Position, type SyncReply } from "@/domain/sync/protocol";
+import { isSyncReply, type Pull, type SyncReply } from "@/domain/sync/protocol";
 import { isObject } from "@/utils/json";
 
 const TIMEOUT = 10_000;
@@ -11,7 +11,7 @@ export interface SyncApi {
   requestCode(email: string): Promise<void>;
   verify(email: string, code: string): Promise<string>;
   /** `bodies` are records as JSON. */
-  sync(token: string, position: Position, bodies: string[]): Promise<SyncReply>;
+  sync(token: string, position: Pull, bodies: string[]): Promise<SyncReply>;
   signOut(token: string, others: boolean): Promise<void>;
   deleteAccount(token: string): Promise<void>;
 }
@@ -25,16 +25,20 @@ export class ServerFailure extends Refusal {
   }
 }
 
+export const failedAs = (reason: ServerFailure["reason"], error: unknown): boolean =>
+  error instanceof ServerFailure && error.reason === reason;
+
 const foreignReply = (): ServerFailure =>
   new ServerFailure(
     "foreign",
     "The answer did not come from the sync server. This Wi-Fi may need a login.",
   );
 
-function failureFrom(error: unknown): unknown {
+function failureFrom(error: unknown, waited: number): unknown {
   if (!isAxiosError(error)) return error;
-  const { response, code } = error;
-  if (code === "ETIMEDOUT")
+  const { response } = error;
+  // By the time, since Android reports a timeout as it does any other network error.
+  if (!response && waited > TIMEOUT * 0.9)
     return new ServerFailure("slow", "The sync server took too long to answer.");
   if (!response) return new ServerFailure("unreachable", "The sync server can't be reached.");
   const said: unknown = response.data?.error;
@@ -46,8 +50,8 @@ function failureFrom(error: unknown): unknown {
 }
 
 /** Stored bodies go out as they are, without being parsed. */
-export function syncRequestText({ since, seen }: Position, bodies: string[]): string {
-  return `${JSON.stringify({ since, seen }).slice(0, -1)},"changes":[${bodies.join(",")}]}`;
+export function syncRequestText({ since, seen, pageBytes }: Pull, bodies: string[]): string {
+  return `${JSON.stringify({ since, seen, pageBytes }).slice(0, -1)},"changes":[${bodies.join(",")}]}`;
 }
 
 export function createSyncApi(baseURL: string | undefined): SyncApi {
@@ -57,7 +61,6 @@ export function createSyncApi(baseURL: string | undefined): SyncApi {
     headers: { "Content-Type": "application/json" },
     // Otherwise axios would parse the text again, only to check it.
     transformRequest: [],
-    transitional: { clarifyTimeoutError: true },
   });
 
   async function call(
@@ -66,10 +69,11 @@ export function createSyncApi(baseURL: string | undefined): SyncApi {
     request: AxiosRequestConfig,
   ): Promise<{ status: number; data: unknown }> {
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const started = performance.now();
     try {
       return await client.request({ url, method: "post", headers, ...request });
     } catch (error) {
-      throw failureFrom(error);
+      throw failureFrom(error, performance.now() - started);
     }
   }
 

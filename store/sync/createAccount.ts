@@ -33,10 +33,14 @@ export function createAccount(
   const currentToken = async (): Promise<string | undefined> =>
     tokenFor(secrets, await storage.transact(readLink));
 
-  async function neededToken(): Promise<string> {
-    const token = await currentToken();
-    if (!token) throw new Refusal("Sign in first.");
-    return token;
+  async function withToken(call: (token: string) => Promise<void>): Promise<void> {
+    const link = await storage.transact(readLink);
+    const token = await tokenFor(secrets, link);
+    if (!link || !token) throw new Refusal("Sign in first.");
+    await call(token).catch(async (error: unknown) => {
+      await sync.signOutIfRefused(link, error);
+      throw error;
+    });
   }
 
   // Not awaited: with no signal the token is merely forgotten, and lapses on the server.
@@ -84,9 +88,9 @@ export function createAccount(
       return true;
     },
     signOut,
-    signOutOthers: async () => api.signOut(await neededToken(), true),
+    signOutOthers: () => withToken((token) => api.signOut(token, true)),
     async deleteAccount() {
-      await api.deleteAccount(await neededToken());
+      await withToken(api.deleteAccount);
       await dropToken(secrets);
       await signOut();
       // This device now holds what may be the only copy.

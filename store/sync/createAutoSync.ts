@@ -43,7 +43,7 @@ export function createAutoSync(planner: Planner, sync: Sync, tell: Tell): AutoSy
     if (!planner.flags.state.getState().syncEnabled) return purgeIfDue();
     try {
       const refusals = await sync.run();
-      if (!refusals) return;
+      if (!refusals) return await purgeIfDue();
       // Only now: the clock is known, and no newer edit is waiting to revive what would go.
       await purgeIfDue();
       if (refusals.length > 0)

@@ -211,6 +211,15 @@ test("a record that the server refuses keeps waiting and holds up no other", asy
   assert.deepEqual([phone.status.waiting, titles(tablet)], [1, "First,Small"]);
 });
 
+test("a garbled row holds up no other", async () => {
+  const garbled = { id: "garbled", body: '{"kind":"sho', changed: true, ownEdit: null };
+  await phone.services.storage.transact((transaction) => transaction.write([garbled]));
+  await phone.start();
+  await write(phone, "note", "Second");
+  await syncInTurn(phone, tablet);
+  assert.equal(titles(tablet), "Second");
+});
+
 test("edits sync shortly after; offline that is one toast, while Sync now always answers", async (context) => {
   context.mock.timers.enable({ apis: ["setTimeout"] });
   const told = [];

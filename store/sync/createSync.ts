@@ -4,13 +4,13 @@ import { PAGE_BYTES, type Position, type SyncReply } from "@/domain/sync/protoco
 import type { EarlierVersion } from "@/domain/sync/versions";
 import type { Row } from "@/services/storage/recordStorage";
 import type { SmallStorage } from "@/services/storage/smallStorage";
-import { ServerFailure, type SyncApi } from "@/services/sync/syncApi";
+import { failedAs, ServerFailure, type SyncApi } from "@/services/sync/syncApi";
 import type { Queue } from "@/utils/queue";
 
 import type { Planner, PlannerServices } from "../createPlanner";
 import { readVersions } from "./keptVersions";
 import { dropToken, type Link, readLink, tokenFor } from "./link";
-import { outboxOf } from "./outbox";
+import { outboxOf, unflagGarbled } from "./outbox";
 import { positionAfter, storeReply } from "./storeReply";
 
 /** Enough for a reset and a restamp. Someone who edits all the while gets the next sync. */
@@ -39,6 +39,8 @@ export interface Sync {
   state: StoreApi<SyncState>;
   /** Rereads the state from the device. */
   refresh(): Promise<void>;
+  /** Drops this link's token if the error says that the server no longer knows it. */
+  signOutIfRefused(link: Link, error: unknown): Promise<void>;
   /** Resolves with the server's reason for each record that it refused, or null if sync is off. */
   run(): Promise<string[] | null>;
 }
@@ -75,21 +77,23 @@ export function createSync(
   const showVersions = async (): Promise<void> =>
     state.setState({ versions: await storage.transact(readVersions) });
 
+  async function signOutIfRefused(link: Link, error: unknown): Promise<void> {
+    if (!failedAs("unauthorised", error) || !(await tokenFor(secrets, link))) return;
+    await dropToken(secrets);
+    state.setState({ signedIn: false });
+  }
+
   async function send({ link, token }: Round, position: Position, rows: Row[]): Promise<SyncReply> {
     try {
       return await api.sync(
         token,
-        position,
+        pageSize < PAGE_BYTES ? { ...position, pageBytes: pageSize } : position,
         rows.map(({ body }) => body),
       );
     } catch (error) {
-      const reason = error instanceof ServerFailure && error.reason;
       // So that even the slowest link gets somewhere at the next try.
-      if (reason === "slow") pageSize = Math.max(pageSize / 4, SMALLEST_PAGE);
-      if (reason === "unauthorised" && (await tokenFor(secrets, link))) {
-        await dropToken(secrets);
-        state.setState({ signedIn: false });
-      }
+      if (failedAs("slow", error)) pageSize = Math.max(pageSize / 4, SMALLEST_PAGE);
+      await signOutIfRefused(link, error);
       throw error;
     }
   }
@@ -135,6 +139,7 @@ export function createSync(
       if (!link || !token || !isOn()) return null;
       const ids = waiting.filter((id) => !refused.has(id));
       if ((last && ids.length === 0) || count === MOST_ROUNDS) break;
+      if (planner.state.getState().garbledRows > 0) await unflagGarbled(storage, ids);
       last = await exchangePages({ link, token, ids, refused });
     }
     if (!last) throw new ServerFailure("refused", "The sync server keeps starting over.");
@@ -148,6 +153,7 @@ export function createSync(
 
   return {
     state,
+    signOutIfRefused,
     refresh: () => readStanding().then(showVersions),
     run: () =>
       exclusively(() =>

@@ -29,15 +29,21 @@ export const positionAfter = ({ serverTime, head }: SyncReply): Position => ({
 async function unflagDelivered(
   writing: Writing,
   sent: Row[],
-  { rejected = [] }: SyncReply,
+  { rejected = [], overruled }: SyncReply,
 ): Promise<void> {
   const delivered = new Map<string | null, string>(sent.map(({ id, body }) => [id, body]));
   for (const { id } of rejected) delivered.delete(id);
+  const notTaken = new Set(overruled);
   const rows = await writing.read(sent.map(({ id }) => id));
   await writing.write(
     rows
       .filter(({ id, body }) => delivered.get(id) === body)
-      .map(({ id, body, ownEdit }) => ({ id, body, changed: false, ownEdit: ownEdit && "sent" })),
+      .map(({ id, body, ownEdit }) => ({
+        id,
+        body,
+        changed: false,
+        ownEdit: notTaken.has(id) ? ownEdit : ownEdit && "sent",
+      })),
   );
 }
 
@@ -58,13 +64,9 @@ async function mendRejected(
 
 async function takeChanges(
   writing: Writing,
-  sent: Row[],
   { changes, now }: SyncReply,
 ): Promise<Omit<Outcome, "refused">> {
   const held = await writing.get(changes.map(({ id }) => id));
-  const justSent = new Set(
-    sent.filter(({ id, ownEdit }) => ownEdit === "unsent" && held.has(id)).map(({ id }) => id),
-  );
   const entries: Entry[] = [];
   const versions: EarlierVersion[] = [];
   let [lostEdits, interrupted] = [0, false];
@@ -78,7 +80,7 @@ async function takeChanges(
     interrupted ||= returnsFromPurge(own?.record, record);
     if (own?.ownEdit && losesContent(own.record, record)) {
       versions.push({ record: own.record, replacedAt: now });
-      if (own.ownEdit === "unsent" || justSent.has(record.id)) lostEdits++;
+      if (own.ownEdit === "unsent") lostEdits++;
     }
   }
 
@@ -100,7 +102,7 @@ export async function storeReply(
 
   await unflagDelivered(writing, sent, reply);
   const refused = await mendRejected(writing, reply);
-  const taken = await takeChanges(writing, sent, reply);
+  const taken = await takeChanges(writing, reply);
   const interrupted = taken.interrupted || reply.reset === true;
   await (interrupted
     ? startOver(writing, link)
