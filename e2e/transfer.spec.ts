@@ -89,6 +89,28 @@ test("after deleting all, bad files change nothing and the backup brings everyth
   await expect(app.group("Planned earnings")).toContainText("£800");
 });
 
+test("a backup brings back what was deleted since, but only when ticked", async ({ app }) => {
+  await app.open("/import", [{ ...mara, deleted: true, updatedAt: "2027-06-12T05:00:00.000Z" }]);
+  const records = [{ ...mara, updatedAt: "2027-06-01T05:00:00.000Z" }];
+  await choose(app, "backup.json", JSON.stringify({ app: "shutterday", format: 1, records }));
+  await expect(app.button("Import")).toBeDisabled();
+  await app.box("Also bring back 1 client").click();
+  await expect(app.group("Preview")).toContainText("Brings back 1 client");
+  for (const name of ["Import", "Done"]) await app.tap(name);
+  await app.open("/clients");
+  await expect(app.button("Mara Lind")).toBeVisible();
+});
+
+test("the preview shows what a shoot's row says was paid", async ({ app }) => {
+  await app.open("/import");
+  await choose(
+    app,
+    "jobs.csv",
+    "Client,Date,Time,Fee,Paid,Status\nEva,2027-08-01,9,500,120,Cancelled\n",
+  );
+  await expect(app.text("1 Aug 2027 · 09:00–10:00 · £500 · £120 paid · cancelled")).toBeVisible();
+});
+
 test("spreadsheets and calendars are exported", async ({ app }) => {
   await app.open("/export", [mara, booked]);
   expect(await app.download("Shoots")).toContain("2027-06-12,10:00,11:00,Mara Lind");

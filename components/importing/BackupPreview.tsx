@@ -22,6 +22,11 @@ interface BackupPreviewProps {
 
 const inWords = (records: Envelope[]): string => tally(records.map(({ kind }) => kind));
 
+function headlineFor({ added }: RestorePlan, wantedBack: Envelope[]): string {
+  if (added.length > 0) return `Adds ${inWords(added)}`;
+  return wantedBack.length > 0 ? `Brings back ${inWords(wantedBack)}` : "Nothing to add";
+}
+
 export function BackupPreview({ flow, name, plan }: BackupPreviewProps): ReactElement {
   const { arriving, added, updated, removed, same, outdated, leftOut } = plan;
   const [bringsBack, setBringsBack] = useState(false);
@@ -33,7 +38,7 @@ export function BackupPreview({ flow, name, plan }: BackupPreviewProps): ReactEl
         <PreviewIntro
           flow={flow}
           fileName={name}
-          headline={added.length > 0 ? `Adds ${inWords(added)}` : "Nothing to add"}
+          headline={headlineFor(plan, wantedBack)}
           facts={[
             updated.length > 0 && `It has newer versions of ${inWords(updated)}.`,
             removed.length > 0 &&

@@ -22,11 +22,14 @@ function factsOf(entry: Found, { shortDay, timeSpan, money }: Formats): string {
   if (entry.found === "nothing") return "";
   if (entry.found === "client") return dotted(entry.client.phone, entry.client.email);
   const { date, slots, typeName, fields } = entry;
+  const paid = entry.paid ?? entry.depositPaid;
   return dotted(
     shortDay(date),
     slots[0] && timeSpan(slots[0]),
     typeName,
     fields.price ? money(toHundredths(fields.price)) : "",
+    paid ? `${money(paid)} paid` : "",
+    fields.status === "cancelled" && "cancelled",
   );
 }
 

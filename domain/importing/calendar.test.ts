@@ -49,3 +49,19 @@ test("a title is matched to a known client and type, and a moved event is not ad
   );
   assert.deepEqual(shoots, ["2027-06-19 10:00-11:00 Zoë Hart, Wedding, 0/0 planned"]);
 });
+
+for (const title of ["Wedding - Noor Aziz", "Noor Aziz – wedding", "Wedding: Noor Aziz"]) {
+  test(`the title “${title}” names a client and a type`, async () => {
+    const { shoots } = await importAnew(calendar("DTSTART:20270619T100000", title));
+    assert.deepEqual(shoots, ["2027-06-19 10:00-11:00 Noor Aziz, Wedding, 0/0 planned"]);
+  });
+}
+
+test("a series whose first date was moved is booked once, at the new time", async () => {
+  const { shoots } = await importAnew(
+    calendar(
+      "DTSTART:20270619T100000\nRRULE:FREQ=DAILY\nEND:VEVENT\nBEGIN:VEVENT\nUID:1\nSUMMARY:Noor\nRECURRENCE-ID:20270619T100000\nDTSTART:20270619T140000",
+    ),
+  );
+  assert.deepEqual(shoots, ["2027-06-19 14:00-15:00 Noor, Other, 0/0 planned"]);
+});

@@ -65,6 +65,11 @@ function timingOf(event: ICAL.Component, zones: Zones): Timing {
   };
 }
 
+/** One date of a series: the event's id, and the time that a property of it gives. */
+const occurrence = (event: ICAL.Component, property: string): string =>
+  `${event.getFirstPropertyValue("uid") ?? ""}`.trim() +
+  (event.getFirstPropertyValue(property) ?? "");
+
 function readEvent(event: ICAL.Component, place: string, zones: Zones, studio: Studio): Found {
   const text = (name: string): string => String(event.getFirstPropertyValue(name) ?? "").trim();
   const title = text("summary");
@@ -81,7 +86,7 @@ function readEvent(event: ICAL.Component, place: string, zones: Zones, studio: S
     found: "shoot",
     place,
     remark: remarks.filter(Boolean).join(" "),
-    uid: text("uid") + text("recurrence-id"),
+    uid: occurrence(event, "recurrence-id"),
     client: clientToForm({ name: within(TEXT_LIMITS.name, "name", clientName) }),
     typeName,
     date,
@@ -107,9 +112,17 @@ export function readCalendar(text: string, studio: Studio): Reading {
       .map((block) => new ICAL.Timezone(parse(block)))
       .map((zone) => [zone.tzid, zone]),
   );
-  const entries = blocksIn(text, "VEVENT").map((block, position) => {
+  const firstDates = new Map<string, string>();
+  const events = blocksIn(text, "VEVENT").map((block, position) => {
     const place = `Event ${position + 1}`;
-    return orLeftOut(place, () => readEvent(parse(block), place, zones, studio));
+    return orLeftOut(place, () => {
+      const event = parse(block);
+      if (event.hasProperty("rrule")) firstDates.set(place, occurrence(event, "dtstart"));
+      return readEvent(event, place, zones, studio);
+    });
   });
+  // A first date that was moved or edited is an event of its own, which replaces the series'.
+  const uids = new Set(events.flatMap((entry) => (entry.found === "shoot" && entry.uid) || []));
+  const entries = events.filter(({ place }) => !uids.has(firstDates.get(place) ?? ""));
   return { entries, remarks: [], openPoints: [] };
 }

@@ -56,26 +56,48 @@ export function clientPoints(clients: ClientForm[], studio: Studio): OpenPoint[]
   });
 }
 
-/** Gives the id of a shoot's client, calling `add` once for each who is not here yet. */
-export function clientMatcher(
+function existingId(client: ClientForm, studio: Studio, answers: Answers): string | undefined {
+  const [first, second] = candidatesFor(client, studio);
+  const chosen = second ? answers[whichOne(clientsNamed(studio, client.name)[0]?.name)] : first?.id;
+  if (chosen && chosen !== SOMEONE_NEW) return chosen;
+  return client.name === DELETED_CLIENT ? "deleted-client" : undefined;
+}
+
+/** A client's details are often typed on only one of their rows. */
+const withGapsFilled = (client: ClientForm, other: ClientForm): ClientForm => ({
+  ...client,
+  phone: client.phone || other.phone,
+  email: client.email || other.email,
+  social: client.social || other.social,
+  notes: client.notes || other.notes,
+});
+
+/** The id of each shoot's client. `add` is called once for each who is not here yet. */
+export function matchClients(
+  clients: ClientForm[],
   studio: Studio,
   answers: Answers,
   add: (client: ClientForm) => string,
-): (client: ClientForm) => string {
-  const added = new Map<string, (Contact & { id: string })[]>();
-  return (client) => {
-    const [first, second] = candidatesFor(client, studio);
-    const chosen = second
-      ? answers[whichOne(clientsNamed(studio, client.name)[0]?.name)]
-      : first?.id;
-    if (chosen && chosen !== SOMEONE_NEW) return chosen;
-    if (client.name === DELETED_CLIENT) return "deleted-client";
-
-    const namesakes = added.get(nameKey(client.name)) ?? [];
-    const known = namesakes.find((other) => agreement(other, client) >= 0);
-    if (known) return known.id;
-    const id = add(client);
-    added.set(nameKey(client.name), [...namesakes, { ...client, id }]);
-    return id;
-  };
+): Map<ClientForm, string> {
+  const ids = new Map<ClientForm, string>();
+  const newcomers = new Map<string, { details: ClientForm; mentions: ClientForm[] }[]>();
+  for (const client of clients) {
+    const id = existingId(client, studio, answers);
+    if (id) {
+      ids.set(client, id);
+      continue;
+    }
+    const key = nameKey(client.name);
+    const namesakes = newcomers.get(key) ?? [];
+    const same = namesakes.find(({ details }) => agreement(details, client) >= 0);
+    if (same) {
+      same.details = withGapsFilled(same.details, client);
+      same.mentions.push(client);
+    } else newcomers.set(key, [...namesakes, { details: client, mentions: [client] }]);
+  }
+  for (const { details, mentions } of [...newcomers.values()].flat()) {
+    const id = add(details);
+    for (const client of mentions) ids.set(client, id);
+  }
+  return ids;
 }

@@ -1,3 +1,4 @@
+import { sortedBy } from "@/utils/collections";
 import { fold } from "@/utils/text";
 
 export type Subject = "clients" | "shoots";
@@ -51,7 +52,7 @@ export const COLUMNS = {
   },
   end: {
     label: "End",
-    headings: `${WHAT}(ends?|finish)( time)?|to|until|slut|ende`,
+    headings: `${WHAT}(ends?|finish)( date)?( time)?|to|until|slut|ende`,
     onlyShoots: true,
   },
   slots: { label: "Time slots", headings: "(time )?slots", onlyShoots: true },
@@ -76,6 +77,16 @@ export const COLUMNS = {
     headings: "(deposit|retainer)( amount)?|handpenning|anzahlung",
     onlyShoots: true,
   },
+  depositPaid: {
+    label: "Deposit paid",
+    headings: "(deposit|retainer) (paid|received)",
+    onlyShoots: true,
+  },
+  balancePaid: {
+    label: "Balance paid",
+    headings: "(balance|remainder|final payment) (paid|received)",
+    onlyShoots: true,
+  },
   paid: {
     label: "Amount paid",
     headings: "(amount |total )?(paid|received)( amount| to date| so far)?|betalt|bezahlt",
@@ -84,6 +95,11 @@ export const COLUMNS = {
   balance: {
     label: "Remaining balance",
     headings: "(remaining |outstanding )?balance( due)?|remaining|outstanding|amount due|owed|owes",
+    onlyShoots: true,
+  },
+  paymentStatus: {
+    label: "Payment status",
+    headings: "(payment|paid|invoice) status",
     onlyShoots: true,
   },
   status: { label: "Shoot status", headings: `${WHAT}status`, onlyShoots: true },
@@ -135,15 +151,19 @@ export function withMeaning(mapping: Mapping, position: number, column: Column |
   );
 }
 
+/** Vaguest first. "Total" beats "Fee", which is only a part of it, and "Amount paid" beats "Paid?". */
+const VAGUE_HEADINGS = [
+  /^\W*(booking date|end date|session|shoot|address|cost|amount|paid)\W*$/i,
+  /^\W*((shoot|session|package) )?(fee|price)\W*$/i,
+];
+
 /** Where two headings could mean the same, the first is taken, unless it is the vaguer. */
 export function guessMapping(header: string[]): Mapping {
-  const isVague = (position: number): boolean =>
-    /^\W*(booking date|session|shoot|address|cost|amount)\W*$/i.test(header[position] ?? "");
-  const positions = [...header.keys()].reverse();
-  return [
-    ...positions.filter(isVague),
-    ...positions.filter((position) => !isVague(position)),
-  ].reduce<Mapping>(
+  function precision(position: number): number {
+    const rank = VAGUE_HEADINGS.findIndex((vague) => vague.test(header[position] ?? ""));
+    return rank < 0 ? VAGUE_HEADINGS.length : rank;
+  }
+  return sortedBy([...header.keys()].reverse(), precision).reduce<Mapping>(
     (mapping, position) => withMeaning(mapping, position, recognise(header[position] ?? "")),
     header.map(() => null),
   );

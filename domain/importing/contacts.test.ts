@@ -70,3 +70,8 @@ test("people who share a name or a phone stay apart, and are not added twice", a
     "Jon | 2",
   ]);
 });
+
+test("a fax number is not the phone while there is another", async () => {
+  const { clients } = await importAnew(card("2.1", "FN:Eva", "TEL;WORK;FAX:08 1", "TEL;HOME:08 2"));
+  assert.deepEqual(clients, ["Eva | 08 2 | Other phone: 08 1"]);
+});

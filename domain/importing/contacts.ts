@@ -10,6 +10,8 @@ import { type Found, orLeftOut, type Reading, Unreadable } from "./reading";
 const WANTED_LINE =
   /^(?:[\w-]+\.)?(FN|N|ORG|TEL|EMAIL|NOTE|ADR|X-SOCIALPROFILE)((?:;(?:"[^"]*"|[^:;"])*)*):(.*)$/is;
 
+const PHONE_ORDER = ["cell", "voice", "fax"];
+
 function fromQuotedPrintable(value: string, charset = "utf-8"): string {
   const bytes = Array.from(value.matchAll(/=([\dA-F]{2})|./gisu)).flatMap(([letter, hex]) =>
     hex ? parseInt(hex, 16) : [...new TextEncoder().encode(letter)],
@@ -39,7 +41,12 @@ function asVersion3(card: string): { text: string; incomplete: boolean } {
   const lines = unfoldedLines(card).flatMap((line) => {
     const [, name, parameters = "", value = ""] = WANTED_LINE.exec(line) ?? [];
     if (!name) return [];
-    const head = /cell|mobile|iphone/i.test(parameters) ? `${name};TYPE=cell` : name;
+    const type = /cell|mobile|iphone/i.test(parameters)
+      ? "cell"
+      : /fax|pager/i.test(parameters)
+        ? "fax"
+        : "voice";
+    const head = `${name};TYPE=${type}`;
     if (!/QUOTED-PRINTABLE/i.test(parameters)) return `${head}:${withoutGooglesEscapes(value)}`;
     try {
       return `${head}:${fromQuotedPrintable(value, /CHARSET=([\w-]+)/i.exec(parameters)?.[1])}`;
@@ -69,7 +76,7 @@ function readCard(block: string, place: string): Found {
 
   const [family, given, middle, prefix, suffix] = partsOf(card.getFirstProperty("n"));
   const phones = sortedBy(card.getAllProperties("tel"), (tel) =>
-    tel.getParameter("type") ? 0 : 1,
+    PHONE_ORDER.indexOf(String(tel.getParameter("type"))),
   );
   const client = clientFrom({
     names: [...all("fn"), [prefix, given, middle, family, suffix].join(" ")],

@@ -21,6 +21,8 @@ const MONTH_NAMES = [
   /^(de[cz]|dic)/,
 ];
 const TRAILING_TIME = /(?:T|,?\s+(?:at\s+)?)(\d{1,2}(?::\d\d|\s*[ap]\.?m\b).*)$/i;
+/** In "June 12-13" and "12 & 13 June", 13 is no year. */
+const TWO_DAYS = /(^|\s)\d\d?[a-z]{0,2}\s*([-–—&+/]|and|to)\s*\d\d?(?!\d)/i;
 const SPREADSHEET_EPOCH = "1899-12-30";
 const LAST_SHORT_YEAR_OF_THIS_CENTURY = 69;
 
@@ -50,6 +52,7 @@ export function readDate(text: string, order: DateOrder): Day | null {
   if (surplus) return null;
 
   if (!third) {
+    if (TWO_DAYS.test(text)) return null;
     // The last word that can be a month, since "mardi" comes before "mars".
     const months = (fold(text).match(/[a-z]{3,}/g) ?? []).map(
       (word) => MONTH_NAMES.findIndex((name) => name.test(word)) + 1,
@@ -60,6 +63,13 @@ export function readDate(text: string, order: DateOrder): Day | null {
   if (yearLeads) return dayFrom(first, second, third);
   if (order === "ymd") return /^\d\d-\d\d-\d\d$/.test(text) ? dayFrom(first, second, third) : null;
   return order === "dmy" ? dayFrom(third, second, first) : dayFrom(third, first, second);
+}
+
+/** Whether a cell is a written-out date, with or without a time. A bare number is not. */
+export function holdsDate(cell: string): boolean {
+  if (!/\d{4}|\d[/.]\d+[/.]\d/.test(cell)) return false;
+  const { date } = splitMoment(cell);
+  return /\D/.test(date) && DATE_ORDERS.some((order) => readDate(date, order));
 }
 
 /** The orders that read the most of a column, and a date on which they disagree, if there is one. */

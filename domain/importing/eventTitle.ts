@@ -20,13 +20,22 @@ function knownNameIn(words: string[], studio: Studio): string | undefined {
 
 /** Finds a known client and a type in an event's title. Otherwise the title is the client's name. */
 export function readTitle(title: string, studio: Studio): { clientName: string; typeName: string } {
-  const [, lead = "", rest = ""] = /^(.*?): (.+)$/s.exec(title) ?? [];
-  if (typeNamed(studio, lead)) return { clientName: rest, typeName: lead };
+  const [, lead = "", rest = ""] = /^(.*?)(?::| [-–—|]) (.+)$/s.exec(title) ?? [];
+  const [statedType, name] = typeNamed(studio, lead)
+    ? [lead, rest]
+    : typeNamed(studio, rest)
+      ? [rest, lead]
+      : ["", title];
+  // The app's own export has the client's whole name after the colon.
+  if (title === `${statedType}: ${name}`) return { clientName: name, typeName: statedType };
 
-  const words = searchWords(excerpt(title, TEXT_LIMITS.line).replace(/['’]s\b|[,:;()/|!]/g, " "));
+  const words = searchWords(excerpt(name, TEXT_LIMITS.line).replace(/['’]s\b|[,:;()/|!]/g, " "));
   const type = listTypes(studio).find(({ name }) =>
     ` ${words.join(" ")} `.includes(` ${searchWords(name).join(" ")} `),
   );
-  const known = clientsNamed(studio, title)[0]?.name ?? knownNameIn(words, studio);
-  return { clientName: known ?? excerpt(title, TEXT_LIMITS.name - 1), typeName: type?.name ?? "" };
+  const known = clientsNamed(studio, name)[0]?.name ?? knownNameIn(words, studio);
+  return {
+    clientName: known ?? excerpt(name, TEXT_LIMITS.name - 1),
+    typeName: statedType || (type?.name ?? ""),
+  };
 }

@@ -12,7 +12,7 @@ import { typeKey, typeNamed } from "../shoots/shootTypes";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
 import { importKeyOf } from "./alreadyHere";
-import { clientMatcher, clientPoints } from "./clientMatcher";
+import { clientPoints, matchClients } from "./clientMatcher";
 import type { Answers, Found, FoundShoot, OpenPoint } from "./reading";
 
 const WERE_THEY_PAID = "The file doesn't say what was paid. Were its past shoots paid in full?";
@@ -69,8 +69,11 @@ export function planImport(
     return id;
   }
 
-  const clientIdFor = clientMatcher(studio, answers, (client) =>
-    add("client", { ...clientFromForm(client), createdAt }),
+  const clientIds = matchClients(
+    entries.filter(isShoot).map(({ client }) => client),
+    studio,
+    answers,
+    (client) => add("client", { ...clientFromForm(client), createdAt }),
   );
 
   function typeIdFor(name: string): string {
@@ -84,13 +87,15 @@ export function planImport(
 
   function paidFor(entry: FoundShoot): Hundredths {
     const inFull = paymentIsUnknown(entry, today) && answers[WERE_THEY_PAID] === "yes";
-    return inFull ? toHundredths(entry.fields.price ?? 0) : (entry.paid ?? NO_MONEY);
+    return inFull
+      ? toHundredths(entry.fields.price ?? 0)
+      : (entry.paid ?? entry.depositPaid ?? NO_MONEY);
   }
 
   function addShoot(entry: FoundShoot): void {
     const { date, fields } = entry;
     const id = add("shoot", {
-      clientId: clientIdFor(entry.client),
+      clientId: clientIds.get(entry.client) as string,
       typeId: typeIdFor(entry.typeName),
       date,
       slots: entry.slots.map((slot, order) => ({ id: newId(), ...slot, order })),

@@ -27,6 +27,8 @@ export interface FoundShoot extends Placed {
   fields: Partial<Content<Shoot>>;
   /** Undefined where the file does not say. */
   paid?: Hundredths;
+  /** What counts as paid where the file says nothing of the rest. */
+  depositPaid?: Hundredths;
   /** A calendar's own id for it. */
   uid?: string;
 }

@@ -1,6 +1,9 @@
+import { excerpt } from "@/utils/text";
+
 import type { ClientForm } from "../clients/clientForm";
-import type { Column } from "./columns";
+import { type Column, COLUMNS } from "./columns";
 import { clientFrom } from "./person";
+import { Unreadable } from "./reading";
 
 /** A table's row, seen through the meanings of its columns. */
 export interface SheetRow {
@@ -12,19 +15,40 @@ export interface SheetRow {
   notes(): string[];
 }
 
+export function refuseCell(row: SheetRow, column: Column, problem: string | undefined): void {
+  if (problem)
+    throw new Unreadable(
+      `${COLUMNS[column].label} is “${excerpt(row.one(column), 40)}”. ${problem}`,
+    );
+}
+
 /** Google puts several values in one cell. */
 const valuesIn = (cells: string[]): string[] =>
   cells.flatMap((cell) => cell.split(/\s*(?::::|\n)\s*/));
+
+const phonesIn = (row: SheetRow): string[] => [...row.all("mobile"), ...row.all("phone")];
+
+/** Excel saves a long number as `4.67011E+11`, without its last digits. */
+const isRounded = (phone: string): boolean => /^\d([.,]\d+)?E\+\d+$/i.test(phone);
+
+export const phoneRemark = (row: SheetRow): string | undefined =>
+  phonesIn(row).some(isRounded)
+    ? "The spreadsheet has rounded a phone number, so it is left out."
+    : undefined;
+
+const hasWords = (name: string, part: string): boolean =>
+  !part || ` ${name} `.replace(/,/g, " ").includes(` ${part} `.replace(/,/g, " "));
 
 export function clientIn(row: SheetRow, notes: string[]): ClientForm {
   const [name, lastName] = [row.one("name"), row.one("lastName")];
   // Beside a column of surnames, "Name" may hold only the first.
   const firstName = row.one("firstName") || name;
-  const isWhole = name.includes(lastName) && name.includes(firstName);
+  const isWhole =
+    (hasWords(name, lastName) && hasWords(name, firstName)) || name === lastName + firstName;
   return clientFrom({
     names: [isWhole ? name : "", [firstName, row.one("middleName"), lastName || name].join(" ")],
     company: row.one("company"),
-    phones: valuesIn([...row.all("mobile"), ...row.all("phone")]),
+    phones: valuesIn(phonesIn(row)).filter((phone) => !isRounded(phone)),
     emails: valuesIn(row.all("email")).flatMap((cell) => cell.split(/\s*[;,]\s*/)),
     socials: row.all("social"),
     notes,

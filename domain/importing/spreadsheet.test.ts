@@ -6,6 +6,7 @@ import { importAnew, importInto } from "@/dev/testing/importing";
 import { client } from "@/dev/testing/records";
 
 import { update } from "../edits";
+import { readTable } from "./table";
 
 const CLEAN =
   "Date,Client,Type,Start,End,Price,Paid\n2027-04-03,Märta Ek,Portrait,09:30,13:00,1249.50,50\n2027-06-19,Noor Aziz,Family,16:00,17:00,300,\n";
@@ -110,3 +111,43 @@ for (const [maker, text] of Object.entries({
       "Noor Aziz | 077 2 | n@example.com | Other phone: 020 1",
     ]));
 }
+
+test("two days with no year are not read as a day and a year", async () => {
+  const { shoots, said } = await importAnew(
+    "Client,Date,Time\nEva,June 12-13,9\nJon,Jun-19-27,9\n",
+  );
+  assert.deepEqual(shoots, ["2027-06-19 09:00-10:00 Jon, Other, 0/0 planned"]);
+  assert.match(said[0], /“June 12-13” is not/);
+});
+
+test("a new client gets the details from all of their rows", async () => {
+  const { clients } = await importAnew(
+    "Client,Date,Price,Phone,Email\nEva,2027-08-01,5,,\nEva,2027-08-02,5,070 1,\nEva,2027-08-03,5,,e@example.com\n",
+  );
+  assert.deepEqual(clients, ["Eva | 070 1 | e@example.com"]);
+});
+
+for (const [what, text, expected] of [
+  ["a surname that is a part of the first name", "Name,Surname\nLily,Li\n", "Lily Li"],
+  ["a client called Sum", "Name,Email\nSum,s@example.com\nTotal,1\n", "Sum | s@example.com"],
+  ["a note in other digits", "Name,Phone,Notes\nNoor,٠٧٧,٣ ５\n", "Noor | 077 | ٣ ５"],
+]) {
+  test(`${what} is kept`, async () =>
+    assert.deepEqual((await importAnew(text)).clients, [expected]));
+}
+
+test("a phone number that a spreadsheet has rounded is left out, and the preview says so", async () => {
+  const { clients, said } = await importAnew("Name,Phone\nEva,4.67011E+11\n");
+  assert.deepEqual(clients, ["Eva"]);
+  assert.match(said[0], /rounded a phone number/);
+});
+
+test("a table with no header loses no row to a cell that reads like a heading", () => {
+  const { header, rows } = readTable("Eva,070-111 22 33,Friend\nJon,070-444 55 66,Instagram\n");
+  assert.deepEqual([header, rows.length], [["", "", ""], 2]);
+});
+
+test("rows above the header that are more than a title are pointed out", async () => {
+  const { said } = await importAnew("My clients\nEva,070 1\nName,Phone\nJon,070 2\n");
+  assert.deepEqual(said, ["Left out above the headings: row 2."]);
+});

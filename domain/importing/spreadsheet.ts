@@ -1,7 +1,8 @@
 import { groupBy } from "@/utils/collections";
-import { capitalised } from "@/utils/text";
+import { capitalised, withPlainDigits } from "@/utils/text";
 
 import type { Formats } from "../formats";
+import { readMoney } from "../money";
 import { SHOOT_STATUSES } from "../records";
 import {
   type Column,
@@ -11,8 +12,9 @@ import {
   type Mapping,
   recognise,
   type Subject,
+  withMeaning,
 } from "./columns";
-import { type DateOrder, likelyOrders, readDate, splitMoment } from "./dates";
+import { type DateOrder, holdsDate, likelyOrders, readDate, splitMoment } from "./dates";
 import {
   type Answers,
   type Found,
@@ -21,11 +23,26 @@ import {
   type Reading,
   Unreadable,
 } from "./reading";
-import { clientIn, type SheetRow } from "./sheetRow";
-import { knownStatus, shootIn, statusQuestion } from "./shootRow";
+import { usesTwentyFourHours } from "./rowTimes";
+import { clientIn, phoneRemark, type SheetRow } from "./sheetRow";
+import { isOddStatus, shootIn, statusQuestion } from "./shootRow";
 import type { Table, TableRow } from "./table";
 
 const TOTAL = /^((grand |sub ?)?totals?|sum|summa|summe|totalt|gesamt):?( \d{4})?$/i;
+/** Kept as typed, whichever digits they are written with. */
+const FREE_TEXT: Mapping = [
+  "name",
+  "firstName",
+  "middleName",
+  "lastName",
+  "company",
+  "social",
+  "type",
+  "location",
+  "slots",
+  "notes",
+  null,
+];
 const MOST_STATUS_QUESTIONS = 12;
 const ORDER_NAMES = {
   dmy: "The day comes first",
@@ -44,8 +61,12 @@ export interface Layout {
   leftoversToNotes: boolean;
 }
 
-export function guessLayout({ header }: Table): Layout {
-  const mapping = guessMapping(header);
+export function guessLayout({ header, rows }: Table): Layout {
+  const byHeading = guessMapping(header);
+  // Booking services write the day and the time together, under "Start time".
+  const start = byHeading.indexOf("start");
+  const startIsDate = !byHeading.includes("date") && holdsDate(rows[0]?.cells[start] ?? "");
+  const mapping = startIsDate ? withMeaning(byHeading, start, "date") : byHeading;
   return { subject: guessSubject(mapping), mapping, leftoversToNotes: false };
 }
 
@@ -67,7 +88,10 @@ function rowViewer(table: Table, layout: Layout): (row: TableRow) => SheetRow {
     !heading || recognise(heading) === "notes" ? "" : `${heading}: `,
   );
 
-  return ({ number, cells }) => {
+  const isFreeText = meanings.map((column) => FREE_TEXT.includes(column));
+
+  return ({ number, cells: typed }) => {
+    const cells = typed.map((cell, at) => (isFreeText[at] ? cell : withPlainDigits(cell)));
     const filled = (wanted: number[]): string[] =>
       wanted.map((at) => cells[at] ?? "").filter(Boolean);
     const saidToBeMobile = (at: number): boolean =>
@@ -106,14 +130,17 @@ function settleDates(
 }
 
 function statusPoints(rows: SheetRow[]): OpenPoint[] {
-  const odd = [...new Set(rows.map((row) => row.one("status")))].filter(
-    (cell) => cell && !knownStatus(cell),
-  );
+  const odd = [...new Set(rows.map((row) => row.one("status")))].filter(isOddStatus);
   const answers = Object.fromEntries(SHOOT_STATUSES.map((status) => [status, capitalised(status)]));
   return [...new Set(odd.map(statusQuestion))]
     .slice(0, MOST_STATUS_QUESTIONS)
     .map((question) => ({ question, answers }));
 }
+
+const rowsRemark = (lead: string, numbers: number[]): string[] =>
+  numbers.length > 0
+    ? [`${lead}: row ${numbers.slice(0, 12).join(", ")}${numbers.length > 12 ? "…" : "."}`]
+    : [];
 
 export function readSpreadsheet(
   table: Table,
@@ -124,31 +151,44 @@ export function readSpreadsheet(
   const view = rowViewer(table, layout);
   const ofShoots = layout.subject === "shoots";
   const headless = !table.header.some(Boolean);
-  const isTotal = (row: TableRow): boolean =>
-    TOTAL.test(row.cells.find(Boolean) ?? "") &&
-    !/\d\D+\d/.test(view(row).one(ofShoots ? "date" : "phone"));
+  function isTotal(row: TableRow): boolean {
+    if (!TOTAL.test(row.cells.find(Boolean) ?? "")) return false;
+    if (/\d\D+\d|\d{7}/.test(view(row).one(ofShoots ? "date" : "phone"))) return false;
+    // A client can be called Sum or Total, but then has more than figures beside the name.
+    const beside = row.cells.filter(Boolean).slice(1);
+    return ofShoots || (beside.length > 0 && beside.every((cell) => readMoney(cell) !== null));
+  }
   const all = table.rows.slice(headless && answers[FIRST_ROW.question] === "yes" ? 1 : 0);
   const rows = all.filter((row) => !isTotal(row)).map((row) => ({ ...view(row), source: row }));
   const { dateOrder, asked } = settleDates(rows, answers, formats);
+  const conventions = {
+    dateOrder,
+    twentyFourHours: usesTwentyFourHours(rows),
+    currency: formats.currency,
+    answers,
+  };
 
   function read(row: (typeof rows)[number]): Found {
     if (table.endsShort && row.source === table.rows.at(-1))
       throw new Unreadable("The file is cut off in this row.");
     if (row.source.cells.slice(table.header.length).some(Boolean))
       throw new Unreadable("It has more cells than there are columns.");
-    if (ofShoots) return shootIn(row, { dateOrder, currency: formats.currency, answers });
-    return { found: "client", place: row.place, client: clientIn(row, row.notes()) };
+    if (ofShoots) return shootIn(row, conventions);
+    return {
+      found: "client",
+      place: row.place,
+      remark: phoneRemark(row),
+      client: clientIn(row, row.notes()),
+    };
   }
 
   const totals = all.filter(isTotal).map(({ number }) => number);
   return {
     entries: rows.map((row) => orLeftOut(row.place, () => read(row))),
-    remarks:
-      totals.length > 0
-        ? [
-            `Left out as a total: row ${totals.slice(0, 12).join(", ")}${totals.length > 12 ? "…" : "."}`,
-          ]
-        : [],
+    remarks: [
+      ...rowsRemark("Left out above the headings", table.aboveHeader),
+      ...rowsRemark("Left out as a total", totals),
+    ],
     openPoints: [...(headless ? [FIRST_ROW] : []), ...asked, ...statusPoints(rows)],
   };
 }

@@ -1,7 +1,7 @@
 import { parse } from "papaparse";
 
 import { sortedBy } from "@/utils/collections";
-import { withCommas, withPlainDigits } from "@/utils/text";
+import { withCommas } from "@/utils/text";
 
 import { Refusal } from "../edits";
 import { withoutTextMark } from "../transfer/spreadsheetText";
@@ -22,11 +22,23 @@ export interface Table {
   /** Empty texts where no row could be told to be the header. */
   header: string[];
   rows: TableRow[];
+  /** The numbers of the rows above the header that hold more than a title. */
+  aboveHeader: number[];
   /** Whether the file stops in the middle of its last row. */
   endsShort: boolean;
 }
 
 const isFilled = (cell: string): boolean => cell.trim() !== "";
+
+/** An e-mail address, a phone number or a date. */
+const isValue = (cell: string): boolean => /\w@\w|^\W*(\d\W*){6,}$/.test(cell);
+
+/** One word such as "Client" or "Instagram" among values does not make a row the header. */
+function knownHeadings(row: string[]): number {
+  const cells = row.slice(0, MOST_COLUMNS).map((cell) => cell.slice(0, 80));
+  const { size } = new Set(cells.flatMap((cell) => recognise(cell) ?? []));
+  return size === 1 && cells.some(isValue) ? 0 : size;
+}
 
 /** The header is the row, under whichever separator, in which most headings are known. */
 function findHeader(text: string): { delimiter: string; position: number; known: number } {
@@ -38,9 +50,7 @@ function findHeader(text: string): { delimiter: string; position: number; known:
     }).data.map((cells, position) => ({
       delimiter,
       position,
-      known: new Set(
-        cells.slice(0, MOST_COLUMNS).flatMap((cell) => recognise(cell.slice(0, 80)) ?? []),
-      ).size,
+      known: knownHeadings(cells),
       width: cells.filter(isFilled).length,
     })),
   );
@@ -55,6 +65,7 @@ export function readTable(text: string): Table {
   const { delimiter, position, known } = findHeader(text);
   let header: string[] = [];
   const rows: TableRow[] = [];
+  const aboveHeader: number[] = [];
   let number = 0;
   parse<string[]>(text, {
     delimiter,
@@ -72,9 +83,9 @@ export function readTable(text: string): Table {
       }
       if (data.slice(MOST_COLUMNS).some(isFilled))
         throw new Refusal(`A table can have at most ${MOST_COLUMNS} columns.`);
-      const cells = data
-        .slice(0, MOST_COLUMNS)
-        .map((cell) => withoutTextMark(withPlainDigits(cell).trim()));
+      const cells = data.slice(0, MOST_COLUMNS).map((cell) => withoutTextMark(cell.trim()));
+      if (known > 0 && number <= position && cells.filter(isFilled).length > 1)
+        aboveHeader.push(number);
       if (known > 0 && number <= position + 1) header = cells;
       else if (cells.some(isFilled) && !cells.every((cell, at) => cell === header[at]))
         rows.push({ number, cells });
@@ -88,5 +99,10 @@ export function readTable(text: string): Table {
   if (known === 0)
     header = Array(rows.reduce((most, { cells }) => Math.max(most, cells.length), 0)).fill("");
   const firstShort = rows.findIndex(({ cells }) => cells.length < header.length);
-  return { header, rows, endsShort: firstShort === rows.length - 1 && !text.endsWith("\n") };
+  return {
+    header,
+    rows,
+    aboveHeader,
+    endsShort: firstShort === rows.length - 1 && !text.endsWith("\n"),
+  };
 }

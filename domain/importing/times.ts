@@ -30,6 +30,7 @@ export function readSpan(startText: string, endText: string): Span {
   const [laterStart, laterEnd] = [afternoonOf(from), afternoonOf(to)];
   if (laterStart && laterStart < end && /p/i.test(to)) start = laterStart;
   if (end > start) return { start, end };
+  if (/^12(?!.*[ap])/i.test(to)) return { start, end: `00${end.slice(2)}`, endsNextDay: true };
   // "11:00 to 1:00" ends after lunch, but "20:00 to 1:00" in the night.
   return laterEnd && laterEnd > start
     ? { start, end: laterEnd }

@@ -1,0 +1,74 @@
+import { moneyProblem, typedMoney } from "../inputRules";
+import { excess, type Hundredths, NO_MONEY, plus } from "../money";
+import { type Column, COLUMNS } from "./columns";
+import { holdsDate } from "./dates";
+import { Unreadable } from "./reading";
+import { refuseCell, type SheetRow } from "./sheetRow";
+
+const NOTHING =
+  /^(|\W?\s*[-–—]\s*\W?|n\/?a|tb[acd]|none|free|no?|false|(un|not )paid|pending|(over)?due)$/i;
+const YES = /^(y|yes|x|[✓✔✅]\uFE0F?|true|(fully )?paid|(paid )?in full|ja)$/i;
+const SETTLED = /^(\W?\s*[-–—]\s*\W?|none|paid)$/i;
+const ONLY_DEPOSIT = /^(deposit|retainer)( paid| received| only)?$/i;
+const PERCENTAGE = /^(\d{1,3}) ?%$/;
+
+export interface RowMoney {
+  price: Hundredths;
+  deposit: Hundredths;
+  /** Undefined where the row does not say. */
+  paid: Hundredths | undefined;
+  depositPaid: Hundredths | undefined;
+  /** What the row says of a payment that it gives no amount for, such as "Payment status: Partial". */
+  unclear: string | undefined;
+}
+
+/** What was paid is told in many ways. A figure counts before a word, and a word before a blank. */
+export function moneyIn(row: SheetRow, currency: string, isCancelled: boolean): RowMoney {
+  function figure(column: Column, whenYes?: Hundredths): Hundredths | undefined {
+    const cell = row.one(column);
+    if (NOTHING.test(cell)) return undefined;
+    const problem = moneyProblem(cell, currency);
+    // Many note the day of a payment in place of a tick.
+    if (problem && whenYes !== undefined && (YES.test(cell) || holdsDate(cell))) return whenYes;
+    refuseCell(row, column, problem);
+    return typedMoney(cell, currency);
+  }
+
+  const price = figure("price") ?? NO_MONEY;
+  const percent = PERCENTAGE.exec(row.one("deposit"))?.[1];
+  const agreed = percent
+    ? (Math.round((price * Number(percent)) / 100) as Hundredths)
+    : figure("deposit");
+  const depositPaid = figure("depositPaid", agreed ?? NO_MONEY);
+  const deposit = agreed ?? depositPaid ?? NO_MONEY;
+  if (deposit > price) throw new Unreadable("The deposit is more than the price.");
+
+  function inWords(cell: string): Hundredths | undefined {
+    if (ONLY_DEPOSIT.test(cell)) return deposit;
+    return YES.test(cell) ? price : cell && NOTHING.test(cell) ? NO_MONEY : undefined;
+  }
+
+  function paidSoFar(): Hundredths | undefined {
+    const stated = ONLY_DEPOSIT.test(row.one("paid")) ? deposit : figure("paid", price);
+    if (stated !== undefined) return stated;
+    const rest = figure("balancePaid", excess(price, deposit));
+    if (rest) return plus(depositPaid ?? deposit, rest);
+    const balance = SETTLED.test(row.one("balance")) ? NO_MONEY : figure("balance");
+    if (balance) return excess(price, balance);
+    // A cancelled shoot owes nothing, whatever was paid for it.
+    if (balance === 0 && !isCancelled && !row.one("paid")) return price;
+
+    const status = row.one("status");
+    const said = inWords(row.one("paymentStatus") || (/paid/i.test(status) ? status : ""));
+    const isTracked = row.has("paid") || row.has("balancePaid") || row.one("paymentStatus");
+    return isTracked || said !== undefined ? said || depositPaid || NO_MONEY : undefined;
+  }
+
+  const paid = paidSoFar();
+  const told = (["paymentStatus", "paid", "depositPaid"] as const).find(
+    (column) => !NOTHING.test(row.one(column)) && moneyProblem(row.one(column), currency),
+  );
+  const unclear =
+    told && price && !paid && !depositPaid ? `${COLUMNS[told].label}: ${row.one(told)}` : undefined;
+  return { price, deposit, depositPaid, paid, unclear };
+}
