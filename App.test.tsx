@@ -1,6 +1,5 @@
 import { render, screen, userEvent } from "@testing-library/react-native";
 import { Contact, requestPermissionsAsync } from "expo-contacts";
-import { Platform } from "react-native";
 
 import { App } from "./App";
 import { planner } from "./store/planner";
@@ -45,11 +44,29 @@ test("the client editor takes a person from the contacts, or says that it may no
     .mockResolvedValue({ granted: true });
   await planner.open();
   await render(<App />);
-  await tap(/^Clients/, Platform.select({ ios: "button", android: "tab" }));
+  await user.press(await screen.findByText("Clients"));
   await tap("New client");
   await tap("Choose from contacts");
   expect(await screen.findByText(/may not read your contacts/)).toBeOnTheScreen();
   await tap("Choose from contacts");
   expect(screen.getByLabelText("Phone")).toHaveDisplayValue("07700 900123");
   expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Other phone: 020 7946 0000");
+});
+
+test("sheets open on top of sheets: time off is taken from a day's sheet", async () => {
+  await planner.open();
+  await render(<App />);
+  await user.press(await screen.findByText("Calendar"));
+  await tap(/day 10 /);
+  for (const name of [
+    "Take time off",
+    /^To,/,
+    /day 12 /,
+    "Save",
+    /^Time off, 10 .* – 12 /,
+    "Close",
+    "Mini-sessions",
+  ])
+    await tap(name);
+  expect(await screen.findByRole("heading", { name: "Mini-session day" })).toBeOnTheScreen();
 });

@@ -1,5 +1,8 @@
 module.exports = {
   presets: ["babel-preset-expo"],
-  // Leaves out the Paper components that the app does not use.
-  env: { production: { plugins: ["react-native-paper/babel"] } },
+  env: {
+    // Leaves out the Paper components that the app does not use.
+    production: { plugins: ["react-native-paper/babel"] },
+    test: { plugins: ["@babel/plugin-transform-dynamic-import"] },
+  },
 };

@@ -30,6 +30,10 @@ export function Callout({ tone, children }: CalloutProps): ReactElement {
   );
 }
 
+export function Warnings({ sentences }: { sentences: string[] }): ReactElement | null {
+  return sentences.length > 0 ? <Callout tone="caution">{sentences.join("\n")}</Callout> : null;
+}
+
 const styles = StyleSheet.create({
   callout: { flexDirection: "row", gap: space.sm, padding: space.snug, borderRadius: radius.input },
 });

@@ -14,18 +14,18 @@ export function Divider(): ReactElement {
   return <View style={[styles.divider, { backgroundColor: palette.well }]} />;
 }
 
-/** A card of rows with a line between them. Rows bring their own padding. */
-export function RowCard({ children }: { children: ReactNode }): ReactElement {
+/** A card of rows with a line between them, or nothing for no rows. Rows bring their own padding. */
+export function RowCard({ children }: { children: ReactNode }): ReactElement | null {
+  const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) return null;
   return (
     <Card style={styles.rows}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((row, position) => (
-          <Fragment key={row.key}>
-            {position > 0 && <Divider />}
-            {row}
-          </Fragment>
-        ))}
+      {rows.map((row, position) => (
+        <Fragment key={row.key}>
+          {position > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
     </Card>
   );
 }

@@ -1,5 +1,10 @@
-import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import {
+  NavigationContext,
+  NavigationRouteContext,
+  PreventRemoveContext,
+  useIsFocused,
+} from "@react-navigation/native";
+import { type ReactElement, type ReactNode, use, useEffect } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import Animated, {
@@ -39,10 +44,19 @@ interface SheetProps {
 
 /** Open for as long as it is mounted and its screen is in front. */
 export function Sheet(props: SheetProps): ReactElement | null {
+  const [navigation, route] = [use(NavigationContext), use(NavigationRouteContext)];
+  const preventRemove = use(PreventRemoveContext);
   if (!useIsFocused()) return null;
+  // On phones the overlay is drawn outside the screen, so what it knew of navigation is handed on.
   return (
     <Overlay label={props.title} onDismiss={props.onClose}>
-      <Panel {...props} />
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <PreventRemoveContext value={preventRemove}>
+            <Panel {...props} />
+          </PreventRemoveContext>
+        </NavigationRouteContext>
+      </NavigationContext>
     </Overlay>
   );
 }

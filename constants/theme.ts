@@ -17,6 +17,9 @@ export interface Palette {
   highlightEdge: string;
   /** A busy day in the calendar. */
   busy: string;
+  /** The two ends of the light band. Its golden hours are `gold`. */
+  night: string;
+  daylight: string;
   ink: string;
   quiet: string;
   link: string;
@@ -53,6 +56,8 @@ const inBothSchemes = {
   onGold: "#0B0B0B",
   highlightEdge: "#E8B93080",
   busy: "#E8B93038",
+  night: "#39425C",
+  daylight: "#BFDDF2",
   danger: "#B3201A",
   onDanger: "#FFFFFF",
 };

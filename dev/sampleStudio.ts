@@ -6,6 +6,7 @@ import type {
   RecordOf,
   ShootStatus,
 } from "@/domain/records";
+import { seriesOf } from "@/domain/shoots/slotSeries";
 import { type Day, daysAfter, instantOf } from "@/domain/time";
 
 // Everyone here is made up.
@@ -97,15 +98,15 @@ export function sampleStudio(today: Day): Envelope[] {
       clientId: idOf("client", client),
       typeId,
       date: day(daysAway),
-      slots: times
-        .split(" ")
-        .map((span, order) => ({
-          id: `slot-${order}`,
-          start: span.slice(0, 5),
-          end: span.slice(6),
-          order,
-        })),
+      slots: times.split(" ").map((span, order) => ({
+        id: `slot-${order}`,
+        start: span.slice(0, 5),
+        end: span.slice(6),
+        order,
+      })),
       location,
+      coordinates:
+        location === "Rosendal Garden" ? { latitude: 59.327, longitude: 18.114 } : undefined,
       travelMinutes,
       price,
       deposit,
@@ -114,6 +115,25 @@ export function sampleStudio(today: Day): Envelope[] {
       createdAt: at(Math.min(daysAway, 0) - 20, "12:00"),
     }),
   );
+
+  const minis = {
+    typeId: PORTRAIT,
+    date: day(14),
+    slots: seriesOf({ start: "09:00", minutes: "20", pause: "10", count: "6" }).map(
+      (span, order) => ({ id: `slot-${order}`, ...span, order }),
+    ),
+    location: "North Meadow",
+    travelMinutes: 25,
+    price: 150,
+    deposit: 0,
+  };
+  const sittings = [7, 8].map((client, position) => ({
+    ...minis,
+    clientId: idOf("client", client),
+    miniDayId: idOf("miniDay", 0),
+    slots: minis.slots.slice(position * 2, position * 2 + 1),
+    status: "confirmed" as const,
+  }));
 
   const payments = BOOKINGS.flatMap(([daysAway, , , , , , , deposit, paid], number) =>
     [
@@ -134,7 +154,9 @@ export function sampleStudio(today: Day): Envelope[] {
       })),
     ),
     ...all("shootType", [{ name: "Newborn", builtIn: false }]),
-    ...all("shoot", shoots),
+    ...all("shoot", [...shoots, ...sittings]),
+    ...all("miniDay", [{ title: "Meadow minis", ...minis }]),
+    ...all("dayOff", [{ from: day(9), to: day(11), reason: "Editing" }]),
     ...all("payment", payments),
     ...all("checklistTemplate", [
       { title: "Portrait kit", items: itemsOf(PORTRAIT_KIT) },

@@ -4,6 +4,7 @@ import { liveItems } from "./checklists/items";
 import { clientNameOf } from "./clients/clientList";
 import type { Formats } from "./formats";
 import { toHundredths } from "./money";
+import { coordinatesInWords } from "./places/coordinates";
 import type { Content, Kind, KnownRecord, RecordOf } from "./records";
 import { shootInWords } from "./shoots/shootList";
 import { typeOf } from "./shoots/shootTypes";
@@ -25,6 +26,8 @@ export const KIND_NAMES: Record<Kind, string> = {
   shootChecklist: "shoot checklist",
   note: "note",
   reminder: "reminder",
+  miniDay: "mini-session day",
+  dayOff: "time off",
   settings: "setting",
 };
 
@@ -38,6 +41,7 @@ export function titleOf(record: KnownRecord, { studio, formats }: Surroundings):
       shootInWords(studio, record.shootId, formats),
     );
   }
+  if (record.kind === "dayOff") return dotted(record.reason, formats.dayRange(record));
   if (record.kind !== "shoot") return capitalised(KIND_NAMES[record.kind]);
   const deletedClient = studio.trash.get(record.clientId);
   const name = deletedClient?.kind === "client" ? deletedClient.name : clientNameOf(studio, record);
@@ -73,7 +77,12 @@ const WORDINGS: { [Name in keyof Fields]: Wording<Fields[Name]> } = {
     (slots, { formats }) =>
       slots.map((slot) => dotted(formats.timeSpan(slot), slot.label)).join("\n"),
   ],
+  from: ["From", day],
+  to: ["To", day],
+  reason: "Reason",
   location: "Location",
+  coordinates: ["Coordinates", coordinatesInWords],
+  home: ["Home place", (home) => dotted(home.name, coordinatesInWords(home))],
   travelMinutes: "Travel minutes",
   price: ["Price", money],
   deposit: ["Deposit", money],
@@ -99,6 +108,7 @@ const WORDINGS: { [Name in keyof Fields]: Wording<Fields[Name]> } = {
   createdAt: null,
   deletedWithClient: null,
   importKey: null,
+  miniDayId: null,
   phoneNormalized: null,
   templateId: null,
 };

@@ -4,6 +4,7 @@ import { BUILT_INS } from "./builtIns";
 import type { Content, Envelope, Kind, KnownRecord, RecordOf, Stamp } from "./records";
 import { isReadable } from "./recordShapes";
 import type { Studio } from "./studio";
+import { bare } from "./sync/deletes";
 import { newestStamp } from "./sync/stamps";
 import type { Day } from "./time";
 
@@ -96,7 +97,14 @@ export function revise(
 }
 
 function takeBack({ before, after }: Revision): Change {
-  if (!before) return remove(after);
+  // What is undone untouched was never meant to be, so it leaves nothing in Recently deleted.
+  if (!before) {
+    return {
+      id: after.id,
+      apply: (stored) =>
+        stored && (sameJson(stored, after) ? bare(stored) : { ...stored, deleted: true }),
+    };
+  }
   return {
     id: after.id,
     apply(stored) {

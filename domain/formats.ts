@@ -29,6 +29,8 @@ export interface Formats {
   mediumDay(day: Day): string;
   /** `12 Jun 2027`. */
   shortDay(day: Day): string;
+  /** `12 Jun 2027 – 19 Jun 2027`, or the one day. */
+  dayRange(range: { from: Day; to: Day }): string;
   /** `June 2027`. */
   month(month: Month): string;
   /** `Jun`. */
@@ -38,7 +40,7 @@ export interface Formats {
   /** An instant on the device's clock: `Today, 09:30`, `12 Jun 2027, 09:30`. */
   moment(instant: string, today: Day): string;
   /** `09:30–10:30`. */
-  timeSpan(span: { start: ClockTime; end: ClockTime }): string;
+  timeSpan(span: { start: ClockTime; end: ClockTime; endsNextDay?: boolean }): string;
 }
 
 // The app speaks English, so only the order of a date follows the device, not its words.
@@ -120,6 +122,9 @@ export function createFormats(conventions: Conventions, chosenCurrency?: string)
       const name = NEAR_DAYS[daysBetween(today, day) + 1] ?? withYear(day, shortMonth(day));
       return `${name}, ${time(clockAt(new Date(instant)))}`;
     },
-    timeSpan: ({ start, end }) => `${time(start)}–${time(end)}`,
+    dayRange: ({ from, to }) =>
+      [...new Set([from, to])].map((day) => withYear(day, shortMonth(day))).join(" – "),
+    timeSpan: ({ start, end, endsNextDay }) =>
+      `${time(start)}–${time(end)}${endsNextDay ? " next day" : ""}`,
   };
 }

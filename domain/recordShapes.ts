@@ -2,6 +2,7 @@ import { isObject } from "@/utils/json";
 import {
   between,
   type Check,
+  type Checks,
   isFlag,
   isNumber,
   isText,
@@ -13,13 +14,17 @@ import {
 
 import {
   APPEARANCES,
+  type Booking,
   type ChecklistItem,
   type ChecklistTemplate,
   type Client,
   type Content,
+  type Coordinates,
+  type DayOff,
   type Envelope,
   type Kind,
   type KnownRecord,
+  type MiniDay,
   type Note,
   type Payment,
   type Reminder,
@@ -60,6 +65,22 @@ const isItem = shaped<ChecklistItem>({
   deleted: maybeFlag,
 });
 
+const coordinateChecks: Checks<Coordinates> = {
+  latitude: between(-90, 90),
+  longitude: between(-180, 180),
+};
+
+const bookingChecks: Checks<Booking> = {
+  typeId: isText,
+  date: isDay,
+  slots: listOf(isSlot, 1),
+  location: maybeText,
+  coordinates: optional(shaped(coordinateChecks)),
+  travelMinutes: isNotNegative,
+  price: isNotNegative,
+  deposit: isNotNegative,
+};
+
 const shapes: Record<Kind, Check> = {
   client: shaped<Content<Client>>({
     name: isText,
@@ -74,13 +95,8 @@ const shapes: Record<Kind, Check> = {
   shootType: shaped<Content<ShootType>>({ name: isText, builtIn: maybeFlag }),
   shoot: shaped<Content<Shoot>>({
     clientId: isText,
-    typeId: isText,
-    date: isDay,
-    slots: listOf(isSlot, 1),
-    location: maybeText,
-    travelMinutes: isNotNegative,
-    price: isNotNegative,
-    deposit: isNotNegative,
+    ...bookingChecks,
+    miniDayId: maybeText,
     status: oneOf(SHOOT_STATUSES),
     notes: maybeText,
     createdAt: maybeText,
@@ -109,7 +125,10 @@ const shapes: Record<Kind, Check> = {
     shootId: maybeText,
     done: isFlag,
   }),
+  miniDay: shaped<Content<MiniDay>>({ ...bookingChecks, title: isText }),
+  dayOff: shaped<Content<DayOff>>({ from: isDay, to: isDay, reason: maybeText }),
   settings: shaped<Settings>({
+    home: optional(shaped({ ...coordinateChecks, name: maybeText })),
     appearance: optional(oneOf(APPEARANCES)),
     currency: maybeText,
     defaultTravelMinutes: optional(isNotNegative),

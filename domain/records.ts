@@ -45,16 +45,41 @@ export interface Slot {
 export const SHOOT_STATUSES = ["planned", "confirmed", "completed", "cancelled"] as const;
 export type ShootStatus = (typeof SHOOT_STATUSES)[number];
 
-export interface Shoot extends Envelope {
-  kind: "shoot";
-  clientId: string;
+export interface Coordinates {
+  latitude: number;
+  longitude: number;
+}
+
+/** What a shoot and a mini-session day both have. */
+export interface Booking {
   typeId: string;
   date: Day;
   slots: Slot[];
   location?: string;
+  coordinates?: Coordinates;
   travelMinutes: number;
   price: Amount;
   deposit: Amount;
+}
+
+/** Its price and deposit are for one slot. Each booking is an ordinary shoot that points to it. */
+export interface MiniDay extends Envelope, Booking {
+  kind: "miniDay";
+  title: string;
+}
+
+/** Both ends are included. */
+export interface DayOff extends Envelope {
+  kind: "dayOff";
+  from: Day;
+  to: Day;
+  reason?: string;
+}
+
+export interface Shoot extends Envelope, Booking {
+  kind: "shoot";
+  clientId: string;
+  miniDayId?: string;
   status: ShootStatus;
   notes?: string;
   createdAt?: Stamp;
@@ -125,6 +150,8 @@ export interface Settings {
   /** Unset while the app follows the device. */
   currency?: string;
   defaultTravelMinutes: number;
+  /** Where the light is worked out for a shoot that has no coordinates. */
+  home?: Coordinates & { name?: string };
 }
 
 /** Carries one setting, so that devices which change different ones do not undo each other. */
@@ -141,6 +168,8 @@ export type KnownRecord =
   | ShootChecklist
   | Note
   | Reminder
+  | MiniDay
+  | DayOff
   | SettingRecord;
 export type Kind = KnownRecord["kind"];
 export type RecordOf<K extends Kind> = Extract<KnownRecord, { kind: K }>;

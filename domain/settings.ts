@@ -6,6 +6,7 @@ import type { Studio } from "./studio";
 export const DEFAULT_SETTINGS: Settings = {
   appearance: "system" as const,
   currency: undefined,
+  home: undefined,
   defaultTravelMinutes: 0,
 } satisfies Record<keyof Settings, unknown>;
 

@@ -87,8 +87,16 @@ export function toMinutes(time: ClockTime): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
+/** Goes round the clock for minutes before or after the day. */
 export function fromMinutes(minutes: number): ClockTime {
-  return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+  const inDay = ((minutes % MINUTES_IN_DAY) + MINUTES_IN_DAY) % MINUTES_IN_DAY;
+  return `${twoDigits(Math.floor(inDay / 60))}:${twoDigits(inDay % 60)}`;
+}
+
+/** `45 min`, `1 h 30 min`. */
+export function durationInWords(minutes: number): string {
+  const hours = minutes >= 60 ? `${Math.floor(minutes / 60)} h` : "";
+  return minutes % 60 === 0 && hours ? hours : `${hours} ${minutes % 60} min`.trim();
 }
 
 /** Reads a time as people type it: `9`, `930`, `9.30`, `21:05`, `9:30 pm`. */

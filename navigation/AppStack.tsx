@@ -8,6 +8,9 @@ import { ShootChecklistScreen } from "@/screens/checklists/ShootChecklistScreen"
 import { TemplateEditorScreen } from "@/screens/checklists/TemplateEditorScreen";
 import { ClientEditorScreen } from "@/screens/clients/ClientEditorScreen";
 import { ClientScreen } from "@/screens/clients/ClientScreen";
+import { MiniDayEditorScreen } from "@/screens/miniDays/MiniDayEditorScreen";
+import { MiniDayScreen } from "@/screens/miniDays/MiniDayScreen";
+import { MiniDaysScreen } from "@/screens/miniDays/MiniDaysScreen";
 import { RecentlyDeletedScreen } from "@/screens/settings/RecentlyDeletedScreen";
 import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 import { ShootTypesScreen } from "@/screens/settings/ShootTypesScreen";
@@ -61,6 +64,8 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
         <Pages.Screen name="Versions" component={VersionsScreen} />
         <Pages.Screen name="Export" component={ExportScreen} />
         <Pages.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+        <Pages.Screen name="MiniDays" component={MiniDaysScreen} />
+        <Pages.Screen name="MiniDay" component={MiniDayScreen} />
         <Pages.Group screenOptions={editorOptions}>
           <Pages.Screen name="SignIn" component={SignInScreen} />
           <Pages.Screen name="NewShoot" component={NewShootScreen} />
@@ -74,6 +79,8 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
           <Pages.Screen name="NewReminder" component={ReminderEditorScreen} />
           <Pages.Screen name="EditReminder" component={ReminderEditorScreen} />
           <Pages.Screen name="Import" component={ImportScreen} />
+          <Pages.Screen name="NewMiniDay" component={MiniDayEditorScreen} />
+          <Pages.Screen name="EditMiniDay" component={MiniDayEditorScreen} />
         </Pages.Group>
       </Pages.Navigator>
     </NavigationContainer>

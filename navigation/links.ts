@@ -42,6 +42,10 @@ export const links: LinkingOptions<AppRoutes> = {
       Import: "import",
       Export: "export",
       RecentlyDeleted: "settings/recently-deleted",
+      MiniDays: "mini-sessions",
+      MiniDay: "mini-sessions/:id",
+      NewMiniDay: "mini-sessions/new",
+      EditMiniDay: "mini-sessions/:id/edit",
     },
   },
 };

@@ -36,6 +36,10 @@ export type AppRoutes = {
   Import: undefined;
   Export: undefined;
   RecentlyDeleted: undefined;
+  MiniDays: undefined;
+  MiniDay: { id: string };
+  NewMiniDay: { date?: string } | undefined;
+  EditMiniDay: { id: string };
 };
 
 export type RouteProps<Name extends keyof AppRoutes> = NativeStackScreenProps<AppRoutes, Name>;

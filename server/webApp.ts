@@ -12,6 +12,8 @@ export function webApp(folder: string): Router {
       express.static(folder + path, { immutable: true, maxAge: "1y", fallthrough: false }),
     );
   }
+  // A browser asks for the icon again at every link, also when it is offline.
+  router.get("/favicon.ico", express.static(folder, { maxAge: "7d" }));
   router.use(express.static(folder));
   router.get(/.*/, (_request, response) => response.sendFile("index.html", { root: folder }));
   return router;

@@ -4,6 +4,7 @@ import { shootsIn } from "@/domain/shoots/shootList";
 import type { Studio } from "@/domain/studio";
 import { dayAt } from "@/domain/time";
 import { writeBackup } from "@/domain/transfer/backup";
+import { clientCalendar, ownCalendar } from "@/domain/transfer/calendarFile";
 import type { OutgoingFile } from "@/services/files/outgoingFile";
 import { shareFile } from "@/services/files/shareFile";
 
@@ -24,7 +25,7 @@ async function send(
   });
 }
 
-export const exportFile: typeof send = (...file) => orToast(NOT_MADE, () => send(...file));
+const exportFile: typeof send = (...file) => orToast(NOT_MADE, () => send(...file));
 
 export function exportBackup(): Promise<void> {
   return orToast(NOT_MADE, async () => {
@@ -47,9 +48,10 @@ export function exportSpreadsheet(
 
 export function exportCalendar(shoot?: Shoot): Promise<void> {
   return exportFile(shoot ? "shoot" : "calendar", "ics", async (studio) =>
-    (await import("@/domain/transfer/calendarFile")).ownCalendar(
-      studio,
-      shoot ? [shoot] : shootsIn(studio),
-    ),
+    ownCalendar(studio, shoot ? [shoot] : shootsIn(studio)),
   );
+}
+
+export function exportClientCalendar(shoot: Shoot): Promise<void> {
+  return exportFile("booking", "ics", async (studio) => clientCalendar(studio, shoot));
 }

@@ -7,6 +7,7 @@ import type { Day } from "@/domain/time";
 import { usePalette } from "@/hooks/usePalette";
 import { counted, spoken } from "@/utils/text";
 
+import { Icon } from "../Icon";
 import { Tappable } from "../Tappable";
 import { Txt } from "../Txt";
 
@@ -18,6 +19,8 @@ interface DayCellProps {
   day: Day;
   name: string;
   slots: number;
+  isOff: boolean;
+  hasMinis: boolean;
   isToday: boolean;
   chosen: boolean;
   onPick(day: Day): void;
@@ -28,7 +31,16 @@ export function SlotDot(): ReactElement {
   return <View style={[styles.dot, { backgroundColor: palette.emblem }]} />;
 }
 
-export function DayCell({ day, name, slots, isToday, chosen, onPick }: DayCellProps): ReactElement {
+export function DayCell({
+  day,
+  name,
+  slots,
+  isOff,
+  hasMinis,
+  isToday,
+  chosen,
+  onPick,
+}: DayCellProps): ReactElement {
   const palette = usePalette();
   const busy = isBusy(slots);
   return (
@@ -38,11 +50,14 @@ export function DayCell({ day, name, slots, isToday, chosen, onPick }: DayCellPr
         isToday && "today",
         slots > 0 && counted(slots, "slot"),
         busy && "busy",
+        hasMinis && "mini-sessions",
+        isOff && "time off",
         chosen && "selected",
       )}
       onPress={() => onPick(day)}
       style={[
         styles.cell,
+        isOff && { backgroundColor: palette.well },
         busy && { backgroundColor: palette.busy },
         isToday && { borderColor: palette.gold },
       ]}
@@ -51,12 +66,14 @@ export function DayCell({ day, name, slots, isToday, chosen, onPick }: DayCellPr
         <Txt
           variant={isToday || busy || chosen ? "strong" : "body"}
           color={chosen ? "onGold" : "ink"}
+          struck={isOff}
           maxFontSizeMultiplier={1.25}
         >
           {Number(day.slice(8))}
         </Txt>
       </View>
       <View style={styles.marks}>
+        {hasMinis && <Icon name="people" size={11} color="emblem" />}
         {slots > MOST_DOTS ? (
           <Txt variant="badge" color="emblem" allowFontScaling={false} style={styles.count}>
             {slots}

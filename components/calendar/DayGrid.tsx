@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { space } from "@/constants/theme";
+import { daysOffOn } from "@/domain/daysOff";
+import { miniDaysOn } from "@/domain/miniDays/miniDays";
 import { activeSlotsByDay } from "@/domain/shoots/schedule";
 import { type Day, type Month, weeksOfMonth } from "@/domain/time";
 import { useToday } from "@/hooks/useClock";
@@ -25,7 +27,8 @@ export interface DayGridProps {
 export function DayGrid({ month, chosen, onPick }: DayGridProps): ReactElement {
   const formats = useFormats();
   const today = useToday();
-  const slots = activeSlotsByDay(useStudio(), month);
+  const studio = useStudio();
+  const slots = activeSlotsByDay(studio, month);
   return (
     <View style={styles.grid}>
       <View aria-hidden style={[styles.week, styles.weekdays]}>
@@ -44,6 +47,8 @@ export function DayGrid({ month, chosen, onPick }: DayGridProps): ReactElement {
                   day={day}
                   name={formats.fullDay(day)}
                   slots={slots.get(day) ?? 0}
+                  isOff={daysOffOn(studio, day).length > 0}
+                  hasMinis={miniDaysOn(studio, day).length > 0}
                   isToday={day === today}
                   chosen={day === chosen}
                   onPick={onPick}

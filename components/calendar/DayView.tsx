@@ -14,6 +14,8 @@ import { AddButton } from "../RoundButton";
 import { Section } from "../Section";
 import { Sheet } from "../Sheet";
 import { Agenda } from "../shoots/Agenda";
+import { DayActions } from "./DayActions";
+import { DayNotices } from "./DayNotices";
 
 interface DayViewProps {
   day: Day;
@@ -29,10 +31,13 @@ export function DayView({ day, selection, onClose }: DayViewProps): ReactElement
   const plan = planOf(useStudio(), day);
   const { activeSlots } = plan;
   const load =
-    activeSlots > 0 ? dotted(counted(activeSlots, "slot"), isBusy(activeSlots) && "Busy") : "Free";
+    activeSlots > 0
+      ? dotted(counted(activeSlots, "slot"), isBusy(activeSlots) && "Busy")
+      : "No slots";
 
   const content = (
     <>
+      <DayNotices day={day} />
       {plan.appointments.length > 0 ? (
         <Agenda
           plan={plan}
@@ -47,6 +52,7 @@ export function DayView({ day, selection, onClose }: DayViewProps): ReactElement
           sentence="Tap + to book a shoot on this day."
         />
       )}
+      <DayActions day={day} />
     </>
   );
 

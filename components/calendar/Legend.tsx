@@ -3,7 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { space } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
+import { useStudio } from "@/hooks/usePlanner";
 
+import { Icon } from "../Icon";
 import { Inline } from "../Stack";
 import { Caption } from "../Txt";
 import { SlotDot } from "./DayCell";
@@ -18,6 +20,7 @@ function Entry({ meaning, children }: { meaning: string; children: ReactNode }):
 }
 
 export function Legend(): ReactElement {
+  const { dayOff, miniDay } = useStudio();
   const palette = usePalette();
   return (
     <View aria-hidden style={styles.legend}>
@@ -30,6 +33,22 @@ export function Legend(): ReactElement {
       <Entry meaning="Today">
         <View style={[styles.swatch, styles.outlined, { borderColor: palette.gold }]} />
       </Entry>
+      {dayOff.rows().length > 0 && (
+        <Entry meaning="Time off">
+          <View
+            style={[
+              styles.swatch,
+              styles.outlined,
+              { backgroundColor: palette.well, borderColor: palette.outline },
+            ]}
+          />
+        </Entry>
+      )}
+      {miniDay.rows().length > 0 && (
+        <Entry meaning="Mini-sessions">
+          <Icon name="people" size={14} color="emblem" />
+        </Entry>
+      )}
     </View>
   );
 }

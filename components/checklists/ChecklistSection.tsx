@@ -16,19 +16,17 @@ export function ChecklistSection({ shootId }: { shootId: string }): ReactElement
   const lists = checklistsOf(useStudio(), shootId);
   return (
     <Section title="Checklists">
-      {lists.length > 0 && (
-        <RowCard>
-          {lists.map((list) => (
-            <IconRow
-              key={list.id}
-              icon="checkbox"
-              title={list.title}
-              detail={progressInWords(progressOf([list]))}
-              onPress={() => navigation.navigate("ShootChecklist", { id: list.id })}
-            />
-          ))}
-        </RowCard>
-      )}
+      <RowCard>
+        {lists.map((list) => (
+          <IconRow
+            key={list.id}
+            icon="checkbox"
+            title={list.title}
+            detail={progressInWords(progressOf([list]))}
+            onPress={() => navigation.navigate("ShootChecklist", { id: list.id })}
+          />
+        ))}
+      </RowCard>
       <AttachButton
         attached={lists}
         onAttach={(copies) => perform((_studio, context) => reattach(shootId, [], copies, context))}

@@ -2,6 +2,7 @@ import { type ReactElement, useDeferredValue, useState } from "react";
 
 import { clientsNamed, findClients } from "@/domain/clients/clientList";
 import type { Client } from "@/domain/records";
+import type { ClientChoice } from "@/domain/shoots/shootForm";
 import { useStudio } from "@/hooks/usePlanner";
 import { newId } from "@/services/ids";
 import { spoken } from "@/utils/text";
@@ -15,12 +16,6 @@ import { Tappable } from "../Tappable";
 import { ClientSummary, useAccountLine } from "./ClientSummary";
 
 const FEW_MATCHES = 4;
-
-export interface ClientChoice {
-  clientId: string;
-  /** Empty for a client who exists already. */
-  newClientName: string;
-}
 
 interface ClientChooserProps {
   onPick(choice: ClientChoice): void;

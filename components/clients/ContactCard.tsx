@@ -1,19 +1,42 @@
 import type { ReactElement } from "react";
 
+import { mailLink, phoneLink, socialLink } from "@/domain/clients/contactLinks";
 import type { Client } from "@/domain/records";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { opener } from "@/store/handOver";
 
 import { RowCard } from "../Card";
 import { IconRow } from "../IconRow";
+import { RoundButton } from "../RoundButton";
 
 export function ContactCard({ client }: { client: Client }): ReactElement {
   const navigation = useAppNavigation();
   const { id, phone, email, social } = client;
+  const text = opener(phoneLink("sms", phone));
   return (
     <RowCard>
-      {phone ? <IconRow icon="call" title={phone} detail="Phone" /> : null}
-      {email ? <IconRow icon="mail" title={email} detail="E-mail" /> : null}
-      {social ? <IconRow icon="at" title={social} detail="Social handle" /> : null}
+      {phone ? (
+        <IconRow
+          icon="call"
+          title={phone}
+          detail="Phone"
+          onPress={opener(phoneLink("tel", phone))}
+          control={
+            text && <RoundButton label="Text" icon="chatbubble" color="quiet" onPress={text} />
+          }
+        />
+      ) : null}
+      {email ? (
+        <IconRow icon="mail" title={email} detail="E-mail" onPress={opener(mailLink(email))} />
+      ) : null}
+      {social ? (
+        <IconRow
+          icon="at"
+          title={social}
+          detail="Social handle"
+          onPress={opener(socialLink(social))}
+        />
+      ) : null}
       {!phone && !email && !social && (
         <IconRow
           icon="person-add"

@@ -11,6 +11,8 @@ import { boxStyle, type FieldProps, Labelled } from "./Labelled";
 export interface TextFieldProps<Form extends FieldValues> extends FieldProps<Form>, BareInputProps {
   before?: ReactNode;
   after?: ReactNode;
+  /** A round button at the very edge of the box. */
+  button?: ReactNode;
   /** A problem that the form's own rules can't know of. */
   problem?: string;
 }
@@ -22,6 +24,7 @@ export function TextField<Form extends FieldValues>({
   width,
   before,
   after,
+  button,
   problem,
   ...input
 }: TextFieldProps<Form>): ReactElement {
@@ -47,11 +50,13 @@ export function TextField<Form extends FieldValues>({
           style={[input.multiline && styles.long, input.style]}
         />
         {after}
+        {button ? <View style={styles.button}>{button}</View> : null}
       </View>
     </Labelled>
   );
 }
 
 const styles = StyleSheet.create({
+  button: { marginRight: -space.snug },
   long: { minHeight: size.longInput, paddingVertical: space.snug, textAlignVertical: "top" },
 });

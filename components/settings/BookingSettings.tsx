@@ -8,12 +8,15 @@ import { useSetting } from "@/hooks/usePlanner";
 
 import { IconRow } from "../IconRow";
 import { RowSection } from "../Section";
+import { SheetRow } from "../SheetRow";
+import { HomeSheet } from "./HomeSheet";
 import { SettingRow } from "./SettingRow";
 
 export function BookingSettings(): ReactElement {
   const navigation = useAppNavigation();
   const { currency } = useFormats();
   const travelMinutes = useSetting("defaultTravelMinutes");
+  const home = useSetting("home");
   return (
     <RowSection title="Bookings">
       <SettingRow
@@ -40,6 +43,13 @@ export function BookingSettings(): ReactElement {
         icon="pricetags"
         title="Shoot types"
         onPress={() => navigation.navigate("ShootTypes")}
+      />
+      <SheetRow
+        icon="sunny"
+        title="Home place"
+        detail="For sunrise and golden hour"
+        value={home && (home.name ?? "Set")}
+        renderSheet={(close) => <HomeSheet onClose={close} />}
       />
     </RowSection>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { object, type StringSchema } from "yup";
 
 import type { Change } from "@/domain/edits";
@@ -9,7 +9,7 @@ import type { BareInputProps } from "../form/BareInput";
 import { FormSheet } from "../form/FormSheet";
 import { TextField } from "../form/TextField";
 import type { IconName } from "../Icon";
-import { IconRow } from "../IconRow";
+import { SheetRow } from "../SheetRow";
 
 interface SettingRowProps {
   icon: IconName;
@@ -54,16 +54,12 @@ function SettingSheet({
 
 /** A setting that is typed in a sheet. */
 export function SettingRow(props: SettingRowProps): ReactElement {
-  const [open, setOpen] = useState(false);
   return (
-    <>
-      <IconRow
-        icon={props.icon}
-        title={props.title}
-        value={props.shown}
-        onPress={() => setOpen(true)}
-      />
-      {open && <SettingSheet {...props} onClose={() => setOpen(false)} />}
-    </>
+    <SheetRow
+      icon={props.icon}
+      title={props.title}
+      value={props.shown}
+      renderSheet={(close) => <SettingSheet {...props} onClose={close} />}
+    />
   );
 }

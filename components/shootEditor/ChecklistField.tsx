@@ -8,32 +8,30 @@ import { AttachButton } from "../checklists/AttachButton";
 import { Labelled } from "../form/Labelled";
 import { IconRow } from "../IconRow";
 import { RoundButton } from "../RoundButton";
-import type { ShootFormPart } from "./shootFormPart";
+import type { ShootFormPart } from "./formParts";
 
 export function ChecklistField({ form: { control } }: ShootFormPart): ReactElement {
   const { value: lists, onChange } = useController({ control, name: "checklists" }).field;
   return (
     <Labelled label="Checklists">
-      {lists.length > 0 && (
-        <RowCard>
-          {lists.map(({ id, title, texts }) => (
-            <IconRow
-              key={id}
-              icon="checkbox"
-              title={title}
-              detail={counted(texts.length, "item")}
-              control={
-                <RoundButton
-                  label={`Remove ${title}`}
-                  icon="close"
-                  color="quiet"
-                  onPress={() => onChange(lists.filter((list) => list.id !== id))}
-                />
-              }
-            />
-          ))}
-        </RowCard>
-      )}
+      <RowCard>
+        {lists.map(({ id, title, texts }) => (
+          <IconRow
+            key={id}
+            icon="checkbox"
+            title={title}
+            detail={counted(texts.length, "item")}
+            control={
+              <RoundButton
+                label={`Remove ${title}`}
+                icon="close"
+                color="quiet"
+                onPress={() => onChange(lists.filter((list) => list.id !== id))}
+              />
+            }
+          />
+        ))}
+      </RowCard>
       <AttachButton attached={lists} onAttach={(copies) => onChange([...lists, ...copies])} />
     </Labelled>
   );

@@ -7,7 +7,7 @@ import { useStudio } from "@/hooks/usePlanner";
 import { ClientChooser } from "../clients/ClientChooser";
 import { PickerButton } from "../form/PickerButton";
 import { Sheet } from "../Sheet";
-import type { ShootFormPart } from "./shootFormPart";
+import type { ShootFormPart } from "./formParts";
 
 export function ClientField({ form: { control } }: ShootFormPart): ReactElement {
   const studio = useStudio();

@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 
 import type { Edit } from "@/domain/edits";
+import { miniDayOf } from "@/domain/miniDays/miniDays";
 import type { ShootStatus } from "@/domain/records";
 import { type ShootForm, shootFormSchema } from "@/domain/shoots/shootForm";
 import { useEditor } from "@/hooks/useEditor";
 import { useFormats } from "@/hooks/useFormats";
+import { useStudio } from "@/hooks/usePlanner";
 import { commit } from "@/store/perform";
 
 import { ChoiceField } from "../form/ChoiceField";
@@ -13,10 +16,13 @@ import { FieldRow } from "../form/Labelled";
 import { MoneyField } from "../form/MoneyField";
 import { TextField } from "../form/TextField";
 import { FormPage } from "../page/FormPage";
+import { Caption } from "../Txt";
 import { ChecklistField } from "./ChecklistField";
-import { ClashWarnings } from "./ClashWarnings";
 import { ClientField } from "./ClientField";
+import { bookingPartOf } from "./formParts";
+import { PlaceFields } from "./PlaceFields";
 import { SlotFields } from "./SlotFields";
+import { TimeAdvice } from "./TimeAdvice";
 import { TypeField } from "./TypeField";
 
 interface ShootEditorProps {
@@ -45,31 +51,22 @@ export function ShootEditor({
   });
   const { form } = editor;
   const { control } = form;
+  const booking = bookingPartOf(form);
+  const { miniDayId } = initial;
+  const miniDay = miniDayOf(useStudio(), { miniDayId, date: useWatch({ control, name: "date" }) });
 
   return (
     <FormPage title={title} editor={editor}>
       <ClientField form={form} />
-      <TypeField form={form} />
+      <TypeField form={booking} />
       <DayField control={control} name="date" label="Date" />
-      <SlotFields form={form} />
-      <ClashWarnings form={form} shootId={shootId} />
-      <FieldRow control={control} names={["location", "travelMinutes"]}>
-        <TextField
-          control={control}
-          name="location"
-          label="Location"
-          width={200}
-          autoCapitalize="words"
-        />
-        <TextField
-          control={control}
-          name="travelMinutes"
-          label="Travel minutes"
-          width={120}
-          inputMode="numeric"
-          placeholder="0"
-        />
-      </FieldRow>
+      <SlotFields form={booking} withParticipants />
+      <TimeAdvice form={booking} id={shootId} miniDayId={miniDayId} />
+      {miniDay ? (
+        <Caption>{`The place and the travel are those of ${miniDay.title}.`}</Caption>
+      ) : (
+        <PlaceFields form={booking} />
+      )}
       <FieldRow control={control} names={["price", "deposit", "paid"]}>
         <MoneyField control={control} name="price" label="Price" />
         <MoneyField control={control} name="deposit" label="Deposit" />

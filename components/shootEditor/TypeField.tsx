@@ -10,12 +10,15 @@ import { ChipGroup, ChoiceChip } from "../ChoiceChip";
 import { Labelled } from "../form/Labelled";
 import { TextField } from "../form/TextField";
 import { LinkButton } from "../LinkButton";
-import type { ShootFormPart } from "./shootFormPart";
+import { AsLastTime } from "./AsLastTime";
+import type { BookingFormPart } from "./formParts";
 
-export function TypeField({ form: { control, setValue } }: ShootFormPart): ReactElement {
+export function TypeField({ form }: BookingFormPart): ReactElement {
+  const { control, setValue } = form;
   const studio = useStudio();
   const [typeId, typedName] = useWatch({ control, name: ["typeId", "newTypeName"] });
   const [naming, setNaming] = useState(false);
+  const [justChosen, setJustChosen] = useState(false);
   const newName = typedName.trim();
   const chosen = newName ? typeNamed(studio, newName) : typeOf(studio, { typeId });
 
@@ -23,6 +26,7 @@ export function TypeField({ form: { control, setValue } }: ShootFormPart): React
     setValue("typeId", id, AS_EDIT);
     setValue("newTypeName", "", AS_EDIT);
     setNaming(false);
+    setJustChosen(true);
   }
 
   // A name that is too long keeps its field, where the problem is shown.
@@ -44,6 +48,9 @@ export function TypeField({ form: { control, setValue } }: ShootFormPart): React
           {!naming && <ChoiceChip adds label="Add type" onPress={() => setNaming(true)} />}
         </ChipGroup>
       </Labelled>
+      {justChosen && !naming && chosen && (
+        <AsLastTime form={form} typeId={chosen.id} onTaken={() => setJustChosen(false)} />
+      )}
       {naming && (
         <TextField
           control={control}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { remove } from "@/domain/edits";
 import type { Shoot, ShootStatus } from "@/domain/records";
@@ -8,12 +8,12 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFormats } from "@/hooks/useFormats";
 import { useOpening } from "@/hooks/useOpening";
 import { useShootFacts } from "@/hooks/useShootFacts";
-import { exportCalendar } from "@/store/exportActions";
 import { perform } from "@/store/perform";
 import { confirmDelete } from "@/store/questions";
 
 import { Pill } from "../Pill";
 import { Inline } from "../Stack";
+import { ShareSheet } from "./ShareSheet";
 
 const MOVES: Record<ShootStatus, { label: string; done: string }> = {
   planned: { label: "Restore to planned", done: "Shoot restored" },
@@ -34,6 +34,7 @@ export function ShootActions({
 }): ReactElement {
   const navigation = useAppNavigation();
   const formats = useFormats();
+  const [sharing, setSharing] = useState(false);
   const { clientName } = useShootFacts(shoot);
 
   async function askAndDelete(): Promise<void> {
@@ -63,7 +64,8 @@ export function ShootActions({
         label="Duplicate"
         onPress={() => navigation.navigate("NewShoot", { copyOf: shoot.id })}
       />
-      <Pill grow label="Calendar file" onPress={() => exportCalendar(shoot)} />
+      <Pill grow label="Share" onPress={() => setSharing(true)} />
+      {sharing && <ShareSheet shoot={shoot} onClose={() => setSharing(false)} />}
       {possible.filter((status) => !offeredAtFirst.includes(status)).map(moveButton)}
       <Pill grow destroys label="Delete" onPress={askAndDelete} />
     </Inline>

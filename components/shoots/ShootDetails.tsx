@@ -5,6 +5,7 @@ import type { Shoot } from "@/domain/records";
 import { ChecklistSection } from "../checklists/ChecklistSection";
 import { NotesSection } from "../NotesSection";
 import { PaymentSection } from "../payments/PaymentSection";
+import { LightSection } from "../places/LightSection";
 import { EarlierVersionsLink } from "../sync/EarlierVersionsLink";
 import { LinkedEntries } from "../workspace/LinkedEntries";
 import { ShootActions } from "./ShootActions";
@@ -20,6 +21,7 @@ export function ShootDetails({ shoot, onDeleted }: ShootDetailsProps): ReactElem
     <>
       <WhenAndWhere shoot={shoot} />
       <PaymentSection shoot={shoot} />
+      <LightSection booking={shoot} />
       <ChecklistSection shootId={shoot.id} />
       <NotesSection notes={shoot.notes} />
       <LinkedEntries shootId={shoot.id} />

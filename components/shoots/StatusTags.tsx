@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import type { Tone } from "@/constants/theme";
 import type { PaymentStatus } from "@/domain/payments/balance";
@@ -22,9 +22,11 @@ const TONES: Record<ShootStatus | PaymentStatus, Tone> = {
 interface StatusTagsProps {
   status: ShootStatus;
   payment: PaymentStatus;
+  /** Further tags. */
+  children?: ReactNode;
 }
 
-export function StatusTags({ status, payment }: StatusTagsProps): ReactElement {
+export function StatusTags({ status, payment, children }: StatusTagsProps): ReactElement {
   return (
     <Inline wrap gap="xs">
       <Tag label={capitalised(status)} tone={TONES[status]} />
@@ -33,6 +35,7 @@ export function StatusTags({ status, payment }: StatusTagsProps): ReactElement {
         label={capitalised(payment)}
         tone={status === "cancelled" ? "neutral" : TONES[payment]}
       />
+      {children}
     </Inline>
   );
 }

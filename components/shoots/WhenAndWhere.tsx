@@ -1,19 +1,24 @@
 import type { ReactElement } from "react";
 
+import { miniDayOf } from "@/domain/miniDays/miniDays";
 import type { Shoot } from "@/domain/records";
 import { appointmentsOf } from "@/domain/shoots/schedule";
 import { useFormats } from "@/hooks/useFormats";
+import { useStudio } from "@/hooks/usePlanner";
 import { useShootFacts } from "@/hooks/useShootFacts";
 import { counted, dotted } from "@/utils/text";
 
 import { RowCard } from "../Card";
 import { IconRow } from "../IconRow";
+import { MiniDayRow } from "../miniDays/MiniDayRow";
+import { PlaceRow } from "../places/PlaceRow";
 import { Section } from "../Section";
 
 export function WhenAndWhere({ shoot }: { shoot: Shoot }): ReactElement {
   const formats = useFormats();
   const { typeName } = useShootFacts(shoot);
   const slots = appointmentsOf([shoot]).map(({ slot }) => slot);
+  const miniDay = miniDayOf(useStudio(), shoot);
   const onlySlot = slots.length === 1 ? slots[0] : undefined;
   return (
     <>
@@ -23,11 +28,8 @@ export function WhenAndWhere({ shoot }: { shoot: Shoot }): ReactElement {
           title={formats.fullDay(shoot.date)}
           detail={dotted(onlySlot && formats.timeSpan(onlySlot), onlySlot?.label, typeName)}
         />
-        <IconRow
-          icon="location"
-          title={shoot.location || "No location yet"}
-          detail={`${shoot.travelMinutes} min travel`}
-        />
+        <PlaceRow booking={miniDay ?? shoot} />
+        {miniDay && <MiniDayRow day={miniDay} />}
       </RowCard>
       {!onlySlot && (
         <Section title={counted(slots.length, "slot")}>

@@ -24,7 +24,7 @@ export function LinkedEntries({ shootId }: { shootId: string }): ReactElement {
   ];
   return (
     <Section title="Workspace">
-      {rows.length > 0 && <RowCard>{rows}</RowCard>}
+      <RowCard>{rows}</RowCard>
       <Inline wrap gap="gutter">
         <LinkButton
           icon="add-circle"

@@ -29,4 +29,8 @@ export const SCREENS = [
   ["/import", "Import"],
   ["/export", "Export"],
   ["/settings/recently-deleted", "Recently deleted"],
+  ["/mini-sessions", "Mini-session days"],
+  ["/mini-sessions/sample-miniDay-0", "Mini-sessions"],
+  ["/mini-sessions/new", "Mini-session day"],
+  ["/mini-sessions/sample-miniDay-0/edit", "Mini-session day"],
 ];

@@ -48,7 +48,7 @@ test("a new shoot is offered the first free hour that has not passed", () => {
 });
 
 test("a booking clashes with others, but not with itself or a cancelled one", () => {
-  const moved = { ...between, slots: slots("12:00-15:30") };
+  const moved = { ...between, travelMinutes: 0, slots: slots("12:00-15:30") };
   assert.deepEqual(clashWarnings(studio, moved, formats), [
     "Clashes with Mara Lind (Portrait), 15:00–16:00.",
   ]);

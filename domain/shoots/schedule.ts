@@ -12,6 +12,7 @@ import {
   type Month,
   toMinutes,
 } from "../time";
+import { outingsOn } from "./outings";
 import { shootsIn, shootsOn } from "./shootList";
 import { endMinute, overlap, type Span, spanFrom, USUAL_SLOT_MINUTES } from "./slots";
 import { isActive } from "./status";
@@ -46,13 +47,16 @@ export function planOf(studio: Studio, day: Day): DayPlan {
     appointments: appointmentsOf(shoots),
     activeSlots: active.reduce((count, shoot) => count + shoot.slots.length, 0),
     earnings: totalsOf(studio, shoots).booked,
-    travelMinutes: active.reduce((minutes, shoot) => minutes + shoot.travelMinutes, 0),
+    travelMinutes: outingsOn(studio, day).reduce(
+      (minutes, outing) => minutes + outing.travelMinutes,
+      0,
+    ),
   };
 }
 
 /** The slot that is under way, or else the next to start. */
 export function nextAppointment(
-  { appointments }: DayPlan,
+  { appointments }: Pick<DayPlan, "appointments">,
   now: ClockTime,
 ): Appointment | undefined {
   return appointments.find(
@@ -69,11 +73,19 @@ export function activeSlotsByDay(studio: Studio, month: Month): Map<Day, number>
   return counts;
 }
 
+/** When to set out, if this slot is the one that the journey is made for. */
+export function leaveBy(studio: Studio, { shoot, slot }: Appointment): ClockTime | undefined {
+  const outing = outingsOn(studio, shoot.date).find(
+    ({ stints }) => stints.find(({ booked }) => booked)?.span === slot,
+  );
+  return outing?.travelMinutes
+    ? fromMinutes(toMinutes(slot.start) - outing.travelMinutes)
+    : undefined;
+}
+
 /** The first free hour from ten o'clock, or from `notBefore` if that is later. */
 export function firstFreeHour(studio: Studio, day: Day, notBefore: ClockTime = "00:00"): Span {
-  const taken = shootsOn(studio, day)
-    .filter(isActive)
-    .flatMap(({ slots }) => slots);
+  const taken = outingsOn(studio, day).flatMap(({ stints }) => stints.map(({ span }) => span));
   const lastStart = MINUTES_IN_DAY - 2 * USUAL_SLOT_MINUTES;
   const earliest = Math.max(USUAL_START, Math.ceil(toMinutes(notBefore) / 60) * 60);
   for (let start = earliest; start <= lastStart; start += 30) {

@@ -7,10 +7,9 @@ import { typedMoney } from "../inputRules";
 import { paymentsOf } from "../payments/balance";
 import { adjustPaid } from "../payments/paymentEdits";
 import type { Content, Payment, Shoot, ShootStatus } from "../records";
-import { pinCurrency } from "../settings";
 import type { Studio } from "../studio";
+import { companionsOf } from "./bookingForm";
 import { type ShootForm, shootFromForm, shootToForm } from "./shootForm";
-import { typeNamed } from "./shootTypes";
 import { statusesAfter } from "./status";
 
 /** A shoot as its editor found it. */
@@ -32,20 +31,12 @@ function readForm(
   studio: Studio,
   form: ShootForm,
   currency: string,
-  { newId, now }: EditContext,
+  context: EditContext,
 ): { fields: Content<Shoot>; companions: Change[] } {
-  const fields = shootFromForm(form, currency);
-  const companions = fields.price > 0 ? pinCurrency(studio, currency) : [];
-  const [clientName, typeName] = [form.newClientName.trim(), form.newTypeName.trim()];
-  if (clientName)
-    companions.push(create("client", form.clientId, { name: clientName, createdAt: now }));
-  if (typeName) {
-    const existing = typeNamed(studio, typeName);
-    fields.typeId = existing?.id ?? newId();
-    if (!existing)
-      companions.push(create("shootType", fields.typeId, { name: typeName, builtIn: false }));
-  }
-  return { fields, companions };
+  const { typeId, changes } = companionsOf(studio, form, currency, context);
+  const name = form.newClientName.trim();
+  if (name) changes.push(create("client", form.clientId, { name, createdAt: context.now }));
+  return { fields: { ...shootFromForm(form, currency), typeId }, companions: changes };
 }
 
 /** Holds a change to the rules once it has met the stored shoot, which the form never saw. */

@@ -1,90 +1,46 @@
-import { array, boolean, mixed, object, type ObjectSchema, string, ValidationError } from "yup";
+import { mixed, type ObjectSchema, string } from "yup";
 
-import { sortedBy } from "@/utils/collections";
 import { unlessBlank } from "@/utils/text";
 
-import { PORTRAIT_TYPE } from "../builtIns";
 import { type Attachment, checklistsOf, copyOf } from "../checklists/attachments";
 import type { Formats } from "../formats";
-import {
-  dayRule,
-  minutesRule,
-  moneyProblem,
-  moneyRule,
-  optionalText,
-  readMinutes,
-  TEXT_LIMITS,
-  typedMoney,
-} from "../inputRules";
-import { type Hundredths, toAmount, toHundredths } from "../money";
+import { moneyRule, optionalText, TEXT_LIMITS } from "../inputRules";
 import { balanceOf } from "../payments/balance";
-import { type Content, type Shoot, SHOOT_STATUSES, type ShootStatus, type Slot } from "../records";
-import { settingsOf } from "../settings";
+import {
+  type Booking,
+  type Content,
+  type Shoot,
+  SHOOT_STATUSES,
+  type ShootStatus,
+} from "../records";
 import type { Studio } from "../studio";
-import type { Day } from "../time";
-import { MOST_SLOTS, slotProblems, type Span } from "./slots";
+import {
+  type BookingForm,
+  bookingFormSchema,
+  bookingFromForm,
+  bookingToForm,
+  moneyToField,
+} from "./bookingForm";
 
-export interface SlotForm extends Span {
-  id: string;
-  label: string;
-}
-
-export interface ShootForm {
+export interface ClientChoice {
   clientId: string;
   /** Set when the client is to be made, under `clientId`, as the shoot is saved. */
   newClientName: string;
-  typeId: string;
-  /** When set, it stands in place of `typeId`. */
-  newTypeName: string;
-  date: Day;
-  slots: SlotForm[];
-  location: string;
-  travelMinutes: string;
-  price: string;
-  deposit: string;
+}
+
+export interface ShootForm extends BookingForm, ClientChoice {
+  miniDayId: string;
   paid: string;
   status: ShootStatus;
   notes: string;
   checklists: Attachment[];
 }
 
-const slotSchema: ObjectSchema<SlotForm> = object({
-  id: string().defined(),
-  start: string().defined(),
-  end: string().defined(),
-  endsNextDay: boolean(),
-  label: optionalText(TEXT_LIMITS.name),
-});
-
-const slotsRule = array(slotSchema)
-  .defined()
-  .min(1, "A shoot needs at least one time slot.")
-  .max(MOST_SLOTS, `A shoot can have at most ${MOST_SLOTS} slots.`)
-  .test((slots, { path, createError }) => {
-    const errors = slotProblems(slots).flatMap((message, position) =>
-      message ? createError({ path: `${path}[${position}].end`, message }) : [],
-    );
-    return errors.length === 0 || new ValidationError(errors);
-  });
-
 export function shootFormSchema(currency: string): ObjectSchema<ShootForm> {
-  return object({
+  return bookingFormSchema(currency).shape({
     clientId: string().required("Choose a client."),
     newClientName: optionalText(TEXT_LIMITS.name),
-    typeId: string().defined(),
-    newTypeName: optionalText(TEXT_LIMITS.name),
-    date: dayRule,
-    slots: slotsRule,
-    location: optionalText(TEXT_LIMITS.line),
-    travelMinutes: minutesRule,
-    price: moneyRule(currency),
-    deposit: moneyRule(currency).test(
-      "within-price",
-      "The deposit can't be more than the price.",
-      (deposit, { parent }) =>
-        Boolean(moneyProblem(parent.price, currency)) ||
-        typedMoney(deposit, currency) <= typedMoney(parent.price, currency),
-    ),
+    miniDayId: string().defined(),
     paid: moneyRule(currency),
     status: string().oneOf(SHOOT_STATUSES).defined(),
     notes: optionalText(TEXT_LIMITS.notes),
@@ -92,82 +48,51 @@ export function shootFormSchema(currency: string): ObjectSchema<ShootForm> {
   });
 }
 
-export function blankShootForm(
-  studio: Studio,
-  known: Pick<ShootForm, "clientId" | "date" | "slots">,
-): ShootForm {
+/** Planned, with nothing paid. */
+export function newShootForm(booking: Booking, clientId: string, formats: Formats): ShootForm {
   return {
+    ...bookingToForm(booking, formats),
+    clientId,
     newClientName: "",
-    typeId: PORTRAIT_TYPE.id,
-    newTypeName: "",
-    location: "",
-    travelMinutes: String(settingsOf(studio).defaultTravelMinutes || ""),
-    price: "",
-    deposit: "",
+    miniDayId: "",
     paid: "",
     status: "planned",
     notes: "",
     checklists: [],
-    ...known,
   };
 }
 
 export function shootToForm(studio: Studio, shoot: Shoot, formats: Formats): ShootForm {
-  const asText = (value: Hundredths): string => (value ? formats.editableMoney(value) : "");
   return {
-    clientId: shoot.clientId,
-    newClientName: "",
-    typeId: shoot.typeId,
-    newTypeName: "",
-    date: shoot.date,
-    slots: shoot.slots.map((slot) => ({ ...slot, label: slot.label ?? "" })),
-    location: shoot.location ?? "",
-    travelMinutes: String(shoot.travelMinutes || ""),
-    price: asText(toHundredths(shoot.price)),
-    deposit: asText(toHundredths(shoot.deposit)),
-    paid: asText(balanceOf(studio, shoot).paid),
+    ...newShootForm(shoot, shoot.clientId, formats),
+    miniDayId: shoot.miniDayId ?? "",
+    paid: moneyToField(balanceOf(studio, shoot).paid, formats),
     status: shoot.status,
     notes: shoot.notes ?? "",
     checklists: checklistsOf(studio, shoot.id).map((list) => copyOf(list, list.id)),
   };
 }
 
-/** The form for a duplicate: planned, with nothing paid. */
 export function copyToForm(
   studio: Studio,
   shoot: Shoot,
   formats: Formats,
   newId: () => string,
 ): ShootForm {
-  const form = shootToForm(studio, shoot, formats);
+  const { slots, checklists, notes } = shootToForm(studio, shoot, formats);
   return {
-    ...form,
-    clientId: studio.client.get(shoot.clientId)?.id ?? "",
-    slots: form.slots.map((slot) => ({ ...slot, id: newId() })),
-    checklists: form.checklists.map((list) => ({ ...list, id: newId() })),
-    paid: "",
-    status: "planned",
+    ...newShootForm(shoot, studio.client.get(shoot.clientId)?.id ?? "", formats),
+    slots: slots.map((slot) => ({ ...slot, id: newId() })),
+    checklists: checklists.map((list) => ({ ...list, id: newId() })),
+    notes,
   };
-}
-
-function slotsFromForm(slots: SlotForm[]): Slot[] {
-  return sortedBy(slots, ({ start }) => start).map((slot, order) => ({
-    ...slot,
-    label: unlessBlank(slot.label),
-    order,
-  }));
 }
 
 export function shootFromForm(form: ShootForm, currency: string): Content<Shoot> {
   return {
     clientId: form.clientId,
-    typeId: form.typeId,
-    date: form.date,
-    slots: slotsFromForm(form.slots),
-    location: unlessBlank(form.location),
-    travelMinutes: readMinutes(form.travelMinutes) ?? 0,
-    price: toAmount(typedMoney(form.price, currency)),
-    deposit: toAmount(typedMoney(form.deposit, currency)),
+    ...bookingFromForm(form, currency),
+    miniDayId: unlessBlank(form.miniDayId),
     status: form.status,
     notes: unlessBlank(form.notes),
   };

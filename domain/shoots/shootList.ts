@@ -60,7 +60,7 @@ export function shootInWords(
 }
 
 const foldedName = oncePer((client: Client) => fold(client.name));
-const foldedLocation = oncePer((shoot: Shoot) => fold(shoot.location ?? ""));
+export const foldedLocation = oncePer((shoot: Shoot) => fold(shoot.location ?? ""));
 
 /** The name of a linked shoot's client, folded for searching. */
 export function linkedClientText(studio: Studio, { shootId }: { shootId?: string }): string {

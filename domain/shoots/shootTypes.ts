@@ -44,9 +44,12 @@ export function typeOf(studio: Studio, { typeId }: { typeId: string }): ShootTyp
 
 const withType = grouping<Shoot>((shoot) => shoot.typeId);
 
-export function countOfType(studio: Studio, type: ShootType): number {
-  return twinsOf(studio, type.id).reduce(
-    (count, { id }) => count + withType(studio.shoot, id).length,
-    0,
-  );
+export function shootsOfType(studio: Studio, typeId: string): Shoot[] {
+  return twinsOf(studio, typeId).flatMap(({ id }) => withType(studio.shoot, id));
+}
+
+/** What a shoot is called to its client. */
+export function shootTitle(studio: Studio, shoot: Shoot): string {
+  const { id, name } = typeOf(studio, shoot);
+  return id === OTHER_TYPE.id ? "Photography" : `${name} photography`;
 }

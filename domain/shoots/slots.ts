@@ -27,8 +27,22 @@ export function spanFrom(start: ClockTime, minutes: number): Span {
   return { start, end: fromMinutes(Math.min(toMinutes(start) + length, LAST_MINUTE)) };
 }
 
+/** A span goes past midnight only if it was marked to. */
+export function movedTo(start: ClockTime, minutes: number, mayEndNextDay = false): Span {
+  const end = toMinutes(start) + minutes;
+  return mayEndNextDay && end >= MINUTES_IN_DAY
+    ? { start, end: fromMinutes(end), endsNextDay: true }
+    : spanFrom(start, minutes);
+}
+
 /** What "Add slot" offers: it starts where the last one ends, and is as long. */
 export function spanAfter(last: Span): Span {
+  // Nothing can start after midnight, so the hour before is offered.
+  if (last.endsNextDay)
+    return spanFrom(
+      fromMinutes(Math.max(startMinute(last) - USUAL_SLOT_MINUTES, 0)),
+      USUAL_SLOT_MINUTES,
+    );
   return spanFrom(last.end, lengthOf(last));
 }
 
@@ -36,6 +50,7 @@ export function spanAfter(last: Span): Span {
 export function slotProblems(spans: readonly Span[]): (string | undefined)[] {
   return spans.map((span, position) => {
     if (lengthOf(span) <= 0) return "The end must be after the start.";
+    if (lengthOf(span) > MINUTES_IN_DAY) return "A slot can last at most 24 hours.";
     const other = spans
       .slice(0, position)
       .findIndex((earlier) => lengthOf(earlier) > 0 && overlap(earlier, span));

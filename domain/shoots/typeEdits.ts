@@ -4,7 +4,7 @@ import { create, type Edit, Refusal, remove, saveFields } from "../edits";
 import { lengthProblem, TEXT_LIMITS, textRule } from "../inputRules";
 import type { Content, ShootType } from "../records";
 import type { Studio } from "../studio";
-import { countOfType, twinsOf, typeKey, typeNamed } from "./shootTypes";
+import { shootsOfType, twinsOf, typeKey, typeNamed } from "./shootTypes";
 
 export interface TypeForm {
   name: string;
@@ -41,7 +41,7 @@ export function saveType(opened: ShootType | undefined, form: TypeForm): Edit {
 }
 
 export const canRemoveType = (studio: Studio, type: ShootType): boolean =>
-  !type.builtIn && countOfType(studio, type) === 0;
+  !type.builtIn && shootsOfType(studio, type.id).length === 0;
 
 export function removeType(type: ShootType): Edit {
   return (studio) => {

@@ -55,7 +55,7 @@ export function periodProblem({ from, to }: Pick<Period, "from" | "to">): string
 }
 
 export function periodInWords({ kind, from, to }: Period, formats: Formats): string {
-  if (kind === "custom") return `${formats.shortDay(from)} – ${formats.shortDay(to)}`;
+  if (kind === "custom") return formats.dayRange({ from, to });
   return kind === "year" ? from.slice(0, 4) : formats.month(from);
 }
 

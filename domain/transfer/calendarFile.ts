@@ -2,7 +2,7 @@ import ICAL from "ical.js";
 
 import { clientNameOf } from "../clients/clientList";
 import type { Shoot, ShootStatus, Slot } from "../records";
-import { typeOf } from "../shoots/shootTypes";
+import { shootTitle, typeOf } from "../shoots/shootTypes";
 import type { Studio } from "../studio";
 import { daysAfter } from "../time";
 import { eventUid } from "./eventIds";
@@ -75,4 +75,9 @@ export function ownCalendar(studio: Studio, shoots: readonly Shoot[]): string {
     title: `${typeOf(studio, shoot).name}: ${clientNameOf(studio, shoot)}`,
     description: slot.label,
   }));
+}
+
+/** Without slot labels either, which can name other people. */
+export function clientCalendar(studio: Studio, shoot: Shoot): string {
+  return writeCalendar([shoot], () => ({ title: shootTitle(studio, shoot) }));
 }

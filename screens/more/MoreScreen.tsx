@@ -23,6 +23,12 @@ export function MoreScreen(): ReactElement {
           detail="Notes and reminders"
           onPress={() => navigation.navigate("Workspace")}
         />
+        <IconRow
+          icon="people"
+          title="Mini-session days"
+          detail="Short slots that each family books"
+          onPress={() => navigation.navigate("MiniDays")}
+        />
       </RowSection>
       <RowSection title="Studio">
         <IconRow

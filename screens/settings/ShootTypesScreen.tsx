@@ -7,7 +7,7 @@ import { AddButton } from "@/components/RoundButton";
 import { TypeSheet } from "@/components/settings/TypeSheet";
 import { Caption } from "@/components/Txt";
 import type { ShootType } from "@/domain/records";
-import { countOfType, listTypes } from "@/domain/shoots/shootTypes";
+import { listTypes, shootsOfType } from "@/domain/shoots/shootTypes";
 import { useStudio } from "@/hooks/usePlanner";
 import { counted } from "@/utils/text";
 
@@ -28,7 +28,7 @@ export function ShootTypesScreen(): ReactElement {
           <IconRow
             icon="pricetag"
             title={type.name}
-            detail={counted(countOfType(studio, type), "shoot")}
+            detail={counted(shootsOfType(studio, type.id).length, "shoot")}
             onPress={type.builtIn ? undefined : () => setEditing({ type })}
           />
         )}

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 
 import { ShootEditor } from "@/components/shootEditor/ShootEditor";
+import { blankBooking } from "@/domain/shoots/bookingForm";
 import { firstFreeHour } from "@/domain/shoots/schedule";
 import { bookShoot } from "@/domain/shoots/shootEdits";
-import { blankShootForm, copyToForm } from "@/domain/shoots/shootForm";
+import { copyToForm, newShootForm } from "@/domain/shoots/shootForm";
 import { statusesAfter } from "@/domain/shoots/status";
 import { clockAt, dayAt, isDay } from "@/domain/time";
 import { useFormats } from "@/hooks/useFormats";
@@ -25,11 +26,8 @@ export function NewShootScreen({
     const now = new Date();
     const date = isDay(params?.date) ? params.date : dayAt(now);
     const hour = firstFreeHour(studio, date, date === dayAt(now) ? clockAt(now) : undefined);
-    return blankShootForm(studio, {
-      clientId: studio.client.get(params?.clientId)?.id ?? "",
-      date,
-      slots: [{ id: newId(), ...hour, label: "" }],
-    });
+    const booking = blankBooking(studio, date, { id: newId(), ...hour });
+    return newShootForm(booking, studio.client.get(params?.clientId)?.id ?? "", formats);
   });
 
   return (

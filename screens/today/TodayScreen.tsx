@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { DayNotices } from "@/components/calendar/DayNotices";
 import { FigureTile, TilePair } from "@/components/FigureTile";
 import { NothingHere } from "@/components/NothingHere";
 import { ScrollPage } from "@/components/page/ScrollPage";
@@ -10,6 +11,7 @@ import { Agenda } from "@/components/shoots/Agenda";
 import { BesideShoot } from "@/components/shoots/BesideShoot";
 import { ShootRow } from "@/components/shoots/ShootRow";
 import { BackupNudge } from "@/components/today/BackupNudge";
+import { NextUp } from "@/components/today/NextUp";
 import { ShortSection } from "@/components/today/ShortSection";
 import { UnreadableNotice } from "@/components/today/UnreadableNotice";
 import { ReminderRow } from "@/components/workspace/ReminderRow";
@@ -49,6 +51,7 @@ export function TodayScreen(): ReactElement {
           <FigureTile label="Planned earnings" figure={formats.money(plan.earnings)} />
           <FigureTile label="Travel" figure={`${plan.travelMinutes} min`} />
         </TilePair>
+        <DayNotices day={today} />
         <BackupNudge />
         <ShortSection
           title="Reminders"
@@ -64,6 +67,7 @@ export function TodayScreen(): ReactElement {
               isHighlighted={({ shoot, slot }) =>
                 selectedId ? shoot.id === selectedId : slot === next?.slot
               }
+              footOf={(appointment) => appointment === next && <NextUp {...appointment} />}
               onOpen={open}
             />
           </Section>

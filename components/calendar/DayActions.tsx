@@ -1,0 +1,24 @@
+import { type ReactElement, useState } from "react";
+
+import type { Day } from "@/domain/time";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+
+import { LinkButton } from "../LinkButton";
+import { Inline } from "../Stack";
+import { DayOffSheet } from "./DayOffSheet";
+
+export function DayActions({ day }: { day: Day }): ReactElement {
+  const navigation = useAppNavigation();
+  const [blocking, setBlocking] = useState(false);
+  return (
+    <Inline wrap apart>
+      <LinkButton icon="cafe" label="Take time off" onPress={() => setBlocking(true)} />
+      <LinkButton
+        icon="people"
+        label="Mini-sessions"
+        onPress={() => navigation.navigate("NewMiniDay", { date: day })}
+      />
+      {blocking && <DayOffSheet day={day} onClose={() => setBlocking(false)} />}
+    </Inline>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+
+import { dayOffFormSchema, dayOffToForm, saveDayOff } from "@/domain/daysOff";
+import type { DayOff } from "@/domain/records";
+import type { Day } from "@/domain/time";
+import { useEditor } from "@/hooks/useEditor";
+import { commit } from "@/store/perform";
+
+import { DayField } from "../form/DayField";
+import { DeleteButton } from "../form/DeleteButton";
+import { FormSheet } from "../form/FormSheet";
+import { FieldRow } from "../form/Labelled";
+import { TextField } from "../form/TextField";
+
+interface DayOffSheetProps {
+  day: Day;
+  opened?: DayOff;
+  onClose(): void;
+}
+
+export function DayOffSheet({ day, opened, onClose }: DayOffSheetProps): ReactElement {
+  const editor = useEditor({
+    schema: dayOffFormSchema,
+    initial: dayOffToForm(opened ?? { from: day, to: day }),
+    store: (form) => commit(saveDayOff(opened, form)),
+    onStored: onClose,
+  });
+  const { control } = editor.form;
+  return (
+    <FormSheet
+      title="Time off"
+      subtitle="You are warned before booking into it."
+      editor={editor}
+      footer={opened && <DeleteButton record={opened} thing="time off" onDeleted={onClose} />}
+      onClose={onClose}
+    >
+      <FieldRow control={control} names={["from", "to"]}>
+        <DayField control={control} name="from" label="From" width={150} />
+        <DayField control={control} name="to" label="To" width={150} />
+      </FieldRow>
+      <TextField
+        control={control}
+        name="reason"
+        label="Reason"
+        placeholder="Holiday, editing, family…"
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,76 @@
+import { type ReactElement, useState } from "react";
+
+import { bookSitting } from "@/domain/miniDays/miniDayEdits";
+import { shootsOfMiniDay, sittingsOf } from "@/domain/miniDays/miniDays";
+import type { MiniDay, Slot } from "@/domain/records";
+import { appointmentsOf, nextAppointment } from "@/domain/shoots/schedule";
+import { useTimeOfDay } from "@/hooks/useClock";
+import { useSurroundings } from "@/hooks/useSurroundings";
+import { perform } from "@/store/perform";
+
+import { ClientChooser } from "../clients/ClientChooser";
+import { RowSection } from "../Section";
+import { Sheet } from "../Sheet";
+import { BookedSitting, OpenSitting } from "./SittingRows";
+
+export function Sittings({ day }: { day: MiniDay }): ReactElement {
+  const { studio, formats, today } = useSurroundings();
+  const now = useTimeOfDay();
+  const [booking, setBooking] = useState<Slot>();
+  const sittings = sittingsOf(studio, day);
+  const appointments = appointmentsOf(shootsOfMiniDay(studio, day));
+  const next = day.date === today ? nextAppointment({ appointments }, now)?.shoot : undefined;
+  const elsewhere = appointments.filter(
+    ({ shoot }) => !sittings.some(({ shoots }) => shoots.includes(shoot)),
+  );
+
+  return (
+    <>
+      <RowSection title="Slots">
+        {sittings.flatMap(({ slot, shoots }) =>
+          shoots.length === 0 ? (
+            <OpenSitting key={slot.id} slot={slot} onBook={() => setBooking(slot)} />
+          ) : (
+            shoots.map((shoot) => (
+              <BookedSitting
+                key={slot.id + shoot.id}
+                slot={slot}
+                shoot={shoot}
+                isNext={shoot === next}
+                clashes={shoots.length > 1}
+              />
+            ))
+          ),
+        )}
+      </RowSection>
+      <RowSection title="Cancelled or at other times">
+        {elsewhere.map(({ shoot, slot }) => (
+          <BookedSitting
+            key={slot.id + shoot.id}
+            slot={slot}
+            shoot={shoot}
+            isNext={shoot === next}
+            clashes={false}
+          />
+        ))}
+      </RowSection>
+      {booking && (
+        <Sheet
+          title={`Book ${formats.timeSpan(booking)}`}
+          tall
+          onClose={() => setBooking(undefined)}
+        >
+          <ClientChooser
+            onPick={(client) => {
+              setBooking(undefined);
+              void perform(
+                bookSitting(day, booking, client, formats),
+                `${formats.time(booking.start)} is booked`,
+              );
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

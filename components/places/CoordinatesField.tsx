@@ -1,0 +1,57 @@
+import { type ReactElement, useState } from "react";
+import { type FieldValues, useController } from "react-hook-form";
+
+import { Refusal } from "@/domain/edits";
+import { coordinatesInWords } from "@/domain/places/coordinates";
+import { currentPosition } from "@/services/position";
+
+import type { FieldProps } from "../form/Labelled";
+import { TextField } from "../form/TextField";
+import { LinkButton } from "../LinkButton";
+import { Inline, Stack } from "../Stack";
+
+export function CoordinatesField<Form extends FieldValues>({
+  control,
+  name,
+}: Omit<FieldProps<Form>, "label">): ReactElement {
+  const { onChange } = useController({ control, name }).field;
+  const [locating, setLocating] = useState(false);
+  const [problem, setProblem] = useState<string>();
+
+  async function locate(): Promise<void> {
+    setProblem(undefined);
+    setLocating(true);
+    await currentPosition().then(
+      (position) => onChange(coordinatesInWords(position)),
+      (error) =>
+        setProblem(
+          error instanceof Refusal
+            ? error.message
+            : "Your position could not be found. Is location turned on?",
+        ),
+    );
+    setLocating(false);
+  }
+
+  return (
+    <Stack>
+      <TextField
+        control={control}
+        name={name}
+        label="Coordinates"
+        placeholder="59.33, 18.07 or a map link"
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        problem={problem}
+        onChangeText={() => setProblem(undefined)}
+      />
+      <Inline>
+        <LinkButton
+          icon="locate"
+          label={locating ? "Finding you…" : "Use my position"}
+          onPress={locate}
+        />
+      </Inline>
+    </Stack>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+
+import { radius } from "@/constants/theme";
+import type { Stretch } from "@/domain/places/light";
+import type { Booking } from "@/domain/records";
+import { endMinute, startMinute } from "@/domain/shoots/slots";
+import { fromMinutes, MINUTES_IN_DAY } from "@/domain/time";
+import { useFormats } from "@/hooks/useFormats";
+import { useLight } from "@/hooks/useLight";
+import { usePalette } from "@/hooks/usePalette";
+
+import { Card } from "../Card";
+import { Section } from "../Section";
+import { Inline, Stack } from "../Stack";
+import { Caption, Txt } from "../Txt";
+
+export function LightSection({ booking }: { booking: Booking }): ReactElement | null {
+  const palette = usePalette();
+  const formats = useFormats();
+  const words = useLight({ day: booking.date, bookings: [booking] });
+  if (!words) return null;
+
+  // The band grows by whole pairs of hours for a slot that ends after midnight.
+  const length = Math.ceil(Math.max(MINUTES_IN_DAY, ...booking.slots.map(endMinute)) / 120) * 120;
+  const placed = ({ from, to }: Stretch): ViewStyle => ({
+    left: `${(from / length) * 100}%`,
+    width: `${((to - from) / length) * 100}%`,
+  });
+  const paint = (stretch: Stretch | undefined, backgroundColor: string): ReactElement[] =>
+    [-MINUTES_IN_DAY, 0, MINUTES_IN_DAY].flatMap((shift) =>
+      stretch ? (
+        <View
+          key={shift}
+          style={[
+            styles.part,
+            placed({ from: stretch.from + shift, to: stretch.to + shift }),
+            { backgroundColor },
+          ]}
+        />
+      ) : (
+        []
+      ),
+    );
+
+  return (
+    <Section title="Light">
+      <Card>
+        <Stack gap="sm">
+          <Stack aria-hidden gap="xs">
+            <View style={styles.slots}>
+              {booking.slots.map((slot) => (
+                <View
+                  key={slot.id}
+                  style={[
+                    styles.part,
+                    styles.slot,
+                    placed({ from: startMinute(slot), to: endMinute(slot) }),
+                    { backgroundColor: palette.ink },
+                  ]}
+                />
+              ))}
+            </View>
+            <View style={[styles.band, { backgroundColor: palette.night }]}>
+              {paint(words.light.sunUp, palette.gold)}
+              {paint(words.light.sunHigh, palette.daylight)}
+            </View>
+            <Inline apart>
+              {[0, length / 2, length].map((minute) => (
+                <Txt key={minute} variant="badge" color="quiet" maxFontSizeMultiplier={1.3}>
+                  {formats.time(fromMinutes(minute))}
+                </Txt>
+              ))}
+            </Inline>
+          </Stack>
+          <Stack>
+            <Txt variant="strong">{words.sun}</Txt>
+            {words.golden ? <Caption>{words.golden}</Caption> : null}
+            <Caption>{words.where}</Caption>
+          </Stack>
+        </Stack>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  slots: { height: 6 },
+  slot: { minWidth: 3, borderRadius: radius.pill },
+  band: { height: 12, borderRadius: radius.pill, overflow: "hidden" },
+  part: { position: "absolute", top: 0, bottom: 0 },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+
+import type { Booking } from "@/domain/records";
+import { directionsOpener } from "@/store/handOver";
+
+import { IconRow } from "../IconRow";
+import { RoundButton } from "../RoundButton";
+
+export function PlaceRow({ booking }: { booking: Booking }): ReactElement {
+  const directions = directionsOpener(booking);
+  return (
+    <IconRow
+      icon="location"
+      title={booking.location || "No location yet"}
+      detail={`${booking.travelMinutes} min travel`}
+      control={
+        directions && (
+          <RoundButton label="Directions" icon="navigate" color="quiet" onPress={directions} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from "react";
+
+import { confirmationOf } from "@/domain/messages";
+import type { Shoot } from "@/domain/records";
+import { useFormats } from "@/hooks/useFormats";
+import { useStudio } from "@/hooks/usePlanner";
+import { exportCalendar, exportClientCalendar } from "@/store/exportActions";
+
+import { IconRow } from "../IconRow";
+import { MessageSheet } from "../MessageSheet";
+import { RowSection } from "../Section";
+import { Sheet } from "../Sheet";
+
+export function ShareSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }): ReactElement {
+  const studio = useStudio();
+  const formats = useFormats();
+  const [writing, setWriting] = useState(false);
+  const closeAnd = (send: (shoot: Shoot) => Promise<void>) => (): void => {
+    onClose();
+    void send(shoot);
+  };
+
+  if (writing)
+    return (
+      <MessageSheet
+        title="Confirmation"
+        message={confirmationOf(studio, shoot, formats)}
+        onClose={onClose}
+      />
+    );
+  return (
+    <Sheet title="Share" subtitle="Your notes are never included." onClose={onClose}>
+      <RowSection title="For the client">
+        <IconRow icon="chatbubble" title="Confirmation as text" onPress={() => setWriting(true)} />
+        <IconRow
+          icon="calendar"
+          title="Confirmation as a calendar file"
+          onPress={closeAnd(exportClientCalendar)}
+        />
+      </RowSection>
+      <RowSection title="For you">
+        <IconRow
+          icon="download"
+          title="Export to your calendar"
+          onPress={closeAnd(exportCalendar)}
+        />
+      </RowSection>
+    </Sheet>
+  );
+}

@@ -1,0 +1,23 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { directionsLink, mailLink, phoneLink, socialLink } from "./contactLinks";
+
+test("what a user typed can add nothing to a link", () => {
+  assert.equal(phoneLink("tel", "+46 (0)70-111 22 33 ext. 12"), "tel:+46701112233");
+  assert.equal(phoneLink("sms", "ask her mother"), undefined);
+  assert.equal(mailLink("a@example.com?bcc=b"), "mailto:a@example.com%3Fbcc%3Db");
+  assert.equal(
+    directionsLink({ location: "Pier 4 & 5 #b\ud83d" }, "android"),
+    "geo:0,0?q=Pier%204%20%26%205%20%23b",
+  );
+  assert.equal(
+    directionsLink({ location: "Pier", coordinates: { latitude: 1.5, longitude: -2 } }, "apple"),
+    "https://maps.apple.com/?daddr=1.5%2C-2",
+  );
+  assert.deepEqual(["@mara.lind", "tiktok.example/@mara", "javascript:alert(1)"].map(socialLink), [
+    "https://www.instagram.com/mara.lind",
+    "https://tiktok.example/@mara",
+    undefined,
+  ]);
+});

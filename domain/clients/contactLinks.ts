@@ -1,0 +1,47 @@
+import { coordinatesInWords } from "../places/coordinates";
+import type { Booking } from "../records";
+import { normalizePhone } from "./phones";
+
+// What a user typed is reduced or escaped, so that it can add nothing to a link.
+
+/** Half an emoji, which a cut text can end in, would make the encoder throw. */
+const escaped = (text: string): string => encodeURIComponent(text.replace(/\p{Cs}/gu, ""));
+
+/** The first number in the field, without an extension or a "(0)" that is not dialled. */
+function dialled(phone = ""): string {
+  return normalizePhone(
+    /[+(]*\d[\d\s()./–-]*/.exec(phone.replace(/(\d\s*)\(0\)/, "$1"))?.[0] ?? "",
+  );
+}
+
+export function phoneLink(scheme: "tel" | "sms", phone: string | undefined): string | undefined {
+  return dialled(phone ?? "") ? `${scheme}:${dialled(phone)}` : undefined;
+}
+
+export const mailLink = (email: string): string => `mailto:${escaped(email).replace("%40", "@")}`;
+
+/** Only ever a web address, with or without its "https://". */
+export function webLink(text: string): string | undefined {
+  const [, scheme = "https://", rest] =
+    /^(https?:\/\/)?((?:[\p{L}\d-]+\.)+\p{L}{2,}(?::\d+)?(?:[/?#]\S*)?)$/iu.exec(text.trim()) ?? [];
+  return rest && scheme.toLowerCase() + rest;
+}
+
+/** A bare handle is taken to be Instagram's, where photographers' clients mostly are. */
+export function socialLink(handle: string): string | undefined {
+  const name = /^@?([\w.]+)$/.exec(handle)?.[1];
+  return name && !/^www\.|^[^@].*\.com$/i.test(handle)
+    ? `https://www.instagram.com/${name}`
+    : webLink(handle);
+}
+
+export function directionsLink(
+  { coordinates, location }: Booking,
+  maps: "apple" | "android",
+): string | undefined {
+  const destination = escaped(coordinatesInWords(coordinates).replace(" ", "") || location || "");
+  if (!destination) return undefined;
+  return maps === "android"
+    ? `geo:0,0?q=${destination}`
+    : `https://maps.apple.com/?daddr=${destination}`;
+}

@@ -1,0 +1,64 @@
+import type { Formats } from "./formats";
+import { openSlotsOf } from "./miniDays/miniDays";
+import { toHundredths } from "./money";
+import { balanceOf } from "./payments/balance";
+import type { MiniDay, Shoot } from "./records";
+import { shootTitle } from "./shoots/shootTypes";
+import { isActive } from "./shoots/status";
+import type { Studio } from "./studio";
+
+// These go to clients, so they hold no notes, and no slot labels, which can name other people.
+
+const lines = (...parts: (string | false | undefined)[]): string =>
+  parts.filter(Boolean).join("\n");
+
+function greeting(studio: Studio, shoot: Shoot): string {
+  const client = studio.client.get(shoot.clientId);
+  return client ? `Hello ${client.name},` : "Hello,";
+}
+
+export function confirmationOf(
+  studio: Studio,
+  shoot: Shoot,
+  { fullDay, timeSpan, money }: Formats,
+): string {
+  const { price, paid, remaining, depositMissing } = balanceOf(studio, shoot);
+  const when = lines(
+    shootTitle(studio, shoot),
+    fullDay(shoot.date),
+    shoot.slots.map(timeSpan).join(", "),
+    shoot.location,
+  );
+  if (!isActive(shoot))
+    return [greeting(studio, shoot), "This booking is cancelled:", when].join("\n\n");
+  const cost = lines(
+    price > 0 && `Price: ${money(price)}`,
+    depositMissing > 0 && `Deposit to pay: ${money(depositMissing)}`,
+    paid > 0 && `Paid: ${money(paid)}`,
+    paid > 0 && remaining > 0 && `Remaining: ${money(remaining)}`,
+  );
+  return [
+    greeting(studio, shoot),
+    "Here are the details of your booking:",
+    when,
+    cost,
+    "See you then!",
+  ]
+    .filter(Boolean)
+    .join("\n\n");
+}
+
+export function openTimesOf(
+  studio: Studio,
+  day: MiniDay,
+  { fullDay, timeSpan, money }: Formats,
+): string {
+  const open = openSlotsOf(studio, day).map(timeSpan);
+  const about = lines(
+    day.title,
+    fullDay(day.date),
+    day.location,
+    day.price > 0 && `${money(toHundredths(day.price))} a session`,
+  );
+  return `${about}\n\n${open.length > 0 ? lines("Open times:", ...open) : "Fully booked."}`;
+}

@@ -1,0 +1,113 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { deviceWith } from "@/dev/testing/device";
+import { formats, record, slots, TODAY } from "@/dev/testing/records";
+import { World } from "@/dev/testing/world";
+
+import { remove, update } from "../edits";
+import { openTimesOf } from "../messages";
+import { clashesOn } from "../shoots/clashes";
+import { planOf } from "../shoots/schedule";
+import { shootsIn } from "../shoots/shootList";
+import { seriesFormSchema, seriesOf } from "../shoots/slotSeries";
+import { bringBack } from "../sync/versions";
+import { bookSitting, miniDayToForm, saveMiniDay } from "./miniDayEdits";
+import { bookedInWords, sittingsOf } from "./miniDays";
+
+const day = record("miniDay", {
+  title: "Minis",
+  typeId: "type-portrait",
+  date: TODAY,
+  travelMinutes: 30,
+  price: 150,
+  deposit: 50,
+  slots: slots("10:00-10:20", "10:20-10:40", "11:00-11:20"),
+});
+const book = (position, name) =>
+  bookSitting(day, day.slots[position], { clientId: name, newClientName: name }, formats);
+
+async function twoBooked() {
+  const device = await deviceWith([day]);
+  await device.apply(book(0, "Berg"));
+  await device.apply(book(1, "Silva"));
+  return device;
+}
+
+test("each family pays for itself, and the travel counts once, even after the day is deleted", async () => {
+  const device = await twoBooked();
+  for (const changes of [[], [remove(day)]]) {
+    await device.apply(() => changes);
+    const { earnings, travelMinutes } = planOf(device.studio(), TODAY);
+    assert.deepEqual(
+      [earnings, travelMinutes, clashesOn(device.studio(), TODAY, formats)],
+      [30000, 30, []],
+    );
+  }
+});
+
+test("a slot is taken until its shoot is cancelled or moved", async () => {
+  const device = await twoBooked();
+  await assert.rejects(device.apply(book(0, "Late")), /just been booked/);
+  assert.equal(
+    openTimesOf(device.studio(), day, formats),
+    "Minis\nSaturday 12 June 2027\n£150 a session\n\nOpen times:\n11:00–11:20",
+  );
+  const [first, second] = shootsIn(device.studio());
+  await device.apply(() => [
+    update(first, { status: "cancelled" }),
+    update(second, { date: "2027-06-20" }),
+  ]);
+  assert.equal(bookedInWords(device.studio(), day), "0 of 3");
+  assert.equal(planOf(device.studio(), "2027-06-20").travelMinutes, 30);
+});
+
+test("booked shoots follow the day's date, place and slot times, and keep their price", async () => {
+  const device = await twoBooked();
+  const form = miniDayToForm(day, formats);
+  form.slots[0].start = "09:50";
+  await device.apply(
+    saveMiniDay(
+      day.id,
+      day,
+      { ...form, date: "2027-06-19", location: "Barn", price: "200" },
+      formats,
+    ),
+  );
+  assert.deepEqual(
+    shootsIn(device.studio()).map(
+      ({ date, location, price, slots: [{ start }] }) => `${date} ${start} ${location} ${price}`,
+    ),
+    ["2027-06-19 09:50 Barn 150", "2027-06-19 10:20 Barn 150"],
+  );
+});
+
+test("a slot that two devices filled shows both, as a clash", async () => {
+  const [phone, tablet] = await new World().devices(2);
+  for (const [device, name] of [
+    [phone, "Berg"],
+    [tablet, "Silva"],
+  ]) {
+    await device.apply(() => [bringBack(day)]);
+    await device.apply(book(0, name));
+  }
+  await phone.sync();
+  await tablet.sync();
+  assert.equal(sittingsOf(tablet.studio, day)[0].shoots.length, 2);
+  assert.match(clashesOn(tablet.studio, TODAY, formats).join(), /clashes with/);
+});
+
+test("slots are made from a start, a length, a break and a count that make sense", () => {
+  const form = { start: "09:00", minutes: "20", pause: "5", count: "2" };
+  assert.deepEqual(seriesOf(form).map(formats.timeSpan), ["09:00–09:20", "09:25–09:45"]);
+  for (const bad of [
+    { count: "21" },
+    { count: "0" },
+    { count: "2.5" },
+    { minutes: "0" },
+    { pause: "-5" },
+    { start: "23:30" },
+  ]) {
+    assert.equal(seriesFormSchema.isValidSync({ ...form, ...bad }), false);
+  }
+});

@@ -1,0 +1,67 @@
+import { textRule } from "../inputRules";
+import type { Coordinates } from "../records";
+
+const LONGEST_LINK = 2000;
+const DECIMAL = String.raw`(-?\d+(?:\.\d+)?)`;
+
+/** A map link's pin comes before the centre of its view. */
+const IN_LINKS = [
+  `!3d${DECIMAL}!4d${DECIMAL}`,
+  `mlat=${DECIMAL}&mlon=${DECIMAL}`,
+  `=${DECIMAL}(?:,|%2C)\\+?${DECIMAL}`,
+  `[@:/]${DECIMAL},\\+?${DECIMAL}`,
+  `#map=\\d+/${DECIMAL}/${DECIMAL}`,
+].map((pattern) => new RegExp(pattern, "i"));
+
+const NUMBER = String.raw`\d+(?:\.\d+)?`;
+const ANGLE = String.raw`([-+]?${NUMBER})(?: ?[°º](?: ?(${NUMBER}) ?['′’](?: ?(${NUMBER}) ?(?:["″”]|''))?)?)?`;
+const LETTERS_AFTER = new RegExp(`^${ANGLE} ?[NS]?[,; ]+${ANGLE} ?[EW]?$`, "i");
+const LETTERS_BEFORE = new RegExp(`^[NS] ?${ANGLE}[,; ]+[EW] ?${ANGLE}$`, "i");
+
+function angleOf(
+  [degrees = "", minutes = "0", seconds = "0"]: (string | undefined)[],
+  negative: boolean,
+): number {
+  if (Number(minutes) >= 60 || Number(seconds) >= 60) return NaN;
+  const size = Math.abs(Number(degrees)) + Number(minutes) / 60 + Number(seconds) / 3600;
+  return Number((negative || degrees.startsWith("-") ? -size : size).toFixed(6));
+}
+
+function pairIn(typed: string): number[] {
+  if (/^(https?|geo):/i.test(typed)) {
+    return IN_LINKS.map((pattern) => pattern.exec(typed)?.slice(1).map(Number)).find(Boolean) ?? [];
+  }
+  // Where no point is used, a comma between digits is the decimal mark.
+  const text = typed.includes(".") ? typed : typed.replace(/(\d),(\d)/g, "$1.$2");
+  const match = LETTERS_AFTER.exec(text) ?? LETTERS_BEFORE.exec(text);
+  return match
+    ? [angleOf(match.slice(1, 4), /S/i.test(text)), angleOf(match.slice(4), /W/i.test(text))]
+    : [];
+}
+
+/** Reads decimal degrees, degrees and minutes, or a map link that holds them. */
+export function readCoordinates(typed: string): Coordinates | undefined {
+  const [latitude = NaN, longitude = NaN] = pairIn(
+    typed
+      .slice(0, LONGEST_LINK)
+      .replace(/[\s()]+/g, " ")
+      .replace(/−/g, "-")
+      .trim(),
+  );
+  return Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180
+    ? { latitude, longitude }
+    : undefined;
+}
+
+export function coordinatesInWords(place: Coordinates | undefined): string {
+  return place
+    ? [place.latitude, place.longitude].map((angle) => Number(angle.toFixed(6))).join(", ")
+    : "";
+}
+
+export const coordinatesRule = textRule(
+  (text) =>
+    text !== "" &&
+    !readCoordinates(text) &&
+    "Enter a latitude (−90 to 90) and a longitude (−180 to 180), such as 59.33, 18.07.",
+);

@@ -1,0 +1,155 @@
+import { array, boolean, object, type ObjectSchema, string, ValidationError } from "yup";
+
+import { sortedBy } from "@/utils/collections";
+import { unlessBlank } from "@/utils/text";
+
+import { PORTRAIT_TYPE } from "../builtIns";
+import { type Change, create, type EditContext } from "../edits";
+import type { Formats } from "../formats";
+import {
+  dayRule,
+  minutesRule,
+  moneyProblem,
+  moneyRule,
+  optionalText,
+  readMinutes,
+  TEXT_LIMITS,
+  typedMoney,
+} from "../inputRules";
+import { type Hundredths, toAmount, toHundredths } from "../money";
+import { coordinatesInWords, coordinatesRule, readCoordinates } from "../places/coordinates";
+import type { Booking, Slot } from "../records";
+import { pinCurrency, settingsOf } from "../settings";
+import type { Studio } from "../studio";
+import type { Day } from "../time";
+import { typeNamed } from "./shootTypes";
+import { MOST_SLOTS, slotProblems, type Span } from "./slots";
+
+export interface SlotForm extends Span {
+  id: string;
+  label: string;
+}
+
+/** The fields that the editors of a shoot and of a mini-session day share. */
+export interface BookingForm {
+  typeId: string;
+  /** When set, it stands in place of `typeId`. */
+  newTypeName: string;
+  date: Day;
+  slots: SlotForm[];
+  location: string;
+  coordinates: string;
+  travelMinutes: string;
+  price: string;
+  deposit: string;
+}
+
+const slotSchema: ObjectSchema<SlotForm> = object({
+  id: string().defined(),
+  start: string().defined(),
+  end: string().defined(),
+  endsNextDay: boolean(),
+  label: optionalText(TEXT_LIMITS.name),
+});
+
+const slotsRule = array(slotSchema)
+  .defined()
+  .min(1, "A shoot needs at least one time slot.")
+  .max(MOST_SLOTS, `A shoot can have at most ${MOST_SLOTS} slots.`)
+  .test((slots, { path, createError }) => {
+    const errors = slotProblems(slots).flatMap((message, position) =>
+      message ? createError({ path: `${path}[${position}].end`, message }) : [],
+    );
+    return errors.length === 0 || new ValidationError(errors);
+  });
+
+export function bookingFormSchema(currency: string): ObjectSchema<BookingForm> {
+  return object({
+    typeId: string().defined(),
+    newTypeName: optionalText(TEXT_LIMITS.name),
+    date: dayRule,
+    slots: slotsRule,
+    location: optionalText(TEXT_LIMITS.line),
+    coordinates: coordinatesRule,
+    travelMinutes: minutesRule,
+    price: moneyRule(currency),
+    deposit: moneyRule(currency).test(
+      "within-price",
+      "The deposit can't be more than the price.",
+      (deposit, { parent }) =>
+        Boolean(moneyProblem(parent.price, currency)) ||
+        typedMoney(deposit, currency) <= typedMoney(parent.price, currency),
+    ),
+  });
+}
+
+export const moneyToField = (value: Hundredths, formats: Formats): string =>
+  value ? formats.editableMoney(value) : "";
+
+export function slotToForm(slot: Omit<Slot, "order">): SlotForm {
+  return { ...slot, endsNextDay: slot.endsNextDay ?? false, label: slot.label ?? "" };
+}
+
+export function bookingToForm(booking: Booking, formats: Formats): BookingForm {
+  return {
+    typeId: booking.typeId,
+    newTypeName: "",
+    date: booking.date,
+    slots: booking.slots.map(slotToForm),
+    location: booking.location ?? "",
+    coordinates: coordinatesInWords(booking.coordinates),
+    travelMinutes: String(booking.travelMinutes || ""),
+    price: moneyToField(toHundredths(booking.price), formats),
+    deposit: moneyToField(toHundredths(booking.deposit), formats),
+  };
+}
+
+export function blankBooking(studio: Studio, date: Day, slot: Omit<Slot, "order">): Booking {
+  const travelMinutes = settingsOf(studio).defaultTravelMinutes;
+  return {
+    typeId: PORTRAIT_TYPE.id,
+    date,
+    slots: [{ ...slot, order: 0 }],
+    travelMinutes,
+    price: 0,
+    deposit: 0,
+  };
+}
+
+export function bookingFromForm(form: BookingForm, currency: string): Booking {
+  return {
+    typeId: form.typeId,
+    date: form.date,
+    slots: sortedBy(form.slots, ({ start }) => start).map((slot, order) => ({
+      ...slot,
+      endsNextDay: slot.endsNextDay || undefined,
+      label: unlessBlank(slot.label),
+      order,
+    })),
+    location: unlessBlank(form.location),
+    coordinates: readCoordinates(form.coordinates),
+    travelMinutes: readMinutes(form.travelMinutes) ?? 0,
+    price: toAmount(typedMoney(form.price, currency)),
+    deposit: toAmount(typedMoney(form.deposit, currency)),
+  };
+}
+
+/** The booking's type, and what has to be stored along with it: a new type, and a first currency. */
+export function companionsOf(
+  studio: Studio,
+  form: BookingForm,
+  currency: string,
+  { newId }: EditContext,
+): { typeId: string; changes: Change[] } {
+  const changes = typedMoney(form.price, currency) > 0 ? pinCurrency(studio, currency) : [];
+  const name = form.newTypeName.trim();
+  const knownId = name ? typeNamed(studio, name)?.id : form.typeId;
+  const typeId = knownId ?? newId();
+  return {
+    typeId,
+    changes:
+      knownId === undefined
+        ? [...changes, create("shootType", typeId, { name, builtIn: false })]
+        : changes,
+  };
+}

@@ -1,0 +1,179 @@
+import { client, shoot, slots, template } from "@/dev/testing/records";
+
+import { expect, test } from "./support/app";
+
+test.use({
+  permissions: ["clipboard-read", "clipboard-write", "geolocation"],
+  geolocation: { latitude: 59.33, longitude: 18.07 },
+});
+
+const amara = client("Amara Okafor", { phone: "+44 7700 900123" });
+
+async function shared(app) {
+  await app.tap("Share");
+  await expect(app.text("Copied, ready to paste")).toBeVisible();
+  return app.page.evaluate(() => navigator.clipboard.readText());
+}
+
+test("with no network: a wedding abroad that runs past midnight", async ({
+  app,
+  page,
+  context,
+}) => {
+  const zoe = client("Zoë Hart");
+  await app.open("/today", [
+    amara,
+    zoe,
+    template("Kit", "Flash", "Cards"),
+    shoot(zoe, { date: "2027-06-13", slots: slots("01:15-02:00"), travelMinutes: 30 }),
+  ]);
+  await context.setOffline(true);
+  await app.tap("New shoot");
+  await app.chooseClient("Amara Okafor");
+  await app.choice("Wedding").click();
+  await app.setSlot(1, "15:00", "17:00");
+  await app.tap("Add slot");
+  await app.setSlot(2, "20:00", "01:00");
+  await app.tap("Add coordinates");
+  await app.type({
+    Location: "Central Park",
+    "Travel minutes": "45",
+    Coordinates: "140, 73",
+    Notes: "Difficult uncle",
+  });
+  await app.tap("Save");
+  await expect(app.alert()).toHaveText([/end must be after the start/, /Enter a latitude/]);
+  await app.box("Ends next day").click();
+  await app.type({ Coordinates: "40.7812° N, 73.9665° W" });
+  await expect(app.group("Light")).toContainText(
+    /Sunrise 05:2[3-5] · Sunset 20:2[7-9].*Central Park, in local time/,
+  );
+  await expect(app.text(/^15 minutes short: this booking ends at 01:00/)).toBeVisible();
+  await app.attach("Kit");
+  await app.tap("Save");
+
+  await expect(app.group("Light")).toContainText("Golden hour");
+  await app.tap("Share");
+  await app.tap("Confirmation as text");
+  const message = await shared(app);
+  expect(message).toContain("15:00–17:00, 20:00–01:00 next day\nCentral Park");
+  await app.tap("Share");
+  const file = await app.download("Confirmation as a calendar file");
+  expect(file).toContain("DTEND:20270613T010000");
+  expect(message + file).not.toMatch(/uncle|Zoë/);
+
+  await app.tap("Back");
+  await expect(app.text("Leave by 14:15 · Checklist 0/2 done")).toBeVisible();
+  await expect(app.text(/^15 minutes short: Amara Okafor/)).toBeVisible();
+  await page.evaluate(
+    () => void (window.open = (link) => (window.opened = [...(window.opened ?? []), link])),
+  );
+  await app.tap("Text");
+  await app.tap("Directions");
+  expect(await page.evaluate(() => window.opened)).toEqual([
+    "sms:+447700900123",
+    "https://maps.apple.com/?daddr=40.7812%2C-73.9665",
+  ]);
+});
+
+test("with no network: a twelve-family mini-session day, from its slots to the last payment", async ({
+  app,
+  context,
+}) => {
+  test.slow();
+  const families = [..."ABCDEFGHIJKL"].map((letter) => `Family ${letter}x`);
+  await app.open("/calendar");
+  await context.setOffline(true);
+  await app.tap("Saturday 12 June 2027");
+  await app.tap("Mini-sessions");
+  await app.type({ Title: "Meadow minis", "Travel minutes": "25", "Price a slot": "150" });
+  await app.tap("Make slots");
+  await app.setTime("First start", "09:00");
+  await app.type({ "How many": "25" });
+  await app.tap("Make slots");
+  await expect(app.alert()).toHaveText("Enter a count from 1 to 20.");
+  await app.type({ "How many": "12" });
+  for (const name of [
+    "Make slots",
+    "Save",
+    "Back",
+    "Close",
+    "Saturday 12 June 2027, today, mini-sessions",
+    "Meadow minis",
+  ])
+    await app.tap(name);
+
+  for (const family of families) {
+    if (family === families.at(-1)) {
+      await app.tap("Share open times");
+      expect(await shared(app)).toMatch(/^Meadow minis[^F]*Open times:\n14:30–14:50$/);
+    }
+    await app
+      .button(/, open$/)
+      .first()
+      .click();
+    await app.search(family);
+    await app.tap(`Add “${family}”`);
+    await expect(app.button(new RegExp(`${family}, confirmed`))).toBeVisible();
+  }
+  await expect(app.group("Booked")).toContainText("12 of 12");
+  await expect(app.button(/, next$/)).toContainText(families[0]);
+
+  for (const family of families) {
+    await app.tap(new RegExp(family));
+    await app.tap("Record payment");
+    await app.choice("Full balance £150").click();
+    await app.tap("Save");
+    await app.tap("Back");
+  }
+  await expect(app.group("Received")).toHaveText("Received£1,800");
+  await app.tap("Back");
+  await app.tap("Close");
+  await app.tab("Today");
+  await expect(app.group("Travel")).toContainText("25 min");
+  await expect(app.text("Leave by 08:35")).toBeVisible();
+});
+
+test("a home place gives the light, time off warns, and the editor remembers", async ({ app }) => {
+  const earlier = {
+    date: "2027-05-01",
+    typeId: "type-wedding",
+    slots: slots("12:00-20:00"),
+    price: 3000,
+    deposit: 900,
+  };
+  await app.open("/settings", [
+    amara,
+    shoot(amara, {
+      ...earlier,
+      location: "Tromsø Cathedral",
+      travelMinutes: 55,
+      coordinates: { latitude: 69.65, longitude: 18.96 },
+    }),
+  ]);
+  await app.tap("Home place");
+  await app.tap("Use my position");
+  await expect(app.field("Coordinates")).toHaveValue("59.33, 18.07");
+  await app.tap("Save");
+  await app.tap("Back");
+  await expect(app.group("Light")).toContainText(/Sunrise 03:3.*At home/);
+
+  await app.tab("Calendar");
+  await app.tap("Monday 21 June 2027");
+  await app.tap("Take time off");
+  await app.setDay("To", "23 June 2027");
+  await app.type({ Reason: "Midsummer" });
+  await app.tap("Save");
+  await app.button("Time off: Midsummer").waitFor();
+  for (const name of ["Close", "Tuesday 22 June 2027, time off", "Add shoot"]) await app.tap(name);
+  await expect(app.text(/^You have time off \(Midsummer\)/)).toBeVisible();
+
+  await app.choice("Wedding").click();
+  await app.tap("Same as last time, £3,000 · £900 deposit · 8 h");
+  await expect(app.button("End")).toContainText("18:00");
+  await expect(app.field("Deposit")).toHaveValue("900");
+  await app.type({ Location: "tromso" });
+  await app.tap("Tromsø Cathedral");
+  await expect(app.field("Travel minutes")).toHaveValue("55");
+  await expect(app.group("Light")).toContainText("Midnight sun");
+});

@@ -1,0 +1,39 @@
+import {
+  goldenHourInWords,
+  type Light,
+  lightAt,
+  placeInWords,
+  placeOf,
+  sunInWords,
+} from "@/domain/places/light";
+import type { Day } from "@/domain/time";
+
+import { useFormats } from "./useFormats";
+import { useSetting } from "./usePlanner";
+
+export interface LightQuery {
+  day: Day;
+  bookings: Parameters<typeof placeOf>[0];
+}
+
+interface LightInWords {
+  light: Light;
+  sun: string;
+  golden: string;
+  where: string;
+}
+
+/** Undefined until a booking has coordinates, or Settings a home place. */
+export function useLight({ day, bookings }: LightQuery): LightInWords | undefined {
+  const formats = useFormats();
+  const place = placeOf(bookings, useSetting("home"));
+  const light = place && lightAt(place, day);
+  return (
+    light && {
+      light,
+      sun: sunInWords(light, formats),
+      golden: goldenHourInWords(light, formats),
+      where: placeInWords(place, light),
+    }
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+
+import { DayField } from "@/components/form/DayField";
+import { FieldRow } from "@/components/form/Labelled";
+import { MoneyField } from "@/components/form/MoneyField";
+import { TextField } from "@/components/form/TextField";
+import { FormPage } from "@/components/page/FormPage";
+import { GonePage } from "@/components/page/GonePage";
+import { bookingPartOf } from "@/components/shootEditor/formParts";
+import { PlaceFields } from "@/components/shootEditor/PlaceFields";
+import { SlotFields } from "@/components/shootEditor/SlotFields";
+import { TimeAdvice } from "@/components/shootEditor/TimeAdvice";
+import { TypeField } from "@/components/shootEditor/TypeField";
+import { Caption } from "@/components/Txt";
+import { miniDayFormSchema, miniDayToForm, saveMiniDay } from "@/domain/miniDays/miniDayEdits";
+import { blankBooking } from "@/domain/shoots/bookingForm";
+import { firstFreeHour } from "@/domain/shoots/schedule";
+import { isDay } from "@/domain/time";
+import { useEditor } from "@/hooks/useEditor";
+import { useOpening } from "@/hooks/useOpening";
+import { useSurroundings } from "@/hooks/useSurroundings";
+import type { RouteProps } from "@/navigation/routes";
+import { newId } from "@/services/ids";
+import { commit } from "@/store/perform";
+
+export function MiniDayEditorScreen({
+  navigation,
+  route,
+}: RouteProps<"NewMiniDay" | "EditMiniDay">): ReactElement {
+  const params: { id?: string; date?: string } = route.params ?? {};
+  const { studio, formats, today } = useSurroundings();
+  const id = useOpening(() => params.id ?? newId());
+  const opened = useOpening(() => studio.miniDay.get(id));
+  const initial = useOpening(() => {
+    const date = isDay(params.date) ? params.date : today;
+    return miniDayToForm(
+      opened ?? {
+        title: "",
+        ...blankBooking(studio, date, { id: newId(), ...firstFreeHour(studio, date) }),
+      },
+      formats,
+    );
+  });
+  const editor = useEditor({
+    schema: miniDayFormSchema(formats.currency),
+    initial,
+    store: (form) => commit(saveMiniDay(id, opened, form, formats)),
+    onStored: () => (opened ? navigation.goBack() : navigation.replace("MiniDay", { id })),
+  });
+  const { control } = editor.form;
+  const booking = bookingPartOf(editor.form);
+  if (params.id && !opened) return <GonePage thing="mini-session day" />;
+
+  return (
+    <FormPage title="Mini-session day" editor={editor}>
+      {opened && (
+        <Caption>
+          Booked shoots follow a new date, place or slot time, and keep their price.
+        </Caption>
+      )}
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Autumn minis"
+        autoFocus={!opened}
+      />
+      <TypeField form={booking} />
+      <DayField control={control} name="date" label="Date" />
+      <PlaceFields form={booking} />
+      <FieldRow control={control} names={["price", "deposit"]}>
+        <MoneyField control={control} name="price" label="Price a slot" />
+        <MoneyField control={control} name="deposit" label="Deposit" />
+      </FieldRow>
+      <SlotFields form={booking} />
+      <TimeAdvice form={booking} id={id} miniDayId={id} />
+    </FormPage>
+  );
+}

@@ -1,0 +1,87 @@
+import { type ReactElement, useState } from "react";
+
+import { RowCard } from "@/components/Card";
+import { FigureTile, TilePair } from "@/components/FigureTile";
+import { IconRow } from "@/components/IconRow";
+import { LinkButton } from "@/components/LinkButton";
+import { MessageSheet } from "@/components/MessageSheet";
+import { Sittings } from "@/components/miniDays/Sittings";
+import { GonePage } from "@/components/page/GonePage";
+import { ScrollPage } from "@/components/page/ScrollPage";
+import { TopBar } from "@/components/page/TopBar";
+import { Pill } from "@/components/Pill";
+import { LightSection } from "@/components/places/LightSection";
+import { PlaceRow } from "@/components/places/PlaceRow";
+import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
+import { Txt } from "@/components/Txt";
+import { remove } from "@/domain/edits";
+import { openTimesOf } from "@/domain/messages";
+import { bookedInWords, shootsOfMiniDay } from "@/domain/miniDays/miniDays";
+import { toHundredths } from "@/domain/money";
+import { totalsOf } from "@/domain/payments/balance";
+import { typeOf } from "@/domain/shoots/shootTypes";
+import { useSurroundings } from "@/hooks/useSurroundings";
+import type { RouteProps } from "@/navigation/routes";
+import { perform } from "@/store/perform";
+import { confirmDelete } from "@/store/questions";
+import { dotted } from "@/utils/text";
+
+export function MiniDayScreen({ navigation, route }: RouteProps<"MiniDay">): ReactElement {
+  const { id } = route.params;
+  const { studio, formats } = useSurroundings();
+  const [sharing, setSharing] = useState(false);
+  const day = studio.miniDay.get(id);
+  if (!day) return <GonePage thing="mini-session day" />;
+  const { received, remaining } = totalsOf(studio, shootsOfMiniDay(studio, day));
+
+  async function askAndDelete(): Promise<void> {
+    if (
+      !(await confirmDelete("Delete this day?", "Its open slots go. Shoots that are booked stay."))
+    )
+      return;
+    if (await perform(() => [remove({ id })], "Mini-session day deleted")) navigation.goBack();
+  }
+
+  return (
+    <ScrollPage
+      header={
+        <TopBar title="Mini-sessions">
+          <LinkButton label="Edit" onPress={() => navigation.navigate("EditMiniDay", { id })} />
+        </TopBar>
+      }
+    >
+      <Txt variant="heading">{day.title}</Txt>
+      <RowCard>
+        <IconRow
+          icon="calendar"
+          title={formats.fullDay(day.date)}
+          detail={dotted(
+            typeOf(studio, day).name,
+            `${formats.money(toHundredths(day.price))} a slot`,
+          )}
+        />
+        <PlaceRow booking={day} />
+      </RowCard>
+      <TilePair>
+        <FigureTile label="Booked" figure={bookedInWords(studio, day)} />
+        <FigureTile
+          label="Received"
+          figure={formats.money(received)}
+          note={remaining > 0 ? `${formats.money(remaining)} to come` : undefined}
+        />
+      </TilePair>
+      <Pill main label="Share open times" onPress={() => setSharing(true)} />
+      <Sittings day={day} />
+      <LightSection booking={day} />
+      <EarlierVersionsLink id={id} />
+      <Pill destroys label="Delete day" onPress={askAndDelete} />
+      {sharing && (
+        <MessageSheet
+          title="Open times"
+          message={openTimesOf(studio, day, formats)}
+          onClose={() => setSharing(false)}
+        />
+      )}
+    </ScrollPage>
+  );
+}

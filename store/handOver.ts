@@ -1,0 +1,26 @@
+import { Linking, Platform } from "react-native";
+
+import { directionsLink } from "@/domain/clients/contactLinks";
+import { Refusal } from "@/domain/edits";
+import type { Booking } from "@/domain/records";
+import { shareText } from "@/services/shareText";
+
+import { orToast, showToast } from "./toasts";
+
+/** A press handler that opens a link in another app, or none where there is no link. */
+export function opener(link: string | undefined): (() => void) | undefined {
+  return link
+    ? () => void orToast("No app on this device can open that.", () => Linking.openURL(link))
+    : undefined;
+}
+
+export function directionsOpener(booking: Booking): ReturnType<typeof opener> {
+  return opener(directionsLink(booking, Platform.OS === "android" ? "android" : "apple"));
+}
+
+export async function shareMessage(message: string): Promise<void> {
+  const outcome = await shareText(message).catch(() =>
+    Promise.reject(new Refusal("That could not be shared.")),
+  );
+  if (outcome === "copied") showToast("Copied, ready to paste");
+}
