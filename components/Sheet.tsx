@@ -38,6 +38,8 @@ interface SheetProps {
   accessory?: ReactNode;
   /** For content that scrolls by itself, such as a long list: the sheet takes a fixed height. */
   tall?: boolean;
+  /** Stays in sight under the content, and so above the keyboard. */
+  pinned?: ReactNode;
   onClose(): void;
   children: ReactNode;
 }
@@ -61,9 +63,18 @@ export function Sheet(props: SheetProps): ReactElement | null {
   );
 }
 
-function Panel({ title, subtitle, accessory, tall, onClose, children }: SheetProps): ReactElement {
+function Panel({
+  title,
+  subtitle,
+  accessory,
+  tall,
+  pinned,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const paddingBottom = insets.bottom + space.gutter;
   const { height } = useWindowDimensions();
   const drop = useSharedValue(height / 2);
   useEffect(() => drop.set(withTiming(0, SLIDE)), [drop]);
@@ -123,12 +134,13 @@ function Panel({ title, subtitle, accessory, tall, onClose, children }: SheetPro
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,
-                { paddingBottom: insets.bottom + space.gutter },
+                { paddingBottom: pinned ? space.snug : paddingBottom },
               ]}
             >
               {children}
             </ScrollView>
           )}
+          {pinned ? <View style={[styles.content, { paddingBottom }]}>{pinned}</View> : null}
         </Animated.View>
       </AboveKeyboard>
     </>

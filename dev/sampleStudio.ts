@@ -111,6 +111,7 @@ export function sampleStudio(today: Day): Envelope[] {
       price,
       deposit,
       status,
+      turnaroundDays: status === "completed" && daysAway > -30 ? 21 : undefined,
       notes: number === 0 ? "Wants a few with the dog. Meet at the east gate." : undefined,
       createdAt: at(Math.min(daysAway, 0) - 20, "12:00"),
     }),
@@ -158,6 +159,17 @@ export function sampleStudio(today: Day): Envelope[] {
     ...all("miniDay", [{ title: "Meadow minis", ...minis }]),
     ...all("dayOff", [{ from: day(9), to: day(11), reason: "Editing" }]),
     ...all("payment", payments),
+    ...all("expense", [
+      {
+        date: day(-4),
+        amount: 24.5,
+        category: "Travel",
+        note: "Parking",
+        shootId: idOf("shoot", 9),
+      },
+      { date: day(-30), amount: 420, category: "Gear", note: "Second flash" },
+      { date: day(-95), amount: 350, category: "Assistant", shootId: idOf("shoot", 14) },
+    ]),
     ...all("checklistTemplate", [
       { title: "Portrait kit", items: itemsOf(PORTRAIT_KIT) },
       { title: "Wedding kit", items: itemsOf(WEDDING_KIT) },

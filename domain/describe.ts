@@ -2,6 +2,7 @@ import { capitalised, dotted } from "@/utils/text";
 
 import { liveItems } from "./checklists/items";
 import { clientNameOf } from "./clients/clientList";
+import { dueDaysInWords } from "./followUp/terms";
 import type { Formats } from "./formats";
 import { toHundredths } from "./money";
 import { coordinatesInWords } from "./places/coordinates";
@@ -26,6 +27,7 @@ export const KIND_NAMES: Record<Kind, string> = {
   shootChecklist: "shoot checklist",
   note: "note",
   reminder: "reminder",
+  expense: "expense",
   miniDay: "mini-session day",
   dayOff: "time off",
   settings: "setting",
@@ -38,7 +40,7 @@ export function titleOf(record: KnownRecord, { studio, formats }: Surroundings):
   if ("amount" in record) {
     return dotted(
       formats.money(toHundredths(record.amount)),
-      shootInWords(studio, record.shootId, formats),
+      "category" in record ? record.category : shootInWords(studio, record.shootId, formats),
     );
   }
   if (record.kind === "dayOff") return dotted(record.reason, formats.dayRange(record));
@@ -88,6 +90,14 @@ const WORDINGS: { [Name in keyof Fields]: Wording<Fields[Name]> } = {
   deposit: ["Deposit", money],
   amount: ["Amount", money],
   method: "Method",
+  category: "Category",
+  dueDays: ["Balance due", dueDaysInWords],
+  turnaroundDays: "Turnaround in days",
+  deliveredOn: ["Delivered", day],
+  galleryUrl: "Gallery link",
+  studioName: "Studio name",
+  studioDetails: "Contact details",
+  howToPay: "How to pay",
   status: ["Shoot status", capitalised],
   items: [
     "Items",
@@ -105,7 +115,9 @@ const WORDINGS: { [Name in keyof Fields]: Wording<Fields[Name]> } = {
   currency: "Currency symbol",
   defaultTravelMinutes: "Default travel minutes",
   builtIn: null,
+  confirmedOn: null,
   createdAt: null,
+  turnaroundFrom: null,
   deletedWithClient: null,
   importKey: null,
   miniDayId: null,

@@ -31,6 +31,11 @@ export interface Revision {
 /** An edit that the rules refuse. Its message is a sentence for the user. */
 export class Refusal extends Error {}
 
+export const together =
+  (...edits: Edit[]): Edit =>
+  (studio, context) =>
+    edits.flatMap((edit) => edit(studio, context));
+
 export function create<K extends Kind>(kind: K, id: string, content: Content<RecordOf<K>>): Change {
   return {
     id,

@@ -6,7 +6,7 @@ import { type Hundredths, LARGEST_AMOUNT, NO_MONEY, readMoney, toHundredths } fr
 import { isDay, MINUTES_IN_DAY } from "./time";
 
 /** In characters. The longest keeps a record far below the 1 MB that sync takes. */
-export const TEXT_LIMITS = { name: 100, line: 300, notes: 100_000 } as const;
+export const TEXT_LIMITS = { name: 100, line: 300, paragraph: 2000, notes: 100_000 } as const;
 
 type TextRule = StringSchema<string>;
 

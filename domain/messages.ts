@@ -1,8 +1,10 @@
+import { dueDateOf } from "./followUp/terms";
 import type { Formats } from "./formats";
 import { openSlotsOf } from "./miniDays/miniDays";
 import { toHundredths } from "./money";
 import { balanceOf } from "./payments/balance";
 import type { MiniDay, Shoot } from "./records";
+import { settingsOf } from "./settings";
 import { shootTitle } from "./shoots/shootTypes";
 import { isActive } from "./shoots/status";
 import type { Studio } from "./studio";
@@ -43,6 +45,19 @@ export function confirmationOf(
     when,
     cost,
     "See you then!",
+  ]
+    .filter(Boolean)
+    .join("\n\n");
+}
+
+export function paymentNudgeOf(studio: Studio, shoot: Shoot, { fullDay, money }: Formats): string {
+  const { howToPay, studioName } = settingsOf(studio);
+  const owed = `${money(balanceOf(studio, shoot).remaining)} for your shoot on ${fullDay(shoot.date)}`;
+  return [
+    greeting(studio, shoot),
+    `A friendly reminder that the balance of ${owed} was due ${shoot.dueDays ? `on ${fullDay(dueDateOf(shoot))}` : "that day"}. If you have just paid, thank you, and please ignore this.`,
+    howToPay && `How to pay:\n${howToPay}`,
+    lines("Kind regards", studioName),
   ]
     .filter(Boolean)
     .join("\n\n");

@@ -14,6 +14,7 @@ export const toAmount = (value: Hundredths): Amount => value / 100;
 
 export const plus = (a: Hundredths, b: Hundredths): Hundredths => (a + b) as Hundredths;
 export const minus = (a: Hundredths, b: Hundredths): Hundredths => (a - b) as Hundredths;
+export const negated = (value: Hundredths): Hundredths => minus(NO_MONEY, value);
 export const lesser = (a: Hundredths, b: Hundredths): Hundredths => (a < b ? a : b);
 
 /** By how much `a` exceeds `b`, or nothing. */

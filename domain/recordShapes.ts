@@ -22,6 +22,7 @@ import {
   type Coordinates,
   type DayOff,
   type Envelope,
+  type Expense,
   type Kind,
   type KnownRecord,
   type MiniDay,
@@ -34,6 +35,7 @@ import {
   type ShootChecklist,
   type ShootType,
   type Slot,
+  type Terms,
 } from "./records";
 import { isClockTime, isDay } from "./time";
 
@@ -81,6 +83,11 @@ const bookingChecks: Checks<Booking> = {
   deposit: isNotNegative,
 };
 
+const termChecks: Checks<Terms> = {
+  dueDays: optional(between(-9999, 9999)),
+  turnaroundDays: optional(between(0, 9999)),
+};
+
 const shapes: Record<Kind, Check> = {
   client: shaped<Content<Client>>({
     name: isText,
@@ -92,11 +99,20 @@ const shapes: Record<Kind, Check> = {
     notes: maybeText,
     createdAt: maybeText,
   }),
-  shootType: shaped<Content<ShootType>>({ name: isText, builtIn: maybeFlag }),
+  shootType: shaped<Content<ShootType>>({
+    name: isText,
+    builtIn: maybeFlag,
+    ...termChecks,
+    turnaroundFrom: optional(isDay),
+  }),
   shoot: shaped<Content<Shoot>>({
     clientId: isText,
     ...bookingChecks,
+    ...termChecks,
     miniDayId: maybeText,
+    confirmedOn: optional(isDay),
+    deliveredOn: optional(isDay),
+    galleryUrl: maybeText,
     status: oneOf(SHOOT_STATUSES),
     notes: maybeText,
     createdAt: maybeText,
@@ -127,7 +143,17 @@ const shapes: Record<Kind, Check> = {
   }),
   miniDay: shaped<Content<MiniDay>>({ ...bookingChecks, title: isText }),
   dayOff: shaped<Content<DayOff>>({ from: isDay, to: isDay, reason: maybeText }),
+  expense: shaped<Content<Expense>>({
+    date: isDay,
+    amount: isNotNegative,
+    category: isText,
+    shootId: maybeText,
+    note: maybeText,
+  }),
   settings: shaped<Settings>({
+    studioName: maybeText,
+    studioDetails: maybeText,
+    howToPay: maybeText,
     home: optional(shaped({ ...coordinateChecks, name: maybeText })),
     appearance: optional(oneOf(APPEARANCES)),
     currency: maybeText,

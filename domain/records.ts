@@ -27,10 +27,19 @@ export interface Client extends Envelope {
   createdAt?: Stamp;
 }
 
-export interface ShootType extends Envelope {
+/** In days from the shoot. A type has the defaults, and a shoot its own. */
+export interface Terms {
+  /** Negative for a balance that is due before the shoot. A type's is copied at booking. */
+  dueDays?: number;
+  turnaroundDays?: number;
+}
+
+export interface ShootType extends Envelope, Terms {
   kind: "shootType";
   name: string;
   builtIn?: boolean;
+  /** Shoots before this day were over and done when the turnaround was set. */
+  turnaroundFrom?: Day;
 }
 
 export interface Slot {
@@ -76,11 +85,15 @@ export interface DayOff extends Envelope {
   reason?: string;
 }
 
-export interface Shoot extends Envelope, Booking {
+export interface Shoot extends Envelope, Booking, Terms {
   kind: "shoot";
   clientId: string;
   miniDayId?: string;
   status: ShootStatus;
+  /** Set if it was confirmed after it was booked. */
+  confirmedOn?: Day;
+  deliveredOn?: Day;
+  galleryUrl?: string;
   notes?: string;
   createdAt?: Stamp;
   /** Set while the shoot is deleted because its client is, so that the two return together. */
@@ -97,6 +110,15 @@ export interface Payment extends Envelope {
   method?: string;
   note?: string;
   createdAt?: Stamp;
+}
+
+export interface Expense extends Envelope {
+  kind: "expense";
+  date: Day;
+  amount: Amount;
+  category: string;
+  shootId?: string;
+  note?: string;
 }
 
 export interface ChecklistItem {
@@ -150,6 +172,10 @@ export interface Settings {
   /** Unset while the app follows the device. */
   currency?: string;
   defaultTravelMinutes: number;
+  /** These three stand on statements. */
+  studioName: string;
+  studioDetails: string;
+  howToPay: string;
   /** Where the light is worked out for a shoot that has no coordinates. */
   home?: Coordinates & { name?: string };
 }
@@ -168,6 +194,7 @@ export type KnownRecord =
   | ShootChecklist
   | Note
   | Reminder
+  | Expense
   | MiniDay
   | DayOff
   | SettingRecord;

@@ -1,4 +1,6 @@
-import { type Change, create } from "./edits";
+import { differences } from "@/utils/json";
+
+import { type Change, create, type Edit } from "./edits";
 import { lengthProblem, textRule } from "./inputRules";
 import type { Settings } from "./records";
 import type { Studio } from "./studio";
@@ -7,6 +9,9 @@ export const DEFAULT_SETTINGS: Settings = {
   appearance: "system" as const,
   currency: undefined,
   home: undefined,
+  studioName: "",
+  studioDetails: "",
+  howToPay: "",
   defaultTravelMinutes: 0,
 } satisfies Record<keyof Settings, unknown>;
 
@@ -30,6 +35,13 @@ export function settingsOf(studio: Studio): Settings {
 
 export function setSetting<Name extends keyof Settings>(name: Name, value: Settings[Name]): Change {
   return create("settings", settingId(name), { [name]: value });
+}
+
+export function changeSettings(before: Partial<Settings>, after: Partial<Settings>): Edit {
+  return () =>
+    Object.entries(differences(before, after)).map(([name, value]) =>
+      setSetting(name as keyof Settings, value),
+    );
 }
 
 /** Stores the device's symbol with a first price, so that changing region can't relabel money. */

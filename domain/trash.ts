@@ -1,6 +1,8 @@
 import { grouping, ordering } from "@/utils/indexes";
 
 import { type Change, type Edit, update } from "./edits";
+import { toHundredths } from "./money";
+import { keepRefundsCovered } from "./payments/paymentEdits";
 import type { KnownRecord } from "./records";
 import type { Studio } from "./studio";
 import { owningShoot } from "./sync/deletes";
@@ -30,6 +32,8 @@ export function recentlyDeleted(studio: Studio): KnownRecord[] {
 }
 
 function revive(studio: Studio, record: KnownRecord | undefined): Change[] {
+  if (record?.kind === "payment")
+    keepRefundsCovered(studio, record.shootId, toHundredths(record.amount));
   if (record?.kind !== "shoot") return record ? [update(record, { deleted: false })] : [];
   // Its type may have been removed as unused since.
   return [

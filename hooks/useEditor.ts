@@ -29,6 +29,8 @@ export interface EditorStatus {
   /** Counts the saves that were turned down for bad input. */
   rejections: number;
   save(): void;
+  /** Ends the editor with other work than saving, whose failure is shown in the same way. */
+  finishWith(work: () => Promise<unknown>): Promise<void>;
   /** Whether leaving can no longer lose anything. */
   isSettled(): boolean;
   /** Leaves without the question about unsaved edits, as after a delete. */
@@ -70,12 +72,12 @@ export function useEditor<Form extends FieldValues>({
     onStored();
   }
 
-  async function storeOnce(values: Form): Promise<void> {
+  async function finishWith(work: () => Promise<unknown>): Promise<void> {
     if (progress.current !== "editing") return;
     progress.current = "storing";
     setFailure(undefined);
     try {
-      await store(values);
+      await work();
     } catch (error) {
       progress.current = "editing";
       setFailure(whyNotSaved(error));
@@ -90,8 +92,13 @@ export function useEditor<Form extends FieldValues>({
     busy: isSubmitting,
     failure,
     rejections,
-    save: () => void form.handleSubmit(storeOnce, () => setRejections((count) => count + 1))(),
+    save: () =>
+      void form.handleSubmit(
+        (values) => finishWith(() => store(values)),
+        () => setRejections((count) => count + 1),
+      )(),
     isSettled: () => progress.current === "settled",
+    finishWith,
     abandon: leave,
   };
 }

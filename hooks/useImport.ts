@@ -5,7 +5,7 @@ import { planRestore, type RestorePlan } from "@/domain/importing/restore";
 import { openSource, type Source } from "@/domain/importing/source";
 import { chooseFile } from "@/services/files/chooseFile";
 import { whyNotSaved } from "@/store/perform";
-import { planner } from "@/store/planner";
+import { currentStudio, planner } from "@/store/planner";
 import type { OnProgress } from "@/store/writing";
 
 export type ListSource = Exclude<Source, { format: "backup" }>;
@@ -42,7 +42,7 @@ export function useImport(): Import {
     if (!file) return;
     setProblem(undefined);
     setStage({ is: "reading" });
-    const source = await openSource(file, planner.state.getState().studio);
+    const source = await openSource(file, currentStudio());
     if (source.format !== "backup") setStage({ is: "previewing", name: file.name, source });
     else
       setStage({

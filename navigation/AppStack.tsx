@@ -8,15 +8,19 @@ import { ShootChecklistScreen } from "@/screens/checklists/ShootChecklistScreen"
 import { TemplateEditorScreen } from "@/screens/checklists/TemplateEditorScreen";
 import { ClientEditorScreen } from "@/screens/clients/ClientEditorScreen";
 import { ClientScreen } from "@/screens/clients/ClientScreen";
+import { AttentionScreen } from "@/screens/followUp/AttentionScreen";
+import { EditingQueueScreen } from "@/screens/followUp/EditingQueueScreen";
 import { MiniDayEditorScreen } from "@/screens/miniDays/MiniDayEditorScreen";
 import { MiniDayScreen } from "@/screens/miniDays/MiniDayScreen";
 import { MiniDaysScreen } from "@/screens/miniDays/MiniDaysScreen";
 import { RecentlyDeletedScreen } from "@/screens/settings/RecentlyDeletedScreen";
 import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 import { ShootTypesScreen } from "@/screens/settings/ShootTypesScreen";
+import { StudioDetailsScreen } from "@/screens/settings/StudioDetailsScreen";
 import { EditShootScreen } from "@/screens/shoots/EditShootScreen";
 import { NewShootScreen } from "@/screens/shoots/NewShootScreen";
 import { ShootScreen } from "@/screens/shoots/ShootScreen";
+import { ExpenseEditorScreen } from "@/screens/statistics/ExpenseEditorScreen";
 import { StatisticsScreen } from "@/screens/statistics/StatisticsScreen";
 import { UnpaidScreen } from "@/screens/statistics/UnpaidScreen";
 import { SignInScreen } from "@/screens/sync/SignInScreen";
@@ -66,6 +70,8 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
         <Pages.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
         <Pages.Screen name="MiniDays" component={MiniDaysScreen} />
         <Pages.Screen name="MiniDay" component={MiniDayScreen} />
+        <Pages.Screen name="Attention" component={AttentionScreen} />
+        <Pages.Screen name="EditingQueue" component={EditingQueueScreen} />
         <Pages.Group screenOptions={editorOptions}>
           <Pages.Screen name="SignIn" component={SignInScreen} />
           <Pages.Screen name="NewShoot" component={NewShootScreen} />
@@ -81,6 +87,9 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
           <Pages.Screen name="Import" component={ImportScreen} />
           <Pages.Screen name="NewMiniDay" component={MiniDayEditorScreen} />
           <Pages.Screen name="EditMiniDay" component={MiniDayEditorScreen} />
+          <Pages.Screen name="StudioDetails" component={StudioDetailsScreen} />
+          <Pages.Screen name="NewExpense" component={ExpenseEditorScreen} />
+          <Pages.Screen name="EditExpense" component={ExpenseEditorScreen} />
         </Pages.Group>
       </Pages.Navigator>
     </NavigationContainer>

@@ -46,6 +46,11 @@ export const links: LinkingOptions<AppRoutes> = {
       MiniDay: "mini-sessions/:id",
       NewMiniDay: "mini-sessions/new",
       EditMiniDay: "mini-sessions/:id/edit",
+      Attention: "needs-attention",
+      EditingQueue: "editing-queue",
+      StudioDetails: "settings/studio",
+      NewExpense: "expenses/new",
+      EditExpense: "expenses/:id",
     },
   },
 };

@@ -40,6 +40,11 @@ export type AppRoutes = {
   MiniDay: { id: string };
   NewMiniDay: { date?: string } | undefined;
   EditMiniDay: { id: string };
+  Attention: undefined;
+  EditingQueue: undefined;
+  StudioDetails: undefined;
+  NewExpense: { shootId?: string } | undefined;
+  EditExpense: { id: string };
 };
 
 export type RouteProps<Name extends keyof AppRoutes> = NativeStackScreenProps<AppRoutes, Name>;

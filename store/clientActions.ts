@@ -1,15 +1,18 @@
 import { deleteClient } from "@/domain/clients/clientEdits";
 import type { Client } from "@/domain/records";
 import { shootsOfClient } from "@/domain/shoots/shootList";
+import { cashWarning, paymentsOfAll } from "@/domain/statistics/cash";
 import { counted } from "@/utils/text";
 
+import { currentFormats } from "./formats";
 import { perform } from "./perform";
-import { planner } from "./planner";
+import { currentStudio } from "./planner";
 import { ask } from "./questions";
 
 /** Asks first, and what is to become of the shoots. Resolves with whether the client is gone. */
 export async function askAndDeleteClient(client: Client): Promise<boolean> {
-  const shoots = shootsOfClient(planner.state.getState().studio, client.id);
+  const shoots = shootsOfClient(currentStudio(), client.id);
+  const warning = cashWarning(paymentsOfAll(currentStudio(), shoots), currentFormats());
   const title = `Delete ${client.name}?`;
   const answer =
     shoots.length === 0
@@ -20,7 +23,7 @@ export async function askAndDeleteClient(client: Client): Promise<boolean> {
         })
       : await ask({
           title,
-          message: `This client has ${counted(shoots.length, "shoot")}. Shoots that you keep will show “Deleted client”.`,
+          message: `This client has ${counted(shoots.length, "shoot")}. Shoots that you keep will show “Deleted client”.${warning && `\n\nIf you delete them too:${warning}`}`,
           answers: [{ label: "Keep shoots" }, { label: "Delete shoots too", destroys: true }],
         });
   if (!answer) return false;

@@ -1,6 +1,9 @@
+import { cashWarning, paymentsIn } from "@/domain/statistics/cash";
+
 import { unsyncedWarning } from "./accountActions";
 import { exportBackup } from "./exportActions";
-import { account } from "./planner";
+import { currentFormats } from "./formats";
+import { account, currentStudio } from "./planner";
 import { ask } from "./questions";
 import { orToast, showToast } from "./toasts";
 
@@ -8,7 +11,7 @@ export async function askAndEraseDevice(): Promise<void> {
   const unsynced = await unsyncedWarning();
   const answer = await ask({
     title: "Delete all local data?",
-    message: `Every client, shoot, payment, checklist, note and setting is removed from this device. This can't be undone.${unsynced && `${unsynced} Sync ends here, and your other devices keep their data.`}`,
+    message: `Every client, shoot, payment, checklist, note and setting is removed from this device.${cashWarning(paymentsIn(currentStudio(), {}), currentFormats())} This can't be undone.${unsynced && `${unsynced} Sync ends here, and your other devices keep their data.`}`,
     answers: [{ label: "Export backup first" }, { label: "Delete everything", destroys: true }],
   });
   if (answer === "Export backup first") return exportBackup();

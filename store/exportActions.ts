@@ -1,14 +1,15 @@
-import type { Formats } from "@/domain/formats";
 import type { Shoot } from "@/domain/records";
-import { shootsIn } from "@/domain/shoots/shootList";
+import type { Period } from "@/domain/statistics/period";
 import type { Studio } from "@/domain/studio";
 import { dayAt } from "@/domain/time";
 import { writeBackup } from "@/domain/transfer/backup";
-import { clientCalendar, ownCalendar } from "@/domain/transfer/calendarFile";
+import { clientCalendar, ownCalendar, wholeCalendar } from "@/domain/transfer/calendarFile";
 import type { OutgoingFile } from "@/services/files/outgoingFile";
 import { shareFile } from "@/services/files/shareFile";
+import { sharePdf } from "@/services/files/sharePdf";
 
-import { planner } from "./planner";
+import { currentFormats } from "./formats";
+import { currentStudio, planner } from "./planner";
 import { orToast } from "./toasts";
 
 const NOT_MADE = "The file could not be made. Check that the device has free space.";
@@ -21,7 +22,7 @@ async function send(
   await shareFile({
     name: `shutterday-${subject}-${dayAt(new Date())}`,
     type,
-    text: await write(planner.state.getState().studio),
+    text: await write(currentStudio()),
   });
 }
 
@@ -37,21 +38,42 @@ export function exportBackup(): Promise<void> {
 }
 
 // The writers and their libraries are loaded only when they are asked for.
-export function exportSpreadsheet(
-  subject: "clients" | "shoots" | "payments",
-  formats: Formats,
-): Promise<void> {
+export function exportSpreadsheet(subject: "clients" | "shoots" | "payments"): Promise<void> {
   return exportFile(subject, "csv", async (studio) =>
-    (await import("@/domain/transfer/spreadsheets"))[`${subject}Csv`](studio, formats),
+    (await import("@/domain/transfer/spreadsheets"))[`${subject}Csv`](studio, currentFormats()),
   );
 }
 
 export function exportCalendar(shoot?: Shoot): Promise<void> {
   return exportFile(shoot ? "shoot" : "calendar", "ics", async (studio) =>
-    ownCalendar(studio, shoot ? [shoot] : shootsIn(studio)),
+    shoot ? ownCalendar(studio, shoot) : wholeCalendar(studio),
   );
 }
 
 export function exportClientCalendar(shoot: Shoot): Promise<void> {
   return exportFile("booking", "ics", async (studio) => clientCalendar(studio, shoot));
+}
+
+export function exportCash(period: Period): Promise<void> {
+  return orToast(NOT_MADE, async () => {
+    const text = (await import("@/domain/transfer/spreadsheets")).cashCsv(
+      currentStudio(),
+      period,
+      currentFormats(),
+    );
+    await shareFile({ name: `shutterday-cash-${period.from}-to-${period.to}`, type: "csv", text });
+  });
+}
+
+export function exportStatement(shoot: Shoot): Promise<void> {
+  return orToast(NOT_MADE, async () => {
+    const { statementOf } = await import("@/domain/payments/statement");
+    const { title, page } = statementOf(
+      currentStudio(),
+      shoot,
+      dayAt(new Date()),
+      currentFormats(),
+    );
+    await sharePdf(`${title}-${shoot.date}`, page);
+  });
 }

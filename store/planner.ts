@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { SERVER_URL } from "@/constants/server";
+import type { Studio } from "@/domain/studio";
 import { appNavigator } from "@/navigation/routes";
 import { newId } from "@/services/ids";
 import { deviceStorage } from "@/services/storage/deviceStorage";
@@ -28,6 +29,7 @@ const services: SyncServices = {
 };
 
 export const planner = createPlanner(services);
+export const currentStudio = (): Studio => planner.state.getState().studio;
 export const sync = createSync(planner, services);
 export const account = createAccount(planner, sync, services);
 export const autoSync = createAutoSync(planner, sync, (message, screen) =>

@@ -13,7 +13,7 @@ interface FormSheetProps {
   subtitle?: string;
   editor: EditorStatus;
   saveLabel?: string;
-  /** Further buttons, under the main one. */
+  /** Further buttons, after the fields. */
   footer?: ReactNode;
   onClose(): void;
   children: ReactNode;
@@ -34,10 +34,18 @@ export function FormSheet({
     if (!editor.dirty || (await confirmDiscard())) onClose();
   }
   return (
-    <Sheet title={title} subtitle={subtitle} onClose={close}>
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      onClose={close}
+      pinned={
+        <>
+          {editor.failure ? <Callout tone="bad">{editor.failure}</Callout> : null}
+          <Pill main label={saveLabel} onPress={editor.save} />
+        </>
+      }
+    >
       {children}
-      {editor.failure ? <Callout tone="bad">{editor.failure}</Callout> : null}
-      <Pill main label={saveLabel} onPress={editor.save} />
       {footer}
     </Sheet>
   );

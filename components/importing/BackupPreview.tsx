@@ -3,7 +3,9 @@ import { type ReactElement, useState } from "react";
 import type { RestorePlan } from "@/domain/importing/restore";
 import { tally } from "@/domain/importing/tally";
 import type { Envelope } from "@/domain/records";
+import { cashWarning, paymentsIn } from "@/domain/statistics/cash";
 import type { Import } from "@/hooks/useImport";
+import { useSurroundings } from "@/hooks/useSurroundings";
 import { planner } from "@/store/planner";
 import { restoreBackup } from "@/store/restoreBackup";
 import { counted } from "@/utils/text";
@@ -29,6 +31,11 @@ function headlineFor({ added }: RestorePlan, wantedBack: Envelope[]): string {
 
 export function BackupPreview({ flow, name, plan }: BackupPreviewProps): ReactElement {
   const { arriving, added, updated, removed, same, outdated, leftOut } = plan;
+  const { studio, formats } = useSurroundings();
+  const removedIds = new Set(removed.map(({ id }) => id));
+  const lostPayments = paymentsIn(studio, {}).filter(
+    ({ id, shootId }) => removedIds.has(id) || removedIds.has(shootId),
+  );
   const [bringsBack, setBringsBack] = useState(false);
   const wantedBack = bringsBack ? outdated : [];
   const changesSomething = arriving.length + wantedBack.length > 0;
@@ -42,7 +49,7 @@ export function BackupPreview({ flow, name, plan }: BackupPreviewProps): ReactEl
           facts={[
             updated.length > 0 && `It has newer versions of ${inWords(updated)}.`,
             removed.length > 0 &&
-              `It deletes ${inWords(removed)}, deleted before the backup was made.`,
+              `It deletes ${inWords(removed)}, deleted before the backup was made.${cashWarning(lostPayments, formats)}`,
             same > 0 && `${counted(same, "entry is", "entries are")} already here.`,
             leftOut.length > 0 &&
               `${counted(leftOut.length, "entry", "entries")} can't be read, and will be left out.`,

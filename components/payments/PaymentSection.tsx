@@ -1,39 +1,61 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
+import { dueDateOf, isOverdue } from "@/domain/followUp/terms";
+import { toHundredths } from "@/domain/money";
+import { balanceOf, paymentsOf } from "@/domain/payments/balance";
+import type { PaymentTask } from "@/domain/payments/paymentForm";
 import type { Shoot } from "@/domain/records";
 import { isActive } from "@/domain/shoots/status";
-import { useFormats } from "@/hooks/useFormats";
-import { useShootFacts } from "@/hooks/useShootFacts";
+import { useSurroundings } from "@/hooks/useSurroundings";
+import { dotted } from "@/utils/text";
 
-import { Card } from "../Card";
+import { Card, RowCard } from "../Card";
+import { NudgeButton } from "../followUp/NudgeButton";
+import { IconRow } from "../IconRow";
+import { LinkButton } from "../LinkButton";
 import { Meter } from "../Meter";
 import { Pill } from "../Pill";
 import { Section } from "../Section";
 import { Inline, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
-import { RecordPaymentSheet } from "./RecordPaymentSheet";
+import { PaymentSheet } from "./PaymentSheet";
 
 export function PaymentSection({ shoot }: { shoot: Shoot }): ReactElement {
-  const { money } = useFormats();
-  const { balance } = useShootFacts(shoot);
-  const [recording, setRecording] = useState(false);
-  const waived = !isActive(shoot) && balance.remaining > 0;
+  const { studio, formats, today } = useSurroundings();
+  const { money, shortDay } = formats;
+  const [task, setTask] = useState<PaymentTask>();
+  const balance = balanceOf(studio, shoot);
+  const owed = balance.remaining > 0 && isActive(shoot);
+  const waived = balance.remaining > 0 && !owed;
+  const overdue = isOverdue(shoot, balance, today);
+
   return (
     <Section title="Payment">
       <Card>
         <Stack gap="md">
           <Stack gap="sm">
-            <View role="group" aria-label="Remaining balance">
-              <Caption>Remaining balance</Caption>
-              <Txt variant="hero" maxFontSizeMultiplier={1.2} struck={waived}>
-                {money(balance.remaining)}
-              </Txt>
-              {waived && <Caption>Cancelled, so this is not counted as owed.</Caption>}
-              {balance.overpaid > 0 && (
-                <Txt variant="control" color="link">{`Overpaid by ${money(balance.overpaid)}`}</Txt>
-              )}
-            </View>
+            <Inline wrap apart>
+              <View role="group" aria-label="Remaining balance">
+                <Caption>Remaining balance</Caption>
+                <Txt variant="hero" maxFontSizeMultiplier={1.2} struck={waived}>
+                  {money(balance.remaining)}
+                </Txt>
+                {owed && (
+                  <Caption
+                    color={overdue ? "error" : "quiet"}
+                  >{`${overdue ? "Overdue since" : "Due"} ${shortDay(dueDateOf(shoot))}`}</Caption>
+                )}
+                {waived && <Caption>Not owed, as it is cancelled</Caption>}
+                {balance.overpaid > 0 && (
+                  <Txt
+                    variant="control"
+                    color="link"
+                  >{`Overpaid by ${money(balance.overpaid)}`}</Txt>
+                )}
+              </View>
+              {overdue && <NudgeButton shoot={shoot} />}
+            </Inline>
             <Meter part={balance.received} whole={balance.price} />
             <Inline wrap apart>
               <Caption>{`Paid ${money(balance.paid)}`}</Caption>
@@ -41,14 +63,24 @@ export function PaymentSection({ shoot }: { shoot: Shoot }): ReactElement {
               <Caption>{`Price ${money(balance.price)}`}</Caption>
             </Inline>
           </Stack>
-          <Pill
-            main={balance.remaining > 0 && !waived}
-            label="Record payment"
-            onPress={() => setRecording(true)}
-          />
+          <Pill main={owed} label="Record payment" onPress={() => setTask({ isRefund: false })} />
         </Stack>
       </Card>
-      {recording && <RecordPaymentSheet shoot={shoot} onClose={() => setRecording(false)} />}
+      <RowCard>
+        {paymentsOf(studio, shoot.id).map((payment) => (
+          <IconRow
+            key={payment.id}
+            icon={payment.amount < 0 ? "arrow-undo" : "cash"}
+            title={`${money(toHundredths(Math.abs(payment.amount)))} ${payment.amount < 0 ? "refunded" : "received"}`}
+            detail={dotted(shortDay(payment.date), payment.method, payment.note)}
+            onPress={() => setTask({ opened: payment, isRefund: payment.amount < 0 })}
+          />
+        ))}
+        {balance.paid > 0 && (
+          <LinkButton label="Record refund" onPress={() => setTask({ isRefund: true })} />
+        )}
+      </RowCard>
+      {task && <PaymentSheet shoot={shoot} task={task} onClose={() => setTask(undefined)} />}
     </Section>
   );
 }

@@ -42,6 +42,7 @@ export function BookingSettings(): ReactElement {
       <IconRow
         icon="pricetags"
         title="Shoot types"
+        detail="With due dates and turnaround"
         onPress={() => navigation.navigate("ShootTypes")}
       />
       <SheetRow
@@ -50,6 +51,12 @@ export function BookingSettings(): ReactElement {
         detail="For sunrise and golden hour"
         value={home && (home.name ?? "Set")}
         renderSheet={(close) => <HomeSheet onClose={close} />}
+      />
+      <IconRow
+        icon="storefront"
+        title="Studio details"
+        detail="For statements and receipts"
+        onPress={() => navigation.navigate("StudioDetails")}
       />
     </RowSection>
   );

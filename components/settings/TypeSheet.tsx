@@ -12,6 +12,7 @@ import { useEditor } from "@/hooks/useEditor";
 import { useStudio } from "@/hooks/usePlanner";
 import { commit, perform } from "@/store/perform";
 
+import { TermsFields } from "../followUp/TermsFields";
 import { FormSheet } from "../form/FormSheet";
 import { TextField } from "../form/TextField";
 import { Pill } from "../Pill";
@@ -41,13 +42,16 @@ export function TypeSheet({ type, onClose }: { type?: ShootType; onClose(): void
         )
       }
     >
-      <TextField
-        control={control}
-        name="name"
-        label="Type name"
-        autoFocus={!type}
-        onSubmitEditing={editor.save}
-      />
+      {!type?.builtIn && (
+        <TextField
+          control={control}
+          name="name"
+          label="Type name"
+          autoFocus={!type}
+          onSubmitEditing={editor.save}
+        />
+      )}
+      <TermsFields control={control} />
     </FormSheet>
   );
 }

@@ -30,7 +30,7 @@ interface ShootEditorProps {
   shootId: string;
   initial: ShootForm;
   statuses: ShootStatus[];
-  toEdit(form: ShootForm, currency: string): Edit;
+  toEdit(form: ShootForm, currency: string): Edit | Promise<Edit>;
   onStored(): void;
 }
 
@@ -46,7 +46,7 @@ export function ShootEditor({
   const editor = useEditor({
     schema: shootFormSchema(currency),
     initial,
-    store: (values) => commit(toEdit(values, currency)),
+    store: async (values) => commit(await toEdit(values, currency)),
     onStored,
   });
   const { form } = editor;

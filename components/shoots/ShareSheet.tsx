@@ -1,10 +1,13 @@
 import { type ReactElement, useState } from "react";
 
 import { confirmationOf } from "@/domain/messages";
+import { balanceOf } from "@/domain/payments/balance";
 import type { Shoot } from "@/domain/records";
+import { isActive } from "@/domain/shoots/status";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFormats } from "@/hooks/useFormats";
-import { useStudio } from "@/hooks/usePlanner";
-import { exportCalendar, exportClientCalendar } from "@/store/exportActions";
+import { useSetting, useStudio } from "@/hooks/usePlanner";
+import { exportCalendar, exportClientCalendar, exportStatement } from "@/store/exportActions";
 
 import { IconRow } from "../IconRow";
 import { MessageSheet } from "../MessageSheet";
@@ -12,6 +15,8 @@ import { RowSection } from "../Section";
 import { Sheet } from "../Sheet";
 
 export function ShareSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }): ReactElement {
+  const navigation = useAppNavigation();
+  const studioName = useSetting("studioName");
   const studio = useStudio();
   const formats = useFormats();
   const [writing, setWriting] = useState(false);
@@ -37,6 +42,19 @@ export function ShareSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }
           title="Confirmation as a calendar file"
           onPress={closeAnd(exportClientCalendar)}
         />
+        <IconRow
+          icon="document"
+          title={`${isActive(shoot) && balanceOf(studio, shoot).remaining === 0 ? "Receipt" : "Statement"} as PDF`}
+          onPress={closeAnd(exportStatement)}
+        />
+        {!studioName && (
+          <IconRow
+            icon="storefront"
+            title="Add your studio's details"
+            detail="For the top of the PDF, and how to pay"
+            onPress={() => navigation.navigate("StudioDetails")}
+          />
+        )}
       </RowSection>
       <RowSection title="For you">
         <IconRow

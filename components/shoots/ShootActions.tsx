@@ -1,16 +1,12 @@
 import { type ReactElement, useState } from "react";
 
-import { remove } from "@/domain/edits";
 import type { Shoot, ShootStatus } from "@/domain/records";
-import { moveToStatus } from "@/domain/shoots/shootEdits";
 import { statusesAfter } from "@/domain/shoots/status";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useFormats } from "@/hooks/useFormats";
 import { useOpening } from "@/hooks/useOpening";
-import { useShootFacts } from "@/hooks/useShootFacts";
-import { perform } from "@/store/perform";
-import { confirmDelete } from "@/store/questions";
+import { askAndDeleteShoot, changeStatus } from "@/store/shootActions";
 
+import { TermsSheet } from "../followUp/TermsSheet";
 import { Pill } from "../Pill";
 import { Inline } from "../Stack";
 import { ShareSheet } from "./ShareSheet";
@@ -33,16 +29,8 @@ export function ShootActions({
   onDeleted?(): void;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const formats = useFormats();
-  const [sharing, setSharing] = useState(false);
-  const { clientName } = useShootFacts(shoot);
-
-  async function askAndDelete(): Promise<void> {
-    const which = `${clientName}, ${formats.fullDay(shoot.date)}.`;
-    if (!(await confirmDelete("Delete this shoot?", which))) return;
-    if (await perform(() => [remove(shoot)], "Shoot deleted")) onDeleted?.();
-  }
-
+  const [sheet, setSheet] = useState<"share" | "terms">();
+  const closeSheet = (): void => setSheet(undefined);
   const possible = movesFrom(shoot.status);
   // Buttons keep their places while the page is open, or a double tap would press a neighbour.
   const offeredAtFirst = useOpening(() => possible);
@@ -52,7 +40,7 @@ export function ShootActions({
       grow
       label={MOVES[status].label}
       disabled={!possible.includes(status)}
-      onPress={() => perform(moveToStatus(shoot, status), MOVES[status].done)}
+      onPress={() => changeStatus(shoot, status, MOVES[status].done)}
     />
   );
 
@@ -64,10 +52,22 @@ export function ShootActions({
         label="Duplicate"
         onPress={() => navigation.navigate("NewShoot", { copyOf: shoot.id })}
       />
-      <Pill grow label="Share" onPress={() => setSharing(true)} />
-      {sharing && <ShareSheet shoot={shoot} onClose={() => setSharing(false)} />}
+      <Pill grow label="Share" onPress={() => setSheet("share")} />
+      <Pill grow label="Due dates" onPress={() => setSheet("terms")} />
+      <Pill
+        grow
+        label="Add expense"
+        onPress={() => navigation.navigate("NewExpense", { shootId: shoot.id })}
+      />
+      {sheet === "share" && <ShareSheet shoot={shoot} onClose={closeSheet} />}
+      {sheet === "terms" && <TermsSheet shoot={shoot} onClose={closeSheet} />}
       {possible.filter((status) => !offeredAtFirst.includes(status)).map(moveButton)}
-      <Pill grow destroys label="Delete" onPress={askAndDelete} />
+      <Pill
+        grow
+        destroys
+        label="Delete"
+        onPress={async () => (await askAndDeleteShoot(shoot)) && onDeleted?.()}
+      />
     </Inline>
   );
 }

@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import type { Shoot } from "@/domain/records";
 
 import { ChecklistSection } from "../checklists/ChecklistSection";
+import { ExpenseSection } from "../expenses/ExpenseSection";
+import { DeliverySection } from "../followUp/DeliverySection";
 import { NotesSection } from "../NotesSection";
 import { PaymentSection } from "../payments/PaymentSection";
 import { LightSection } from "../places/LightSection";
@@ -21,6 +23,8 @@ export function ShootDetails({ shoot, onDeleted }: ShootDetailsProps): ReactElem
     <>
       <WhenAndWhere shoot={shoot} />
       <PaymentSection shoot={shoot} />
+      <DeliverySection shoot={shoot} />
+      <ExpenseSection shoot={shoot} />
       <LightSection booking={shoot} />
       <ChecklistSection shootId={shoot.id} />
       <NotesSection notes={shoot.notes} />

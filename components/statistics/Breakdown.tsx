@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { space } from "@/constants/theme";
 import { total } from "@/domain/money";
-import type { Share } from "@/domain/statistics/bookings";
+import type { Share } from "@/domain/statistics/breakdowns";
 import { useFormats } from "@/hooks/useFormats";
 import { counted } from "@/utils/text";
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { space } from "@/constants/theme";
 import type { Formats } from "@/domain/formats";
 import { NO_MONEY } from "@/domain/money";
-import type { Chart } from "@/domain/statistics/bookings";
+import type { Chart } from "@/domain/statistics/breakdowns";
 import { useFormats } from "@/hooks/useFormats";
 import { usePalette } from "@/hooks/usePalette";
 

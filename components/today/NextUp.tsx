@@ -43,7 +43,7 @@ export function NextUp(appointment: Appointment): ReactElement | null {
           {status}
         </Txt>
       )}
-      <Inline wrap style={styles.links}>
+      <Inline wrap apart>
         {call && <LinkButton icon="call" label="Call" onPress={call} />}
         {text && <LinkButton icon="chatbubble" label="Text" onPress={text} />}
         {directions && <LinkButton icon="navigate" label="Directions" onPress={directions} />}
@@ -60,5 +60,4 @@ const styles = StyleSheet.create({
   },
   status: { marginTop: 10 },
   alone: { marginBottom: 10 },
-  links: { rowGap: 0, columnGap: space.gutter },
 });

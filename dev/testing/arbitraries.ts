@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { SHOOT_STATUSES } from "@/domain/records";
 import { daysAfter } from "@/domain/time";
 
-import { client, payment, shoot, TODAY } from "./records";
+import { client, payment, record, shoot, TODAY } from "./records";
 
 const amount = fc.nat(300_000).map((hundredths) => hundredths / 100);
 const seldom = fc.nat(5).map((number) => number === 5);
@@ -30,6 +30,12 @@ const shootWithPayments = fc
     const booked = shoot(owner, { ...fields, deposit: Math.min(fields.deposit, fields.price) });
     return [
       booked,
+      record("expense", {
+        date: fields.date,
+        amount: fields.deposit,
+        category: "Travel",
+        shootId: booked.id,
+      }),
       ...payments.map(({ amount, refund, ...rest }) =>
         payment(booked, refund ? 0 - amount : amount, rest),
       ),

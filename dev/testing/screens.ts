@@ -33,4 +33,9 @@ export const SCREENS = [
   ["/mini-sessions/sample-miniDay-0", "Mini-sessions"],
   ["/mini-sessions/new", "Mini-session day"],
   ["/mini-sessions/sample-miniDay-0/edit", "Mini-session day"],
+  ["/needs-attention", "Needs attention"],
+  ["/editing-queue", "Editing queue"],
+  ["/settings/studio", "Studio details"],
+  ["/expenses/new", "New expense"],
+  ["/expenses/sample-expense-0", "Edit expense"],
 ];

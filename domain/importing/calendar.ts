@@ -6,6 +6,7 @@ import { TEXT_LIMITS } from "../inputRules";
 import type { Span } from "../shoots/slots";
 import type { Studio } from "../studio";
 import { clockAt, type Day, DAY_IN_MS, dayAt, daysBetween, HOUR_IN_MS, isDay } from "../time";
+import { isNoShoot } from "../transfer/eventIds";
 import { blocksIn, cutOff } from "./blocks";
 import { readTitle } from "./eventTitle";
 import { joinNotes, within } from "./person";
@@ -24,7 +25,9 @@ interface Timing {
   severalDays: boolean;
 }
 
-const parse = (block: string): ICAL.Component => new ICAL.Component(ICAL.parse(block));
+// A space that an editor left after a date or a rule would be taken as part of it.
+const parse = (block: string): ICAL.Component =>
+  new ICAL.Component(ICAL.parse(block.replace(/[ \t]+\n(?![ \t])/g, "\n")));
 
 function instantIn(property: ICAL.Property, zones: Zones): Date {
   const time = property.getFirstValue() as ICAL.Time;
@@ -73,6 +76,8 @@ const occurrence = (event: ICAL.Component, property: string): string =>
 function readEvent(event: ICAL.Component, place: string, zones: Zones, studio: Studio): Found {
   const text = (name: string): string => String(event.getFirstPropertyValue(name) ?? "").trim();
   const title = text("summary");
+  if (isNoShoot(text("uid")))
+    throw new Unreadable("Time off and mini-session days come back from a backup only.");
   if (!title) throw new Unreadable("It has no title to name a client by.");
   const { date, span, severalDays } = timingOf(event, zones);
   const { clientName, typeName } = readTitle(title, studio);

@@ -103,6 +103,16 @@ export const COLUMNS = {
     onlyShoots: true,
   },
   status: { label: "Shoot status", headings: `${WHAT}status`, onlyShoots: true },
+  dueDate: {
+    label: "Balance due on",
+    headings: "balance due (on|date)|payment due( date)?",
+    onlyShoots: true,
+  },
+  turnaround: { label: "Turnaround days", headings: "turnaround( days)?", onlyShoots: true },
+  delivered: { label: "Delivered on", headings: "(date )?delivered( on)?", onlyShoots: true },
+  gallery: { label: "Gallery link", headings: "gallery( link| url)?", onlyShoots: true },
+  coordinates: { label: "Coordinates", headings: "coordinates|gps", onlyShoots: true },
+  miniDay: { label: "Mini-session day", headings: "mini session day", onlyShoots: true },
   notes: {
     label: "Notes",
     headings: "notes?|comments?|remarks?|description|details|anteckningar|notizen",

@@ -1,14 +1,17 @@
+import { groupBy, sortedBy } from "@/utils/collections";
 import { counted } from "@/utils/text";
 
 import { OTHER_TYPE } from "../builtIns";
 import { clientFromForm } from "../clients/clientForm";
 import { type Change, create, type EditContext } from "../edits";
+import { miniDaysOn } from "../miniDays/miniDays";
 import { type Hundredths, NO_MONEY, toHundredths } from "../money";
 import { undatedPayment } from "../payments/paymentEdits";
 import type { Content, Kind, RecordOf } from "../records";
 import { pinCurrency } from "../settings";
 import { shootsOn } from "../shoots/shootList";
 import { typeKey, typeNamed } from "../shoots/shootTypes";
+import { MOST_SLOTS, slotProblems } from "../shoots/slots";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
 import { importKeyOf } from "./alreadyHere";
@@ -92,6 +95,43 @@ export function planImport(
       : (entry.paid ?? entry.depositPaid ?? NO_MONEY);
   }
 
+  const dayKey = (entry: FoundShoot): string | undefined =>
+    entry.miniDayTitle ? entry.date + entry.miniDayTitle : undefined;
+  const sittings = groupBy(entries.filter(isShoot), dayKey);
+  const miniDayIds = new Map<string | undefined, string>();
+
+  /** A table lists only what was booked, so the day is made with just those slots. */
+  function miniDayIdFor(entry: FoundShoot): string | undefined {
+    const { miniDayTitle: title, date, typeName } = entry;
+    if (!title) return undefined;
+    const known =
+      miniDayIds.get(dayKey(entry)) ??
+      miniDaysOn(studio, date).find((day) => day.title === title)?.id;
+    if (known) return known;
+    const { location, coordinates, travelMinutes = 0, price = 0, deposit = 0 } = entry.fields;
+    const spans = sortedBy(
+      (sittings.get(date + title) ?? []).flatMap(({ slots }) => slots),
+      ({ start }) => start,
+    ).slice(0, MOST_SLOTS);
+    const problems = slotProblems(spans);
+    const slots = spans
+      .filter((_, at) => !problems[at])
+      .map((span, order) => ({ id: newId(), ...span, label: undefined, order }));
+    const id = add("miniDay", {
+      title,
+      date,
+      typeId: typeIdFor(typeName),
+      slots,
+      location,
+      coordinates,
+      travelMinutes,
+      price,
+      deposit,
+    });
+    miniDayIds.set(dayKey(entry), id);
+    return id;
+  }
+
   function addShoot(entry: FoundShoot): void {
     const { date, fields } = entry;
     const id = add("shoot", {
@@ -99,6 +139,7 @@ export function planImport(
       typeId: typeIdFor(entry.typeName),
       date,
       slots: entry.slots.map((slot, order) => ({ id: newId(), ...slot, order })),
+      miniDayId: miniDayIdFor(entry),
       travelMinutes: 0,
       price: 0,
       deposit: 0,

@@ -29,6 +29,7 @@ export interface FoundShoot extends Placed {
   paid?: Hundredths;
   /** What counts as paid where the file says nothing of the rest. */
   depositPaid?: Hundredths;
+  miniDayTitle?: string;
   /** A calendar's own id for it. */
   uid?: string;
 }

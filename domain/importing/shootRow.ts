@@ -6,6 +6,7 @@ import { SHOOT_STATUSES, type ShootStatus } from "../records";
 import { type DateOrder, readDate, splitMoment } from "./dates";
 import { joinNotes, within } from "./person";
 import { type Answers, type FoundShoot, Unreadable } from "./reading";
+import { extrasIn } from "./rowExtras";
 import { moneyIn } from "./rowMoney";
 import { slotsIn } from "./rowTimes";
 import { clientIn, phoneRemark, refuseCell, type SheetRow } from "./sheetRow";
@@ -58,8 +59,10 @@ export function shootIn(
   );
   refuseCell(row, "travel", minutesProblem(row.one("travel")));
 
+  const extras = extrasIn(row, date, dateOrder);
   return {
     found: "shoot",
+    miniDayTitle: within(TEXT_LIMITS.name, "mini-session day", row.one("miniDay")),
     place: row.place,
     remark: [remark, unclear && "It doesn't say how much was paid.", phoneRemark(row)]
       .filter(Boolean)
@@ -71,6 +74,7 @@ export function shootIn(
     paid,
     depositPaid,
     fields: {
+      ...extras.fields,
       price: toAmount(price),
       deposit: toAmount(deposit),
       travelMinutes: readMinutes(row.one("travel")) ?? 0,
@@ -79,6 +83,7 @@ export function shootIn(
       notes:
         joinNotes([
           ...row.notes(),
+          ...extras.notes,
           unclear ?? "",
           statusCell && !known ? `Status: ${statusCell}` : "",
         ]) || undefined,

@@ -1,6 +1,6 @@
 import { TEXT_LIMITS } from "../inputRules";
 import { MOST_SLOTS, slotProblems, type Span, spanFrom, USUAL_SLOT_MINUTES } from "../shoots/slots";
-import { type ClockTime, fromMinutes, readClockTime, toMinutes } from "../time";
+import { type ClockTime, fromMinutes, isClockTime, readClockTime, toMinutes } from "../time";
 import { within } from "./person";
 import { type FoundShoot, Unreadable } from "./reading";
 
@@ -41,8 +41,9 @@ export function readSpan(startText: string, endText: string): Span {
 export function readSlots(text: string): FoundShoot["slots"] {
   const slots = text.split("\n").map((line) => {
     const [, start = line, end = "", label = ""] = SLOT_LINE.exec(line.trim()) ?? [];
+    const pastMidnight = isClockTime(start) && isClockTime(end) && end <= start;
     return {
-      ...readSpan(start, end),
+      ...(pastMidnight ? { start, end, endsNextDay: true } : readSpan(start, end)),
       label: within(TEXT_LIMITS.name, "participant", label) || undefined,
     };
   });

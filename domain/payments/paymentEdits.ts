@@ -1,14 +1,71 @@
-import { type Change, create, type Edit, type EditContext, remove, update } from "../edits";
-import { type Hundredths, lesser, minus, toAmount, toHundredths } from "../money";
+import {
+  type Change,
+  create,
+  type Edit,
+  type EditContext,
+  Refusal,
+  remove,
+  saveFields,
+  update,
+} from "../edits";
+import { type Hundredths, lesser, minus, negated, plus, toAmount, toHundredths } from "../money";
 import type { Content, Payment, Shoot } from "../records";
-import { netPaid } from "./balance";
+import type { Studio } from "../studio";
+import { netPaid, paymentsOf, sumOfAmounts } from "./balance";
 
 type Dated = Pick<Shoot, "id" | "date">;
 
-export function recordPayment(id: string, shootId: string, value: Hundredths): Edit {
-  return (_studio, { today, now }) => [
-    create("payment", id, { shootId, amount: toAmount(value), date: today, createdAt: now }),
-  ];
+type Particulars = Partial<Pick<Payment, "date" | "method" | "note">>;
+
+/** Refuses a change to a shoot's payments after which more would be refunded than paid. */
+export function keepRefundsCovered(studio: Studio, shootId: string, change: Hundredths): void {
+  if (change < 0 && plus(sumOfAmounts(paymentsOf(studio, shootId)), change) < 0) {
+    throw new Refusal("More would be refunded than was paid. Change the refund first.");
+  }
+}
+
+/** A negative value is a refund. */
+export function recordPayment(
+  id: string,
+  shootId: string,
+  value: Hundredths,
+  particulars?: Particulars,
+): Edit {
+  return (studio, { today, now }) => {
+    keepRefundsCovered(studio, shootId, value);
+    return [
+      create("payment", id, {
+        shootId,
+        amount: toAmount(value),
+        date: today,
+        ...particulars,
+        createdAt: now,
+      }),
+    ];
+  };
+}
+
+export function correctPayment(opened: Payment, value: Hundredths, particulars: Particulars): Edit {
+  return (studio) => {
+    const { amount, date, method, note } = opened;
+    const held = toHundredths(studio.payment.get(opened.id)?.amount ?? 0);
+    if (value !== toHundredths(amount))
+      keepRefundsCovered(studio, opened.shootId, minus(value, held));
+    return [
+      saveFields(
+        opened,
+        { amount, date, method, note },
+        { amount: toAmount(value), date, ...particulars },
+      ),
+    ];
+  };
+}
+
+export function removePayment(payment: Payment): Edit {
+  return (studio) => {
+    keepRefundsCovered(studio, payment.shootId, negated(toHundredths(payment.amount)));
+    return [remove(payment)];
+  };
 }
 
 /** A payment that came with no date was made by now, and by the shoot's day. */
@@ -47,4 +104,16 @@ export function adjustPaid(
   const paid = netPaid(seen);
   if (wanted <= paid) return takeFromNewest(seen, minus(paid, wanted));
   return [create("payment", context.newId(), undatedPayment(shoot, minus(wanted, paid), context))];
+}
+
+/** For a cancellation, whose own edit may hold the very payment that this gives back. */
+export function refundOf(shootId: string, paid: Hundredths): Edit {
+  return (_studio, { newId, today, now }) => [
+    create("payment", newId(), {
+      shootId,
+      amount: toAmount(negated(paid)),
+      date: today,
+      createdAt: now,
+    }),
+  ];
 }

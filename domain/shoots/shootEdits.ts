@@ -8,8 +8,10 @@ import { paymentsOf } from "../payments/balance";
 import { adjustPaid } from "../payments/paymentEdits";
 import type { Content, Payment, Shoot, ShootStatus } from "../records";
 import type { Studio } from "../studio";
+import type { Day } from "../time";
 import { companionsOf } from "./bookingForm";
 import { type ShootForm, shootFromForm, shootToForm } from "./shootForm";
+import { twinsOf } from "./shootTypes";
 import { statusesAfter } from "./status";
 
 /** A shoot as its editor found it. */
@@ -40,7 +42,7 @@ function readForm(
 }
 
 /** Holds a change to the rules once it has met the stored shoot, which the form never saw. */
-function checked(change: Change): Change {
+function checked(change: Change, today: Day): Change {
   return {
     id: change.id,
     apply(stored, stamp) {
@@ -54,7 +56,13 @@ function checked(change: Change): Change {
           "The price or deposit was just changed elsewhere, and the deposit can't be more than the price.",
         );
       }
-      return next.deleted ? next : { ...next, deletedWithClient: undefined };
+      const confirmedOn =
+        status === "planned" && next.status === "confirmed" ? today : next.confirmedOn;
+      return {
+        ...next,
+        confirmedOn,
+        deletedWithClient: next.deleted ? next.deletedWithClient : undefined,
+      };
     },
   };
 }
@@ -64,7 +72,11 @@ export function bookShoot(id: string, form: ShootForm, currency: string): Edit {
     const { fields, companions } = readForm(studio, form, currency, context);
     return [
       ...companions,
-      create("shoot", id, { ...fields, createdAt: context.now }),
+      create("shoot", id, {
+        ...fields,
+        dueDays: twinsOf(studio, fields.typeId)[0]?.dueDays,
+        createdAt: context.now,
+      }),
       ...reattach(id, [], form.checklists, context),
       ...adjustPaid({ id, date: form.date }, [], typedMoney(form.paid, currency), context),
     ];
@@ -80,7 +92,7 @@ export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: stri
     return [
       ...companions,
       // Revived for any change, since even a payment is lost with its shoot.
-      checked(update<Shoot>(shoot, { ...changed, deleted: false })),
+      checked(update<Shoot>(shoot, { ...changed, deleted: false }), context.today),
       ...reattach(shoot.id, opened.form.checklists, form.checklists, context),
       ...adjustPaid(
         { id: shoot.id, date: form.date },
@@ -93,5 +105,5 @@ export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: stri
 }
 
 export function moveToStatus(shoot: Shoot, status: ShootStatus): Edit {
-  return () => [checked(update(shoot, { status }))];
+  return (_studio, { today }) => [checked(update(shoot, { status }), today)];
 }

@@ -1,17 +1,19 @@
-import { object, type ObjectSchema } from "yup";
+import type { ObjectSchema } from "yup";
 
 import { create, type Edit, Refusal, remove, saveFields } from "../edits";
+import { type TermsForm, termsFormSchema, termsFromForm, termsToForm } from "../followUp/terms";
 import { lengthProblem, TEXT_LIMITS, textRule } from "../inputRules";
 import type { Content, ShootType } from "../records";
 import type { Studio } from "../studio";
+import { daysAfter } from "../time";
 import { shootsOfType, twinsOf, typeKey, typeNamed } from "./shootTypes";
 
-export interface TypeForm {
+export interface TypeForm extends TermsForm {
   name: string;
 }
 
 export function typeFormSchema(studio: Studio, opened?: ShootType): ObjectSchema<TypeForm> {
-  return object({
+  return termsFormSchema.shape({
     name: textRule((name) => {
       if (!name) return "Enter a name for the type.";
       const taken = typeKey(name) !== typeKey(opened?.name ?? "") && typeNamed(studio, name);
@@ -23,19 +25,23 @@ export function typeFormSchema(studio: Studio, opened?: ShootType): ObjectSchema
 }
 
 export function typeToForm(type?: ShootType): TypeForm {
-  return { name: type?.name ?? "" };
+  return { name: type?.name ?? "", ...termsToForm(type ?? {}) };
 }
 
 function typeFromForm(form: TypeForm): Content<ShootType> {
-  return { name: form.name.trim() };
+  return { name: form.name.trim(), ...termsFromForm(form) };
 }
 
 export function saveType(opened: ShootType | undefined, form: TypeForm): Edit {
-  return (studio, { newId }) => {
-    if (!opened) return [create("shootType", newId(), { ...typeFromForm(form), builtIn: false })];
+  return (studio, { newId, today }) => {
+    const fields = typeFromForm(form);
+    if (fields.turnaroundDays !== undefined && typeof opened?.turnaroundDays !== "number") {
+      fields.turnaroundFrom = daysAfter(today, -fields.turnaroundDays);
+    }
+    if (!opened) return [create("shootType", newId(), { ...fields, builtIn: false })];
     const others = twinsOf(studio, opened.id).filter(({ id }) => id !== opened.id);
     return [opened, ...others].map((twin) =>
-      saveFields(twin, typeFromForm(typeToForm(opened)), typeFromForm(form)),
+      saveFields(twin, typeFromForm(typeToForm(opened)), fields),
     );
   };
 }

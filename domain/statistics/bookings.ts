@@ -1,7 +1,7 @@
-import { groupBy, sortedBy } from "@/utils/collections";
+import { sortedBy } from "@/utils/collections";
 import { capitalised } from "@/utils/text";
 
-import { type Hundredths, toHundredths, total } from "../money";
+import { type Hundredths, toHundredths } from "../money";
 import { balanceOf, type Totals, totalsOf } from "../payments/balance";
 import { type Shoot, SHOOT_STATUSES } from "../records";
 import { type DayRange, shootsIn } from "../shoots/shootList";
@@ -9,18 +9,8 @@ import { typeOf } from "../shoots/shootTypes";
 import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
 import { type Day, daysAfter } from "../time";
-import { divide, type Division, type Period } from "./period";
-
-export interface Share {
-  name: string;
-  count: number;
-  sum: Hundredths;
-}
-
-export interface Chart {
-  unit: Division["unit"];
-  columns: { key: string; sum: Hundredths }[];
-}
+import { type Chart, chartOf, largestFirst, type Share, sharesOf } from "./breakdowns";
+import type { Period } from "./period";
 
 export interface BookingReport {
   totals: Totals;
@@ -29,30 +19,16 @@ export interface BookingReport {
   byStatus: Share[];
 }
 
-const bookedOf = (shoots: Shoot[] = []): Hundredths =>
-  total(shoots, ({ price }) => toHundredths(price));
-
-function sharesOf(shoots: Shoot[], nameOf: (shoot: Shoot) => string): Share[] {
-  return Array.from(groupBy(shoots, nameOf), ([name, group]) => ({
-    name,
-    count: group.length,
-    sum: bookedOf(group),
-  }));
-}
+const priceOf = ({ price }: Shoot): Hundredths => toHundredths(price);
 
 export function bookingReport(studio: Studio, period: Period): BookingReport {
   const shoots = shootsIn(studio, period).filter(isActive);
-  const { unit, keys } = divide(period);
-  const byColumn = groupBy(shoots, ({ date }) => date.slice(0, keys[0]?.length));
   const inStatusOrder = sortedBy(shoots, ({ status }) => SHOOT_STATUSES.indexOf(status));
   return {
     totals: totalsOf(studio, shoots),
-    chart: { unit, columns: keys.map((key) => ({ key, sum: bookedOf(byColumn.get(key)) })) },
-    byType: sortedBy(
-      sharesOf(shoots, (shoot) => typeOf(studio, shoot).name),
-      ({ sum }) => -sum,
-    ),
-    byStatus: sharesOf(inStatusOrder, ({ status }) => capitalised(status)),
+    chart: chartOf(shoots, period, priceOf),
+    byType: largestFirst(sharesOf(shoots, (shoot) => typeOf(studio, shoot).name, priceOf)),
+    byStatus: sharesOf(inStatusOrder, ({ status }) => capitalised(status), priceOf),
   };
 }
 

@@ -79,3 +79,14 @@ export function divide(period: Period): Division {
     keys: series(Number(to.slice(0, 4)) - firstYear + 1, (offset) => String(firstYear + offset)),
   };
 }
+
+/** A period that ends with February does so a year before too, leap year or not. */
+export function yearBefore(period: Period): Period {
+  const earlier = (day: Day): Day =>
+    `${monthsAfter(monthContaining(day), -12)}${day.slice(7)}`.replace("02-29", "03-01");
+  return {
+    ...period,
+    from: earlier(period.from),
+    to: daysAfter(earlier(daysAfter(period.to, 1)), -1),
+  };
+}

@@ -1,11 +1,13 @@
 import ICAL from "ical.js";
 
 import { clientNameOf } from "../clients/clientList";
-import type { Shoot, ShootStatus, Slot } from "../records";
+import type { DayOff, Envelope, MiniDay, Shoot, ShootStatus, Slot } from "../records";
+import { shootsIn } from "../shoots/shootList";
 import { shootTitle, typeOf } from "../shoots/shootTypes";
+import type { Span } from "../shoots/slots";
 import type { Studio } from "../studio";
-import { daysAfter } from "../time";
-import { eventUid } from "./eventIds";
+import { type Day, daysAfter } from "../time";
+import { eventUid, NO_SHOOT } from "./eventIds";
 
 const STATUSES: Record<ShootStatus, string> = {
   planned: "TENTATIVE",
@@ -19,49 +21,61 @@ const SEQUENCE_EPOCH = Date.parse("2020-01-01T00:00:00Z");
 
 type Property = [name: string, parameters: object, type: string, value: string | number];
 
-export interface EventWords {
-  title: string;
-  description?: string;
-}
-
 const text = (name: string, value: string | undefined): Property[] =>
   value ? [[name, {}, "text", value.replace(/\r\n?/g, "\n")]] : [];
 
+function eventFor(record: Envelope, part: string, properties: Property[]): unknown[] {
+  const changed = Date.parse(record.updatedAt) || 0;
+  const identity: Property[] = [
+    ...text("uid", eventUid(record.id, part)),
+    ["dtstamp", {}, "date-time", `${new Date(changed).toISOString().slice(0, 19)}Z`],
+    ["sequence", {}, "integer", Math.max(Math.floor((changed - SEQUENCE_EPOCH) / 1000), 0)],
+  ];
+  return ["vevent", [...identity, ...properties], []];
+}
+
 // Times carry no zone: like the shoot's own, they stay the same on any clock.
-function eventFor(shoot: Shoot, slot: Slot, { title, description }: EventWords): unknown[] {
-  const changed = new Date(shoot.updatedAt);
-  const properties: Property[] = [
-    ...text("uid", eventUid(shoot.id, slot.id)),
-    ["dtstamp", {}, "date-time", `${changed.toISOString().slice(0, 19)}Z`],
-    [
-      "sequence",
-      {},
-      "integer",
-      Math.max(Math.floor((changed.getTime() - SEQUENCE_EPOCH) / 1000), 0),
-    ],
-    ["dtstart", {}, "date-time", `${shoot.date}T${slot.start}:00`],
-    [
-      "dtend",
-      {},
-      "date-time",
-      `${slot.endsNextDay ? daysAfter(shoot.date, 1) : shoot.date}T${slot.end}:00`,
-    ],
+function timesOf(date: Day, first: Span, last = first): Property[] {
+  return [
+    ["dtstart", {}, "date-time", `${date}T${first.start}:00`],
+    ["dtend", {}, "date-time", `${last.endsNextDay ? daysAfter(date, 1) : date}T${last.end}:00`],
+  ];
+}
+
+function slotEvent(shoot: Shoot, slot: Slot, title: string, description?: string): unknown[] {
+  return eventFor(shoot, slot.id, [
+    ...timesOf(shoot.date, slot),
     ...text("summary", title),
     ...text("location", shoot.location),
     ...text("description", description),
     ...text("status", STATUSES[shoot.status]),
-  ];
-  return ["vevent", properties, []];
+  ]);
 }
 
-/** An event for each slot. */
-export function writeCalendar(
-  shoots: readonly Shoot[],
-  wordsFor: (shoot: Shoot, slot: Slot) => EventWords,
-): string {
-  const events = shoots.flatMap((shoot) =>
-    shoot.slots.map((slot) => eventFor(shoot, slot, wordsFor(shoot, slot))),
-  );
+/** Without the shoot's notes: they are private, and calendars get shared. */
+function ownEvents(studio: Studio, shoot: Shoot): unknown[][] {
+  const title = `${typeOf(studio, shoot).name}: ${clientNameOf(studio, shoot)}`;
+  return shoot.slots.map((slot) => slotEvent(shoot, slot, title, slot.label));
+}
+
+function miniDayEvent(day: MiniDay): unknown[] {
+  const times = timesOf(day.date, day.slots[0] as Slot, day.slots.at(-1));
+  return eventFor(day, NO_SHOOT, [
+    ...times,
+    ...text("summary", day.title),
+    ...text("location", day.location),
+  ]);
+}
+
+function dayOffEvent(dayOff: DayOff): unknown[] {
+  return eventFor(dayOff, NO_SHOOT, [
+    ["dtstart", {}, "date", dayOff.from],
+    ["dtend", {}, "date", daysAfter(dayOff.to, 1)],
+    ...text("summary", dayOff.reason ? `Time off: ${dayOff.reason}` : "Time off"),
+  ]);
+}
+
+function writeCalendar(events: unknown[][]): string {
   return ICAL.stringify([
     "vcalendar",
     [...text("version", "2.0"), ...text("prodid", "-//Shutterday//EN")],
@@ -69,15 +83,20 @@ export function writeCalendar(
   ]);
 }
 
-/** Without the shoots' notes: they are private, and calendars get shared. */
-export function ownCalendar(studio: Studio, shoots: readonly Shoot[]): string {
-  return writeCalendar(shoots, (shoot, slot) => ({
-    title: `${typeOf(studio, shoot).name}: ${clientNameOf(studio, shoot)}`,
-    description: slot.label,
-  }));
+export const ownCalendar = (studio: Studio, shoot: Shoot): string =>
+  writeCalendar(ownEvents(studio, shoot));
+
+export function wholeCalendar(studio: Studio): string {
+  return writeCalendar([
+    ...shootsIn(studio).flatMap((shoot) => ownEvents(studio, shoot)),
+    ...studio.miniDay.rows().map(miniDayEvent),
+    ...studio.dayOff.rows().map(dayOffEvent),
+  ]);
 }
 
 /** Without slot labels either, which can name other people. */
 export function clientCalendar(studio: Studio, shoot: Shoot): string {
-  return writeCalendar([shoot], () => ({ title: shootTitle(studio, shoot) }));
+  return writeCalendar(
+    shoot.slots.map((slot) => slotEvent(shoot, slot, shootTitle(studio, shoot))),
+  );
 }

@@ -4,3 +4,8 @@ export const eventUid = (shootId: string, slotId: string): string =>
 
 export const shootIdInUid = (uid = ""): string | undefined =>
   /^(.+)\/[^/]*@shutterday$/.exec(uid)?.[1];
+
+/** Stands in place of a slot's id, for time off and for a mini-session day as a whole. */
+export const NO_SHOOT = "day";
+
+export const isNoShoot = (uid: string): boolean => uid.endsWith(eventUid("", NO_SHOOT));

@@ -6,7 +6,7 @@ import { importInto } from "@/dev/testing/importing";
 import { client, formats, payment, record, shoot, slots, studioOf } from "@/dev/testing/records";
 
 import { createFormats } from "../formats";
-import { ownCalendar } from "./calendarFile";
+import { ownCalendar, wholeCalendar } from "./calendarFile";
 import { clientsCsv, paymentsCsv, shootsCsv } from "./spreadsheets";
 
 const sum = client("=1+1", {
@@ -18,6 +18,12 @@ const evas = ["0701", "0702"].map((phone) => client("Eva Berg", { phone }));
 const newborn = record("shootType", { name: "Newborn" });
 const group = shoot(sum, {
   typeId: newborn.id,
+  coordinates: { latitude: -33.85, longitude: 151.2 },
+  dueDays: -14,
+  turnaroundDays: 0,
+  deliveredOn: "2027-07-01",
+  galleryUrl: "https://example.com/a",
+  miniDayId: "minis",
   price: 1200.5,
   deposit: 200,
   travelMinutes: 35,
@@ -30,6 +36,8 @@ const group = shoot(sum, {
   ],
 });
 const records = [
+  { ...group, kind: "miniDay", id: "minis", title: "Minis" },
+  record("dayOff", { from: "2027-07-01", to: "2027-07-03" }),
   sum,
   ...evas,
   client("'t Hart"),
@@ -49,7 +57,7 @@ test("what a user typed stays text in a spreadsheet, and amounts stay numbers", 
     clientsCsv(studio, formats),
     /^\uFEFFName,.*Eva Berg,'0701,.*'=1\+1,'\+46 70 111 22 33,,'@sum,/s,
   );
-  assert.match(paymentsCsv(studio, formats), /2027-06-12,-100.25,,'@home,'=1\+1/);
+  assert.match(paymentsCsv(studio, formats), /2027-06-12,Refund,-100.25,,'@home,'=1\+1/);
 });
 
 for (const languageTag of ["en-GB", "de-DE"]) {
@@ -65,13 +73,24 @@ for (const languageTag of ["en-GB", "de-DE"]) {
 }
 
 test("a calendar file keeps its ids when a shoot moves, keeps text as text, and is known again", async () => {
-  const file = ownCalendar(studio, [{ ...group, location: "A, B\r\nEND:VEVENT" }]);
+  const file = ownCalendar(studio, { ...group, location: "A, B\r\nEND:VEVENT" });
   const uids = (text) => text.match(/^UID:.*/gm);
-  assert.deepEqual(uids(ownCalendar(studio, [{ ...group, date: "2028-01-01" }])), uids(file));
+  assert.deepEqual(uids(ownCalendar(studio, { ...group, date: "2028-01-01" })), uids(file));
   assert.match(
     file,
     /DTEND:20270613T010000\r\nSUMMARY:Newborn: =1\+1\r\nLOCATION:A\\, B\\nEND:VEVENT/,
   );
   assert.doesNotMatch(file, /Private/);
   assert.equal((await importInto(await deviceWith(records), file)).shoots.length, 4);
+});
+
+test("the whole calendar has time off and mini-session days, which are not taken for shoots", async () => {
+  assert.match(
+    wholeCalendar(studio),
+    /SUMMARY:Minis.*DTEND;VALUE=DATE:20270704\r\nSUMMARY:Time off/s,
+  );
+  assert.doesNotMatch(
+    (await importInto(await deviceWith(), wholeCalendar(studio))).shoots.join(),
+    /Minis|Time off/,
+  );
 });

@@ -1,14 +1,16 @@
-import { sortedBy } from "@/utils/collections";
 import { capitalised } from "@/utils/text";
 
 import { clientNameOf, findClients } from "../clients/clientList";
+import { dueDateOf } from "../followUp/terms";
 import type { Formats } from "../formats";
-import { toHundredths } from "../money";
-import { balanceOf, paymentsOf } from "../payments/balance";
+import { miniDayOf } from "../miniDays/miniDays";
+import { balanceOf } from "../payments/balance";
+import { coordinatesInWords } from "../places/coordinates";
 import type { Shoot } from "../records";
-import { shootsIn } from "../shoots/shootList";
+import { type DayRange, shootsIn } from "../shoots/shootList";
 import { typeOf } from "../shoots/shootTypes";
 import { isActive } from "../shoots/status";
+import { effectOf, type Movement, movementsIn, natureOf, paymentsIn } from "../statistics/cash";
 import type { Studio } from "../studio";
 import { writeCsv } from "./csv";
 import { asText } from "./spreadsheetText";
@@ -29,7 +31,7 @@ export function clientsCsv(studio: Studio, formats: Formats): string {
 
 /** Empty where Start and End say it all. */
 function slotLines({ slots }: Shoot): string {
-  if (slots.length === 1 && !slots[0]?.label) return "";
+  if (slots.length === 1 && !slots[0]?.label && !slots[0]?.endsNextDay) return "";
   return slots.map(({ start, end, label }) => `${start}-${end} ${label ?? ""}`.trim()).join("\n");
 }
 
@@ -56,6 +58,12 @@ export function shootsCsv(studio: Studio, formats: Formats): string {
       Deposit: ({ balance }) => money(balance.deposit),
       Paid: ({ balance }) => money(balance.paid),
       Remaining: ({ shoot, balance }) => (isActive(shoot) ? money(balance.remaining) : 0),
+      "Balance due on": ({ shoot }) => dueDateOf(shoot),
+      "Turnaround days": ({ shoot }) => shoot.turnaroundDays,
+      "Delivered on": ({ shoot }) => shoot.deliveredOn,
+      "Gallery link": ({ shoot }) => asText(shoot.galleryUrl),
+      Coordinates: ({ shoot }) => asText(coordinatesInWords(shoot.coordinates)),
+      "Mini-session day": ({ shoot }) => asText(miniDayOf(studio, shoot)?.title),
       Slots: ({ shoot }) => asText(slotLines(shoot)),
       Notes: ({ shoot }) => asText(shoot.notes),
     },
@@ -63,21 +71,29 @@ export function shootsCsv(studio: Studio, formats: Formats): string {
   );
 }
 
-export function paymentsCsv(studio: Studio, formats: Formats): string {
-  const rows = shootsIn(studio).flatMap((shoot) =>
-    paymentsOf(studio, shoot.id).map((payment) => ({ shoot, payment })),
-  );
+/** Money that went out is negative, so the Amount column adds up to the net. */
+function movementsCsv(studio: Studio, movements: Movement[], formats: Formats): string {
   return writeCsv(
-    sortedBy(rows, ({ payment }) => payment.date),
+    movements.map((movement) => ({ movement, shoot: studio.shoot.get(movement.shootId) })),
     {
-      "Payment date": ({ payment }) => payment.date,
-      Amount: ({ payment }) => formats.editableMoney(toHundredths(payment.amount)),
-      Method: ({ payment }) => asText(payment.method),
-      Note: ({ payment }) => asText(payment.note),
-      Client: ({ shoot }) => asText(clientNameOf(studio, shoot)),
-      "Shoot date": ({ shoot }) => shoot.date,
-      "Shoot type": ({ shoot }) => asText(typeOf(studio, shoot).name),
+      "Payment date": ({ movement }) => movement.date,
+      Kind: ({ movement }) => natureOf(movement),
+      Amount: ({ movement }) => formats.editableMoney(effectOf(movement)),
+      Method: ({ movement }) => (movement.kind === "payment" ? asText(movement.method) : ""),
+      Note: ({ movement }) => asText(movement.note),
+      Client: ({ shoot }) => shoot && asText(clientNameOf(studio, shoot)),
+      "Shoot date": ({ shoot }) => shoot?.date,
+      "Type or category": ({ movement, shoot }) =>
+        asText(
+          movement.kind === "expense" ? movement.category : shoot && typeOf(studio, shoot).name,
+        ),
     },
     formats,
   );
 }
+
+export const paymentsCsv = (studio: Studio, formats: Formats): string =>
+  movementsCsv(studio, paymentsIn(studio, {}), formats);
+
+export const cashCsv = (studio: Studio, range: DayRange, formats: Formats): string =>
+  movementsCsv(studio, movementsIn(studio, range), formats);

@@ -6,7 +6,7 @@ import { sortedBy } from "@/utils/collections";
 import { grouping, ordering } from "@/utils/indexes";
 import { fold, searchWords, unlessBlank } from "@/utils/text";
 
-import { create, type Edit, saveFields, update } from "../edits";
+import { type Change, create, type Edit, saveFields, update } from "../edits";
 import { dayRule, requiredText, TEXT_LIMITS } from "../inputRules";
 import type { Content, Reminder } from "../records";
 import { linkedClientText } from "../shoots/shootList";
@@ -98,11 +98,19 @@ export function markReminder(reminder: Reminder, done: boolean): Edit {
   return () => [update(reminder, { done })];
 }
 
+function moveTo(reminder: Reminder, newDay: (day: Day) => Day): Change {
+  return update(reminder, ({ dueAt }) => {
+    const due = new Date(dueAt);
+    return { dueAt: instantOf(newDay(dayAt(due)), clockAt(due)).toISOString() };
+  });
+}
+
 /** Keeps the time of day, however overdue the reminder is. */
 export function putOffUntilTomorrow(reminder: Reminder): Edit {
-  return (_studio, { today }) => [
-    update(reminder, ({ dueAt }) => ({
-      dueAt: instantOf(daysAfter(today, 1), clockAt(new Date(dueAt))).toISOString(),
-    })),
-  ];
+  return (_studio, { today }) => [moveTo(reminder, () => daysAfter(today, 1))];
+}
+
+/** Each keeps its time of day. */
+export function shiftReminders(reminders: Reminder[], days: number): Edit {
+  return () => reminders.map((reminder) => moveTo(reminder, (day) => daysAfter(day, days)));
 }

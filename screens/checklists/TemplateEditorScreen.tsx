@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 
 import { ItemFields } from "@/components/checklists/ItemFields";
-import { DeleteButton } from "@/components/form/DeleteButton";
+import { RecordFooter } from "@/components/form/RecordFooter";
 import { TextField } from "@/components/form/TextField";
 import { FormPage } from "@/components/page/FormPage";
 import { GonePage } from "@/components/page/GonePage";
-import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
 import { saveTemplate, templateFormSchema, templateToForm } from "@/domain/checklists/templates";
 import { useEditor } from "@/hooks/useEditor";
 import { useOpening } from "@/hooks/useOpening";
@@ -36,8 +35,7 @@ export function TemplateEditorScreen({
     <FormPage title={opened ? "Edit checklist" : "New checklist"} editor={editor}>
       <TextField control={editor.form.control} name="title" label="Title" autoFocus={!opened} />
       <ItemFields form={editor.form} />
-      {opened && <EarlierVersionsLink id={opened.id} inEditor />}
-      {opened && <DeleteButton record={opened} thing="checklist" onDeleted={editor.abandon} />}
+      <RecordFooter record={opened} thing="checklist" editor={editor} />
     </FormPage>
   );
 }

@@ -12,16 +12,19 @@ import { SlotFields } from "@/components/shootEditor/SlotFields";
 import { TimeAdvice } from "@/components/shootEditor/TimeAdvice";
 import { TypeField } from "@/components/shootEditor/TypeField";
 import { Caption } from "@/components/Txt";
+import { together } from "@/domain/edits";
 import { miniDayFormSchema, miniDayToForm, saveMiniDay } from "@/domain/miniDays/miniDayEdits";
+import { shootsOfMiniDay } from "@/domain/miniDays/miniDays";
 import { blankBooking } from "@/domain/shoots/bookingForm";
 import { firstFreeHour } from "@/domain/shoots/schedule";
-import { isDay } from "@/domain/time";
+import { daysBetween, isDay } from "@/domain/time";
 import { useEditor } from "@/hooks/useEditor";
 import { useOpening } from "@/hooks/useOpening";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import type { RouteProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
 import { commit } from "@/store/perform";
+import { askAboutReminders } from "@/store/shootActions";
 
 export function MiniDayEditorScreen({
   navigation,
@@ -44,7 +47,13 @@ export function MiniDayEditorScreen({
   const editor = useEditor({
     schema: miniDayFormSchema(formats.currency),
     initial,
-    store: (form) => commit(saveMiniDay(id, opened, form, formats)),
+    async store(form) {
+      const reminders = await askAboutReminders(
+        opened ? shootsOfMiniDay(studio, opened) : [],
+        daysBetween(initial.date, form.date),
+      );
+      await commit(together(saveMiniDay(id, opened, form, formats), reminders));
+    },
     onStored: () => (opened ? navigation.goBack() : navigation.replace("MiniDay", { id })),
   });
   const { control } = editor.form;

@@ -32,9 +32,15 @@ export function MoreScreen(): ReactElement {
       </RowSection>
       <RowSection title="Studio">
         <IconRow
+          icon="images"
+          title="Editing queue"
+          detail="Pictures to deliver, by deadline"
+          onPress={() => navigation.navigate("EditingQueue")}
+        />
+        <IconRow
           icon="stats-chart"
           title="Statistics"
-          detail="Booked, received and owed"
+          detail="Bookings, cash and expenses"
           onPress={() => navigation.navigate("Statistics")}
         />
         <IconRow

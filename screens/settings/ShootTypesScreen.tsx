@@ -6,10 +6,11 @@ import { TopBar } from "@/components/page/TopBar";
 import { AddButton } from "@/components/RoundButton";
 import { TypeSheet } from "@/components/settings/TypeSheet";
 import { Caption } from "@/components/Txt";
+import { dueDaysInWords } from "@/domain/followUp/terms";
 import type { ShootType } from "@/domain/records";
 import { listTypes, shootsOfType } from "@/domain/shoots/shootTypes";
 import { useStudio } from "@/hooks/usePlanner";
-import { counted } from "@/utils/text";
+import { counted, dotted } from "@/utils/text";
 
 export function ShootTypesScreen(): ReactElement {
   const studio = useStudio();
@@ -28,8 +29,13 @@ export function ShootTypesScreen(): ReactElement {
           <IconRow
             icon="pricetag"
             title={type.name}
-            detail={counted(shootsOfType(studio, type.id).length, "shoot")}
-            onPress={type.builtIn ? undefined : () => setEditing({ type })}
+            detail={dotted(
+              counted(shootsOfType(studio, type.id).length, "shoot"),
+              type.dueDays ? `due ${dueDaysInWords(type.dueDays)}` : "",
+              typeof type.turnaroundDays === "number" &&
+                `delivered in ${counted(type.turnaroundDays, "day")}`,
+            )}
+            onPress={() => setEditing({ type })}
           />
         )}
         outro={

@@ -2,12 +2,13 @@ import type { ReactElement } from "react";
 
 import { GonePage } from "@/components/page/GonePage";
 import { ShootEditor } from "@/components/shootEditor/ShootEditor";
-import { changeShoot, openShoot } from "@/domain/shoots/shootEdits";
+import { openShoot } from "@/domain/shoots/shootEdits";
 import { statusesAfter } from "@/domain/shoots/status";
 import { useFormats } from "@/hooks/useFormats";
 import { useOpening } from "@/hooks/useOpening";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
+import { askAndChangeShoot } from "@/store/shootActions";
 
 export function EditShootScreen({ navigation, route }: RouteProps<"EditShoot">): ReactElement {
   const studio = useStudio();
@@ -21,7 +22,7 @@ export function EditShootScreen({ navigation, route }: RouteProps<"EditShoot">):
       shootId={opened.shoot.id}
       initial={opened.form}
       statuses={statusesAfter(opened.shoot.status)}
-      toEdit={(form, currency) => changeShoot(opened, form, currency)}
+      toEdit={(form, currency) => askAndChangeShoot(opened, form, currency)}
       onStored={navigation.goBack}
     />
   );

@@ -11,12 +11,13 @@ import { Agenda } from "@/components/shoots/Agenda";
 import { BesideShoot } from "@/components/shoots/BesideShoot";
 import { ShootRow } from "@/components/shoots/ShootRow";
 import { BackupNudge } from "@/components/today/BackupNudge";
+import { NeedsAttention } from "@/components/today/NeedsAttention";
 import { NextUp } from "@/components/today/NextUp";
 import { ShortSection } from "@/components/today/ShortSection";
 import { UnreadableNotice } from "@/components/today/UnreadableNotice";
 import { ReminderRow } from "@/components/workspace/ReminderRow";
 import { nextAppointment, planOf } from "@/domain/shoots/schedule";
-import { nextShoots } from "@/domain/shoots/shootList";
+import { nextShoots, shootsIn } from "@/domain/shoots/shootList";
 import { dueReminders } from "@/domain/workspace/reminders";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useTimeOfDay, useToday } from "@/hooks/useClock";
@@ -77,9 +78,10 @@ export function TodayScreen(): ReactElement {
             title="No shoots today"
             sentence="Book one and your day appears here."
             action={{ label: "Add shoot", onPress: add }}
-            compact={upcoming.length > 0}
+            compact={shootsIn(studio).length > 0}
           />
         )}
+        <NeedsAttention onOpen={open} />
         <RowSection title="Upcoming">
           {upcoming.map((shoot) => (
             <ShootRow

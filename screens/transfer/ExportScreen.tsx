@@ -5,11 +5,9 @@ import { ScrollPage } from "@/components/page/ScrollPage";
 import { TopBar } from "@/components/page/TopBar";
 import { RowSection } from "@/components/Section";
 import { Caption } from "@/components/Txt";
-import { useFormats } from "@/hooks/useFormats";
 import { exportCalendar, exportSpreadsheet } from "@/store/exportActions";
 
 export function ExportScreen(): ReactElement {
-  const formats = useFormats();
   return (
     <ScrollPage header={<TopBar title="Export" />}>
       <RowSection title="For a spreadsheet">
@@ -17,19 +15,19 @@ export function ExportScreen(): ReactElement {
           icon="people"
           title="Clients"
           value="CSV"
-          onPress={() => exportSpreadsheet("clients", formats)}
+          onPress={() => exportSpreadsheet("clients")}
         />
         <IconRow
           icon="camera"
           title="Shoots"
           value="CSV"
-          onPress={() => exportSpreadsheet("shoots", formats)}
+          onPress={() => exportSpreadsheet("shoots")}
         />
         <IconRow
           icon="wallet"
           title="Payments"
           value="CSV"
-          onPress={() => exportSpreadsheet("payments", formats)}
+          onPress={() => exportSpreadsheet("payments")}
         />
       </RowSection>
       <RowSection title="For a calendar">

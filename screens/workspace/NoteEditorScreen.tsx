@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { DeleteButton } from "@/components/form/DeleteButton";
+import { RecordFooter } from "@/components/form/RecordFooter";
 import { TextField } from "@/components/form/TextField";
 import { FormPage } from "@/components/page/FormPage";
 import { GonePage } from "@/components/page/GonePage";
 import { ShootLinkField } from "@/components/shoots/ShootLinkField";
-import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
 import { noteFormSchema, noteToForm, saveNote } from "@/domain/workspace/notes";
 import { useEditor } from "@/hooks/useEditor";
 import { useOpening } from "@/hooks/useOpening";
@@ -35,8 +34,7 @@ export function NoteEditorScreen({
       <TextField control={control} name="title" label="Title" autoFocus={!opened} />
       <TextField control={control} name="body" label="Body" multiline style={styles.body} />
       <ShootLinkField control={control} name="shootId" label="Linked shoot" />
-      {opened && <EarlierVersionsLink id={opened.id} inEditor />}
-      {opened && <DeleteButton record={opened} thing="note" onDeleted={editor.abandon} />}
+      <RecordFooter record={opened} thing="note" editor={editor} />
     </FormPage>
   );
 }

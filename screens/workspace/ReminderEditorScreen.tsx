@@ -1,14 +1,13 @@
 import type { ReactElement } from "react";
 
 import { DayField } from "@/components/form/DayField";
-import { DeleteButton } from "@/components/form/DeleteButton";
 import { FieldRow } from "@/components/form/Labelled";
+import { RecordFooter } from "@/components/form/RecordFooter";
 import { TextField } from "@/components/form/TextField";
 import { TimeField } from "@/components/form/TimeField";
 import { FormPage } from "@/components/page/FormPage";
 import { GonePage } from "@/components/page/GonePage";
 import { ShootLinkField } from "@/components/shoots/ShootLinkField";
-import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
 import { Caption } from "@/components/Txt";
 import {
   nextWholeHour,
@@ -49,8 +48,7 @@ export function ReminderEditorScreen({
       </FieldRow>
       <ShootLinkField control={control} name="shootId" label="Linked shoot" />
       <Caption>A reminder shows on Today from the day it is due. It sends no notification.</Caption>
-      {opened && <EarlierVersionsLink id={opened.id} inEditor />}
-      {opened && <DeleteButton record={opened} thing="reminder" onDeleted={editor.abandon} />}
+      <RecordFooter record={opened} thing="reminder" editor={editor} />
     </FormPage>
   );
 }

@@ -1,0 +1,77 @@
+import type { ReactElement } from "react";
+
+import { plus } from "@/domain/money";
+import { type CashReport, cashReport } from "@/domain/statistics/cash";
+import type { Period } from "@/domain/statistics/period";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useFormats } from "@/hooks/useFormats";
+import { useStudio } from "@/hooks/usePlanner";
+import { exportCash } from "@/store/exportActions";
+
+import { FigureTile, TilePair } from "../FigureTile";
+import { rowStyle } from "../IconRow";
+import { Pill } from "../Pill";
+import { RowSection } from "../Section";
+import { Inline, Stack } from "../Stack";
+import { Caption, Txt } from "../Txt";
+import { Breakdown } from "./Breakdown";
+
+const TILES = [
+  ["moneyIn", "Money in"],
+  ["refunds", "Refunds"],
+  ["expenses", "Expenses"],
+  ["net", "Net"],
+] as const;
+
+function MonthRow({ month, flow, lastYear }: CashReport["months"][number]): ReactElement {
+  const formats = useFormats();
+  const { money } = formats;
+  return (
+    <Inline role="group" aria-label={formats.month(month)} style={rowStyle}>
+      <Stack fill>
+        <Inline wrap apart>
+          <Txt variant="strong">{formats.month(month)}</Txt>
+          <Txt variant="strong">{money(flow.net)}</Txt>
+        </Inline>
+        <Inline wrap apart gap="xs">
+          <Caption>{`${money(flow.moneyIn)} in · ${money(plus(flow.refunds, flow.expenses))} out`}</Caption>
+          <Caption>{`Last year ${money(lastYear.net)}`}</Caption>
+        </Inline>
+      </Stack>
+    </Inline>
+  );
+}
+
+export function CashFigures({ period }: { period: Period }): ReactElement {
+  const navigation = useAppNavigation();
+  const { money } = useFormats();
+  const { flow, lastYear, months, byCategory } = cashReport(useStudio(), period);
+  return (
+    <>
+      <Caption>
+        Cash counts money on the day it was paid, where booked revenue counts prices on the day of
+        the shoot.
+      </Caption>
+      <TilePair>
+        {TILES.map(([figure, label]) => (
+          <FigureTile
+            key={figure}
+            label={label}
+            figure={money(flow[figure])}
+            note={`Last year ${money(lastYear[figure])}`}
+          />
+        ))}
+      </TilePair>
+      <Inline wrap>
+        <Pill grow label="Add expense" onPress={() => navigation.navigate("NewExpense")} />
+        <Pill grow label="Export CSV" onPress={() => exportCash(period)} />
+      </Inline>
+      <RowSection title="By month">
+        {months.map((month) => (
+          <MonthRow key={month.month} {...month} />
+        ))}
+      </RowSection>
+      <Breakdown title="Expenses by category" shares={byCategory} thing="expense" />
+    </>
+  );
+}

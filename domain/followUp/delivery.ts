@@ -1,0 +1,78 @@
+import { object, type ObjectSchema } from "yup";
+
+import { sortedBy } from "@/utils/collections";
+import { grouping } from "@/utils/indexes";
+import { counted } from "@/utils/text";
+
+import { webLink } from "../clients/contactLinks";
+import { type Edit, update } from "../edits";
+import type { Formats } from "../formats";
+import { dayRule, lengthProblem, textRule } from "../inputRules";
+import type { Shoot } from "../records";
+import { typeOf } from "../shoots/shootTypes";
+import type { Studio } from "../studio";
+import { type Day, daysAfter, daysBetween } from "../time";
+
+const LONGEST_LINK = 2000;
+
+export interface Delivery {
+  shoot: Shoot;
+  deadline: Day;
+}
+
+export interface DeliveryForm {
+  deliveredOn: Day;
+  galleryUrl: string;
+}
+
+const undelivered = grouping<Shoot>(({ status, deliveredOn }) =>
+  deliveredOn ? undefined : status,
+);
+
+/**
+ * A type's turnaround passes over work that was already done with when the turnaround was set, or
+ * when the shoot was entered or imported. A shoot's own always holds.
+ */
+export function deadlineOf(studio: Studio, shoot: Shoot): Day | undefined {
+  if (typeof shoot.turnaroundDays === "number") return daysAfter(shoot.date, shoot.turnaroundDays);
+  const { turnaroundDays, turnaroundFrom } = typeOf(studio, shoot);
+  if (typeof turnaroundDays !== "number" || shoot.date < (turnaroundFrom ?? "")) return undefined;
+  const deadline = daysAfter(shoot.date, turnaroundDays);
+  return deadline < (shoot.createdAt ?? "").slice(0, 10) ? undefined : deadline;
+}
+
+/** Nearest deadline first. */
+export function editingQueue(studio: Studio): Delivery[] {
+  const waiting = undelivered(studio.shoot, "completed").flatMap((shoot) => {
+    const deadline = deadlineOf(studio, shoot);
+    return deadline ? { shoot, deadline } : [];
+  });
+  return sortedBy(waiting, ({ deadline, shoot }) => deadline + shoot.id);
+}
+
+export function urgencyOf(deadline: Day, today: Day): "Late" | "This week" | "Later" {
+  if (deadline < today) return "Late";
+  return deadline < daysAfter(today, 7) ? "This week" : "Later";
+}
+
+export function deadlineInWords(deadline: Day, today: Day, formats: Formats): string {
+  if (deadline < today) return `Delivery is ${counted(daysBetween(deadline, today), "day")} late`;
+  return deadline === today ? "Deliver today" : `Deliver by ${formats.shortDay(deadline)}`;
+}
+
+export const deliveryFormSchema: ObjectSchema<DeliveryForm> = object({
+  deliveredOn: dayRule,
+  galleryUrl: textRule(
+    (text) =>
+      lengthProblem(text, LONGEST_LINK) ??
+      (text !== "" && !webLink(text) && "Enter a web address, such as gallery.example.com/mara."),
+  ),
+});
+
+export function markDelivered(shoot: Shoot, { deliveredOn, galleryUrl }: DeliveryForm): Edit {
+  return () => [update(shoot, { deliveredOn, galleryUrl: webLink(galleryUrl) })];
+}
+
+export const markUndelivered =
+  (shoot: Shoot): Edit =>
+  () => [update(shoot, { deliveredOn: undefined })];

@@ -1,0 +1,67 @@
+import { object, type ObjectSchema, string } from "yup";
+
+import { counted } from "@/utils/text";
+
+import { type Edit, saveFields } from "../edits";
+import { textRule } from "../inputRules";
+import type { Balance } from "../payments/balance";
+import type { Shoot, Terms } from "../records";
+import { isActive } from "../shoots/status";
+import { type Day, daysAfter } from "../time";
+
+export const DUE_MOMENTS = ["on the day", "before", "after"] as const;
+
+const MOST_DAYS = 730;
+
+export interface TermsForm {
+  due: (typeof DUE_MOMENTS)[number];
+  dueDays: string;
+  turnaroundDays: string;
+}
+
+export function daysProblem(text: string): string | undefined {
+  return /^\d+$/.test(text) && Number(text) <= MOST_DAYS
+    ? undefined
+    : `Enter whole days, from 0 to ${MOST_DAYS}.`;
+}
+
+export const termsFormSchema: ObjectSchema<TermsForm> = object({
+  due: string().oneOf(DUE_MOMENTS).defined(),
+  dueDays: string()
+    .defined()
+    .when("due", ([due], unchecked) => (due === "on the day" ? unchecked : textRule(daysProblem))),
+  turnaroundDays: textRule((text) => text !== "" && daysProblem(text)),
+});
+
+export function termsToForm({ dueDays, turnaroundDays }: Terms): TermsForm {
+  return {
+    due: !dueDays ? "on the day" : dueDays < 0 ? "before" : "after",
+    dueDays: dueDays ? String(Math.abs(dueDays)) : "",
+    turnaroundDays: String(turnaroundDays ?? ""),
+  };
+}
+
+export function termsFromForm({ due, dueDays, turnaroundDays }: TermsForm): Terms {
+  const direction = { "on the day": 0, before: -1, after: 1 }[due];
+  return {
+    dueDays: direction * Number(dueDays) || undefined,
+    turnaroundDays: turnaroundDays.trim() ? Number(turnaroundDays) : undefined,
+  };
+}
+
+export function changeTerms(opened: Shoot, form: TermsForm): Edit {
+  return () => [saveFields<Shoot>(opened, termsFromForm(termsToForm(opened)), termsFromForm(form))];
+}
+
+export function dueDaysInWords(days: number): string {
+  return days ? `${counted(Math.abs(days), "day")} ${days < 0 ? "before" : "after"}` : "on the day";
+}
+
+/** Kept as a distance, so that it moves with the shoot. */
+export const dueDateOf = ({ date, dueDays }: Shoot): Day =>
+  dueDays ? daysAfter(date, dueDays) : date;
+
+export function isOverdue(shoot: Shoot, { paid, remaining }: Balance, today: Day): boolean {
+  const pencilledIn = shoot.status === "planned" && paid === 0;
+  return remaining > 0 && isActive(shoot) && !pencilledIn && dueDateOf(shoot) < today;
+}

@@ -1,0 +1,38 @@
+import { webLink } from "../clients/contactLinks";
+import { daysProblem } from "../followUp/terms";
+import { readCoordinates } from "../places/coordinates";
+import { type Day, daysBetween } from "../time";
+import { type Column, COLUMNS } from "./columns";
+import { type DateOrder, readDate } from "./dates";
+import type { FoundShoot } from "./reading";
+import type { SheetRow } from "./sheetRow";
+
+/** What few tables but the app's own have. A cell that can't be read goes to the notes. */
+export function extrasIn(
+  row: SheetRow,
+  date: Day,
+  dateOrder: DateOrder,
+): { fields: FoundShoot["fields"]; notes: string[] } {
+  const notes: string[] = [];
+  function read<Value>(
+    column: Column,
+    reader: (cell: string) => Value | null | undefined,
+  ): Value | undefined {
+    const cell = row.one(column);
+    const value = (cell ? reader(cell) : undefined) ?? undefined;
+    if (cell && value === undefined) notes.push(`${COLUMNS[column].label}: ${cell}`);
+    return value;
+  }
+  function daysUntil(cell: string): number | undefined {
+    const days = daysBetween(date, readDate(cell, dateOrder) ?? "");
+    return daysProblem(String(Math.abs(days))) ? undefined : days;
+  }
+  const fields = {
+    coordinates: read("coordinates", readCoordinates),
+    dueDays: read("dueDate", daysUntil) || undefined,
+    turnaroundDays: read("turnaround", (cell) => (daysProblem(cell) ? undefined : Number(cell))),
+    deliveredOn: read("delivered", (cell) => readDate(cell, dateOrder)),
+    galleryUrl: read("gallery", webLink),
+  };
+  return { fields, notes };
+}

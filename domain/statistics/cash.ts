@@ -1,0 +1,102 @@
+import { groupBy, sortedBy } from "@/utils/collections";
+import { ordering } from "@/utils/indexes";
+
+import { expensesIn } from "../expenses";
+import type { Formats } from "../formats";
+import { type Hundredths, negated, toHundredths, total } from "../money";
+import { paymentsOf, sumOfAmounts } from "../payments/balance";
+import type { Expense, Payment, Shoot } from "../records";
+import type { DayRange } from "../shoots/shootList";
+import type { Studio } from "../studio";
+import { type Month, monthContaining, monthsAfter } from "../time";
+import { largestFirst, type Share, sharesOf } from "./breakdowns";
+import { type Period, yearBefore } from "./period";
+
+/** Money that moved, on the day that it did. */
+export type Movement = Payment | Expense;
+
+export interface Flow {
+  moneyIn: Hundredths;
+  refunds: Hundredths;
+  expenses: Hundredths;
+  net: Hundredths;
+}
+
+export interface CashReport {
+  flow: Flow;
+  lastYear: Flow;
+  /** Those in which money moved, this year or last. */
+  months: { month: Month; flow: Flow; lastYear: Flow }[];
+  byCategory: Share[];
+}
+
+const byDate = ordering<Payment>(({ date }) => date);
+
+/** Negative for money that went out. */
+export const effectOf = ({ kind, amount }: Movement): Hundredths =>
+  kind === "expense" ? negated(toHundredths(amount)) : toHundredths(amount);
+
+export function natureOf({ kind, amount }: Movement): "Payment" | "Refund" | "Expense" {
+  if (kind === "expense") return "Expense";
+  return amount < 0 ? "Refund" : "Payment";
+}
+
+/** Oldest first. A cancelled shoot's payments count here, and a deleted one's nowhere. */
+export function paymentsIn(studio: Studio, range: DayRange): Payment[] {
+  return byDate(studio.payment, range).filter(({ shootId }) => studio.shoot.get(shootId));
+}
+
+export function movementsIn(studio: Studio, range: DayRange): Movement[] {
+  return sortedBy([...paymentsIn(studio, range), ...expensesIn(studio, range)], ({ date }) => date);
+}
+
+function flowOf(movements: Movement[] = []): Flow {
+  const byNature = groupBy(movements, natureOf);
+  const sum = (nature: ReturnType<typeof natureOf>): Hundredths =>
+    total(byNature.get(nature) ?? [], effectOf);
+  return {
+    moneyIn: sum("Payment"),
+    refunds: negated(sum("Refund")),
+    expenses: negated(sum("Expense")),
+    net: total(movements, effectOf),
+  };
+}
+
+export function cashReport(studio: Studio, period: Period): CashReport {
+  const [current, earlier] = [movementsIn(studio, period), movementsIn(studio, yearBefore(period))];
+  const byMonth = groupBy(current, ({ date }) => monthContaining(date));
+  const earlierByMonth = groupBy(earlier, ({ date }) => monthContaining(date));
+  const months = new Set([
+    ...byMonth.keys(),
+    ...Array.from(earlierByMonth.keys(), (month) => monthsAfter(month, 12)),
+  ]);
+  return {
+    flow: flowOf(current),
+    lastYear: flowOf(earlier),
+    months: [...months]
+      .sort()
+      .map((month) => ({
+        month,
+        flow: flowOf(byMonth.get(month)),
+        lastYear: flowOf(earlierByMonth.get(monthsAfter(month, -12))),
+      })),
+    byCategory: largestFirst(
+      sharesOf(
+        expensesIn(studio, period),
+        ({ category }) => category,
+        ({ amount }) => toHundredths(amount),
+      ),
+    ),
+  };
+}
+
+/** A sentence to add to the question before a delete that takes these payments along. Empty for none. */
+export function cashWarning(payments: Payment[], { money }: Formats): string {
+  const years = [...new Set(payments.map(({ date }) => date.slice(0, 4)))].sort();
+  if (years.length === 0) return "";
+  return ` Payments of ${money(sumOfAmounts(payments))} from ${years.join(", ")} will no longer count in Cash.`;
+}
+
+export function paymentsOfAll(studio: Studio, shoots: readonly Shoot[]): Payment[] {
+  return shoots.flatMap(({ id }) => paymentsOf(studio, id));
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+
+import { ConcernRow } from "@/components/followUp/ConcernRow";
+import { NothingHere } from "@/components/NothingHere";
+import { ListPage } from "@/components/page/ListPage";
+import { TopBar } from "@/components/page/TopBar";
+import { editingQueue, urgencyOf } from "@/domain/followUp/delivery";
+import { useSurroundings } from "@/hooks/useSurroundings";
+import type { RouteProps } from "@/navigation/routes";
+
+export function EditingQueueScreen({ navigation }: RouteProps<"EditingQueue">): ReactElement {
+  const { studio, today } = useSurroundings();
+  return (
+    <ListPage
+      header={<TopBar title="Editing queue" />}
+      items={editingQueue(studio)}
+      headingOf={({ deadline }) => urgencyOf(deadline, today)}
+      renderRow={(delivery) => (
+        <ConcernRow
+          concern={{ ...delivery, about: "delivery" }}
+          onOpen={(id) => navigation.navigate("Shoot", { id })}
+        />
+      )}
+      empty={
+        <NothingHere
+          icon="images"
+          title="Nothing to deliver"
+          sentence="A completed shoot waits here if it, or its type, has a turnaround."
+          action={{ label: "Set turnarounds", onPress: () => navigation.navigate("ShootTypes") }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { clientNameOf } from "@/domain/clients/clientList";
+import { type Edit, Refusal, remove, together } from "@/domain/edits";
+import { typedMoney } from "@/domain/inputRules";
+import { excess, type Hundredths, minus, NO_MONEY, plus } from "@/domain/money";
+import { balanceOf, netPaid, paymentsOf } from "@/domain/payments/balance";
+import { refundOf } from "@/domain/payments/paymentEdits";
+import type { Shoot, ShootStatus } from "@/domain/records";
+import { changeShoot, moveToStatus, type OpenedShoot } from "@/domain/shoots/shootEdits";
+import type { ShootForm } from "@/domain/shoots/shootForm";
+import { cashWarning } from "@/domain/statistics/cash";
+import { daysBetween } from "@/domain/time";
+import { remindersOf, shiftReminders } from "@/domain/workspace/reminders";
+import { counted } from "@/utils/text";
+
+import { currentFormats } from "./formats";
+import { perform } from "./perform";
+import { currentStudio } from "./planner";
+import { ask, confirmDelete } from "./questions";
+
+const NOTHING_MORE = together();
+
+/** What has to go with cancelling a shoot. Undefined if the user backs out. */
+async function askAboutPayments(shootId: string, paid: Hundredths): Promise<Edit | undefined> {
+  if (paid === 0) return NOTHING_MORE;
+  const answer = await ask({
+    title: `What happens to the ${currentFormats().money(paid)} paid?`,
+    message:
+      "What you keep still counts in Cash. To give back a part, keep it and then record a refund.",
+    answers: [{ label: "Keep it" }, { label: "Refund it" }],
+    decline: "Don't cancel",
+  });
+  return answer && (answer === "Keep it" ? NOTHING_MORE : refundOf(shootId, paid));
+}
+
+/** What has to go with moving these shoots by some days. */
+export async function askAboutReminders(shoots: Shoot[], days: number): Promise<Edit> {
+  const open = shoots
+    .flatMap(({ id }) => remindersOf(currentStudio(), id))
+    .filter(({ done }) => !done);
+  if (days === 0 || open.length === 0) return NOTHING_MORE;
+  const answer = await ask({
+    title: `Move ${counted(open.length, "reminder")} too?`,
+    message: `The new date is ${counted(Math.abs(days), "day")} ${days > 0 ? "later" : "earlier"}.`,
+    answers: [{ label: "Move reminders" }],
+    decline: "Leave them",
+  });
+  return answer ? shiftReminders(open, days) : NOTHING_MORE;
+}
+
+/** The editor's edit, with whatever the user wants done about payments and reminders. */
+export async function askAndChangeShoot(
+  opened: OpenedShoot,
+  form: ShootForm,
+  currency: string,
+): Promise<Edit> {
+  const { shoot, payments } = opened;
+  const addedInEditor = minus(typedMoney(form.paid, currency), netPaid(payments));
+  const paid = excess(plus(balanceOf(currentStudio(), shoot).paid, addedInEditor), NO_MONEY);
+  const cancels = form.status === "cancelled" && shoot.status !== "cancelled";
+  const refund = cancels ? await askAboutPayments(shoot.id, paid) : NOTHING_MORE;
+  if (!refund)
+    throw new Refusal(
+      "Nothing was saved. Choose another status, or save again to cancel the shoot.",
+    );
+  const reminders = await askAboutReminders([shoot], daysBetween(shoot.date, form.date));
+  return together(changeShoot(opened, form, currency), refund, reminders);
+}
+
+export async function changeStatus(
+  shoot: Shoot,
+  status: ShootStatus,
+  confirmation: string,
+): Promise<void> {
+  const { paid } = balanceOf(currentStudio(), shoot);
+  const along = status === "cancelled" ? await askAboutPayments(shoot.id, paid) : NOTHING_MORE;
+  if (along) await perform(together(moveToStatus(shoot, status), along), confirmation);
+}
+
+/** Resolves with whether the shoot is gone. */
+export async function askAndDeleteShoot(shoot: Shoot): Promise<boolean> {
+  const [studio, formats] = [currentStudio(), currentFormats()];
+  const which = `${clientNameOf(studio, shoot)}, ${formats.fullDay(shoot.date)}.`;
+  const agreed = await confirmDelete(
+    "Delete this shoot?",
+    which + cashWarning(paymentsOf(studio, shoot.id), formats),
+  );
+  return agreed && perform(() => [remove(shoot)], "Shoot deleted");
+}
