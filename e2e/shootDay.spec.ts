@@ -46,7 +46,7 @@ test("with no network: a wedding abroad that runs past midnight", async ({
   await app.box("Ends next day").click();
   await app.type({ Coordinates: "40.7812° N, 73.9665° W" });
   await expect(app.group("Light")).toContainText(
-    /Sunrise 05:2[3-5] · Sunset 20:2[7-9].*Central Park, in local time/,
+    /Sunrise 05:2[3-5] · Sunset 20:2[7-9].*Central Park, in New York time/,
   );
   await expect(app.text(/^15 minutes short: this booking ends at 01:00/)).toBeVisible();
   await app.attach("Kit");
@@ -176,4 +176,8 @@ test("a home place gives the light, time off warns, and the editor remembers", a
   await app.tap("Tromsø Cathedral");
   await expect(app.field("Travel minutes")).toHaveValue("55");
   await expect(app.group("Light")).toContainText("Midnight sun");
+  await expect(app.button("Clear the coordinates")).toHaveCount(0);
+  await app.type({ Location: "Rome" });
+  await app.tap("Clear the coordinates");
+  await expect(app.group("Light")).toContainText("At home");
 });

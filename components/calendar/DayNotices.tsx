@@ -1,12 +1,15 @@
 import { type ReactElement, useState } from "react";
 
+import { clientNameOf } from "@/domain/clients/clientList";
 import { daysOffOn } from "@/domain/daysOff";
 import { miniDaysOn } from "@/domain/miniDays/miniDays";
 import type { DayOff } from "@/domain/records";
 import { clashesOn } from "@/domain/shoots/clashes";
+import { runningInto } from "@/domain/shoots/schedule";
 import { shootsOn } from "@/domain/shoots/shootList";
 import { isActive } from "@/domain/shoots/status";
 import type { Day } from "@/domain/time";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 
@@ -19,6 +22,7 @@ import { DayOffSheet } from "./DayOffSheet";
 
 /** What holds for a day as a whole: its light, its clashes, time off and mini-sessions. */
 export function DayNotices({ day }: { day: Day }): ReactElement {
+  const navigation = useAppNavigation();
   const studio = useStudio();
   const formats = useFormats();
   const [editing, setEditing] = useState<DayOff>();
@@ -28,6 +32,15 @@ export function DayNotices({ day }: { day: Day }): ReactElement {
       <LightLine day={day} bookings={[...shootsOn(studio, day).filter(isActive), ...miniDays]} />
       <Warnings sentences={clashesOn(studio, day, formats)} />
       <RowCard>
+        {runningInto(studio, day).map(({ shoot, slot }) => (
+          <IconRow
+            key={shoot.id}
+            icon="moon"
+            title={clientNameOf(studio, shoot)}
+            detail={`From the night before, until ${formats.time(slot.end)}`}
+            onPress={() => navigation.navigate("Shoot", { id: shoot.id })}
+          />
+        ))}
         {daysOffOn(studio, day).map((dayOff) => (
           <IconRow
             key={dayOff.id}

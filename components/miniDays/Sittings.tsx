@@ -1,13 +1,16 @@
 import { type ReactElement, useState } from "react";
 
+import { clientNameOf } from "@/domain/clients/clientList";
 import { bookSitting } from "@/domain/miniDays/miniDayEdits";
 import { shootsOfMiniDay, sittingsOf } from "@/domain/miniDays/miniDays";
 import type { MiniDay, Slot } from "@/domain/records";
 import { appointmentsOf, nextAppointment } from "@/domain/shoots/schedule";
+import { isActive } from "@/domain/shoots/status";
 import { useTimeOfDay } from "@/hooks/useClock";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { perform } from "@/store/perform";
 
+import { Warnings } from "../Callout";
 import { ClientChooser } from "../clients/ClientChooser";
 import { RowSection } from "../Section";
 import { Sheet } from "../Sheet";
@@ -26,6 +29,14 @@ export function Sittings({ day }: { day: MiniDay }): ReactElement {
 
   return (
     <>
+      <Warnings
+        sentences={elsewhere
+          .filter(({ shoot }) => isActive(shoot))
+          .map(
+            ({ shoot, slot }) =>
+              `${clientNameOf(studio, shoot)} is booked at ${formats.time(slot.start)}, outside the slots.`,
+          )}
+      />
       <RowSection title="Slots">
         {sittings.flatMap(({ slot, shoots }) =>
           shoots.length === 0 ? (

@@ -7,7 +7,7 @@ import { placesLike } from "@/domain/shoots/suggestions";
 import { AS_EDIT } from "@/hooks/useEditor";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
-import { dotted } from "@/utils/text";
+import { dotted, fold } from "@/utils/text";
 
 import { RowCard } from "../Card";
 import { FieldRow } from "../form/Labelled";
@@ -22,7 +22,12 @@ export function PlaceFields({ form: { control, setValue } }: BookingFormPart): R
   const [typed, setTyped] = useState("");
   const places = placesLike(useStudio(), typed);
   const [showsCoordinates, setShowsCoordinates] = useState(false);
-  if (useWatch({ control, name: "coordinates" }) && !showsCoordinates) setShowsCoordinates(true);
+  const [location, coordinates] = useWatch({ control, name: ["location", "coordinates"] });
+  if (coordinates && !showsCoordinates) setShowsCoordinates(true);
+  // Directions go by the coordinates, so they must not outlive the place that they were given for.
+  const [given, setGiven] = useState({ location, coordinates });
+  if (given.coordinates !== coordinates) setGiven({ location, coordinates });
+  const outlived = coordinates !== "" && !fold(location).includes(fold(given.location.trim()));
 
   function take(earlier: Shoot): void {
     const values = bookingToForm(earlier, formats);
@@ -75,6 +80,16 @@ export function PlaceFields({ form: { control, setValue } }: BookingFormPart): R
           />
         ))}
       </RowCard>
+      {outlived && (
+        <RowCard>
+          <IconRow
+            icon="warning"
+            title="Clear the coordinates"
+            detail={`They were given for ${given.location}.`}
+            onPress={() => setValue("coordinates", "", AS_EDIT)}
+          />
+        </RowCard>
+      )}
       {showsCoordinates && <CoordinatesField control={control} name="coordinates" />}
     </>
   );

@@ -4,6 +4,7 @@ import { useFieldArray } from "react-hook-form";
 import { type SlotForm, slotToForm } from "@/domain/shoots/bookingForm";
 import { firstStart } from "@/domain/shoots/shootList";
 import { MOST_SLOTS, type Span, spanAfter } from "@/domain/shoots/slots";
+import { inPlaceOf } from "@/domain/shoots/slotSeries";
 import { newId } from "@/services/ids";
 
 import { LinkButton } from "../LinkButton";
@@ -70,7 +71,7 @@ export function SlotFields({
       {seriesStart !== undefined && (
         <MakeSlotsSheet
           start={seriesStart}
-          onMake={(spans) => replace(spans.map(newSlot))}
+          onMake={(spans) => replace(inPlaceOf(form.getValues("slots"), spans, newId))}
           onClose={() => setSeriesStart(undefined)}
         />
       )}

@@ -5,6 +5,12 @@ import { directionsLink, mailLink, phoneLink, socialLink } from "./contactLinks"
 
 test("what a user typed can add nothing to a link", () => {
   assert.equal(phoneLink("tel", "+46 (0)70-111 22 33 ext. 12"), "tel:+46701112233");
+  for (const typed of [
+    "030/123 4567 / 08-123 456",
+    "(030) 123\u20114567 (2nd)",
+    "030.123.4567, 0701",
+  ])
+    assert.equal(phoneLink("tel", typed), "tel:0301234567");
   assert.equal(phoneLink("sms", "ask her mother"), undefined);
   assert.equal(mailLink("a@example.com?bcc=b"), "mailto:a@example.com%3Fbcc%3Db");
   assert.equal(

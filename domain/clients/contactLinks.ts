@@ -9,9 +9,10 @@ const escaped = (text: string): string => encodeURIComponent(text.replace(/\p{Cs
 
 /** The first number in the field, without an extension or a "(0)" that is not dialled. */
 function dialled(phone = ""): string {
-  return normalizePhone(
-    /[+(]*\d[\d\s()./–-]*/.exec(phone.replace(/(\d\s*)\(0\)/, "$1"))?.[0] ?? "",
-  );
+  const run =
+    /[+(]*\d[\d\s()./\p{Pd}\p{Cf}−]*/u.exec(phone.replace(/(\d\s*)\(0\)/, "$1"))?.[0] ?? "";
+  // A slash or bracket belongs to an area code, or else comes after the whole number.
+  return normalizePhone(/^(?:\D*\d){7}[^/(]*/.exec(run)?.[0] ?? run);
 }
 
 export function phoneLink(scheme: "tel" | "sms", phone: string | undefined): string | undefined {

@@ -39,7 +39,7 @@ const dayAndPlace = ({ date, location, coordinates, travelMinutes }: Booking): P
   travelMinutes,
 });
 
-/** Booked shoots follow the day's date, place and slot times. Their prices were agreed, and stay. */
+/** Shoots still to come follow the day's date, place and slot times. Their prices were agreed, and stay. */
 function carryShootsAlong(studio: Studio, before: MiniDay, after: MiniDay): Change[] {
   function followed(own: Slot): Slot {
     const was = before.slots.find(({ start, end }) => start === own.start && end === own.end);
@@ -47,12 +47,14 @@ function carryShootsAlong(studio: Studio, before: MiniDay, after: MiniDay): Chan
     return { ...own, start, end, endsNextDay };
   }
   const moved = differences(dayAndPlace(before), dayAndPlace(after));
-  return shootsOfMiniDay(studio, before).map((shoot) =>
-    update(shoot, ({ slots }) => ({
-      ...moved,
-      slots: slots.length === 1 ? slots.map(followed) : slots,
-    })),
-  );
+  return shootsOfMiniDay(studio, before)
+    .filter(({ status }) => status !== "completed")
+    .map((shoot) =>
+      update(shoot, ({ slots }) => ({
+        ...moved,
+        slots: slots.length === 1 ? slots.map(followed) : slots,
+      })),
+    );
 }
 
 export function saveMiniDay(

@@ -10,7 +10,7 @@ import { openTimesOf } from "../messages";
 import { clashesOn } from "../shoots/clashes";
 import { planOf } from "../shoots/schedule";
 import { shootsIn } from "../shoots/shootList";
-import { seriesFormSchema, seriesOf } from "../shoots/slotSeries";
+import { inPlaceOf, seriesFormSchema, seriesOf } from "../shoots/slotSeries";
 import { bringBack } from "../sync/versions";
 import { bookSitting, miniDayToForm, saveMiniDay } from "./miniDayEdits";
 import { bookedInWords, sittingsOf } from "./miniDays";
@@ -79,6 +79,32 @@ test("booked shoots follow the day's date, place and slot times, and keep their 
       ({ date, location, price, slots: [{ start }] }) => `${date} ${start} ${location} ${price}`,
     ),
     ["2027-06-19 09:50 Barn 150", "2027-06-19 10:20 Barn 150"],
+  );
+});
+
+test("two families who are moved to another date each have their own journey", async () => {
+  const device = await twoBooked();
+  await device.apply((studio) =>
+    shootsIn(studio).map((shoot) => update(shoot, { date: "2027-06-20" })),
+  );
+  assert.equal(planOf(device.studio(), "2027-06-20").travelMinutes, 60);
+});
+
+test("slots that are made anew keep their families, while a completed shoot stays as it was", async () => {
+  const device = await twoBooked();
+  await device.apply((studio) => [update(shootsIn(studio)[0], { status: "completed" })]);
+  const form = miniDayToForm(day, formats);
+  const remade = inPlaceOf(
+    form.slots,
+    seriesOf({ start: "13:00", minutes: "15", pause: "0", count: "4" }),
+    () => "new",
+  );
+  await device.apply(
+    saveMiniDay(day.id, day, { ...form, date: "2027-06-19", slots: remade }, formats),
+  );
+  assert.deepEqual(
+    shootsIn(device.studio()).map(({ date, slots: [{ start }] }) => `${date} ${start}`),
+    [`${TODAY} 10:00`, "2027-06-19 13:15"],
   );
 });
 

@@ -9,7 +9,8 @@ const IN_LINKS = [
   `!3d${DECIMAL}!4d${DECIMAL}`,
   `mlat=${DECIMAL}&mlon=${DECIMAL}`,
   `=${DECIMAL}(?:,|%2C)\\+?${DECIMAL}`,
-  `[@:/]${DECIMAL},\\+?${DECIMAL}`,
+  `/dir/[^@]*/${DECIMAL},\\+?${DECIMAL}`,
+  `[@:/](?!0,0\\?)${DECIMAL},\\+?${DECIMAL}`,
   `#map=\\d+/${DECIMAL}/${DECIMAL}`,
 ].map((pattern) => new RegExp(pattern, "i"));
 

@@ -38,8 +38,8 @@ export interface Light {
   sunUp?: Stretch;
   /** Between the two golden hours. Unset if the sun stays low. */
   sunHigh?: Stretch;
-  /** Whether the place's clock differs from the device's. */
-  abroad: boolean;
+  /** The city that names the place's zone, if its clock differs from the device's. */
+  abroad?: string;
 }
 
 const ALL_DAY: Stretch = { from: 0, to: MINUTES_IN_DAY };
@@ -65,13 +65,7 @@ export function lightAt({ latitude, longitude }: Coordinates, day: Day): Light |
   if (offset === undefined) return undefined;
 
   const midnight = Date.parse(`${day}T00:00:00Z`) - offset * 60_000;
-  const times = getTimes(
-    new Date(midnight + (MINUTES_IN_DAY / 2) * 60_000),
-    latitude,
-    longitude,
-    0,
-    offset,
-  );
+  const times = getTimes(new Date(midnight + (MINUTES_IN_DAY / 2) * 60_000), latitude, longitude);
   const minute = (instant: Date): number => Math.round((instant.getTime() - midnight) / 60_000);
   const stretch = (from: Date | null, to: Date | null, otherwise: boolean): Stretch | undefined =>
     from || to
@@ -83,17 +77,23 @@ export function lightAt({ latitude, longitude }: Coordinates, day: Day): Light |
   const noonHeight = getPosition(times.solarNoon, latitude, longitude).altitude;
   const sunUp = stretch(times.sunrise, times.sunset, !times.alwaysDown);
   return {
-    polar: !sunUp ? "Polar night" : times.sunrise && times.sunset ? undefined : "Midnight sun",
+    polar: !sunUp ? "Polar night" : times.sunset ? undefined : "Midnight sun",
     sunUp,
     sunHigh: stretch(times.goldenHourEnd, times.goldenHour, noonHeight > GOLDEN_BELOW),
-    abroad: offset !== -noonOf(day).getTimezoneOffset(),
+    abroad:
+      offset === -noonOf(day).getTimezoneOffset()
+        ? undefined
+        : zone
+            .replace(/^Etc.*/, "local")
+            .replace(/.*\//, "")
+            .replaceAll("_", " "),
   };
 }
 
 export function sunInWords({ polar, sunUp }: Light, formats: Formats): string {
   if (polar || !sunUp) return `${polar}: the sun does not ${sunUp ? "set" : "rise"}`;
   return dotted(
-    `Sunrise ${formats.time(fromMinutes(sunUp.from))}`,
+    sunUp.from !== 0 && `Sunrise ${formats.time(fromMinutes(sunUp.from))}`,
     `Sunset ${formats.time(fromMinutes(sunUp.to))}`,
   );
 }
@@ -107,5 +107,5 @@ export function goldenHourInWords({ polar, sunUp, sunHigh }: Light, formats: For
 }
 
 export function placeInWords({ label }: Place, { abroad }: Light): string {
-  return `At ${label}${abroad ? ", in local time" : ""}`;
+  return `At ${label}${abroad ? `, in ${abroad} time` : ""}`;
 }

@@ -25,6 +25,13 @@ for (const [name, latitude, longitude, day, sunrise, sunset] of [
   });
 }
 
+test("a sunset just after midnight belongs to the day before it", () => {
+  assert.match(
+    sunInWords(lightAt({ latitude: 64.15, longitude: -21.94 }, "2027-06-16"), formats),
+    /^Sunrise 02:5\d · Sunset 00:0\d$/,
+  );
+});
+
 test("the far north has midnight sun, polar night, and days of nothing but golden light", () => {
   const inTromso = (day) => lightAt({ latitude: 69.65, longitude: 18.96 }, day);
   assert.equal(sunInWords(inTromso("2027-06-21"), formats), "Midnight sun: the sun does not set");
@@ -40,6 +47,7 @@ for (const typed of [
   "33.85° S, 151.2° E",
   `33°51'00.0"S 151°12'00.0"E`,
   "S 33° 51′ E 151° 12′",
+  "https://maps.example/dir/59.1,18.1/-33.85,151.2/@10.5,20.5,3z",
   "geo:-33.85,151.2?z=9",
   "https://maps.example/place/Pier/@-30.1,150.9,17z/data=!3d-33.85!4d151.2",
   "https://maps.example/?ll=-33.85%2C151.2",
@@ -57,6 +65,7 @@ test("what is no place on earth is not read", () => {
     "Stockholm",
     "10°70' N, 5° E",
     "1, 2, 3",
+    "geo:0,0?q=Park",
     "https://maps.example/Ab12",
   ]) {
     assert.equal(readCoordinates(typed), undefined, typed);

@@ -22,6 +22,16 @@ test("a gap that is shorter than the travel warns on the day, and in the editor 
   assert.deepEqual(clashWarnings(studio, { ...next, travelMinutes: 15 }, formats), []);
 });
 
+test("the way back to a later slot takes the travel too", () => {
+  const studio = studioOf(
+    mara,
+    zoe,
+    { ...morning, slots: slots("09:00-10:00", "14:00-15:00") },
+    shoot(zoe, { slots: slots("13:00-13:55") }),
+  );
+  assert.match(clashesOn(studio, TODAY, formats).join(), /^40 minutes short/);
+});
+
 test("one leaves for a shoot's first slot only", () => {
   const studio = studioOf(morning);
   assert.deepEqual(

@@ -15,7 +15,6 @@ interface Placed extends Stint {
   from: number;
   to: number;
   outing: Outing;
-  needsTravel: boolean;
 }
 
 interface Clash {
@@ -29,14 +28,13 @@ interface Clash {
 function clashesAround(studio: Studio, day: Day, draft?: Engagement): Clash[] {
   const placed = [-1, 0, 1].flatMap((offset) =>
     outingsOn(studio, daysAfter(day, offset), draft).flatMap((outing) =>
-      outing.stints.map((stint, position): Placed => {
+      outing.stints.map((stint): Placed => {
         const midnight = offset * MINUTES_IN_DAY;
         return {
           ...stint,
           outing,
           from: midnight + startMinute(stint.span),
           to: midnight + endMinute(stint.span),
-          needsTravel: position === 0,
         };
       }),
     ),
@@ -49,11 +47,11 @@ function clashesAround(studio: Studio, day: Day, draft?: Engagement): Clash[] {
   return inOrder.flatMap((later, position): Clash[] => {
     const before = inOrder.slice(0, position);
     const overlapping = before.filter(({ id, to }) => id !== later.id && to > later.from);
-    if (overlapping.length > 0 || !later.needsTravel)
-      return overlapping.map((earlier) => ({ earlier, later }));
+    if (overlapping.length > 0) return overlapping.map((earlier) => ({ earlier, later }));
     const earlier = sortedBy(before, ({ to }) => to).at(-1);
-    const minutesShort = earlier ? later.outing.travelMinutes - (later.from - earlier.to) : 0;
-    return earlier && minutesShort > 0 ? [{ earlier, later, minutesShort }] : [];
+    if (!earlier || earlier.outing === later.outing) return [];
+    const minutesShort = later.outing.travelMinutes - (later.from - earlier.to);
+    return minutesShort > 0 ? [{ earlier, later, minutesShort }] : [];
   });
 }
 

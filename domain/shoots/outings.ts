@@ -50,6 +50,12 @@ function outingOf(members: Named[]): Outing {
   };
 }
 
+/** A shoot that was moved off its mini-session day travels alone. Those of a deleted day don't. */
+function journeyOf(studio: Studio, { id, date, miniDayId }: Engagement): string {
+  const hasLeft = (studio.miniDay.get(miniDayId)?.date ?? date) !== date;
+  return !miniDayId || hasLeft ? id : miniDayId;
+}
+
 /** A draft takes the place of the stored record with its id. */
 export function outingsOn(studio: Studio, day: Day, draft?: Engagement): Outing[] {
   const stored: Named[] = [
@@ -67,10 +73,13 @@ export function outingsOn(studio: Studio, day: Day, draft?: Engagement): Outing[
         what: typeOf(studio, shoot).name,
       })),
   ];
-  const engagements = stored.filter(({ id }) => id !== draft?.id);
+  // The shoots of a day that is being edited will follow its slots, which stand in for them.
+  const engagements = stored.filter(
+    ({ id, miniDayId }) => !draft || (id !== draft.id && miniDayId !== draft.id),
+  );
   if (draft?.date === day) engagements.push({ ...draft, name: "this booking", what: "" });
   return Array.from(
-    groupBy(engagements, ({ id, miniDayId }) => miniDayId || id).values(),
+    groupBy(engagements, (engagement) => journeyOf(studio, engagement)).values(),
     outingOf,
   );
 }

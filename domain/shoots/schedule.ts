@@ -7,6 +7,7 @@ import type { Studio } from "../studio";
 import {
   type ClockTime,
   type Day,
+  daysAfter,
   fromMinutes,
   MINUTES_IN_DAY,
   type Month,
@@ -52,6 +53,13 @@ export function planOf(studio: Studio, day: Day): DayPlan {
       0,
     ),
   };
+}
+
+/** The slots of the day before that end on this one. They count in none of its figures. */
+export function runningInto(studio: Studio, day: Day): Appointment[] {
+  return appointmentsOf(shootsOn(studio, daysAfter(day, -1)).filter(isActive)).filter(
+    ({ slot }) => endMinute(slot) > MINUTES_IN_DAY,
+  );
 }
 
 /** The slot that is under way, or else the next to start. */

@@ -2,6 +2,7 @@ import { object, type ObjectSchema, string } from "yup";
 
 import { minutesProblem, minutesRule, readMinutes, textRule } from "../inputRules";
 import { type ClockTime, fromMinutes, MINUTES_IN_DAY, toMinutes } from "../time";
+import { type SlotForm, slotToForm } from "./bookingForm";
 import { MOST_SLOTS, type Span } from "./slots";
 
 export interface SeriesForm {
@@ -39,3 +40,12 @@ export const seriesFormSchema: ObjectSchema<SeriesForm> = object({
 
 export const seriesOf = (form: SeriesForm): Span[] =>
   minutesOf(form).map(({ from, to }) => ({ start: fromMinutes(from), end: fromMinutes(to) }));
+
+/** New slots take over the old ones' ids, by start and then in order, so that bookings follow. */
+export function inPlaceOf(old: SlotForm[], spans: Span[], newId: () => string): SlotForm[] {
+  const unmatched = old.filter((slot) => !spans.some(({ start }) => start === slot.start));
+  return spans.map((span) => {
+    const heir = old.find(({ start }) => start === span.start) ?? unmatched.shift();
+    return slotToForm({ id: heir?.id ?? newId(), label: heir?.label, ...span });
+  });
+}
