@@ -117,7 +117,7 @@ const WORDINGS: { [Name in keyof Fields]: Wording<Fields[Name]> } = {
   builtIn: null,
   confirmedOn: null,
   createdAt: null,
-  turnaroundFrom: null,
+  turnaroundSince: null,
   deletedWithClient: null,
   importKey: null,
   miniDayId: null,

@@ -103,7 +103,7 @@ const shapes: Record<Kind, Check> = {
     name: isText,
     builtIn: maybeFlag,
     ...termChecks,
-    turnaroundFrom: optional(isDay),
+    turnaroundSince: optional(isDay),
   }),
   shoot: shaped<Content<Shoot>>({
     clientId: isText,

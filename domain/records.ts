@@ -38,8 +38,8 @@ export interface ShootType extends Envelope, Terms {
   kind: "shootType";
   name: string;
   builtIn?: boolean;
-  /** Shoots before this day were over and done when the turnaround was set. */
-  turnaroundFrom?: Day;
+  /** A deadline before this day had passed when the turnaround was set, and does not count. */
+  turnaroundSince?: Day;
 }
 
 export interface Slot {

@@ -94,12 +94,27 @@ test("a payment is corrected and partly refunded; cancelling and deleting ask ab
   await app.tap("Save");
 
   await app.tap("Delete");
-  await expect(app.sheet()).toContainText("£200 from 2026, 2027");
+  await expect(app.sheet()).toContainText("£250 paid in 2026 and £50 refunded in 2027");
   await app.tap("Cancel");
   await app.tap("Edit");
   await app.choice("Cancelled").click();
   await app.tap("Save");
   await app.tap("Refund it");
   await expect(app.button("£200 refunded")).toBeVisible();
+  await expect(app.text("Paid £0")).toBeVisible();
+});
+
+test("lowering the amount paid asks before it deletes a payment", async ({ app }) => {
+  const booked = shoot(amara, { price: 800 });
+  await app.open(`/shoots/${booked.id}`, [
+    amara,
+    booked,
+    payment(booked, 200, { date: "2026-11-02" }),
+  ]);
+  await app.tap("Edit");
+  await app.type({ "Amount paid": "0" });
+  await app.tap("Save");
+  await expect(app.sheet()).toContainText("£200 paid in 2026");
+  await app.tap("Delete");
   await expect(app.text("Paid £0")).toBeVisible();
 });

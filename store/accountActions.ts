@@ -1,7 +1,9 @@
+import { cashWarning, paymentsIn } from "@/domain/statistics/cash";
 import { counted } from "@/utils/text";
 
+import { currentFormats } from "./formats";
 import { whyNotSaved } from "./perform";
-import { account, autoSync, planner, sync } from "./planner";
+import { account, autoSync, currentStudio, planner, sync } from "./planner";
 import { ask, type Question } from "./questions";
 import type { Handover } from "./sync/createAccount";
 import { orToast, showToast } from "./toasts";
@@ -18,9 +20,10 @@ export async function unsyncedWarning(): Promise<string> {
 }
 
 async function askHandover(previousEmail: string): Promise<Handover> {
+  const warning = cashWarning(paymentsIn(currentStudio(), {}), currentFormats());
   const answer = await ask({
     title: "What about the data on this device?",
-    message: `It belongs to ${previousEmail}.${await unsyncedWarning()} You can merge it into this account, or remove it and take this account's instead.`,
+    message: `It belongs to ${previousEmail}.${await unsyncedWarning()} You can merge it into this account, or remove it and take this account's instead.${warning && `\n\nIf you replace it:${warning}`}`,
     answers: [{ label: "Merge it in" }, { label: "Replace it", destroys: true }],
   });
   return answer && (answer === "Merge it in" ? "merge" : "replace");

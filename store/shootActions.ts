@@ -3,7 +3,7 @@ import { type Edit, Refusal, remove, together } from "@/domain/edits";
 import { typedMoney } from "@/domain/inputRules";
 import { excess, type Hundredths, minus, NO_MONEY, plus } from "@/domain/money";
 import { balanceOf, netPaid, paymentsOf } from "@/domain/payments/balance";
-import { refundOf } from "@/domain/payments/paymentEdits";
+import { loweredTo, refundOf } from "@/domain/payments/paymentEdits";
 import type { Shoot, ShootStatus } from "@/domain/records";
 import { changeShoot, moveToStatus, type OpenedShoot } from "@/domain/shoots/shootEdits";
 import type { ShootForm } from "@/domain/shoots/shootForm";
@@ -54,7 +54,20 @@ export async function askAndChangeShoot(
   currency: string,
 ): Promise<Edit> {
   const { shoot, payments } = opened;
-  const addedInEditor = minus(typedMoney(form.paid, currency), netPaid(payments));
+  const wanted = typedMoney(form.paid, currency);
+  const emptied = loweredTo(payments, wanted).flatMap(({ payment, rest }) =>
+    rest === 0 ? payment : [],
+  );
+  if (
+    emptied.length > 0 &&
+    !(await confirmDelete(
+      `Delete ${counted(emptied.length, "payment")}?`,
+      `You lowered the amount paid.${cashWarning(emptied, currentFormats())}`,
+    ))
+  ) {
+    throw new Refusal("Nothing was saved. Check the amount paid.");
+  }
+  const addedInEditor = minus(wanted, netPaid(payments));
   const paid = excess(plus(balanceOf(currentStudio(), shoot).paid, addedInEditor), NO_MONEY);
   const cancels = form.status === "cancelled" && shoot.status !== "cancelled";
   const refund = cancels ? await askAboutPayments(shoot.id, paid) : NOTHING_MORE;

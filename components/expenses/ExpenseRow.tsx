@@ -18,9 +18,8 @@ export function ExpenseRow({
   return (
     <IconRow
       icon="receipt"
-      title={category}
+      title={dotted(money(toHundredths(amount)), category)}
       detail={dotted(shortDay(date), note)}
-      value={money(toHundredths(amount))}
       onPress={() => navigation.navigate("EditExpense", { id })}
     />
   );

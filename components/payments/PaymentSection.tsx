@@ -3,13 +3,15 @@ import { View } from "react-native";
 
 import { dueDateOf, isOverdue } from "@/domain/followUp/terms";
 import { toHundredths } from "@/domain/money";
-import { balanceOf, paymentsOf } from "@/domain/payments/balance";
+import { balanceOf, paymentsOf, sumOfAmounts } from "@/domain/payments/balance";
+import { OVER_REFUNDED } from "@/domain/payments/paymentEdits";
 import type { PaymentTask } from "@/domain/payments/paymentForm";
 import type { Shoot } from "@/domain/records";
 import { isActive } from "@/domain/shoots/status";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { dotted } from "@/utils/text";
 
+import { Callout } from "../Callout";
 import { Card, RowCard } from "../Card";
 import { NudgeButton } from "../followUp/NudgeButton";
 import { IconRow } from "../IconRow";
@@ -66,6 +68,9 @@ export function PaymentSection({ shoot }: { shoot: Shoot }): ReactElement {
           <Pill main={owed} label="Record payment" onPress={() => setTask({ isRefund: false })} />
         </Stack>
       </Card>
+      {sumOfAmounts(paymentsOf(studio, shoot.id)) < 0 && (
+        <Callout tone="caution">{OVER_REFUNDED}</Callout>
+      )}
       <RowCard>
         {paymentsOf(studio, shoot.id).map((payment) => (
           <IconRow

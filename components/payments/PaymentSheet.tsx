@@ -39,10 +39,11 @@ export function PaymentSheet({ shoot, task, onClose }: PaymentSheetProps): React
   const { studio, formats, today } = useSurroundings();
   const { currency, money } = formats;
   const { remaining, depositMissing } = balanceOf(studio, shoot);
-  const refundable = netPaid(paymentsOf(studio, shoot.id).filter(({ id }) => id !== opened?.id));
+  const others = paymentsOf(studio, shoot.id).filter(({ id }) => id !== opened?.id);
+  const refundable = netPaid(others);
   const thing = isRefund ? "refund" : "payment";
   const editor = useEditor({
-    schema: paymentFormSchema(formats, isRefund ? refundable : undefined),
+    schema: paymentFormSchema(formats, isRefund ? others : undefined),
     initial: paymentToForm(opened ?? { date: today }, formats),
     async store(form) {
       const done = `${capitalised(thing)} of ${money(typedMoney(form.amount, currency))} ${opened ? "saved" : "recorded"}`;
@@ -91,7 +92,7 @@ export function PaymentSheet({ shoot, task, onClose }: PaymentSheetProps): React
           control={control}
           name="amount"
           label="Amount"
-          width={120}
+          width={140}
           onSubmitEditing={editor.save}
         />
         <DayField control={control} name="date" label="Date" width={150} />
@@ -101,7 +102,7 @@ export function PaymentSheet({ shoot, task, onClose }: PaymentSheetProps): React
           control={control}
           name="method"
           label="Method"
-          width={120}
+          width={140}
           placeholder="Optional"
         />
         <TextField control={control} name="note" label="Note" width={150} placeholder="Optional" />

@@ -19,6 +19,7 @@ export function ShareSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }
   const studioName = useSetting("studioName");
   const studio = useStudio();
   const formats = useFormats();
+  const { paid, remaining } = balanceOf(studio, shoot);
   const [writing, setWriting] = useState(false);
   const closeAnd = (send: (shoot: Shoot) => Promise<void>) => (): void => {
     onClose();
@@ -44,7 +45,7 @@ export function ShareSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }
         />
         <IconRow
           icon="document"
-          title={`${isActive(shoot) && balanceOf(studio, shoot).remaining === 0 ? "Receipt" : "Statement"} as PDF`}
+          title={`${isActive(shoot) && paid > 0 && remaining === 0 ? "Receipt" : "Statement"} as PDF`}
           onPress={closeAnd(exportStatement)}
         />
         {!studioName && (

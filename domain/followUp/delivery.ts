@@ -8,7 +8,7 @@ import { webLink } from "../clients/contactLinks";
 import { type Edit, update } from "../edits";
 import type { Formats } from "../formats";
 import { dayRule, lengthProblem, textRule } from "../inputRules";
-import type { Shoot } from "../records";
+import type { Shoot, ShootType } from "../records";
 import { typeOf } from "../shoots/shootTypes";
 import type { Studio } from "../studio";
 import { type Day, daysAfter, daysBetween } from "../time";
@@ -35,10 +35,23 @@ const undelivered = grouping<Shoot>(({ status, deliveredOn }) =>
  */
 export function deadlineOf(studio: Studio, shoot: Shoot): Day | undefined {
   if (typeof shoot.turnaroundDays === "number") return daysAfter(shoot.date, shoot.turnaroundDays);
-  const { turnaroundDays, turnaroundFrom } = typeOf(studio, shoot);
-  if (typeof turnaroundDays !== "number" || shoot.date < (turnaroundFrom ?? "")) return undefined;
+  const { turnaroundDays, turnaroundSince } = typeOf(studio, shoot);
+  if (typeof turnaroundDays !== "number") return undefined;
   const deadline = daysAfter(shoot.date, turnaroundDays);
-  return deadline < (shoot.createdAt ?? "").slice(0, 10) ? undefined : deadline;
+  return [turnaroundSince, shoot.createdAt].some((start) => start && deadline < start.slice(0, 10))
+    ? undefined
+    : deadline;
+}
+
+/** A longer turnaround moves its start along, or work that was passed over would return as late. */
+export function turnaroundStart(
+  { turnaroundDays, turnaroundSince }: Partial<ShootType>,
+  newDays: number,
+  today: Day,
+): Day {
+  if (typeof turnaroundDays !== "number" || !turnaroundSince) return today;
+  const moved = daysAfter(turnaroundSince, Math.max(newDays - turnaroundDays, 0));
+  return moved < today ? moved : today;
 }
 
 /** Nearest deadline first. */

@@ -5,7 +5,7 @@ import { deviceWith } from "@/dev/testing/device";
 import { importInto } from "@/dev/testing/importing";
 import { client, formats, payment, shoot, studioOf, TODAY } from "@/dev/testing/records";
 
-import { bookShoot, moveToStatus } from "../shoots/shootEdits";
+import { bookShoot, changeShoot, moveToStatus, openShoot } from "../shoots/shootEdits";
 import { shootToForm } from "../shoots/shootForm";
 import { saveType, typeToForm } from "../shoots/typeEdits";
 import { concernsOn } from "./attention";
@@ -66,9 +66,26 @@ test("the week for a deposit runs from the confirmation, not the booking", async
 test("a type's due date is copied at booking, and a later change leaves the shoot alone", async () => {
   const device = await deviceWith([mara]);
   await setPortraitTerms(device, { due: "before", dueDays: "14" });
-  await device.apply(bookShoot("new", shootToForm(device.studio(), shoot(mara), formats), "£"));
+  await device.apply(
+    bookShoot(
+      "new",
+      shootToForm(device.studio(), shoot(mara, { date: "2027-07-12" }), formats),
+      "£",
+    ),
+  );
+  await device.apply(
+    bookShoot(
+      "late",
+      shootToForm(device.studio(), shoot(mara, { date: "2027-06-15" }), formats),
+      "£",
+    ),
+  );
+  assert.equal(dueDateOf(device.studio().shoot.get("late")), TODAY);
+  const opened = openShoot(device.studio(), "late", formats);
+  await device.apply(changeShoot(opened, { ...opened.form, typeId: "type-other" }, "£"));
+  assert.equal(dueDateOf(device.studio().shoot.get("late")), "2027-06-15");
   await setPortraitTerms(device, { due: "after", dueDays: "30" });
-  assert.equal(dueDateOf(device.studio().shoot.get("new")), "2027-05-29");
+  assert.equal(dueDateOf(device.studio().shoot.get("new")), "2027-06-28");
 });
 
 test("neither setting a turnaround nor importing makes finished work late", async () => {
@@ -78,7 +95,8 @@ test("neither setting a turnaround nor importing makes finished work late", asyn
     ),
   );
   const deadlines = (from) => editingQueue(from.studio()).map(({ deadline }) => deadline);
-  await setPortraitTerms(device, { turnaroundDays: "14" });
+  for (const turnaroundDays of ["300", "3", "14"])
+    await setPortraitTerms(device, { turnaroundDays });
   assert.deepEqual(deadlines(device), ["2027-06-15"]);
 
   const aYearOn = await deviceWith([], {
@@ -86,5 +104,6 @@ test("neither setting a turnaround nor importing makes finished work late", asyn
     now: () => Date.parse("2028-06-12T12:00Z"),
   });
   await importInto(aYearOn, "Client,Date,Type\nZoë,2027-12-01,Portrait\n");
-  assert.deepEqual(deadlines(aYearOn), ["2027-06-15"]);
+  await setPortraitTerms(aYearOn, { turnaroundDays: "24" });
+  assert.deepEqual(deadlines(aYearOn), ["2027-06-25"]);
 });

@@ -6,8 +6,10 @@ import { type Edit, saveFields } from "../edits";
 import { textRule } from "../inputRules";
 import type { Balance } from "../payments/balance";
 import type { Shoot, Terms } from "../records";
+import { twinsOf } from "../shoots/shootTypes";
 import { isActive } from "../shoots/status";
-import { type Day, daysAfter } from "../time";
+import type { Studio } from "../studio";
+import { type Day, daysAfter, daysBetween } from "../time";
 
 export const DUE_MOMENTS = ["on the day", "before", "after"] as const;
 
@@ -55,6 +57,16 @@ export function changeTerms(opened: Shoot, form: TermsForm): Edit {
 
 export function dueDaysInWords(days: number): string {
   return days ? `${counted(Math.abs(days), "day")} ${days < 0 ? "before" : "after"}` : "on the day";
+}
+
+/** The type's default, except that a late booking is not overdue from before it was made. */
+export function dueDaysAtBooking(
+  studio: Studio,
+  { typeId, date }: Pick<Shoot, "typeId" | "date">,
+  today: Day,
+): number | undefined {
+  const usual = twinsOf(studio, typeId)[0]?.dueDays;
+  return (usual && Math.max(usual, Math.min(daysBetween(date, today), 0))) || undefined;
 }
 
 /** Kept as a distance, so that it moves with the shoot. */

@@ -4,6 +4,7 @@ import { counted } from "@/utils/text";
 import { OTHER_TYPE } from "../builtIns";
 import { clientFromForm } from "../clients/clientForm";
 import { type Change, create, type EditContext } from "../edits";
+import { dueDaysAtBooking } from "../followUp/terms";
 import { miniDaysOn } from "../miniDays/miniDays";
 import { type Hundredths, NO_MONEY, toHundredths } from "../money";
 import { undatedPayment } from "../payments/paymentEdits";
@@ -144,6 +145,10 @@ export function planImport(
       price: 0,
       deposit: 0,
       ...fields,
+      dueDays:
+        (fields.dueDays ??
+          dueDaysAtBooking(studio, { typeId: typeIdFor(entry.typeName), date }, today)) ||
+        undefined,
       status: fields.status ?? (date < today ? "completed" : "planned"),
       importKey: importKeyOf(entry),
       createdAt,

@@ -29,7 +29,7 @@ export function extrasIn(
   }
   const fields = {
     coordinates: read("coordinates", readCoordinates),
-    dueDays: read("dueDate", daysUntil) || undefined,
+    dueDays: read("dueDate", daysUntil),
     turnaroundDays: read("turnaround", (cell) => (daysProblem(cell) ? undefined : Number(cell))),
     deliveredOn: read("delivered", (cell) => readDate(cell, dateOrder)),
     galleryUrl: read("gallery", webLink),

@@ -8,10 +8,22 @@ import {
   saveFields,
   update,
 } from "../edits";
-import { type Hundredths, lesser, minus, negated, plus, toAmount, toHundredths } from "../money";
+import {
+  excess,
+  type Hundredths,
+  lesser,
+  minus,
+  negated,
+  plus,
+  toAmount,
+  toHundredths,
+} from "../money";
 import type { Content, Payment, Shoot } from "../records";
 import type { Studio } from "../studio";
 import { netPaid, paymentsOf, sumOfAmounts } from "./balance";
+
+export const OVER_REFUNDED =
+  "More is refunded than was paid. If two devices recorded the same refund, delete one.";
 
 type Dated = Pick<Shoot, "id" | "date">;
 
@@ -78,17 +90,18 @@ export function undatedPayment(
   return { shootId: shoot.id, amount: toAmount(value), date, createdAt: now };
 }
 
-function takeFromNewest(payments: Payment[], value: Hundredths): Change[] {
-  const changes: Change[] = [];
-  let left = value;
-  for (const payment of payments.filter(({ amount }) => amount > 0).reverse()) {
-    if (left === 0) break;
+/** The newest payments, each with what is left of it once the sum is brought down to `wanted`. */
+export function loweredTo(
+  payments: Payment[],
+  wanted: Hundredths,
+): { payment: Payment; rest: Hundredths }[] {
+  let left = excess(netPaid(payments), wanted);
+  return [...payments].reverse().flatMap((payment) => {
     const taken = lesser(left, toHundredths(payment.amount));
-    const rest = minus(toHundredths(payment.amount), taken);
-    changes.push(rest > 0 ? update(payment, { amount: toAmount(rest) }) : remove(payment));
+    if (taken <= 0) return [];
     left = minus(left, taken);
-  }
-  return changes;
+    return { payment, rest: minus(toHundredths(payment.amount), taken) };
+  });
 }
 
 /**
@@ -102,7 +115,12 @@ export function adjustPaid(
   context: EditContext,
 ): Change[] {
   const paid = netPaid(seen);
-  if (wanted <= paid) return takeFromNewest(seen, minus(paid, wanted));
+  if (wanted <= paid) {
+    return loweredTo(seen, wanted).map(({ payment, rest }) =>
+      rest > 0 ? update(payment, { amount: toAmount(rest) }) : remove(payment),
+    );
+  }
+  if (sumOfAmounts(seen) < 0) throw new Refusal(OVER_REFUNDED);
   return [create("payment", context.newId(), undatedPayment(shoot, minus(wanted, paid), context))];
 }
 

@@ -5,9 +5,10 @@ import { unlessBlank } from "@/utils/text";
 import type { Edit } from "../edits";
 import type { Formats } from "../formats";
 import { dayRule, optionalText, positiveMoneyRule, TEXT_LIMITS, typedMoney } from "../inputRules";
-import { type Hundredths, negated, toHundredths } from "../money";
+import { negated, toHundredths } from "../money";
 import type { Payment } from "../records";
 import type { Day } from "../time";
+import { netPaid } from "./balance";
 import { correctPayment, recordPayment } from "./paymentEdits";
 
 /** A refund is typed without a sign. */
@@ -24,10 +25,12 @@ export interface PaymentTask {
   opened?: Payment;
 }
 
+/** For a refund, `covering` is the shoot's other payments, oldest first. */
 export function paymentFormSchema(
   { currency, money }: Formats,
-  refundable?: Hundredths,
+  covering?: Payment[],
 ): ObjectSchema<PaymentForm> {
+  const refundable = covering && netPaid(covering);
   return object({
     amount: positiveMoneyRule(currency).test(
       (text, { createError }) =>
@@ -37,7 +40,11 @@ export function paymentFormSchema(
           message: `A refund can't be more than the ${money(refundable)} that was paid.`,
         }),
     ),
-    date: dayRule,
+    date: dayRule.test(
+      "after-payment",
+      "A refund can't be dated before the first payment.",
+      (date) => date >= (covering?.[0]?.date ?? ""),
+    ),
     method: optionalText(TEXT_LIMITS.name),
     note: optionalText(TEXT_LIMITS.line),
   });

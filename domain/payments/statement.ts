@@ -35,6 +35,8 @@ function verdictOn(
       detail: "The booking is cancelled, and nothing more is due.",
       amount: paid,
     };
+  if (remaining === 0 && paid === 0)
+    return { title: "Statement", label: "Nothing to pay", detail: "", amount: paid };
   if (remaining === 0) {
     return {
       title: "Receipt",

@@ -2,16 +2,16 @@ import { differences, sameJson } from "@/utils/json";
 
 import { reattach } from "../checklists/attachments";
 import { type Change, create, type Edit, type EditContext, Refusal, update } from "../edits";
+import { dueDaysAtBooking } from "../followUp/terms";
 import type { Formats } from "../formats";
 import { typedMoney } from "../inputRules";
 import { paymentsOf } from "../payments/balance";
 import { adjustPaid } from "../payments/paymentEdits";
 import type { Content, Payment, Shoot, ShootStatus } from "../records";
 import type { Studio } from "../studio";
-import type { Day } from "../time";
+import { type Day, dayAt } from "../time";
 import { companionsOf } from "./bookingForm";
 import { type ShootForm, shootFromForm, shootToForm } from "./shootForm";
-import { twinsOf } from "./shootTypes";
 import { statusesAfter } from "./status";
 
 /** A shoot as its editor found it. */
@@ -74,7 +74,7 @@ export function bookShoot(id: string, form: ShootForm, currency: string): Edit {
       ...companions,
       create("shoot", id, {
         ...fields,
-        dueDays: twinsOf(studio, fields.typeId)[0]?.dueDays,
+        dueDays: dueDaysAtBooking(studio, fields, context.today),
         createdAt: context.now,
       }),
       ...reattach(id, [], form.checklists, context),
@@ -89,6 +89,13 @@ export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: stri
     const { shoot, payments } = opened;
     const { fields, companions } = readForm(studio, form, currency, context);
     const changed = differences(shootFromForm(opened.form, currency), fields);
+    // A due date that came from the old type goes with it.
+    if (
+      changed.typeId &&
+      shoot.dueDays === dueDaysAtBooking(studio, shoot, dayAt(new Date(shoot.createdAt ?? 0)))
+    ) {
+      changed.dueDays = dueDaysAtBooking(studio, fields, context.today);
+    }
     return [
       ...companions,
       // Revived for any change, since even a payment is lost with its shoot.

@@ -1,11 +1,11 @@
 import type { ObjectSchema } from "yup";
 
 import { create, type Edit, Refusal, remove, saveFields } from "../edits";
+import { turnaroundStart } from "../followUp/delivery";
 import { type TermsForm, termsFormSchema, termsFromForm, termsToForm } from "../followUp/terms";
 import { lengthProblem, TEXT_LIMITS, textRule } from "../inputRules";
 import type { Content, ShootType } from "../records";
 import type { Studio } from "../studio";
-import { daysAfter } from "../time";
 import { shootsOfType, twinsOf, typeKey, typeNamed } from "./shootTypes";
 
 export interface TypeForm extends TermsForm {
@@ -35,9 +35,8 @@ function typeFromForm(form: TypeForm): Content<ShootType> {
 export function saveType(opened: ShootType | undefined, form: TypeForm): Edit {
   return (studio, { newId, today }) => {
     const fields = typeFromForm(form);
-    if (fields.turnaroundDays !== undefined && typeof opened?.turnaroundDays !== "number") {
-      fields.turnaroundFrom = daysAfter(today, -fields.turnaroundDays);
-    }
+    if (fields.turnaroundDays !== undefined)
+      fields.turnaroundSince = turnaroundStart(opened ?? {}, fields.turnaroundDays, today);
     if (!opened) return [create("shootType", newId(), { ...fields, builtIn: false })];
     const others = twinsOf(studio, opened.id).filter(({ id }) => id !== opened.id);
     return [opened, ...others].map((twin) =>

@@ -73,13 +73,11 @@ export function cashReport(studio: Studio, period: Period): CashReport {
   return {
     flow: flowOf(current),
     lastYear: flowOf(earlier),
-    months: [...months]
-      .sort()
-      .map((month) => ({
-        month,
-        flow: flowOf(byMonth.get(month)),
-        lastYear: flowOf(earlierByMonth.get(monthsAfter(month, -12))),
-      })),
+    months: [...months].sort().map((month) => ({
+      month,
+      flow: flowOf(byMonth.get(month)),
+      lastYear: flowOf(earlierByMonth.get(monthsAfter(month, -12))),
+    })),
     byCategory: largestFirst(
       sharesOf(
         expensesIn(studio, period),
@@ -92,9 +90,12 @@ export function cashReport(studio: Studio, period: Period): CashReport {
 
 /** A sentence to add to the question before a delete that takes these payments along. Empty for none. */
 export function cashWarning(payments: Payment[], { money }: Formats): string {
-  const years = [...new Set(payments.map(({ date }) => date.slice(0, 4)))].sort();
-  if (years.length === 0) return "";
-  return ` Payments of ${money(sumOfAmounts(payments))} from ${years.join(", ")} will no longer count in Cash.`;
+  const parts = Array.from(groupBy(payments, natureOf), ([nature, group]) => {
+    const years = [...new Set(group.map(({ date }) => date.slice(0, 4)))].sort();
+    const sum = sumOfAmounts(group);
+    return `${money(sum < 0 ? negated(sum) : sum)} ${nature === "Refund" ? "refunded" : "paid"} in ${years.join(", ")}`;
+  });
+  return parts.length > 0 ? ` Cash will no longer count ${parts.join(" and ")}.` : "";
 }
 
 export function paymentsOfAll(studio: Studio, shoots: readonly Shoot[]): Payment[] {

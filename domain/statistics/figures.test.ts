@@ -104,7 +104,7 @@ test("Cash counts a kept deposit on the day it was paid, beside the year before"
     [flow, lastYear.net],
     [{ moneyIn: 30000, refunds: 10000, expenses: 2050, net: 17950 }, 4000],
   );
-  assert.match(cashWarning(payments, formats), /£240 from 2026, 2027/);
+  assert.match(cashWarning(payments, formats), /£340 paid in 2026, 2027 and £100 refunded in 2027/);
 });
 
 test("February is compared with the whole of the February before", () => {

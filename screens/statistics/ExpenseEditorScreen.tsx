@@ -41,7 +41,7 @@ export function ExpenseEditorScreen({
           control={control}
           name="amount"
           label="Amount"
-          width={120}
+          width={140}
           autoFocus={!opened}
         />
         <DayField control={control} name="date" label="Date" width={150} />
