@@ -1,6 +1,7 @@
-import { spawn } from "node:child_process";
+import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
 import { cpSync, mkdtempSync, rmSync } from "node:fs";
+import type { AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { createInterface } from "node:readline";
@@ -11,12 +12,12 @@ import { SMTPServer } from "smtp-server";
 import { clientOf } from "./http";
 import { createTestDatabase } from "./postgres";
 
-async function startInbox(codes) {
+async function startInbox(codes: Map<string, string>) {
   const inbox = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     async onData(message, { envelope }, done) {
-      codes.set(envelope.rcptTo[0].address, /code is (\d{6})/.exec(await text(message))[1]);
+      codes.set(envelope.rcptTo[0].address, /code is (\d{6})/.exec(await text(message))?.[1] ?? "");
       done();
     },
   });
@@ -24,21 +25,24 @@ async function startInbox(codes) {
   return inbox;
 }
 
+export type Deployment = Awaited<ReturnType<typeof deploy>>;
+
 /** A copy of `dist/` far from any `node_modules`, with a database and a mail server of its own. */
 export async function deploy() {
   const folder = mkdtempSync(join(tmpdir(), "shutterday-"));
   cpSync("dist", folder, { recursive: true });
-  const codes = new Map();
+  const codes = new Map<string, string>();
   const database = await createTestDatabase();
   const inbox = await startInbox(codes);
-  const children = [];
+  const children: ChildProcess[] = [];
 
   async function start(settings = {}) {
     const child = spawn(process.execPath, ["server/main.js"], {
       cwd: folder,
       env: {
+        NODE_ENV: "production",
         DATABASE_URL: database.url,
-        SMTP_URL: `smtp://127.0.0.1:${inbox.server.address().port}`,
+        SMTP_URL: `smtp://127.0.0.1:${(inbox.server.address() as AddressInfo).port}`,
         MAIL_FROM: "Shutterday <codes@example.com>",
         AUTH_SECRET: "only-for-these-tests",
         HOST: "127.0.0.1",

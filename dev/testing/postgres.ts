@@ -10,7 +10,7 @@ const socketFolder = ["/var/run/postgresql", "/tmp"].find((folder) =>
 const localUrl = `postgres://${userInfo().username}@${encodeURIComponent(socketFolder ?? "localhost")}/postgres`;
 const adminUrl = process.env.TEST_DATABASE_URL || localUrl;
 
-export async function runSql(url, text) {
+export async function runSql(url: string, text: string) {
   const client = new Client(url);
   await client.connect();
   return client.query(text).finally(() => client.end());
