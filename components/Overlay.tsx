@@ -9,7 +9,7 @@ import { BackHandler, Keyboard, StyleSheet } from "react-native";
 import { Portal } from "react-native-paper";
 import Animated, { FadeOut } from "react-native-reanimated";
 
-import { countOverlay } from "@/store/overlays";
+import { useOverlay } from "@/hooks/useOverlay";
 
 export interface OverlayProps {
   label: string;
@@ -26,7 +26,7 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElem
     onDismiss();
     return true;
   });
-  useEffect(countOverlay, []);
+  const { covered } = useOverlay();
   // Before the portal mounts its children, one of which may want the keyboard.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
@@ -40,6 +40,7 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElem
         role="dialog"
         aria-modal
         aria-label={label}
+        aria-hidden={covered}
         onAccessibilityEscape={onDismiss}
         exiting={FadeOut.duration(120)}
         style={StyleSheet.absoluteFill}

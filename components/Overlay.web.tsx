@@ -1,15 +1,15 @@
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { Modal } from "react-native";
 
-import { countOverlay } from "@/store/overlays";
+import { useOverlay } from "@/hooks/useOverlay";
 
 import type { OverlayProps } from "./Overlay";
 
 /** In the browser, `Modal` keeps the focus inside, gives it back, and closes on Escape. */
 export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElement {
-  useEffect(countOverlay, []);
+  const { covered } = useOverlay();
   return (
-    <Modal transparent aria-label={label} onRequestClose={onDismiss}>
+    <Modal transparent aria-label={label} aria-hidden={covered} onRequestClose={onDismiss}>
       {children}
     </Modal>
   );

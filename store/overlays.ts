@@ -1,10 +1,10 @@
 import { createStore } from "zustand/vanilla";
 
-/** How many sheets and dialogs are open. While any is, screen readers skip the page behind. */
-export const openOverlays = createStore(() => 0);
+/** The open sheets and dialogs, the top one last. Screen readers skip whatever lies behind it. */
+export const overlays = createStore<{ ids: string[] }>(() => ({ ids: [] }));
 
-/** Counts one as open until the returned function is called. */
-export function countOverlay(): () => void {
-  openOverlays.setState((count) => count + 1);
-  return () => openOverlays.setState((count) => count - 1);
+/** Puts one on top until the returned function is called. */
+export function raiseOverlay(id: string): () => void {
+  overlays.setState(({ ids }) => ({ ids: [...ids, id] }));
+  return () => overlays.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
 }

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 
 import { usePlanner } from "@/hooks/usePlanner";
 import { NewerFormatError } from "@/services/storage/recordStorage";
-import { openOverlays } from "@/store/overlays";
+import { overlays } from "@/store/overlays";
 import { openApp } from "@/store/planner";
 
 import { Stack } from "../Stack";
@@ -16,7 +16,7 @@ import { ToastBar } from "./ToastBar";
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const failed = usePlanner(({ phase }) => phase === "failed");
   const failure = usePlanner((state) => state.failure);
-  const covered = useStore(openOverlays, (count) => count > 0);
+  const covered = useStore(overlays, ({ ids }) => ids.length > 0);
 
   if (failed) {
     return (
