@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radius, space } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { usePalette } from "@/hooks/usePalette";
 
 import { Txt } from "./Txt";
@@ -15,11 +16,12 @@ interface CalloutProps {
 }
 
 export function Callout({ tone, children }: CalloutProps): ReactElement {
+  useAnnouncement(tone === "bad" ? children : undefined);
   const { tint, ink } = usePalette().tones[tone];
   return (
     <View
       role={tone === "bad" ? "alert" : "status"}
-      aria-live="polite"
+      aria-live={tone === "bad" ? undefined : "polite"}
       style={[styles.callout, { backgroundColor: tint }]}
     >
       <Ionicons aria-hidden name={ICONS[tone]} size={19} color={ink} />

@@ -1,3 +1,5 @@
+import { withPlainDigits } from "@/utils/text";
+
 import { type Hundredths, toAmount } from "./money";
 import { clockAt, type ClockTime, type Day, dayAt, daysBetween, type Month, noonOf } from "./time";
 
@@ -62,9 +64,12 @@ function moneyFormats(locale: string, currency: string): MoneyFormats {
   const whole = new Intl.NumberFormat(locale);
   const exact = new Intl.NumberFormat(locale, { minimumFractionDigits: 2 });
   // Hermes has formatToParts on Android alone, so the marks are read off samples.
-  const sample = new Intl.NumberFormat(locale, { style: "currency", currency: "EUR" }).format(1);
+  // On iOS it also keeps the locale's own digits, whatever is asked for.
+  const sample = withPlainDigits(
+    new Intl.NumberFormat(locale, { style: "currency", currency: "EUR" }).format(1),
+  );
   const currencyLeads = /\d$/.test(sample);
-  const decimalMark = exact.format(1).charAt(1);
+  const decimalMark = withPlainDigits(exact.format(1)).charAt(1);
   const gap = /[\p{L}.]$/u.test(currency) ? UNBREAKABLE_SPACE : "";
   return {
     currency,
@@ -87,9 +92,9 @@ function moneyFormats(locale: string, currency: string): MoneyFormats {
 export function createFormats(conventions: Conventions, chosenCurrency?: string): Formats {
   const { firstWeekday, uses24Hours } = conventions;
   const locale = `${conventions.languageTag.split("-u-")[0]}-u-ca-gregory-nu-latn`;
-  const dayLeads = new Intl.DateTimeFormat(locale, { day: "numeric", month: "long" })
-    .format(noonOf("2027-11-22"))
-    .startsWith("22");
+  const dayLeads = withPlainDigits(
+    new Intl.DateTimeFormat(locale, { day: "numeric", month: "long" }).format(noonOf("2027-11-22")),
+  ).startsWith("22");
   const comma = dayLeads ? "" : ",";
 
   function dayAndMonth(day: Day, name = monthName(day)): string {

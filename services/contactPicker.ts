@@ -14,12 +14,22 @@ const FIELDS = [
 /** Undefined where there is no such picker. It resolves with nothing if the user backs out. */
 export const pickContact: (() => Promise<PersonDetails | undefined>) | undefined = async () => {
   // The picker gives only an id, and reading by it takes the permission.
-  if (!(await requestPermissionsAsync()).granted) {
+  const { granted, accessPrivileges } = await requestPermissionsAsync();
+  if (!granted) {
     throw new Refusal(
       "Shutterday may not read your contacts. Allow it in the phone's settings, or type the details.",
     );
   }
-  const details = await (await Contact.presentPicker())?.getDetails(FIELDS);
+  const details = await (
+    await Contact.presentPicker()
+  )
+    ?.getDetails(FIELDS)
+    .catch((error: unknown) => {
+      if (accessPrivileges !== "limited") throw error;
+      throw new Refusal(
+        "Shutterday may read only some contacts. Add this one in the phone's settings, or type the details.",
+      );
+    });
   if (!details) return undefined;
   const phones = sortedBy(details.phones, ({ label }) =>
     /mobil|cell|iphone/i.test(label ?? "") ? 0 : 1,

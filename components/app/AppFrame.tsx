@@ -34,7 +34,8 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   return (
     // A host of its own, so that a crash inside a sheet reaches the crash guard.
     <Portal.Host>
-      <Stack fill role="main" aria-hidden={covered}>
+      {/* Never flattened, or hiding it would make a phone detach every screen inside. */}
+      <Stack fill collapsable={false} role="main" aria-hidden={covered}>
         {children}
       </Stack>
       <ToastBar />

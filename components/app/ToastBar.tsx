@@ -1,10 +1,11 @@
 import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { oppositeOf, radius, size, space } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useFadeIn } from "@/hooks/useFadeIn";
 import { PaletteContext, usePalette } from "@/hooks/usePalette";
 import { dismissToast, type Toast, toasts } from "@/store/toasts";
@@ -19,8 +20,8 @@ function Message({ toast }: { toast: Toast }): ReactElement {
   const { message, action } = toast;
   const palette = oppositeOf(usePalette());
   const marginBottom = useSafeAreaInsets().bottom + size.tabBar + space.sm;
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => dismissToast(toast), SHOWN_FOR);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -19,7 +19,9 @@ export function BareInput({ label, style, ...rest }: BareInputProps): ReactEleme
       autoComplete="off"
       placeholderTextColor={palette.quiet}
       cursorColor={palette.link}
-      selectionColor={palette.gold}
+      selectionHandleColor={palette.link}
+      // iOS draws the caret in this colour and thins it for a selection; Android paints it as it is.
+      selectionColor={Platform.OS === "ios" ? palette.link : palette.highlightEdge}
       {...rest}
       style={[styles.input, { color: palette.ink }, style]}
     />

@@ -1,6 +1,8 @@
 import { type ComponentRef, createContext, type ReactElement, use, useEffect, useRef } from "react";
 import { View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+
 import { Caption } from "../Txt";
 
 export type ProblemView = ComponentRef<typeof View>;
@@ -9,6 +11,7 @@ export type ProblemView = ComponentRef<typeof View>;
 export const ShownProblems = createContext<Set<ProblemView> | undefined>(undefined);
 
 export function Problem({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
   const shown = use(ShownProblems);
   const view = useRef<ProblemView>(null);
   useEffect(() => {
@@ -20,7 +23,7 @@ export function Problem({ message }: { message: string | undefined }): ReactElem
   if (!message) return null;
 
   return (
-    <View ref={view} collapsable={false} role="alert" aria-live="polite">
+    <View ref={view} collapsable={false} role="alert">
       <Caption color="error">{message}</Caption>
     </View>
   );

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
+import { Platform } from "react-native";
 
 import type { ChosenFile } from "@/domain/importing/source";
 
@@ -6,7 +7,9 @@ import { contentOf } from "./pickedContent";
 
 /** Any type may be chosen, since phones and mail apps label these files in many ways. */
 export async function chooseFile(): Promise<ChosenFile | undefined> {
-  const picked = (await getDocumentAsync({ base64: false })).assets?.[0];
+  // Android can read the original, and Expo Go may not read the copy.
+  const copyToCacheDirectory = Platform.OS !== "android";
+  const picked = (await getDocumentAsync({ base64: false, copyToCacheDirectory })).assets?.[0];
   if (!picked) return undefined;
   const content = contentOf(picked);
   return {

@@ -6,9 +6,11 @@ import { shareAsync } from "expo-sharing";
 const MARGINS = { top: 50, right: 50, bottom: 50, left: 50 };
 
 export async function sharePdf(name: string, html: string): Promise<void> {
-  const printed = await printToFileAsync({ html, margins: MARGINS });
-  // The client sees the file's name, and the printer's is a random one.
+  const { base64 } = await printToFileAsync({ html, margins: MARGINS, base64: true });
+  if (!base64) throw new Error("The printer gave no PDF.");
+  // Written anew: the printer's own file has a random name, and Expo Go may not move it.
   const named = new File(Paths.cache, `${name}.pdf`);
-  await new File(printed.uri).move(named, { overwrite: true });
+  named.create({ overwrite: true });
+  await named.write(base64, { encoding: "base64" });
   await shareAsync(named.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
 }
