@@ -24,6 +24,12 @@ export function sortedBy<Item>(
     .map(({ item }) => item);
 }
 
+export function inRuns<Item>(items: readonly Item[], length: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / length) }, (_, run) =>
+    items.slice(run * length, (run + 1) * length),
+  );
+}
+
 /** Splits items, in order, into runs within both limits. An item over the size goes alone. */
 export function inBatches<Item>(
   items: Iterable<Item>,

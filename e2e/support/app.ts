@@ -51,8 +51,14 @@ export class App {
       (rows) =>
         new Promise((resolve) => {
           indexedDB.open("shutterday").onsuccess = ({ target: { result: database } }) => {
-            const transaction = database.transaction("records", "readwrite");
-            for (const [id, body] of rows) transaction.objectStore("records").put(body, id);
+            const transaction = database.transaction(["labels", "packs"], "readwrite");
+            const bodies = rows.map(([, body]) => body);
+            const label = {
+              characters: bodies.join("").length,
+              rows: rows.map(([id]) => [id, false, null]),
+            };
+            transaction.objectStore("labels").put(label).onsuccess = ({ target }) =>
+              transaction.objectStore("packs").put(bodies, target.result);
             transaction.oncomplete = () => resolve(database.close());
           };
         }),

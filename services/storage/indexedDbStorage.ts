@@ -1,32 +1,26 @@
-import { type DBSchema, type IDBPDatabase, type IDBPTransaction, openDB, unwrap } from "idb";
+import { type IDBPDatabase, openDB } from "idb";
 
+import { createQueue } from "@/utils/queue";
 import { untilItWorks } from "@/utils/retryable";
 
+import type { PackDirectory } from "./packDirectory";
+import { PackedRows, type Schema, STORES, type Stores } from "./packedRows";
 import {
   NewerFormatError,
   type RecordStorage,
-  type Row,
   STORAGE_FORMAT,
   type Transaction,
   type Written,
 } from "./recordStorage";
 
-/** Bodies are stored as text, apart from their flags: that loads far faster than objects do. */
-interface Schema extends DBSchema {
-  records: { key: string; value: string };
-  changed: { key: string; value: true };
-  ownEdits: { key: string; value: Row["ownEdit"] };
-  memos: { key: string; value: unknown };
-}
-
-const STORES = ["records", "changed", "ownEdits", "memos"] as const;
-
-type Stores = IDBPTransaction<Schema, typeof STORES, "readwrite">;
-
 async function open(name: string, onClosed: () => void): Promise<IDBPDatabase<Schema>> {
   try {
     const database = await openDB<Schema>(name, STORAGE_FORMAT, {
-      upgrade: (created) => STORES.forEach((store) => created.createObjectStore(store)),
+      upgrade(created) {
+        created.createObjectStore("labels", { keyPath: "pack", autoIncrement: true });
+        created.createObjectStore("packs");
+        created.createObjectStore("memos");
+      },
       // A newer version of the app in another tab is waiting to migrate.
       blocking() {
         database.close();
@@ -40,53 +34,37 @@ async function open(name: string, onClosed: () => void): Promise<IDBPDatabase<Sc
   }
 }
 
-// A failed write aborts the transaction, so none needs a promise of its own.
-function putOrDelete(store: IDBObjectStore, key: string, value: unknown): void {
-  if (value) store.put(value, key);
-  else store.delete(key);
-}
-
-function transactionOn(stores: Stores, written: Written): Transaction {
-  const records = stores.objectStore("records");
-  const changed = stores.objectStore("changed");
-  const ownEdits = stores.objectStore("ownEdits");
+function transactionOn(stores: Stores, rows: PackedRows, written: Written): Transaction {
   const memos = stores.objectStore("memos");
-
-  async function readRow(id: string): Promise<Row | []> {
-    const body = await records.get(id);
-    if (body === undefined) return [];
-    const [flag, ownEdit = null] = await Promise.all([changed.get(id), ownEdits.get(id)]);
-    return { id, body, changed: flag === true, ownEdit };
-  }
-
   return {
-    read: async (ids) => (await Promise.all(ids.map(readRow))).flat(),
-    async write(rows) {
-      for (const row of rows) {
-        unwrap(records).put(row.body, row.id);
-        putOrDelete(unwrap(changed), row.id, row.changed);
-        putOrDelete(unwrap(ownEdits), row.id, row.ownEdit);
-        written.ids.push(row.id);
-      }
+    read: (ids) => rows.read(ids),
+    write(versions) {
+      for (const { id } of versions) written.ids.push(id);
+      return rows.write(versions);
     },
-    async drop(ids) {
-      await Promise.all(
-        [records, changed, ownEdits].flatMap((store) => ids.map((id) => store.delete(id))),
-      );
+    drop(ids) {
       written.dropped = true;
+      return rows.drop(ids);
     },
     async clear() {
-      await Promise.all(STORES.map((store) => stores.objectStore(store).clear()));
       written.dropped = true;
+      await Promise.all([rows.clear(), memos.clear()]);
     },
-    changedIds: () => changed.getAllKeys(),
+    changedIds: async () => [...rows.directory.changedIds],
     async flagAll() {
-      for (const id of await records.getAllKeys()) unwrap(changed).put(true, id);
+      const { places, changedIds } = rows.directory;
+      const unflagged = await rows.read([...places.keys()].filter((id) => !changedIds.has(id)));
+      await rows.write(unflagged.map((row) => ({ ...row, changed: true })));
+      await rows.tidy();
     },
     readMemos: <Value>(prefix: string) =>
       memos.getAll(IDBKeyRange.bound(prefix, `${prefix}\uffff`)) as Promise<Value[]>,
     async writeMemos(entries) {
-      for (const [key, value] of Object.entries(entries)) putOrDelete(unwrap(memos), key, value);
+      await Promise.all(
+        Object.entries(entries).map(([key, value]) =>
+          value === undefined ? memos.delete(key) : memos.put(value, key),
+        ),
+      );
     },
   };
 }
@@ -95,17 +73,40 @@ export function createIndexedDbStorage(name: string, otherTabs: BroadcastChannel
   const connection = (): (() => Promise<IDBPDatabase<Schema>>) =>
     untilItWorks(() => open(name, () => (connect = connection())));
   let connect = connection();
+  const directories = new WeakMap<IDBPDatabase<Schema>, PackDirectory>();
+  const inTurn = createQueue();
+
+  function atomically<Result>(
+    work: (rows: PackedRows, stores: Stores) => Promise<Result>,
+  ): Promise<Result> {
+    return inTurn(async () => {
+      const database = await connect();
+      const stores = database.transaction(STORES, "readwrite", { durability: "strict" });
+      const opening = PackedRows.open(stores, directories.get(database));
+      // It is taken back only after a commit, since a failure leaves it listing what was not stored.
+      directories.delete(database);
+      const working = opening
+        .then((rows) => work(rows, stores))
+        .catch((error: unknown) => {
+          if (!stores.error) stores.abort();
+          throw error;
+        });
+      const [result] = await Promise.all([working, stores.done]);
+      directories.set(database, (await opening).directory);
+      return result;
+    });
+  }
 
   return {
-    readBodies: async () => (await connect()).getAll("records"),
+    async readBodies() {
+      const bodies = await atomically((rows) => rows.readBodies());
+      // On a full disk this fails and changes nothing, and the records must open all the same.
+      atomically((rows) => rows.tidy()).catch(() => undefined);
+      return bodies;
+    },
     async transact(work) {
-      const stores = (await connect()).transaction(STORES, "readwrite", { durability: "strict" });
       const written: Written = { ids: [], dropped: false };
-      const working = work(transactionOn(stores, written)).catch((error: unknown) => {
-        if (!stores.error) stores.abort();
-        throw error;
-      });
-      const [result] = await Promise.all([working, stores.done]);
+      const result = await atomically((rows, stores) => work(transactionOn(stores, rows, written)));
       if (written.dropped || written.ids.length > 0) otherTabs.postMessage(written);
       return result;
     },

@@ -48,6 +48,17 @@ for (const [name, create] of Object.entries({
       }
     });
 
+    test("thousands of bodies are all read, also beside garbled ones", async () => {
+      const storage = create();
+      const rows = Array.from({ length: 4500 }, (_, id) => row(String(id)));
+      rows[2100].body = "two\nlines";
+      await storage.transact((transaction) => transaction.write(rows));
+      assert.deepEqual(
+        await storage.readBodies(),
+        rows.map(({ body }) => body),
+      );
+    });
+
     test("rows are flagged, dropped and cleared", () =>
       create().transact(async (transaction) => {
         await transaction.write([row("a"), row("b", false), row("c", false)]);

@@ -54,6 +54,26 @@ async function prepare(database: SqliteDatabase): Promise<SqliteDatabase> {
   return database;
 }
 
+const NEXT_RUN = "SELECT rowid, body FROM records WHERE rowid > ? ORDER BY rowid LIMIT 2000";
+
+/** Bodies come out a run at a time, as lines of one text, which is faster than a result row each. */
+async function readBodies(database: SqliteDatabase): Promise<string[]> {
+  const bodies: string[] = [];
+  for (let after = 0; ;) {
+    const [run] = await database.getAllAsync<{ text: string; count: number; last: number }>(
+      `SELECT group_concat(body, char(10)) AS text, count(*) AS count, max(rowid) AS last FROM (${NEXT_RUN})`,
+      [after],
+    );
+    if (!run?.count) return bodies;
+    const lines = run.text.split("\n");
+    // Only a garbled row can hold a line break or NUL, and it must not take its neighbours along.
+    if (lines.length === run.count) bodies.push(...lines);
+    else
+      for (const { body } of await database.getAllAsync<Row>(NEXT_RUN, [after])) bodies.push(body);
+    after = run.last;
+  }
+}
+
 // Rows go in as one JSON parameter: a statement a row is several times as slow.
 function transactionOn(database: SqliteDatabase): Transaction {
   const run = async (sql: string, list: unknown[]): Promise<void> =>
@@ -103,12 +123,7 @@ export function createSqliteStorage(open: () => Promise<SqliteDatabase>): Record
   // The connection is shared, so a statement outside the queue would join another's transaction.
   const inTurn = createQueue();
   return {
-    readBodies: () =>
-      inTurn(async () => {
-        const database = await connect();
-        const rows = await database.getAllAsync<{ body: string }>("SELECT body FROM records", []);
-        return rows.map(({ body }) => body);
-      }),
+    readBodies: () => inTurn(async () => readBodies(await connect())),
     transact: (work) =>
       inTurn(async () => {
         const database = await connect();
