@@ -66,6 +66,29 @@ onBothStores((server) => {
     assert.deepEqual(new Set((await server.sync(tablet)).changes), new Set(odd));
   });
 
+  test("a write that gets in after a push or a purge has read is not overwritten", async (context) => {
+    const [phone, tablet] = await twoDevices();
+    function pushAfterNext(method, winner) {
+      const read = server.store[method];
+      context.mock.method(server.store, method).mock.mockImplementationOnce(async (...wanted) => {
+        const snapshot = await read(...wanted);
+        await server.sync(tablet, null, [winner]);
+        return snapshot;
+      });
+    }
+
+    const winner = note({ updatedAt: NOW });
+    pushAfterNext("read", winner);
+    const reply = await server.sync(phone, null, [{ ...winner, updatedAt: EARLIER }]);
+    assert.deepEqual([reply.changes, reply.overruled], [[winner], [winner.id]]);
+
+    const revived = note({ updatedAt: NOW });
+    await server.sync(phone, null, [{ ...revived, updatedAt: EARLIER, deleted: true }]);
+    pushAfterNext("readDeletedBefore", revived);
+    await purge(server.store, server.time + 31 * DAY_IN_MS);
+    assert.deepEqual(new Set((await server.sync(phone)).changes), new Set([winner, revived]));
+  });
+
   test("a bad record is rejected and holds up no other", async () => {
     const [phone, tablet] = await twoDevices();
     const ahead = (minutes) => new Date(server.time + minutes * 60_000).toISOString();
@@ -171,6 +194,7 @@ onBothStores((server) => {
       return mock.callCount();
     }
     assert.equal(await statementsFor(notes(1000)), await statementsFor(notes(1)));
+    assert.ok((await statementsFor(notes(1))) <= 3);
     assert.ok((await statementsFor([])) <= 1);
   });
 });

@@ -1,10 +1,10 @@
 import { SYNC_LIMITS, type SyncReply } from "@/domain/sync/protocol";
 import { DAY_IN_MS } from "@/domain/time";
 
-import { notSignedIn } from "./httpError";
-import { BATCH, push, type Pushed } from "./push";
+import { BATCH } from "./append";
+import { push } from "./push";
 import type { Page, Session, Store } from "./store";
-import { readSyncRequest, type Serialised } from "./syncRequest";
+import { readSyncRequest } from "./syncRequest";
 
 const EMPTY_PAGE: Page = { bodies: "", stoppedAt: null };
 
@@ -15,19 +15,6 @@ function replyText(fields: Omit<SyncReply, "changes">, bodies: string[]): string
   return `${JSON.stringify(fields).slice(0, -1)},"changes":[${bodies.filter(Boolean).join(",")}]}`;
 }
 
-async function pushIfAny(
-  store: Store,
-  { accountId, head }: Session,
-  records: Serialised[],
-  now: number,
-): Promise<Pushed> {
-  if (records.length === 0)
-    return { headBefore: head, head, corrections: [], rejected: [], everyoneStartsOver: false };
-  const pushed = await store.withLedger(accountId, (ledger) => push(ledger, records, now));
-  if (!pushed) throw notSignedIn();
-  return pushed;
-}
-
 /** Answers one sync call, with the reply as JSON. */
 export async function exchange(
   store: Store,
@@ -36,7 +23,10 @@ export async function exchange(
   now: number,
 ): Promise<string> {
   const { since, seen, pageBytes, accepted, rejected } = readSyncRequest(request, now);
-  const pushed = await pushIfAny(store, session, accepted, now);
+  // The device knows of more than this server told it, so the server was restored from a backup.
+  // The mark then stays where it is, since the reply may be lost.
+  const restored = Math.max(since, seen) > Math.max(session.mark, 0);
+  const pushed = await push(store, session, accepted, { now, raisesMark: !restored });
   const { headBefore, head, corrections } = pushed;
   const common = {
     now: iso(now),
@@ -44,9 +34,7 @@ export async function exchange(
     overruled: corrections.map(({ id }) => id),
   };
 
-  // The device knows of more than this server told it, so the server was restored from a backup.
-  // The mark stays where it is, since this reply may be lost.
-  if (Math.max(since, seen) > Math.max(session.mark, 0) || pushed.everyoneStartsOver) {
+  if (restored || pushed.forgetMarks) {
     return replyText({ ...common, serverTime: iso(0), reset: true, more: true }, []);
   }
 
@@ -57,9 +45,10 @@ export async function exchange(
     records: SYNC_LIMITS.records - BATCH.count + 1,
     bytes: Math.max(pageBytes - BATCH.size, 1),
   };
+  const mark = pushed.told ? head : session.mark;
   const [{ bodies, stoppedAt }] = await Promise.all([
     since < headBefore ? store.readPage(session.accountId, page) : EMPTY_PAGE,
-    (head > session.mark || now - session.usedAt > DAY_IN_MS) && store.noteUse(session, head, now),
+    (head > mark || now - session.usedAt > DAY_IN_MS) && store.noteUse(session, head, now),
   ]);
 
   const more = stoppedAt !== null;

@@ -1,23 +1,26 @@
 import { bare, KEPT_FOR } from "@/domain/sync/deletes";
 
-import { append } from "./push";
+import { appending } from "./append";
 import { SESSION_LAPSES_AFTER } from "./signIn";
 import type { Store } from "./store";
+
+async function emptyOldDeletes(store: Store, accountId: string, now: number): Promise<void> {
+  for (;;) {
+    const due = await store.readDeletedBefore(accountId, now - KEPT_FOR);
+    if (!due?.records.length) return;
+    const envelopes = due.records
+      .map(({ body }) => bare(JSON.parse(body)))
+      .map((record) => ({ record, body: JSON.stringify(record) }));
+    const write = appending(envelopes, () => true, due.head, now);
+    if (await store.write(accountId, write)) return;
+  }
+}
 
 /** Removes what has had its time. Several processes may run it at once. */
 export async function purge(store: Store, now: number): Promise<void> {
   await store.dropExpired(now, now - SESSION_LAPSES_AFTER);
   for (const accountId of await store.accountsToPurge(now - KEPT_FOR)) {
-    await store.withLedger(accountId, async (ledger) => {
-      const envelopes = (await ledger.readDeletedBefore(now - KEPT_FOR)).map((body) =>
-        bare(JSON.parse(body)),
-      );
-      await append(
-        ledger,
-        envelopes.map((record) => ({ record, body: JSON.stringify(record) })),
-        now,
-      );
-      await ledger.dropWhatPurgedShootsOwn();
-    });
+    await emptyOldDeletes(store, accountId, now);
+    await store.dropWhatPurgedShootsOwn(accountId);
   }
 }

@@ -34,16 +34,21 @@ export interface Page {
   stoppedAt: number | null;
 }
 
-/** An account's records, while no one else can write them. */
-export interface Ledger {
+/** Some of an account's records, and its head at that same moment. */
+export interface Snapshot {
   head: number;
-  read(ids: string[]): Promise<Pick<StoredRecord, "body" | "stamp">[]>;
-  /** Also moves the head to the last record's stamp. */
-  write(records: StoredRecord[]): Promise<void>;
-  readDeletedBefore(time: number): Promise<string[]>;
-  dropWhatPurgedShootsOwn(): Promise<void>;
+  records: Pick<StoredRecord, "body" | "stamp">[];
+}
+
+export interface Write {
+  /** The head of the snapshot that this was worked out from. */
+  headBefore: number;
+  head: number;
+  records: (StoredRecord & { isNew: boolean })[];
   /** Makes every device that has synced start over. */
-  forgetMarks(): Promise<void>;
+  forgetMarks?: boolean;
+  /** Otherwise this session's mark is raised to the new head, as by `noteUse`. */
+  told?: Session;
 }
 
 export interface SignInStore {
@@ -65,14 +70,16 @@ export interface SignInStore {
 }
 
 export interface AccountStore {
-  /** One transaction under the account's lock. Undefined if the account is gone. */
-  withLedger<Result>(
-    accountId: string,
-    work: (ledger: Ledger) => Promise<Result>,
-  ): Promise<Result | undefined>;
+  /** Undefined if the account is gone. */
+  read(accountId: string, ids: string[]): Promise<Snapshot | undefined>;
+  /** Under the account's lock. False, with nothing stored, if the head has moved meanwhile. */
+  write(accountId: string, write: Write): Promise<boolean>;
   readPage(accountId: string, request: PageRequest): Promise<Page>;
 
   accountsToPurge(deletedBefore: number): Promise<string[]>;
+  readDeletedBefore(accountId: string, time: number): Promise<Snapshot | undefined>;
+  /** Moves the head too, as every change to the records must. */
+  dropWhatPurgedShootsOwn(accountId: string): Promise<void>;
   deleteAccount(accountId: string): Promise<void>;
 }
 

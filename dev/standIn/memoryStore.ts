@@ -1,13 +1,12 @@
 import type {
   AccountStore,
-  Ledger,
   Session,
   SignInStore,
+  Snapshot,
   Store,
   StoredRecord,
 } from "@/server/store";
 import { sortedBy } from "@/utils/collections";
-import { createQueue } from "@/utils/queue";
 
 interface Account {
   head: number;
@@ -91,38 +90,42 @@ const ownedByPurgedShoot =
     owningShoot !== null && records.get(owningShoot)?.purged === true;
 
 function accountStore({ accounts, sessions }: Tables): AccountStore {
-  const inTurn = createQueue();
   const recordsOf = (accountId: string): StoredRecord[] => [
     ...(accounts.get(accountId)?.records.values() ?? []),
   ];
 
-  const ledgerOf = (accountId: string, account: Account): Ledger => ({
-    head: account.head,
-    read: async (ids) => ids.flatMap((id) => account.records.get(id) ?? []),
-    async write(records) {
-      for (const record of records) {
-        account.records.set(record.id, record);
-        account.head = record.stamp;
-      }
-    },
-    readDeletedBefore: async (time) =>
-      recordsOf(accountId)
-        .filter(deletedBefore(time))
-        .map(({ body }) => body),
-    dropWhatPurgedShootsOwn: async () => dropWhere(account.records, ownedByPurgedShoot(account)),
-    async forgetMarks() {
-      for (const session of sessions.values()) {
-        if (session.accountId === accountId) session.mark = Math.min(session.mark, 0) - 1;
-      }
-    },
-  });
+  function snapshotOf(accountId: string, records: StoredRecord[]): Snapshot | undefined {
+    const account = accounts.get(accountId);
+    return account && { head: account.head, records };
+  }
 
   return {
-    withLedger: (accountId, work) =>
-      inTurn(async () => {
-        const account = accounts.get(accountId);
-        return account && work(ledgerOf(accountId, account));
-      }),
+    read: async (accountId, ids) =>
+      snapshotOf(
+        accountId,
+        ids.flatMap((id) => accounts.get(accountId)?.records.get(id) ?? []),
+      ),
+    readDeletedBefore: async (accountId, time) =>
+      snapshotOf(accountId, recordsOf(accountId).filter(deletedBefore(time))),
+    async write(accountId, { headBefore, head, records, forgetMarks, told }) {
+      const account = accounts.get(accountId);
+      if (account?.head !== headBefore) return false;
+      account.head = head;
+      for (const record of records) account.records.set(record.id, record);
+      for (const session of sessions.values()) {
+        if (session.accountId !== accountId) continue;
+        if (forgetMarks) session.mark = Math.min(session.mark, 0) - 1;
+        else if (session.tokenHash === told?.tokenHash && session.mark >= told.mark)
+          session.mark = head;
+      }
+      return true;
+    },
+    async dropWhatPurgedShootsOwn(accountId) {
+      const account = accounts.get(accountId);
+      if (!account) return;
+      account.head++;
+      dropWhere(account.records, ownedByPurgedShoot(account));
+    },
     async readPage(accountId, { after, upTo, records, bytes }) {
       const wanted = recordsOf(accountId).filter(({ stamp }) => stamp > after && stamp <= upTo);
       const bodies: string[] = [];

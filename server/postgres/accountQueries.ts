@@ -1,7 +1,7 @@
 import type { Pool } from "pg";
 
-import type { AccountStore, Ledger, Page } from "../store";
-import { inTransaction, type Query, queryOn } from "./database";
+import type { AccountStore, Page, Snapshot } from "../store";
+import { inTransaction, queryOn } from "./database";
 
 const keyOf = (id: string): string => JSON.stringify(id);
 
@@ -13,16 +13,39 @@ const lines = <Item>(
 const column = (position: number, type: string): string =>
   `string_to_array($${position} || E'\\n', E'\\n', '')::${type}[]`;
 
-const WRITE = `
-  WITH moved AS (UPDATE accounts SET head = $2 WHERE id = $1)
+/** One statement, so that the head and the records are of the same moment. */
+const snapshotOf = (records: string): string => `
+  SELECT head::float8, body, stamp::float8
+  FROM accounts LEFT JOIN (${records}) AS held ON true WHERE accounts.id = $1`;
+
+// One look-up an id, whatever the planner believes of an account that is just filling up.
+const READ = snapshotOf(`
+  SELECT found.* FROM unnest(${column(2, "text")}) AS wanted (id),
+  LATERAL (SELECT * FROM records WHERE id = wanted.id AND account_id = $1 LIMIT 1) AS found`);
+
+const READ_DELETED = snapshotOf("SELECT * FROM records WHERE account_id = $1 AND deleted_at < $2");
+
+const INSERT = `
   INSERT INTO records (account_id, id, body, stamp, deleted_at, owning_shoot, purged)
-  SELECT $1, * FROM unnest(
-    ${column(3, "text")}, ${column(4, "text")}, ${column(5, "bigint")},
-    ${column(6, "bigint")}, ${column(7, "text")}, ${column(8, "boolean")}) AS arriving (id)
-  WHERE id IS NOT NULL
-  ON CONFLICT (id, account_id) DO UPDATE SET
-    (body, stamp, deleted_at, owning_shoot, purged) =
-    (excluded.body, excluded.stamp, excluded.deleted_at, excluded.owning_shoot, excluded.purged)`;
+  SELECT $1, id, body, stamp, deleted_at, owning_shoot, purged FROM arriving`;
+
+// Every part hangs on "moved", which takes the lock. New rows are spared the cost of ON CONFLICT.
+const WRITE = `
+  WITH moved AS (UPDATE accounts SET head = $3 WHERE id = $1 AND head = $2 RETURNING head),
+  arriving AS (
+    SELECT * FROM moved, unnest(
+      ${column(4, "text")}, ${column(5, "text")}, ${column(6, "bigint")}, ${column(7, "bigint")},
+      ${column(8, "text")}, ${column(9, "boolean")}, ${column(10, "boolean")}
+    ) AS sent (id, body, stamp, deleted_at, owning_shoot, purged, is_new)),
+  added AS (${INSERT} WHERE is_new),
+  replaced AS (${INSERT} WHERE NOT is_new
+    ON CONFLICT (id, account_id) DO UPDATE SET
+      (body, stamp, deleted_at, owning_shoot, purged) =
+      (excluded.body, excluded.stamp, excluded.deleted_at, excluded.owning_shoot, excluded.purged)),
+  marked AS (
+    UPDATE sessions SET mark = CASE WHEN $11 THEN least(mark, 0) - 1 ELSE head END FROM moved
+    WHERE account_id = $1 AND ($11 OR token_hash = $12 AND mark >= $13))
+  SELECT head FROM moved`;
 
 const READ_PAGE = `
   WITH ahead AS (
@@ -41,60 +64,38 @@ const READ_PAGE = `
 const OWNED_BY_PURGED_SHOOT =
   "shoot.account_id = owned.account_id AND shoot.id = owned.owning_shoot AND shoot.purged";
 
-function ledgerOf(query: Query, accountId: string, head: number): Ledger {
+export function accountQueries(pool: Pool): AccountStore {
+  async function readSnapshot(text: string, ...values: unknown[]): Promise<Snapshot | undefined> {
+    const rows = await queryOn(pool)<{ head: number; body: string; stamp: number }>(
+      text,
+      ...values,
+    );
+    return rows[0] && { head: rows[0].head, records: rows[0].body ? rows : [] };
+  }
+
   return {
-    head,
-    // One look-up an id, whatever the planner believes of an account that is just filling up.
-    read: (ids) =>
-      query(
-        `SELECT body, stamp::float8 FROM unnest(${column(2, "text")}) AS wanted (id),
-         LATERAL (SELECT * FROM records WHERE id = wanted.id AND account_id = $1 LIMIT 1) AS found`,
-        accountId,
-        lines(ids, keyOf),
-      ),
-    async write(records) {
-      await query(
+    read: (accountId, ids) => readSnapshot(READ, accountId, lines(ids, keyOf)),
+    readDeletedBefore: (accountId, time) => readSnapshot(READ_DELETED, accountId, time),
+
+    async write(accountId, { headBefore, head, records, forgetMarks = false, told }) {
+      const moved = await queryOn(pool)(
         WRITE,
         accountId,
-        records.at(-1)?.stamp,
+        headBefore,
+        head,
         lines(records, ({ id }) => keyOf(id)),
         lines(records, ({ body }) => body),
         lines(records, ({ stamp }) => stamp),
         lines(records, ({ deletedAt }) => deletedAt),
         lines(records, ({ owningShoot }) => owningShoot && keyOf(owningShoot)),
         lines(records, ({ purged }) => purged),
+        lines(records, ({ isNew }) => isNew),
+        forgetMarks,
+        told?.tokenHash,
+        told?.mark,
       );
+      return moved.length > 0;
     },
-    async readDeletedBefore(time) {
-      const rows = await query<{ body: string }>(
-        "SELECT body FROM records WHERE account_id = $1 AND deleted_at < $2",
-        accountId,
-        time,
-      );
-      return rows.map(({ body }) => body);
-    },
-    async dropWhatPurgedShootsOwn() {
-      await query(
-        `DELETE FROM records owned USING records shoot WHERE owned.account_id = $1 AND ${OWNED_BY_PURGED_SHOOT}`,
-        accountId,
-      );
-    },
-    async forgetMarks() {
-      await query("UPDATE sessions SET mark = least(mark, 0) - 1 WHERE account_id = $1", accountId);
-    },
-  };
-}
-
-export function accountQueries(pool: Pool): AccountStore {
-  return {
-    withLedger: (accountId, work) =>
-      inTransaction(pool, async (query) => {
-        const [account] = await query<{ head: number }>(
-          "SELECT head::float8 FROM accounts WHERE id = $1 FOR NO KEY UPDATE",
-          accountId,
-        );
-        return account && work(ledgerOf(query, accountId, account.head));
-      }),
 
     async readPage(accountId, { after, upTo, records, bytes }) {
       const [page] = await queryOn(pool)<Page>(READ_PAGE, accountId, after, upTo, records, bytes);
@@ -109,6 +110,15 @@ export function accountQueries(pool: Pool): AccountStore {
       );
       return rows.map((row) => row.account_id);
     },
+
+    dropWhatPurgedShootsOwn: (accountId) =>
+      inTransaction(pool, async (query) => {
+        await query("UPDATE accounts SET head = head + 1 WHERE id = $1", accountId);
+        await query(
+          `DELETE FROM records owned USING records shoot WHERE owned.account_id = $1 AND ${OWNED_BY_PURGED_SHOOT}`,
+          accountId,
+        );
+      }),
 
     deleteAccount: (accountId) =>
       inTransaction(pool, async (query) => {
