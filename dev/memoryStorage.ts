@@ -11,21 +11,24 @@ export function smallStorageInMemory(): SmallStorage {
   };
 }
 
+function place(map: Map<string, unknown>, key: string, value: unknown): void {
+  if (value === undefined) map.delete(key);
+  else map.set(key, value);
+}
+
 /** A device's records in memory, for the simulation and the benchmark. */
 export function recordStorageInMemory(): RecordStorage {
   const rows = new Map<string, Row>();
   const changed = new Map<string, true>();
   const memos = new Map<string, string>();
   const inTurn = createQueue();
-  let undoLog: (() => void)[] = [];
+  let undoLog: Parameters<typeof place>[] = [];
 
   function set<Value>(map: Map<string, Value>, key: string, value: Value | undefined): void {
-    const place = (next: Value | undefined): unknown =>
-      next === undefined ? map.delete(key) : map.set(key, next);
     const before = map.get(key);
     if (before === value) return;
-    undoLog.push(() => place(before));
-    place(value);
+    undoLog.push([map, key, before]);
+    place(map, key, value);
   }
 
   function setRow(id: string, row: Row | undefined): void {
@@ -55,7 +58,7 @@ export function recordStorageInMemory(): RecordStorage {
       inTurn(() => {
         undoLog = [];
         return work(transaction).catch((error: unknown) => {
-          undoLog.reverse().forEach((undo) => undo());
+          undoLog.reverse().forEach((before) => place(...before));
           throw error;
         });
       }),

@@ -2,6 +2,7 @@ import express, { type Request, type RequestHandler, type Router } from "express
 
 import { SYNC_LIMITS } from "@/domain/sync/protocol";
 
+import { compressReplies } from "./compressReplies";
 import { exchange } from "./exchange";
 import { createSignIn, type SignInParts } from "./signIn";
 
@@ -23,8 +24,9 @@ export function api(parts: SignInParts): Router {
     .post(
       "/sync",
       signedIn,
-      express.json({ limit: SYNC_LIMITS.requestBytes }),
-      async ({ body }, response) => {
+      express.text({ type: "application/json", limit: SYNC_LIMITS.requestBytes }),
+      compressReplies(),
+      async ({ body = "" }, response) => {
         const reply = await exchange(store, response.locals.session, body, clock());
         response.type("json").send(reply);
       },

@@ -1,9 +1,9 @@
+import compression from "compression";
 import express, { type ErrorRequestHandler, type Express } from "express";
 import helmet from "helmet";
 import type { Logger } from "pino";
 
 import { api } from "./api";
-import { compressReplies } from "./compressReplies";
 import { HttpError } from "./httpError";
 import { logFailure, logRequests } from "./log";
 import type { SignInParts } from "./signIn";
@@ -45,8 +45,8 @@ export function createApp(parts: AppParts): Express {
   const app = express()
     .disable("etag")
     .set("trust proxy", parts.trustProxy ?? false);
-  app.use(logRequests(parts.log), helmet(), compressReplies(), api(parts));
-  if (parts.webFolder) app.use(webApp(parts.webFolder));
+  app.use(logRequests(parts.log), helmet(), api(parts));
+  if (parts.webFolder) app.use(compression(), webApp(parts.webFolder));
   app.use((_request, _response, next) => next(NOT_FOUND));
   return app.use(answerErrors(parts.log));
 }

@@ -1,3 +1,4 @@
+import { messageText } from "@/domain/sync/message";
 import { SYNC_LIMITS, type SyncReply } from "@/domain/sync/protocol";
 import { DAY_IN_MS } from "@/domain/time";
 
@@ -10,16 +11,15 @@ const EMPTY_PAGE: Page = { bodies: "", stoppedAt: null };
 
 const iso = (time: number): string => new Date(time).toISOString();
 
-/** Stored bodies go out as they are, without being parsed. */
 function replyText(fields: Omit<SyncReply, "changes">, bodies: string[]): string {
-  return `${JSON.stringify(fields).slice(0, -1)},"changes":[${bodies.filter(Boolean).join(",")}]}`;
+  return messageText(fields, bodies.filter(Boolean));
 }
 
-/** Answers one sync call, with the reply as JSON. */
+/** Answers one sync call, from JSON to JSON. */
 export async function exchange(
   store: Store,
   session: Session,
-  request: unknown,
+  request: string,
   now: number,
 ): Promise<string> {
   const { since, seen, pageBytes, accepted, rejected } = readSyncRequest(request, now);

@@ -28,7 +28,7 @@ export interface PageRequest {
 }
 
 export interface Page {
-  /** The bodies joined by commas, ready to go into a reply unparsed. */
+  /** The bodies joined by `BETWEEN_RECORDS`, ready to go into a reply unparsed. */
   bodies: string;
   /** The page's last stamp, if more records follow it. */
   stoppedAt: number | null;

@@ -1,5 +1,6 @@
 import type { Envelope } from "@/domain/records";
 import { isInstant } from "@/domain/recordShapes";
+import { readMessage } from "@/domain/sync/message";
 import { envelopeProblem, PAGE_BYTES, type Rejection, SYNC_LIMITS } from "@/domain/sync/protocol";
 import { isFromTheFuture } from "@/domain/sync/stamps";
 import { isObject } from "@/utils/json";
@@ -38,18 +39,19 @@ function nestsDeeperThan(levels: number, value: unknown): boolean {
 }
 
 /** The record, or the reason why it is turned down. */
-function vet(value: unknown, now: number): Serialised | string {
+function vet(value: unknown, text: string | undefined, now: number): Serialised | string {
   const problem = envelopeProblem(value);
   if (problem) return problem;
   if (nestsDeeperThan(DEEPEST_NESTING, value)) return "The record is nested too deeply.";
   const record = value as Envelope;
   if (isFromTheFuture(record, now))
     return "updatedAt is more than five minutes ahead of the server's clock.";
-  const body = JSON.stringify(record);
+  const body = text ?? JSON.stringify(record);
   return isTooLarge(body) ? "A record can be at most 1 MB." : { record, body };
 }
 
-export function readSyncRequest(body: unknown, now: number): SyncRequest {
+export function readSyncRequest(text: string, now: number): SyncRequest {
+  const { content: body, bodies } = readMessage(text);
   if (!isObject(body) || !Array.isArray(body.changes)) {
     throw new HttpError(400, "Send JSON with since and a list of changes.");
   }
@@ -65,8 +67,8 @@ export function readSyncRequest(body: unknown, now: number): SyncRequest {
     accepted: [],
     rejected: [],
   };
-  for (const change of body.changes) {
-    const vetted = vet(change, now);
+  for (const [position, change] of body.changes.entries()) {
+    const vetted = vet(change, bodies?.[position], now);
     if (typeof vetted !== "string") request.accepted.push(vetted);
     else
       request.rejected.push({

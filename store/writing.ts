@@ -6,6 +6,8 @@ import { parseJson } from "@/utils/json";
 
 export interface Entry extends Pick<Row, "changed" | "ownEdit"> {
   record: Envelope;
+  /** The record as JSON, where that is at hand already. */
+  body?: string;
 }
 
 /** A transaction that deals in records, and keeps track of what the screens have to be told. */
@@ -39,9 +41,9 @@ export function writingOn(transaction: Transaction, effects: Effects): Writing {
         effects.flagged ||= changed;
       }
       return transaction.write(
-        entries.map(({ record, changed, ownEdit }) => ({
+        entries.map(({ record, body, changed, ownEdit }) => ({
           id: record.id,
-          body: JSON.stringify(record),
+          body: body ?? JSON.stringify(record),
           changed,
           ownEdit,
         })),

@@ -1,3 +1,4 @@
+import { BETWEEN_RECORDS } from "@/domain/sync/message";
 import type {
   AccountStore,
   Session,
@@ -132,12 +133,12 @@ function accountStore({ accounts, sessions }: Tables): AccountStore {
       let [size, last] = [0, after];
       for (const { body, stamp } of sortedBy(wanted, (record) => record.stamp)) {
         if (stamp > last && (bodies.length >= records || size >= bytes))
-          return { bodies: bodies.join(), stoppedAt: last };
+          return { bodies: bodies.join(BETWEEN_RECORDS), stoppedAt: last };
         bodies.push(body);
         size += Buffer.byteLength(body);
         last = stamp;
       }
-      return { bodies: bodies.join(), stoppedAt: null };
+      return { bodies: bodies.join(BETWEEN_RECORDS), stoppedAt: null };
     },
     accountsToPurge: async (time) =>
       [...accounts]

@@ -23,7 +23,8 @@ async function fillTestAccount(parts: AppParts): Promise<void> {
   await signIn.requestCode(TEST_LOGIN, "stand-in");
   const session = await signIn.authenticate(await signIn.verify(TEST_LOGIN, code));
   const changes = sampleStudio(dayAt(new Date(parts.clock())));
-  if (session.head === 0) await exchange(parts.store, session, { changes }, parts.clock());
+  if (session.head === 0)
+    await exchange(parts.store, session, JSON.stringify({ changes }), parts.clock());
   await parts.store.endSession(session);
 }
 

@@ -40,5 +40,7 @@ CREATE TABLE records (
   body text NOT NULL,
   PRIMARY KEY (id, account_id)
 );
+-- Compressing long notes would take a third of the time of writing them.
+ALTER TABLE records ALTER body SET STORAGE EXTERNAL, SET (toast_tuple_target = 8160);
 CREATE INDEX ON records (account_id, stamp);
 CREATE INDEX ON records (deleted_at) WHERE deleted_at IS NOT NULL;

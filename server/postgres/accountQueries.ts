@@ -1,5 +1,7 @@
 import type { Pool } from "pg";
 
+import { BETWEEN_RECORDS } from "@/domain/sync/message";
+
 import type { AccountStore, Page, Snapshot } from "../store";
 import { inTransaction, queryOn } from "./database";
 
@@ -55,7 +57,7 @@ const READ_PAGE = `
     ORDER BY stamp LIMIT $4),
   page AS (SELECT max(stamp) AS last FROM ahead WHERE coalesce(bytes_before, 0) < $5)
   SELECT
-    (SELECT coalesce(string_agg(body, ','), '') FROM records
+    (SELECT coalesce(string_agg(body, '${BETWEEN_RECORDS}'), '') FROM records
      WHERE account_id = $1 AND stamp > $2 AND stamp <= last) AS bodies,
     (SELECT last::float8 FROM records
      WHERE account_id = $1 AND stamp > last AND stamp <= $3 ORDER BY stamp LIMIT 1) AS "stoppedAt"

@@ -1,17 +1,20 @@
 import { type AxiosRequestConfig, create as createClient, isAxiosError } from "axios";
 
 import { Refusal } from "@/domain/edits";
+import { type Message, messageText, readMessage } from "@/domain/sync/message";
 import { isSyncReply, type Pull, type SyncReply } from "@/domain/sync/protocol";
-import { isObject } from "@/utils/json";
+import { isObject, parseJson } from "@/utils/json";
 
 const TIMEOUT = 10_000;
 const NO_CONTENT = 204;
+
+export type ReceivedReply = SyncReply & Pick<Message, "bodies">;
 
 export interface SyncApi {
   requestCode(email: string): Promise<void>;
   verify(email: string, code: string): Promise<string>;
   /** `bodies` are records as JSON. */
-  sync(token: string, position: Pull, bodies: string[]): Promise<SyncReply>;
+  sync(token: string, position: Pull, bodies: string[]): Promise<ReceivedReply>;
   signOut(token: string, others: boolean): Promise<void>;
   deleteAccount(token: string): Promise<void>;
 }
@@ -34,6 +37,11 @@ const foreignReply = (): ServerFailure =>
     "The answer did not come from the sync server. This Wi-Fi may need a login.",
   );
 
+function fieldIn(text: string, name: string): unknown {
+  const content = parseJson(text);
+  return isObject(content) ? content[name] : undefined;
+}
+
 function failureFrom(error: unknown, waited: number): unknown {
   if (!isAxiosError(error)) return error;
   const { response } = error;
@@ -41,7 +49,7 @@ function failureFrom(error: unknown, waited: number): unknown {
   if (!response && waited > TIMEOUT * 0.9)
     return new ServerFailure("slow", "The sync server took too long to answer.");
   if (!response) return new ServerFailure("unreachable", "The sync server can't be reached.");
-  const said: unknown = response.data?.error;
+  const said = fieldIn(response.data, "error");
   if (typeof said === "string")
     return new ServerFailure(response.status === 401 ? "unauthorised" : "refused", said);
   return response.status >= 500
@@ -49,9 +57,14 @@ function failureFrom(error: unknown, waited: number): unknown {
     : foreignReply();
 }
 
-/** Stored bodies go out as they are, without being parsed. */
 export function syncRequestText({ since, seen, pageBytes }: Pull, bodies: string[]): string {
-  return `${JSON.stringify({ since, seen, pageBytes }).slice(0, -1)},"changes":[${bodies.join(",")}]}`;
+  return messageText({ since, seen, pageBytes }, bodies);
+}
+
+export function readSyncReply(text: string): ReceivedReply {
+  const { content, bodies } = readMessage(text);
+  if (!isSyncReply(content)) throw foreignReply();
+  return { ...content, bodies };
 }
 
 export function createSyncApi(baseURL: string | undefined): SyncApi {
@@ -61,13 +74,14 @@ export function createSyncApi(baseURL: string | undefined): SyncApi {
     headers: { "Content-Type": "application/json" },
     // Otherwise axios would parse the text again, only to check it.
     transformRequest: [],
+    responseType: "text",
   });
 
   async function call(
     url: string,
     token: string | null,
     request: AxiosRequestConfig,
-  ): Promise<{ status: number; data: unknown }> {
+  ): Promise<{ status: number; data: string }> {
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
     const started = performance.now();
     try {
@@ -86,13 +100,13 @@ export function createSyncApi(baseURL: string | undefined): SyncApi {
       command("/auth/request-code", null, { data: JSON.stringify({ email }) }),
     async verify(email, code) {
       const { data } = await call("/auth/verify", null, { data: JSON.stringify({ email, code }) });
-      if (!isObject(data) || typeof data.token !== "string") throw foreignReply();
-      return data.token;
+      const token = fieldIn(data, "token");
+      if (typeof token !== "string") throw foreignReply();
+      return token;
     },
     async sync(token, position, bodies) {
       const { data } = await call("/sync", token, { data: syncRequestText(position, bodies) });
-      if (!isSyncReply(data)) throw foreignReply();
-      return data;
+      return readSyncReply(data);
     },
     signOut: (token, others) =>
       command("/auth/sign-out", token, { data: JSON.stringify({ others }) }),

@@ -4,7 +4,7 @@ import { PAGE_BYTES, type Position, type SyncReply } from "@/domain/sync/protoco
 import type { EarlierVersion } from "@/domain/sync/versions";
 import type { Row } from "@/services/storage/recordStorage";
 import type { SmallStorage } from "@/services/storage/smallStorage";
-import { failedAs, ServerFailure, type SyncApi } from "@/services/sync/syncApi";
+import { failedAs, type ReceivedReply, ServerFailure, type SyncApi } from "@/services/sync/syncApi";
 import type { Queue } from "@/utils/queue";
 
 import type { Planner, PlannerServices } from "../createPlanner";
@@ -52,6 +52,10 @@ interface Round {
   refused: Map<string, string>;
 }
 
+/** A request leaves only once the event loop turns. Timers can stall in the background, hence the race. */
+const onItsWay = (flight: Promise<unknown>): Promise<unknown> =>
+  Promise.race([flight.catch(() => undefined), new Promise((resolve) => setTimeout(resolve))]);
+
 export function createSync(
   planner: Planner,
   { api, storage, secrets, exclusively, now }: SyncServices,
@@ -83,7 +87,11 @@ export function createSync(
     state.setState({ signedIn: false });
   }
 
-  async function send({ link, token }: Round, position: Position, rows: Row[]): Promise<SyncReply> {
+  async function send(
+    { link, token }: Round,
+    position: Position,
+    rows: Row[],
+  ): Promise<ReceivedReply> {
     try {
       return await api.sync(
         token,
@@ -103,7 +111,7 @@ export function createSync(
     let progress = { sent: 0, toSend: round.ids.length, received: 0 };
     state.setState({ progress });
     const nextPage = outboxOf(storage, round.ids, pageSize);
-    const begin = (position: Position, rows: Row[]): Promise<[Row[], SyncReply, Row[]]> =>
+    const begin = (position: Position, rows: Row[]): Promise<[Row[], ReceivedReply, Row[]]> =>
       Promise.all([rows, send(round, position, rows), nextPage()]);
 
     let flight = begin(round.link, await nextPage());
@@ -112,7 +120,10 @@ export function createSync(
       const finished = !reply.more && upcoming.length === 0;
       const goesOn = !finished && !reply.reset && isOn();
       // The next page travels while this one is stored. If the round ends first, it is dropped.
-      if (goesOn) (flight = begin(positionAfter(reply), upcoming)).catch(() => undefined);
+      if (goesOn) {
+        flight = begin(positionAfter(reply), upcoming);
+        await onItsWay(flight);
+      }
       const outcome = await planner.write(
         (writing) => storeReply(writing, round.link, sent, reply),
         { unseen: true },

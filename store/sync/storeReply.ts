@@ -4,6 +4,7 @@ import type { Position, SyncReply } from "@/domain/sync/protocol";
 import { isFromTheFuture, stampedNoLaterThan } from "@/domain/sync/stamps";
 import { type EarlierVersion, losesContent } from "@/domain/sync/versions";
 import type { Row } from "@/services/storage/recordStorage";
+import type { ReceivedReply } from "@/services/sync/syncApi";
 import { sameJson } from "@/utils/json";
 
 import type { Entry, Writing } from "../writing";
@@ -64,19 +65,23 @@ async function mendRejected(
 
 async function takeChanges(
   writing: Writing,
-  { changes, now }: SyncReply,
+  { changes, bodies, now }: ReceivedReply,
 ): Promise<Omit<Outcome, "refused">> {
   const held = await writing.get(changes.map(({ id }) => id));
   const entries: Entry[] = [];
   const versions: EarlierVersion[] = [];
   let [lostEdits, interrupted] = [0, false];
 
-  for (const arriving of changes) {
+  for (const [position, arriving] of changes.entries()) {
     const own = held.get(arriving.id);
     const record = merge(own?.record, arriving);
     const changed = !sameJson(record, arriving);
     if (record === own?.record && changed === own.changed) continue;
-    entries.push({ record, changed, ownEdit: record === arriving ? null : (own?.ownEdit ?? null) });
+    entries.push(
+      record === arriving
+        ? { record, body: bodies?.[position], changed, ownEdit: null }
+        : { record, changed, ownEdit: own?.ownEdit ?? null },
+    );
     interrupted ||= returnsFromPurge(own?.record, record);
     if (own?.ownEdit && losesContent(own.record, record)) {
       versions.push({ record: own.record, replacedAt: now });
@@ -94,7 +99,7 @@ export async function storeReply(
   writing: Writing,
   link: Link,
   sent: Row[],
-  reply: SyncReply,
+  reply: ReceivedReply,
 ): Promise<Outcome> {
   // A late reply to an earlier sign-in.
   if ((await readLink(writing))?.id !== link.id)

@@ -1,0 +1,42 @@
+import { isObject, parseJson } from "@/utils/json";
+
+import { SYNC_LIMITS } from "./protocol";
+
+// A request or reply is plain JSON with each record on a line of its own, so that both sides can
+// store and pass on a record's text without serialising it again.
+const OPENING = ',"changes":[\n';
+const CLOSING = "\n]}";
+export const BETWEEN_RECORDS = ",\n";
+
+export interface Message {
+  /** Undefined if the text is not JSON. */
+  content: unknown;
+  /** The JSON of each of its changes, if they came one to a line. */
+  bodies?: string[];
+}
+
+export function messageText(fields: object, bodies: string[]): string {
+  return JSON.stringify(fields).slice(0, -1) + OPENING + bodies.join(BETWEEN_RECORDS) + CLOSING;
+}
+
+function readByLine(text: string): Message | undefined {
+  const opening = text.indexOf(OPENING);
+  if (opening < 0 || !text.endsWith(CLOSING)) return undefined;
+  const start = opening + OPENING.length;
+  const list = text.slice(start, -CLOSING.length);
+  const bodies = list ? list.split(BETWEEN_RECORDS, SYNC_LIMITS.records + 1) : [];
+  const fields = parseJson(text.slice(0, start) + CLOSING);
+  if (!isObject(fields) || bodies.length > SYNC_LIMITS.records) return undefined;
+
+  const changes: unknown[] = [];
+  for (const body of bodies) {
+    const change = parseJson(body);
+    if (change === undefined || body.includes("\n")) return undefined;
+    changes.push(change);
+  }
+  return { content: { ...fields, changes }, bodies };
+}
+
+/** Reads JSON of any layout. */
+export const readMessage = (text: string): Message =>
+  readByLine(text) ?? { content: parseJson(text) };
