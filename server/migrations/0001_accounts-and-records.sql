@@ -29,16 +29,17 @@ CREATE TABLE counters (
 );
 
 -- Bodies are text, and ids are JSON strings, because jsonb refuses NUL and half an emoji.
+-- A key is the account's id and then the record's. Were they two columns, the planner could look
+-- an id up by scanning the whole of a new account.
 -- Every write holds the account's lock, so a foreign key would only check each row again.
 CREATE TABLE records (
   account_id bigint NOT NULL,
   stamp bigint NOT NULL,
   deleted_at bigint,
   purged boolean NOT NULL,
-  id text COLLATE "C" NOT NULL,
+  key text COLLATE "C" PRIMARY KEY,
   owning_shoot text COLLATE "C",
-  body text NOT NULL,
-  PRIMARY KEY (id, account_id)
+  body text NOT NULL
 );
 -- Compressing long notes would take a third of the time of writing them.
 ALTER TABLE records ALTER body SET STORAGE EXTERNAL, SET (toast_tuple_target = 8160);

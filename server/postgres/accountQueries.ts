@@ -5,7 +5,7 @@ import { BETWEEN_RECORDS } from "@/domain/sync/message";
 import type { AccountStore, Page, Snapshot } from "../store";
 import { inTransaction, queryOn } from "./database";
 
-const keyOf = (id: string): string => JSON.stringify(id);
+const keyOf = (accountId: string, id: string): string => accountId + JSON.stringify(id);
 
 /** JSON holds no raw line break, so a column travels as lines, with nothing to escape. */
 const lines = <Item>(
@@ -13,35 +13,35 @@ const lines = <Item>(
   cell: (item: Item) => string | number | boolean | null,
 ): string => items.map(cell).join("\n");
 const column = (position: number, type: string): string =>
-  `string_to_array($${position} || E'\\n', E'\\n', '')::${type}[]`;
+  `string_to_table($${position}, E'\\n', '')::${type}`;
 
 /** One statement, so that the head and the records are of the same moment. */
 const snapshotOf = (records: string): string => `
   SELECT head::float8, body, stamp::float8
   FROM accounts LEFT JOIN (${records}) AS held ON true WHERE accounts.id = $1`;
 
-// One look-up an id, whatever the planner believes of an account that is just filling up.
+// One look-up a key, whatever the planner believes of a table that is just filling up.
 const READ = snapshotOf(`
-  SELECT found.* FROM unnest(${column(2, "text")}) AS wanted (id),
-  LATERAL (SELECT * FROM records WHERE id = wanted.id AND account_id = $1 LIMIT 1) AS found`);
+  SELECT found.* FROM (SELECT ${column(2, "text")}) AS wanted (key),
+  LATERAL (SELECT * FROM records WHERE key = wanted.key LIMIT 1) AS found`);
 
 const READ_DELETED = snapshotOf("SELECT * FROM records WHERE account_id = $1 AND deleted_at < $2");
 
 const INSERT = `
-  INSERT INTO records (account_id, id, body, stamp, deleted_at, owning_shoot, purged)
-  SELECT $1, id, body, stamp, deleted_at, owning_shoot, purged FROM arriving`;
+  INSERT INTO records (account_id, key, body, stamp, deleted_at, owning_shoot, purged)
+  SELECT $1, key, body, stamp, deleted_at, owning_shoot, purged FROM arriving`;
 
 // Every part hangs on "moved", which takes the lock. New rows are spared the cost of ON CONFLICT.
 const WRITE = `
   WITH moved AS (UPDATE accounts SET head = $3 WHERE id = $1 AND head = $2 RETURNING head),
   arriving AS (
-    SELECT * FROM moved, unnest(
+    SELECT * FROM moved, (SELECT
       ${column(4, "text")}, ${column(5, "text")}, ${column(6, "bigint")}, ${column(7, "bigint")},
       ${column(8, "text")}, ${column(9, "boolean")}, ${column(10, "boolean")}
-    ) AS sent (id, body, stamp, deleted_at, owning_shoot, purged, is_new)),
+    ) AS sent (key, body, stamp, deleted_at, owning_shoot, purged, is_new)),
   added AS (${INSERT} WHERE is_new),
   replaced AS (${INSERT} WHERE NOT is_new
-    ON CONFLICT (id, account_id) DO UPDATE SET
+    ON CONFLICT (key) DO UPDATE SET
       (body, stamp, deleted_at, owning_shoot, purged) =
       (excluded.body, excluded.stamp, excluded.deleted_at, excluded.owning_shoot, excluded.purged)),
   marked AS (
@@ -49,22 +49,25 @@ const WRITE = `
     WHERE account_id = $1 AND ($11 OR token_hash = $12 AND mark >= $13))
   SELECT head FROM moved`;
 
-const READ_PAGE = `
-  WITH ahead AS (
-    SELECT stamp, sum(octet_length(body)) OVER earlier AS bytes_before
-    FROM records WHERE account_id = $1 AND stamp > $2 AND stamp <= $3
-    WINDOW earlier AS (ORDER BY stamp ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING)
-    ORDER BY stamp LIMIT $4),
-  page AS (SELECT max(stamp) AS last FROM ahead WHERE coalesce(bytes_before, 0) < $5)
-  SELECT
-    (SELECT coalesce(string_agg(body, '${BETWEEN_RECORDS}'), '') FROM records
-     WHERE account_id = $1 AND stamp > $2 AND stamp <= last) AS bodies,
-    (SELECT last::float8 FROM records
-     WHERE account_id = $1 AND stamp > last AND stamp <= $3 ORDER BY stamp LIMIT 1) AS "stoppedAt"
-  FROM page`;
+const NEXT_STAMP = `
+  SELECT stamp FROM records WHERE account_id = $1 AND stamp > page.last AND stamp <= $3
+  ORDER BY stamp LIMIT 1`;
 
-const OWNED_BY_PURGED_SHOOT =
-  "shoot.account_id = owned.account_id AND shoot.id = owned.owning_shoot AND shoot.purged";
+// Walks from batch to batch. Asked for a whole page in order, the planner would sort all the rest
+// of an account that it believes to be small.
+const READ_PAGE = `
+  WITH RECURSIVE page (last, bodies, count, bytes) AS (
+    SELECT $2::bigint, NULL::text, 0::bigint, 0::bigint
+    UNION ALL
+    SELECT next.stamp, batch.bodies, page.count + batch.count, page.bytes + batch.bytes
+    FROM page, LATERAL (${NEXT_STAMP}) AS next, LATERAL (
+      SELECT string_agg(body, '${BETWEEN_RECORDS}') AS bodies, count(*), sum(octet_length(body)) AS bytes
+      FROM records WHERE account_id = $1 AND stamp = next.stamp) AS batch
+    WHERE page.count < $4 AND page.bytes < $5)
+  SELECT bodies, (SELECT last::float8 FROM (${NEXT_STAMP}) AS next) AS "stoppedAt"
+  FROM page WHERE count > 0 ORDER BY last`;
+
+const OWNED_BY_PURGED_SHOOT = "shoot.key = owned.owning_shoot AND shoot.purged";
 
 export function accountQueries(pool: Pool): AccountStore {
   async function readSnapshot(text: string, ...values: unknown[]): Promise<Snapshot | undefined> {
@@ -76,7 +79,12 @@ export function accountQueries(pool: Pool): AccountStore {
   }
 
   return {
-    read: (accountId, ids) => readSnapshot(READ, accountId, lines(ids, keyOf)),
+    read: (accountId, ids) =>
+      readSnapshot(
+        READ,
+        accountId,
+        lines(ids, (id) => keyOf(accountId, id)),
+      ),
     readDeletedBefore: (accountId, time) => readSnapshot(READ_DELETED, accountId, time),
 
     async write(accountId, { headBefore, head, records, forgetMarks = false, told }) {
@@ -85,11 +93,11 @@ export function accountQueries(pool: Pool): AccountStore {
         accountId,
         headBefore,
         head,
-        lines(records, ({ id }) => keyOf(id)),
+        lines(records, ({ id }) => keyOf(accountId, id)),
         lines(records, ({ body }) => body),
         lines(records, ({ stamp }) => stamp),
         lines(records, ({ deletedAt }) => deletedAt),
-        lines(records, ({ owningShoot }) => owningShoot && keyOf(owningShoot)),
+        lines(records, ({ owningShoot }) => owningShoot && keyOf(accountId, owningShoot)),
         lines(records, ({ purged }) => purged),
         lines(records, ({ isNew }) => isNew),
         forgetMarks,
@@ -100,8 +108,11 @@ export function accountQueries(pool: Pool): AccountStore {
     },
 
     async readPage(accountId, { after, upTo, records, bytes }) {
-      const [page] = await queryOn(pool)<Page>(READ_PAGE, accountId, after, upTo, records, bytes);
-      return page as Page;
+      const batches = await queryOn(pool)<Page>(READ_PAGE, accountId, after, upTo, records, bytes);
+      return {
+        bodies: batches.map(({ bodies }) => bodies).join(BETWEEN_RECORDS),
+        stoppedAt: batches.at(-1)?.stoppedAt ?? null,
+      };
     },
 
     async accountsToPurge(deletedBefore) {
