@@ -1,7 +1,7 @@
 import { exchange } from "@/server/exchange";
 import { purge } from "@/server/purge";
 import { createSignIn } from "@/server/signIn";
-import { readSyncReply, ServerFailure, syncRequestText } from "@/services/sync/syncApi";
+import { answerIn, ServerFailure, syncRequestText } from "@/services/sync/syncApi";
 import { createPlanner } from "@/store/createPlanner";
 import { createAccount } from "@/store/sync/createAccount";
 import { createSync } from "@/store/sync/createSync";
@@ -45,7 +45,7 @@ export class World {
     requestCode: (email) => this.signIn.requestCode(email, "caller"),
     verify: (email, code) => this.signIn.verify(email, code),
     sync: async (token, position, bodies) =>
-      readSyncReply(
+      answerIn(
         await exchange(
           this.store,
           await this.session(token),

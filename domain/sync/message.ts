@@ -1,4 +1,4 @@
-import { isObject, parseJson } from "@/utils/json";
+import { isObject, type JsonObject, parseJson } from "@/utils/json";
 
 import { SYNC_LIMITS } from "./protocol";
 
@@ -19,14 +19,20 @@ export function messageText(fields: object, bodies: string[]): string {
   return JSON.stringify(fields).slice(0, -1) + OPENING + bodies.join(BETWEEN_RECORDS) + CLOSING;
 }
 
+/** The message with no changes, read from its first line. Undefined for another layout. */
+export function readOutline(text: string): JsonObject | undefined {
+  const firstLine = text.slice(0, text.indexOf("\n") + 1);
+  const fits = firstLine.endsWith(OPENING) && text.endsWith(CLOSING);
+  const outline = fits && parseJson(firstLine + CLOSING);
+  return isObject(outline) ? outline : undefined;
+}
+
 function readByLine(text: string): Message | undefined {
-  const opening = text.indexOf(OPENING);
-  if (opening < 0 || !text.endsWith(CLOSING)) return undefined;
-  const start = opening + OPENING.length;
-  const list = text.slice(start, -CLOSING.length);
+  const outline = readOutline(text);
+  if (!outline) return undefined;
+  const list = text.slice(text.indexOf("\n") + 1, -CLOSING.length);
   const bodies = list ? list.split(BETWEEN_RECORDS, SYNC_LIMITS.records + 1) : [];
-  const fields = parseJson(text.slice(0, start) + CLOSING);
-  if (!isObject(fields) || bodies.length > SYNC_LIMITS.records) return undefined;
+  if (bodies.length > SYNC_LIMITS.records) return undefined;
 
   const changes: unknown[] = [];
   for (const body of bodies) {
@@ -34,7 +40,7 @@ function readByLine(text: string): Message | undefined {
     if (change === undefined || body.includes("\n")) return undefined;
     changes.push(change);
   }
-  return { content: { ...fields, changes }, bodies };
+  return { content: { ...outline, changes }, bodies };
 }
 
 /** Reads JSON of any layout. */

@@ -1,7 +1,7 @@
 import { type AxiosRequestConfig, create as createClient, isAxiosError } from "axios";
 
 import { Refusal } from "@/domain/edits";
-import { type Message, messageText, readMessage } from "@/domain/sync/message";
+import { type Message, messageText, readMessage, readOutline } from "@/domain/sync/message";
 import { isSyncReply, type Pull, type SyncReply } from "@/domain/sync/protocol";
 import { isObject, parseJson } from "@/utils/json";
 
@@ -10,11 +10,17 @@ const NO_CONTENT = 204;
 
 export type ReceivedReply = SyncReply & Pick<Message, "bodies">;
 
+/** A reply whose records are yet to be parsed, so that the next request need not wait for that. */
+export interface Answer {
+  outline: Omit<SyncReply, "changes">;
+  read(): ReceivedReply;
+}
+
 export interface SyncApi {
   requestCode(email: string): Promise<void>;
   verify(email: string, code: string): Promise<string>;
   /** `bodies` are records as JSON. */
-  sync(token: string, position: Pull, bodies: string[]): Promise<ReceivedReply>;
+  sync(token: string, position: Pull, bodies: string[]): Promise<Answer>;
   signOut(token: string, others: boolean): Promise<void>;
   deleteAccount(token: string): Promise<void>;
 }
@@ -61,10 +67,17 @@ export function syncRequestText({ since, seen, pageBytes }: Pull, bodies: string
   return messageText({ since, seen, pageBytes }, bodies);
 }
 
-export function readSyncReply(text: string): ReceivedReply {
-  const { content, bodies } = readMessage(text);
+function asReply(content: unknown): SyncReply {
   if (!isSyncReply(content)) throw foreignReply();
-  return { ...content, bodies };
+  return content;
+}
+
+export function answerIn(text: string): Answer {
+  function read(): ReceivedReply {
+    const { content, bodies } = readMessage(text);
+    return { ...asReply(content), bodies };
+  }
+  return { outline: asReply(readOutline(text) ?? parseJson(text)), read };
 }
 
 export function createSyncApi(baseURL: string | undefined): SyncApi {
@@ -106,7 +119,7 @@ export function createSyncApi(baseURL: string | undefined): SyncApi {
     },
     async sync(token, position, bodies) {
       const { data } = await call("/sync", token, { data: syncRequestText(position, bodies) });
-      return readSyncReply(data);
+      return answerIn(data);
     },
     signOut: (token, others) =>
       command("/auth/sign-out", token, { data: JSON.stringify({ others }) }),

@@ -4,7 +4,7 @@ import { PAGE_BYTES, type Position, type SyncReply } from "@/domain/sync/protoco
 import type { EarlierVersion } from "@/domain/sync/versions";
 import type { Row } from "@/services/storage/recordStorage";
 import type { SmallStorage } from "@/services/storage/smallStorage";
-import { failedAs, type ReceivedReply, ServerFailure, type SyncApi } from "@/services/sync/syncApi";
+import { type Answer, failedAs, ServerFailure, type SyncApi } from "@/services/sync/syncApi";
 import type { Queue } from "@/utils/queue";
 
 import type { Planner, PlannerServices } from "../createPlanner";
@@ -87,11 +87,7 @@ export function createSync(
     state.setState({ signedIn: false });
   }
 
-  async function send(
-    { link, token }: Round,
-    position: Position,
-    rows: Row[],
-  ): Promise<ReceivedReply> {
+  async function send({ link, token }: Round, position: Position, rows: Row[]): Promise<Answer> {
     try {
       return await api.sync(
         token,
@@ -111,19 +107,20 @@ export function createSync(
     let progress = { sent: 0, toSend: round.ids.length, received: 0 };
     state.setState({ progress });
     const nextPage = outboxOf(storage, round.ids, pageSize);
-    const begin = (position: Position, rows: Row[]): Promise<[Row[], ReceivedReply, Row[]]> =>
+    const begin = (position: Position, rows: Row[]): Promise<[Row[], Answer, Row[]]> =>
       Promise.all([rows, send(round, position, rows), nextPage()]);
 
     let flight = begin(round.link, await nextPage());
     for (;;) {
-      const [sent, reply, upcoming] = await flight;
-      const finished = !reply.more && upcoming.length === 0;
-      const goesOn = !finished && !reply.reset && isOn();
+      const [sent, { outline, read }, upcoming] = await flight;
+      const finished = !outline.more && upcoming.length === 0;
+      const goesOn = !finished && !outline.reset && isOn();
       // The next page travels while this one is stored. If the round ends first, it is dropped.
       if (goesOn) {
-        flight = begin(positionAfter(reply), upcoming);
+        flight = begin(positionAfter(outline), upcoming);
         await onItsWay(flight);
       }
+      const reply = read();
       const outcome = await planner.write(
         (writing) => storeReply(writing, round.link, sent, reply),
         { unseen: true },

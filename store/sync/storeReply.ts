@@ -4,7 +4,7 @@ import type { Position, SyncReply } from "@/domain/sync/protocol";
 import { isFromTheFuture, stampedNoLaterThan } from "@/domain/sync/stamps";
 import { type EarlierVersion, losesContent } from "@/domain/sync/versions";
 import type { Row } from "@/services/storage/recordStorage";
-import type { ReceivedReply } from "@/services/sync/syncApi";
+import type { Answer, ReceivedReply } from "@/services/sync/syncApi";
 import { sameJson } from "@/utils/json";
 
 import type { Entry, Writing } from "../writing";
@@ -21,7 +21,7 @@ export interface Outcome {
   lostEdits: number;
 }
 
-export const positionAfter = ({ serverTime, head }: SyncReply): Position => ({
+export const positionAfter = ({ serverTime, head }: Answer["outline"]): Position => ({
   since: serverTime,
   seen: head,
 });
