@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper";
 
 import { inter, oppositeOf, type Palette } from "@/constants/theme";
 
@@ -12,7 +12,10 @@ export function paperThemeFor(palette: Palette): MD3Theme {
   const opposite = oppositeOf(palette);
   const { card, ink, link, quiet, well } = palette;
   return {
-    ...(isDark ? MD3DarkTheme : MD3LightTheme),
+    // Importing MD3DarkTheme would bundle all of Paper, since its Babel plugin doesn't know the name.
+    ...DefaultTheme,
+    dark: isDark,
+    mode: "adaptive",
     fonts: { ...fonts, labelLarge: { ...fonts.labelLarge, fontFamily: inter.semibold } },
     colors: {
       primary: link,

@@ -1,0 +1,16 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+// A module runs when it is first used, not at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+// Paper takes this optional set, 1.5 MB, if it can be found. The app gives Paper Ionicons instead.
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (name.endsWith("vector-icons/MaterialCommunityIcons")) throw new Error(`${name} is left out.`);
+  return context.resolveRequest(context, name, platform);
+};
+
+module.exports = config;
