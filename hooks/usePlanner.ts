@@ -1,16 +1,32 @@
+import { NavigationContext } from "@react-navigation/native";
+import { use, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 
 import type { Settings } from "@/domain/records";
 import type { Studio } from "@/domain/studio";
 import type { PlannerState } from "@/store/createPlanner";
-import { planner } from "@/store/planner";
+import { currentStudio, planner } from "@/store/planner";
+import { createPostponer } from "@/utils/postponer";
 
 export function usePlanner<Value>(select: (state: PlannerState) => Value): Value {
   return useStore(planner.state, select);
 }
 
+const inAMoment = createPostponer(300);
+
+/** A covered screen follows a moment later, or as it is uncovered, so that no save waits for it. */
 export function useStudio(): Studio {
-  return usePlanner(({ studio }) => studio);
+  const screen = use(NavigationContext);
+  function watch(onChange: () => void): () => void {
+    const stops = [
+      planner.state.subscribe(() =>
+        screen?.isFocused() === false ? inAMoment(onChange) : onChange(),
+      ),
+      screen?.addListener("focus", onChange),
+    ];
+    return () => stops.forEach((stop) => stop?.());
+  }
+  return useSyncExternalStore(watch, currentStudio);
 }
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
