@@ -1,3 +1,4 @@
+import { inSlices } from "@/utils/slices";
 import { Table } from "@/utils/table";
 
 import { BUILT_INS } from "./builtIns";
@@ -27,28 +28,48 @@ function shelfFor(record: Envelope): Shelf | undefined {
   return isKnownKind(record.kind) && !record.deleted ? "damaged" : undefined;
 }
 
+interface Shelving {
+  add(record: Envelope): void;
+  finish(): Studio;
+}
+
+function shelvingIn(studio: Studio): Shelving {
+  const changes = Object.fromEntries(SHELVES.map((shelf) => [shelf, new Map()])) as Record<
+    Shelf,
+    Map<string, Envelope | undefined>
+  >;
+  function takeOff(shelf: Shelf, id: string): void {
+    if (studio[shelf].get(id) || changes[shelf].has(id)) changes[shelf].set(id, undefined);
+  }
+
+  return {
+    add(record) {
+      const home = shelfFor(record);
+      if (home !== record.kind && isKnownKind(record.kind)) takeOff(record.kind, record.id);
+      for (const shelf of BACK_SHELVES) if (shelf !== home) takeOff(shelf, record.id);
+      if (home) changes[home].set(record.id, record);
+    },
+    finish() {
+      const touched = SHELVES.filter((shelf) => changes[shelf].size > 0);
+      const next = { ...studio } as Shelves;
+      for (const shelf of touched) next[shelf] = next[shelf].with(changes[shelf]);
+      return touched.length > 0 ? (next as Studio) : studio;
+    },
+  };
+}
+
 /** The studio with these versions in place of any that it held. Untouched tables stay the same. */
 export function withRecords(studio: Studio, records: Iterable<Envelope>): Studio {
-  const changes = new Map<Shelf, Map<string, Envelope | undefined>>();
-  function put(shelf: Shelf, id: string, record: Envelope | undefined): void {
-    const rows = changes.get(shelf);
-    if (rows) rows.set(id, record);
-    else changes.set(shelf, new Map([[id, record]]));
-  }
-  function takeOff(shelf: Shelf, id: string): void {
-    if (studio[shelf].get(id) || changes.get(shelf)?.has(id)) put(shelf, id, undefined);
-  }
+  const { add, finish } = shelvingIn(studio);
+  for (const record of records) add(record);
+  return finish();
+}
 
-  for (const record of records) {
-    const home = shelfFor(record);
-    if (home !== record.kind && isKnownKind(record.kind)) takeOff(record.kind, record.id);
-    for (const shelf of BACK_SHELVES) if (shelf !== home) takeOff(shelf, record.id);
-    if (home) put(home, record.id, record);
-  }
-
-  const next = { ...studio } as Shelves;
-  changes.forEach((rows, shelf) => (next[shelf] = next[shelf].with(rows)));
-  return changes.size > 0 ? (next as Studio) : studio;
+/** The same for what may be a whole backup, while a screen is on show. */
+export async function withRecordsInSlices(studio: Studio, records: Envelope[]): Promise<Studio> {
+  const { add, finish } = shelvingIn(studio);
+  await inSlices(records, (run) => run.forEach(add));
+  return finish();
 }
 
 const bareShelves = Object.fromEntries(SHELVES.map((shelf) => [shelf, new Table()])) as Shelves;

@@ -48,7 +48,7 @@ export function useImport(): Import {
       setStage({
         is: "previewingBackup",
         name: file.name,
-        plan: planRestore(source.records, await planner.everything()),
+        plan: await planRestore(source.records, await planner.everything()),
       });
   }
 

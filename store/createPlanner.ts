@@ -4,12 +4,13 @@ import { type Edit, Refusal, undoOf } from "@/domain/edits";
 import type { Envelope, Settings } from "@/domain/records";
 import { areSettings } from "@/domain/recordShapes";
 import { DEFAULT_SETTINGS, settingsOf } from "@/domain/settings";
-import { NEW_STUDIO, type Studio, withRecords } from "@/domain/studio";
+import { NEW_STUDIO, type Studio, withRecords, withRecordsInSlices } from "@/domain/studio";
 import { dayAt } from "@/domain/time";
 import type { RecordStorage } from "@/services/storage/recordStorage";
 import type { SmallStorage } from "@/services/storage/smallStorage";
 import { parseJson, sameJson } from "@/utils/json";
 import { createQueue } from "@/utils/queue";
+import { inSlices } from "@/utils/slices";
 
 import { createDeviceFlags, type DeviceFlags } from "./deviceFlags";
 import {
@@ -82,9 +83,9 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
     await smallStorage.setItem(SETTINGS_KEY, JSON.stringify(settings)).catch(() => undefined);
   }
 
-  function publishRecords(records: Envelope[], flagged = false): Promise<void> {
+  async function publishRecords(records: Envelope[], flagged = false): Promise<void> {
     const { studio, edits } = state.getState();
-    return publish(withRecords(studio, [...unpublished.splice(0), records].flat()), {
+    return publish(await withRecordsInSlices(studio, [...unpublished.splice(0), records].flat()), {
       edits: edits + Number(flagged),
     });
   }
@@ -158,6 +159,7 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
     write,
     showUnseen: () => inTurn(() => publishRecords([])),
     earliestStamp,
-    everything: () => inTurn(async () => recordsIn(await storage.readBodies())),
+    everything: async () =>
+      (await inSlices(await inTurn(() => storage.readBodies()), recordsIn)).flat(),
   };
 }

@@ -56,11 +56,8 @@ export function exportClientCalendar(shoot: Shoot): Promise<void> {
 
 export function exportCash(period: Period): Promise<void> {
   return orToast(NOT_MADE, async () => {
-    const text = (await import("@/domain/transfer/spreadsheets")).cashCsv(
-      currentStudio(),
-      period,
-      currentFormats(),
-    );
+    const { cashCsv } = await import("@/domain/transfer/spreadsheets");
+    const text = await cashCsv(currentStudio(), period, currentFormats());
     await shareFile({ name: `shutterday-cash-${period.from}-to-${period.to}`, type: "csv", text });
   });
 }

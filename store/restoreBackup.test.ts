@@ -32,9 +32,9 @@ test("export, delete all and restore gives back the same records", async () => {
     fc.asyncProperty(anyStudio, unknown, async (records, other) => {
       const device = await deviceWith([...sampleStudio(TODAY), ...records, other]);
       const before = await device.everything();
-      const file = fileOf(writeBackup(before, NOW));
+      const file = fileOf(await writeBackup(before, NOW));
       await device.write((writing) => writing.clear());
-      const plan = planRestore((await openSource(file)).records, await device.everything());
+      const plan = await planRestore((await openSource(file)).records, await device.everything());
       await restoreBackup(device, plan.arriving, []);
       assert.deepEqual(await device.everything(), before);
     }),
@@ -46,7 +46,7 @@ test("what was deleted or changed since a backup returns only when asked for", a
   const [gone, renamed, same] = ["Gone", "Old name", "Same"].map((name) => client(name));
   const device = await deviceWith([gone, renamed, same]);
   await device.apply(() => [remove(gone), update(renamed, { name: "New name" })]);
-  const plan = planRestore(
+  const plan = await planRestore(
     [gone, renamed, same, client("Added"), { id: 5 }],
     await device.everything(),
   );

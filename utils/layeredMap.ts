@@ -6,21 +6,22 @@ const FLATTEN_AT = 500;
  */
 export class LayeredMap<Value> {
   constructor(
-    private readonly base: ReadonlyMap<string, Value> = new Map(),
+    private readonly base: ReadonlyMap<string, Value | undefined> = new Map(),
     private readonly recent: ReadonlyMap<string, Value | undefined> = new Map(),
   ) {}
 
   get(key: string): Value | undefined {
-    return this.recent.has(key) ? this.recent.get(key) : this.base.get(key);
+    return this.recent.size > 0 && this.recent.has(key) ? this.recent.get(key) : this.base.get(key);
   }
 
   values(): Value[] {
     const all = this.recent.size > 0 ? flattened(this.base, this.recent) : this.base;
-    return Array.from(all.values());
+    return Array.from(all.values()).filter((value) => value !== undefined);
   }
 
-  /** An undefined value removes its key. */
+  /** An undefined value removes its key. The changes may be kept, so the caller must leave them be. */
   with(changes: ReadonlyMap<string, Value | undefined>): LayeredMap<Value> {
+    if (this.base.size + this.recent.size === 0) return new LayeredMap(changes);
     if (this.recent.size + changes.size > FLATTEN_AT) {
       return new LayeredMap(flattened(this.base, this.recent, changes));
     }
@@ -29,9 +30,9 @@ export class LayeredMap<Value> {
 }
 
 function flattened<Value>(
-  base: ReadonlyMap<string, Value>,
+  base: ReadonlyMap<string, Value | undefined>,
   ...layers: ReadonlyMap<string, Value | undefined>[]
-): Map<string, Value> {
+): Map<string, Value | undefined> {
   const all = new Map(base);
   for (const layer of layers) {
     layer.forEach((value, key) => (value === undefined ? all.delete(key) : all.set(key, value)));

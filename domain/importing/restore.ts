@@ -1,3 +1,5 @@
+import { mapInSlices } from "@/utils/slices";
+
 import { BUILT_INS } from "../builtIns";
 import type { Envelope } from "../records";
 import { isKnownKind, isReadable } from "../recordShapes";
@@ -28,7 +30,7 @@ function problemWith(value: unknown): string | undefined {
     : undefined;
 }
 
-export function planRestore(records: unknown[], stored: Envelope[]): RestorePlan {
+export async function planRestore(records: unknown[], stored: Envelope[]): Promise<RestorePlan> {
   const plan: RestorePlan = {
     arriving: [],
     added: [],
@@ -39,14 +41,14 @@ export function planRestore(records: unknown[], stored: Envelope[]): RestorePlan
     leftOut: [],
   };
   const inBackup = new Map<string, Envelope>();
-  records.forEach((value, position) => {
+  await mapInSlices(records, (value, position) => {
     const [remark, record] = [problemWith(value), value as Envelope];
     if (remark) plan.leftOut.push({ found: "nothing", place: `Entry ${position + 1}`, remark });
     else inBackup.set(record.id, merge(inBackup.get(record.id), record));
   });
 
   const onDevice = new Map(stored.map((record) => [record.id, record]));
-  for (const record of inBackup.values()) {
+  await mapInSlices([...inBackup.values()], (record) => {
     const held = onDevice.get(record.id) ?? BUILT_INS.get(record.id);
     const merged = merge(held, record);
     const shown = held?.deleted === false ? held : undefined;
@@ -57,6 +59,6 @@ export function planRestore(records: unknown[], stored: Envelope[]): RestorePlan
     else if (!shown) plan.added.push(record);
     else if (sameContent(shown, merged)) plan.same++;
     else plan.updated.push(record);
-  }
+  });
   return plan;
 }

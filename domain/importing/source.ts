@@ -1,8 +1,8 @@
-import { isObject, parseJson } from "@/utils/json";
+import { isObject } from "@/utils/json";
 
 import { Refusal } from "../edits";
 import type { Studio } from "../studio";
-import { BACKUP_FORMAT } from "../transfer/backup";
+import { BACKUP_FORMAT, parseBackup } from "../transfer/backup";
 import { readCalendar } from "./calendar";
 import { readContacts } from "./contacts";
 import type { Reading } from "./reading";
@@ -36,8 +36,8 @@ function decode(bytes: Uint8Array): string {
   }
 }
 
-function readBackup(text: string): Source {
-  const backup = parseJson(text);
+async function readBackup(text: string): Promise<Source> {
+  const backup = await parseBackup(text);
   if (backup === undefined && /"app"\s*:\s*"shutterday"/.test(text))
     throw new Refusal("This backup is cut off or damaged.");
   if (!isObject(backup) || backup.app !== "shutterday" || typeof backup.format !== "number")

@@ -33,9 +33,9 @@ const column = (csv, name) =>
     Math.round(row[name] * 100),
   );
 
-test("Today, clients, Statistics, statements and spreadsheets agree on every figure", () => {
-  fc.assert(
-    fc.property(anyStudio, (records) => {
+test("Today, clients, Statistics, statements and spreadsheets agree on every figure", async () => {
+  await fc.assert(
+    fc.asyncProperty(anyStudio, async (records) => {
       const studio = studioOf(...records);
       const shoots = studio.shoot.rows();
       const { booked, remaining } = bookingReport(studio, ALWAYS).totals;
@@ -58,7 +58,7 @@ test("Today, clients, Statistics, statements and spreadsheets agree on every fig
       for (const owed of [
         sum(accounts, (account) => account.owed),
         sum(shoots, askedFor),
-        column(shootsCsv(studio, formats), "Remaining"),
+        column(await shootsCsv(studio, formats), "Remaining"),
       ]) {
         assert.equal(owed, remaining);
       }
@@ -78,7 +78,7 @@ test("Today, clients, Statistics, statements and spreadsheets agree on every fig
         flow.net,
         flow.moneyIn - flow.refunds - flow.expenses,
         sum(months, (month) => month.flow.net),
-        column(cashCsv(studio, ALWAYS, formats), "Amount"),
+        column(await cashCsv(studio, ALWAYS, formats), "Amount"),
       ]) {
         assert.equal(figure, net);
       }

@@ -1,5 +1,7 @@
 import ICAL from "ical.js";
 
+import { mapInSlices } from "@/utils/slices";
+
 import { clientNameOf } from "../clients/clientList";
 import type { DayOff, Envelope, MiniDay, Shoot, ShootStatus, Slot } from "../records";
 import { shootsIn } from "../shoots/shootList";
@@ -24,14 +26,14 @@ type Property = [name: string, parameters: object, type: string, value: string |
 const text = (name: string, value: string | undefined): Property[] =>
   value ? [[name, {}, "text", value.replace(/\r\n?/g, "\n")]] : [];
 
-function eventFor(record: Envelope, part: string, properties: Property[]): unknown[] {
+function eventFor(record: Envelope, part: string, properties: Property[]): string {
   const changed = Date.parse(record.updatedAt) || 0;
   const identity: Property[] = [
     ...text("uid", eventUid(record.id, part)),
     ["dtstamp", {}, "date-time", `${new Date(changed).toISOString().slice(0, 19)}Z`],
     ["sequence", {}, "integer", Math.max(Math.floor((changed - SEQUENCE_EPOCH) / 1000), 0)],
   ];
-  return ["vevent", [...identity, ...properties], []];
+  return ICAL.stringify(["vevent", [...identity, ...properties], []]);
 }
 
 // Times carry no zone: like the shoot's own, they stay the same on any clock.
@@ -42,7 +44,7 @@ function timesOf(date: Day, first: Span, last = first): Property[] {
   ];
 }
 
-function slotEvent(shoot: Shoot, slot: Slot, title: string, description?: string): unknown[] {
+function slotEvent(shoot: Shoot, slot: Slot, title: string, description?: string): string {
   return eventFor(shoot, slot.id, [
     ...timesOf(shoot.date, slot),
     ...text("summary", title),
@@ -53,12 +55,12 @@ function slotEvent(shoot: Shoot, slot: Slot, title: string, description?: string
 }
 
 /** Without the shoot's notes: they are private, and calendars get shared. */
-function ownEvents(studio: Studio, shoot: Shoot): unknown[][] {
+function ownEvents(studio: Studio, shoot: Shoot): string[] {
   const title = `${typeOf(studio, shoot).name}: ${clientNameOf(studio, shoot)}`;
   return shoot.slots.map((slot) => slotEvent(shoot, slot, title, slot.label));
 }
 
-function miniDayEvent(day: MiniDay): unknown[] {
+function miniDayEvent(day: MiniDay): string {
   const times = timesOf(day.date, day.slots[0] as Slot, day.slots.at(-1));
   return eventFor(day, NO_SHOOT, [
     ...times,
@@ -67,7 +69,7 @@ function miniDayEvent(day: MiniDay): unknown[] {
   ]);
 }
 
-function dayOffEvent(dayOff: DayOff): unknown[] {
+function dayOffEvent(dayOff: DayOff): string {
   return eventFor(dayOff, NO_SHOOT, [
     ["dtstart", {}, "date", dayOff.from],
     ["dtend", {}, "date", daysAfter(dayOff.to, 1)],
@@ -75,20 +77,17 @@ function dayOffEvent(dayOff: DayOff): unknown[] {
   ]);
 }
 
-function writeCalendar(events: unknown[][]): string {
-  return ICAL.stringify([
-    "vcalendar",
-    [...text("version", "2.0"), ...text("prodid", "-//Shutterday//EN")],
-    events,
-  ]);
+// Events are written one by one, so that years of them can be written in slices.
+function writeCalendar(events: string[]): string {
+  return `BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Shutterday//EN\r\n${events.join("")}END:VCALENDAR\r\n`;
 }
 
 export const ownCalendar = (studio: Studio, shoot: Shoot): string =>
   writeCalendar(ownEvents(studio, shoot));
 
-export function wholeCalendar(studio: Studio): string {
+export async function wholeCalendar(studio: Studio): Promise<string> {
   return writeCalendar([
-    ...shootsIn(studio).flatMap((shoot) => ownEvents(studio, shoot)),
+    ...(await mapInSlices(shootsIn(studio), (shoot) => ownEvents(studio, shoot))).flat(),
     ...studio.miniDay.rows().map(miniDayEvent),
     ...studio.dayOff.rows().map(dayOffEvent),
   ]);

@@ -1,5 +1,7 @@
 import { unparse } from "papaparse";
 
+import { inSlices } from "@/utils/slices";
+
 import type { Formats } from "../formats";
 import { toHundredths } from "../money";
 
@@ -9,14 +11,18 @@ export type CsvColumns<Item> = Record<string, (item: Item) => string | number | 
 /** Without it Excel does not read the file as UTF-8. */
 const BYTE_ORDER_MARK = "\uFEFF";
 
-export function writeCsv<Item>(
+export async function writeCsv<Item>(
   items: readonly Item[],
   columns: CsvColumns<Item>,
   formats: Formats,
-): string {
+): Promise<string> {
   // Where the comma is the decimal mark, Excel expects semicolons.
   const delimiter = formats.editableMoney(toHundredths(0.5)).includes(",") ? ";" : ",";
   const cells = Object.values(columns);
-  const rows = [Object.keys(columns), ...items.map((item) => cells.map((cell) => cell(item)))];
-  return `${BYTE_ORDER_MARK}${unparse(rows, { delimiter, quotes: (cell) => /[,;\t]/.test(cell) })}\r\n`;
+  const lines = (rows: unknown[][]): string =>
+    `${unparse(rows, { delimiter, quotes: (cell) => /[,;\t]/.test(cell) })}\r\n`;
+  const runs = await inSlices(items, (run) =>
+    lines(run.map((item) => cells.map((cell) => cell(item)))),
+  );
+  return BYTE_ORDER_MARK + lines([Object.keys(columns)]) + runs.join("");
 }

@@ -52,22 +52,22 @@ const records = [
 ];
 const studio = studioOf(...records);
 
-test("what a user typed stays text in a spreadsheet, and amounts stay numbers", () => {
+test("what a user typed stays text in a spreadsheet, and amounts stay numbers", async () => {
   assert.match(
-    clientsCsv(studio, formats),
+    await clientsCsv(studio, formats),
     /^\uFEFFName,.*Eva Berg,'0701,.*'=1\+1,'\+46 70 111 22 33,,'@sum,/s,
   );
-  assert.match(paymentsCsv(studio, formats), /2027-06-12,Refund,-100.25,,'@home,'=1\+1/);
+  assert.match(await paymentsCsv(studio, formats), /2027-06-12,Refund,-100.25,,'@home,'=1\+1/);
 });
 
 for (const languageTag of ["en-GB", "de-DE"]) {
   test(`in ${languageTag}, exported clients and shoots import back unchanged, and add nothing where they came from`, async () => {
     const local = createFormats({ languageTag, currencySymbol: "€" });
-    const files = (from) => [clientsCsv(from, local), shootsCsv(from, local)];
-    const lines = (from) => files(from).map((file) => file.split("\r\n").sort());
+    const files = (from) => Promise.all([clientsCsv(from, local), shootsCsv(from, local)]);
+    const lines = async (from) => (await files(from)).map((file) => file.split("\r\n").sort());
     for (const device of [await deviceWith(), await deviceWith(records)]) {
-      for (const file of files(studio)) await importInto(device, file);
-      assert.deepEqual(lines(device.studio()), lines(studio));
+      for (const file of await files(studio)) await importInto(device, file);
+      assert.deepEqual(await lines(device.studio()), await lines(studio));
     }
   });
 }
@@ -86,11 +86,11 @@ test("a calendar file keeps its ids when a shoot moves, keeps text as text, and 
 
 test("the whole calendar has time off and mini-session days, which are not taken for shoots", async () => {
   assert.match(
-    wholeCalendar(studio),
+    await wholeCalendar(studio),
     /SUMMARY:Minis.*DTEND;VALUE=DATE:20270704\r\nSUMMARY:Time off/s,
   );
   assert.doesNotMatch(
-    (await importInto(await deviceWith(), wholeCalendar(studio))).shoots.join(),
+    (await importInto(await deviceWith(), await wholeCalendar(studio))).shoots.join(),
     /Minis|Time off/,
   );
 });

@@ -15,7 +15,7 @@ import type { Studio } from "../studio";
 import { writeCsv } from "./csv";
 import { asText } from "./spreadsheetText";
 
-export function clientsCsv(studio: Studio, formats: Formats): string {
+export function clientsCsv(studio: Studio, formats: Formats): Promise<string> {
   return writeCsv(
     findClients(studio, ""),
     {
@@ -35,7 +35,7 @@ function slotLines({ slots }: Shoot): string {
   return slots.map(({ start, end, label }) => `${start}-${end} ${label ?? ""}`.trim()).join("\n");
 }
 
-export function shootsCsv(studio: Studio, formats: Formats): string {
+export function shootsCsv(studio: Studio, formats: Formats): Promise<string> {
   const { editableMoney: money } = formats;
   return writeCsv(
     shootsIn(studio).map((shoot) => ({
@@ -72,7 +72,7 @@ export function shootsCsv(studio: Studio, formats: Formats): string {
 }
 
 /** Money that went out is negative, so the Amount column adds up to the net. */
-function movementsCsv(studio: Studio, movements: Movement[], formats: Formats): string {
+function movementsCsv(studio: Studio, movements: Movement[], formats: Formats): Promise<string> {
   return writeCsv(
     movements.map((movement) => ({ movement, shoot: studio.shoot.get(movement.shootId) })),
     {
@@ -92,8 +92,8 @@ function movementsCsv(studio: Studio, movements: Movement[], formats: Formats): 
   );
 }
 
-export const paymentsCsv = (studio: Studio, formats: Formats): string =>
+export const paymentsCsv = (studio: Studio, formats: Formats): Promise<string> =>
   movementsCsv(studio, paymentsIn(studio, {}), formats);
 
-export const cashCsv = (studio: Studio, range: DayRange, formats: Formats): string =>
+export const cashCsv = (studio: Studio, range: DayRange, formats: Formats): Promise<string> =>
   movementsCsv(studio, movementsIn(studio, range), formats);
