@@ -22,6 +22,8 @@ type Shelves = Record<Shelf, Table<Envelope>>;
 const BACK_SHELVES: Shelf[] = ["trash", "purgedShoots", "damaged"];
 const SHELVES = [...KINDS, ...BACK_SHELVES];
 
+const bareShelves = Object.fromEntries(SHELVES.map((shelf) => [shelf, new Table()])) as Shelves;
+
 function shelfFor(record: Envelope): Shelf | undefined {
   if (isBare(record)) return record.kind === "shoot" ? "purgedShoots" : undefined;
   if (isReadable(record)) return record.deleted ? "trash" : record.kind;
@@ -38,6 +40,8 @@ function shelvingIn(studio: Studio): Shelving {
     Shelf,
     Map<string, Envelope | undefined>
   >;
+  const backShelvesInUse = BACK_SHELVES.some((shelf) => studio[shelf] !== bareShelves[shelf]);
+  const putAtBack = new Set<string>();
   function takeOff(shelf: Shelf, id: string): void {
     if (studio[shelf].get(id) || changes[shelf].has(id)) changes[shelf].set(id, undefined);
   }
@@ -46,7 +50,10 @@ function shelvingIn(studio: Studio): Shelving {
     add(record) {
       const home = shelfFor(record);
       if (home !== record.kind && isKnownKind(record.kind)) takeOff(record.kind, record.id);
-      for (const shelf of BACK_SHELVES) if (shelf !== home) takeOff(shelf, record.id);
+      if (backShelvesInUse || putAtBack.has(record.id)) {
+        for (const shelf of BACK_SHELVES) if (shelf !== home) takeOff(shelf, record.id);
+      }
+      if (home !== record.kind) putAtBack.add(record.id);
       if (home) changes[home].set(record.id, record);
     },
     finish() {
@@ -71,7 +78,5 @@ export async function withRecordsInSlices(studio: Studio, records: Envelope[]): 
   await inSlices(records, (run) => run.forEach(add));
   return finish();
 }
-
-const bareShelves = Object.fromEntries(SHELVES.map((shelf) => [shelf, new Table()])) as Shelves;
 
 export const NEW_STUDIO = withRecords(bareShelves as Studio, BUILT_INS.values());

@@ -29,11 +29,20 @@ export interface KeyRange {
   to?: string;
 }
 
-function firstAtOrAfter(keys: string[], key: string): number {
+/** Side by side, in the order of the keys, and of the ids where keys are equal. */
+interface Sorted<Row> {
+  keys: string[];
+  rows: Row[];
+}
+
+const byId = (a: Identified, b: Identified): number => (a.id < b.id ? -1 : 1);
+
+function firstAtOrAfter({ keys, rows }: Sorted<Identified>, key: string, id = ""): number {
   let [low, high] = [0, keys.length];
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if ((keys[middle] as string) < key) low = middle + 1;
+    const other = keys[middle] as string;
+    if (other === key ? (rows[middle] as Identified).id < id : other < key) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -43,33 +52,37 @@ function firstAtOrAfter(keys: string[], key: string): number {
 export function ordering<Row extends Identified>(
   keyOf: (row: Row) => string,
 ): (table: Table<Row>, range?: KeyRange) => Row[] {
-  const uniqueKey = (row: Row): string => `${keyOf(row)}\0${row.id}`;
-  const index: Index<Row, { keys: string[]; rows: Row[] }> = {
-    build(rows) {
-      const byKey = new Map<string, Row>();
-      for (const row of rows) byKey.set(uniqueKey(row), row);
+  const index: Index<Row, Sorted<Row>> = {
+    build(unsorted) {
+      const groups = groupBy(unsorted, keyOf);
+      const { keys, rows }: Sorted<Row> = { keys: [], rows: [] };
       // With no comparator the sort stays inside the engine, which matters without a JIT.
-      const keys = Array.from(byKey.keys()).sort();
-      return { keys, rows: keys.map((key) => byKey.get(key) as Row) };
+      for (const key of Array.from(groups.keys()).sort()) {
+        for (const row of (groups.get(key) as Row[]).sort(byId)) {
+          keys.push(key);
+          rows.push(row);
+        }
+      }
+      return { keys, rows };
     },
     patch(shape, gone, come) {
       const [keys, rows] = [shape.keys.slice(), shape.rows.slice()];
       for (const row of gone) {
-        const position = firstAtOrAfter(keys, uniqueKey(row));
+        const position = firstAtOrAfter({ keys, rows }, keyOf(row), row.id);
         keys.splice(position, 1);
         rows.splice(position, 1);
       }
       for (const row of come) {
-        const position = firstAtOrAfter(keys, uniqueKey(row));
-        keys.splice(position, 0, uniqueKey(row));
+        const position = firstAtOrAfter({ keys, rows }, keyOf(row), row.id);
+        keys.splice(position, 0, keyOf(row));
         rows.splice(position, 0, row);
       }
       return { keys, rows };
     },
   };
   return (table, { from = "", to } = {}) => {
-    const { keys, rows } = table.through(index);
-    const end = to === undefined ? keys.length : firstAtOrAfter(keys, `${to}\uffff`);
-    return rows.slice(firstAtOrAfter(keys, from), end);
+    const sorted = table.through(index);
+    const end = to === undefined ? undefined : firstAtOrAfter(sorted, `${to}\uffff`);
+    return sorted.rows.slice(firstAtOrAfter(sorted, from), end);
   };
 }

@@ -31,6 +31,13 @@ export const listOf =
 
 /** Fields beyond those named are allowed. */
 export function shaped<Fields>(checks: Checks<Fields>): Check {
-  const fields = Object.entries<Check>(checks).map(([name, check]) => ({ name, check }));
-  return (value) => isObject(value) && fields.every(({ name, check }) => check(value[name]));
+  const [names, tests] = [Object.keys(checks), Object.values<Check>(checks)];
+  // A counting loop, since this runs on every record at launch and phones have no JIT.
+  return (value) => {
+    if (!isObject(value)) return false;
+    for (let at = 0; at < names.length; at++) {
+      if (!(tests[at] as Check)(value[names[at] as string])) return false;
+    }
+    return true;
+  };
 }

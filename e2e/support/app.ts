@@ -55,7 +55,9 @@ export class App {
             const bodies = rows.map(([, body]) => body);
             const label = {
               characters: bodies.join("").length,
-              rows: rows.map(([id]) => [id, false, null]),
+              ids: rows.map(([id]) => id),
+              changed: [],
+              ownEdits: [],
             };
             transaction.objectStore("labels").put(label).onsuccess = ({ target }) =>
               transaction.objectStore("packs").put(bodies, target.result);

@@ -50,10 +50,9 @@ function transactionOn(stores: Stores, rows: PackedRows, written: Written): Tran
       written.dropped = true;
       await Promise.all([rows.clear(), memos.clear()]);
     },
-    changedIds: async () => [...rows.directory.changedIds],
+    changedIds: async () => rows.directory.idsWhere(({ changed }) => changed),
     async flagAll() {
-      const { places, changedIds } = rows.directory;
-      const unflagged = await rows.read([...places.keys()].filter((id) => !changedIds.has(id)));
+      const unflagged = await rows.read(rows.directory.idsWhere(({ changed }) => !changed));
       await rows.write(unflagged.map((row) => ({ ...row, changed: true })));
       await rows.tidy();
     },

@@ -5,7 +5,9 @@ export interface Label {
   /** Counts up, and is never used twice. */
   pack: number;
   characters: number;
-  rows: [id: string, changed: boolean, ownEdit: Row["ownEdit"]][];
+  ids: string[];
+  changed: boolean[];
+  ownEdits: Row["ownEdit"][];
 }
 
 export interface Place extends Omit<Row, "body"> {
@@ -17,36 +19,33 @@ export interface Place extends Omit<Row, "body"> {
 export class PackDirectory {
   readonly labels = new Map<number, Label>();
   readonly places = new Map<string, Place>();
-  readonly changedIds = new Set<string>();
-  /** The packs that hold a version which has been replaced or forgotten. */
-  readonly outdated = new Set<Label>();
   lastPack = 0;
 
   add(label: Label): void {
-    const { pack, rows } = label;
+    const { pack, ids, changed, ownEdits } = label;
     this.labels.set(pack, label);
     this.lastPack = pack;
-    rows.forEach(([id, changed, ownEdit], position) => {
-      this.forget(id);
-      this.places.set(id, { id, changed, ownEdit, pack, position });
-      if (changed) this.changedIds.add(id);
-    });
+    ids.forEach((id, position) =>
+      this.places.set(id, {
+        id,
+        changed: changed[position] === true,
+        ownEdit: ownEdits[position] ?? null,
+        pack,
+        position,
+      }),
+    );
   }
 
-  remove(label: Label): void {
-    this.labels.delete(label.pack);
-    this.outdated.delete(label);
+  idsWhere(wanted: (place: Place) => boolean): string[] {
+    const ids: string[] = [];
+    this.places.forEach((place, id) => wanted(place) && ids.push(id));
+    return ids;
   }
 
-  forget(id: string): void {
-    const place = this.places.get(id);
-    if (!place) return;
-    this.outdated.add(this.labels.get(place.pack) as Label);
-    this.places.delete(id);
-    this.changedIds.delete(id);
-  }
-
-  currentIdsIn({ pack, rows }: Label): string[] {
-    return rows.map(([id]) => id).filter((id) => this.places.get(id)?.pack === pack);
+  /** Those that list a version which has been replaced or dropped. */
+  outdatedLabels(): Label[] {
+    const counts = new Map<number, number>();
+    this.places.forEach(({ pack }) => counts.set(pack, (counts.get(pack) ?? 0) + 1));
+    return [...this.labels.values()].filter(({ pack, ids }) => counts.get(pack) !== ids.length);
   }
 }

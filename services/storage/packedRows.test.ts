@@ -85,5 +85,5 @@ test("a launch removes replaced versions, and joins what edits left into one pac
   }
   await storage.readBodies();
   await contentOf(storage);
-  assert.deepEqual(await (await openDB(name)).getAll("packs"), [["kept", "purged"]]);
+  assert.deepEqual(await (await openDB(name)).getAll("packs"), [["purged", "kept"]]);
 });

@@ -79,7 +79,7 @@ export class PackedRows {
   }
 
   async drop(ids: string[]): Promise<void> {
-    for (const id of ids) this.directory.forget(id);
+    for (const id of ids) this.directory.places.delete(id);
     await this.tidy();
   }
 
@@ -94,16 +94,20 @@ export class PackedRows {
     const small = [...directory.labels.values()].filter(
       ({ characters }) => characters < NEARLY_EMPTY,
     );
-    const untidy = [...new Set([...directory.outdated, ...(small.length > 1 ? small : [])])];
-    await this.write(await this.read(untidy.flatMap((label) => directory.currentIdsIn(label))));
-    await Promise.all(untidy.map(({ pack }) => this.removePacks(pack)));
-    for (const label of untidy) directory.remove(label);
+    const untidy = new Set(
+      [...directory.outdatedLabels(), ...(small.length > 1 ? small : [])].map(({ pack }) => pack),
+    );
+    await this.write(await this.read(directory.idsWhere(({ pack }) => untidy.has(pack))));
+    await Promise.all(Array.from(untidy, (pack) => this.removePacks(pack)));
+    for (const pack of untidy) directory.labels.delete(pack);
   }
 
   private async addPack(rows: Row[]): Promise<void> {
     const contents: Omit<Label, "pack"> = {
       characters: rows.reduce((sum, { body }) => sum + body.length, 0),
-      rows: rows.map(({ id, changed, ownEdit }) => [id, changed, ownEdit]),
+      ids: rows.map(({ id }) => id),
+      changed: rows.map(({ changed }) => changed),
+      ownEdits: rows.map(({ ownEdit }) => ownEdit),
     };
     // The store fills in the number.
     const pack = await this.stores.objectStore("labels").put(contents as Label);
