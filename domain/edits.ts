@@ -23,6 +23,9 @@ export interface EditContext {
 /** One action of the user's. Its changes are stored together or not at all. */
 export type Edit = (studio: Studio, context: EditContext) => Change[];
 
+/** One that may take so long to work out that the screen has to answer meanwhile. */
+export type LongEdit = (studio: Studio, context: EditContext) => Promise<Change[]>;
+
 export interface Revision {
   before: Envelope | undefined;
   after: Envelope;

@@ -1,61 +1,92 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
-import type { Edit, EditContext } from "@/domain/edits";
+import type { EditContext, LongEdit } from "@/domain/edits";
 import { alreadyHere } from "@/domain/importing/alreadyHere";
 import { isOnBookedDay, planImport, pointsToSettle } from "@/domain/importing/plan";
-import type { Answers, Found, OpenPoint, Reading } from "@/domain/importing/reading";
+import type { Answers, Found, Reading } from "@/domain/importing/reading";
 import { tally } from "@/domain/importing/tally";
+import type { Studio } from "@/domain/studio";
 import type { Day } from "@/domain/time";
 
 import { useSurroundings } from "./useSurroundings";
+import { useWorkedOut } from "./useWorkedOut";
 
-export interface ImportChoices {
+interface SortedReading extends Reading {
   leftOut: Found[];
   known: Set<Found>;
   fresh: Found[];
+}
+
+export interface ImportChoices extends SortedReading {
   wanted: Set<Found>;
   tick(entries: Found[], ticked: boolean): void;
-  openPoints: OpenPoint[];
   /** What would be added, in words. Empty for nothing. */
   additions: string;
-  edit: Edit;
+  edit: LongEdit;
+  /** False while the last choice is still being worked in. */
+  upToDate: boolean;
+}
+
+async function sortOut(reading: Reading, studio: Studio): Promise<SortedReading> {
+  const { entries } = reading;
+  const known = await alreadyHere(entries, studio);
+  return {
+    ...reading,
+    leftOut: entries.filter(({ found }) => found === "nothing"),
+    known,
+    fresh: entries.filter((entry) => entry.found !== "nothing" && !known.has(entry)),
+  };
 }
 
 const dryRun = (today: Day): EditContext => ({ today, now: "", newId: () => "unsaved" });
 
-/** What of a file is to be taken. Each step is kept apart, since a file can have 100,000 rows. */
+/**
+ * What of a file is to be taken, once it is read. Each step is kept apart and runs in slices, since a
+ * file can have 100,000 rows.
+ */
 export function useImportChoices(
-  { entries, openPoints }: Reading,
+  reading: Reading | Promise<Reading>,
   answers: Answers,
-  isCalendar: boolean,
-): ImportChoices {
+  { isCalendar, storing }: { isCalendar: boolean; storing: boolean },
+): ImportChoices | undefined {
   const { studio, formats, today } = useSurroundings();
   const { currency } = formats;
   const [ticks, setTicks] = useState<ReadonlyMap<Found, boolean>>(new Map());
-  const known = useMemo(() => alreadyHere(entries, studio), [entries, studio]);
-  const fresh = useMemo(
-    () => entries.filter((entry) => entry.found !== "nothing" && !known.has(entry)),
-    [entries, known],
+  const file = useWorkedOut(
+    useCallback(async () => sortOut(await reading, studio), [reading, studio]),
+    storing,
   );
+  const fresh = file.value?.fresh;
   const wanted = useMemo(
     () =>
-      fresh.filter((entry) => ticks.get(entry) ?? !(isCalendar && isOnBookedDay(entry, studio))),
+      (fresh ?? []).filter(
+        (entry) => ticks.get(entry) ?? !(isCalendar && isOnBookedDay(entry, studio)),
+      ),
     [fresh, ticks, isCalendar, studio],
   );
-  const additions = useMemo(
-    () => tally(planImport(wanted, answers, currency, studio, dryRun(today)).kinds),
-    [wanted, answers, currency, studio, today],
+  const outlook = useWorkedOut(
+    useCallback(
+      async () => ({
+        additions: tally(
+          (await planImport(wanted, answers, currency, studio, dryRun(today))).kinds,
+        ),
+        openPoints: await pointsToSettle(wanted, studio, today),
+      }),
+      [wanted, answers, currency, studio, today],
+    ),
+    storing || !file.upToDate,
   );
+  if (!file.value || !outlook.value) return undefined;
 
   return {
-    leftOut: entries.filter(({ found }) => found === "nothing"),
-    known,
-    fresh,
+    ...file.value,
     wanted: new Set(wanted),
     tick: (changed, ticked) =>
       setTicks(new Map([...ticks, ...changed.map((entry) => [entry, ticked] as const)])),
-    openPoints: [...openPoints, ...pointsToSettle(wanted, studio, today)],
-    additions,
-    edit: (current, context) => planImport(wanted, answers, currency, current, context).changes,
+    openPoints: [...file.value.openPoints, ...outlook.value.openPoints],
+    additions: outlook.value.additions,
+    edit: async (current, context) =>
+      (await planImport(wanted, answers, currency, current, context)).changes,
+    upToDate: file.upToDate && outlook.upToDate,
   };
 }

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { type Edit, Refusal, undoOf } from "@/domain/edits";
+import { type Edit, type LongEdit, Refusal, undoOf } from "@/domain/edits";
 import type { Envelope, Settings } from "@/domain/records";
 import { areSettings } from "@/domain/recordShapes";
 import { DEFAULT_SETTINGS, settingsOf } from "@/domain/settings";
@@ -47,7 +47,7 @@ export interface Planner {
   flags: DeviceFlags;
   open(): Promise<void>;
   /** Resolves, with the edit that would undo this one, once it is stored and on screen. */
-  apply(edit: Edit, onProgress?: OnProgress): Promise<Edit>;
+  apply(edit: Edit | LongEdit, onProgress?: OnProgress): Promise<Edit>;
   /**
    * The one way in which records are stored and published. What is stored `unseen` stays off the
    * screens for now, so that a sync of many pages shows as a whole.
@@ -113,21 +113,24 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
     }
   }
 
-  const write: Planner["write"] = (work, options) =>
-    inTurn(async () => {
-      if (state.getState().phase !== "open")
-        throw new Refusal("Your data is not open, so nothing was saved.");
-      const effects: Effects = { records: [], flagged: false, dropped: false };
-      const result = await storage.transact((transaction) => work(writingOn(transaction, effects)));
-      if (effects.dropped) await load();
-      else if (options?.unseen) unpublished.push(effects.records);
-      else await publishRecords(effects.records, effects.flagged);
-      if (effects.flagged && !flags.state.getState().onlyHereSince) {
-        // The edit is stored, so a failure here must not be reported as a failed save.
-        await flags.set({ onlyHereSince: dayAt(new Date(now())) }).catch(() => undefined);
-      }
-      return result;
-    });
+  function refuseUnlessOpen(): void {
+    if (state.getState().phase !== "open")
+      throw new Refusal("Your data is not open, so nothing was saved.");
+  }
+
+  const writeNow: Planner["write"] = async (work, options) => {
+    refuseUnlessOpen();
+    const effects: Effects = { records: [], flagged: false, dropped: false };
+    const result = await storage.transact((transaction) => work(writingOn(transaction, effects)));
+    if (effects.dropped) await load();
+    else if (options?.unseen) unpublished.push(effects.records);
+    else await publishRecords(effects.records, effects.flagged);
+    if (effects.flagged && !flags.state.getState().onlyHereSince) {
+      // The edit is stored, so a failure here must not be reported as a failed save.
+      await flags.set({ onlyHereSince: dayAt(new Date(now())) }).catch(() => undefined);
+    }
+    return result;
+  };
 
   function earliestStamp(): number {
     const { clockOffset, lastSyncAt } = flags.state.getState();
@@ -135,12 +138,12 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
   }
 
   const apply: Planner["apply"] = (edit, onProgress) =>
-    write(async (writing) => {
+    inTurn(async () => {
+      refuseUnlessOpen();
       const stamp = earliestStamp();
       const context = { today: dayAt(new Date(now())), now: new Date(stamp).toISOString(), newId };
-      return undoOf(
-        await storeChanges(writing, edit(state.getState().studio, context), stamp, onProgress),
-      );
+      const changes = await edit(state.getState().studio, context);
+      return undoOf(await writeNow((writing) => storeChanges(writing, changes, stamp, onProgress)));
     });
 
   storage.watch?.(({ ids, dropped }) => {
@@ -156,7 +159,7 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
     flags,
     open: () => inTurn(load),
     apply,
-    write,
+    write: (work, options) => inTurn(() => writeNow(work, options)),
     showUnseen: () => inTurn(() => publishRecords([])),
     earliestStamp,
     everything: async () =>

@@ -1,11 +1,12 @@
 /** Items without a key are left out. Hermes has no `Map.groupBy`. */
 export function groupBy<Item, Key>(
   items: Iterable<Item>,
-  keyOf: (item: Item) => Key | undefined,
+  keyOf: (item: Item, position: number) => Key | undefined,
 ): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
+  let position = 0;
   for (const item of items) {
-    const key = keyOf(item);
+    const key = keyOf(item, position++);
     if (key === undefined) continue;
     const group = groups.get(key);
     if (group) group.push(item);

@@ -30,3 +30,10 @@ export async function mapInSlices<Item, Result>(
   );
   return results;
 }
+
+export async function filterInSlices<Item>(
+  items: readonly Item[],
+  keep: (item: Item) => boolean,
+): Promise<Item[]> {
+  return (await inSlices(items, (run) => run.filter(keep))).flat();
+}

@@ -14,6 +14,7 @@ import { counted, withCommas } from "@/utils/text";
 import { CardList } from "../CardList";
 import { LinkButton } from "../LinkButton";
 import { Inline } from "../Stack";
+import { Caption } from "../Txt";
 import { ColumnsCard } from "./ColumnsCard";
 import { FoundRow } from "./FoundRow";
 import { OpenPointCard } from "./OpenPointCard";
@@ -41,15 +42,16 @@ function Entries({
   setAnswers,
   reading,
   children,
-}: Answering & { reading: Reading; children?: ReactNode }): ReactElement {
+}: Answering & { reading: Reading | Promise<Reading>; children?: ReactNode }): ReactElement {
   const studio = useStudio();
   const isCalendar = source.format === "calendar";
   const hasTicks = source.format !== "spreadsheet";
-  const { leftOut, known, fresh, wanted, tick, openPoints, additions, edit } = useImportChoices(
-    reading,
-    answers,
+  const choices = useImportChoices(reading, answers, {
     isCalendar,
-  );
+    storing: flow.progress !== undefined,
+  });
+  if (!choices) return <Caption centered>Reading…</Caption>;
+  const { leftOut, known, fresh, wanted, tick, openPoints, additions, edit, upToDate } = choices;
   const firstOpen = openPoints.findIndex(({ question }) => !answers[question]);
 
   function renderRow(entry: Found): ReactElement {
@@ -79,10 +81,14 @@ function Entries({
             known.size > 0 && `${counted(known.size, "is", "are")} already here.`,
             leftOut.length > 0 &&
               `${withCommas(leftOut.length)} can't be read, and will be left out.`,
-            ...reading.remarks,
+            ...choices.remarks,
           ]}
           obstacle={
-            firstOpen >= 0 ? "Answer what is asked above first." : additions ? undefined : ""
+            firstOpen >= 0
+              ? "Answer what is asked above first."
+              : additions && upToDate
+                ? undefined
+                : ""
           }
           work={async (onProgress) => ({
             what: additions,

@@ -29,13 +29,13 @@ export async function importInto(device, content, answer = () => 0) {
         ]),
     );
 
-  settle(read().openPoints);
-  const { entries, remarks } = read();
-  const known = alreadyHere(entries, device.studio());
+  settle((await read()).openPoints);
+  const { entries, remarks } = await read();
+  const known = await alreadyHere(entries, device.studio());
   const fresh = entries.filter((entry) => !known.has(entry));
-  settle(pointsToSettle(fresh, device.studio(), TODAY));
+  settle(await pointsToSettle(fresh, device.studio(), TODAY));
   const undo = await device.apply(
-    (studio, context) => planImport(fresh, answers, "£", studio, context).changes,
+    async (studio, context) => (await planImport(fresh, answers, "£", studio, context)).changes,
   );
 
   const studio = device.studio();

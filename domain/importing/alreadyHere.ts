@@ -1,4 +1,5 @@
 import { groupBy } from "@/utils/collections";
+import { filterInSlices, mapInSlices } from "@/utils/slices";
 
 import { clientNameOf, nameKey } from "../clients/clientList";
 import { normalizePhone } from "../clients/phones";
@@ -22,14 +23,15 @@ export const importKeyOf = (entry: FoundClient | FoundShoot): string =>
   (entry.found === "shoot" && entry.uid) || contentKey(entry);
 
 /** The entries that the studio has, as they are now or as they were imported. Each record counts once. */
-export function alreadyHere(entries: Found[], studio: Studio): Set<Found> {
+export async function alreadyHere(entries: Found[], studio: Studio): Promise<Set<Found>> {
   const records: (Client | Shoot)[] = entries.some(({ found }) => found === "shoot")
     ? studio.shoot.rows()
     : studio.client.rows();
   const asImported = groupBy(records, ({ importKey }) => importKey);
-  const asTheyAre = groupBy(records, (record) =>
+  const keys = await mapInSlices(records, (record) =>
     record.kind === "client" ? personKey(record) : bookingKey(clientNameOf(studio, record), record),
   );
+  const asTheyAre = groupBy(records, (_record, position) => keys[position]);
   const claimed = new Set<Client | Shoot>();
 
   function claim(candidates: (Client | Shoot)[] = []): boolean {
@@ -39,7 +41,7 @@ export function alreadyHere(entries: Found[], studio: Studio): Set<Found> {
   }
 
   return new Set(
-    entries.filter((entry) => {
+    await filterInSlices(entries, (entry) => {
       if (entry.found === "nothing") return false;
       if (entry.found === "shoot" && studio.shoot.get(shootIdInUid(entry.uid))) return true;
       return claim(asImported.get(importKeyOf(entry))) || claim(asTheyAre.get(contentKey(entry)));

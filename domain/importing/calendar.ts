@@ -1,6 +1,8 @@
 import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import ICAL from "ical.js";
 
+import { mapInSlices } from "@/utils/slices";
+
 import { clientToForm } from "../clients/clientForm";
 import { TEXT_LIMITS } from "../inputRules";
 import type { Span } from "../shoots/slots";
@@ -110,7 +112,7 @@ function readEvent(event: ICAL.Component, place: string, zones: Zones, studio: S
   };
 }
 
-export function readCalendar(text: string, studio: Studio): Reading {
+export async function readCalendar(text: string, studio: Studio): Promise<Reading> {
   if (!/^END:VCALENDAR/im.test(text.slice(-1000))) throw cutOff();
   const zones: Zones = new Map(
     blocksIn(text, "VTIMEZONE")
@@ -118,7 +120,7 @@ export function readCalendar(text: string, studio: Studio): Reading {
       .map((zone) => [zone.tzid, zone]),
   );
   const firstDates = new Map<string, string>();
-  const events = blocksIn(text, "VEVENT").map((block, position) => {
+  const events = await mapInSlices(blocksIn(text, "VEVENT"), (block, position) => {
     const place = `Event ${position + 1}`;
     return orLeftOut(place, () => {
       const event = parse(block);

@@ -1,3 +1,4 @@
+import { filterInSlices, mapInSlices } from "@/utils/slices";
 import { counted, dotted } from "@/utils/text";
 
 import type { ClientForm } from "../clients/clientForm";
@@ -37,13 +38,12 @@ function candidatesFor(client: ClientForm, studio: Studio): readonly Client[] {
 const whichOne = (name = ""): string =>
   `You have several clients called ${name}. Whose shoots are these?`;
 
-export function clientPoints(clients: ClientForm[], studio: Studio): OpenPoint[] {
-  const unclear = new Set(
-    clients
-      .filter((client) => candidatesFor(client, studio).length > 1)
-      .map(({ name }) => nameKey(name)),
+export async function clientPoints(clients: ClientForm[], studio: Studio): Promise<OpenPoint[]> {
+  const unclear = await filterInSlices(
+    clients,
+    (client) => candidatesFor(client, studio).length > 1,
   );
-  return [...unclear].map((name) => {
+  return [...new Set(unclear.map(({ name }) => nameKey(name)))].map((name) => {
     const named = clientsNamed(studio, name);
     const labels = named.map(({ id, phone, email }) => [
       id,
@@ -73,19 +73,19 @@ const withGapsFilled = (client: ClientForm, other: ClientForm): ClientForm => ({
 });
 
 /** The id of each shoot's client. `add` is called once for each who is not here yet. */
-export function matchClients(
+export async function matchClients(
   clients: ClientForm[],
   studio: Studio,
   answers: Answers,
   add: (client: ClientForm) => string,
-): Map<ClientForm, string> {
+): Promise<Map<ClientForm, string>> {
   const ids = new Map<ClientForm, string>();
   const newcomers = new Map<string, { details: ClientForm; mentions: ClientForm[] }[]>();
-  for (const client of clients) {
+  await mapInSlices(clients, (client) => {
     const id = existingId(client, studio, answers);
     if (id) {
       ids.set(client, id);
-      continue;
+      return;
     }
     const key = nameKey(client.name);
     const namesakes = newcomers.get(key) ?? [];
@@ -94,10 +94,10 @@ export function matchClients(
       same.details = withGapsFilled(same.details, client);
       same.mentions.push(client);
     } else newcomers.set(key, [...namesakes, { details: client, mentions: [client] }]);
-  }
-  for (const { details, mentions } of [...newcomers.values()].flat()) {
+  });
+  await mapInSlices([...newcomers.values()].flat(), ({ details, mentions }) => {
     const id = add(details);
     for (const client of mentions) ids.set(client, id);
-  }
+  });
   return ids;
 }

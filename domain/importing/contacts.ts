@@ -1,6 +1,7 @@
 import ICAL from "ical.js";
 
 import { sortedBy } from "@/utils/collections";
+import { mapInSlices } from "@/utils/slices";
 
 import { blocksIn } from "./blocks";
 import { clientFrom } from "./person";
@@ -94,8 +95,8 @@ function readCard(block: string, place: string): Found {
   };
 }
 
-export function readContacts(text: string): Reading {
-  const entries = blocksIn(text, "VCARD").map((block, position) => {
+export async function readContacts(text: string): Promise<Reading> {
+  const entries = await mapInSlices(blocksIn(text, "VCARD"), (block, position) => {
     const place = `Card ${position + 1}`;
     return orLeftOut(place, () => readCard(block, place));
   });

@@ -1,4 +1,5 @@
 import { groupBy, sortedBy } from "@/utils/collections";
+import { mapInSlices } from "@/utils/slices";
 import { counted } from "@/utils/text";
 
 import { OTHER_TYPE } from "../builtIns";
@@ -37,7 +38,11 @@ export const isOnBookedDay = (entry: Found, studio: Studio): boolean =>
   isShoot(entry) && shootsOn(studio, entry.date).length > 0;
 
 /** What has to be asked before these entries can be added. */
-export function pointsToSettle(entries: Found[], studio: Studio, today: Day): OpenPoint[] {
+export async function pointsToSettle(
+  entries: Found[],
+  studio: Studio,
+  today: Day,
+): Promise<OpenPoint[]> {
   const shoots = entries.filter(isShoot);
   const unknown = shoots.filter((shoot) => paymentIsUnknown(shoot, today)).length;
   const paid = {
@@ -46,21 +51,21 @@ export function pointsToSettle(entries: Found[], studio: Studio, today: Day): Op
   };
   return [
     ...(unknown > 0 ? [paid] : []),
-    ...clientPoints(
+    ...(await clientPoints(
       shoots.map(({ client }) => client),
       studio,
-    ),
+    )),
   ];
 }
 
 /** An import only ever creates, so its Undo can't touch what was there before. */
-export function planImport(
+export async function planImport(
   entries: Found[],
   answers: Answers,
   currency: string,
   studio: Studio,
   context: EditContext,
-): Plan {
+): Promise<Plan> {
   const { today, now: createdAt, newId } = context;
   const hasPrices = entries.some((entry) => isShoot(entry) && entry.fields.price);
   const plan: Plan = { changes: hasPrices ? pinCurrency(studio, currency) : [], kinds: [] };
@@ -73,7 +78,7 @@ export function planImport(
     return id;
   }
 
-  const clientIds = matchClients(
+  const clientIds = await matchClients(
     entries.filter(isShoot).map(({ client }) => client),
     studio,
     answers,
@@ -156,10 +161,10 @@ export function planImport(
     if (paidFor(entry) > 0) add("payment", undatedPayment({ id, date }, paidFor(entry), context));
   }
 
-  for (const entry of entries) {
+  await mapInSlices(entries, (entry) => {
     if (isShoot(entry)) addShoot(entry);
     else if (entry.found === "client")
       add("client", { ...clientFromForm(entry.client), importKey: importKeyOf(entry), createdAt });
-  }
+  });
   return plan;
 }

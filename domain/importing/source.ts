@@ -76,8 +76,8 @@ export async function openSource(
 
   const text = raw.replace(/\r+\n?/g, "\n");
   if (/^\s*BEGIN:VCARD/i.test(text))
-    return { format: "contacts", reading: readContacts(text.trim()) };
+    return { format: "contacts", reading: await readContacts(text.trim()) };
   if (/^\s*BEGIN:VCALENDAR/i.test(text))
-    return { format: "calendar", reading: readCalendar(text.trim(), studio) };
+    return { format: "calendar", reading: await readCalendar(text.trim(), studio) };
   return readSheet(name, text);
 }

@@ -1,4 +1,5 @@
 import { groupBy } from "@/utils/collections";
+import { mapInSlices } from "@/utils/slices";
 import { capitalised, withPlainDigits } from "@/utils/text";
 
 import type { Formats } from "../formats";
@@ -142,12 +143,12 @@ const rowsRemark = (lead: string, numbers: number[]): string[] =>
     ? [`${lead}: row ${numbers.slice(0, 12).join(", ")}${numbers.length > 12 ? "…" : "."}`]
     : [];
 
-export function readSpreadsheet(
+export async function readSpreadsheet(
   table: Table,
   layout: Layout,
   answers: Answers,
   formats: Formats,
-): Reading {
+): Promise<Reading> {
   const view = rowViewer(table, layout);
   const ofShoots = layout.subject === "shoots";
   const headless = !table.header.some(Boolean);
@@ -159,7 +160,10 @@ export function readSpreadsheet(
     return ofShoots || (beside.length > 0 && beside.every((cell) => readMoney(cell) !== null));
   }
   const all = table.rows.slice(headless && answers[FIRST_ROW.question] === "yes" ? 1 : 0);
-  const rows = all.filter((row) => !isTotal(row)).map((row) => ({ ...view(row), source: row }));
+  const rows = await mapInSlices(
+    all.filter((row) => !isTotal(row)),
+    (row) => ({ ...view(row), source: row }),
+  );
   const { dateOrder, asked } = settleDates(rows, answers, formats);
   const conventions = {
     dateOrder,
@@ -184,7 +188,7 @@ export function readSpreadsheet(
 
   const totals = all.filter(isTotal).map(({ number }) => number);
   return {
-    entries: rows.map((row) => orLeftOut(row.place, () => read(row))),
+    entries: await mapInSlices(rows, (row) => orLeftOut(row.place, () => read(row))),
     remarks: [
       ...rowsRemark("Left out above the headings", table.aboveHeader),
       ...rowsRemark("Left out as a total", totals),
