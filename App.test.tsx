@@ -65,7 +65,7 @@ test("sheets open on top of sheets: time off is taken from a day's sheet", async
     "Save",
     /^Time off, 10 .* – 12 /,
     "Close",
-    "Mini-sessions",
+    "Plan minis",
   ])
     await tap(name);
   expect(await screen.findByRole("heading", { name: "Mini-session day" })).toBeOnTheScreen();

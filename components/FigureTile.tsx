@@ -12,17 +12,22 @@ interface FigureTileProps {
   note?: string;
 }
 
+/** Wraps within its tile, so that only the figure can widen it. */
+function Wrapping({ text }: { text: string }): ReactElement {
+  return (
+    <View style={styles.line}>
+      <Caption style={styles.wrapping}>{text}</Caption>
+    </View>
+  );
+}
+
 export function FigureTile({ label, figure, note }: FigureTileProps): ReactElement {
   return (
     <View style={styles.place}>
       <Card role="group" aria-label={label} style={styles.tile}>
-        <Caption>{label}</Caption>
+        <Wrapping text={label} />
         <Txt variant="figure">{figure}</Txt>
-        {note ? (
-          <View style={styles.noteLine}>
-            <Caption style={styles.note}>{note}</Caption>
-          </View>
-        ) : null}
+        {note ? <Wrapping text={note} /> : null}
       </Card>
     </View>
   );
@@ -38,7 +43,6 @@ const styles = StyleSheet.create({
   // Just under half, so that rounding to pixels can't wrap the second tile.
   place: { flexGrow: 1, minWidth: "49.9%", padding: space.xs },
   tile: { flexGrow: 1, paddingVertical: 14 },
-  // A note wraps within its tile instead of widening it.
-  noteLine: { flexDirection: "row" },
-  note: { flexGrow: 1, width: 0 },
+  line: { flexDirection: "row" },
+  wrapping: { flexGrow: 1, width: 0 },
 });

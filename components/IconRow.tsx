@@ -38,10 +38,10 @@ export function IconRow({
         <Icon name={icon} size={19} color={destroys ? "error" : "emblem"} />
       </View>
       <Stack fill>
-        <Txt variant="strong" color={destroys ? "error" : "ink"}>
+        <Txt variant="strong" color={destroys ? "error" : "ink"} numberOfLines={onPress && 2}>
           {title}
         </Txt>
-        {detail ? <Caption>{detail}</Caption> : null}
+        {detail ? <Caption numberOfLines={onPress && 3}>{detail}</Caption> : null}
       </Stack>
       {value ? (
         <Txt color="quiet" style={styles.value}>

@@ -1,11 +1,16 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Button } from "react-native-paper";
 
 import { lettering, radius, size, space } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
 import type { IconName } from "./Icon";
+
+const NARROWEST = 150;
+
+/** Paper keeps a label on one line, so larger text would be cut off on a small phone. */
+const LARGEST_TEXT = 1.6;
 
 export interface Action {
   label: string;
@@ -32,6 +37,7 @@ export function Pill({
   disabled,
 }: PillProps): ReactElement {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const outlinedInk = destroys ? palette.error : palette.ink;
   return (
     <Button
@@ -42,9 +48,11 @@ export function Pill({
       icon={icon}
       disabled={disabled}
       onPress={() => onPress()}
-      // Paper keeps a label on one line, so larger text would be cut off on a small phone.
-      maxFontSizeMultiplier={1.6}
-      style={[styles.pill, grow && styles.grow]}
+      maxFontSizeMultiplier={LARGEST_TEXT}
+      style={[
+        styles.pill,
+        grow && [styles.grow, { minWidth: NARROWEST * Math.min(fontScale, LARGEST_TEXT) }],
+      ]}
       contentStyle={main ? styles.main : styles.outlined}
       labelStyle={main ? styles.mainLabel : [styles.label, !icon && styles.plainLabel]}
     >
@@ -55,7 +63,7 @@ export function Pill({
 
 const styles = StyleSheet.create({
   pill: { borderRadius: radius.pill },
-  grow: { flexGrow: 1, minWidth: "47%" },
+  grow: { flexGrow: 1, flexBasis: "40%" },
   main: { minHeight: size.mainButton },
   outlined: { minHeight: size.target },
   mainLabel: { ...lettering.strong, letterSpacing: 0 },

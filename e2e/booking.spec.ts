@@ -87,7 +87,7 @@ test("a duplicate is planned and unpaid, and stored only on Save", async ({ app 
   await app.setDay("Date", "3 March 2028");
   await app.tap("Save");
   await app.tap("Mara Lind");
-  await expect(app.button("Mara Lind")).toHaveText([
+  await expect(app.button("Portrait")).toHaveText([
     /Mar3.*£300.*PlannedUnpaid/,
     /Jun12.*CompletedPaid/,
   ]);
@@ -157,4 +157,19 @@ test("a booking can be made by keyboard alone", async ({ app, page }) => {
   }
   await expect(app.button("Mara Lind")).toBeVisible();
   await expect(app.text("11:30–12:30 · Wedding")).toBeVisible();
+});
+
+test("completing a shoot that is still to come asks first", async ({ app }) => {
+  await app.open(`/shoots/${portrait.id}`, [mara, { ...portrait, date: "2027-06-13" }]);
+  await app.tap("Mark completed");
+  await app.tap("Not yet");
+  await expect(app.text("Planned")).toBeVisible();
+});
+
+test("the largest amount is shown whole in its field", async ({ app }) => {
+  await app.open("/shoots/new");
+  await app.type({ Price: "9999999.99" });
+  expect(await app.field("Price").evaluate((field) => field.scrollWidth - field.clientWidth)).toBe(
+    0,
+  );
 });

@@ -60,7 +60,7 @@ test("lists attached while booking can be added to and taken from", async ({ app
   await app.chooseClient("Mara Lind");
   await app.attach("Kit", "Wedding");
   await app.tap("Save");
-  await expect(app.button("Wedding, 0/0 done")).toBeVisible();
+  await expect(app.button("Wedding, No items yet")).toBeVisible();
   await app.tap("Kit");
   await app.field("New item").pressSequentially("Ladder\n");
   await app.field("New item").fill(`Tape\n${"x".repeat(301)}`);

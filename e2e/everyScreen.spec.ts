@@ -16,7 +16,7 @@ const OVERLAYS = [
   ["/shoots/sample-shoot-0", "Attach checklist"],
   ["/shoots/sample-shoot-0", "Share", "Confirmation as text"],
   ["/shoots/sample-shoot-0", "Due dates"],
-  ["/shoots/sample-shoot-0", "Cancel shoot", "Keep it"],
+  ["/shoots/sample-shoot-0", "Cancel shoot", "Cancel, keep the money"],
   ["/shoots/sample-shoot-9", "Mark delivered"],
   ["/notes/new", "Linked shoot"],
   ["/checklists/sample-checklistTemplate-0", "Move Reflector"],

@@ -99,7 +99,7 @@ test("a payment is corrected and partly refunded; cancelling and deleting ask ab
   await app.tap("Edit");
   await app.choice("Cancelled").click();
   await app.tap("Save");
-  await app.tap("Refund it");
+  await app.tap("Cancel and refund");
   await expect(app.button("£200 refunded")).toBeVisible();
   await expect(app.text("Paid £0")).toBeVisible();
 });

@@ -27,7 +27,7 @@ test("a reminder started from a shoot shows on Today, is put off and is ticked o
   await app.type({ Title: "Charge batteries" });
   await app.tap("Save");
   await app.tap("Back");
-  await app.tap("Tomorrow");
+  await app.tap("Snooze");
   await expect(app.group("Reminders")).toHaveCount(0);
   await app.tap("Undo");
   await app.box("Charge batteries").click({ delay: 300 });

@@ -46,7 +46,7 @@ test("with no network: a wedding abroad that runs past midnight", async ({
   await app.box("Ends next day").click();
   await app.type({ Coordinates: "40.7812° N, 73.9665° W" });
   await expect(app.group("Light")).toContainText(
-    /Sunrise 05:2[3-5] · Sunset 20:2[7-9].*Central Park, in New York time/,
+    /Sun 05:2[3-5]–20:2[7-9].*Central Park, in New York time/,
   );
   await expect(app.text(/^15 minutes short: this booking ends at 01:00/)).toBeVisible();
   await app.attach("Kit");
@@ -63,7 +63,9 @@ test("with no network: a wedding abroad that runs past midnight", async ({
   expect(message + file).not.toMatch(/uncle|Zoë/);
 
   await app.tap("Back");
-  await expect(app.text("Leave by 14:15 · Checklist 0/2 done")).toBeVisible();
+  await app.tap("Checklist, 0/2 done");
+  await app.tap("Back");
+  await expect(app.text("Leave by 14:15")).toBeVisible();
   await expect(app.text(/^15 minutes short: Amara Okafor/)).toBeVisible();
   await page.evaluate(
     () => void (window.open = (link) => (window.opened = [...(window.opened ?? []), link])),
@@ -85,7 +87,7 @@ test("with no network: a twelve-family mini-session day, from its slots to the l
   await app.open("/calendar");
   await context.setOffline(true);
   await app.tap("Saturday 12 June 2027");
-  await app.tap("Mini-sessions");
+  await app.tap("Plan minis");
   await app.type({ Title: "Meadow minis", "Travel minutes": "25", "Price a slot": "150" });
   await app.tap("Make slots");
   await app.setTime("First start", "09:00");
@@ -156,7 +158,7 @@ test("a home place gives the light, time off warns, and the editor remembers", a
   await expect(app.field("Coordinates")).toHaveValue("59.33, 18.07");
   await app.tap("Save");
   await app.tap("Back");
-  await expect(app.group("Light")).toContainText(/Sunrise 03:3.*At home/);
+  await expect(app.group("Light")).toContainText(/Sun 03:3.*At home/);
 
   await app.tab("Calendar");
   await app.tap("Monday 21 June 2027");

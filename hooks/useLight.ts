@@ -4,6 +4,7 @@ import {
   lightAt,
   placeInWords,
   placeOf,
+  sunInBrief,
   sunInWords,
 } from "@/domain/places/light";
 import type { Day } from "@/domain/time";
@@ -19,6 +20,7 @@ export interface LightQuery {
 interface LightInWords {
   light: Light;
   sun: string;
+  sunInBrief: string;
   golden: string;
   where: string;
 }
@@ -32,6 +34,7 @@ export function useLight({ day, bookings }: LightQuery): LightInWords | undefine
     light && {
       light,
       sun: sunInWords(light, formats),
+      sunInBrief: sunInBrief(light, formats),
       golden: goldenHourInWords(light, formats),
       where: placeInWords(place, light),
     }

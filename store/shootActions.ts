@@ -8,7 +8,7 @@ import type { Shoot, ShootStatus } from "@/domain/records";
 import { changeShoot, moveToStatus, type OpenedShoot } from "@/domain/shoots/shootEdits";
 import type { ShootForm } from "@/domain/shoots/shootForm";
 import { cashWarning } from "@/domain/statistics/cash";
-import { daysBetween } from "@/domain/time";
+import { dayAt, daysBetween } from "@/domain/time";
 import { remindersOf, shiftReminders } from "@/domain/workspace/reminders";
 import { counted } from "@/utils/text";
 
@@ -25,11 +25,11 @@ async function askAboutPayments(shootId: string, paid: Hundredths): Promise<Edit
   const answer = await ask({
     title: `What happens to the ${currentFormats().money(paid)} paid?`,
     message:
-      "What you keep still counts in Cash. To give back a part, keep it and then record a refund.",
-    answers: [{ label: "Keep it" }, { label: "Refund it" }],
+      "What you keep still counts as money in. To give back a part, keep it and then record a refund.",
+    answers: [{ label: "Cancel, keep the money" }, { label: "Cancel and refund" }],
     decline: "Don't cancel",
   });
-  return answer && (answer === "Keep it" ? NOTHING_MORE : refundOf(shootId, paid));
+  return answer && (answer === "Cancel, keep the money" ? NOTHING_MORE : refundOf(shootId, paid));
 }
 
 /** What has to go with moving these shoots by some days. */
@@ -79,11 +79,26 @@ export async function askAndChangeShoot(
   return together(changeShoot(opened, form, currency), refund, reminders);
 }
 
+/** Completed is final, so a slip on a shoot that is still to come must not go through. */
+async function confirmIfAhead({ date }: Shoot): Promise<boolean> {
+  if (date <= dayAt(new Date())) return true;
+  const message = `It is not until ${currentFormats().fullDay(date)}, and a completed shoot can't be cancelled.`;
+  return Boolean(
+    await ask({
+      title: "Complete this shoot already?",
+      message,
+      answers: [{ label: "Mark completed" }],
+      decline: "Not yet",
+    }),
+  );
+}
+
 export async function changeStatus(
   shoot: Shoot,
   status: ShootStatus,
   confirmation: string,
 ): Promise<void> {
+  if (status === "completed" && !(await confirmIfAhead(shoot))) return;
   const { paid } = balanceOf(currentStudio(), shoot);
   const along = status === "cancelled" ? await askAboutPayments(shoot.id, paid) : NOTHING_MORE;
   if (along) await perform(together(moveToStatus(shoot, status), along), confirmation);

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,6 +14,7 @@ import { AboveKeyboard } from "../keyboard";
 import { LinkButton } from "../LinkButton";
 import { Txt } from "../Txt";
 
+const ARMED_AFTER = 400;
 const SHOWN_FOR = 7000;
 
 function Message({ toast }: { toast: Toast }): ReactElement {
@@ -21,6 +22,12 @@ function Message({ toast }: { toast: Toast }): ReactElement {
   const palette = oppositeOf(usePalette());
   const marginBottom = useSafeAreaInsets().bottom + size.tabBar + space.sm;
   useAnnouncement(message);
+  // It may appear under the finger, where the second half of a double tap would undo the first.
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), ARMED_AFTER);
+    return () => clearTimeout(timer);
+  }, []);
   useEffect(() => {
     const timer = setTimeout(() => dismissToast(toast), SHOWN_FOR);
     return () => clearTimeout(timer);
@@ -28,7 +35,12 @@ function Message({ toast }: { toast: Toast }): ReactElement {
 
   return (
     <Animated.View
-      style={[styles.toast, { backgroundColor: palette.card, marginBottom }, useFadeIn()]}
+      style={[
+        styles.toast,
+        { backgroundColor: palette.card, marginBottom },
+        !(armed && action) && styles.untouchable,
+        useFadeIn(),
+      ]}
     >
       <PaletteContext value={palette}>
         <Txt variant="caption" fill style={styles.message}>
@@ -74,5 +86,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.input,
   },
+  untouchable: { pointerEvents: "none" },
   message: { paddingVertical: 14 },
 });

@@ -15,7 +15,7 @@ export function DayActions({ day }: { day: Day }): ReactElement {
       <LinkButton icon="cafe" label="Take time off" onPress={() => setBlocking(true)} />
       <LinkButton
         icon="people"
-        label="Mini-sessions"
+        label="Plan minis"
         onPress={() => navigation.navigate("NewMiniDay", { date: day })}
       />
       {blocking && <DayOffSheet day={day} onClose={() => setBlocking(false)} />}

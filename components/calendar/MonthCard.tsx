@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { size, space } from "@/constants/theme";
 import { type Month, monthsAfter } from "@/domain/time";
 import { useFormats } from "@/hooks/useFormats";
+import { useCramped } from "@/hooks/useWindowShape";
 
 import { Card } from "../Card";
 import { Stepper } from "../Stepper";
@@ -24,7 +25,8 @@ function SwipedGrid({ month, onMonthChange, chosen, onPick }: MonthCardProps): R
   const shift = useSharedValue(0);
   const swiping = useRef(false);
   const swipe = usePanGesture({
-    runOnJS: true,
+    // These callbacks set React state and a ref, so they must never be sent to the UI thread.
+    disableReanimated: true,
     activeOffsetX: [-12, 12],
     failOffsetY: [-16, 16],
     onActivate: () => {
@@ -56,9 +58,10 @@ function SwipedGrid({ month, onMonthChange, chosen, onPick }: MonthCardProps): R
 export function MonthCard(props: MonthCardProps): ReactElement {
   const { month, onMonthChange, inSheet } = props;
   const formats = useFormats();
+  const cramped = useCramped();
   const [jumping, setJumping] = useState(false);
   return (
-    <Card style={[styles.card, inSheet && styles.steady]}>
+    <Card style={[styles.card, inSheet && styles.steady, cramped && styles.edgeToEdge]}>
       {jumping ? (
         <MonthChooser
           chosen={month}
@@ -85,5 +88,7 @@ export function MonthCard(props: MonthCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: space.sm, overflow: "hidden" },
+  // Seven days of 44 need all of a small phone's width.
+  edgeToEdge: { marginHorizontal: -space.gutter, paddingHorizontal: 0, borderRadius: 0 },
   steady: { minHeight: size.target + SIX_WEEKS_HEIGHT + 2 * space.sm },
 });

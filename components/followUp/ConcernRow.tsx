@@ -7,7 +7,7 @@ import { deadlineInWords } from "@/domain/followUp/delivery";
 import { dueDateOf } from "@/domain/followUp/terms";
 import { typeOf } from "@/domain/shoots/shootTypes";
 import { useSurroundings } from "@/hooks/useSurroundings";
-import { dotted, excerpt } from "@/utils/text";
+import { dotted } from "@/utils/text";
 
 import { IconRow } from "../IconRow";
 import { NudgeButton } from "./NudgeButton";
@@ -45,7 +45,7 @@ export function ConcernRow({
   return (
     <IconRow
       icon={ICONS[about]}
-      title={excerpt(clientNameOf(around.studio, shoot), 36)}
+      title={clientNameOf(around.studio, shoot)}
       detail={inWords(concern, around)}
       onPress={() => onOpen(shoot.id)}
       control={about === "balance" && <NudgeButton key={shoot.id} shoot={shoot} />}

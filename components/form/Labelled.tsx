@@ -23,6 +23,8 @@ export interface FieldProps<Form extends FieldValues, Value = string> {
   width?: number;
 }
 
+export const NARROWEST_FIELD = 104;
+
 const InRow = createContext(false);
 
 interface LabelledProps {
@@ -32,7 +34,12 @@ interface LabelledProps {
   children: ReactNode;
 }
 
-export function Labelled({ label, problem, width = 104, children }: LabelledProps): ReactElement {
+export function Labelled({
+  label,
+  problem,
+  width = NARROWEST_FIELD,
+  children,
+}: LabelledProps): ReactElement {
   const inRow = use(InRow);
   const { fontScale } = useWindowDimensions();
   return (

@@ -8,12 +8,14 @@ import { OVER_REFUNDED } from "@/domain/payments/paymentEdits";
 import type { PaymentTask } from "@/domain/payments/paymentForm";
 import type { Shoot } from "@/domain/records";
 import { isActive } from "@/domain/shoots/status";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { dotted } from "@/utils/text";
 
 import { Callout } from "../Callout";
 import { Card, RowCard } from "../Card";
 import { NudgeButton } from "../followUp/NudgeButton";
+import { TermsSheet } from "../followUp/TermsSheet";
 import { IconRow } from "../IconRow";
 import { LinkButton } from "../LinkButton";
 import { Meter } from "../Meter";
@@ -27,6 +29,8 @@ export function PaymentSection({ shoot }: { shoot: Shoot }): ReactElement {
   const { studio, formats, today } = useSurroundings();
   const { money, shortDay } = formats;
   const [task, setTask] = useState<PaymentTask>();
+  const [editsTerms, setEditsTerms] = useState(false);
+  const navigation = useAppNavigation();
   const balance = balanceOf(studio, shoot);
   const owed = balance.remaining > 0 && isActive(shoot);
   const waived = balance.remaining > 0 && !owed;
@@ -81,10 +85,18 @@ export function PaymentSection({ shoot }: { shoot: Shoot }): ReactElement {
             onPress={() => setTask({ opened: payment, isRefund: payment.amount < 0 })}
           />
         ))}
+      </RowCard>
+      <Inline wrap apart>
+        <LinkButton label="Due dates" onPress={() => setEditsTerms(true)} />
         {balance.paid > 0 && (
           <LinkButton label="Record refund" onPress={() => setTask({ isRefund: true })} />
         )}
-      </RowCard>
+        <LinkButton
+          label="Add expense"
+          onPress={() => navigation.navigate("NewExpense", { shootId: shoot.id })}
+        />
+      </Inline>
+      {editsTerms && <TermsSheet shoot={shoot} onClose={() => setEditsTerms(false)} />}
       {task && <PaymentSheet shoot={shoot} task={task} onClose={() => setTask(undefined)} />}
     </Section>
   );

@@ -97,15 +97,15 @@ export function PaymentSheet({ shoot, task, onClose }: PaymentSheetProps): React
         />
         <DayField control={control} name="date" label="Date" width={150} />
       </FieldRow>
-      <FieldRow control={control} names={["method", "note"]}>
+      <FieldRow control={control} names={["note", "method"]}>
+        <TextField control={control} name="note" label="Note" width={140} placeholder="Optional" />
         <TextField
           control={control}
           name="method"
           label="Method"
-          width={140}
+          width={150}
           placeholder="Optional"
         />
-        <TextField control={control} name="note" label="Note" width={150} placeholder="Optional" />
       </FieldRow>
       <Suggestions control={control} name="method" label="Usual methods" suggestions={METHODS} />
     </FormSheet>

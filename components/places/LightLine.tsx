@@ -4,7 +4,7 @@ import { type LightQuery, useLight } from "@/hooks/useLight";
 import { dotted } from "@/utils/text";
 
 import { Icon } from "../Icon";
-import { Inline } from "../Stack";
+import { Inline, Stack } from "../Stack";
 import { Caption } from "../Txt";
 
 export function LightLine(query: LightQuery): ReactElement | null {
@@ -13,7 +13,10 @@ export function LightLine(query: LightQuery): ReactElement | null {
   return (
     <Inline role="group" aria-label="Light">
       <Icon name="sunny" size={19} color="link" />
-      <Caption fill>{dotted(words.sun, words.golden, words.where)}</Caption>
+      <Stack fill>
+        <Caption numberOfLines={2}>{dotted(words.sunInBrief, words.where)}</Caption>
+        {words.golden ? <Caption>{words.golden}</Caption> : null}
+      </Stack>
     </Inline>
   );
 }

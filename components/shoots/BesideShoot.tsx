@@ -52,10 +52,11 @@ function ShootPane({ shootId }: PaneProps): ReactElement {
 /** Both panes keep their place in the tree when the device turns, so neither loses its state. */
 export function BesideShoot({
   shootId,
+  listsNoShoots,
   children,
-}: PaneProps & { children: ReactNode }): ReactElement {
+}: PaneProps & { listsNoShoots?: boolean; children: ReactNode }): ReactElement {
   const palette = usePalette();
-  const twoPanes = useTwoPanes();
+  const twoPanes = useTwoPanes() && !listsNoShoots;
   return (
     <View style={styles.panes}>
       <View style={twoPanes ? styles.list : styles.whole}>{children}</View>

@@ -20,6 +20,7 @@ export function ShareSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }
   const studio = useStudio();
   const formats = useFormats();
   const { paid, remaining } = balanceOf(studio, shoot);
+  const notice = isActive(shoot) ? "Confirmation" : "Cancellation";
   const [writing, setWriting] = useState(false);
   const closeAnd = (send: (shoot: Shoot) => Promise<void>) => (): void => {
     onClose();
@@ -29,7 +30,7 @@ export function ShareSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }
   if (writing)
     return (
       <MessageSheet
-        title="Confirmation"
+        title={notice}
         message={confirmationOf(studio, shoot, formats)}
         onClose={onClose}
       />
@@ -37,10 +38,10 @@ export function ShareSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }
   return (
     <Sheet title="Share" subtitle="Your notes are never included." onClose={onClose}>
       <RowSection title="For the client">
-        <IconRow icon="chatbubble" title="Confirmation as text" onPress={() => setWriting(true)} />
+        <IconRow icon="chatbubble" title={`${notice} as text`} onPress={() => setWriting(true)} />
         <IconRow
           icon="calendar"
-          title="Confirmation as a calendar file"
+          title={`${notice} as a calendar file`}
           onPress={closeAnd(exportClientCalendar)}
         />
         <IconRow

@@ -6,7 +6,6 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useOpening } from "@/hooks/useOpening";
 import { askAndDeleteShoot, changeStatus } from "@/store/shootActions";
 
-import { TermsSheet } from "../followUp/TermsSheet";
 import { Pill } from "../Pill";
 import { Inline } from "../Stack";
 import { ShareSheet } from "./ShareSheet";
@@ -29,8 +28,7 @@ export function ShootActions({
   onDeleted?(): void;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const [sheet, setSheet] = useState<"share" | "terms">();
-  const closeSheet = (): void => setSheet(undefined);
+  const [sharing, setSharing] = useState(false);
   const possible = movesFrom(shoot.status);
   // Buttons keep their places while the page is open, or a double tap would press a neighbour.
   const offeredAtFirst = useOpening(() => possible);
@@ -52,15 +50,8 @@ export function ShootActions({
         label="Duplicate"
         onPress={() => navigation.navigate("NewShoot", { copyOf: shoot.id })}
       />
-      <Pill grow label="Share" onPress={() => setSheet("share")} />
-      <Pill grow label="Due dates" onPress={() => setSheet("terms")} />
-      <Pill
-        grow
-        label="Add expense"
-        onPress={() => navigation.navigate("NewExpense", { shootId: shoot.id })}
-      />
-      {sheet === "share" && <ShareSheet shoot={shoot} onClose={closeSheet} />}
-      {sheet === "terms" && <TermsSheet shoot={shoot} onClose={closeSheet} />}
+      <Pill grow label="Share" onPress={() => setSharing(true)} />
+      {sharing && <ShareSheet shoot={shoot} onClose={() => setSharing(false)} />}
       {possible.filter((status) => !offeredAtFirst.includes(status)).map(moveButton)}
       <Pill
         grow

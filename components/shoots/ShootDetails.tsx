@@ -25,9 +25,9 @@ export function ShootDetails({ shoot, onDeleted }: ShootDetailsProps): ReactElem
       <PaymentSection shoot={shoot} />
       <DeliverySection shoot={shoot} />
       <ExpenseSection shoot={shoot} />
-      <LightSection booking={shoot} />
       <ChecklistSection shootId={shoot.id} />
       <NotesSection notes={shoot.notes} />
+      <LightSection booking={shoot} />
       <LinkedEntries shootId={shoot.id} />
       <EarlierVersionsLink id={shoot.id} />
       <ShootActions shoot={shoot} onDeleted={onDeleted} />

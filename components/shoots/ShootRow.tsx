@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { radius, space } from "@/constants/theme";
 import type { Shoot } from "@/domain/records";
+import { firstStart } from "@/domain/shoots/shootList";
 import { isActive } from "@/domain/shoots/status";
 import { useFormats } from "@/hooks/useFormats";
 import { usePalette } from "@/hooks/usePalette";
@@ -22,6 +23,8 @@ interface ShootRowProps {
   /** Which amount stands at the right. */
   figure?: "price" | "remaining";
   selected?: boolean;
+  /** On a client's own page, where the name would only repeat. */
+  titledByType?: boolean;
 }
 
 export function ShootRow({
@@ -29,16 +32,18 @@ export function ShootRow({
   onOpen,
   figure = "price",
   selected,
+  titledByType,
 }: ShootRowProps): ReactElement {
   const palette = usePalette();
   const formats = useFormats();
   const { clientName, typeName, balance } = useShootFacts(shoot);
-  const about = dotted(typeName, shoot.location);
+  const about = dotted(titledByType ? formats.time(firstStart(shoot)) : typeName, shoot.location);
+  const title = titledByType ? typeName : clientName;
   const amount = formats.money(balance[figure]);
   return (
     <Tappable
       label={spoken(
-        clientName,
+        title,
         formats.fullDay(shoot.date),
         about,
         amount,
@@ -61,7 +66,7 @@ export function ShootRow({
         <View>
           <View style={styles.top}>
             <Txt variant="strong" numberOfLines={2} style={styles.name}>
-              {clientName}
+              {title}
             </Txt>
             <Txt variant="strong" struck={!isActive(shoot)}>
               {amount}

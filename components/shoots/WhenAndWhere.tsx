@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { miniDayOf } from "@/domain/miniDays/miniDays";
 import type { Shoot } from "@/domain/records";
 import { appointmentsOf } from "@/domain/shoots/schedule";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import { useShootFacts } from "@/hooks/useShootFacts";
@@ -15,6 +16,7 @@ import { PlaceRow } from "../places/PlaceRow";
 import { Section } from "../Section";
 
 export function WhenAndWhere({ shoot }: { shoot: Shoot }): ReactElement {
+  const navigation = useAppNavigation();
   const formats = useFormats();
   const { typeName } = useShootFacts(shoot);
   const slots = appointmentsOf([shoot]).map(({ slot }) => slot);
@@ -28,7 +30,10 @@ export function WhenAndWhere({ shoot }: { shoot: Shoot }): ReactElement {
           title={formats.fullDay(shoot.date)}
           detail={dotted(onlySlot && formats.timeSpan(onlySlot), onlySlot?.label, typeName)}
         />
-        <PlaceRow booking={miniDay ?? shoot} />
+        <PlaceRow
+          booking={miniDay ?? shoot}
+          onAdd={miniDay ? undefined : () => navigation.navigate("EditShoot", { id: shoot.id })}
+        />
         {miniDay && <MiniDayRow day={miniDay} />}
       </RowCard>
       {!onlySlot && (

@@ -23,7 +23,12 @@ const TILES = [
   ["net", "Net"],
 ] as const;
 
-function MonthRow({ month, flow, lastYear }: CashReport["months"][number]): ReactElement {
+function MonthRow({
+  month,
+  flow,
+  lastYear,
+  compares,
+}: CashReport["months"][number] & { compares: boolean }): ReactElement {
   const formats = useFormats();
   const { money } = formats;
   return (
@@ -35,7 +40,7 @@ function MonthRow({ month, flow, lastYear }: CashReport["months"][number]): Reac
         </Inline>
         <Inline wrap apart gap="xs">
           <Caption>{`${money(flow.moneyIn)} in · ${money(plus(flow.refunds, flow.expenses))} out`}</Caption>
-          <Caption>{`Last year ${money(lastYear.net)}`}</Caption>
+          {compares && <Caption>{`Last year ${money(lastYear.net)}`}</Caption>}
         </Inline>
       </Stack>
     </Inline>
@@ -46,6 +51,7 @@ export function CashFigures({ period }: { period: Period }): ReactElement {
   const navigation = useAppNavigation();
   const { money } = useFormats();
   const { flow, lastYear, months, byCategory } = cashReport(useStudio(), period);
+  const compares = Object.values(lastYear).some((figure) => figure !== 0);
   return (
     <>
       <Caption>
@@ -58,7 +64,7 @@ export function CashFigures({ period }: { period: Period }): ReactElement {
             key={figure}
             label={label}
             figure={money(flow[figure])}
-            note={`Last year ${money(lastYear[figure])}`}
+            note={compares ? `Last year ${money(lastYear[figure])}` : undefined}
           />
         ))}
       </TilePair>
@@ -68,7 +74,7 @@ export function CashFigures({ period }: { period: Period }): ReactElement {
       </Inline>
       <RowSection title="By month">
         {months.map((month) => (
-          <MonthRow key={month.month} {...month} />
+          <MonthRow key={month.month} {...month} compares={compares} />
         ))}
       </RowSection>
       <Breakdown title="Expenses by category" shares={byCategory} thing="expense" />

@@ -57,7 +57,7 @@ export function ReminderRow({
         onPress={() => navigation.navigate("EditReminder", { id })}
         style={styles.words}
       >
-        <Txt struck={done} color={done ? "quiet" : "ink"}>
+        <Txt numberOfLines={2} struck={done} color={done ? "quiet" : "ink"}>
           {title}
         </Txt>
         <Caption color={overdue ? "error" : "quiet"}>{when}</Caption>
@@ -65,14 +65,14 @@ export function ReminderRow({
       </Tappable>
       {!done && dayAt(new Date(dueAt)) <= today && (
         <Tappable
-          label={`Tomorrow, put off ${title}`}
+          label={`Snooze, ${title}, until tomorrow`}
           onPress={() =>
             isSecondTap() || perform(putOffUntilTomorrow(reminder), "Put off until tomorrow")
           }
           style={styles.later}
         >
           <Txt variant="control" color="link" maxFontSizeMultiplier={1.3}>
-            Tomorrow
+            Snooze
           </Txt>
         </Tappable>
       )}

@@ -37,7 +37,8 @@ export function progressOf(lists: readonly Checklist[]): Progress {
   return { done: items.filter(({ done }) => done).length, all: items.length };
 }
 
-export const progressInWords = ({ done, all }: Progress): string => `${done}/${all} done`;
+export const progressInWords = ({ done, all }: Progress): string =>
+  all > 0 ? `${done}/${all} done` : "No items yet";
 
 const LIST_MARK = /^\s*[-*•–☐]\s+(?:\[[ x]\]\s+)?/i;
 

@@ -98,6 +98,13 @@ export function sunInWords({ polar, sunUp }: Light, formats: Formats): string {
   );
 }
 
+export function sunInBrief({ polar, sunUp = ALL_DAY }: Light, formats: Formats): string {
+  return (
+    polar ??
+    `Sun ${formats.timeSpan({ start: fromMinutes(sunUp.from), end: fromMinutes(sunUp.to) })}`
+  );
+}
+
 export function goldenHourInWords({ polar, sunUp, sunHigh }: Light, formats: Formats): string {
   const span = (from: number, to: number): string =>
     formats.timeSpan({ start: fromMinutes(from), end: fromMinutes(to) });

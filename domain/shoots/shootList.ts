@@ -55,7 +55,7 @@ export function shootInWords(
   if (!id) return undefined;
   const shoot = studio.shoot.get(id);
   return shoot
-    ? `${clientNameOf(studio, shoot)}, ${formats.shortDay(shoot.date)}`
+    ? `${isActive(shoot) ? "" : "Cancelled: "}${clientNameOf(studio, shoot)}, ${formats.shortDay(shoot.date)}`
     : "Deleted shoot";
 }
 

@@ -95,7 +95,9 @@ export function cashWarning(payments: Payment[], { money }: Formats): string {
     const sum = sumOfAmounts(group);
     return `${money(sum < 0 ? negated(sum) : sum)} ${nature === "Refund" ? "refunded" : "paid"} in ${years.join(", ")}`;
   });
-  return parts.length > 0 ? ` Cash will no longer count ${parts.join(" and ")}.` : "";
+  return parts.length > 0
+    ? ` The Cash view in Statistics will no longer count ${parts.join(" and ")}.`
+    : "";
 }
 
 export function paymentsOfAll(studio: Studio, shoots: readonly Shoot[]): Payment[] {

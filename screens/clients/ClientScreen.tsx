@@ -60,7 +60,11 @@ export function ClientScreen({ navigation, route }: RouteProps<"Client">): React
       items={historyOf(studio, id)}
       headingOf={({ date }) => `Shoots in ${date.slice(0, 4)}`}
       renderRow={(shoot) => (
-        <ShootRow shoot={shoot} onOpen={() => navigation.navigate("Shoot", { id: shoot.id })} />
+        <ShootRow
+          titledByType
+          shoot={shoot}
+          onOpen={() => navigation.navigate("Shoot", { id: shoot.id })}
+        />
       )}
       empty={
         <NothingHere

@@ -22,8 +22,11 @@ export function NewShootScreen({
   const id = useOpening(newId);
   const initial = useOpening(() => {
     const original = studio.shoot.get(params?.copyOf);
-    if (original) return copyToForm(studio, original, formats, newId);
     const now = new Date();
+    if (original) {
+      const copy = copyToForm(studio, original, formats, newId);
+      return copy.date < dayAt(now) ? { ...copy, date: dayAt(now) } : copy;
+    }
     const date = isDay(params?.date) ? params.date : dayAt(now);
     const hour = firstFreeHour(studio, date, date === dayAt(now) ? clockAt(now) : undefined);
     const booking = blankBooking(studio, date, { id: newId(), ...hour });

@@ -32,7 +32,7 @@ export function StatisticsScreen(): ReactElement {
   }
 
   return (
-    <BesideShoot shootId={paneId}>
+    <BesideShoot shootId={paneId} listsNoShoots={showsCash}>
       <ListPage<Shoot | Expense>
         header={<TopBar title="Statistics" />}
         intro={

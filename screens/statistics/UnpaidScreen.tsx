@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { FigureTile } from "@/components/FigureTile";
+import { FigureTile, TilePair } from "@/components/FigureTile";
 import { NothingHere } from "@/components/NothingHere";
 import { ListPage } from "@/components/page/ListPage";
 import { TopBar } from "@/components/page/TopBar";
@@ -26,10 +26,12 @@ export function UnpaidScreen({
     <ListPage
       header={<TopBar title="Unpaid shoots" />}
       intro={
-        <FigureTile
-          label={`Owed from before ${formats.shortDay(before)}`}
-          figure={formats.money(totalsOf(studio, shoots).remaining)}
-        />
+        <TilePair>
+          <FigureTile
+            label={`Owed from before ${formats.shortDay(before)}`}
+            figure={formats.money(totalsOf(studio, shoots).remaining)}
+          />
+        </TilePair>
       }
       items={shoots}
       headingOf={({ date }) => formats.month(date)}
