@@ -14,6 +14,7 @@ import { SectionHeading } from "./Section";
 import { Stack } from "./Stack";
 
 export interface CardListProps<Item> {
+  /** Never a deferred value: FlashList changes its layout while rendering, so it can't be interrupted. */
   items: readonly Item[];
   renderRow(item: Item): ReactElement;
   /** Neighbours with the same heading share a card. */

@@ -46,7 +46,7 @@ test("with no network: a wedding abroad that runs past midnight", async ({
   await app.box("Ends next day").click();
   await app.type({ Coordinates: "40.7812° N, 73.9665° W" });
   await expect(app.group("Light")).toContainText(
-    /Sun 05:2[3-5]–20:2[7-9].*Central Park, in New York time/,
+    /Daylight 05:2[3-5]–20:2[7-9].*Central Park, in New York time/,
   );
   await expect(app.text(/^15 minutes short: this booking ends at 01:00/)).toBeVisible();
   await app.attach("Kit");
@@ -158,7 +158,7 @@ test("a home place gives the light, time off warns, and the editor remembers", a
   await expect(app.field("Coordinates")).toHaveValue("59.33, 18.07");
   await app.tap("Save");
   await app.tap("Back");
-  await expect(app.group("Light")).toContainText(/Sun 03:3.*At home/);
+  await expect(app.group("Light")).toContainText(/Daylight 03:3.*At home/);
 
   await app.tab("Calendar");
   await app.tap("Monday 21 June 2027");

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useState } from "react";
 
 import { clientsNamed, findClients } from "@/domain/clients/clientList";
 import type { Client } from "@/domain/records";
@@ -40,9 +40,8 @@ function Candidate({ client, onPick }: ClientChooserProps & { client: Client }):
 export function ClientChooser({ onPick }: ClientChooserProps): ReactElement {
   const studio = useStudio();
   const [typed, setTyped] = useState("");
-  const query = useDeferredValue(typed);
-  const clients = findClients(studio, query);
   const name = typed.trim();
+  const clients = findClients(studio, name);
   const known = clientsNamed(studio, name).length > 0;
   const addNew = (): void => onPick({ clientId: newId(), newClientName: name });
   const addRow = name !== "" && (
@@ -79,7 +78,7 @@ export function ClientChooser({ onPick }: ClientChooserProps): ReactElement {
       />
       <CardList
         items={clients}
-        resetKey={query}
+        resetKey={name}
         renderRow={(client) => <Candidate client={client} onPick={onPick} />}
         intro={addFirst && addRow}
         outro={!addFirst && addRow}

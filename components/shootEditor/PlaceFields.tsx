@@ -23,7 +23,6 @@ export function PlaceFields({ form: { control, setValue } }: BookingFormPart): R
   const places = placesLike(useStudio(), typed);
   const [showsCoordinates, setShowsCoordinates] = useState(false);
   const [location, coordinates] = useWatch({ control, name: ["location", "coordinates"] });
-  if (coordinates && !showsCoordinates) setShowsCoordinates(true);
   // Directions go by the coordinates, so they must not outlive the place that they were given for.
   const [given, setGiven] = useState({ location, coordinates });
   if (given.coordinates !== coordinates) setGiven({ location, coordinates });
@@ -49,9 +48,9 @@ export function PlaceFields({ form: { control, setValue } }: BookingFormPart): R
           button={
             !showsCoordinates && (
               <RoundButton
-                label="Add coordinates"
-                icon="locate"
-                color="quiet"
+                label={coordinates ? "Change coordinates" : "Add coordinates"}
+                icon={coordinates ? "location" : "locate"}
+                color={coordinates ? "link" : "quiet"}
                 onPress={() => setShowsCoordinates(true)}
               />
             )

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 
 import { findShoots, shootInWords } from "@/domain/shoots/shootList";
@@ -22,7 +22,7 @@ function ShootChooser({ onPick }: { onPick(shootId: string): void }): ReactEleme
   const formats = useFormats();
   const today = useToday();
   const [typed, setTyped] = useState("");
-  const query = useDeferredValue(typed);
+  const query = typed.trim();
   return (
     <>
       <SheetSearch

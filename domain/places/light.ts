@@ -101,7 +101,7 @@ export function sunInWords({ polar, sunUp }: Light, formats: Formats): string {
 export function sunInBrief({ polar, sunUp = ALL_DAY }: Light, formats: Formats): string {
   return (
     polar ??
-    `Sun ${formats.timeSpan({ start: fromMinutes(sunUp.from), end: fromMinutes(sunUp.to) })}`
+    `Daylight ${formats.timeSpan({ start: fromMinutes(sunUp.from), end: fromMinutes(sunUp.to) })}`
   );
 }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useState } from "react";
 
 import { ClientRow } from "@/components/clients/ClientRow";
 import { LinkButton } from "@/components/LinkButton";
@@ -14,7 +14,7 @@ import { useStudio } from "@/hooks/usePlanner";
 export function ClientsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const [typed, setTyped] = useState("");
-  const query = useDeferredValue(typed).trim();
+  const query = typed.trim();
   const clients = findClients(useStudio(), query);
   const add = (): void => navigation.navigate("NewClient");
   const open = (id: string): void => navigation.navigate("Client", { id });

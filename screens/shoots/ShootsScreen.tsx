@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useState } from "react";
 
 import { LinkButton } from "@/components/LinkButton";
 import { NothingHere } from "@/components/NothingHere";
@@ -26,7 +26,7 @@ export function ShootsScreen(): ReactElement {
   const formats = useFormats();
   const [filter, setFilter] = useState<ShootFilter>("upcoming");
   const [typed, setTyped] = useState("");
-  const query = useDeferredValue(typed).trim();
+  const query = typed.trim();
   const shoots = findShoots(useStudio(), filter, query, useToday());
   const add = (): void => navigation.navigate("NewShoot");
   const open = (id: string): void => navigation.navigate("Shoot", { id });

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useState } from "react";
 
 import { ChipGroup, ChoiceChip } from "@/components/ChoiceChip";
 import { NothingHere } from "@/components/NothingHere";
@@ -40,7 +40,7 @@ export function WorkspaceScreen({ navigation, route }: RouteProps<"Workspace">):
     route.params?.show ? "Reminders" : "Notes",
   );
   const [typed, setTyped] = useState("");
-  const query = useDeferredValue(typed).trim();
+  const query = typed.trim();
   const showsNotes = filter === "Notes";
   const entries: (Note | Reminder)[] = showsNotes
     ? findNotes(studio, query)
