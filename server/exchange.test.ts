@@ -16,6 +16,7 @@ import {
 import { newAddress, onBothStores } from "@/dev/testing/server";
 import { DAWN_OF_TIME } from "@/domain/records";
 import { bare } from "@/domain/sync/deletes";
+import { messageText } from "@/domain/sync/message";
 import { DAY_IN_MS } from "@/domain/time";
 
 import { purge } from "./purge";
@@ -108,6 +109,24 @@ onBothStores((server) => {
       [null, ...bad.map(({ id }) => id)],
     );
     assert.deepEqual((await server.sync(tablet)).changes, [good]);
+  });
+
+  test("a record on a line of its own is stored as it was sent, unless it may hide deep nesting", async (context) => {
+    const [phone] = await twoDevices();
+    const { mock } = context.mock.method(server.store, "write");
+    const deep = "[".repeat(50) + "]".repeat(50);
+    const [plain, hiding, nested] = notes(3).map((sent) => JSON.stringify(sent));
+    const lines = [
+      plain.replace("{", "{ "),
+      hiding.replace("{", `{"kind":${deep},`),
+      nested.replace("{", `{"more":${deep},`),
+    ];
+    const { rejected } = await server.call("/sync", messageText({ since: null }, lines), phone);
+    assert.equal(rejected.length, 1);
+    assert.deepEqual(
+      mock.calls[0].arguments[1].records.map(({ body }) => body),
+      [lines[0], hiding],
+    );
   });
 
   test("a bad request gets a sentence and no 500", async () => {

@@ -33,6 +33,12 @@ function timeIn(value: unknown, name: string): number {
   return Date.parse(value);
 }
 
+function countOf(character: string, text: string): number {
+  let count = 0;
+  for (let at = text.indexOf(character); at >= 0; at = text.indexOf(character, at + 1)) count++;
+  return count;
+}
+
 function nestsDeeperThan(levels: number, value: unknown): boolean {
   if (typeof value !== "object" || value === null) return false;
   return levels === 0 || Object.values(value).some((inner) => nestsDeeperThan(levels - 1, inner));
@@ -42,11 +48,15 @@ function nestsDeeperThan(levels: number, value: unknown): boolean {
 function vet(value: unknown, text: string | undefined, now: number): Serialised | string {
   const problem = envelopeProblem(value);
   if (problem) return problem;
-  if (nestsDeeperThan(DEEPEST_NESTING, value)) return "The record is nested too deeply.";
+  // Text with many brackets is serialised anew, since a repeated key can hide nesting from the walk.
+  const isShallow =
+    text !== undefined && countOf("{", text) + countOf("[", text) <= DEEPEST_NESTING;
+  if (!isShallow && nestsDeeperThan(DEEPEST_NESTING, value))
+    return "The record is nested too deeply.";
   const record = value as Envelope;
   if (isFromTheFuture(record, now))
     return "updatedAt is more than five minutes ahead of the server's clock.";
-  const body = text ?? JSON.stringify(record);
+  const body = isShallow ? text : JSON.stringify(record);
   return isTooLarge(body) ? "A record can be at most 1 MB." : { record, body };
 }
 
