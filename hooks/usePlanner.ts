@@ -12,7 +12,7 @@ export function usePlanner<Value>(select: (state: PlannerState) => Value): Value
   return useStore(planner.state, select);
 }
 
-const inAMoment = createPostponer(300);
+const inAMoment = createPostponer(600);
 
 /** A covered screen follows a moment later, or as it is uncovered, so that no save waits for it. */
 export function useStudio(): Studio {

@@ -1,4 +1,4 @@
-const PLAIN_ASCII = /^[ -~]*$/;
+const PLAIN_ASCII = /^[\n -~]*$/;
 
 /** Letters and marks that Unicode does not split into a base and an accent. */
 const PLAIN_SPELLINGS: Record<string, string> = {

@@ -6,7 +6,8 @@ import { bookingToForm } from "@/domain/shoots/bookingForm";
 import { placesLike } from "@/domain/shoots/suggestions";
 import { AS_EDIT } from "@/hooks/useEditor";
 import { useFormats } from "@/hooks/useFormats";
-import { useStudio } from "@/hooks/usePlanner";
+import { useOpening } from "@/hooks/useOpening";
+import { currentStudio } from "@/store/planner";
 import { dotted, fold } from "@/utils/text";
 
 import { RowCard } from "../Card";
@@ -20,7 +21,8 @@ import type { BookingFormPart } from "./formParts";
 export function PlaceFields({ form: { control, setValue } }: BookingFormPart): ReactElement {
   const formats = useFormats();
   const [typed, setTyped] = useState("");
-  const places = placesLike(useStudio(), typed);
+  // As it was, or Save would wait for every earlier shoot to be searched again.
+  const places = placesLike(useOpening(currentStudio), typed);
   const [showsCoordinates, setShowsCoordinates] = useState(false);
   const [location, coordinates] = useWatch({ control, name: ["location", "coordinates"] });
   // Directions go by the coordinates, so they must not outlive the place that they were given for.
