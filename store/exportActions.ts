@@ -17,7 +17,7 @@ const NOT_MADE = "The file could not be made. Check that the device has free spa
 async function send(
   subject: string,
   type: OutgoingFile["type"],
-  write: (studio: Studio) => Promise<string>,
+  write: (studio: Studio) => Promise<OutgoingFile["text"]>,
 ): Promise<void> {
   await shareFile({
     name: `shutterday-${subject}-${dayAt(new Date())}`,

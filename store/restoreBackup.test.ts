@@ -32,7 +32,7 @@ test("export, delete all and restore gives back the same records", async () => {
     fc.asyncProperty(anyStudio, unknown, async (records, other) => {
       const device = await deviceWith([...sampleStudio(TODAY), ...records, other]);
       const before = await device.everything();
-      const file = fileOf(await writeBackup(before, NOW));
+      const file = fileOf((await writeBackup(before, NOW)).join(""));
       await device.write((writing) => writing.clear());
       const plan = await planRestore((await openSource(file)).records, await device.everything());
       await restoreBackup(device, plan.arriving, []);

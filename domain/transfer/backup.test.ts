@@ -8,11 +8,11 @@ import { parseBackup, writeBackup } from "./backup";
 
 test("a backup is plain JSON, and reads as that however it was laid out or damaged", async () => {
   const records = [client("Mara", { notes: ',"records":[\n,\n\n]}' }), client("Zoë")];
-  const text = await writeBackup(records, NOW);
+  const text = (await writeBackup(records, NOW)).join("");
   assert.deepEqual(JSON.parse(text).records, records);
   for (const variant of [
     text,
-    await writeBackup([], NOW),
+    (await writeBackup([], NOW)).join(""),
     JSON.stringify(JSON.parse(text), null, 2),
     text.replaceAll(',"name"', ',\n"name"'),
     text.replace('"Zoë"', "Zoë"),

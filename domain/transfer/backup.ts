@@ -8,10 +8,14 @@ export const BACKUP_FORMAT = 1;
 // A backup is plain JSON with a record a line, so that a large one can be handled in slices.
 const [OPENING, BETWEEN, CLOSING] = [',"records":[\n', ",\n", "\n]}"];
 
-export async function writeBackup(records: Envelope[], exportedAt: Stamp): Promise<string> {
+/** The file's text, in pieces. */
+export async function writeBackup(records: Envelope[], exportedAt: Stamp): Promise<string[]> {
   const heading = JSON.stringify({ app: "shutterday", format: BACKUP_FORMAT, exportedAt });
-  const lines = await mapInSlices(records, (record) => JSON.stringify(record));
-  return heading.slice(0, -1) + OPENING + lines.join(BETWEEN) + CLOSING;
+  const lines = await mapInSlices(
+    records,
+    (record, position) => (position > 0 ? BETWEEN : "") + JSON.stringify(record),
+  );
+  return [heading.slice(0, -1) + OPENING, ...lines, CLOSING];
 }
 
 /** Gives what `parseJson` would. Text in any other layout is parsed in one go. */

@@ -1,3 +1,4 @@
+import { mapInSlices } from "@/utils/slices";
 import { capitalised } from "@/utils/text";
 
 import { clientNameOf, findClients } from "../clients/clientList";
@@ -35,10 +36,10 @@ function slotLines({ slots }: Shoot): string {
   return slots.map(({ start, end, label }) => `${start}-${end} ${label ?? ""}`.trim()).join("\n");
 }
 
-export function shootsCsv(studio: Studio, formats: Formats): Promise<string> {
+export async function shootsCsv(studio: Studio, formats: Formats): Promise<string> {
   const { editableMoney: money } = formats;
   return writeCsv(
-    shootsIn(studio).map((shoot) => ({
+    await mapInSlices(shootsIn(studio), (shoot) => ({
       shoot,
       balance: balanceOf(studio, shoot),
       client: studio.client.get(shoot.clientId),
@@ -72,9 +73,16 @@ export function shootsCsv(studio: Studio, formats: Formats): Promise<string> {
 }
 
 /** Money that went out is negative, so the Amount column adds up to the net. */
-function movementsCsv(studio: Studio, movements: Movement[], formats: Formats): Promise<string> {
+async function movementsCsv(
+  studio: Studio,
+  movements: Movement[],
+  formats: Formats,
+): Promise<string> {
   return writeCsv(
-    movements.map((movement) => ({ movement, shoot: studio.shoot.get(movement.shootId) })),
+    await mapInSlices(movements, (movement) => ({
+      movement,
+      shoot: studio.shoot.get(movement.shootId),
+    })),
     {
       "Payment date": ({ movement }) => movement.date,
       Kind: ({ movement }) => natureOf(movement),

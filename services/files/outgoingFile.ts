@@ -8,5 +8,6 @@ export interface OutgoingFile {
   /** Without the ending. */
   name: string;
   type: keyof typeof FILE_TYPES;
-  text: string;
+  /** A very long text comes in pieces, since encoding it in one go would freeze the screen. */
+  text: string | string[];
 }

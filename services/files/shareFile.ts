@@ -6,6 +6,6 @@ import { FILE_TYPES, type OutgoingFile } from "./outgoingFile";
 export async function shareFile({ name, type, text }: OutgoingFile): Promise<void> {
   const file = new File(Paths.cache, `${name}.${type}`);
   file.create({ overwrite: true });
-  await file.write(text);
+  await file.write([text].flat().join(""));
   await shareAsync(file.uri, FILE_TYPES[type]);
 }
