@@ -1,7 +1,7 @@
 import { render, screen, userEvent } from "@testing-library/react-native";
 import { Contact, requestPermissionsAsync } from "expo-contacts";
 
-import { App } from "./App";
+import { Shutterday } from "./App";
 import { planner } from "./store/planner";
 
 const user = userEvent.setup();
@@ -10,7 +10,7 @@ const type = async (label, text) => user.paste(await screen.findByLabelText(labe
 
 test("a shoot is booked, paid in part, and still there after a restart", async () => {
   await planner.open();
-  await render(<App />);
+  await render(<Shutterday />);
   expect(await screen.findByText("No shoots today")).toBeOnTheScreen();
 
   await tap("New shoot");
@@ -27,7 +27,7 @@ test("a shoot is booked, paid in part, and still there after a restart", async (
 
   await screen.unmount();
   await planner.open();
-  await render(<App />);
+  await render(<Shutterday />);
   expect(await screen.findByRole("button", { name: /Mara Lind.*deposit paid/ })).toBeOnTheScreen();
 });
 
@@ -43,7 +43,7 @@ test("the client editor takes a person from the contacts, or says that it may no
     .mockResolvedValueOnce({ granted: false })
     .mockResolvedValue({ granted: true });
   await planner.open();
-  await render(<App />);
+  await render(<Shutterday />);
   await user.press(await screen.findByText("Clients"));
   await tap("New client");
   await tap("Choose from contacts");
@@ -55,7 +55,7 @@ test("the client editor takes a person from the contacts, or says that it may no
 
 test("sheets open on top of sheets: time off is taken from a day's sheet", async () => {
   await planner.open();
-  await render(<App />);
+  await render(<Shutterday />);
   await user.press(await screen.findByText("Calendar"));
   await tap(/day 10 /);
   for (const name of [

@@ -9,7 +9,7 @@ import { KeyboardRoot } from "@/components/keyboard";
 import { useLaunch } from "@/hooks/useLaunch";
 import { AppStack } from "@/navigation/AppStack";
 
-export function App(): ReactElement | null {
+export function Shutterday(): ReactElement | null {
   if (!useLaunch()) return null;
   return (
     <GestureHandlerRootView>

@@ -1,9 +1,9 @@
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 
-import { App } from "./App";
+import { Shutterday } from "./App";
 import { startApp } from "./store/planner";
 
 void preventAutoHideAsync();
 startApp();
-registerRootComponent(App);
+registerRootComponent(Shutterday);

@@ -6,7 +6,7 @@ import { radius, space } from "@/constants/theme";
 import { useBottomClearance } from "@/hooks/useBottomClearance";
 import { usePalette } from "@/hooks/usePalette";
 
-import { Divider } from "./Card";
+import { Divider } from "./FlatCard";
 import { LIST_KEYBOARD_DISMISSAL } from "./keyboard";
 import { ListCell } from "./ListCell";
 import { columnStyle } from "./page/PageFrame";

@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { type Palette, radius, size, space } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
-import type { Action } from "./Pill";
+import type { ButtonAction } from "./PillButton";
 import { Tappable } from "./Tappable";
 import { Txt } from "./Txt";
 
-interface ChoiceChipProps extends Action {
+interface ChoiceChipProps extends ButtonAction {
   /** Left out for a chip that does something instead of standing for a choice. */
   chosen?: boolean;
   /** Filters invert when chosen; choices in a form turn gold. */

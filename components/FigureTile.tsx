@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { space } from "@/constants/theme";
 
-import { Card } from "./Card";
+import { FlatCard } from "./FlatCard";
 import { Caption, Txt } from "./Txt";
 
 interface FigureTileProps {
@@ -24,11 +24,11 @@ function Wrapping({ text }: { text: string }): ReactElement {
 export function FigureTile({ label, figure, note }: FigureTileProps): ReactElement {
   return (
     <View style={styles.place}>
-      <Card role="group" aria-label={label} style={styles.tile}>
+      <FlatCard role="group" aria-label={label} style={styles.tile}>
         <Wrapping text={label} />
         <Txt variant="figure">{figure}</Txt>
         {note ? <Wrapping text={note} /> : null}
-      </Card>
+      </FlatCard>
     </View>
   );
 }

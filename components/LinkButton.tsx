@@ -4,11 +4,11 @@ import { StyleSheet } from "react-native";
 import { size, space } from "@/constants/theme";
 
 import { Icon, type IconName } from "./Icon";
-import type { Action } from "./Pill";
+import type { ButtonAction } from "./PillButton";
 import { Tappable } from "./Tappable";
 import { Txt } from "./Txt";
 
-interface LinkButtonProps extends Action {
+interface LinkButtonProps extends ButtonAction {
   icon?: IconName;
   /** For screen readers, where the label alone says too little. */
   spokenAs?: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Card } from "./Card";
+import { FlatCard } from "./FlatCard";
 import { Section } from "./Section";
 import { Txt } from "./Txt";
 
@@ -8,9 +8,9 @@ export function NotesSection({ notes }: { notes: string | undefined }): ReactEle
   if (!notes) return null;
   return (
     <Section title="Notes">
-      <Card>
+      <FlatCard>
         <Txt selectable>{notes}</Txt>
-      </Card>
+      </FlatCard>
     </Section>
   );
 }

@@ -5,14 +5,14 @@ import { radius, space } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
 import { Icon, type IconName } from "./Icon";
-import { type Action, Pill } from "./Pill";
+import { type ButtonAction, PillButton } from "./PillButton";
 import { Caption, Txt } from "./Txt";
 
 interface NothingHereProps {
   icon: IconName;
   title: string;
   sentence: string;
-  action?: Action;
+  action?: ButtonAction;
   /** For when there is more on the page below it. */
   compact?: boolean;
   children?: ReactNode;
@@ -40,7 +40,7 @@ export function NothingHere({
       <Caption centered>{sentence}</Caption>
       {action && (
         <View style={compact ? styles.compactAction : styles.action}>
-          <Pill {...action} main={!compact} />
+          <PillButton {...action} main={!compact} />
         </View>
       )}
       {children}

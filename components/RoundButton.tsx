@@ -5,10 +5,10 @@ import { type ColorRole, radius, size } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
 import { Icon, type IconName } from "./Icon";
-import type { Action } from "./Pill";
+import type { ButtonAction } from "./PillButton";
 import { Tappable } from "./Tappable";
 
-interface RoundButtonProps extends Action {
+interface RoundButtonProps extends ButtonAction {
   icon: IconName;
   color?: ColorRole;
   ground?: ColorRole;
@@ -36,7 +36,7 @@ export function RoundButton({
   );
 }
 
-export function AddButton(action: Action): ReactElement {
+export function AddButton(action: ButtonAction): ReactElement {
   return <RoundButton {...action} icon="add" color="onGold" ground="gold" />;
 }
 

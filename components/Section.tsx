@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { space } from "@/constants/theme";
 
-import { RowCard } from "./Card";
+import { RowCard } from "./FlatCard";
 import { Stack } from "./Stack";
 import { Txt } from "./Txt";
 

@@ -24,7 +24,7 @@ import { AboveKeyboard } from "./keyboard";
 import { Overlay } from "./Overlay";
 import { RoundButton } from "./RoundButton";
 import { Scrim } from "./Scrim";
-import { Inline, Stack } from "./Stack";
+import { Abreast, Stack } from "./Stack";
 import { Caption, Txt } from "./Txt";
 
 const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
@@ -107,7 +107,7 @@ function Panel({
           <GestureDetector gesture={pullDown}>
             <View collapsable={false} style={styles.head}>
               <View style={[styles.handle, { backgroundColor: palette.outline }]} />
-              <Inline>
+              <Abreast>
                 <Stack fill>
                   <Txt role="heading" variant="heading" numberOfLines={2}>
                     {title}
@@ -122,7 +122,7 @@ function Panel({
                   onPress={onClose}
                 />
                 {accessory}
-              </Inline>
+              </Abreast>
             </View>
           </GestureDetector>
           {tall ? (

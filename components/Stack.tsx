@@ -14,14 +14,14 @@ export function Stack({ gap, fill, style, ...rest }: StackProps): ReactElement {
   return <View {...rest} style={[gap && { gap: space[gap] }, fill && styles.fill, style]} />;
 }
 
-interface InlineProps extends StackProps {
+interface AbreastProps extends StackProps {
   wrap?: boolean;
   /** Pushes the first and last child to the two ends. */
   apart?: boolean;
 }
 
 /** Children side by side. */
-export function Inline({ gap = "sm", wrap, apart, style, ...rest }: InlineProps): ReactElement {
+export function Abreast({ gap = "sm", wrap, apart, style, ...rest }: AbreastProps): ReactElement {
   return (
     <Stack
       {...rest}

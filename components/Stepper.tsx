@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { RoundButton } from "./RoundButton";
-import { Inline } from "./Stack";
+import { Abreast } from "./Stack";
 
 interface StepperProps {
   /** Names the arrows: "Previous month", "Next month". */
@@ -12,10 +12,10 @@ interface StepperProps {
 
 export function Stepper({ unit, onStep, children }: StepperProps): ReactElement {
   return (
-    <Inline apart gap="xs">
+    <Abreast apart gap="xs">
       <RoundButton label={`Previous ${unit}`} icon="chevron-back" onPress={() => onStep(-1)} />
       {children}
       <RoundButton label={`Next ${unit}`} icon="chevron-forward" onPress={() => onStep(1)} />
-    </Inline>
+    </Abreast>
   );
 }

@@ -6,7 +6,7 @@ import { spoken } from "@/utils/text";
 
 import { Icon } from "./Icon";
 import { rowStyle } from "./IconRow";
-import { Inline, Stack } from "./Stack";
+import { Abreast, Stack } from "./Stack";
 import { Tappable } from "./Tappable";
 import { Caption, Txt } from "./Txt";
 
@@ -41,7 +41,7 @@ export function TickRow({
 }: TickRowProps): ReactElement {
   const struck = crossesOut && ticked;
   return (
-    <Inline style={styles.row}>
+    <Abreast style={styles.row}>
       <Tappable
         role="checkbox"
         aria-checked={ticked}
@@ -58,7 +58,7 @@ export function TickRow({
         </Stack>
       </Tappable>
       {children}
-    </Inline>
+    </Abreast>
   );
 }
 

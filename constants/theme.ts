@@ -3,7 +3,7 @@ import type { TextStyle } from "react-native";
 export type Scheme = "light" | "dark";
 
 /** The meanings that a status chip or a notice can carry. */
-export type Tone = "neutral" | "info" | "good" | "gold" | "caution" | "bad";
+export type StatusTone = "neutral" | "info" | "good" | "gold" | "caution" | "bad";
 
 export interface Palette {
   scheme: Scheme;
@@ -32,7 +32,7 @@ export interface Palette {
   danger: string;
   onDanger: string;
   scrim: string;
-  tones: Record<Tone, { tint: string; ink: string }>;
+  tones: Record<StatusTone, { tint: string; ink: string }>;
 }
 
 /** The palette's roles that are one plain colour. */
@@ -40,7 +40,7 @@ export type ColorRole = Exclude<keyof Palette, "scheme" | "tones">;
 
 const FOURTEEN_PERCENT = "24";
 
-function tonesWith(inks: Record<Tone, string>): Palette["tones"] {
+function tonesWith(inks: Record<StatusTone, string>): Palette["tones"] {
   return {
     neutral: { tint: `#8E8E93${FOURTEEN_PERCENT}`, ink: inks.neutral },
     info: { tint: `#007AFF${FOURTEEN_PERCENT}`, ink: inks.info },

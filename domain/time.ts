@@ -29,7 +29,7 @@ export function dayAt(instant: Date): Day {
 }
 
 export function clockAt(instant: Date): ClockTime {
-  return fromMinutes(instant.getHours() * 60 + instant.getMinutes());
+  return clockAtMinute(instant.getHours() * 60 + instant.getMinutes());
 }
 
 /** Local noon, which exists on every day, whereas a clock change can skip midnight. */
@@ -40,7 +40,7 @@ export function noonOf(day: Day): Date {
 /** The instant at which the device's clock shows this day and time. */
 export function instantOf(day: Day, time: ClockTime): Date {
   const instant = noonOf(day);
-  instant.setHours(0, toMinutes(time));
+  instant.setHours(0, minuteOfDay(time));
   return instant;
 }
 
@@ -83,12 +83,12 @@ export function weeksOfMonth(month: Month, firstWeekday: number): (Day | null)[]
   );
 }
 
-export function toMinutes(time: ClockTime): number {
+export function minuteOfDay(time: ClockTime): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
 /** Goes round the clock for minutes before or after the day. */
-export function fromMinutes(minutes: number): ClockTime {
+export function clockAtMinute(minutes: number): ClockTime {
   const inDay = ((minutes % MINUTES_IN_DAY) + MINUTES_IN_DAY) % MINUTES_IN_DAY;
   return `${twoDigits(Math.floor(inDay / 60))}:${twoDigits(inDay % 60)}`;
 }
@@ -107,5 +107,5 @@ export function readClockTime(typed: string): ClockTime | null {
   const [hour, minute] = [Number(hourText), Number(minuteText)];
   if (minute > 59 || (half ? hour < 1 || hour > 12 : hour > 23)) return null;
   const hourOfDay = half ? (hour % 12) + (half === "p" ? 12 : 0) : hour;
-  return fromMinutes(hourOfDay * 60 + minute);
+  return clockAtMinute(hourOfDay * 60 + minute);
 }

@@ -1,6 +1,6 @@
 import { client, shoot } from "@/dev/testing/records";
 
-import { App, expect, test } from "./support/app";
+import { Driver, expect, test } from "./support/app";
 
 const mara = client("Mara Lind");
 const portrait = shoot(mara, { price: 800 });
@@ -13,7 +13,7 @@ test("two tabs see each other's edits, and an open editor undoes none", async ({
   await app.tap("Edit");
   await app.type({ Location: "Pier 4" });
 
-  const other = new App(await context.newPage());
+  const other = new Driver(await context.newPage());
   await other.open(`/shoots/${portrait.id}`);
   await other.tap("Edit");
   await other.type({ Price: "950" });
@@ -67,7 +67,7 @@ test("unreadable records are reported and hide no others", async ({ app }) => {
 });
 
 test("a crash offers a way on", async ({ page }) => {
-  const app = new App(page);
+  const app = new Driver(page);
   await app.open("/clients", [mara]);
   await page.evaluate(() => {
     crypto.randomUUID = () => {

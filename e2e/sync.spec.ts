@@ -6,7 +6,7 @@ import { createMemoryStore } from "@/dev/standIn/memoryStore";
 import { createStandIn, TEST_LOGIN } from "@/dev/standIn/standIn";
 import { listen } from "@/dev/testing/http";
 
-import { App, expect, test as base } from "./support/app";
+import { Driver, expect, test as base } from "./support/app";
 
 const test = base.extend({
   standIn: async ({ signedInDevice }, provide) => {
@@ -119,7 +119,7 @@ test("a lost phone is signed out, and deleting the account signs out every tab",
   await lost.tap("Sync now");
   await expect(lost.button("Sign in again")).toBeVisible();
 
-  const secondTab = new App(await kept.page.context().newPage());
+  const secondTab = new Driver(await kept.page.context().newPage());
   await secondTab.open("/settings");
   await secondTab.tap("Delete account");
   await secondTab.tap("Delete account", secondTab.sheet());
@@ -130,7 +130,7 @@ test("a lost phone is signed out, and deleting the account signs out every tab",
 
 test("two tabs take turns to sync", async ({ standIn }) => {
   const first = await standIn.device();
-  const second = new App(await first.page.context().newPage());
+  const second = new Driver(await first.page.context().newPage());
   await Promise.all([second.page.waitForResponse("**/sync"), second.open("/settings")]);
   await standIn.flip({ delay: 1500 });
   const events = [];

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from "react";
 import type { EditContext, LongEdit } from "@/domain/edits";
 import { alreadyHere } from "@/domain/importing/alreadyHere";
 import { isOnBookedDay, planImport, pointsToSettle } from "@/domain/importing/plan";
-import type { Answers, Found, Reading } from "@/domain/importing/reading";
+import type { Found, GivenAnswers, Reading } from "@/domain/importing/reading";
 import { tally } from "@/domain/importing/tally";
 import type { Studio } from "@/domain/studio";
 import type { Day } from "@/domain/time";
@@ -46,7 +46,7 @@ const dryRun = (today: Day): EditContext => ({ today, now: "", newId: () => "uns
  */
 export function useImportChoices(
   reading: Reading | Promise<Reading>,
-  answers: Answers,
+  answers: GivenAnswers,
   { isCalendar, storing }: { isCalendar: boolean; storing: boolean },
 ): ImportChoices | undefined {
   const { studio, formats, today } = useSurroundings();

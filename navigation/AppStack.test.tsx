@@ -1,7 +1,7 @@
 import { render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { App } from "@/App";
+import { Shutterday } from "@/App";
 import { sampleStudio } from "@/dev/sampleStudio";
 import { asRow } from "@/dev/testing/device";
 import { SCREENS } from "@/dev/testing/screens";
@@ -24,7 +24,7 @@ test("every route is in the list of screens that the tests visit", () => {
 
 test.each(SCREENS)("shutterday:/%s opens %s", async (path, heading) => {
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`shutterday:/${path}`);
-  await render(<App />);
+  await render(<Shutterday />);
   expect(await screen.findByRole("heading", { name: heading })).toBeOnTheScreen();
   expect(screen.queryByText(/isn't here/)).toBeNull();
 });

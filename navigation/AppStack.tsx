@@ -13,8 +13,8 @@ import { EditingQueueScreen } from "@/screens/followUp/EditingQueueScreen";
 import { MiniDayEditorScreen } from "@/screens/miniDays/MiniDayEditorScreen";
 import { MiniDayScreen } from "@/screens/miniDays/MiniDayScreen";
 import { MiniDaysScreen } from "@/screens/miniDays/MiniDaysScreen";
+import { AppSettingsScreen } from "@/screens/settings/AppSettingsScreen";
 import { RecentlyDeletedScreen } from "@/screens/settings/RecentlyDeletedScreen";
-import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 import { ShootTypesScreen } from "@/screens/settings/ShootTypesScreen";
 import { StudioDetailsScreen } from "@/screens/settings/StudioDetailsScreen";
 import { EditShootScreen } from "@/screens/shoots/EditShootScreen";
@@ -63,7 +63,7 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
         <Pages.Screen name="Workspace" component={WorkspaceScreen} />
         <Pages.Screen name="Statistics" component={StatisticsScreen} />
         <Pages.Screen name="Unpaid" component={UnpaidScreen} />
-        <Pages.Screen name="Settings" component={SettingsScreen} />
+        <Pages.Screen name="Settings" component={AppSettingsScreen} />
         <Pages.Screen name="ShootTypes" component={ShootTypesScreen} />
         <Pages.Screen name="Versions" component={VersionsScreen} />
         <Pages.Screen name="Export" component={ExportScreen} />

@@ -3,7 +3,7 @@ import express, { type ErrorRequestHandler, type Express } from "express";
 import helmet from "helmet";
 import type { Logger } from "pino";
 
-import { api } from "./api";
+import { apiRoutes } from "./apiRoutes";
 import { HttpError } from "./httpError";
 import { logFailure, logRequests } from "./log";
 import type { SignInParts } from "./signIn";
@@ -45,7 +45,7 @@ export function createApp(parts: AppParts): Express {
   const app = express()
     .disable("etag")
     .set("trust proxy", parts.trustProxy ?? false);
-  app.use(logRequests(parts.log), helmet(), api(parts));
+  app.use(logRequests(parts.log), helmet(), apiRoutes(parts));
   if (parts.webFolder) app.use(compression(), webApp(parts.webFolder));
   app.use((_request, _response, next) => next(NOT_FOUND));
   return app.use(answerErrors(parts.log));

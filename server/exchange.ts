@@ -4,7 +4,7 @@ import { DAY_IN_MS } from "@/domain/time";
 
 import { BATCH } from "./append";
 import { push } from "./push";
-import type { Page, Session, Store } from "./store";
+import type { DeviceSession, Page, Store } from "./store";
 import { readSyncRequest } from "./syncRequest";
 
 const EMPTY_PAGE: Page = { bodies: "", stoppedAt: null };
@@ -18,7 +18,7 @@ function replyText(fields: Omit<SyncReply, "changes">, bodies: string[]): string
 /** Answers one sync call, from JSON to JSON. */
 export async function exchange(
   store: Store,
-  session: Session,
+  session: DeviceSession,
   request: string,
   now: number,
 ): Promise<string> {

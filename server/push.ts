@@ -6,7 +6,7 @@ import { sameJson } from "@/utils/json";
 
 import { appending } from "./append";
 import { notSignedIn } from "./httpError";
-import type { Session, Snapshot, Store, Write } from "./store";
+import type { DeviceSession, Snapshot, Store, Write } from "./store";
 import { isTooLarge, type Serialised } from "./syncRequest";
 
 export interface Pushed extends Write {
@@ -53,7 +53,7 @@ function mergeInto(snapshot: Snapshot, arriving: Serialised[], now: number): Pus
 /** Merges without holding the account's lock, and again if another write got in first. */
 export async function push(
   store: Store,
-  session: Session,
+  session: DeviceSession,
   arriving: Serialised[],
   { now, raisesMark }: { now: number; raisesMark: boolean },
 ): Promise<Pushed> {

@@ -5,7 +5,7 @@ import { NOT_AN_ADDRESS, readEmail } from "@/domain/sync/email";
 import { DAY_IN_MS, HOUR_IN_MS } from "@/domain/time";
 
 import { HttpError, notSignedIn } from "./httpError";
-import type { Clock, Mailer, Session, Store } from "./store";
+import type { Clock, DeviceSession, Mailer, Store } from "./store";
 
 export const CODE_MINUTES = 10;
 export const SESSION_LAPSES_AFTER = 365 * DAY_IN_MS;
@@ -30,7 +30,7 @@ export interface SignIn {
   requestCode(email: unknown, caller: string): Promise<void>;
   /** Gives a new token. */
   verify(email: unknown, code: unknown): Promise<string>;
-  authenticate(token: string): Promise<Session>;
+  authenticate(token: string): Promise<DeviceSession>;
 }
 
 const hashToken = (token: string): string => createHash("sha256").update(token).digest("hex");

@@ -1,5 +1,5 @@
 /** Times are milliseconds since 1970, by the clock that the server was handed. */
-export interface Session {
+export interface DeviceSession {
   tokenHash: string;
   accountId: string;
   /** The stamp of the account's newest batch. */
@@ -48,7 +48,7 @@ export interface Write {
   /** Makes every device that has synced start over. */
   forgetMarks?: boolean;
   /** Otherwise this session's mark is raised to the new head, as by `noteUse`. */
-  told?: Session;
+  told?: DeviceSession;
 }
 
 export interface SignInStore {
@@ -61,11 +61,11 @@ export interface SignInStore {
   /** Uses the code up and starts a session, making the account if need be. False if it is gone. */
   redeemCode(email: string, codeHash: string, tokenHash: string, now: number): Promise<boolean>;
 
-  findSession(tokenHash: string): Promise<Session | undefined>;
+  findSession(tokenHash: string): Promise<DeviceSession | undefined>;
   /** Raises the mark, unless it was forgotten since the session was read. */
-  noteUse(session: Session, mark: number, now: number): Promise<void>;
-  endSession(session: Session): Promise<void>;
-  endOtherSessions(session: Session): Promise<void>;
+  noteUse(session: DeviceSession, mark: number, now: number): Promise<void>;
+  endSession(session: DeviceSession): Promise<void>;
+  endOtherSessions(session: DeviceSession): Promise<void>;
   dropExpired(now: number, sessionsUnusedSince: number): Promise<void>;
 }
 

@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 
 import { NothingHere } from "../NothingHere";
 import { ScrollPage } from "../page/ScrollPage";
-import type { Action } from "../Pill";
+import type { ButtonAction } from "../PillButton";
 
 interface MishapProps {
   title: string;
   sentence: string;
-  action: Action;
+  action: ButtonAction;
 }
 
 /** A whole page for when the app can't go on as it is. */

@@ -7,9 +7,9 @@ import { space } from "@/constants/theme";
 import { useFadeIn } from "@/hooks/useFadeIn";
 import { type OpenQuestion, questions } from "@/store/questions";
 
-import { Card } from "../Card";
+import { FlatCard } from "../FlatCard";
 import { Overlay } from "../Overlay";
-import { Pill } from "../Pill";
+import { PillButton } from "../PillButton";
 import { Scrim } from "../Scrim";
 import { Txt } from "../Txt";
 
@@ -17,7 +17,7 @@ function Box({ title, message, answers, decline = "Cancel", answer }: OpenQuesti
   return (
     <Animated.View style={[styles.stage, useFadeIn()]}>
       <Scrim onTap={() => answer(undefined)} />
-      <Card style={styles.box}>
+      <FlatCard style={styles.box}>
         <ScrollView contentContainerStyle={styles.content}>
           <Txt role="heading" variant="heading">
             {title}
@@ -26,11 +26,11 @@ function Box({ title, message, answers, decline = "Cancel", answer }: OpenQuesti
             {message}
           </Txt>
           {answers.map((choice) => (
-            <Pill key={choice.label} {...choice} onPress={() => answer(choice.label)} />
+            <PillButton key={choice.label} {...choice} onPress={() => answer(choice.label)} />
           ))}
-          <Pill label={decline} onPress={() => answer(undefined)} />
+          <PillButton label={decline} onPress={() => answer(undefined)} />
         </ScrollView>
-      </Card>
+      </FlatCard>
     </Animated.View>
   );
 }

@@ -14,7 +14,7 @@ import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 
 import { Warnings } from "../Callout";
-import { RowCard } from "../Card";
+import { RowCard } from "../FlatCard";
 import { IconRow } from "../IconRow";
 import { MiniDayRow } from "../miniDays/MiniDayRow";
 import { LightLine } from "../places/LightLine";

@@ -6,16 +6,16 @@ import { usePalette } from "@/hooks/usePalette";
 import { useStudio } from "@/hooks/usePlanner";
 
 import { Icon } from "../Icon";
-import { Inline } from "../Stack";
+import { Abreast } from "../Stack";
 import { Caption } from "../Txt";
 import { SlotDot } from "./DayCell";
 
 function Entry({ meaning, children }: { meaning: string; children: ReactNode }): ReactElement {
   return (
-    <Inline>
+    <Abreast>
       {children}
       <Caption>{meaning}</Caption>
-    </Inline>
+    </Abreast>
   );
 }
 

@@ -8,7 +8,7 @@ import { type Month, monthsAfter } from "@/domain/time";
 import { useFormats } from "@/hooks/useFormats";
 import { useCramped } from "@/hooks/useWindowShape";
 
-import { Card } from "../Card";
+import { FlatCard } from "../FlatCard";
 import { Stepper } from "../Stepper";
 import { DayGrid, type DayGridProps, SIX_WEEKS_HEIGHT } from "./DayGrid";
 import { MonthChooser, ZoomTitle } from "./MonthChooser";
@@ -61,7 +61,7 @@ export function MonthCard(props: MonthCardProps): ReactElement {
   const cramped = useCramped();
   const [jumping, setJumping] = useState(false);
   return (
-    <Card style={[styles.card, inSheet && styles.steady, cramped && styles.edgeToEdge]}>
+    <FlatCard style={[styles.card, inSheet && styles.steady, cramped && styles.edgeToEdge]}>
       {jumping ? (
         <MonthChooser
           chosen={month}
@@ -82,7 +82,7 @@ export function MonthCard(props: MonthCardProps): ReactElement {
           <SwipedGrid {...props} />
         </>
       )}
-    </Card>
+    </FlatCard>
   );
 }
 

@@ -10,8 +10,8 @@ import { usePalette } from "@/hooks/usePalette";
 import { commit, whyNotSaved } from "@/store/perform";
 
 import { BareInput, GROWS_FROM_ONE_LINE } from "../form/BareInput";
+import { FieldProblem } from "../form/FieldProblem";
 import { boxStyle } from "../form/Labelled";
-import { Problem } from "../form/Problem";
 import { LinkButton } from "../LinkButton";
 
 export function AddItemBox({ list }: { list: ShootChecklist }): ReactElement {
@@ -47,7 +47,7 @@ export function AddItemBox({ list }: { list: ShootChecklist }): ReactElement {
         />
         <LinkButton label="Add" spokenAs="Add item" onPress={() => add(typed)} />
       </View>
-      <Problem message={problem} />
+      <FieldProblem message={problem} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useStudio } from "@/hooks/usePlanner";
 import { perform } from "@/store/perform";
 
-import { RowCard } from "../Card";
+import { RowCard } from "../FlatCard";
 import { IconRow } from "../IconRow";
 import { Section } from "../Section";
 import { AttachButton } from "./AttachButton";

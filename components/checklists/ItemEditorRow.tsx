@@ -10,8 +10,8 @@ import type { ItemLineActions } from "@/hooks/useItemLines";
 import { usePalette } from "@/hooks/usePalette";
 
 import { BareInput, GROWS_FROM_ONE_LINE, type InputHandle } from "../form/BareInput";
+import { FieldProblem } from "../form/FieldProblem";
 import { boxStyle } from "../form/Labelled";
-import { Problem } from "../form/Problem";
 import { RoundButton } from "../RoundButton";
 
 interface ItemEditorRowProps {
@@ -69,7 +69,7 @@ export function ItemEditorRow({
           onPress={() => actions.remove(id)}
         />
       </View>
-      <Problem message={problem} />
+      <FieldProblem message={problem} />
     </View>
   );
 }

@@ -11,9 +11,9 @@ import { feelTick } from "@/services/haptics";
 import { Labelled } from "../form/Labelled";
 import { LinkButton } from "../LinkButton";
 import { PageScroller } from "../page/FormPage";
-import { Pill } from "../Pill";
+import { PillButton } from "../PillButton";
 import { Sheet } from "../Sheet";
-import { Inline } from "../Stack";
+import { Abreast } from "../Stack";
 import { ItemEditorRow } from "./ItemEditorRow";
 
 /** A template's items. A handle is dragged, or tapped for Move up and Move down. */
@@ -60,31 +60,31 @@ export function ItemFields({ form }: { form: UseFormReturn<TemplateForm> }): Rea
           />
         )}
       />
-      <Inline>
+      <Abreast>
         <LinkButton icon="add-circle" label="Add item" onPress={actions.append} />
-      </Inline>
+      </Abreast>
       {position >= 0 && (
         <Sheet
           title="Move item"
           subtitle={`Number ${position + 1} of ${ids.length}`}
           onClose={() => setMovingId("")}
         >
-          <Inline wrap>
-            <Pill
+          <Abreast wrap>
+            <PillButton
               grow
               icon="arrow-up"
               label="Move up"
               disabled={position === 0}
               onPress={() => actions.move(movingId, position - 1)}
             />
-            <Pill
+            <PillButton
               grow
               icon="arrow-down"
               label="Move down"
               disabled={position === ids.length - 1}
               onPress={() => actions.move(movingId, position + 1)}
             />
-          </Inline>
+          </Abreast>
         </Sheet>
       )}
     </Labelled>

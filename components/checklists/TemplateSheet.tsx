@@ -7,9 +7,9 @@ import { useStudio } from "@/hooks/usePlanner";
 import { newId } from "@/services/ids";
 import { counted, dotted } from "@/utils/text";
 
-import { RowCard } from "../Card";
+import { RowCard } from "../FlatCard";
 import { NothingHere } from "../NothingHere";
-import { Pill } from "../Pill";
+import { PillButton } from "../PillButton";
 import { Sheet } from "../Sheet";
 import { TickRow } from "../TickRow";
 
@@ -55,7 +55,7 @@ export function TemplateSheet({ attached, onAttach, onClose }: TemplateSheetProp
               />
             ))}
           </RowCard>
-          <Pill main label="Attach" disabled={chosen.length === 0} onPress={attach} />
+          <PillButton main label="Attach" disabled={chosen.length === 0} onPress={attach} />
         </>
       )}
     </Sheet>

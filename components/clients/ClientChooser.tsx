@@ -7,8 +7,8 @@ import { useStudio } from "@/hooks/usePlanner";
 import { newId } from "@/services/ids";
 import { spoken } from "@/utils/text";
 
-import { RowCard } from "../Card";
 import { CardList } from "../CardList";
+import { RowCard } from "../FlatCard";
 import { IconRow, rowStyle } from "../IconRow";
 import { NothingHere } from "../NothingHere";
 import { SheetSearch } from "../SheetSearch";

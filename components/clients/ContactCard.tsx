@@ -1,18 +1,18 @@
 import type { ReactElement } from "react";
 
-import { mailLink, phoneLink, socialLink } from "@/domain/clients/contactLinks";
+import { dialLink, mailLink, socialLink } from "@/domain/clients/contactLinks";
 import type { Client } from "@/domain/records";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { opener } from "@/store/handOver";
 
-import { RowCard } from "../Card";
+import { RowCard } from "../FlatCard";
 import { IconRow } from "../IconRow";
 import { RoundButton } from "../RoundButton";
 
 export function ContactCard({ client }: { client: Client }): ReactElement {
   const navigation = useAppNavigation();
   const { id, phone, email, social } = client;
-  const text = opener(phoneLink("sms", phone));
+  const text = opener(dialLink("sms", phone));
   return (
     <RowCard>
       {phone ? (
@@ -20,7 +20,7 @@ export function ContactCard({ client }: { client: Client }): ReactElement {
           icon="call"
           title={phone}
           detail="Phone"
-          onPress={opener(phoneLink("tel", phone))}
+          onPress={opener(dialLink("tel", phone))}
           control={
             text && <RoundButton label="Text" icon="chatbubble" color="quiet" onPress={text} />
           }

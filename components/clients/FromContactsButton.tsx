@@ -8,7 +8,7 @@ import { AS_EDIT } from "@/hooks/useEditor";
 import { pickContact } from "@/services/contactPicker";
 import { showToast } from "@/store/toasts";
 
-import { Pill } from "../Pill";
+import { PillButton } from "../PillButton";
 
 const sayWhy = (error: unknown): void =>
   showToast(error instanceof Refusal ? error.message : "That contact could not be read.");
@@ -27,7 +27,7 @@ export function FromContactsButton({
     }
   }
   return pickContact ? (
-    <Pill
+    <PillButton
       icon="person-circle"
       label="Choose from contacts"
       onPress={() => fillIn().catch(sayWhy)}

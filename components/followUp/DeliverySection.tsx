@@ -20,7 +20,7 @@ import { DayField } from "../form/DayField";
 import { FormSheet } from "../form/FormSheet";
 import { TextField } from "../form/TextField";
 import { IconRow } from "../IconRow";
-import { Pill } from "../Pill";
+import { PillButton } from "../PillButton";
 import { RowSection } from "../Section";
 import { SheetRow } from "../SheetRow";
 
@@ -39,7 +39,7 @@ function DeliverySheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }): R
       editor={editor}
       footer={
         shoot.deliveredOn ? (
-          <Pill
+          <PillButton
             label="Not delivered yet"
             onPress={() => editor.finishWith(() => commit(markUndelivered(shoot)))}
           />

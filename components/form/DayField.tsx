@@ -6,7 +6,7 @@ import { useToday } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
 
 import { MonthCard } from "../calendar/MonthCard";
-import { Pill } from "../Pill";
+import { PillButton } from "../PillButton";
 import { Sheet } from "../Sheet";
 import type { FieldProps } from "./Labelled";
 import { PickerButton } from "./PickerButton";
@@ -22,7 +22,7 @@ function DayChooser({ chosen, onPick }: DayChooserProps): ReactElement {
   return (
     <>
       <MonthCard month={month} onMonthChange={setMonth} chosen={chosen} onPick={onPick} inSheet />
-      <Pill label="Today" onPress={() => onPick(today)} />
+      <PillButton label="Today" onPress={() => onPick(today)} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { remove } from "@/domain/edits";
 import { perform } from "@/store/perform";
 import { capitalised } from "@/utils/text";
 
-import { Pill } from "../Pill";
+import { PillButton } from "../PillButton";
 
 interface DeleteButtonProps {
   record: { id: string };
@@ -17,5 +17,5 @@ export function DeleteButton({ record, thing, onDeleted }: DeleteButtonProps): R
   async function deleteIt(): Promise<void> {
     if (await perform(() => [remove(record)], `${capitalised(thing)} deleted`)) onDeleted();
   }
-  return <Pill destroys label={`Delete ${thing}`} onPress={deleteIt} />;
+  return <PillButton destroys label={`Delete ${thing}`} onPress={deleteIt} />;
 }

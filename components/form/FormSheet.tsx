@@ -5,7 +5,7 @@ import type { EditorStatus } from "@/hooks/useEditor";
 import { confirmDiscard } from "@/store/questions";
 
 import { Callout } from "../Callout";
-import { Pill } from "../Pill";
+import { PillButton } from "../PillButton";
 import { Sheet } from "../Sheet";
 
 interface FormSheetProps {
@@ -41,7 +41,7 @@ export function FormSheet({
       pinned={
         <>
           {editor.failure ? <Callout tone="bad">{editor.failure}</Callout> : null}
-          <Pill main label={saveLabel} onPress={editor.save} />
+          <PillButton main label={saveLabel} onPress={editor.save} />
         </>
       }
     >

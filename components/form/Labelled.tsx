@@ -13,7 +13,7 @@ import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-nat
 import { type Palette, radius, size, space } from "@/constants/theme";
 
 import { Txt } from "../Txt";
-import { Problem } from "./Problem";
+import { FieldProblem } from "./FieldProblem";
 
 export interface FieldProps<Form extends FieldValues, Value = string> {
   control: Control<Form>;
@@ -53,7 +53,7 @@ export function Labelled({
         {label}
       </Txt>
       {children}
-      {!inRow && <Problem message={problem} />}
+      {!inRow && <FieldProblem message={problem} />}
     </View>
   );
 }
@@ -81,7 +81,7 @@ export function FieldRow<Form extends FieldValues>({
         <InRow value>{children}</InRow>
       </View>
       {[...messages].map((message) => (
-        <Problem key={message ?? ""} message={message} />
+        <FieldProblem key={message ?? ""} message={message} />
       ))}
     </View>
   );

@@ -2,17 +2,17 @@ import { type ReactElement, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { radius, size, space } from "@/constants/theme";
-import { type ClockTime, fromMinutes, readClockTime, toMinutes } from "@/domain/time";
+import { clockAtMinute, type ClockTime, minuteOfDay, readClockTime } from "@/domain/time";
 import { useFormats } from "@/hooks/useFormats";
 import { usePalette } from "@/hooks/usePalette";
 
-import { Pill } from "../Pill";
-import { Inline, Stack } from "../Stack";
+import { PillButton } from "../PillButton";
+import { Abreast, Stack } from "../Stack";
 import { Tappable } from "../Tappable";
 import { Txt } from "../Txt";
 import { BareInput } from "./BareInput";
+import { FieldProblem } from "./FieldProblem";
 import { boxStyle } from "./Labelled";
-import { Problem } from "./Problem";
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const QUARTERS = [0, 15, 30, 45];
@@ -29,8 +29,8 @@ function readingsOf(typed: string, uses24Hours: boolean): ClockTime[] {
   const time = readClockTime(typed);
   if (!time) return [];
   if (uses24Hours || /^\s*0|[ap]/i.test(typed) || time >= "13:00") return [time];
-  const morning = toMinutes(time) % HALF_A_DAY;
-  return [fromMinutes(morning), fromMinutes(morning + HALF_A_DAY)];
+  const morning = minuteOfDay(time) % HALF_A_DAY;
+  return [clockAtMinute(morning), clockAtMinute(morning + HALF_A_DAY)];
 }
 
 function TypedTime({ onPick }: Pick<TimeChooserProps, "onPick">): ReactElement {
@@ -48,7 +48,7 @@ function TypedTime({ onPick }: Pick<TimeChooserProps, "onPick">): ReactElement {
 
   return (
     <Stack gap="sm" style={styles.typed}>
-      <Inline wrap>
+      <Abreast wrap>
         <View style={[boxStyle(palette, { invalid: Boolean(problem) }), styles.typedBox]}>
           <BareInput
             label="Type a time"
@@ -66,13 +66,17 @@ function TypedTime({ onPick }: Pick<TimeChooserProps, "onPick">): ReactElement {
         </View>
         {readings.length > 1 ? (
           readings.map((time) => (
-            <Pill key={time} label={formats.time(time).slice(-2)} onPress={() => onPick(time)} />
+            <PillButton
+              key={time}
+              label={formats.time(time).slice(-2)}
+              onPress={() => onPick(time)}
+            />
           ))
         ) : (
-          <Pill label="Set time" onPress={submit} />
+          <PillButton label="Set time" onPress={submit} />
         )}
-      </Inline>
-      <Problem message={problem} />
+      </Abreast>
+      <FieldProblem message={problem} />
     </Stack>
   );
 }
@@ -82,7 +86,7 @@ function HourRow({ hour, chosen, onPick }: TimeChooserProps & { hour: number }):
   const formats = useFormats();
   return (
     <View style={styles.hour}>
-      {QUARTERS.map((minute) => fromMinutes(hour * 60 + minute)).map((time) => (
+      {QUARTERS.map((minute) => clockAtMinute(hour * 60 + minute)).map((time) => (
         <Tappable
           key={time}
           label={formats.time(time)}
@@ -105,7 +109,7 @@ function HourRow({ hour, chosen, onPick }: TimeChooserProps & { hour: number }):
 
 /** The day in quarters of an hour, and a field for any other minute. */
 export function TimeChooser({ chosen, onPick }: TimeChooserProps): ReactElement {
-  const hour = Math.floor(toMinutes(chosen) / 60);
+  const hour = Math.floor(minuteOfDay(chosen) / 60);
   return (
     <>
       <TypedTime onPick={onPick} />

@@ -10,8 +10,8 @@ import { planner } from "@/store/planner";
 import { restoreBackup } from "@/store/restoreBackup";
 import { counted } from "@/utils/text";
 
-import { RowCard } from "../Card";
 import { CardList } from "../CardList";
+import { RowCard } from "../FlatCard";
 import { TickRow } from "../TickRow";
 import { FoundRow } from "./FoundRow";
 import { PreviewIntro } from "./PreviewIntro";

@@ -5,8 +5,8 @@ import { headingOf, type Layout, meaningsIn } from "@/domain/importing/spreadshe
 import type { Table } from "@/domain/importing/table";
 import { excerpt } from "@/utils/text";
 
-import { RowCard } from "../Card";
 import { ChipGroup, ChoiceChip } from "../ChoiceChip";
+import { RowCard } from "../FlatCard";
 import { IconRow } from "../IconRow";
 import { Segments } from "../Segments";
 import { Sheet } from "../Sheet";

@@ -11,9 +11,9 @@ import { IconRow } from "../IconRow";
 import { LinkButton } from "../LinkButton";
 import { NothingHere } from "../NothingHere";
 import { columnStyle } from "../page/PageFrame";
-import { Pill } from "../Pill";
+import { PillButton } from "../PillButton";
 import { RowSection } from "../Section";
-import { Inline } from "../Stack";
+import { Abreast } from "../Stack";
 import { Txt } from "../Txt";
 import { BackupPreview } from "./BackupPreview";
 import { ListPreview } from "./ListPreview";
@@ -25,7 +25,7 @@ function Welcome({ flow }: { flow: Import }): ReactElement {
         The file is read on this device, and nothing is stored before you have seen a preview.
       </Txt>
       {flow.problem ? <Callout tone="bad">{flow.problem}</Callout> : null}
-      <Pill
+      <PillButton
         main
         label={flow.stage.is === "reading" ? "Reading…" : "Choose file"}
         disabled={flow.stage.is === "reading"}
@@ -67,10 +67,10 @@ function Finished({
       sentence="It is all saved on this device."
       action={{ label: "Done", onPress: onDone }}
     >
-      <Inline gap="xl">
+      <Abreast gap="xl">
         {undo && <LinkButton label="Undo" onPress={takeBack} />}
         <LinkButton label="Choose file" onPress={flow.choose} />
-      </Inline>
+      </Abreast>
     </NothingHere>
   );
 }

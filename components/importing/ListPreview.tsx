@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 
 import { isOnBookedDay } from "@/domain/importing/plan";
-import type { Answers, Found, Reading } from "@/domain/importing/reading";
+import type { Found, GivenAnswers, Reading } from "@/domain/importing/reading";
 import { guessLayout, readSpreadsheet } from "@/domain/importing/spreadsheet";
 import type { Table } from "@/domain/importing/table";
 import { useFormats } from "@/hooks/useFormats";
@@ -13,7 +13,7 @@ import { counted, withCommas } from "@/utils/text";
 
 import { CardList } from "../CardList";
 import { LinkButton } from "../LinkButton";
-import { Inline } from "../Stack";
+import { Abreast } from "../Stack";
 import { Caption } from "../Txt";
 import { ColumnsCard } from "./ColumnsCard";
 import { FoundRow } from "./FoundRow";
@@ -30,8 +30,8 @@ interface ListPreviewProps {
 }
 
 interface Answering extends ListPreviewProps {
-  answers: Answers;
-  setAnswers(answers: Answers): void;
+  answers: GivenAnswers;
+  setAnswers(answers: GivenAnswers): void;
 }
 
 function Entries({
@@ -107,10 +107,10 @@ function Entries({
               />
             ))}
           {hasTicks && fresh.length > 1 && (
-            <Inline apart>
+            <Abreast apart>
               <LinkButton label="Tick all" onPress={() => tick(fresh, true)} />
               <LinkButton label="Tick none" onPress={() => tick(fresh, false)} />
-            </Inline>
+            </Abreast>
           )}
         </PreviewIntro>
       }
@@ -139,7 +139,7 @@ function TableEntries({ table, ...props }: Answering & { table: Table }): ReactE
 
 /** The preview of contacts, a calendar or a spreadsheet. */
 export function ListPreview(props: ListPreviewProps): ReactElement {
-  const [answers, setAnswers] = useState<Answers>({});
+  const [answers, setAnswers] = useState<GivenAnswers>({});
   const { source } = props;
   const answering = { ...props, answers, setAnswers };
   return source.format === "spreadsheet" ? (

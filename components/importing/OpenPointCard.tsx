@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import type { OpenPoint } from "@/domain/importing/reading";
 
-import { Card } from "../Card";
 import { ChipGroup, ChoiceChip } from "../ChoiceChip";
+import { FlatCard } from "../FlatCard";
 import { Stack } from "../Stack";
 import { Txt } from "../Txt";
 
@@ -19,7 +19,7 @@ export function OpenPointCard({
   onAnswer,
 }: OpenPointCardProps): ReactElement {
   return (
-    <Card>
+    <FlatCard>
       <Stack gap="snug">
         <Txt variant="strong">{question}</Txt>
         <ChipGroup label={question}>
@@ -33,6 +33,6 @@ export function OpenPointCard({
           ))}
         </ChipGroup>
       </Stack>
-    </Card>
+    </FlatCard>
   );
 }

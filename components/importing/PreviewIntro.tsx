@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from "react";
 import type { Import } from "@/hooks/useImport";
 
 import { Callout } from "../Callout";
-import { Card } from "../Card";
+import { FlatCard } from "../FlatCard";
 import { LinkButton } from "../LinkButton";
 import { Meter } from "../Meter";
-import { Pill } from "../Pill";
-import { Inline, Stack } from "../Stack";
+import { PillButton } from "../PillButton";
+import { Abreast, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 
 interface PreviewIntroProps {
@@ -33,31 +33,31 @@ export function PreviewIntro({
 }: PreviewIntroProps): ReactElement {
   if (flow.progress !== undefined) {
     return (
-      <Card>
+      <FlatCard>
         <Stack gap="snug">
           <Txt variant="subheading">{`Importing… ${Math.round(flow.progress * 100)}%`}</Txt>
           <Meter part={flow.progress} whole={1} />
         </Stack>
-      </Card>
+      </FlatCard>
     );
   }
   return (
     <>
-      <Inline>
+      <Abreast>
         <Caption fill numberOfLines={2}>
           {fileName}
         </Caption>
         <LinkButton label="Choose file" onPress={flow.choose} />
-      </Inline>
-      <Card role="group" aria-label="Preview">
+      </Abreast>
+      <FlatCard role="group" aria-label="Preview">
         <Stack gap="xs">
           <Txt variant="subheading">{headline}</Txt>
           {facts.map((fact) => (fact ? <Caption key={fact}>{fact}</Caption> : null))}
         </Stack>
-      </Card>
+      </FlatCard>
       {children}
       {flow.problem ? <Callout tone="bad">{flow.problem}</Callout> : null}
-      <Pill
+      <PillButton
         main
         label="Import"
         disabled={obstacle !== undefined}

@@ -9,7 +9,7 @@ import type { EditorStatus } from "@/hooks/useEditor";
 import { useOpening } from "@/hooks/useOpening";
 
 import { Callout } from "../Callout";
-import { type ProblemView, ShownProblems } from "../form/Problem";
+import { type ProblemView, ShownProblems } from "../form/FieldProblem";
 import { FormScroller, type FormScrollerHandle } from "../keyboard";
 import { LinkButton } from "../LinkButton";
 import { columnStyle, PageFrame } from "./PageFrame";

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { size, space } from "@/constants/theme";
 
-import { Inline, Stack } from "../Stack";
+import { Abreast, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 
 interface TabHeaderProps {
@@ -15,7 +15,7 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, eyebrow, children }: TabHeaderProps): ReactElement {
   return (
-    <Inline gap="md" style={styles.header}>
+    <Abreast gap="md" style={styles.header}>
       <Stack fill>
         {eyebrow ? <Caption maxFontSizeMultiplier={1.4}>{eyebrow}</Caption> : null}
         <Txt role="heading" variant="title" maxFontSizeMultiplier={1.4}>
@@ -23,7 +23,7 @@ export function TabHeader({ title, eyebrow, children }: TabHeaderProps): ReactEl
         </Txt>
       </Stack>
       {children}
-    </Inline>
+    </Abreast>
   );
 }
 

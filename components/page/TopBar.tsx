@@ -5,7 +5,7 @@ import { size, space } from "@/constants/theme";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
 import { RoundButton } from "../RoundButton";
-import { Inline } from "../Stack";
+import { Abreast } from "../Stack";
 import { Txt } from "../Txt";
 
 interface TopBarProps {
@@ -19,7 +19,7 @@ interface TopBarProps {
 export function TopBar({ title, closes, children }: TopBarProps): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <Inline style={styles.bar}>
+    <Abreast style={styles.bar}>
       <View style={styles.side}>
         <View style={styles.leave}>
           <RoundButton
@@ -39,7 +39,7 @@ export function TopBar({ title, closes, children }: TopBarProps): ReactElement {
         {title}
       </Txt>
       <View style={[styles.side, styles.right]}>{children}</View>
-    </Inline>
+    </Abreast>
   );
 }
 

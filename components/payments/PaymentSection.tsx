@@ -13,15 +13,15 @@ import { useSurroundings } from "@/hooks/useSurroundings";
 import { dotted } from "@/utils/text";
 
 import { Callout } from "../Callout";
-import { Card, RowCard } from "../Card";
+import { FlatCard, RowCard } from "../FlatCard";
 import { NudgeButton } from "../followUp/NudgeButton";
 import { TermsSheet } from "../followUp/TermsSheet";
 import { IconRow } from "../IconRow";
 import { LinkButton } from "../LinkButton";
 import { Meter } from "../Meter";
-import { Pill } from "../Pill";
+import { PillButton } from "../PillButton";
 import { Section } from "../Section";
-import { Inline, Stack } from "../Stack";
+import { Abreast, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 import { PaymentSheet } from "./PaymentSheet";
 
@@ -38,10 +38,10 @@ export function PaymentSection({ shoot }: { shoot: Shoot }): ReactElement {
 
   return (
     <Section title="Payment">
-      <Card>
+      <FlatCard>
         <Stack gap="md">
           <Stack gap="sm">
-            <Inline wrap apart>
+            <Abreast wrap apart>
               <View role="group" aria-label="Remaining balance">
                 <Caption>Remaining balance</Caption>
                 <Txt variant="hero" maxFontSizeMultiplier={1.2} struck={waived}>
@@ -61,17 +61,21 @@ export function PaymentSection({ shoot }: { shoot: Shoot }): ReactElement {
                 )}
               </View>
               {overdue && <NudgeButton shoot={shoot} />}
-            </Inline>
+            </Abreast>
             <Meter part={balance.received} whole={balance.price} />
-            <Inline wrap apart>
+            <Abreast wrap apart>
               <Caption>{`Paid ${money(balance.paid)}`}</Caption>
               <Caption>{`Deposit ${money(balance.deposit)}`}</Caption>
               <Caption>{`Price ${money(balance.price)}`}</Caption>
-            </Inline>
+            </Abreast>
           </Stack>
-          <Pill main={owed} label="Record payment" onPress={() => setTask({ isRefund: false })} />
+          <PillButton
+            main={owed}
+            label="Record payment"
+            onPress={() => setTask({ isRefund: false })}
+          />
         </Stack>
-      </Card>
+      </FlatCard>
       {sumOfAmounts(paymentsOf(studio, shoot.id)) < 0 && (
         <Callout tone="caution">{OVER_REFUNDED}</Callout>
       )}
@@ -86,7 +90,7 @@ export function PaymentSection({ shoot }: { shoot: Shoot }): ReactElement {
           />
         ))}
       </RowCard>
-      <Inline wrap apart>
+      <Abreast wrap apart>
         <LinkButton label="Due dates" onPress={() => setEditsTerms(true)} />
         {balance.paid > 0 && (
           <LinkButton label="Record refund" onPress={() => setTask({ isRefund: true })} />
@@ -95,7 +99,7 @@ export function PaymentSection({ shoot }: { shoot: Shoot }): ReactElement {
           label="Add expense"
           onPress={() => navigation.navigate("NewExpense", { shootId: shoot.id })}
         />
-      </Inline>
+      </Abreast>
       {editsTerms && <TermsSheet shoot={shoot} onClose={() => setEditsTerms(false)} />}
       {task && <PaymentSheet shoot={shoot} task={task} onClose={() => setTask(undefined)} />}
     </Section>

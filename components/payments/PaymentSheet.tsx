@@ -24,7 +24,7 @@ import { FieldRow } from "../form/Labelled";
 import { MoneyField } from "../form/MoneyField";
 import { Suggestions } from "../form/Suggestions";
 import { TextField } from "../form/TextField";
-import { Pill } from "../Pill";
+import { PillButton } from "../PillButton";
 
 const METHODS = ["Bank transfer", "Card", "Cash"].map((text) => ({ text }));
 
@@ -77,7 +77,9 @@ export function PaymentSheet({ shoot, task, onClose }: PaymentSheetProps): React
       subtitle={isRefund ? `${money(refundable)} paid` : `${money(remaining)} remaining`}
       editor={editor}
       footer={
-        opened && <Pill destroys label={`Delete ${thing}`} onPress={() => askAndRemove(opened)} />
+        opened && (
+          <PillButton destroys label={`Delete ${thing}`} onPress={() => askAndRemove(opened)} />
+        )
       }
       onClose={onClose}
     >

@@ -8,7 +8,7 @@ import { currentPosition } from "@/services/position";
 import type { FieldProps } from "../form/Labelled";
 import { TextField } from "../form/TextField";
 import { LinkButton } from "../LinkButton";
-import { Inline, Stack } from "../Stack";
+import { Abreast, Stack } from "../Stack";
 
 export function CoordinatesField<Form extends FieldValues>({
   control,
@@ -45,13 +45,13 @@ export function CoordinatesField<Form extends FieldValues>({
         problem={problem}
         onChangeText={() => setProblem(undefined)}
       />
-      <Inline>
+      <Abreast>
         <LinkButton
           icon="locate"
           label={locating ? "Finding you…" : "Use my position"}
           onPress={locate}
         />
-      </Inline>
+      </Abreast>
     </Stack>
   );
 }

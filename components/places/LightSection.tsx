@@ -5,14 +5,14 @@ import { radius } from "@/constants/theme";
 import type { Stretch } from "@/domain/places/light";
 import type { Booking } from "@/domain/records";
 import { endMinute, startMinute } from "@/domain/shoots/slots";
-import { fromMinutes, MINUTES_IN_DAY } from "@/domain/time";
+import { clockAtMinute, MINUTES_IN_DAY } from "@/domain/time";
 import { useFormats } from "@/hooks/useFormats";
 import { useLight } from "@/hooks/useLight";
 import { usePalette } from "@/hooks/usePalette";
 
-import { Card } from "../Card";
+import { FlatCard } from "../FlatCard";
 import { Section } from "../Section";
-import { Inline, Stack } from "../Stack";
+import { Abreast, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 
 export function LightSection({ booking }: { booking: Booking }): ReactElement | null {
@@ -45,7 +45,7 @@ export function LightSection({ booking }: { booking: Booking }): ReactElement | 
 
   return (
     <Section title="Light">
-      <Card>
+      <FlatCard>
         <Stack gap="sm">
           <Stack aria-hidden gap="xs">
             <View style={styles.slots}>
@@ -65,13 +65,13 @@ export function LightSection({ booking }: { booking: Booking }): ReactElement | 
               {paint(words.light.sunUp, palette.gold)}
               {paint(words.light.sunHigh, palette.daylight)}
             </View>
-            <Inline apart>
+            <Abreast apart>
               {[0, length / 2, length].map((minute) => (
                 <Txt key={minute} variant="badge" color="quiet" maxFontSizeMultiplier={1.3}>
-                  {formats.time(fromMinutes(minute))}
+                  {formats.time(clockAtMinute(minute))}
                 </Txt>
               ))}
-            </Inline>
+            </Abreast>
           </Stack>
           <Stack>
             <Txt variant="strong">{words.sun}</Txt>
@@ -79,7 +79,7 @@ export function LightSection({ booking }: { booking: Booking }): ReactElement | 
             <Caption>{words.where}</Caption>
           </Stack>
         </Stack>
-      </Card>
+      </FlatCard>
     </Section>
   );
 }

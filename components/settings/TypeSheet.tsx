@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import type { ShootType } from "@/domain/records";
 import {
-  canRemoveType,
+  isRemovable,
   removeType,
   saveType,
   typeFormSchema,
@@ -15,7 +15,7 @@ import { commit, perform } from "@/store/perform";
 import { TermsFields } from "../followUp/TermsFields";
 import { FormSheet } from "../form/FormSheet";
 import { TextField } from "../form/TextField";
-import { Pill } from "../Pill";
+import { PillButton } from "../PillButton";
 
 export function TypeSheet({ type, onClose }: { type?: ShootType; onClose(): void }): ReactElement {
   const studio = useStudio();
@@ -33,8 +33,8 @@ export function TypeSheet({ type, onClose }: { type?: ShootType; onClose(): void
       onClose={onClose}
       footer={
         type &&
-        canRemoveType(studio, type) && (
-          <Pill
+        isRemovable(studio, type) && (
+          <PillButton
             destroys
             label="Remove type"
             onPress={async () => (await perform(removeType(type), "Type removed")) && onClose()}

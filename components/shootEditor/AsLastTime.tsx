@@ -10,7 +10,7 @@ import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import { dotted } from "@/utils/text";
 
-import { RowCard } from "../Card";
+import { RowCard } from "../FlatCard";
 import { IconRow } from "../IconRow";
 import type { BookingFormPart } from "./formParts";
 

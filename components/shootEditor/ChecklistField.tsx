@@ -3,8 +3,8 @@ import { useController } from "react-hook-form";
 
 import { counted } from "@/utils/text";
 
-import { RowCard } from "../Card";
 import { AttachButton } from "../checklists/AttachButton";
+import { RowCard } from "../FlatCard";
 import { Labelled } from "../form/Labelled";
 import { IconRow } from "../IconRow";
 import { RoundButton } from "../RoundButton";

@@ -5,12 +5,12 @@ import { lengthOf, movedTo } from "@/domain/shoots/slots";
 import type { ClockTime } from "@/domain/time";
 import { AS_EDIT } from "@/hooks/useEditor";
 
-import { RowCard } from "../Card";
+import { RowCard } from "../FlatCard";
 import { FieldRow } from "../form/Labelled";
 import { TextField } from "../form/TextField";
 import { TimeField } from "../form/TimeField";
 import { RoundButton } from "../RoundButton";
-import { Inline, Stack } from "../Stack";
+import { Abreast, Stack } from "../Stack";
 import { TickRow } from "../TickRow";
 import { Txt } from "../Txt";
 import type { BookingFormPart } from "./formParts";
@@ -48,7 +48,7 @@ export function OneSlot({
   return (
     <Stack role="group" aria-label={title}>
       {onRemove && (
-        <Inline apart>
+        <Abreast apart>
           <Txt variant="strong">{title}</Txt>
           <RoundButton
             label={`Remove slot ${position + 1}`}
@@ -56,7 +56,7 @@ export function OneSlot({
             color="quiet"
             onPress={onRemove}
           />
-        </Inline>
+        </Abreast>
       )}
       <Stack gap="sm">
         <FieldRow control={control} names={[`${path}.end`]}>

@@ -10,7 +10,7 @@ import { useOpening } from "@/hooks/useOpening";
 import { currentStudio } from "@/store/planner";
 import { dotted, fold } from "@/utils/text";
 
-import { RowCard } from "../Card";
+import { RowCard } from "../FlatCard";
 import { FieldRow } from "../form/Labelled";
 import { TextField } from "../form/TextField";
 import { IconRow } from "../IconRow";

@@ -10,7 +10,7 @@ import { useTwoPanes } from "@/hooks/useWindowShape";
 import { LinkButton } from "../LinkButton";
 import { NothingHere } from "../NothingHere";
 import { ScrollPage } from "../page/ScrollPage";
-import { Inline, Stack } from "../Stack";
+import { Abreast, Stack } from "../Stack";
 import { ShootDetails } from "./ShootDetails";
 import { ShootHeading } from "./ShootHeading";
 
@@ -25,7 +25,7 @@ function ShootPane({ shootId }: PaneProps): ReactElement {
     <ScrollPage>
       {shoot ? (
         <>
-          <Inline style={styles.heading}>
+          <Abreast style={styles.heading}>
             <Stack fill>
               <ShootHeading shoot={shoot} />
             </Stack>
@@ -33,7 +33,7 @@ function ShootPane({ shootId }: PaneProps): ReactElement {
               label="Edit"
               onPress={() => navigation.navigate("EditShoot", { id: shoot.id })}
             />
-          </Inline>
+          </Abreast>
           <ShootDetails shoot={shoot} />
         </>
       ) : (

@@ -6,8 +6,8 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useOpening } from "@/hooks/useOpening";
 import { askAndDeleteShoot, changeStatus } from "@/store/shootActions";
 
-import { Pill } from "../Pill";
-import { Inline } from "../Stack";
+import { PillButton } from "../PillButton";
+import { Abreast } from "../Stack";
 import { ShareSheet } from "./ShareSheet";
 
 const MOVES: Record<ShootStatus, { label: string; done: string }> = {
@@ -33,7 +33,7 @@ export function ShootActions({
   // Buttons keep their places while the page is open, or a double tap would press a neighbour.
   const offeredAtFirst = useOpening(() => possible);
   const moveButton = (status: ShootStatus): ReactElement => (
-    <Pill
+    <PillButton
       key={status}
       grow
       label={MOVES[status].label}
@@ -43,22 +43,22 @@ export function ShootActions({
   );
 
   return (
-    <Inline wrap>
+    <Abreast wrap>
       {offeredAtFirst.map(moveButton)}
-      <Pill
+      <PillButton
         grow
         label="Duplicate"
         onPress={() => navigation.navigate("NewShoot", { copyOf: shoot.id })}
       />
-      <Pill grow label="Share" onPress={() => setSharing(true)} />
+      <PillButton grow label="Share" onPress={() => setSharing(true)} />
       {sharing && <ShareSheet shoot={shoot} onClose={() => setSharing(false)} />}
       {possible.filter((status) => !offeredAtFirst.includes(status)).map(moveButton)}
-      <Pill
+      <PillButton
         grow
         destroys
         label="Delete"
         onPress={async () => (await askAndDeleteShoot(shoot)) && onDeleted?.()}
       />
-    </Inline>
+    </Abreast>
   );
 }

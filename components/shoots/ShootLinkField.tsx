@@ -14,7 +14,7 @@ import { LinkButton } from "../LinkButton";
 import { NothingHere } from "../NothingHere";
 import { Sheet } from "../Sheet";
 import { SheetSearch } from "../SheetSearch";
-import { Inline, Stack } from "../Stack";
+import { Abreast, Stack } from "../Stack";
 import { ShootRow } from "./ShootRow";
 
 function ShootChooser({ onPick }: { onPick(shootId: string): void }): ReactElement {
@@ -81,12 +81,12 @@ export function ShootLinkField<Form extends FieldValues>({
         )}
       />
       {id !== "" && (
-        <Inline wrap apart>
+        <Abreast wrap apart>
           {studio.shoot.get(id) && (
             <LinkButton label="Open shoot" onPress={() => navigation.navigate("Shoot", { id })} />
           )}
           <LinkButton label="Remove link" onPress={() => onChange("")} />
-        </Inline>
+        </Abreast>
       )}
     </Stack>
   );

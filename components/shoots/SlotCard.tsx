@@ -14,7 +14,7 @@ import { useCramped } from "@/hooks/useWindowShape";
 import { dotted, spoken } from "@/utils/text";
 
 import { Icon } from "../Icon";
-import { Inline, Stack } from "../Stack";
+import { Abreast, Stack } from "../Stack";
 import { Tappable } from "../Tappable";
 import { Caption, Txt } from "../Txt";
 import { SlotTimes } from "./SlotTimes";
@@ -77,17 +77,17 @@ export function SlotCard({
         <Stack fill gap="sm">
           <View>
             {cramped && <Txt variant="control">{formats.timeSpan(slot)}</Txt>}
-            <Inline style={styles.top}>
+            <Abreast style={styles.top}>
               <Txt variant="strong" fill numberOfLines={2} struck={!isActive(shoot)}>
                 {clientName}
               </Txt>
               {travel && (
-                <Inline gap="xs">
+                <Abreast gap="xs">
                   <Icon name="car" size={15} color="quiet" />
                   <Caption maxFontSizeMultiplier={1.3}>{travel}</Caption>
-                </Inline>
+                </Abreast>
               )}
-            </Inline>
+            </Abreast>
             <Caption numberOfLines={2}>{about}</Caption>
           </View>
           <StatusTags status={shoot.status} payment={balance.status} />

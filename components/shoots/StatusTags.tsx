@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
 
-import type { Tone } from "@/constants/theme";
+import type { StatusTone } from "@/constants/theme";
 import type { PaymentStatus } from "@/domain/payments/balance";
 import type { ShootStatus } from "@/domain/records";
 import { capitalised } from "@/utils/text";
 
-import { Inline } from "../Stack";
+import { Abreast } from "../Stack";
 import { Tag } from "../Tag";
 
-const TONES: Record<ShootStatus | PaymentStatus, Tone> = {
+const TONES: Record<ShootStatus | PaymentStatus, StatusTone> = {
   planned: "neutral",
   confirmed: "info",
   completed: "good",
@@ -28,7 +28,7 @@ interface StatusTagsProps {
 
 export function StatusTags({ status, payment, children }: StatusTagsProps): ReactElement {
   return (
-    <Inline wrap gap="xs">
+    <Abreast wrap gap="xs">
       <Tag label={capitalised(status)} tone={TONES[status]} />
       {/* Nothing is owed for a cancelled shoot, so its payment raises no alarm. */}
       <Tag
@@ -36,6 +36,6 @@ export function StatusTags({ status, payment, children }: StatusTagsProps): Reac
         tone={status === "cancelled" ? "neutral" : TONES[payment]}
       />
       {children}
-    </Inline>
+    </Abreast>
   );
 }

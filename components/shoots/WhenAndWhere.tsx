@@ -9,7 +9,7 @@ import { useStudio } from "@/hooks/usePlanner";
 import { useShootFacts } from "@/hooks/useShootFacts";
 import { counted, dotted } from "@/utils/text";
 
-import { RowCard } from "../Card";
+import { RowCard } from "../FlatCard";
 import { IconRow } from "../IconRow";
 import { MiniDayRow } from "../miniDays/MiniDayRow";
 import { PlaceRow } from "../places/PlaceRow";

@@ -8,8 +8,8 @@ import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import { counted } from "@/utils/text";
 
-import { RowCard } from "../Card";
 import { FigureTile, TilePair } from "../FigureTile";
+import { RowCard } from "../FlatCard";
 import { IconRow } from "../IconRow";
 import { NothingHere } from "../NothingHere";
 import { Stack } from "../Stack";

@@ -9,7 +9,7 @@ import { counted } from "@/utils/text";
 
 import { Meter } from "../Meter";
 import { RowSection } from "../Section";
-import { Inline, Stack } from "../Stack";
+import { Abreast, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 
 interface BreakdownProps {
@@ -26,13 +26,13 @@ export function Breakdown({ title, shares, thing }: BreakdownProps): ReactElemen
     <RowSection title={title}>
       {shares.map(({ name, count, sum }) => (
         <Stack key={name} accessible gap="sm" style={styles.share}>
-          <Inline wrap style={styles.words}>
+          <Abreast wrap style={styles.words}>
             <Txt variant="strong" style={styles.name}>
               {name}
             </Txt>
             <Caption style={styles.count}>{counted(count, thing)}</Caption>
             <Txt variant="strong">{money(sum)}</Txt>
-          </Inline>
+          </Abreast>
           <Meter part={sum} whole={whole} />
         </Stack>
       ))}

@@ -10,9 +10,9 @@ import { exportCash } from "@/store/exportActions";
 
 import { FigureTile, TilePair } from "../FigureTile";
 import { rowStyle } from "../IconRow";
-import { Pill } from "../Pill";
+import { PillButton } from "../PillButton";
 import { RowSection } from "../Section";
-import { Inline, Stack } from "../Stack";
+import { Abreast, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 import { Breakdown } from "./Breakdown";
 
@@ -32,18 +32,18 @@ function MonthRow({
   const formats = useFormats();
   const { money } = formats;
   return (
-    <Inline role="group" aria-label={formats.month(month)} style={rowStyle}>
+    <Abreast role="group" aria-label={formats.month(month)} style={rowStyle}>
       <Stack fill>
-        <Inline wrap apart>
+        <Abreast wrap apart>
           <Txt variant="strong">{formats.month(month)}</Txt>
           <Txt variant="strong">{money(flow.net)}</Txt>
-        </Inline>
-        <Inline wrap apart gap="xs">
+        </Abreast>
+        <Abreast wrap apart gap="xs">
           <Caption>{`${money(flow.moneyIn)} in · ${money(plus(flow.refunds, flow.expenses))} out`}</Caption>
           {compares && <Caption>{`Last year ${money(lastYear.net)}`}</Caption>}
-        </Inline>
+        </Abreast>
       </Stack>
-    </Inline>
+    </Abreast>
   );
 }
 
@@ -68,10 +68,10 @@ export function CashFigures({ period }: { period: Period }): ReactElement {
           />
         ))}
       </TilePair>
-      <Inline wrap>
-        <Pill grow label="Add expense" onPress={() => navigation.navigate("NewExpense")} />
-        <Pill grow label="Export CSV" onPress={() => exportCash(period)} />
-      </Inline>
+      <Abreast wrap>
+        <PillButton grow label="Add expense" onPress={() => navigation.navigate("NewExpense")} />
+        <PillButton grow label="Export CSV" onPress={() => exportCash(period)} />
+      </Abreast>
       <RowSection title="By month">
         {months.map((month) => (
           <MonthRow key={month.month} {...month} compares={compares} />

@@ -8,7 +8,7 @@ import type { Chart } from "@/domain/statistics/breakdowns";
 import { useFormats } from "@/hooks/useFormats";
 import { usePalette } from "@/hooks/usePalette";
 
-import { Card } from "../Card";
+import { FlatCard } from "../FlatCard";
 import { Caption } from "../Txt";
 
 const HEIGHT = 100;
@@ -45,7 +45,7 @@ export function ColumnChart({
     .map(({ key, sum }) => `${namesOf(key, chart, formats).full}: ${formats.money(sum)}`);
 
   return (
-    <Card>
+    <FlatCard>
       <Caption>{`${subject} by ${unit} · highest ${formats.money(highest)}`}</Caption>
       <View accessible role="img" aria-label={inWords.join(". ")} style={styles.columns}>
         {columns.map(({ key, sum }, position) => (
@@ -66,7 +66,7 @@ export function ColumnChart({
           </View>
         ))}
       </View>
-    </Card>
+    </FlatCard>
   );
 }
 

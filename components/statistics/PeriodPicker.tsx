@@ -12,9 +12,9 @@ import { useToday } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
 
 import { DayButton } from "../form/DayField";
-import { Problem } from "../form/Problem";
+import { FieldProblem } from "../form/FieldProblem";
 import { Segments } from "../Segments";
-import { Inline, Stack } from "../Stack";
+import { Abreast, Stack } from "../Stack";
 import { Stepper } from "../Stepper";
 import { Txt } from "../Txt";
 
@@ -43,7 +43,7 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
         </Txt>
       </Stepper>
       {period.kind === "custom" && (
-        <Inline wrap>
+        <Abreast wrap>
           <View style={styles.end}>
             <DayButton
               label="From"
@@ -60,9 +60,9 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
               onPick={(to) => onChange({ ...period, to })}
             />
           </View>
-        </Inline>
+        </Abreast>
       )}
-      <Problem message={periodProblem(period)} />
+      <FieldProblem message={periodProblem(period)} />
     </Stack>
   );
 }

@@ -10,8 +10,8 @@ import { showToast } from "@/store/toasts";
 
 import { TextField } from "../form/TextField";
 import { LinkButton } from "../LinkButton";
-import { Pill } from "../Pill";
-import { Inline } from "../Stack";
+import { PillButton } from "../PillButton";
+import { Abreast } from "../Stack";
 import { Txt } from "../Txt";
 
 /** Finds the code in what was typed or pasted, such as "123 456" or the mail's whole line. */
@@ -55,11 +55,11 @@ export function CodeStep({ email, onOtherAddress, onDone }: CodeStepProps): Reac
         onSubmitEditing={save}
         problem={failure}
       />
-      <Pill main label={busy ? "Signing in…" : "Sign in"} onPress={save} />
-      <Inline wrap apart>
+      <PillButton main label={busy ? "Signing in…" : "Sign in"} onPress={save} />
+      <Abreast wrap apart>
         <LinkButton label="Resend code" onPress={resend} />
         <LinkButton label="Change address" onPress={onOtherAddress} />
-      </Inline>
+      </Abreast>
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useEarlierVersions } from "@/hooks/useEarlierVersions";
 
-import { RowCard } from "../Card";
+import { RowCard } from "../FlatCard";
 import { IconRow } from "../IconRow";
 
 interface EarlierVersionsLinkProps {

@@ -7,7 +7,7 @@ import { useEditor } from "@/hooks/useEditor";
 import { account } from "@/store/planner";
 
 import { TextField } from "../form/TextField";
-import { Pill } from "../Pill";
+import { PillButton } from "../PillButton";
 import { Txt } from "../Txt";
 
 const schema = object({ email: textRule((text) => !readEmail(text) && NOT_AN_ADDRESS) });
@@ -43,7 +43,7 @@ export function EmailStep({ suggested, onSent }: EmailStepProps): ReactElement {
         onSubmitEditing={save}
         problem={failure}
       />
-      <Pill main label={busy ? "Sending…" : "Send code"} onPress={save} />
+      <PillButton main label={busy ? "Sending…" : "Send code"} onPress={save} />
     </>
   );
 }

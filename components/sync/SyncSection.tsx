@@ -16,9 +16,9 @@ import { autoSync, sync } from "@/store/planner";
 import type { SyncState } from "@/store/sync/createSync";
 import { counted, dotted, withCommas } from "@/utils/text";
 
-import { RowCard } from "../Card";
+import { RowCard } from "../FlatCard";
 import { IconRow } from "../IconRow";
-import { Pill } from "../Pill";
+import { PillButton } from "../PillButton";
 import { RowSection, Section } from "../Section";
 import { Toggle } from "../Toggle";
 import { EarlierVersionsLink } from "./EarlierVersionsLink";
@@ -64,7 +64,7 @@ function SignedIn(): ReactElement {
           />
         </RowCard>
         <EarlierVersionsLink />
-        {enabled && <Pill main label="Sync now" onPress={autoSync.now} />}
+        {enabled && <PillButton main label="Sync now" onPress={autoSync.now} />}
       </Section>
       <RowSection title="Account">
         <IconRow icon="log-out" title="Sign out" onPress={askAndSignOut} />

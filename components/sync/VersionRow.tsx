@@ -8,7 +8,7 @@ import { useSurroundings } from "@/hooks/useSurroundings";
 import { perform } from "@/store/perform";
 import { capitalised, dotted } from "@/utils/text";
 
-import { Pill } from "../Pill";
+import { PillButton } from "../PillButton";
 import { Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 
@@ -40,7 +40,7 @@ export function VersionRow({ record, replacedAt }: EarlierVersion): ReactElement
         </Stack>
       ))}
       {differences.length > 0 ? (
-        <Pill
+        <PillButton
           label="Bring back"
           onPress={() => perform(() => [bringBack(record)], "Earlier version brought back")}
         />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { space } from "@/constants/theme";
 import { checklistsOf } from "@/domain/checklists/attachments";
 import { liveItems, progressInWords, progressOf } from "@/domain/checklists/items";
-import { phoneLink } from "@/domain/clients/contactLinks";
+import { dialLink } from "@/domain/clients/contactLinks";
 import { type Appointment, leaveBy } from "@/domain/shoots/schedule";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFormats } from "@/hooks/useFormats";
@@ -13,7 +13,7 @@ import { useStudio } from "@/hooks/usePlanner";
 import { directionsOpener, opener } from "@/store/handOver";
 
 import { LinkButton } from "../LinkButton";
-import { Inline } from "../Stack";
+import { Abreast } from "../Stack";
 import { Txt } from "../Txt";
 
 /** The foot of the next slot's card. */
@@ -29,15 +29,15 @@ export function NextUp(appointment: Appointment): ReactElement | null {
   const nextList = lists.find((list) => liveItems(list).some(({ done }) => !done)) ?? lists[0];
   const phone = studio.client.get(shoot.clientId)?.phone;
   const [call, text, directions] = [
-    opener(phoneLink("tel", phone)),
-    opener(phoneLink("sms", phone)),
+    opener(dialLink("tel", phone)),
+    opener(dialLink("sms", phone)),
     directionsOpener(shoot),
   ];
   if (!departure && !nextList && !call && !directions) return null;
 
   return (
     <View style={[styles.foot, { borderColor: palette.highlightEdge }]}>
-      <Inline wrap apart gap="xs">
+      <Abreast wrap apart gap="xs">
         {departure && (
           <Txt
             variant="strong"
@@ -52,12 +52,12 @@ export function NextUp(appointment: Appointment): ReactElement | null {
             onPress={() => navigation.navigate("ShootChecklist", { id: nextList.id })}
           />
         )}
-      </Inline>
-      <Inline wrap apart>
+      </Abreast>
+      <Abreast wrap apart>
         {call && <LinkButton icon="call" label="Call" onPress={call} />}
         {text && <LinkButton icon="chatbubble" label="Text" onPress={text} />}
         {directions && <LinkButton icon="navigate" label="Directions" onPress={directions} />}
-      </Inline>
+      </Abreast>
     </View>
   );
 }

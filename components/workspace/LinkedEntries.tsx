@@ -5,10 +5,10 @@ import { remindersOf } from "@/domain/workspace/reminders";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useStudio } from "@/hooks/usePlanner";
 
-import { RowCard } from "../Card";
+import { RowCard } from "../FlatCard";
 import { LinkButton } from "../LinkButton";
 import { Section } from "../Section";
-import { Inline } from "../Stack";
+import { Abreast } from "../Stack";
 import { NoteRow } from "./NoteRow";
 import { ReminderRow } from "./ReminderRow";
 
@@ -25,7 +25,7 @@ export function LinkedEntries({ shootId }: { shootId: string }): ReactElement {
   return (
     <Section title="Workspace">
       <RowCard>{rows}</RowCard>
-      <Inline wrap gap="gutter">
+      <Abreast wrap gap="gutter">
         <LinkButton
           icon="add-circle"
           label="Add note"
@@ -36,7 +36,7 @@ export function LinkedEntries({ shootId }: { shootId: string }): ReactElement {
           label="Add reminder"
           onPress={() => navigation.navigate("NewReminder", { shootId })}
         />
-      </Inline>
+      </Abreast>
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import { BETWEEN_RECORDS } from "@/domain/sync/message";
 import type {
   AccountStore,
-  Session,
+  DeviceSession,
   SignInStore,
   Snapshot,
   Store,
@@ -17,7 +17,7 @@ interface Account {
 /** Plain data, so that `structuredClone` makes a backup of it. An account's id is its address. */
 export interface Tables {
   accounts: Map<string, Account>;
-  sessions: Map<string, Omit<Session, "head">>;
+  sessions: Map<string, Omit<DeviceSession, "head">>;
   codes: Map<string, { codeHash: string; expiresAt: number; tries: number }>;
   counters: Map<string, { count: number; endsAt: number }>;
 }

@@ -11,7 +11,7 @@ import { recordStorageInMemory, smallStorageInMemory } from "../memoryStorage";
 import { createMemoryStore, emptyTables } from "../standIn/memoryStore";
 import { NOW } from "./records";
 
-export const EMAIL = "studio@example.com";
+const EMAIL = "studio@example.com";
 
 /** The server's real logic and any number of real devices in one process, under one clock. */
 export class World {

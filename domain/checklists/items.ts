@@ -27,17 +27,17 @@ export function liveItems(list: Pick<Checklist, "items">): ChecklistItem[] {
   );
 }
 
-export interface Progress {
+export interface TickCount {
   done: number;
   all: number;
 }
 
-export function progressOf(lists: readonly Checklist[]): Progress {
+export function progressOf(lists: readonly Checklist[]): TickCount {
   const items = lists.flatMap(liveItems);
   return { done: items.filter(({ done }) => done).length, all: items.length };
 }
 
-export const progressInWords = ({ done, all }: Progress): string =>
+export const progressInWords = ({ done, all }: TickCount): string =>
   all > 0 ? `${done}/${all} done` : "No items yet";
 
 const LIST_MARK = /^\s*[-*•–☐]\s+(?:\[[ x]\]\s+)?/i;

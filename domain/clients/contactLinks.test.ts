@@ -1,17 +1,17 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { directionsLink, mailLink, phoneLink, socialLink } from "./contactLinks";
+import { dialLink, directionsLink, mailLink, socialLink } from "./contactLinks";
 
 test("what a user typed can add nothing to a link", () => {
-  assert.equal(phoneLink("tel", "+46 (0)70-111 22 33 ext. 12"), "tel:+46701112233");
+  assert.equal(dialLink("tel", "+46 (0)70-111 22 33 ext. 12"), "tel:+46701112233");
   for (const typed of [
     "030/123 4567 / 08-123 456",
     "(030) 123\u20114567 (2nd)",
     "030.123.4567, 0701",
   ])
-    assert.equal(phoneLink("tel", typed), "tel:0301234567");
-  assert.equal(phoneLink("sms", "ask her mother"), undefined);
+    assert.equal(dialLink("tel", typed), "tel:0301234567");
+  assert.equal(dialLink("sms", "ask her mother"), undefined);
   assert.equal(mailLink("a@example.com?bcc=b"), "mailto:a@example.com%3Fbcc%3Db");
   assert.equal(
     directionsLink({ location: "Pier 4 & 5 #b\ud83d" }, "android"),

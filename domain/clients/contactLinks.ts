@@ -15,7 +15,7 @@ function dialled(phone = ""): string {
   return normalizePhone(/^(?:\D*\d){7}[^/(]*/.exec(run)?.[0] ?? run);
 }
 
-export function phoneLink(scheme: "tel" | "sms", phone: string | undefined): string | undefined {
+export function dialLink(scheme: "tel" | "sms", phone: string | undefined): string | undefined {
   return dialled(phone ?? "") ? `${scheme}:${dialled(phone)}` : undefined;
 }
 

@@ -7,7 +7,7 @@ import { significantDigits } from "../clients/phones";
 import type { Client } from "../records";
 import { shootsOfClient } from "../shoots/shootList";
 import type { Studio } from "../studio";
-import type { Answers, OpenPoint } from "./reading";
+import type { GivenAnswers, OpenPoint } from "./reading";
 
 const SOMEONE_NEW = "new";
 const TELLING_DIGITS = 8;
@@ -56,7 +56,7 @@ export async function clientPoints(clients: ClientForm[], studio: Studio): Promi
   });
 }
 
-function existingId(client: ClientForm, studio: Studio, answers: Answers): string | undefined {
+function existingId(client: ClientForm, studio: Studio, answers: GivenAnswers): string | undefined {
   const [first, second] = candidatesFor(client, studio);
   const chosen = second ? answers[whichOne(clientsNamed(studio, client.name)[0]?.name)] : first?.id;
   if (chosen && chosen !== SOMEONE_NEW) return chosen;
@@ -76,7 +76,7 @@ const withGapsFilled = (client: ClientForm, other: ClientForm): ClientForm => ({
 export async function matchClients(
   clients: ClientForm[],
   studio: Studio,
-  answers: Answers,
+  answers: GivenAnswers,
   add: (client: ClientForm) => string,
 ): Promise<Map<ClientForm, string>> {
   const ids = new Map<ClientForm, string>();

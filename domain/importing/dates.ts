@@ -3,7 +3,7 @@ import { fold } from "@/utils/text";
 import { isInstant } from "../recordShapes";
 import { clockAt, type Day, dayAt, daysAfter, isDay } from "../time";
 
-export const DATE_ORDERS = ["dmy", "mdy", "ymd"] as const;
+const DATE_ORDERS = ["dmy", "mdy", "ymd"] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const MONTH_NAMES = [

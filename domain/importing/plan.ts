@@ -18,7 +18,7 @@ import type { Studio } from "../studio";
 import type { Day } from "../time";
 import { importKeyOf } from "./alreadyHere";
 import { clientPoints, matchClients } from "./clientMatcher";
-import type { Answers, Found, FoundShoot, OpenPoint } from "./reading";
+import type { Found, FoundShoot, GivenAnswers, OpenPoint } from "./reading";
 
 const WERE_THEY_PAID = "The file doesn't say what was paid. Were its past shoots paid in full?";
 
@@ -61,7 +61,7 @@ export async function pointsToSettle(
 /** An import only ever creates, so its Undo can't touch what was there before. */
 export async function planImport(
   entries: Found[],
-  answers: Answers,
+  answers: GivenAnswers,
   currency: string,
   studio: Studio,
   context: EditContext,

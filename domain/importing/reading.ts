@@ -49,7 +49,7 @@ export interface OpenPoint {
 }
 
 /** By question. */
-export type Answers = Readonly<Record<string, string>>;
+export type GivenAnswers = Readonly<Record<string, string>>;
 
 /** What a file holds, whatever its format. */
 export interface Reading {

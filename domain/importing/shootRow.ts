@@ -5,7 +5,7 @@ import { toAmount } from "../money";
 import { SHOOT_STATUSES, type ShootStatus } from "../records";
 import { type DateOrder, readDate, splitMoment } from "./dates";
 import { joinNotes, within } from "./person";
-import { type Answers, type FoundShoot, Unreadable } from "./reading";
+import { type FoundShoot, type GivenAnswers, Unreadable } from "./reading";
 import { extrasIn } from "./rowExtras";
 import { moneyIn } from "./rowMoney";
 import { slotsIn } from "./rowTimes";
@@ -22,7 +22,7 @@ export interface RowConventions {
   dateOrder: DateOrder;
   twentyFourHours: boolean;
   currency: string;
-  answers: Answers;
+  answers: GivenAnswers;
 }
 
 const knownStatus = (cell: string): ShootStatus | undefined =>

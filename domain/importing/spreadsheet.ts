@@ -17,8 +17,8 @@ import {
 } from "./columns";
 import { type DateOrder, holdsDate, likelyOrders, readDate, splitMoment } from "./dates";
 import {
-  type Answers,
   type Found,
+  type GivenAnswers,
   type OpenPoint,
   orLeftOut,
   type Reading,
@@ -116,7 +116,7 @@ function rowViewer(table: Table, layout: Layout): (row: TableRow) => SheetRow {
 /** The order of day and month is settled once, for the whole column. */
 function settleDates(
   rows: SheetRow[],
-  answers: Answers,
+  answers: GivenAnswers,
   formats: Formats,
 ): { dateOrder: DateOrder; asked: OpenPoint[] } {
   const { orders, disputed } = likelyOrders(rows.map((row) => splitMoment(row.one("date")).date));
@@ -146,7 +146,7 @@ const rowsRemark = (lead: string, numbers: number[]): string[] =>
 export async function readSpreadsheet(
   table: Table,
   layout: Layout,
-  answers: Answers,
+  answers: GivenAnswers,
   formats: Formats,
 ): Promise<Reading> {
   const view = rowViewer(table, layout);

@@ -1,6 +1,6 @@
 import { TEXT_LIMITS } from "../inputRules";
 import { MOST_SLOTS, slotProblems, type Span, spanFrom, USUAL_SLOT_MINUTES } from "../shoots/slots";
-import { type ClockTime, fromMinutes, isClockTime, readClockTime, toMinutes } from "../time";
+import { clockAtMinute, type ClockTime, isClockTime, minuteOfDay, readClockTime } from "../time";
 import { within } from "./person";
 import { type FoundShoot, Unreadable } from "./reading";
 
@@ -18,7 +18,7 @@ function afternoonOf(text: string): ClockTime | undefined {
   const time = timeIn(text);
   return /^(0|24)|[ap]/i.test(text) || time >= "12:00"
     ? undefined
-    : fromMinutes(toMinutes(time) + 12 * 60);
+    : clockAtMinute(minuteOfDay(time) + 12 * 60);
 }
 
 /** `startText` may hold both ends, as in `4-5pm`. */

@@ -6,7 +6,7 @@ import { dotted } from "@/utils/text";
 
 import type { Formats } from "../formats";
 import type { Booking, Coordinates, Settings } from "../records";
-import { type Day, fromMinutes, MINUTES_IN_DAY, noonOf } from "../time";
+import { clockAtMinute, type Day, MINUTES_IN_DAY, noonOf } from "../time";
 
 /** The sun is in its golden hour below this many degrees. */
 const GOLDEN_BELOW = 6;
@@ -93,21 +93,21 @@ export function lightAt({ latitude, longitude }: Coordinates, day: Day): Light |
 export function sunInWords({ polar, sunUp }: Light, formats: Formats): string {
   if (polar || !sunUp) return `${polar}: the sun does not ${sunUp ? "set" : "rise"}`;
   return dotted(
-    sunUp.from !== 0 && `Sunrise ${formats.time(fromMinutes(sunUp.from))}`,
-    `Sunset ${formats.time(fromMinutes(sunUp.to))}`,
+    sunUp.from !== 0 && `Sunrise ${formats.time(clockAtMinute(sunUp.from))}`,
+    `Sunset ${formats.time(clockAtMinute(sunUp.to))}`,
   );
 }
 
 export function sunInBrief({ polar, sunUp = ALL_DAY }: Light, formats: Formats): string {
   return (
     polar ??
-    `Daylight ${formats.timeSpan({ start: fromMinutes(sunUp.from), end: fromMinutes(sunUp.to) })}`
+    `Daylight ${formats.timeSpan({ start: clockAtMinute(sunUp.from), end: clockAtMinute(sunUp.to) })}`
   );
 }
 
 export function goldenHourInWords({ polar, sunUp, sunHigh }: Light, formats: Formats): string {
   const span = (from: number, to: number): string =>
-    formats.timeSpan({ start: fromMinutes(from), end: fromMinutes(to) });
+    formats.timeSpan({ start: clockAtMinute(from), end: clockAtMinute(to) });
   if (!sunUp || sunHigh === ALL_DAY) return "";
   if (!sunHigh) return "Golden light all day";
   return `Golden hour ${polar ? span(sunHigh.to, sunHigh.from) : `${span(sunUp.from, sunHigh.from)}, ${span(sunHigh.to, sunUp.to)}`}`;

@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { formats } from "@/dev/testing/records";
 
-import { toMinutes } from "../time";
+import { minuteOfDay } from "../time";
 import { coordinatesInWords, readCoordinates } from "./coordinates";
 import { goldenHourInWords, lightAt, sunInWords } from "./light";
 
@@ -18,7 +18,7 @@ for (const [name, latitude, longitude, day, sunrise, sunset] of [
       process.env.TZ = zone;
       const { from, to } = lightAt({ latitude, longitude }, day).sunUp;
       assert.ok(
-        Math.abs(from - toMinutes(sunrise)) <= 2 && Math.abs(to - toMinutes(sunset)) <= 2,
+        Math.abs(from - minuteOfDay(sunrise)) <= 2 && Math.abs(to - minuteOfDay(sunset)) <= 2,
         `${from}, ${to}`,
       );
     }

@@ -5,13 +5,13 @@ import { totalsOf } from "../payments/balance";
 import type { Shoot, Slot } from "../records";
 import type { Studio } from "../studio";
 import {
+  clockAtMinute,
   type ClockTime,
   type Day,
   daysAfter,
-  fromMinutes,
+  minuteOfDay,
   MINUTES_IN_DAY,
   type Month,
-  toMinutes,
 } from "../time";
 import { outingsOn } from "./outings";
 import { shootsIn, shootsOn } from "./shootList";
@@ -19,7 +19,7 @@ import { endMinute, overlap, type Span, spanFrom, USUAL_SLOT_MINUTES } from "./s
 import { isActive } from "./status";
 
 const BUSY_FROM_SLOTS = 3;
-const USUAL_START = toMinutes("10:00");
+const USUAL_START = minuteOfDay("10:00");
 
 export interface Appointment {
   shoot: Shoot;
@@ -69,7 +69,7 @@ export function nextAppointment(
 ): Appointment | undefined {
   return appointments.find(
     ({ shoot, slot }) =>
-      isActive(shoot) && shoot.status !== "completed" && endMinute(slot) > toMinutes(now),
+      isActive(shoot) && shoot.status !== "completed" && endMinute(slot) > minuteOfDay(now),
   );
 }
 
@@ -87,7 +87,7 @@ export function leaveBy(studio: Studio, { shoot, slot }: Appointment): ClockTime
     ({ stints }) => stints.find(({ booked }) => booked)?.span === slot,
   );
   return outing?.travelMinutes
-    ? fromMinutes(toMinutes(slot.start) - outing.travelMinutes)
+    ? clockAtMinute(minuteOfDay(slot.start) - outing.travelMinutes)
     : undefined;
 }
 
@@ -95,10 +95,10 @@ export function leaveBy(studio: Studio, { shoot, slot }: Appointment): ClockTime
 export function firstFreeHour(studio: Studio, day: Day, notBefore: ClockTime = "00:00"): Span {
   const taken = outingsOn(studio, day).flatMap(({ stints }) => stints.map(({ span }) => span));
   const lastStart = MINUTES_IN_DAY - 2 * USUAL_SLOT_MINUTES;
-  const earliest = Math.max(USUAL_START, Math.ceil(toMinutes(notBefore) / 60) * 60);
+  const earliest = Math.max(USUAL_START, Math.ceil(minuteOfDay(notBefore) / 60) * 60);
   for (let start = earliest; start <= lastStart; start += 30) {
-    const span = spanFrom(fromMinutes(start), USUAL_SLOT_MINUTES);
+    const span = spanFrom(clockAtMinute(start), USUAL_SLOT_MINUTES);
     if (!taken.some((slot) => overlap(slot, span))) return span;
   }
-  return spanFrom(fromMinutes(USUAL_START), USUAL_SLOT_MINUTES);
+  return spanFrom(clockAtMinute(USUAL_START), USUAL_SLOT_MINUTES);
 }

@@ -1,7 +1,7 @@
 import { object, type ObjectSchema, string } from "yup";
 
 import { minutesProblem, minutesRule, readMinutes, textRule } from "../inputRules";
-import { type ClockTime, fromMinutes, MINUTES_IN_DAY, toMinutes } from "../time";
+import { clockAtMinute, type ClockTime, minuteOfDay, MINUTES_IN_DAY } from "../time";
 import { type SlotForm, slotToForm } from "./bookingForm";
 import { MOST_SLOTS, type Span } from "./slots";
 
@@ -15,7 +15,7 @@ export interface SeriesForm {
 function minutesOf({ start, minutes, pause, count }: SeriesForm): { from: number; to: number }[] {
   const [lasting, between] = [readMinutes(minutes) ?? 0, readMinutes(pause) ?? 0];
   return Array.from({ length: Math.min(Number(count), MOST_SLOTS) }, (_, position) => {
-    const from = toMinutes(start) + position * (lasting + between);
+    const from = minuteOfDay(start) + position * (lasting + between);
     return { from, to: from + lasting };
   });
 }
@@ -39,7 +39,7 @@ export const seriesFormSchema: ObjectSchema<SeriesForm> = object({
 });
 
 export const seriesOf = (form: SeriesForm): Span[] =>
-  minutesOf(form).map(({ from, to }) => ({ start: fromMinutes(from), end: fromMinutes(to) }));
+  minutesOf(form).map(({ from, to }) => ({ start: clockAtMinute(from), end: clockAtMinute(to) }));
 
 /** New slots take over the old ones' ids, by start and then in order, so that bookings follow. */
 export function inPlaceOf(old: SlotForm[], spans: Span[], newId: () => string): SlotForm[] {

@@ -5,12 +5,12 @@ import fc from "fast-check";
 
 import { SEEDED, slots } from "@/dev/testing/records";
 
-import { fromMinutes } from "../time";
+import { clockAtMinute } from "../time";
 import { lengthOf, slotProblems, spanAfter } from "./slots";
 
 const spanOf = ([start, length]) => ({
-  start: fromMinutes(start * 30),
-  end: fromMinutes((start + length) * 30),
+  start: clockAtMinute(start * 30),
+  end: clockAtMinute((start + length) * 30),
 });
 
 test("slots that only touch do not overlap", () => {

@@ -1,4 +1,4 @@
-import { type ClockTime, fromMinutes, MINUTES_IN_DAY, toMinutes } from "../time";
+import { clockAtMinute, type ClockTime, minuteOfDay, MINUTES_IN_DAY } from "../time";
 
 export const MOST_SLOTS = 20;
 export const USUAL_SLOT_MINUTES = 60;
@@ -11,9 +11,9 @@ export interface Span {
   endsNextDay?: boolean;
 }
 
-export const startMinute = (span: Span): number => toMinutes(span.start);
+export const startMinute = (span: Span): number => minuteOfDay(span.start);
 export const endMinute = (span: Span): number =>
-  toMinutes(span.end) + (span.endsNextDay ? MINUTES_IN_DAY : 0);
+  minuteOfDay(span.end) + (span.endsNextDay ? MINUTES_IN_DAY : 0);
 export const lengthOf = (span: Span): number => endMinute(span) - startMinute(span);
 
 /** Spans that only touch do not overlap. */
@@ -24,14 +24,14 @@ export function overlap(a: Span, b: Span): boolean {
 /** Stops at the end of the day. */
 export function spanFrom(start: ClockTime, minutes: number): Span {
   const length = minutes > 0 ? minutes : USUAL_SLOT_MINUTES;
-  return { start, end: fromMinutes(Math.min(toMinutes(start) + length, LAST_MINUTE)) };
+  return { start, end: clockAtMinute(Math.min(minuteOfDay(start) + length, LAST_MINUTE)) };
 }
 
 /** A span goes past midnight only if it was marked to. */
 export function movedTo(start: ClockTime, minutes: number, mayEndNextDay = false): Span {
-  const end = toMinutes(start) + minutes;
+  const end = minuteOfDay(start) + minutes;
   return mayEndNextDay && end >= MINUTES_IN_DAY
-    ? { start, end: fromMinutes(end), endsNextDay: true }
+    ? { start, end: clockAtMinute(end), endsNextDay: true }
     : spanFrom(start, minutes);
 }
 
@@ -40,7 +40,7 @@ export function spanAfter(last: Span): Span {
   // Nothing can start after midnight, so the hour before is offered.
   if (last.endsNextDay)
     return spanFrom(
-      fromMinutes(Math.max(startMinute(last) - USUAL_SLOT_MINUTES, 0)),
+      clockAtMinute(Math.max(startMinute(last) - USUAL_SLOT_MINUTES, 0)),
       USUAL_SLOT_MINUTES,
     );
   return spanFrom(last.end, lengthOf(last));

@@ -45,12 +45,12 @@ export function saveType(opened: ShootType | undefined, form: TypeForm): Edit {
   };
 }
 
-export const canRemoveType = (studio: Studio, type: ShootType): boolean =>
+export const isRemovable = (studio: Studio, type: ShootType): boolean =>
   !type.builtIn && shootsOfType(studio, type.id).length === 0;
 
 export function removeType(type: ShootType): Edit {
   return (studio) => {
-    if (!canRemoveType(studio, type)) throw new Refusal("A type that is in use can't be removed.");
+    if (!isRemovable(studio, type)) throw new Refusal("A type that is in use can't be removed.");
     return twinsOf(studio, type.id).map(remove);
   };
 }

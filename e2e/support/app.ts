@@ -12,7 +12,7 @@ const named = (name: string | RegExp) =>
   typeof name === "string" ? new RegExp(`^${escaped(name)}(,|$)`) : name;
 
 /** The app as its user handles it: by what controls are called. */
-export class App {
+export class Driver {
   constructor(readonly page: Page) {}
 
   button = (name, within: Page | Locator = this.page) =>
@@ -149,7 +149,7 @@ export class App {
 }
 
 /** Collects what a page complains of, so that a test can fail on it. */
-export function complaintsOf(page: Page) {
+function complaintsOf(page: Page) {
   const complaints = [];
   page.on("pageerror", (error) => complaints.push(error.stack));
   page.on(
@@ -171,7 +171,7 @@ export const test = base.extend({
     const contexts = [];
     await provide(async (baseURL, codes, email = "studio@example.com") => {
       contexts.push(await browser.newContext({ baseURL }));
-      const app = new App(await contexts.at(-1).newPage());
+      const app = new Driver(await contexts.at(-1).newPage());
       await app.open("/settings");
       await app.tap("Sign in");
       await app.signIn(email, codes);
@@ -185,7 +185,7 @@ export const test = base.extend({
   app: async ({ page, startTime }, provide) => {
     const complaints = complaintsOf(page);
     if (startTime) await page.clock.install({ time: startTime });
-    await provide(new App(page));
+    await provide(new Driver(page));
     expect(complaints).toEqual([]);
   },
 });

@@ -9,9 +9,9 @@ import { NothingHere } from "@/components/NothingHere";
 import { GonePage } from "@/components/page/GonePage";
 import { ListPage } from "@/components/page/ListPage";
 import { TopBar } from "@/components/page/TopBar";
-import { Pill } from "@/components/Pill";
+import { PillButton } from "@/components/PillButton";
 import { ShootRow } from "@/components/shoots/ShootRow";
-import { Inline } from "@/components/Stack";
+import { Abreast } from "@/components/Stack";
 import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
 import { Txt } from "@/components/Txt";
 import { accountOf, historyOf } from "@/domain/clients/clientHistory";
@@ -37,18 +37,18 @@ export function ClientScreen({ navigation, route }: RouteProps<"Client">): React
       }
       intro={
         <>
-          <Inline gap="snug">
+          <Abreast gap="snug">
             <Monogram name={client.name} large />
             <Txt variant="heading" fill selectable>
               {client.name}
             </Txt>
-          </Inline>
+          </Abreast>
           <ContactCard client={client} />
           <TilePair>
             <FigureTile label="Total booked" figure={money(booked)} />
             <FigureTile label="Balance owed" figure={money(owed)} />
           </TilePair>
-          <Pill
+          <PillButton
             main
             label="Book a shoot"
             onPress={() => navigation.navigate("NewShoot", { clientId: id })}
@@ -75,7 +75,7 @@ export function ClientScreen({ navigation, route }: RouteProps<"Client">): React
         />
       }
       outro={
-        <Pill
+        <PillButton
           destroys
           label="Delete client"
           onPress={async () => (await askAndDeleteClient(client)) && navigation.goBack()}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
-import { RowCard } from "@/components/Card";
 import { FigureTile, TilePair } from "@/components/FigureTile";
+import { RowCard } from "@/components/FlatCard";
 import { IconRow } from "@/components/IconRow";
 import { LinkButton } from "@/components/LinkButton";
 import { MessageSheet } from "@/components/MessageSheet";
@@ -9,7 +9,7 @@ import { Sittings } from "@/components/miniDays/Sittings";
 import { GonePage } from "@/components/page/GonePage";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TopBar } from "@/components/page/TopBar";
-import { Pill } from "@/components/Pill";
+import { PillButton } from "@/components/PillButton";
 import { LightSection } from "@/components/places/LightSection";
 import { PlaceRow } from "@/components/places/PlaceRow";
 import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
@@ -70,11 +70,11 @@ export function MiniDayScreen({ navigation, route }: RouteProps<"MiniDay">): Rea
           note={remaining > 0 ? `${formats.money(remaining)} to come` : undefined}
         />
       </TilePair>
-      <Pill main label="Share open times" onPress={() => setSharing(true)} />
+      <PillButton main label="Share open times" onPress={() => setSharing(true)} />
       <Sittings day={day} />
       <LightSection booking={day} />
       <EarlierVersionsLink id={id} />
-      <Pill destroys label="Delete day" onPress={askAndDelete} />
+      <PillButton destroys label="Delete day" onPress={askAndDelete} />
       {sharing && (
         <MessageSheet
           title="Open times"

@@ -1,4 +1,4 @@
-import type { Session, SignInStore } from "../store";
+import type { DeviceSession, SignInStore } from "../store";
 import type { Query } from "./database";
 
 export function signInQueries(query: Query): SignInStore {
@@ -59,7 +59,7 @@ export function signInQueries(query: Query): SignInStore {
     },
 
     async findSession(tokenHash) {
-      const [session] = await query<Session>(
+      const [session] = await query<DeviceSession>(
         `SELECT token_hash AS "tokenHash", account_id AS "accountId",
            head::float8, mark::float8, used_at::float8 AS "usedAt"
          FROM sessions JOIN accounts ON accounts.id = account_id WHERE token_hash = $1`,

@@ -10,7 +10,7 @@ export type ProblemView = ComponentRef<typeof View>;
 /** The problems on show in a form, so that its page can scroll to the first. */
 export const ShownProblems = createContext<Set<ProblemView> | undefined>(undefined);
 
-export function Problem({ message }: { message: string | undefined }): ReactElement | null {
+export function FieldProblem({ message }: { message: string | undefined }): ReactElement | null {
   useAnnouncement(message);
   const shown = use(ShownProblems);
   const view = useRef<ProblemView>(null);

@@ -12,12 +12,12 @@ const NARROWEST = 150;
 /** Paper keeps a label on one line, so larger text would be cut off on a small phone. */
 const LARGEST_TEXT = 1.6;
 
-export interface Action {
+export interface ButtonAction {
   label: string;
   onPress(): void;
 }
 
-interface PillProps extends Action {
+interface PillButtonProps extends ButtonAction {
   /** The gold one. A screen has one at most. */
   main?: boolean;
   destroys?: boolean;
@@ -27,7 +27,7 @@ interface PillProps extends Action {
   disabled?: boolean;
 }
 
-export function Pill({
+export function PillButton({
   label,
   onPress,
   main,
@@ -35,7 +35,7 @@ export function Pill({
   icon,
   grow,
   disabled,
-}: PillProps): ReactElement {
+}: PillButtonProps): ReactElement {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
   const outlinedInk = destroys ? palette.error : palette.ink;

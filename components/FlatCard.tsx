@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 import { radius, space } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
-export function Card({ style, ...rest }: ViewProps): ReactElement {
+export function FlatCard({ style, ...rest }: ViewProps): ReactElement {
   const palette = usePalette();
   return <View {...rest} style={[styles.card, { backgroundColor: palette.card }, style]} />;
 }
@@ -19,14 +19,14 @@ export function RowCard({ children }: { children: ReactNode }): ReactElement | n
   const rows = Children.toArray(children).filter(isValidElement);
   if (rows.length === 0) return null;
   return (
-    <Card style={styles.rows}>
+    <FlatCard style={styles.rows}>
       {rows.map((row, position) => (
         <Fragment key={row.key}>
           {position > 0 && <Divider />}
           {row}
         </Fragment>
       ))}
-    </Card>
+    </FlatCard>
   );
 }
 

@@ -9,7 +9,7 @@ import { createSignIn, type SignInParts } from "./signIn";
 const bearerToken = (request: Request): string =>
   /^Bearer (.+)$/i.exec(request.get("authorization") ?? "")?.[1] ?? "";
 
-export function api(parts: SignInParts): Router {
+export function apiRoutes(parts: SignInParts): Router {
   const { store, clock } = parts;
   const signIn = createSignIn(parts);
   const smallJson = express.json({ limit: "4kb" });

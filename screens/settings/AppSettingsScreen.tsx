@@ -16,7 +16,7 @@ import { perform } from "@/store/perform";
 
 const APPEARANCES = { system: "System", light: "Light", dark: "Dark" };
 
-export function SettingsScreen({ navigation }: RouteProps<"Settings">): ReactElement {
+export function AppSettingsScreen({ navigation }: RouteProps<"Settings">): ReactElement {
   const appearance = useSetting("appearance");
   return (
     <ScrollPage header={<TopBar title="Settings" />}>
