@@ -15,6 +15,7 @@ import { createAccount } from "./sync/createAccount";
 import { createAutoSync } from "./sync/createAutoSync";
 import { createSync, type SyncServices } from "./sync/createSync";
 import { showToast } from "./toasts";
+import { warmUp } from "./warmUp";
 
 const TOAST_LINKS = { SignIn: "Sign in", Versions: "Compare" };
 
@@ -42,6 +43,7 @@ export const autoSync = createAutoSync(planner, sync, (message, screen) =>
 export async function openApp(): Promise<void> {
   await planner.open();
   if (planner.state.getState().phase !== "open") return;
+  void warmUp(currentStudio);
   // If this fails, the sync after it fails too, and says so.
   await account.open().catch(() => undefined);
   await autoSync.quietly();
