@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 
 import { chromiumOptions } from "./dev/chromium";
@@ -7,7 +9,7 @@ export default defineConfig({
   globalSetup: "./e2e/support/serve.ts",
   fullyParallel: true,
   forbidOnly: true,
-  workers: "100%",
+  workers: availableParallelism(),
   reporter: "list",
   timeout: 90_000,
   expect: { timeout: 10_000 },
