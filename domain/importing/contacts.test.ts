@@ -51,7 +51,7 @@ test("an address serves as a name, a stray byte stops nothing, and a garbled nam
       card("3.0"),
   );
   assert.deepEqual(clients, ["a@example.com | a@example.com"]);
-  assert.match(said.join(), /FlatCard 2: Its name is not.*Card 3: It has no name/);
+  assert.match(said.join(), /Card 2: Its name is not.*Card 3: It has no name/);
 });
 
 test("people who share a name or a phone stay apart, and are not added twice", async () => {
