@@ -19,4 +19,8 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_UNCOMPILED.join("|")})`],
 });
 
-module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000 };
+module.exports = {
+  projects: [project("ios"), project("android")],
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

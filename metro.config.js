@@ -2,6 +2,9 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
+// By default a machine with two cores would use only one.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
+
 // A module runs when it is first used, not at launch.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -1,5 +1,6 @@
 import { spawnSync } from "node:child_process";
 import { readdirSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 
 const FOLDERS = ["utils", "domain", "services", "store", "server", "dev"];
@@ -11,6 +12,13 @@ const files = FOLDERS.flatMap((folder) =>
     .map((name) => join(folder, name)),
 );
 
-const options = ["--import", "tsx", "--test", "--test-reporter", "spec"];
+const options = [
+  "--import",
+  "tsx",
+  "--test",
+  `--test-concurrency=${availableParallelism()}`,
+  "--test-reporter",
+  "spec",
+];
 process.exitCode =
   spawnSync(process.execPath, [...options, ...files], { stdio: "inherit" }).status ?? 1;
