@@ -40,6 +40,13 @@ test("one leaves for a shoot's first slot only", () => {
   );
 });
 
+test("the time to leave allows for a clock change on the way", () => {
+  process.env.TZ = "Europe/Stockholm";
+  const date = "2027-03-28";
+  const studio = studioOf(shoot(mara, { date, travelMinutes: 180, slots: slots("05:30-07:00") }));
+  assert.equal(leaveBy(studio, planOf(studio, date).appointments[0]), "01:30");
+});
+
 test("a slot may end before it starts only when marked, and then clashes on both days but counts on one", () => {
   assert.deepEqual(
     [reception.slots, slots("20:00-01:00")].map((spans) => slotProblems(spans).some(Boolean)),

@@ -1,3 +1,5 @@
+import { subMinutes } from "date-fns/subMinutes";
+
 import { sortedBy } from "@/utils/collections";
 
 import type { Hundredths } from "../money";
@@ -5,10 +7,12 @@ import { totalsOf } from "../payments/balance";
 import type { Shoot, Slot } from "../records";
 import type { Studio } from "../studio";
 import {
+  clockAt,
   clockAtMinute,
   type ClockTime,
   type Day,
   daysAfter,
+  instantOf,
   minuteOfDay,
   MINUTES_IN_DAY,
   type Month,
@@ -87,7 +91,7 @@ export function leaveBy(studio: Studio, { shoot, slot }: Appointment): ClockTime
     ({ stints }) => stints.find(({ booked }) => booked)?.span === slot,
   );
   return outing?.travelMinutes
-    ? clockAtMinute(minuteOfDay(slot.start) - outing.travelMinutes)
+    ? clockAt(subMinutes(instantOf(shoot.date, slot.start), outing.travelMinutes))
     : undefined;
 }
 
