@@ -70,6 +70,7 @@ const isItem = shaped<ChecklistItem>({
 const coordinateChecks: Checks<Coordinates> = {
   latitude: between(-90, 90),
   longitude: between(-180, 180),
+  zone: maybeText,
 };
 
 const bookingChecks: Checks<Booking> = {

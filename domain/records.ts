@@ -57,6 +57,8 @@ export type ShootStatus = (typeof SHOOT_STATUSES)[number];
 export interface Coordinates {
   latitude: number;
   longitude: number;
+  /** `Europe/Helsinki`. Chosen near a border; otherwise the zone is looked up. */
+  zone?: string;
 }
 
 /** What a shoot and a mini-session day both have. */

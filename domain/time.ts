@@ -12,6 +12,7 @@ export type Month = string;
 export type ClockTime = string;
 
 export const MINUTES_IN_DAY = 24 * 60;
+export const MINUTE_IN_MS = 60_000;
 export const HOUR_IN_MS = 3_600_000;
 export const DAY_IN_MS = 24 * HOUR_IN_MS;
 

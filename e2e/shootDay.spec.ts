@@ -183,3 +183,30 @@ test("a home place gives the light, time off warns, and the editor remembers", a
   await app.tap("Clear the coordinates");
   await expect(app.group("Light")).toContainText("At home");
 });
+
+test("a border town's clock can be chosen, and is remembered with the place", async ({ app }) => {
+  await app.open("/today", [amara]);
+  await app.tap("New shoot");
+  await app.chooseClient("Amara Okafor");
+  await app.tap("Add coordinates");
+  await app.type({ Location: "Tornio church", Coordinates: "59.33, 18.07" });
+  await expect(app.group("Time zone")).toHaveCount(0);
+  await app.type({ Coordinates: "65.85, 24.15" });
+  await expect(app.group("Light")).toContainText(/Daylight 00:.*in Stockholm time/);
+  await app.choice("Helsinki time").click();
+  await app.tap("Save");
+  await app.button("Share").waitFor();
+
+  await app.open("/shoots/new");
+  await app.type({ Location: "torn" });
+  await app.tap("Tornio church");
+  await expect(app.group("Light")).toContainText(/Daylight 01:.*in Helsinki time/);
+  await app.tap("Change coordinates");
+  await expect(app.choice("Helsinki time")).toBeChecked();
+});
+
+test("a place with no name goes by its coordinates", async ({ app }) => {
+  const pinned = shoot(amara, { coordinates: { latitude: 59.33, longitude: 18.07 } });
+  await app.open(`/shoots/${pinned.id}`, [amara, pinned]);
+  await expect(app.text("59.33, 18.07")).toBeVisible();
+});

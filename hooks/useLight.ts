@@ -1,12 +1,10 @@
+import { type Light, lightAt, placeOf } from "@/domain/places/light";
 import {
   goldenHourInWords,
-  type Light,
-  lightAt,
   placeInWords,
-  placeOf,
   sunInBrief,
   sunInWords,
-} from "@/domain/places/light";
+} from "@/domain/places/lightInWords";
 import type { Day } from "@/domain/time";
 
 import { useFormats } from "./useFormats";

@@ -2,19 +2,24 @@ import { type ReactElement, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 
 import { Refusal } from "@/domain/edits";
-import { coordinatesInWords } from "@/domain/places/coordinates";
+import { withDeviceZone } from "@/domain/places/borders";
+import { coordinatesInWords, readCoordinates } from "@/domain/places/coordinates";
+import { useToday } from "@/hooks/useClock";
 import { currentPosition } from "@/services/position";
 
 import type { FieldProps } from "../form/Labelled";
 import { TextField } from "../form/TextField";
 import { LinkButton } from "../LinkButton";
 import { Abreast, Stack } from "../Stack";
+import { ZoneChips } from "./ZoneChips";
 
 export function CoordinatesField<Form extends FieldValues>({
   control,
   name,
 }: Omit<FieldProps<Form>, "label">): ReactElement {
-  const { onChange } = useController({ control, name }).field;
+  const { value, onChange } = useController({ control, name }).field;
+  const place = readCoordinates(value);
+  const today = useToday();
   const [locating, setLocating] = useState(false);
   const [problem, setProblem] = useState<string>();
 
@@ -22,7 +27,7 @@ export function CoordinatesField<Form extends FieldValues>({
     setProblem(undefined);
     setLocating(true);
     await currentPosition().then(
-      (position) => onChange(coordinatesInWords(position)),
+      (position) => onChange(coordinatesInWords(withDeviceZone(position, today))),
       (error) =>
         setProblem(
           error instanceof Refusal
@@ -52,6 +57,9 @@ export function CoordinatesField<Form extends FieldValues>({
           onPress={locate}
         />
       </Abreast>
+      {place && (
+        <ZoneChips place={place} onChoose={(chosen) => onChange(coordinatesInWords(chosen))} />
+      )}
     </Stack>
   );
 }

@@ -14,7 +14,7 @@ export function LightLine(query: LightQuery): ReactElement | null {
     <Abreast role="group" aria-label="Light">
       <Icon name="sunny" size={19} color="link" />
       <Stack fill>
-        <Caption numberOfLines={2}>{dotted(words.sunInBrief, words.where)}</Caption>
+        <Caption>{dotted(words.sunInBrief, words.where)}</Caption>
         {words.golden ? <Caption>{words.golden}</Caption> : null}
       </Stack>
     </Abreast>

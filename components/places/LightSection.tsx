@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { radius } from "@/constants/theme";
-import type { Stretch } from "@/domain/places/light";
+import { type Stretch, stretchesOf } from "@/domain/places/light";
 import type { Booking } from "@/domain/records";
 import { endMinute, startMinute } from "@/domain/shoots/slots";
 import { clockAtMinute, MINUTES_IN_DAY } from "@/domain/time";
@@ -27,21 +27,10 @@ export function LightSection({ booking }: { booking: Booking }): ReactElement | 
     left: `${(from / length) * 100}%`,
     width: `${((to - from) / length) * 100}%`,
   });
-  const paint = (stretch: Stretch | undefined, backgroundColor: string): ReactElement[] =>
-    [-MINUTES_IN_DAY, 0, MINUTES_IN_DAY].flatMap((shift) =>
-      stretch ? (
-        <View
-          key={shift}
-          style={[
-            styles.part,
-            placed({ from: stretch.from + shift, to: stretch.to + shift }),
-            { backgroundColor },
-          ]}
-        />
-      ) : (
-        []
-      ),
-    );
+  const paint = (part: "sunUp" | "sunHigh", backgroundColor: string): ReactElement[] =>
+    stretchesOf(words.light, part, length).map((stretch, index) => (
+      <View key={index} style={[styles.part, placed(stretch), { backgroundColor }]} />
+    ));
 
   return (
     <Section title="Light">
@@ -62,8 +51,8 @@ export function LightSection({ booking }: { booking: Booking }): ReactElement | 
               ))}
             </View>
             <View style={[styles.band, { backgroundColor: palette.night }]}>
-              {paint(words.light.sunUp, palette.gold)}
-              {paint(words.light.sunHigh, palette.daylight)}
+              {paint("sunUp", palette.gold)}
+              {paint("sunHigh", palette.daylight)}
             </View>
             <Abreast apart>
               {[0, length / 2, length].map((minute) => (

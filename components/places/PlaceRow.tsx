@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { degreesInWords } from "@/domain/places/coordinates";
 import type { Booking } from "@/domain/records";
 import { directionsOpener } from "@/store/handOver";
 
@@ -11,7 +12,11 @@ export function PlaceRow({ booking, onAdd }: { booking: Booking; onAdd?(): void 
   return (
     <IconRow
       icon="location"
-      title={booking.location || (onAdd ? "Add location" : "No location yet")}
+      title={
+        booking.location ||
+        degreesInWords(booking.coordinates) ||
+        (onAdd ? "Add location" : "No location yet")
+      }
       detail={`${booking.travelMinutes} min travel`}
       onPress={booking.location ? undefined : onAdd}
       control={

@@ -18,7 +18,10 @@ test("what a user typed can add nothing to a link", () => {
     "geo:0,0?q=Pier%204%20%26%205%20%23b",
   );
   assert.equal(
-    directionsLink({ location: "Pier", coordinates: { latitude: 1.5, longitude: -2 } }, "apple"),
+    directionsLink(
+      { location: "Pier", coordinates: { latitude: 1.5, longitude: -2, zone: "Africa/Accra" } },
+      "apple",
+    ),
     "https://maps.apple.com/?daddr=1.5%2C-2",
   );
   assert.deepEqual(["@mara.lind", "tiktok.example/@mara", "javascript:alert(1)"].map(socialLink), [

@@ -1,4 +1,4 @@
-import { coordinatesInWords } from "../places/coordinates";
+import { degreesInWords } from "../places/coordinates";
 import type { Booking } from "../records";
 import { normalizePhone } from "./phones";
 
@@ -40,7 +40,7 @@ export function directionsLink(
   { coordinates, location }: Booking,
   maps: "apple" | "android",
 ): string | undefined {
-  const destination = escaped(coordinatesInWords(coordinates).replace(" ", "") || location || "");
+  const destination = escaped(degreesInWords(coordinates).replace(" ", "") || location || "");
   if (!destination) return undefined;
   return maps === "android"
     ? `geo:0,0?q=${destination}`

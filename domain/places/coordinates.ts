@@ -1,6 +1,8 @@
 import { textRule } from "../inputRules";
 import type { Coordinates } from "../records";
+import { isKnownZone } from "./zones";
 
+const LINK = /^(https?|geo):/i;
 const LONGEST_LINK = 2000;
 const DECIMAL = String.raw`(-?\d+(?:\.\d+)?)`;
 
@@ -18,6 +20,7 @@ const NUMBER = String.raw`\d+(?:\.\d+)?`;
 const ANGLE = String.raw`([-+]?${NUMBER})(?: ?[°º](?: ?(${NUMBER}) ?['′’](?: ?(${NUMBER}) ?(?:["″”]|''))?)?)?`;
 const LETTERS_AFTER = new RegExp(`^${ANGLE} ?[NS]?[,; ]+${ANGLE} ?[EW]?$`, "i");
 const LETTERS_BEFORE = new RegExp(`^[NS] ?${ANGLE}[,; ]+[EW] ?${ANGLE}$`, "i");
+const ZONE_AFTER = /[,;]? ([a-z]+\/[\w/+-]+)$/i;
 
 function angleOf(
   [degrees = "", minutes = "0", seconds = "0"]: (string | undefined)[],
@@ -29,7 +32,7 @@ function angleOf(
 }
 
 function pairIn(typed: string): number[] {
-  if (/^(https?|geo):/i.test(typed)) {
+  if (LINK.test(typed)) {
     return IN_LINKS.map((pattern) => pattern.exec(typed)?.slice(1).map(Number)).find(Boolean) ?? [];
   }
   // Where no point is used, a comma between digits is the decimal mark.
@@ -40,29 +43,42 @@ function pairIn(typed: string): number[] {
     : [];
 }
 
-/** Reads decimal degrees, degrees and minutes, or a map link that holds them. */
-export function readCoordinates(typed: string): Coordinates | undefined {
-  const [latitude = NaN, longitude = NaN] = pairIn(
-    typed
-      .slice(0, LONGEST_LINK)
-      .replace(/[\s()]+/g, " ")
-      .replace(/−/g, "-")
-      .trim(),
-  );
+function placeIn(typed: string): Coordinates | undefined {
+  const [position = "", zone] = typed
+    .slice(0, LONGEST_LINK)
+    .replace(/[\s()]+/g, " ")
+    .replace(/−/g, "-")
+    .trim()
+    .split(ZONE_AFTER);
+  const [latitude = NaN, longitude = NaN] = pairIn(position);
   return Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180
-    ? { latitude, longitude }
+    ? { latitude, longitude, ...(zone && { zone }) }
     : undefined;
 }
 
-export function coordinatesInWords(place: Coordinates | undefined): string {
+/** Reads decimal degrees, degrees and minutes, or a map link that holds them, and any zone after. */
+export function readCoordinates(typed: string): Coordinates | undefined {
+  const place = placeIn(typed);
+  return place?.zone && !isKnownZone(place.zone) ? undefined : place;
+}
+
+/** `65.85, 24.15`. */
+export function degreesInWords(place: Coordinates | undefined): string {
   return place
     ? [place.latitude, place.longitude].map((angle) => Number(angle.toFixed(6))).join(", ")
     : "";
 }
 
-export const coordinatesRule = textRule(
-  (text) =>
-    text !== "" &&
-    !readCoordinates(text) &&
-    "Enter a latitude (−90 to 90) and a longitude (−180 to 180), such as 59.33, 18.07.",
-);
+/** All that `readCoordinates` reads: `65.85, 24.15 (Europe/Helsinki)`. */
+export function coordinatesInWords(place: Coordinates | undefined): string {
+  return degreesInWords(place) + (place?.zone ? ` (${place.zone})` : "");
+}
+
+export const coordinatesRule = textRule((text) => {
+  if (text === "" || readCoordinates(text)) return undefined;
+  const zone = placeIn(text)?.zone;
+  if (zone) return `This device knows no time zone called ${zone}. Correct it or take it out.`;
+  return LINK.test(text)
+    ? "This link holds no coordinates. In the map, drop a pin and copy its numbers."
+    : "Enter a latitude (−90 to 90) and a longitude (−180 to 180), such as 59.33, 18.07.";
+});

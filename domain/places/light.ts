@@ -1,48 +1,39 @@
-import zoneAt from "@photostructure/tz-lookup";
-import { getTimezoneOffset } from "date-fns-tz/getTimezoneOffset";
 import { getPosition, getTimes } from "suncalc";
 
-import { dotted } from "@/utils/text";
-
-import type { Formats } from "../formats";
 import type { Booking, Coordinates, Settings } from "../records";
-import { clockAtMinute, type Day, MINUTES_IN_DAY, noonOf } from "../time";
+import { type Day, DAY_IN_MS, MINUTE_IN_MS, MINUTES_IN_DAY } from "../time";
+import { isInDoubt, zoneOf } from "./borders";
+import { agreesWithDevice, isKnownZone, offsetAt } from "./zones";
 
 /** The sun is in its golden hour below this many degrees. */
 const GOLDEN_BELOW = 6;
-
-/** Hermes on iOS may know a zone only by its older name. */
-const OLDER_NAMES: Record<string, string> = {
-  "America/Argentina/Buenos_Aires": "America/Buenos_Aires",
-  "America/Nuuk": "America/Godthab",
-  "Asia/Ho_Chi_Minh": "Asia/Saigon",
-  "Asia/Kathmandu": "Asia/Katmandu",
-  "Asia/Kolkata": "Asia/Calcutta",
-  "Asia/Yangon": "Asia/Rangoon",
-  "Europe/Kyiv": "Europe/Kiev",
-};
 
 export interface Place extends Coordinates {
   /** Says whose place it is. */
   label: string;
 }
 
-/** In minutes on the place's own clock. In the far north an end can lie outside the day. */
+/** In minutes from the day's 00:00 on the place's own clock. An end can lie outside the day. */
 export interface Stretch {
   from: number;
   to: number;
 }
 
-export interface Light {
-  polar?: "Midnight sun" | "Polar night";
-  sunUp?: Stretch;
+/** The sun's round from one lowest point to the next. A stretch that goes on past one lacks that end. */
+interface Round {
+  noon: number;
+  /** Unset in the polar night. */
+  sunUp?: Partial<Stretch>;
   /** Between the two golden hours. Unset if the sun stays low. */
-  sunHigh?: Stretch;
-  /** The city that names the place's zone, if its clock differs from the device's. */
-  abroad?: string;
+  sunHigh?: Partial<Stretch>;
 }
 
-const ALL_DAY: Stretch = { from: 0, to: MINUTES_IN_DAY };
+export interface Light extends Round {
+  /** The round of an earlier or later day, still in minutes from this day's 00:00. */
+  roundAfter(days: number): Round;
+  /** The zone of the times, if it differs from the device's or might not be the place's. */
+  zoneToName?: string;
+}
 
 /** The first of these bookings that has coordinates, or else home. */
 export function placeOf(
@@ -56,63 +47,62 @@ export function placeOf(
 }
 
 /** Undefined if the device does not know the place's zone: no times are better than wrong ones. */
-export function lightAt({ latitude, longitude }: Coordinates, day: Day): Light | undefined {
-  const zone = zoneAt(latitude, longitude);
-  const offsets = [zone, OLDER_NAMES[zone] ?? zone].map(
-    (name) => getTimezoneOffset(name, new Date(`${day}T12:00:00Z`)) / 60_000,
-  );
-  const offset = offsets.find(Number.isFinite);
-  if (offset === undefined) return undefined;
+export function lightAt(place: Coordinates, day: Day): Light | undefined {
+  const { latitude, longitude } = place;
+  const zone = zoneOf(place, day);
+  if (!isKnownZone(zone)) return undefined;
 
-  const midnight = Date.parse(`${day}T00:00:00Z`) - offset * 60_000;
-  const times = getTimes(new Date(midnight + (MINUTES_IN_DAY / 2) * 60_000), latitude, longitude);
-  const minute = (instant: Date): number => Math.round((instant.getTime() - midnight) / 60_000);
-  const stretch = (from: Date | null, to: Date | null, otherwise: boolean): Stretch | undefined =>
-    from || to
-      ? { from: from ? minute(from) : 0, to: to ? minute(to) : MINUTES_IN_DAY }
-      : otherwise
-        ? ALL_DAY
-        : undefined;
+  const midnightInUtc = Date.parse(`${day}T00:00:00Z`);
+  const middayInUtc = midnightInUtc + DAY_IN_MS / 2;
+  const midday = middayInUtc - offsetAt(zone, middayInUtc) * MINUTE_IN_MS;
 
-  const noonHeight = getPosition(times.solarNoon, latitude, longitude).altitude;
-  const sunUp = stretch(times.sunrise, times.sunset, !times.alwaysDown);
-  return {
-    polar: !sunUp ? "Polar night" : times.sunset ? undefined : "Midnight sun",
-    sunUp,
-    sunHigh: stretch(times.goldenHourEnd, times.goldenHour, noonHeight > GOLDEN_BELOW),
-    abroad:
-      offset === -noonOf(day).getTimezoneOffset()
-        ? undefined
-        : zone
-            .replace(/^Etc.*/, "local")
-            .replace(/.*\//, "")
-            .replaceAll("_", " "),
-  };
+  // Each time takes its own offset, since the clocks may change between two of them.
+  function minuteOf(time: Date): number {
+    const inUtc = Math.round((time.getTime() - midnightInUtc) / MINUTE_IN_MS);
+    return inUtc + offsetAt(zone, midnightInUtc + inUtc * MINUTE_IN_MS);
+  }
+  const between = (from: Date | null, to: Date | null): Partial<Stretch> => ({
+    from: from ? minuteOf(from) : undefined,
+    to: to ? minuteOf(to) : undefined,
+  });
+
+  function roundAfter(days: number): Round {
+    const times = getTimes(new Date(midday + days * DAY_IN_MS), latitude, longitude);
+    const getsHigh =
+      times.goldenHourEnd ??
+      times.goldenHour ??
+      getPosition(times.nadir, latitude, longitude).altitude > GOLDEN_BELOW;
+    return {
+      noon: minuteOf(times.solarNoon),
+      sunUp: times.alwaysDown ? undefined : between(times.sunrise, times.sunset),
+      sunHigh: getsHigh ? between(times.goldenHourEnd, times.goldenHour) : undefined,
+    };
+  }
+
+  const goesWithoutSaying = agreesWithDevice(zone, midday) && !isInDoubt(place, zone, midday);
+  return { ...roundAfter(0), roundAfter, zoneToName: goesWithoutSaying ? undefined : zone };
 }
 
-export function sunInWords({ polar, sunUp }: Light, formats: Formats): string {
-  if (polar || !sunUp) return `${polar}: the sun does not ${sunUp ? "set" : "rise"}`;
-  return dotted(
-    sunUp.from !== 0 && `Sunrise ${formats.time(clockAtMinute(sunUp.from))}`,
-    `Sunset ${formats.time(clockAtMinute(sunUp.to))}`,
-  );
+/** Those that touch the day. With no sunset, the evening's lasts until the sun has climbed again. */
+export function goldenHoursOf({ sunUp, sunHigh, roundAfter }: Light): Partial<Stretch>[] {
+  const hours: Partial<Stretch>[] = [];
+  const { from: climbs = 0, to: sinks = MINUTES_IN_DAY } = sunHigh ?? {};
+  const ifToday = (minute = -1): number | undefined => (minute < 0 ? undefined : minute);
+  if (climbs > 0)
+    hours.push({ from: ifToday(sunUp?.from ?? roundAfter(-1).sunHigh?.to), to: climbs });
+  if (sinks < MINUTES_IN_DAY)
+    hours.push({ from: sinks, to: sunUp?.to ?? roundAfter(1).sunHigh?.from });
+  return hours;
 }
 
-export function sunInBrief({ polar, sunUp = ALL_DAY }: Light, formats: Formats): string {
-  return (
-    polar ??
-    `Daylight ${formats.timeSpan({ start: clockAtMinute(sunUp.from), end: clockAtMinute(sunUp.to) })}`
-  );
-}
-
-export function goldenHourInWords({ polar, sunUp, sunHigh }: Light, formats: Formats): string {
-  const span = (from: number, to: number): string =>
-    formats.timeSpan({ start: clockAtMinute(from), end: clockAtMinute(to) });
-  if (!sunUp || sunHigh === ALL_DAY) return "";
-  if (!sunHigh) return "Golden light all day";
-  return `Golden hour ${polar ? span(sunHigh.to, sunHigh.from) : `${span(sunUp.from, sunHigh.from)}, ${span(sunHigh.to, sunUp.to)}`}`;
-}
-
-export function placeInWords({ label }: Place, { abroad }: Light): string {
-  return `At ${label}${abroad ? `, in ${abroad} time` : ""}`;
+/** When the sun is up, or high, from the day's 00:00 until a minute of this day or the next. */
+export function stretchesOf(light: Light, part: "sunUp" | "sunHigh", until: number): Stretch[] {
+  return [-1, 0, 1, 2].flatMap((days) => {
+    const { noon, [part]: stretch } = light.roundAfter(days);
+    if (!stretch) return [];
+    // What holds at the sun's lowest point holds on to the noon beyond it.
+    const from = Math.max(stretch.from ?? noon - MINUTES_IN_DAY, 0);
+    const to = Math.min(stretch.to ?? noon + MINUTES_IN_DAY, until);
+    return from < to ? { from, to } : [];
+  });
 }
