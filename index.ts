@@ -2,7 +2,7 @@ import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 
 import { Shutterday } from "./App";
-import { startApp } from "./store/planner";
+import { startApp } from "./store/launch";
 
 void preventAutoHideAsync();
 startApp();

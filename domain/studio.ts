@@ -79,4 +79,8 @@ export async function withRecordsInSlices(studio: Studio, records: Envelope[]): 
   return finish();
 }
 
-export const NEW_STUDIO = withRecords(bareShelves as Studio, BUILT_INS.values());
+/** Just these records, without the built-in ones that a device starts with. */
+export const studioOfOnly = (records: Iterable<Envelope>): Studio =>
+  withRecords(bareShelves as Studio, records);
+
+export const NEW_STUDIO = studioOfOnly(BUILT_INS.values());

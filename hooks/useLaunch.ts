@@ -6,6 +6,8 @@ import { useFonts } from "expo-font";
 import { hide } from "expo-splash-screen";
 import { useEffect } from "react";
 
+import { noteFirstScreen } from "@/store/launch";
+
 import { usePlanner } from "./usePlanner";
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
@@ -16,7 +18,9 @@ export function useLaunch(): boolean {
   const settled = usePlanner(({ phase }) => phase !== "opening");
   const ready = settled && (fontsLoaded || fontError !== null);
   useEffect(() => {
-    if (ready) hide();
+    if (!ready) return;
+    hide();
+    noteFirstScreen();
   }, [ready]);
   return ready;
 }

@@ -32,10 +32,10 @@ import { ReminderEditorScreen } from "@/screens/workspace/ReminderEditorScreen";
 import { WorkspaceScreen } from "@/screens/workspace/WorkspaceScreen";
 import { withdrawQuestion } from "@/store/questions";
 
-import { withBackstage } from "./Backstage";
 import { BottomTabs } from "./BottomTabs";
 import { links } from "./links";
 import { appNavigator, type AppRoutes } from "./routes";
+import { screenLayout } from "./screenLayout";
 import { editorOptions, navigationThemeFor, pageOptions } from "./stackOptions";
 
 const Pages = createNativeStackNavigator<AppRoutes>();
@@ -54,7 +54,7 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
       theme={navigationThemeFor(palette)}
       documentTitle={BROWSER_TITLE}
     >
-      <Pages.Navigator screenOptions={pageOptions} screenLayout={withBackstage}>
+      <Pages.Navigator screenOptions={pageOptions} screenLayout={screenLayout}>
         <Pages.Screen name="Tabs" component={BottomTabs} />
         <Pages.Screen name="Shoot" component={ShootScreen} />
         <Pages.Screen name="Client" component={ClientScreen} />

@@ -16,8 +16,8 @@ import { MoreScreen } from "@/screens/more/MoreScreen";
 import { ShootsScreen } from "@/screens/shoots/ShootsScreen";
 import { TodayScreen } from "@/screens/today/TodayScreen";
 
-import { withBackstage } from "./Backstage";
 import type { TabRoutes } from "./routes";
+import { screenLayout } from "./screenLayout";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -35,7 +35,7 @@ export function BottomTabs(): ReactElement {
   const { width } = useWindowDimensions();
   return (
     <Tabs.Navigator
-      screenLayout={withBackstage}
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: palette.link,

@@ -4,8 +4,8 @@ import { type Edit, type LongEdit, Refusal, undoOf } from "@/domain/edits";
 import type { Envelope, Settings } from "@/domain/records";
 import { areSettings } from "@/domain/recordShapes";
 import { DEFAULT_SETTINGS, settingsOf } from "@/domain/settings";
-import { NEW_STUDIO, type Studio, withRecords, withRecordsInSlices } from "@/domain/studio";
-import { dayAt } from "@/domain/time";
+import { NEW_STUDIO, type Studio, studioOfOnly, withRecordsInSlices } from "@/domain/studio";
+import { type Day, dayAt } from "@/domain/time";
 import type { RecordStorage } from "@/services/storage/recordStorage";
 import type { SmallStorage } from "@/services/storage/smallStorage";
 import { parseJson, sameJson } from "@/utils/json";
@@ -13,6 +13,8 @@ import { createQueue } from "@/utils/queue";
 import { inSlices } from "@/utils/slices";
 
 import { createDeviceFlags, type DeviceFlags } from "./deviceFlags";
+import { keepDigest, readDigest, unsealDigest } from "./keptDigest";
+import { prepareToday } from "./warmUp";
 import {
   type Effects,
   type OnProgress,
@@ -32,7 +34,8 @@ export interface PlannerServices {
 }
 
 export interface PlannerState {
-  phase: "opening" | "open" | "failed";
+  /** While it is "digest", the studio holds only what `digestOf` picks, and writes wait. */
+  phase: "opening" | "digest" | "open" | "failed";
   failure?: unknown;
   studio: Studio;
   settings: Settings;
@@ -45,7 +48,10 @@ export interface PlannerState {
 export interface Planner {
   state: StoreApi<PlannerState>;
   flags: DeviceFlags;
-  open(): Promise<void>;
+  /** At launch the kept digest is shown first, and the rest is read once that is `drawn`. */
+  open(drawn?: Promise<void>): Promise<void>;
+  /** Lets the next launch start from a digest, unless a record changes before it. */
+  renewDigest(): Promise<void>;
   /** Resolves, with the edit that would undo this one, once it is stored and on screen. */
   apply(edit: Edit | LongEdit, onProgress?: OnProgress): Promise<Edit>;
   /**
@@ -63,6 +69,9 @@ export interface Planner {
   everything(): Promise<Envelope[]>;
 }
 
+const recordsInSlices = async (bodies: string[]): Promise<Envelope[]> =>
+  (await inSlices(bodies, recordsIn)).flat();
+
 export function createPlanner({ storage, smallStorage, now, newId }: PlannerServices): Planner {
   const state = createStore<PlannerState>(() => ({
     phase: "opening",
@@ -74,6 +83,7 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
   const flags = createDeviceFlags(smallStorage);
   const inTurn = createQueue();
   const unpublished: Envelope[][] = [];
+  const today = (): Day => dayAt(new Date(now()));
 
   async function publish(studio: Studio, rest?: Partial<PlannerState>): Promise<void> {
     const settings = settingsOf(studio);
@@ -96,21 +106,33 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
     if (areSettings(saved)) state.setState({ settings: { ...DEFAULT_SETTINGS, ...saved } });
   }
 
+  const loadSmallThings = (): Promise<unknown> =>
+    Promise.allSettled([loadSettings(), flags.load()]);
+
+  async function showDigest(drawn: Promise<void>): Promise<void> {
+    const [records] = await Promise.all([readDigest(storage, today()), loadSmallThings()]);
+    if (!records) return;
+    await publish(studioOfOnly(records), { phase: "digest" });
+    await drawn;
+  }
+
   async function load(): Promise<void> {
     try {
-      const [bodies] = await Promise.all([
-        storage.readBodies(),
-        Promise.allSettled([loadSettings(), flags.load()]),
-      ]);
-      const records = recordsIn(bodies);
+      const [bodies] = await Promise.all([storage.readBodies(), loadSmallThings()]);
+      const records = await recordsInSlices(bodies);
+      const studio = await withRecordsInSlices(NEW_STUDIO, records);
+      await prepareToday(studio);
       unpublished.length = 0;
-      await publish(withRecords(NEW_STUDIO, records), {
-        phase: "open",
-        garbledRows: bodies.length - records.length,
-      });
+      await publish(studio, { phase: "open", garbledRows: bodies.length - records.length });
     } catch (failure) {
       state.setState({ phase: "failed", failure });
     }
+  }
+
+  async function renewDigest(): Promise<void> {
+    const { phase, studio } = state.getState();
+    if (phase === "open" && unpublished.flat().length === 0)
+      await keepDigest(storage, studio, today());
   }
 
   function refuseUnlessOpen(): void {
@@ -121,13 +143,17 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
   const writeNow: Planner["write"] = async (work, options) => {
     refuseUnlessOpen();
     const effects: Effects = { records: [], flagged: false, dropped: false };
-    const result = await storage.transact((transaction) => work(writingOn(transaction, effects)));
+    const result = await storage.transact(async (transaction) => {
+      const outcome = await work(writingOn(transaction, effects));
+      if (effects.dropped || effects.records.length > 0) await unsealDigest(transaction);
+      return outcome;
+    });
     if (effects.dropped) await load();
     else if (options?.unseen) unpublished.push(effects.records);
     else await publishRecords(effects.records, effects.flagged);
     if (effects.flagged && !flags.state.getState().onlyHereSince) {
       // The edit is stored, so a failure here must not be reported as a failed save.
-      await flags.set({ onlyHereSince: dayAt(new Date(now())) }).catch(() => undefined);
+      await flags.set({ onlyHereSince: today() }).catch(() => undefined);
     }
     return result;
   };
@@ -141,7 +167,7 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
     inTurn(async () => {
       refuseUnlessOpen();
       const stamp = earliestStamp();
-      const context = { today: dayAt(new Date(now())), now: new Date(stamp).toISOString(), newId };
+      const context = { today: today(), now: new Date(stamp).toISOString(), newId };
       const changes = await edit(state.getState().studio, context);
       return undoOf(await writeNow((writing) => storeChanges(writing, changes, stamp, onProgress)));
     });
@@ -157,12 +183,12 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
   return {
     state,
     flags,
-    open: () => inTurn(load),
+    open: (drawn) => inTurn(() => (drawn ? showDigest(drawn).then(load, load) : load())),
+    renewDigest: () => inTurn(renewDigest),
     apply,
     write: (work, options) => inTurn(() => writeNow(work, options)),
     showUnseen: () => inTurn(() => publishRecords([])),
     earliestStamp,
-    everything: async () =>
-      (await inSlices(await inTurn(() => storage.readBodies()), recordsIn)).flat(),
+    everything: () => inTurn(() => storage.readBodies()).then(recordsInSlices),
   };
 }

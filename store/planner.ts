@@ -6,8 +6,7 @@ import { appNavigator } from "@/navigation/routes";
 import { newId } from "@/services/ids";
 import { deviceStorage } from "@/services/storage/deviceStorage";
 import { secrets } from "@/services/storage/secrets";
-import { onChanceToSync } from "@/services/sync/chances";
-import { exclusively, watchSmallStorage } from "@/services/sync/otherTabs";
+import { exclusively } from "@/services/sync/otherTabs";
 import { createSyncApi } from "@/services/sync/syncApi";
 
 import { createPlanner } from "./createPlanner";
@@ -15,7 +14,6 @@ import { createAccount } from "./sync/createAccount";
 import { createAutoSync } from "./sync/createAutoSync";
 import { createSync, type SyncServices } from "./sync/createSync";
 import { showToast } from "./toasts";
-import { warmUp } from "./warmUp";
 
 const TOAST_LINKS = { SignIn: "Sign in", Versions: "Compare" };
 
@@ -39,19 +37,3 @@ export const autoSync = createAutoSync(planner, sync, (message, screen) =>
     screen && { label: TOAST_LINKS[screen], run: () => appNavigator.navigate(screen) },
   ),
 );
-
-export async function openApp(): Promise<void> {
-  await planner.open();
-  if (planner.state.getState().phase !== "open") return;
-  void warmUp(currentStudio);
-  // If this fails, the sync after it fails too, and says so.
-  await account.open().catch(() => undefined);
-  await autoSync.quietly();
-}
-
-/** Called once, at launch. */
-export function startApp(): void {
-  onChanceToSync(autoSync.quietly);
-  watchSmallStorage(() => void planner.flags.load().then(sync.refresh));
-  void openApp();
-}

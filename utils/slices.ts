@@ -7,10 +7,11 @@ const SLICE_MS = 50;
 export async function inSlices<Item, Result>(
   items: readonly Item[],
   work: (run: Item[]) => Result,
+  runLength = RUN_LENGTH,
 ): Promise<Result[]> {
   const results: Result[] = [];
   let resumedAt = performance.now();
-  for (const run of inRuns(items, RUN_LENGTH)) {
+  for (const run of inRuns(items, runLength)) {
     if (results.length > 0 && performance.now() - resumedAt > SLICE_MS) {
       await new Promise((resume) => setTimeout(resume));
       resumedAt = performance.now();

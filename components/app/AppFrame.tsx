@@ -4,8 +4,8 @@ import { useStore } from "zustand";
 
 import { usePlanner } from "@/hooks/usePlanner";
 import { NewerFormatError } from "@/services/storage/recordStorage";
+import { openApp } from "@/store/launch";
 import { overlays } from "@/store/overlays";
-import { openApp } from "@/store/planner";
 
 import { Stack } from "../Stack";
 import { Mishap } from "./Mishap";
@@ -27,7 +27,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
             ? failure.message
             : "Nothing has been changed or removed. Check that the device has free space."
         }
-        action={{ label: "Try again", onPress: openApp }}
+        action={{ label: "Try again", onPress: () => openApp() }}
       />
     );
   }

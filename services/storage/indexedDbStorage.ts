@@ -34,24 +34,28 @@ async function open(name: string, onClosed: () => void): Promise<IDBPDatabase<Sc
   }
 }
 
-function transactionOn(stores: Stores, rows: PackedRows, written: Written): Transaction {
+/** Asked for only when needed: reading the directory would hold up a memo at launch. */
+type OpenRows = () => Promise<PackedRows>;
+
+function transactionOn(stores: Stores, openRows: OpenRows, written: Written): Transaction {
   const memos = stores.objectStore("memos");
   return {
-    read: (ids) => rows.read(ids),
-    write(versions) {
+    read: async (ids) => (await openRows()).read(ids),
+    async write(versions) {
       for (const { id } of versions) written.ids.push(id);
-      return rows.write(versions);
+      await (await openRows()).write(versions);
     },
-    drop(ids) {
+    async drop(ids) {
       written.dropped = true;
-      return rows.drop(ids);
+      await (await openRows()).drop(ids);
     },
     async clear() {
       written.dropped = true;
-      await Promise.all([rows.clear(), memos.clear()]);
+      await Promise.all([(await openRows()).clear(), memos.clear()]);
     },
-    changedIds: async () => rows.directory.idsWhere(({ changed }) => changed),
+    changedIds: async () => (await openRows()).directory.idsWhere(({ changed }) => changed),
     async flagAll() {
+      const rows = await openRows();
       const unflagged = await rows.read(rows.directory.idsWhere(({ changed }) => !changed));
       await rows.write(unflagged.map((row) => ({ ...row, changed: true })));
       await rows.tidy();
@@ -76,36 +80,40 @@ export function createIndexedDbStorage(name: string, otherTabs: BroadcastChannel
   const inTurn = createQueue();
 
   function atomically<Result>(
-    work: (rows: PackedRows, stores: Stores) => Promise<Result>,
+    work: (openRows: OpenRows, stores: Stores) => Promise<Result>,
   ): Promise<Result> {
     return inTurn(async () => {
       const database = await connect();
       const stores = database.transaction(STORES, "readwrite", { durability: "strict" });
-      const opening = PackedRows.open(stores, directories.get(database));
-      // It is taken back only after a commit, since a failure leaves it listing what was not stored.
-      directories.delete(database);
-      const working = opening
-        .then((rows) => work(rows, stores))
-        .catch((error: unknown) => {
-          if (!stores.error) stores.abort();
-          throw error;
-        });
+      let opening: Promise<PackedRows> | undefined;
+      function openRows(): Promise<PackedRows> {
+        opening ??= PackedRows.open(stores, directories.get(database));
+        // It is taken back only after a commit, since a failure leaves it listing what was not stored.
+        directories.delete(database);
+        return opening;
+      }
+      const working = work(openRows, stores).catch((error: unknown) => {
+        if (!stores.error) stores.abort();
+        throw error;
+      });
       const [result] = await Promise.all([working, stores.done]);
-      directories.set(database, (await opening).directory);
+      if (opening) directories.set(database, (await opening).directory);
       return result;
     });
   }
 
   return {
     async readBodies() {
-      const bodies = await atomically((rows) => rows.readBodies());
+      const bodies = await atomically(async (openRows) => (await openRows()).readBodies());
       // On a full disk this fails and changes nothing, and the records must open all the same.
-      atomically((rows) => rows.tidy()).catch(() => undefined);
+      atomically(async (openRows) => (await openRows()).tidy()).catch(() => undefined);
       return bodies;
     },
     async transact(work) {
       const written: Written = { ids: [], dropped: false };
-      const result = await atomically((rows, stores) => work(transactionOn(stores, rows, written)));
+      const result = await atomically(async (openRows, stores) =>
+        work(transactionOn(stores, openRows, written)),
+      );
       if (written.dropped || written.ids.length > 0) otherTabs.postMessage(written);
       return result;
     },

@@ -1,0 +1,113 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import fc from "fast-check";
+
+import {
+  client,
+  formats,
+  payment,
+  record,
+  SEEDED,
+  shoot,
+  slots,
+  studioOf,
+  TODAY,
+} from "@/dev/testing/records";
+
+import { daysOffOn } from "./daysOff";
+import { digestOf } from "./digest";
+import { concernsOn } from "./followUp/attention";
+import { bookedInWords, miniDayOf, miniDaysOn } from "./miniDays/miniDays";
+import { balanceOf } from "./payments/balance";
+import { SHOOT_STATUSES } from "./records";
+import { clashesOn } from "./shoots/clashes";
+import { planOf, runningInto } from "./shoots/schedule";
+import { nextShoots, shootInWords } from "./shoots/shootList";
+import { studioOfOnly } from "./studio";
+import { daysAfter } from "./time";
+import { dueReminders } from "./workspace/reminders";
+
+const LAST_DAY = 5;
+
+const day = fc.integer({ min: -12, max: 14 }).map((offset) => daysAfter(TODAY, offset));
+const maybe = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });
+const times = fc.constantFrom(slots("00:10-01:00"), slots("10:00-11:00"), [
+  { ...slots("22:00-02:00")[0], endsNextDay: true },
+]);
+
+const anyShoot = fc
+  .record({
+    date: day,
+    slots: times,
+    status: fc.constantFrom(...SHOOT_STATUSES),
+    travelMinutes: fc.nat(90),
+    confirmedOn: day,
+    dueDays: maybe(fc.integer({ min: -20, max: 20 })),
+    turnaroundDays: maybe(fc.nat(30)),
+    miniDayId: maybe(fc.constantFrom("mini", "gone")),
+    paid: fc.constantFrom(0, 50, 500),
+    remindOn: day,
+  })
+  .map(({ paid, remindOn, ...fields }) => {
+    const owner = client(`Client of ${fields.date}`);
+    const booked = shoot(owner, { ...fields, price: 500, deposit: 100 });
+    const reminder = { title: "Call", dueAt: `${remindOn}T23:30:00Z`, shootId: booked.id };
+    return [
+      owner,
+      booked,
+      payment(booked, paid),
+      record("reminder", { ...reminder, done: paid > 0 }),
+    ];
+  });
+
+const anyStudio = fc
+  .tuple(fc.array(anyShoot, { maxLength: 40, size: "max" }), day, day)
+  .map(([shoots, date, from]) =>
+    studioOf(
+      ...shoots.flat(),
+      { ...shoot({}, { date }), kind: "miniDay", id: "mini", title: "Minis" },
+      record("dayOff", { from, to: daysAfter(from, 9) }),
+    ),
+  );
+
+const todayFrom = (studio, today) => [
+  planOf(studio, today),
+  runningInto(studio, today),
+  clashesOn(studio, today, formats),
+  daysOffOn(studio, today),
+  miniDaysOn(studio, today).map((miniDay) => bookedInWords(studio, miniDay)),
+  dueReminders(studio, today).map(({ id, shootId }) => [
+    id,
+    shootInWords(studio, shootId, formats),
+  ]),
+  concernsOn(studio, today),
+  nextShoots(studio, today),
+];
+
+function figuresFrom(studio, booked) {
+  const miniDay = miniDayOf(studio, booked);
+  return [balanceOf(studio, booked), miniDay && bookedInWords(studio, miniDay)];
+}
+
+test("on each of its days, and for each of its shoots, a digest answers as the studio does", () =>
+  fc.assert(
+    fc.property(anyStudio, fc.nat(LAST_DAY), (studio, offset) => {
+      const digest = studioOfOnly(digestOf(studio, TODAY, daysAfter(TODAY, LAST_DAY)));
+      const today = daysAfter(TODAY, offset);
+      assert.deepEqual(todayFrom(digest, today), todayFrom(studio, today));
+      for (const booked of digest.shoot.rows())
+        assert.deepEqual(figuresFrom(digest, booked), figuresFrom(studio, booked));
+    }),
+    SEEDED,
+  ));
+
+test("finished work is left out", () => {
+  const mara = client("Mara Lind");
+  const done = shoot(mara, { date: daysAfter(TODAY, -2), status: "completed", price: 500 });
+  const digest = studioOfOnly(digestOf(studioOf(mara, done, payment(done, 500)), TODAY, TODAY));
+  assert.deepEqual(
+    [digest.client.rows(), digest.shoot.rows(), digest.payment.rows()],
+    [[], [], []],
+  );
+});

@@ -1,0 +1,31 @@
+import type { Route } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { WaitingPage } from "@/components/page/WaitingPage";
+import type { Studio } from "@/domain/studio";
+import { usePlanner } from "@/hooks/usePlanner";
+
+import { Backstage } from "./Backstage";
+import type { AppRoutes } from "./routes";
+
+interface ScreenProps {
+  route: Route<string>;
+  children: ReactElement;
+}
+
+function digestServes({ name, params }: Route<string>, digest: Studio): boolean {
+  if (name === "Shoot") return digest.shoot.get((params as AppRoutes["Shoot"]).id) !== undefined;
+  return name === "Tabs" || name === "Today";
+}
+
+/** No screen is drawn from fewer records than it needs. */
+function OnceLoaded({ route, children }: ScreenProps): ReactElement {
+  const loaded = usePlanner(({ phase, studio }) => phase === "open" || digestServes(route, studio));
+  return loaded ? children : <WaitingPage />;
+}
+
+export const screenLayout = ({ route, children }: ScreenProps): ReactElement => (
+  <Backstage>
+    <OnceLoaded route={route}>{children}</OnceLoaded>
+  </Backstage>
+);

@@ -1,0 +1,39 @@
+import { AppState } from "react-native";
+
+import { onChanceToSync } from "@/services/sync/chances";
+import { watchSmallStorage } from "@/services/sync/otherTabs";
+import { createPostponer } from "@/utils/postponer";
+
+import { account, autoSync, currentStudio, planner, sync } from "./planner";
+import { warmUp } from "./warmUp";
+
+const inAMoment = createPostponer(1000);
+
+let onFirstScreen: (() => void) | undefined;
+
+export const noteFirstScreen = (): void => onFirstScreen?.();
+
+export async function openApp(drawn?: Promise<void>): Promise<void> {
+  await planner.open(drawn);
+  if (planner.state.getState().phase !== "open") return;
+  void warmUp(currentStudio);
+  // If this fails, the sync after it fails too, and says so.
+  await account.open().catch(() => undefined);
+  await autoSync.quietly();
+}
+
+function keepDigestFresh(): void {
+  // Without one the next launch is slower, and that is all.
+  const renew = (): void => void planner.renewDigest().catch(() => undefined);
+  planner.state.subscribe(({ studio }, before) => studio !== before.studio && inAMoment(renew));
+  // A phone's timers stop in the background.
+  AppState.addEventListener("change", (state) => state === "background" && renew());
+}
+
+/** Called once, at launch. */
+export function startApp(): void {
+  onChanceToSync(autoSync.quietly);
+  watchSmallStorage(() => void planner.flags.load().then(sync.refresh));
+  keepDigestFresh();
+  void openApp(new Promise((resolve) => (onFirstScreen = resolve)));
+}
