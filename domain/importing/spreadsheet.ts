@@ -173,8 +173,7 @@ export async function readSpreadsheet(
   };
 
   function read(row: (typeof rows)[number]): Found {
-    if (table.endsShort && row.source === table.rows.at(-1))
-      throw new Unreadable("The file is cut off in this row.");
+    if (row.source.damage) throw new Unreadable(row.source.damage);
     if (row.source.cells.slice(table.header.length).some(Boolean))
       throw new Unreadable("It has more cells than there are columns.");
     if (ofShoots) return shootIn(row, conventions);

@@ -6,6 +6,7 @@ import { withCommas } from "@/utils/text";
 import { Refusal } from "../edits";
 import { withoutTextMark } from "../transfer/spreadsheetText";
 import { recognise } from "./columns";
+import { NEVER_CLOSED, withQuotesMended } from "./quotes";
 
 const MOST_ROWS = 100_000;
 const MOST_COLUMNS = 300;
@@ -16,6 +17,8 @@ export interface TableRow {
   /** As the spreadsheet numbers it. */
   number: number;
   cells: string[];
+  /** Why its cells can't be trusted, if they can't. */
+  damage?: string;
 }
 
 export interface Table {
@@ -24,8 +27,6 @@ export interface Table {
   rows: TableRow[];
   /** The numbers of the rows above the header that hold more than a title. */
   aboveHeader: number[];
-  /** Whether the file stops in the middle of its last row. */
-  endsShort: boolean;
 }
 
 const isFilled = (cell: string): boolean => cell.trim() !== "";
@@ -41,9 +42,14 @@ function knownHeadings(row: string[]): number {
 }
 
 /** The header is the row, under whichever separator, in which most headings are known. */
-function findHeader(text: string): { delimiter: string; position: number; known: number } {
+function findHeader(text: string): {
+  delimiter: string;
+  position: number;
+  known: number;
+  columns?: number;
+} {
   const candidates = SEPARATORS.flatMap((delimiter) =>
-    parse<string[]>(text.slice(0, LOOK_AHEAD.characters), {
+    parse<string[]>(withQuotesMended(text.slice(0, LOOK_AHEAD.characters), delimiter), {
       delimiter,
       newline: "\n",
       preview: LOOK_AHEAD.rows,
@@ -51,6 +57,7 @@ function findHeader(text: string): { delimiter: string; position: number; known:
       delimiter,
       position,
       known: knownHeadings(cells),
+      columns: cells.length,
       width: cells.filter(isFilled).length,
     })),
   );
@@ -62,12 +69,12 @@ function findHeader(text: string): { delimiter: string; position: number; known:
 }
 
 export function readTable(text: string): Table {
-  const { delimiter, position, known } = findHeader(text);
+  const { delimiter, position, known, columns } = findHeader(text);
   let header: string[] = [];
   const rows: TableRow[] = [];
   const aboveHeader: number[] = [];
   let number = 0;
-  parse<string[]>(text, {
+  parse<string[]>(withQuotesMended(text, delimiter, columns), {
     delimiter,
     newline: "\n",
     step({ data, errors }) {
@@ -83,12 +90,17 @@ export function readTable(text: string): Table {
       }
       if (data.slice(MOST_COLUMNS).some(isFilled))
         throw new Refusal(`A table can have at most ${MOST_COLUMNS} columns.`);
-      const cells = data.slice(0, MOST_COLUMNS).map((cell) => withoutTextMark(cell.trim()));
+      const cells = data
+        .slice(0, MOST_COLUMNS)
+        .map((cell) => withoutTextMark(cell.replace(NEVER_CLOSED, '"').trim()));
+      const damage = data.some((cell) => cell.startsWith(NEVER_CLOSED))
+        ? "A quotation mark in it is never closed."
+        : undefined;
       if (known > 0 && number <= position && cells.filter(isFilled).length > 1)
         aboveHeader.push(number);
       if (known > 0 && number <= position + 1) header = cells;
       else if (cells.some(isFilled) && !cells.every((cell, at) => cell === header[at]))
-        rows.push({ number, cells });
+        rows.push({ number, cells, damage });
       if (rows.length > MOST_ROWS)
         throw new Refusal(
           `A table can have at most ${withCommas(MOST_ROWS)} rows. Split this one.`,
@@ -98,11 +110,8 @@ export function readTable(text: string): Table {
 
   if (known === 0)
     header = Array(rows.reduce((most, { cells }) => Math.max(most, cells.length), 0)).fill("");
-  const firstShort = rows.findIndex(({ cells }) => cells.length < header.length);
-  return {
-    header,
-    rows,
-    aboveHeader,
-    endsShort: firstShort === rows.length - 1 && !text.endsWith("\n"),
-  };
+  const firstShort = rows.find(({ cells }) => cells.length < header.length);
+  if (firstShort && firstShort === rows.at(-1) && !text.endsWith("\n"))
+    firstShort.damage = "The file is cut off in this row.";
+  return { header, rows, aboveHeader };
 }
