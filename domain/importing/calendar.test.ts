@@ -66,3 +66,52 @@ test("a series whose first date was moved is booked once, at the new time", asyn
   );
   assert.deepEqual(shoots, ["2027-06-19 14:00-15:00 Noor, Other, 0/0 planned"]);
 });
+
+const IN_TOKYO = "DTSTART;TZID=Asia/Tokyo:20270619T180000\nDTEND;TZID=Asia/Tokyo:20270619T200000";
+const WEEKLY = `${IN_TOKYO}\nRRULE:FREQ=WEEKLY`;
+const NOT_THE_FIRST = "EXDATE;TZID=Asia/Tokyo:20270619T180000";
+
+for (const [what, lines, expected] of [
+  ["a later date", `${WEEKLY}\nEXDATE:20270626T090000Z`, /^2027-06-19 10:00-12:00/],
+  ["its first date", `${WEEKLY}\n${NOT_THE_FIRST}`, /^2027-06-26 10:00-12:00/],
+  ["its first date, in UTC", `${WEEKLY}\nEXDATE:20270619T090000Z`, /^2027-06-26 10:00/],
+  ["its first date, with no zone", `${WEEKLY}\nEXDATE:20270619T180000`, /^2027-06-26 10:00/],
+  ["its first day", `${WEEKLY};BYDAY=SA,TU\nEXDATE;VALUE=DATE:20270619`, /^2027-06-22 10:00/],
+  [
+    "three dates",
+    `${WEEKLY}\nEXDATE:20270703T090000Z,20270626T090000Z\n${NOT_THE_FIRST}`,
+    /^2027-07-10 10:00/,
+  ],
+  ["all but its last date", `${WEEKLY};UNTIL=20270626T090000Z\n${NOT_THE_FIRST}`, /^2027-06-26/],
+  [
+    "the first of its listed dates",
+    `${IN_TOKYO}\nRDATE:20270801T120000Z\n${NOT_THE_FIRST}`,
+    /^2027-08-01 13:00-15:00/,
+  ],
+  [
+    "its first whole day",
+    "DTSTART;VALUE=DATE:20270619\nRRULE:FREQ=YEARLY\nEXDATE;VALUE=DATE:20270619",
+    /^2028-06-19 09:00-17:00/,
+  ],
+  [
+    "its first date, and whose second was moved",
+    `${WEEKLY}\n${NOT_THE_FIRST}\nEND:VEVENT\nBEGIN:VEVENT\nUID:1\nSUMMARY:Noor\nRECURRENCE-ID:20270626T090000Z\nDTSTART:20270627T140000`,
+    /^2027-06-27 14:00-15:00 Noor, Other, 0\/0 planned$/,
+  ],
+  ["its only date", `${WEEKLY};COUNT=1\n${NOT_THE_FIRST}`, /^Event 1: All of its dates/],
+  [
+    "any date before its end",
+    `${WEEKLY};UNTIL=20270625\n${NOT_THE_FIRST}`,
+    /^Event 1: All of its dates/,
+  ],
+  [
+    "a date that can ever come",
+    `${IN_TOKYO}\nRRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30\n${NOT_THE_FIRST}`,
+    /^Event 1: .* can't be worked out/,
+  ],
+]) {
+  test(`a series without ${what} gives ${expected.source}`, async () => {
+    const { shoots, said } = await importAnew(calendar(lines));
+    assert.match([...shoots, ...said].join("\n"), expected);
+  });
+}
