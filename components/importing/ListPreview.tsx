@@ -11,6 +11,7 @@ import { useStudio } from "@/hooks/usePlanner";
 import { planner } from "@/store/planner";
 import { counted, withCommas } from "@/utils/text";
 
+import { Warnings } from "../Callout";
 import { CardList } from "../CardList";
 import { LinkButton } from "../LinkButton";
 import { Abreast } from "../Stack";
@@ -95,6 +96,7 @@ function Entries({
             undo: await planner.apply(edit, onProgress),
           })}
         >
+          <Warnings sentences={choices.warnings ?? []} />
           {children}
           {openPoints
             .slice(0, firstOpen < 0 ? undefined : firstOpen + QUESTIONS_AHEAD)

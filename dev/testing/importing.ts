@@ -16,11 +16,12 @@ export function fileOf(content, name = "file.csv") {
 }
 
 /** Imports all of a file. `answer` is given each question's labels, and picks one by its position. */
-export async function importInto(device, content, answer = () => 0) {
+export async function importInto(device, content, answer = () => 0, currency = "£") {
   const source = await openSource(fileOf(content), device.studio());
   const answers = {};
   const read = () =>
-    source.reading ?? readSpreadsheet(source.table, guessLayout(source.table), answers, formats);
+    source.reading ??
+    readSpreadsheet(source.table, guessLayout(source.table), answers, { ...formats, currency });
   const settle = (points) =>
     points.forEach(
       (point) =>
@@ -30,12 +31,13 @@ export async function importInto(device, content, answer = () => 0) {
     );
 
   settle((await read()).openPoints);
-  const { entries, remarks } = await read();
+  const { entries, remarks, warnings = [] } = await read();
   const known = await alreadyHere(entries, device.studio());
   const fresh = entries.filter((entry) => !known.has(entry));
   settle(await pointsToSettle(fresh, device.studio(), TODAY));
   const undo = await device.apply(
-    async (studio, context) => (await planImport(fresh, answers, "£", studio, context)).changes,
+    async (studio, context) =>
+      (await planImport(fresh, answers, currency, studio, context)).changes,
   );
 
   const studio = device.studio();
@@ -45,6 +47,7 @@ export async function importInto(device, content, answer = () => 0) {
     asked: Object.keys(answers),
     said: [
       ...remarks,
+      ...warnings,
       ...entries.flatMap(({ place, remark }) => (remark ? `${place}: ${remark}` : [])),
     ],
     clients: findClients(studio, "").map(({ name, phone, email, notes }) =>
@@ -60,5 +63,5 @@ export async function importInto(device, content, answer = () => 0) {
   };
 }
 
-export const importAnew = async (content, answer) =>
-  importInto(await deviceWith(), content, answer);
+export const importAnew = async (content, answer, currency) =>
+  importInto(await deviceWith(), content, answer, currency);

@@ -1,6 +1,8 @@
 import { sortedBy } from "@/utils/collections";
 import { fold } from "@/utils/text";
 
+import { marksInHeading } from "./currencyMarks";
+
 export type Subject = "clients" | "shoots";
 
 interface Meaning {
@@ -12,6 +14,7 @@ interface Meaning {
 
 const WHOSE = "((client|customer|contact|primary)s? )?";
 const WHAT = "((shoot|session|event|job|booking|project|wedding) )?";
+const UNIT = "(h|hrs?|hours|mins?|minutes)";
 
 /** The first that matches a heading is taken. */
 export const COLUMNS = {
@@ -43,6 +46,11 @@ export const COLUMNS = {
   date: {
     label: "Date",
     headings: `${WHAT}(start )?date( time)?|date of (shoot|session|event)|when|datum|dato|fecha`,
+    onlyShoots: true,
+  },
+  duration: {
+    label: "Duration",
+    headings: `${WHAT}((duration|length|coverage)( (in )?${UNIT})?|(time (in )?)?${UNIT}( booked| of coverage)?)|dauer|langd|duree|duracion`,
     onlyShoots: true,
   },
   start: {
@@ -97,6 +105,11 @@ export const COLUMNS = {
     headings: "(remaining |outstanding )?balance( due)?|remaining|outstanding|amount due|owed|owes",
     onlyShoots: true,
   },
+  currency: {
+    label: "Currency",
+    headings: "currency( code)?|valuta|wahrung|devise|moneda",
+    onlyShoots: true,
+  },
   paymentStatus: {
     label: "Payment status",
     headings: "(payment|paid|invoice) status",
@@ -134,9 +147,11 @@ export function columnsFor(subject: Subject): Column[] {
   return ALL.filter((column) => subject === "shoots" || !("onlyShoots" in COLUMNS[column]));
 }
 
-/** A heading counts with what it has in brackets, as in "Travel (min)", or without: "Price (€)". */
+/** A heading counts with what it has in brackets, as in "Travel (min)", or without, and without a currency. */
 export function recognise(heading: string): Column | null {
+  const currency = marksInHeading(heading).at(-1);
   const spellings = [
+    currency ? heading.slice(0, heading.lastIndexOf(currency)).replace(/ in $/i, "") : "",
     heading,
     heading.replace(/[([].*/s, ""),
     heading.replace(/([a-z])([A-Z])/g, "$1 $2"),

@@ -55,6 +55,8 @@ export type GivenAnswers = Readonly<Record<string, string>>;
 export interface Reading {
   entries: Found[];
   remarks: string[];
+  /** What could make totals wrong if it were overlooked. */
+  warnings?: string[];
   openPoints: OpenPoint[];
 }
 

@@ -2,10 +2,10 @@ import { webLink } from "../clients/contactLinks";
 import { daysProblem } from "../followUp/terms";
 import { readCoordinates } from "../places/coordinates";
 import { type Day, daysBetween } from "../time";
-import { type Column, COLUMNS } from "./columns";
+import type { Column } from "./columns";
 import { type DateOrder, readDate } from "./dates";
 import type { FoundShoot } from "./reading";
-import type { SheetRow } from "./sheetRow";
+import { asNote, type SheetRow } from "./sheetRow";
 
 /** What few tables but the app's own have. A cell that can't be read goes to the notes. */
 export function extrasIn(
@@ -20,7 +20,7 @@ export function extrasIn(
   ): Value | undefined {
     const cell = row.one(column);
     const value = (cell ? reader(cell) : undefined) ?? undefined;
-    if (cell && value === undefined) notes.push(`${COLUMNS[column].label}: ${cell}`);
+    if (cell && value === undefined) notes.push(asNote(row, column));
     return value;
   }
   function daysUntil(cell: string): number | undefined {

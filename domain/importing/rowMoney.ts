@@ -1,9 +1,9 @@
 import { moneyProblem, typedMoney } from "../inputRules";
 import { excess, type Hundredths, NO_MONEY, plus } from "../money";
-import { type Column, COLUMNS } from "./columns";
+import type { Column } from "./columns";
 import { holdsDate } from "./dates";
 import { Unreadable } from "./reading";
-import { refuseCell, type SheetRow } from "./sheetRow";
+import { asNote, refuseCell, type SheetRow } from "./sheetRow";
 
 const NOTHING =
   /^(|\W?\s*[-–—]\s*\W?|n\/?a|tb[acd]|none|free|no?|false|(un|not )paid|pending|(over)?due)$/i;
@@ -12,14 +12,36 @@ const SETTLED = /^(\W?\s*[-–—]\s*\W?|none|paid)$/i;
 const ONLY_DEPOSIT = /^(deposit|retainer)( paid| received| only)?$/i;
 const PERCENTAGE = /^(\d{1,3}) ?%$/;
 
+export const AMOUNT_COLUMNS: Column[] = [
+  "price",
+  "deposit",
+  "depositPaid",
+  "balancePaid",
+  "paid",
+  "balance",
+];
+
 export interface RowMoney {
   price: Hundredths;
   deposit: Hundredths;
   /** Undefined where the row does not say. */
   paid: Hundredths | undefined;
   depositPaid: Hundredths | undefined;
-  /** What the row says of a payment that it gives no amount for, such as "Payment status: Partial". */
-  unclear: string | undefined;
+  /** What can't be counted, such as "Payment status: Partial". */
+  notes: string[];
+  remark?: string;
+}
+
+export function moneyAsNotes(row: SheetRow, currency: string): RowMoney {
+  const told = [...AMOUNT_COLUMNS, "paymentStatus" as const].filter((column) => row.one(column));
+  return {
+    price: NO_MONEY,
+    deposit: NO_MONEY,
+    paid: NO_MONEY,
+    depositPaid: undefined,
+    notes: [`Amounts in ${currency}`, ...told.map((column) => asNote(row, column))],
+    remark: `Its amounts are in ${currency}, and go to its notes.`,
+  };
 }
 
 /** What was paid is told in many ways. A figure counts before a word, and a word before a blank. */
@@ -68,7 +90,8 @@ export function moneyIn(row: SheetRow, currency: string, isCancelled: boolean): 
   const told = (["paymentStatus", "paid", "depositPaid"] as const).find(
     (column) => !NOTHING.test(row.one(column)) && moneyProblem(row.one(column), currency),
   );
-  const unclear =
-    told && price && !paid && !depositPaid ? `${COLUMNS[told].label}: ${row.one(told)}` : undefined;
-  return { price, deposit, depositPaid, paid, unclear };
+  const money = { price, deposit, depositPaid, paid };
+  return told && price && !paid && !depositPaid
+    ? { ...money, notes: [asNote(row, told)], remark: "It doesn't say how much was paid." }
+    : { ...money, notes: [] };
 }

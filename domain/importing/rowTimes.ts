@@ -1,6 +1,9 @@
+import { excerpt } from "@/utils/text";
+
 import { holdsDate, splitMoment } from "./dates";
+import type { DurationReader } from "./durations";
 import type { FoundShoot } from "./reading";
-import type { SheetRow } from "./sheetRow";
+import { asNote, type SheetRow } from "./sheetRow";
 import { readSlots, readSpan } from "./times";
 
 const DEFAULT_START = "10:00";
@@ -24,18 +27,22 @@ export const usesTwentyFourHours = (rows: SheetRow[]): boolean =>
 export function slotsIn(
   row: SheetRow,
   twentyFourHours: boolean,
-): Pick<FoundShoot, "slots" | "remark"> {
-  if (row.one("slots")) return { slots: readSlots(row.one("slots")) };
-  const [start, end] = [startIn(row), timeIn(row.one("end"))];
-  if (!start)
-    return {
-      slots: [readSpan(DEFAULT_START, "")],
-      remark: "It has no time, and gets a default one.",
-    };
-  if (twentyFourHours || !BARE_SMALL_HOUR.test(start) || /a/i.test(start + end))
-    return { slots: [readSpan(start, end)] };
+  minutesIn: DurationReader,
+): { slots: FoundShoot["slots"]; remarks: (string | false)[]; notes: string[] } {
+  if (row.one("slots")) return { slots: readSlots(row.one("slots")), remarks: [], notes: [] };
+  const [start, end, duration] = [startIn(row), timeIn(row.one("end")), row.one("duration")];
+  const minutes = minutesIn(duration);
+  const isUnread = Boolean(duration) && !minutes;
+  const isAfternoon = !twentyFourHours && BARE_SMALL_HOUR.test(start) && !/a/i.test(start + end);
+  const from = isAfternoon ? start.replace(BARE_SMALL_HOUR, "$&pm") : start;
   return {
-    slots: [readSpan(start.replace(BARE_SMALL_HOUR, "$&pm"), end)],
-    remark: `“${start}” is taken to be in the afternoon.`,
+    slots: [readSpan(from || DEFAULT_START, from && end, minutes)],
+    remarks: [
+      !start && "It has no time, and gets a default one.",
+      isAfternoon && `“${start}” is taken to be in the afternoon.`,
+      isUnread &&
+        `“${excerpt(duration, 40)}” is not a length of up to 24 hours, and goes to its notes.`,
+    ],
+    notes: isUnread ? [asNote(row, "duration")] : [],
   };
 }

@@ -15,6 +15,12 @@ export interface SheetRow {
   notes(): string[];
 }
 
+/** The heading of the column that has this meaning. Empty if none has. */
+export type HeadingOver = (column: Column) => string;
+
+export const asNote = (row: SheetRow, column: Column): string =>
+  `${COLUMNS[column].label}: ${row.one(column)}`;
+
 export function refuseCell(row: SheetRow, column: Column, problem: string | undefined): void {
   if (problem)
     throw new Unreadable(

@@ -3,11 +3,13 @@ import { excerpt, fold } from "@/utils/text";
 import { minutesProblem, readMinutes, TEXT_LIMITS } from "../inputRules";
 import { toAmount } from "../money";
 import { SHOOT_STATUSES, type ShootStatus } from "../records";
+import type { Currencies } from "./currencies";
 import { type DateOrder, readDate, splitMoment } from "./dates";
+import type { DurationReader } from "./durations";
 import { joinNotes, within } from "./person";
 import { type FoundShoot, type GivenAnswers, Unreadable } from "./reading";
 import { extrasIn } from "./rowExtras";
-import { moneyIn } from "./rowMoney";
+import { moneyAsNotes, moneyIn } from "./rowMoney";
 import { slotsIn } from "./rowTimes";
 import { clientIn, phoneRemark, refuseCell, type SheetRow } from "./sheetRow";
 
@@ -21,7 +23,9 @@ const STATUS_WORDS: Record<ShootStatus, RegExp> = {
 export interface RowConventions {
   dateOrder: DateOrder;
   twentyFourHours: boolean;
+  minutesIn: DurationReader;
   currency: string;
+  setAside: Currencies["setAside"];
   answers: GivenAnswers;
 }
 
@@ -37,7 +41,7 @@ export const statusQuestion = (cell: string): string =>
 
 export function shootIn(
   row: SheetRow,
-  { dateOrder, twentyFourHours, currency, answers }: RowConventions,
+  { dateOrder, twentyFourHours, minutesIn, currency, setAside, answers }: RowConventions,
 ): FoundShoot {
   const moment = splitMoment(row.one("date"));
   const date = readDate(moment.date, dateOrder);
@@ -47,16 +51,16 @@ export function shootIn(
         ? `“${excerpt(moment.date, 40)}” is not a day, month and year like the other dates.`
         : "It has no date.",
     );
-  const { slots, remark } = slotsIn(row, twentyFourHours);
+  const times = slotsIn(row, twentyFourHours, minutesIn);
   const statusCell = row.one("status");
   const known = knownStatus(statusCell);
   const isOdd = isOddStatus(statusCell);
   const status = isOdd ? (answers[statusQuestion(statusCell)] as ShootStatus | undefined) : known;
-  const { price, deposit, paid, depositPaid, unclear } = moneyIn(
-    row,
-    currency,
-    status === "cancelled",
-  );
+  const foreign = setAside(row);
+  const money = foreign
+    ? moneyAsNotes(row, foreign)
+    : moneyIn(row, currency, status === "cancelled");
+  const { price, deposit, paid, depositPaid } = money;
   refuseCell(row, "travel", minutesProblem(row.one("travel")));
 
   const extras = extrasIn(row, date, dateOrder);
@@ -64,13 +68,11 @@ export function shootIn(
     found: "shoot",
     miniDayTitle: within(TEXT_LIMITS.name, "mini-session day", row.one("miniDay")),
     place: row.place,
-    remark: [remark, unclear && "It doesn't say how much was paid.", phoneRemark(row)]
-      .filter(Boolean)
-      .join(" "),
+    remark: [...times.remarks, money.remark, phoneRemark(row)].filter(Boolean).join(" "),
     client: clientIn(row, []),
     typeName: within(TEXT_LIMITS.name, "shoot type", row.one("type")),
     date,
-    slots,
+    slots: times.slots,
     paid,
     depositPaid,
     fields: {
@@ -84,7 +86,8 @@ export function shootIn(
         joinNotes([
           ...row.notes(),
           ...extras.notes,
-          unclear ?? "",
+          ...times.notes,
+          ...money.notes,
           statusCell && !known ? `Status: ${statusCell}` : "",
         ]) || undefined,
     },

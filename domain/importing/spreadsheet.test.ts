@@ -19,7 +19,7 @@ const dated = (first, second) => CLEAN.replace("2027-04-03", first).replace("202
 for (const [form, text] of Object.entries({
   "as it is": CLEAN,
   "with tabs and old Mac line ends": CLEAN.replaceAll(",", "\t").replaceAll("\n", "\r"),
-  "from a European Excel": `\uFEFFsep=;\r\n${dated("03.04.2027", "19.06.2027").replaceAll(",", ";").replace("1249.50", "1.249,50 €").replace("09:30", "9.30")}`,
+  "from a European Excel": `\uFEFFsep=;\r\n${dated("03.04.2027", "19.06.2027").replaceAll(",", ";").replace("1249.50", "1.249,50 €").replace(";300;", ";300,00 €;").replace("09:30", "9.30")}`,
   "under a title, with empty rows and a total": `Clients, shoots and more\n\n,,,\n${CLEAN.replaceAll("\n", "\n,,,,,,\n")},Total,,,,1549.50,50\n`,
   "with other headings": CLEAN.replace(
     /.*/,

@@ -15,7 +15,9 @@ import {
   type Subject,
   withMeaning,
 } from "./columns";
+import { settleCurrencies } from "./currencies";
 import { type DateOrder, holdsDate, likelyOrders, readDate, splitMoment } from "./dates";
+import { settleDurations } from "./durations";
 import {
   type Found,
   type GivenAnswers,
@@ -30,6 +32,8 @@ import { isOddStatus, shootIn, statusQuestion } from "./shootRow";
 import type { Table, TableRow } from "./table";
 
 const TOTAL = /^((grand |sub ?)?totals?|sum|summa|summe|totalt|gesamt):?( \d{4})?$/i;
+/** "Hours" may hold `10:00-12:00` or `2pm`. */
+const TIME_OF_DAY = /\d\d\s*([-–—]|to)\s*\d|\d\s*[ap]\.?m/i;
 /** Kept as typed, whichever digits they are written with. */
 const FREE_TEXT: Mapping = [
   "name",
@@ -63,11 +67,16 @@ export interface Layout {
 }
 
 export function guessLayout({ header, rows }: Table): Layout {
-  const byHeading = guessMapping(header);
+  let mapping = guessMapping(header);
+  function reconsider(said: Column, meant: Column, holds: (cell: string) => boolean): void {
+    const position = mapping.indexOf(said);
+    if (position < 0 || mapping.includes(meant)) return;
+    if (holds(rows.find(({ cells }) => cells[position])?.cells[position] ?? ""))
+      mapping = withMeaning(mapping, position, meant);
+  }
   // Booking services write the day and the time together, under "Start time".
-  const start = byHeading.indexOf("start");
-  const startIsDate = !byHeading.includes("date") && holdsDate(rows[0]?.cells[start] ?? "");
-  const mapping = startIsDate ? withMeaning(byHeading, start, "date") : byHeading;
+  reconsider("start", "date", holdsDate);
+  reconsider("duration", "start", (cell) => TIME_OF_DAY.test(cell));
   return { subject: guessSubject(mapping), mapping, leftoversToNotes: false };
 }
 
@@ -165,7 +174,17 @@ export async function readSpreadsheet(
     (row) => ({ ...view(row), source: row }),
   );
   const { dateOrder, asked } = settleDates(rows, answers, formats);
+  const headingOver = (column: Column): string =>
+    table.header[meaningsIn(layout).indexOf(column)] ?? "";
+  const durations = settleDurations(
+    headingOver("duration"),
+    rows.map((row) => row.one("duration")),
+    answers,
+  );
+  const currencies = await settleCurrencies(rows, headingOver, formats.currency, answers);
   const conventions = {
+    minutesIn: durations.minutesIn,
+    setAside: currencies.setAside,
     dateOrder,
     twentyFourHours: usesTwentyFourHours(rows),
     currency: formats.currency,
@@ -192,6 +211,13 @@ export async function readSpreadsheet(
       ...rowsRemark("Left out above the headings", table.aboveHeader),
       ...rowsRemark("Left out as a total", totals),
     ],
-    openPoints: [...(headless ? [FIRST_ROW] : []), ...asked, ...statusPoints(rows)],
+    warnings: currencies.warnings,
+    openPoints: [
+      ...(headless ? [FIRST_ROW] : []),
+      ...asked,
+      ...durations.asked,
+      ...currencies.asked,
+      ...statusPoints(rows),
+    ],
   };
 }

@@ -1,5 +1,12 @@
 import { TEXT_LIMITS } from "../inputRules";
-import { MOST_SLOTS, slotProblems, type Span, spanFrom, USUAL_SLOT_MINUTES } from "../shoots/slots";
+import {
+  MOST_SLOTS,
+  movedTo,
+  slotProblems,
+  type Span,
+  spanFrom,
+  USUAL_SLOT_MINUTES,
+} from "../shoots/slots";
 import { clockAtMinute, type ClockTime, isClockTime, minuteOfDay, readClockTime } from "../time";
 import { within } from "./person";
 import { type FoundShoot, Unreadable } from "./reading";
@@ -21,11 +28,12 @@ function afternoonOf(text: string): ClockTime | undefined {
     : clockAtMinute(minuteOfDay(time) + 12 * 60);
 }
 
-/** `startText` may hold both ends, as in `4-5pm`. */
-export function readSpan(startText: string, endText: string): Span {
+/** `startText` may hold both ends, as in `4-5pm`. `minutes` counts where there is no end. */
+export function readSpan(startText: string, endText: string, minutes?: number): Span {
   const [from = "", to = endText] = startText.split(RANGE_MARK);
   let start = timeIn(from);
-  if (!to || timeIn(to) === start) return spanFrom(start, USUAL_SLOT_MINUTES);
+  if (!to || timeIn(to) === start)
+    return minutes ? movedTo(start, minutes, true) : spanFrom(start, USUAL_SLOT_MINUTES);
   const end = timeIn(to);
   const [laterStart, laterEnd] = [afternoonOf(from), afternoonOf(to)];
   if (laterStart && laterStart < end && /p/i.test(to)) start = laterStart;

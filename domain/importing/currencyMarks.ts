@@ -1,0 +1,70 @@
+import { sortedBy } from "@/utils/collections";
+
+import { readMoney } from "../money";
+
+/** Each currency's code, then its symbols. */
+const SPELLINGS = [
+  "eur €",
+  "gbp £",
+  "usd $ us$",
+  "cad $ c$ ca$",
+  "aud $ a$ au$",
+  "nzd $ nz$",
+  "mxn $ mx$",
+  "sgd $ s$",
+  "hkd $ hk$",
+  "brl r$",
+  "sek kr",
+  "nok kr",
+  "dkk kr",
+  "isk kr",
+  "chf fr",
+  "jpy ¥ 円",
+  "cny ¥ 元",
+  "inr ₹ rs",
+  "pln zł",
+  "czk kč",
+  "huf ft",
+  "ron lei",
+  "zar r",
+  "rub ₽ руб",
+  "uah ₴ грн",
+  "aed د.إ",
+].map((spellings) => spellings.split(" "));
+
+/** The currencies that a symbol or a code can stand for. One that is unknown stands for itself. */
+function codesOf(mark: string): string[] {
+  const plain = mark.normalize("NFKC").toLowerCase().replace(/\.$/, "");
+  const codes = SPELLINGS.flatMap((spellings) =>
+    spellings.includes(plain) ? spellings.slice(0, 1) : [],
+  );
+  return codes.length > 0 ? codes : [plain];
+}
+
+export const canBeTheSame = (a: string, b: string): boolean =>
+  codesOf(a).some((code) => codesOf(b).includes(code));
+
+/** A group for each currency. `$` goes with USD, unless there is CAD too. */
+export function byCurrency(marks: Iterable<string>): string[][] {
+  const groups: string[][] = [];
+  for (const mark of sortedBy(new Set(marks), (each) => codesOf(each).length)) {
+    const [home, rival] = groups.filter(([first = ""]) => canBeTheSame(first, mark));
+    if (home && !rival) home.push(mark);
+    else groups.push([mark]);
+  }
+  return groups;
+}
+
+/** What stands before and after the digits of an amount. */
+export function marksInAmount(cell: string, ownSymbol: string): string[] {
+  if (!/[^\d\s.,]/.test(cell) || readMoney(cell, ownSymbol) === null) return [];
+  return cell
+    .split(/\d(?:.*\d)?/s)
+    .map((side) => side.replace(/^[\s.,:–-]+|[\s.,:–-]+$/g, ""))
+    .filter(Boolean);
+}
+
+/** As in "Price (€)" and "Fee in SEK". */
+export function marksInHeading(heading: string, ownSymbol = ""): string[] {
+  return heading.split(/[\s_/,()[\]\d]+/).flatMap((word) => marksInAmount(`1 ${word}`, ownSymbol));
+}
