@@ -1,3 +1,7 @@
+import { inBatches } from "@/utils/collections";
+
+const PORTION = { count: Infinity, size: 500_000 };
+
 export const FILE_TYPES = {
   json: { mimeType: "application/json", UTI: "public.json" },
   csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
@@ -11,3 +15,7 @@ export interface OutgoingFile {
   /** A very long text comes in pieces, since encoding it in one go would freeze the screen. */
   text: string | string[];
 }
+
+/** The pieces, in groups that are each quick to join and encode. */
+export const portionsOf = (text: OutgoingFile["text"]): string[][] =>
+  inBatches([text].flat(), PORTION, ({ length }) => length);

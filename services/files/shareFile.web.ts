@@ -1,11 +1,13 @@
-import { inSlices } from "@/utils/slices";
-
-import { FILE_TYPES, type OutgoingFile } from "./outgoingFile";
+import { FILE_TYPES, type OutgoingFile, portionsOf } from "./outgoingFile";
 
 const TIME_TO_DOWNLOAD = 60_000;
 
 export async function shareFile({ name, type, text }: OutgoingFile): Promise<void> {
-  const parts = await inSlices([text].flat(), (run) => new Blob([run.join("")]));
+  const parts: Blob[] = [];
+  for (const portion of portionsOf(text)) {
+    if (parts.length > 0) await new Promise((resume) => setTimeout(resume));
+    parts.push(new Blob([portion.join("")]));
+  }
   const link = document.createElement("a");
   link.href = URL.createObjectURL(new Blob(parts, { type: FILE_TYPES[type].mimeType }));
   link.download = `${name}.${type}`;
