@@ -142,7 +142,7 @@ const shapes: Record<Kind, Check> = {
     shootId: maybeText,
     done: isFlag,
   }),
-  miniDay: shaped<Content<MiniDay>>({ ...bookingChecks, title: isText }),
+  miniDay: shaped<Content<MiniDay>>({ ...bookingChecks, title: isText, importKey: maybeText }),
   dayOff: shaped<Content<DayOff>>({ from: isDay, to: isDay, reason: maybeText }),
   expense: shaped<Content<Expense>>({
     date: isDay,

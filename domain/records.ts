@@ -77,6 +77,7 @@ export interface Booking {
 export interface MiniDay extends Envelope, Booking {
   kind: "miniDay";
   title: string;
+  importKey?: string;
 }
 
 /** Both ends are included. */

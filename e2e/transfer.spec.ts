@@ -1,4 +1,4 @@
-import { client, shoot } from "@/dev/testing/records";
+import { client, payment, record, shoot, slots } from "@/dev/testing/records";
 
 import { expect, test } from "./support/app";
 
@@ -115,6 +115,53 @@ test("spreadsheets and calendars are exported", async ({ app }) => {
   await app.open("/export", [mara, booked]);
   expect(await app.download("Shoots")).toContain("2027-06-12,10:00,11:00,Mara Lind");
   expect(await app.download("All shoots")).toContain("SUMMARY:Portrait: Mara Lind");
+});
+
+test("the shoots file brings back namesakes, payments and a mini-session day", async ({ app }) => {
+  const namesake = client("Mara Lind");
+  const { typeId, date, travelMinutes, deposit } = booked;
+  await app.open("/settings", [
+    mara,
+    booked,
+    namesake,
+    shoot(namesake),
+    payment(booked, 100),
+    payment(booked, 200),
+    record("miniDay", {
+      typeId,
+      date,
+      travelMinutes,
+      deposit,
+      title: "Minis",
+      price: 90,
+      slots: slots("14:00-14:20", "14:30-14:50"),
+    }),
+  ]);
+  await app.tap("Export for other apps");
+  const file = await app.download("Shoots");
+  for (const name of ["Back", "Delete all local data", "Delete everything", "Import"])
+    await app.tap(name);
+  await choose(app, "shoots.csv", file);
+  await expect(app.text("12 Jun 2027 · Mini-session day · 2 slots")).toBeVisible();
+  await app.tap("Import");
+  await expect(
+    app.text("Imported 2 clients, 1 mini-session day, 2 shoots and 2 payments"),
+  ).toBeVisible();
+  await choose(app, "shoots.csv", file);
+  await expect(app.group("Preview")).toHaveText("Nothing to add3 are already here.");
+});
+
+test("another currency is named, and mixed ones wait for an answer", async ({ app }) => {
+  const inEuros = "Client,Date,Time,Fee\nEva,2027-08-01,9,€500\n";
+  await app.open("/import");
+  await choose(app, "jobs.csv", inEuros);
+  await expect(app.text(/amounts are in €, but your currency is £/)).toBeVisible();
+  await choose(app, "jobs.csv", `${inEuros}Jon,2027-08-02,9,£300\n`);
+  await expect(app.text(/mixes currencies/)).toBeVisible();
+  await expect(app.button("Import")).toBeDisabled();
+  await app.choice("Count them as £").click();
+  await expect(app.text("1 Aug 2027 · 09:00–10:00 · £500")).toBeVisible();
+  await expect(app.button("Import")).toBeEnabled();
 });
 
 test("a deleted client is restored with their shoots, and a month on Today offers a backup", async ({

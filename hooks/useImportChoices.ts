@@ -5,6 +5,7 @@ import { alreadyHere } from "@/domain/importing/alreadyHere";
 import { isOnBookedDay, planImport, pointsToSettle } from "@/domain/importing/plan";
 import type { Found, GivenAnswers, Reading } from "@/domain/importing/reading";
 import { tally } from "@/domain/importing/tally";
+import { DAWN_OF_TIME } from "@/domain/records";
 import type { Studio } from "@/domain/studio";
 import type { Day } from "@/domain/time";
 
@@ -38,7 +39,7 @@ async function sortOut(reading: Reading, studio: Studio): Promise<SortedReading>
   };
 }
 
-const dryRun = (today: Day): EditContext => ({ today, now: "", newId: () => "unsaved" });
+const dryRun = (today: Day): EditContext => ({ today, now: DAWN_OF_TIME, newId: () => "unsaved" });
 
 /**
  * What of a file is to be taken, once it is read. Each step is kept apart and runs in slices, since a

@@ -4,12 +4,12 @@ import type { Formats } from "@/domain/formats";
 import type { Found } from "@/domain/importing/reading";
 import { toHundredths } from "@/domain/money";
 import { useFormats } from "@/hooks/useFormats";
-import { dotted } from "@/utils/text";
+import { counted, dotted } from "@/utils/text";
 
 import { IconRow } from "../IconRow";
 import { TickRow } from "../TickRow";
 
-const ICONS = { client: "person", shoot: "camera", nothing: "warning" } as const;
+const ICONS = { client: "person", shoot: "camera", miniDay: "people", nothing: "warning" } as const;
 
 interface FoundRowProps {
   entry: Found;
@@ -22,6 +22,8 @@ function factsOf(entry: Found, { shortDay, timeSpan, money }: Formats): string {
   if (entry.found === "nothing") return "";
   if (entry.found === "client") return dotted(entry.client.phone, entry.client.email);
   const { date, slots, typeName, fields } = entry;
+  if (entry.found === "miniDay")
+    return dotted(shortDay(date), "Mini-session day", counted(slots.length, "slot"));
   const paid = entry.paid ?? entry.depositPaid;
   return dotted(
     shortDay(date),
@@ -29,12 +31,17 @@ function factsOf(entry: Found, { shortDay, timeSpan, money }: Formats): string {
     typeName,
     fields.price ? money(toHundredths(fields.price)) : "",
     paid ? `${money(paid)} paid` : "",
-    fields.status === "cancelled" && "cancelled",
+    entry.fields.status === "cancelled" && "cancelled",
   );
 }
 
+function titleOf(entry: Found): string {
+  if (entry.found === "nothing") return entry.place;
+  return entry.found === "miniDay" ? entry.title : entry.client.name;
+}
+
 export function FoundRow({ entry, remark, tick }: FoundRowProps): ReactElement {
-  const title = entry.found === "nothing" ? entry.place : entry.client.name;
+  const title = titleOf(entry);
   const detail = [factsOf(entry, useFormats()), entry.remark, remark].filter(Boolean).join("\n");
   return tick ? (
     <TickRow title={title} detail={detail} {...tick} />

@@ -10,8 +10,9 @@ import { typeOf } from "@/domain/shoots/shootTypes";
 import { deviceWith } from "./device";
 import { formats, TODAY } from "./records";
 
+/** From bytes, a text, or the pieces that an export gives. */
 export function fileOf(content, name = "file.csv") {
-  const bytes = Buffer.from(content);
+  const bytes = Buffer.from(Array.isArray(content) ? content.join("") : content);
   return { name, size: bytes.length, bytes: async () => bytes };
 }
 

@@ -1,4 +1,4 @@
-import { filterInSlices, mapInSlices } from "@/utils/slices";
+import { mapInSlices } from "@/utils/slices";
 import { counted, dotted } from "@/utils/text";
 
 import type { ClientForm } from "../clients/clientForm";
@@ -7,12 +7,17 @@ import { significantDigits } from "../clients/phones";
 import type { Client } from "../records";
 import { shootsOfClient } from "../shoots/shootList";
 import type { Studio } from "../studio";
-import type { GivenAnswers, OpenPoint } from "./reading";
+import { clientWithKey, idInKey, inheritedKey } from "../transfer/clientKeys";
+import type { GivenAnswers, Identity, Mention, OpenPoint } from "./reading";
 
 const SOMEONE_NEW = "new";
 const TELLING_DIGITS = 8;
 
 type Contact = Pick<Client, "phone" | "email">;
+
+interface Newcomer extends Mention {
+  mentions: Mention[];
+}
 
 const marksOf = ({ phone, email }: Contact): string[] => [
   significantDigits(phone ?? "").slice(-TELLING_DIGITS),
@@ -28,39 +33,60 @@ function agreement(a: Contact, b: Contact): number {
   );
 }
 
-/** The clients of this name, narrowed to those whose phone or address the row has too. */
-function candidatesFor(client: ClientForm, studio: Studio): readonly Client[] {
-  const named = clientsNamed(studio, client.name);
-  const confirmed = named.length > 1 ? named.filter((other) => agreement(other, client) > 0) : [];
-  return confirmed.length > 0 ? confirmed : named;
+/** False where keys show that this client is someone else. */
+export function mayBe(client: Client, identity: Identity | undefined, studio: Studio): boolean {
+  if (!identity) return true;
+  const holder = clientWithKey(studio, identity.key) ?? studio.trash.get(idInKey(identity.key));
+  if (holder) return holder === client;
+  return !inheritedKey(client) && !identity.keysOfName.some((key) => idInKey(key) === client.id);
 }
 
-const whichOne = (name = ""): string =>
-  `You have several clients called ${name}. Whose shoots are these?`;
-
-export async function clientPoints(clients: ClientForm[], studio: Studio): Promise<OpenPoint[]> {
-  const unclear = await filterInSlices(
-    clients,
-    (client) => candidatesFor(client, studio).length > 1,
+/** Whom a row means, or what to ask and whom to offer. Neither for someone new. */
+function whoIs(
+  { client, identity }: Mention,
+  studio: Studio,
+): { id?: string; question?: string; offered?: readonly Client[] } {
+  const holder = identity && clientWithKey(studio, identity.key);
+  if (holder) return { id: holder.id };
+  const offered = clientsNamed(studio, client.name).filter((other) =>
+    mayBe(other, identity, studio),
   );
-  return [...new Set(unclear.map(({ name }) => nameKey(name)))].map((name) => {
-    const named = clientsNamed(studio, name);
-    const labels = named.map(({ id, phone, email }) => [
+  if (offered.length === 0) return {};
+  const confirmed =
+    offered.length > 1 ? offered.filter((other) => agreement(other, client) > 0) : [];
+  const [likeliest, rival] = confirmed.length > 0 ? confirmed : offered;
+  const hasNamesake = identity?.keysOfName.some(
+    (key) => key !== identity.key && !clientWithKey(studio, key),
+  );
+  if (!rival && !hasNamesake) return { id: likeliest?.id };
+  const question = hasNamesake
+    ? `The file has several clients called ${client.name}. Who is the one in ${identity?.firstPlace.toLowerCase()}?`
+    : `You have several clients called ${offered[0]?.name}. Whose shoots are these?`;
+  return { question, offered };
+}
+
+export async function clientPoints(mentions: Mention[], studio: Studio): Promise<OpenPoint[]> {
+  const points = new Map<string, OpenPoint>();
+  await mapInSlices(mentions, (mention) => {
+    const { question, offered = [] } = whoIs(mention, studio);
+    if (!question || points.has(question)) return;
+    const labels = offered.map(({ id, phone, email }) => [
       id,
       dotted(phone || email || "No details", counted(shootsOfClient(studio, id).length, "shoot")),
     ]);
-    return {
-      question: whichOne(named[0]?.name),
+    points.set(question, {
+      question,
       answers: { ...Object.fromEntries(labels), [SOMEONE_NEW]: "Someone new" },
-    };
+    });
   });
+  return [...points.values()];
 }
 
-function existingId(client: ClientForm, studio: Studio, answers: GivenAnswers): string | undefined {
-  const [first, second] = candidatesFor(client, studio);
-  const chosen = second ? answers[whichOne(clientsNamed(studio, client.name)[0]?.name)] : first?.id;
+function existingId(mention: Mention, studio: Studio, answers: GivenAnswers): string | undefined {
+  const { id, question } = whoIs(mention, studio);
+  const chosen = question ? answers[question] : id;
   if (chosen && chosen !== SOMEONE_NEW) return chosen;
-  return client.name === DELETED_CLIENT ? "deleted-client" : undefined;
+  return mention.client.name === DELETED_CLIENT && !mention.identity ? "deleted-client" : undefined;
 }
 
 /** A client's details are often typed on only one of their rows. */
@@ -72,32 +98,47 @@ const withGapsFilled = (client: ClientForm, other: ClientForm): ClientForm => ({
   notes: client.notes || other.notes,
 });
 
+const likeliestOf = (namesakes: Newcomer[], details: Contact): Newcomer | undefined =>
+  namesakes.find(({ client }) => agreement(client, details) > 0) ??
+  namesakes.find(({ client }) => agreement(client, details) === 0);
+
 /** The id of each shoot's client. `add` is called once for each who is not here yet. */
 export async function matchClients(
-  clients: ClientForm[],
+  mentions: Mention[],
   studio: Studio,
   answers: GivenAnswers,
-  add: (client: ClientForm) => string,
-): Promise<Map<ClientForm, string>> {
-  const ids = new Map<ClientForm, string>();
-  const newcomers = new Map<string, { details: ClientForm; mentions: ClientForm[] }[]>();
-  await mapInSlices(clients, (client) => {
-    const id = existingId(client, studio, answers);
+  add: (newcomer: Mention) => string,
+): Promise<Map<Mention, string>> {
+  const ids = new Map<Mention, string>();
+  const byName = new Map<string, Newcomer[]>();
+  const byKey = new Map<Identity | undefined, Newcomer>();
+  // Those with keys come first, so that a row that was added by hand can join one of them.
+  const inOrder = [
+    ...mentions.filter(({ identity }) => identity),
+    ...mentions.filter(({ identity }) => !identity),
+  ];
+  await mapInSlices(inOrder, (mention) => {
+    const id = existingId(mention, studio, answers);
     if (id) {
-      ids.set(client, id);
+      ids.set(mention, id);
       return;
     }
-    const key = nameKey(client.name);
-    const namesakes = newcomers.get(key) ?? [];
-    const same = namesakes.find(({ details }) => agreement(details, client) >= 0);
+    const { client, identity } = mention;
+    const name = nameKey(client.name);
+    const namesakes = byName.get(name) ?? [];
+    const same = identity ? byKey.get(identity) : likeliestOf(namesakes, client);
     if (same) {
-      same.details = withGapsFilled(same.details, client);
-      same.mentions.push(client);
-    } else newcomers.set(key, [...namesakes, { details: client, mentions: [client] }]);
+      same.client = withGapsFilled(same.client, client);
+      same.mentions.push(mention);
+      return;
+    }
+    const newcomer = { client, identity, mentions: [mention] };
+    byKey.set(identity, newcomer);
+    byName.set(name, [...namesakes, newcomer]);
   });
-  await mapInSlices([...newcomers.values()].flat(), ({ details, mentions }) => {
-    const id = add(details);
-    for (const client of mentions) ids.set(client, id);
+  await mapInSlices([...byName.values()].flat(), (newcomer) => {
+    const id = add(newcomer);
+    for (const mention of newcomer.mentions) ids.set(mention, id);
   });
   return ids;
 }

@@ -43,6 +43,8 @@ export const COLUMNS = {
     label: "Social handle",
     headings: "(social( media)?|instagram|insta|ig|facebook|tiktok)( handle)?|handle",
   },
+  clientKey: { label: "Client key", headings: "client key" },
+  clientNotes: { label: "About the client", headings: "about the client", onlyShoots: true },
   date: {
     label: "Date",
     headings: `${WHAT}(start )?date( time)?|date of (shoot|session|event)|when|datum|dato|fecha`,
@@ -105,6 +107,7 @@ export const COLUMNS = {
     headings: "(remaining |outstanding )?balance( due)?|remaining|outstanding|amount due|owed|owes",
     onlyShoots: true,
   },
+  payments: { label: "Payment history", headings: "payment history", onlyShoots: true },
   currency: {
     label: "Currency",
     headings: "currency( code)?|valuta|wahrung|devise|moneda",
@@ -126,6 +129,8 @@ export const COLUMNS = {
   gallery: { label: "Gallery link", headings: "gallery( link| url)?", onlyShoots: true },
   coordinates: { label: "Coordinates", headings: "coordinates|gps", onlyShoots: true },
   miniDay: { label: "Mini-session day", headings: "mini session day", onlyShoots: true },
+  slotPrice: { label: "Slot price", headings: "slot price", onlyShoots: true },
+  slotDeposit: { label: "Slot deposit", headings: "slot deposit", onlyShoots: true },
   notes: {
     label: "Notes",
     headings: "notes?|comments?|remarks?|description|details|anteckningar|notizen",

@@ -1,4 +1,3 @@
-import { groupBy, sortedBy } from "@/utils/collections";
 import { mapInSlices } from "@/utils/slices";
 import { counted } from "@/utils/text";
 
@@ -6,19 +5,19 @@ import { OTHER_TYPE } from "../builtIns";
 import { clientFromForm } from "../clients/clientForm";
 import { type Change, create, type EditContext } from "../edits";
 import { dueDaysAtBooking } from "../followUp/terms";
-import { miniDaysOn } from "../miniDays/miniDays";
-import { type Hundredths, NO_MONEY, toHundredths } from "../money";
+import { excess, type Hundredths, NO_MONEY, toHundredths } from "../money";
+import { sumOfAmounts } from "../payments/balance";
 import { undatedPayment } from "../payments/paymentEdits";
-import type { Content, Kind, RecordOf } from "../records";
+import type { Booking, Content, Kind, RecordOf } from "../records";
 import { pinCurrency } from "../settings";
 import { shootsOn } from "../shoots/shootList";
 import { typeKey, typeNamed } from "../shoots/shootTypes";
-import { MOST_SLOTS, slotProblems } from "../shoots/slots";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
 import { importKeyOf } from "./alreadyHere";
 import { clientPoints, matchClients } from "./clientMatcher";
-import type { Found, FoundShoot, GivenAnswers, OpenPoint } from "./reading";
+import { matchMiniDays } from "./miniDayMatcher";
+import type { Found, FoundBooking, FoundShoot, GivenAnswers, OpenPoint } from "./reading";
 
 const WERE_THEY_PAID = "The file doesn't say what was paid. Were its past shoots paid in full?";
 
@@ -49,13 +48,7 @@ export async function pointsToSettle(
     question: WERE_THEY_PAID,
     answers: { yes: `Yes, mark ${counted(unknown, "shoot")} paid`, no: "No, leave unpaid" },
   };
-  return [
-    ...(unknown > 0 ? [paid] : []),
-    ...(await clientPoints(
-      shoots.map(({ client }) => client),
-      studio,
-    )),
-  ];
+  return [...(unknown > 0 ? [paid] : []), ...(await clientPoints(shoots, studio))];
 }
 
 /** An import only ever creates, so its Undo can't touch what was there before. */
@@ -67,7 +60,7 @@ export async function planImport(
   context: EditContext,
 ): Promise<Plan> {
   const { today, now: createdAt, newId } = context;
-  const hasPrices = entries.some((entry) => isShoot(entry) && entry.fields.price);
+  const hasPrices = entries.some((entry) => "fields" in entry && entry.fields.price);
   const plan: Plan = { changes: hasPrices ? pinCurrency(studio, currency) : [], kinds: [] };
   const addedTypes = new Map<string, string>();
 
@@ -79,10 +72,11 @@ export async function planImport(
   }
 
   const clientIds = await matchClients(
-    entries.filter(isShoot).map(({ client }) => client),
+    entries.filter(isShoot),
     studio,
     answers,
-    (client) => add("client", { ...clientFromForm(client), createdAt }),
+    ({ client, identity }) =>
+      add("client", { ...clientFromForm(client), importKey: identity?.key, createdAt }),
   );
 
   function typeIdFor(name: string): string {
@@ -101,64 +95,46 @@ export async function planImport(
       : (entry.paid ?? entry.depositPaid ?? NO_MONEY);
   }
 
-  const dayKey = (entry: FoundShoot): string | undefined =>
-    entry.miniDayTitle ? entry.date + entry.miniDayTitle : undefined;
-  const sittings = groupBy(entries.filter(isShoot), dayKey);
-  const miniDayIds = new Map<string | undefined, string>();
+  const bookingOf = ({ typeName, date, slots, fields }: FoundBooking): Booking => ({
+    typeId: typeIdFor(typeName),
+    date,
+    slots: slots.map((slot, order) => ({ id: newId(), ...slot, order })),
+    travelMinutes: 0,
+    price: 0,
+    deposit: 0,
+    ...fields,
+  });
 
-  /** A table lists only what was booked, so the day is made with just those slots. */
-  function miniDayIdFor(entry: FoundShoot): string | undefined {
-    const { miniDayTitle: title, date, typeName } = entry;
-    if (!title) return undefined;
-    const known =
-      miniDayIds.get(dayKey(entry)) ??
-      miniDaysOn(studio, date).find((day) => day.title === title)?.id;
-    if (known) return known;
-    const { location, coordinates, travelMinutes = 0, price = 0, deposit = 0 } = entry.fields;
-    const spans = sortedBy(
-      (sittings.get(date + title) ?? []).flatMap(({ slots }) => slots),
-      ({ start }) => start,
-    ).slice(0, MOST_SLOTS);
-    const problems = slotProblems(spans);
-    const slots = spans
-      .filter((_, at) => !problems[at])
-      .map((span, order) => ({ id: newId(), ...span, label: undefined, order }));
-    const id = add("miniDay", {
-      title,
-      date,
-      typeId: typeIdFor(typeName),
-      slots,
-      location,
-      coordinates,
-      travelMinutes,
-      price,
-      deposit,
+  const miniDayIds = await matchMiniDays(entries, studio, (day) =>
+    add("miniDay", { ...bookingOf(day), title: day.title, importKey: importKeyOf(day) }),
+  );
+
+  function addPayments(shootId: string, entry: FoundShoot): void {
+    const { date, payments = [] } = entry;
+    payments.forEach((payment, position) => {
+      // A millisecond apart, so that those of one day keep their order.
+      const stamp = new Date(Date.parse(createdAt) + position).toISOString();
+      add("payment", { ...payment, shootId, createdAt: stamp });
     });
-    miniDayIds.set(dayKey(entry), id);
-    return id;
+    const paid = paidFor(entry);
+    const unlisted = excess(paid, sumOfAmounts(payments));
+    if (paid > 0 && unlisted > 0)
+      add("payment", undatedPayment({ id: shootId, date }, unlisted, context));
   }
 
   function addShoot(entry: FoundShoot): void {
     const { date, fields } = entry;
+    const booking = bookingOf(entry);
     const id = add("shoot", {
-      clientId: clientIds.get(entry.client) as string,
-      typeId: typeIdFor(entry.typeName),
-      date,
-      slots: entry.slots.map((slot, order) => ({ id: newId(), ...slot, order })),
-      miniDayId: miniDayIdFor(entry),
-      travelMinutes: 0,
-      price: 0,
-      deposit: 0,
-      ...fields,
-      dueDays:
-        (fields.dueDays ??
-          dueDaysAtBooking(studio, { typeId: typeIdFor(entry.typeName), date }, today)) ||
-        undefined,
+      ...booking,
+      clientId: clientIds.get(entry) as string,
+      miniDayId: miniDayIds.get(entry),
+      dueDays: (fields.dueDays ?? dueDaysAtBooking(studio, booking, today)) || undefined,
       status: fields.status ?? (date < today ? "completed" : "planned"),
       importKey: importKeyOf(entry),
       createdAt,
     });
-    if (paidFor(entry) > 0) add("payment", undatedPayment({ id, date }, paidFor(entry), context));
+    addPayments(id, entry);
   }
 
   await mapInSlices(entries, (entry) => {

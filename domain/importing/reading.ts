@@ -1,7 +1,8 @@
 import type { ClientForm } from "../clients/clientForm";
 import type { Hundredths } from "../money";
-import type { Content, Shoot, Slot } from "../records";
+import type { Booking, Content, Shoot, Slot } from "../records";
 import type { Day } from "../time";
+import type { PaymentLine } from "../transfer/paymentLines";
 
 /** Thrown for one row, card or event. Its message says why, and the rest of the file goes on. */
 export class Unreadable extends Error {}
@@ -13,23 +14,46 @@ interface Placed {
   remark?: string;
 }
 
-export interface FoundClient extends Placed {
-  found: "client";
-  client: ClientForm;
+/** Who a client is, where the file has the app's own keys. */
+export interface Identity {
+  key: string;
+  /** Those of everyone in the file who has this name. */
+  keysOfName: string[];
+  firstPlace: string;
 }
 
-export interface FoundShoot extends Placed {
-  found: "shoot";
+export interface Mention {
   client: ClientForm;
+  identity?: Identity;
+}
+
+export interface FoundClient extends Placed, Mention {
+  found: "client";
+}
+
+export interface FoundBooking extends Placed {
   typeName: string;
   date: Day;
   slots: Omit<Slot, "id" | "order">[];
+  fields: Partial<Booking>;
+  /** What a mini-session day and its shoots have in common, with the date. */
+  miniDayName?: string;
+}
+
+export interface FoundMiniDay extends FoundBooking {
+  found: "miniDay";
+  title: string;
+}
+
+export interface FoundShoot extends FoundBooking, Mention {
+  found: "shoot";
   fields: Partial<Content<Shoot>>;
   /** Undefined where the file does not say. */
   paid?: Hundredths;
   /** What counts as paid where the file says nothing of the rest. */
   depositPaid?: Hundredths;
-  miniDayTitle?: string;
+  /** Those that the file lists one by one. `paid` includes them. */
+  payments?: PaymentLine[];
   /** A calendar's own id for it. */
   uid?: string;
 }
@@ -39,7 +63,7 @@ export interface LeftOut extends Placed {
   remark: string;
 }
 
-export type Found = FoundClient | FoundShoot | LeftOut;
+export type Found = FoundClient | FoundShoot | FoundMiniDay | LeftOut;
 
 /** Something that the file can't tell, and that has to be answered before anything is imported. */
 export interface OpenPoint {

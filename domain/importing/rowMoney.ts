@@ -1,5 +1,7 @@
 import { moneyProblem, typedMoney } from "../inputRules";
 import { excess, type Hundredths, NO_MONEY, plus } from "../money";
+import { netPaid } from "../payments/balance";
+import { type PaymentLine, readPaymentLines } from "../transfer/paymentLines";
 import type { Column } from "./columns";
 import { holdsDate } from "./dates";
 import { Unreadable } from "./reading";
@@ -19,6 +21,8 @@ export const AMOUNT_COLUMNS: Column[] = [
   "balancePaid",
   "paid",
   "balance",
+  "slotPrice",
+  "slotDeposit",
 ];
 
 export interface RowMoney {
@@ -27,13 +31,16 @@ export interface RowMoney {
   /** Undefined where the row does not say. */
   paid: Hundredths | undefined;
   depositPaid: Hundredths | undefined;
+  payments?: PaymentLine[];
   /** What can't be counted, such as "Payment status: Partial". */
   notes: string[];
   remark?: string;
 }
 
 export function moneyAsNotes(row: SheetRow, currency: string): RowMoney {
-  const told = [...AMOUNT_COLUMNS, "paymentStatus" as const].filter((column) => row.one(column));
+  const told = ([...AMOUNT_COLUMNS, "paymentStatus", "payments"] as const).filter((column) =>
+    row.one(column),
+  );
   return {
     price: NO_MONEY,
     deposit: NO_MONEY,
@@ -56,11 +63,11 @@ export function moneyIn(row: SheetRow, currency: string, isCancelled: boolean): 
     return typedMoney(cell, currency);
   }
 
-  const price = figure("price") ?? NO_MONEY;
+  const price = figure("price") ?? figure("slotPrice") ?? NO_MONEY;
   const percent = PERCENTAGE.exec(row.one("deposit"))?.[1];
   const agreed = percent
     ? (Math.round((price * Number(percent)) / 100) as Hundredths)
-    : figure("deposit");
+    : (figure("deposit") ?? figure("slotDeposit"));
   const depositPaid = figure("depositPaid", agreed ?? NO_MONEY);
   const deposit = agreed ?? depositPaid ?? NO_MONEY;
   if (deposit > price) throw new Unreadable("The deposit is more than the price.");
@@ -86,11 +93,26 @@ export function moneyIn(row: SheetRow, currency: string, isCancelled: boolean): 
     return isTracked || said !== undefined ? said || depositPaid || NO_MONEY : undefined;
   }
 
+  const history = row.one("payments");
+  const payments = history ? readPaymentLines(history) : undefined;
+  if (payments) {
+    const listed = netPaid(payments);
+    const paid = figure("paid", price) ?? listed;
+    refuseCell(row, "paid", paid < listed ? "Its payment history adds up to more." : undefined);
+    return { price, deposit, depositPaid, paid, payments, notes: [] };
+  }
+
   const paid = paidSoFar();
   const told = (["paymentStatus", "paid", "depositPaid"] as const).find(
     (column) => !NOTHING.test(row.one(column)) && moneyProblem(row.one(column), currency),
   );
   const money = { price, deposit, depositPaid, paid };
+  if (history)
+    return {
+      ...money,
+      notes: [asNote(row, "payments")],
+      remark: "Its payment history can't be read, and goes to its notes.",
+    };
   return told && price && !paid && !depositPaid
     ? { ...money, notes: [asNote(row, told)], remark: "It doesn't say how much was paid." }
     : { ...money, notes: [] };

@@ -1,14 +1,19 @@
-import { excerpt } from "@/utils/text";
+import { excerpt, withPlainDigits } from "@/utils/text";
 
-import type { ClientForm } from "../clients/clientForm";
+import { type ClientForm, isRoughlyAnAddress } from "../clients/clientForm";
+import { TEXT_LIMITS } from "../inputRules";
+import { isClientKey } from "../transfer/clientKeys";
+import { onOneLine } from "../transfer/spreadsheetText";
 import { type Column, COLUMNS } from "./columns";
-import { clientFrom } from "./person";
+import { clientFrom, within } from "./person";
 import { Unreadable } from "./reading";
 
 /** A table's row, seen through the meanings of its columns. */
 export interface SheetRow {
   place: string;
   one(column: Column): string;
+  /** With its digits in whichever script they were typed. */
+  asTyped(column: Column): string;
   all(column: Column): string[];
   has(column: Column): boolean;
   /** What goes to the notes, leftover columns included. */
@@ -42,6 +47,9 @@ export const phoneRemark = (row: SheetRow): string | undefined =>
     ? "The spreadsheet has rounded a phone number, so it is left out."
     : undefined;
 
+const addressesIn = (cell: string): string[] =>
+  isRoughlyAnAddress(cell) && !/[;,]$/.test(cell) ? [cell] : cell.split(/\s*[;,]\s*/);
+
 const hasWords = (name: string, part: string): boolean =>
   !part || ` ${name} `.replace(/,/g, " ").includes(` ${part} `.replace(/,/g, " "));
 
@@ -51,12 +59,20 @@ export function clientIn(row: SheetRow, notes: string[]): ClientForm {
   const firstName = row.one("firstName") || name;
   const isWhole =
     (hasWords(name, lastName) && hasWords(name, firstName)) || name === lastName + firstName;
-  return clientFrom({
+  const client = clientFrom({
     names: [isWhole ? name : "", [firstName, row.one("middleName"), lastName || name].join(" ")],
     company: row.one("company"),
     phones: valuesIn(phonesIn(row)).filter((phone) => !isRounded(phone)),
-    emails: valuesIn(row.all("email")).flatMap((cell) => cell.split(/\s*[;,]\s*/)),
+    emails: valuesIn(row.all("email")).flatMap(addressesIn),
     socials: row.all("social"),
     notes,
   });
+  if (!name || !isClientKey(row.one("clientKey"))) return client;
+  // What was typed into the app is not tidied.
+  const phone = row.asTyped("phone");
+  return {
+    ...client,
+    name: within(TEXT_LIMITS.name, "name", onOneLine(name)),
+    phone: withPlainDigits(phone) === client.phone ? phone : client.phone,
+  };
 }

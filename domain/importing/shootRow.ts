@@ -3,11 +3,13 @@ import { excerpt, fold } from "@/utils/text";
 import { minutesProblem, readMinutes, TEXT_LIMITS } from "../inputRules";
 import { toAmount } from "../money";
 import { SHOOT_STATUSES, type ShootStatus } from "../records";
+import { MINI_DAY_STATUS } from "../transfer/miniDayNames";
+import { onOneLine } from "../transfer/spreadsheetText";
 import type { Currencies } from "./currencies";
 import { type DateOrder, readDate, splitMoment } from "./dates";
 import type { DurationReader } from "./durations";
 import { joinNotes, within } from "./person";
-import { type FoundShoot, type GivenAnswers, Unreadable } from "./reading";
+import { type FoundMiniDay, type FoundShoot, type GivenAnswers, Unreadable } from "./reading";
 import { extrasIn } from "./rowExtras";
 import { moneyAsNotes, moneyIn } from "./rowMoney";
 import { slotsIn } from "./rowTimes";
@@ -32,9 +34,13 @@ export interface RowConventions {
 const knownStatus = (cell: string): ShootStatus | undefined =>
   SHOOT_STATUSES.find((status) => STATUS_WORDS[status].test(fold(cell)));
 
+export const isMiniDayStatus = (cell: string): boolean => fold(cell) === fold(MINI_DAY_STATUS);
+
 /** "Paid" and "Unpaid" tell of the money, and leave the status to the date. */
 export const isOddStatus = (cell: string): boolean =>
-  !/^((un|not |deposit )?paid( in full)?)?$/i.test(cell) && !knownStatus(cell);
+  !/^((un|not |deposit )?paid( in full)?)?$/i.test(cell) &&
+  !knownStatus(cell) &&
+  !isMiniDayStatus(cell);
 
 export const statusQuestion = (cell: string): string =>
   `What does the status “${excerpt(cell.toLowerCase(), 40)}” mean?`;
@@ -60,21 +66,22 @@ export function shootIn(
   const money = foreign
     ? moneyAsNotes(row, foreign)
     : moneyIn(row, currency, status === "cancelled");
-  const { price, deposit, paid, depositPaid } = money;
+  const { price, deposit, paid, depositPaid, payments } = money;
   refuseCell(row, "travel", minutesProblem(row.one("travel")));
 
   const extras = extrasIn(row, date, dateOrder);
   return {
     found: "shoot",
-    miniDayTitle: within(TEXT_LIMITS.name, "mini-session day", row.one("miniDay")),
+    miniDayName: within(TEXT_LIMITS.name, "mini-session day", row.one("miniDay")),
     place: row.place,
     remark: [...times.remarks, money.remark, phoneRemark(row)].filter(Boolean).join(" "),
-    client: clientIn(row, []),
+    client: clientIn(row, row.all("clientNotes")),
     typeName: within(TEXT_LIMITS.name, "shoot type", row.one("type")),
     date,
     slots: times.slots,
     paid,
     depositPaid,
+    payments,
     fields: {
       ...extras.fields,
       price: toAmount(price),
@@ -91,5 +98,27 @@ export function shootIn(
           statusCell && !known ? `Status: ${statusCell}` : "",
         ]) || undefined,
     },
+  };
+}
+
+/** A day's row is laid out as a shoot's, with its title in place of a client. */
+export function miniDayIn(row: SheetRow, conventions: RowConventions): FoundMiniDay {
+  const shoot = shootIn(row, conventions);
+  return miniDayLike(shoot, onOneLine(row.one("name")) || shoot.client.name);
+}
+
+export function miniDayLike(shoot: FoundShoot, title: string): FoundMiniDay {
+  const { place, remark, typeName, date, slots, miniDayName } = shoot;
+  const { location, coordinates, travelMinutes, price, deposit } = shoot.fields;
+  return {
+    found: "miniDay",
+    place,
+    remark,
+    title,
+    typeName,
+    date,
+    slots,
+    miniDayName: miniDayName || title,
+    fields: { location, coordinates, travelMinutes, price, deposit },
   };
 }

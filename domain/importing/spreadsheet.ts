@@ -18,6 +18,7 @@ import {
 import { settleCurrencies } from "./currencies";
 import { type DateOrder, holdsDate, likelyOrders, readDate, splitMoment } from "./dates";
 import { settleDurations } from "./durations";
+import { identitiesIn } from "./identities";
 import {
   type Found,
   type GivenAnswers,
@@ -28,7 +29,7 @@ import {
 } from "./reading";
 import { usesTwentyFourHours } from "./rowTimes";
 import { clientIn, phoneRemark, type SheetRow } from "./sheetRow";
-import { isOddStatus, shootIn, statusQuestion } from "./shootRow";
+import { isMiniDayStatus, isOddStatus, miniDayIn, shootIn, statusQuestion } from "./shootRow";
 import type { Table, TableRow } from "./table";
 
 const TOTAL = /^((grand |sub ?)?totals?|sum|summa|summe|totalt|gesamt):?( \d{4})?$/i;
@@ -45,6 +46,11 @@ const FREE_TEXT: Mapping = [
   "type",
   "location",
   "slots",
+  "email",
+  "gallery",
+  "miniDay",
+  "payments",
+  "clientNotes",
   "notes",
   null,
 ];
@@ -109,6 +115,7 @@ function rowViewer(table: Table, layout: Layout): (row: TableRow) => SheetRow {
     return {
       place: `Row ${number}`,
       one: (column) => cells[where(column)[0] ?? -1] ?? "",
+      asTyped: (column) => typed[where(column)[0] ?? -1] ?? "",
       all: (column) =>
         filled(
           column === "mobile"
@@ -182,6 +189,7 @@ export async function readSpreadsheet(
     answers,
   );
   const currencies = await settleCurrencies(rows, headingOver, formats.currency, answers);
+  const identities = await identitiesIn(rows);
   const conventions = {
     minutesIn: durations.minutesIn,
     setAside: currencies.setAside,
@@ -195,9 +203,12 @@ export async function readSpreadsheet(
     if (row.source.damage) throw new Unreadable(row.source.damage);
     if (row.source.cells.slice(table.header.length).some(Boolean))
       throw new Unreadable("It has more cells than there are columns.");
-    if (ofShoots) return shootIn(row, conventions);
+    if (isMiniDayStatus(row.one("status"))) return miniDayIn(row, conventions);
+    const identity = identities.get(row);
+    if (ofShoots) return { ...shootIn(row, conventions), identity };
     return {
       found: "client",
+      identity,
       place: row.place,
       remark: phoneRemark(row),
       client: clientIn(row, row.notes()),

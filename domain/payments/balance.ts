@@ -35,7 +35,7 @@ export const sumOfAmounts = (entries: Iterable<{ amount: number }>): Hundredths 
   total(entries, ({ amount }) => toHundredths(amount));
 
 /** Never below zero, though two offline devices can each refund the same payment. */
-export const netPaid = (payments: readonly Payment[]): Hundredths =>
+export const netPaid = (payments: readonly Pick<Payment, "amount">[]): Hundredths =>
   excess(sumOfAmounts(payments), NO_MONEY);
 
 /** Oldest first. */

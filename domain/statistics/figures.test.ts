@@ -29,7 +29,7 @@ import { periodAround, yearBefore } from "./period";
 const ALWAYS = { kind: "custom", from: "2025-01-01", to: "2028-12-31" };
 const sum = (items, of) => items.reduce((all, item) => all + of(item), 0);
 const column = (csv, name) =>
-  sum(parse(csv, { header: true, skipEmptyLines: true }).data, (row) =>
+  sum(parse(csv.join(""), { header: true, skipEmptyLines: true }).data, (row) =>
     Math.round(row[name] * 100),
   );
 

@@ -1,6 +1,6 @@
 import ICAL from "ical.js";
 
-import { mapInSlices } from "@/utils/slices";
+import { inSlices } from "@/utils/slices";
 
 import { clientNameOf } from "../clients/clientList";
 import type { DayOff, Envelope, MiniDay, Shoot, ShootStatus, Slot } from "../records";
@@ -77,20 +77,25 @@ function dayOffEvent(dayOff: DayOff): string {
   ]);
 }
 
-// Events are written one by one, so that years of them can be written in slices.
-function writeCalendar(events: string[]): string {
-  return `BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Shutterday//EN\r\n${events.join("")}END:VCALENDAR\r\n`;
-}
+const OPENING = "BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Shutterday//EN\r\n";
+const CLOSING = "END:VCALENDAR\r\n";
+
+const writeCalendar = (events: string[]): string => OPENING + events.join("") + CLOSING;
 
 export const ownCalendar = (studio: Studio, shoot: Shoot): string =>
   writeCalendar(ownEvents(studio, shoot));
 
-export async function wholeCalendar(studio: Studio): Promise<string> {
-  return writeCalendar([
-    ...(await mapInSlices(shootsIn(studio), (shoot) => ownEvents(studio, shoot))).flat(),
-    ...studio.miniDay.rows().map(miniDayEvent),
-    ...studio.dayOff.rows().map(dayOffEvent),
-  ]);
+/** The file's text, in pieces. Each run is joined at once, which frees its many small strings. */
+export async function wholeCalendar(studio: Studio): Promise<string[]> {
+  return [
+    OPENING,
+    ...(await inSlices(shootsIn(studio), (run) =>
+      run.flatMap((shoot) => ownEvents(studio, shoot)).join(""),
+    )),
+    ...(await inSlices(studio.miniDay.rows(), (run) => run.map(miniDayEvent).join(""))),
+    ...(await inSlices(studio.dayOff.rows(), (run) => run.map(dayOffEvent).join(""))),
+    CLOSING,
+  ];
 }
 
 /** Without slot labels either, which can name other people. */

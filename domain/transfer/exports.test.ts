@@ -54,17 +54,21 @@ const studio = studioOf(...records);
 
 test("what a user typed stays text in a spreadsheet, and amounts stay numbers", async () => {
   assert.match(
-    await clientsCsv(studio, formats),
+    (await clientsCsv(studio, formats)).join(""),
     /^\uFEFFName,.*Eva Berg,'0701,.*'=1\+1,'\+46 70 111 22 33,,'@sum,/s,
   );
-  assert.match(await paymentsCsv(studio, formats), /2027-06-12,Refund,-100.25,,'@home,'=1\+1/);
+  assert.match(
+    (await paymentsCsv(studio, formats)).join(""),
+    /2027-06-12,Refund,-100.25,,'@home,'=1\+1/,
+  );
 });
 
 for (const languageTag of ["en-GB", "de-DE"]) {
   test(`in ${languageTag}, exported clients and shoots import back unchanged, and add nothing where they came from`, async () => {
     const local = createFormats({ languageTag, currencySymbol: "€" });
     const files = (from) => Promise.all([clientsCsv(from, local), shootsCsv(from, local)]);
-    const lines = async (from) => (await files(from)).map((file) => file.split("\r\n").sort());
+    const lines = async (from) =>
+      (await files(from)).map((file) => file.join("").split("\r\n").sort());
     for (const device of [await deviceWith(), await deviceWith(records)]) {
       for (const file of await files(studio)) await importInto(device, file);
       assert.deepEqual(await lines(device.studio()), await lines(studio));
@@ -86,7 +90,7 @@ test("a calendar file keeps its ids when a shoot moves, keeps text as text, and 
 
 test("the whole calendar has time off and mini-session days, which are not taken for shoots", async () => {
   assert.match(
-    await wholeCalendar(studio),
+    (await wholeCalendar(studio)).join(""),
     /SUMMARY:Minis.*DTEND;VALUE=DATE:20270704\r\nSUMMARY:Time off/s,
   );
   assert.doesNotMatch(

@@ -2,7 +2,13 @@
 const NOT_KEPT_AS_TEXT = /^'*(?:\s*[=+\-@＝＋－＠]|[\t\r]|[\d(.][\d\s().,:/%e+-]*$)/i;
 
 /** A leading apostrophe is the mark by which spreadsheets know text. */
-export const asText = (text = ""): string => (NOT_KEPT_AS_TEXT.test(text) ? `'${text}` : text);
+export function asText(text: string | undefined): string | undefined {
+  if (!text) return undefined;
+  return NOT_KEPT_AS_TEXT.test(text) ? `'${text}` : text;
+}
+
+/** For an item of a cell that lists one a line. */
+export const onOneLine = (text: string): string => text.replace(/[\r\n]+/g, " ").trim();
 
 /** Takes off that mark, or the `="…"` that other programs use to the same end. */
 export function withoutTextMark(cell: string): string {

@@ -1,0 +1,31 @@
+import { sortedBy } from "@/utils/collections";
+import { grouping } from "@/utils/indexes";
+
+import type { Client } from "../records";
+import type { Studio } from "../studio";
+
+// A key names a client in spreadsheets. An imported client gets an id of their own and inherits the
+// key, since under the same id they would overwrite the original at the next sync.
+const PREFIX = "SD-";
+
+/** Another program's row numbers are no keys: they mean someone else in each file. */
+export const isClientKey = (text: string): boolean => text.startsWith(PREFIX);
+
+export const inheritedKey = ({ importKey = "" }: Client): string | undefined =>
+  isClientKey(importKey) ? importKey : undefined;
+
+export const idInKey = (key: string): string => key.slice(PREFIX.length);
+
+const heirsOf = grouping(inheritedKey);
+
+export function clientWithKey(studio: Studio, key: string): Client | undefined {
+  return (
+    studio.client.get(idInKey(key)) ?? sortedBy(heirsOf(studio.client, key), ({ id }) => id)[0]
+  );
+}
+
+/** No two clients share one, even if two synced devices each imported the same file. */
+export function clientKeyOf(studio: Studio, client: Client): string {
+  const key = inheritedKey(client);
+  return key && clientWithKey(studio, key) === client ? key : PREFIX + client.id;
+}

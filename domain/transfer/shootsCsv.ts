@@ -1,0 +1,95 @@
+import { capitalised } from "@/utils/text";
+
+import { DELETED_CLIENT } from "../clients/clientList";
+import { dueDateOf } from "../followUp/terms";
+import type { Formats } from "../formats";
+import { miniDayOf, miniDaysIn } from "../miniDays/miniDays";
+import { toHundredths } from "../money";
+import { type Balance, balanceOf, paymentsOf } from "../payments/balance";
+import { coordinatesInWords } from "../places/coordinates";
+import type { Booking, Client, MiniDay, Shoot } from "../records";
+import { shootsIn } from "../shoots/shootList";
+import { typeOf } from "../shoots/shootTypes";
+import { isActive } from "../shoots/status";
+import type { Studio } from "../studio";
+import { clientKeyOf } from "./clientKeys";
+import { writeCsv } from "./csv";
+import { MINI_DAY_STATUS, miniDayNames } from "./miniDayNames";
+import { writePaymentLines } from "./paymentLines";
+import { asText, onOneLine } from "./spreadsheetText";
+
+/** It has either a day, or a shoot with its balance. */
+interface Row {
+  booking: Booking;
+  day?: MiniDay;
+  shoot?: Shoot;
+  balance?: Balance;
+  client?: Client;
+  /** Only on a client's first row, since they can be long. */
+  clientNotes?: string;
+}
+
+/** Empty where Start and End say it all. */
+function slotLines({ slots }: Booking): string {
+  if (slots.length === 1 && !slots[0]?.label && !slots[0]?.endsNextDay) return "";
+  return slots
+    .map(({ start, end, label }) => onOneLine(`${start}-${end} ${label ?? ""}`))
+    .join("\n");
+}
+
+/** A row for each shoot, then one for each mini-session day, whose prices stay out of the sums. */
+export function shootsCsv(studio: Studio, formats: Formats): Promise<string[]> {
+  const { editableMoney: money } = formats;
+  const currency = asText(formats.currency);
+  const introduced = new Set<Client | undefined>();
+  const nameOf = (day?: MiniDay): string | undefined =>
+    day && miniDayNames(studio, day.date).get(day);
+
+  function rowOf(booking: Shoot | MiniDay): Row {
+    if (booking.kind === "miniDay") return { booking, day: booking };
+    const client = studio.client.get(booking.clientId);
+    const clientNotes = introduced.has(client) ? undefined : client?.notes;
+    introduced.add(client);
+    return { booking, shoot: booking, balance: balanceOf(studio, booking), client, clientNotes };
+  }
+
+  return writeCsv(
+    [...shootsIn(studio), ...miniDaysIn(studio, {})],
+    rowOf,
+    {
+      Date: ({ booking }) => booking.date,
+      Start: ({ booking }) => booking.slots[0]?.start,
+      End: ({ booking }) => booking.slots.at(-1)?.end,
+      Client: ({ day, client }) => asText(day?.title ?? client?.name ?? DELETED_CLIENT),
+      Phone: ({ client }) => asText(client?.phone),
+      "E-mail": ({ client }) => asText(client?.email),
+      Type: ({ booking }) => asText(typeOf(studio, booking).name),
+      Status: ({ shoot }) => (shoot ? capitalised(shoot.status) : MINI_DAY_STATUS),
+      Location: ({ booking }) => asText(booking.location),
+      "Travel minutes": ({ booking }) => booking.travelMinutes,
+      Currency: () => currency,
+      Price: ({ balance }) => balance && money(balance.price),
+      Deposit: ({ balance }) => balance && money(balance.deposit),
+      Paid: ({ balance }) => balance && money(balance.paid),
+      Remaining: ({ shoot, balance }) =>
+        shoot && balance && (isActive(shoot) ? money(balance.remaining) : 0),
+      "Balance due on": ({ shoot }) => shoot && dueDateOf(shoot),
+      "Payment history": ({ shoot }) =>
+        shoot && writePaymentLines(paymentsOf(studio, shoot.id), formats),
+      "Turnaround days": ({ shoot }) => shoot?.turnaroundDays,
+      "Delivered on": ({ shoot }) => shoot?.deliveredOn,
+      "Gallery link": ({ shoot }) => asText(shoot?.galleryUrl),
+      Coordinates: ({ booking }) => asText(coordinatesInWords(booking.coordinates)),
+      "Mini-session day": ({ day, shoot }) =>
+        asText(nameOf(shoot ? miniDayOf(studio, shoot) : day)),
+      "Slot price": ({ day }) => day && money(toHundredths(day.price)),
+      "Slot deposit": ({ day }) => day && money(toHundredths(day.deposit)),
+      Slots: ({ booking }) => asText(slotLines(booking)),
+      Notes: ({ shoot }) => asText(shoot?.notes),
+      "Social handle": ({ client }) => asText(client?.social),
+      "About the client": ({ clientNotes }) => asText(clientNotes),
+      "Client key": ({ client }) => client && clientKeyOf(studio, client),
+    },
+    formats,
+  );
+}
