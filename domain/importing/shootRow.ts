@@ -67,7 +67,9 @@ export function shootIn(
     ? moneyAsNotes(row, foreign)
     : moneyIn(row, currency, status === "cancelled");
   const { price, deposit, paid, depositPaid, payments } = money;
-  refuseCell(row, "travel", minutesProblem(row.one("travel")));
+  // A column with a number format has decimals on whole minutes too.
+  const travel = row.one("travel").replace(/^(\d+)[.,]00?$/, "$1");
+  refuseCell(row, "travel", minutesProblem(travel));
 
   const extras = extrasIn(row, date, dateOrder);
   return {
@@ -86,7 +88,7 @@ export function shootIn(
       ...extras.fields,
       price: toAmount(price),
       deposit: toAmount(deposit),
-      travelMinutes: readMinutes(row.one("travel")) ?? 0,
+      travelMinutes: readMinutes(travel) ?? 0,
       location: within(TEXT_LIMITS.line, "location", row.one("location")) || undefined,
       status,
       notes:

@@ -151,3 +151,13 @@ test("rows above the header that are more than a title are pointed out", async (
   const { said } = await importAnew("My clients\nEva,070 1\nName,Phone\nJon,070 2\n");
   assert.deepEqual(said, ["Left out above the headings: row 2."]);
 });
+
+test("whole minutes with decimals, and a payment typed with other spaces, are read", async () => {
+  const { studio } = await importAnew(
+    "Client,Date,Travel minutes,Payment history\nEva,2027-08-01,35.00,2027-01-05\u00A0Paid  40\n",
+  );
+  assert.deepEqual(
+    [studio.shoot.rows()[0].travelMinutes, studio.payment.rows()[0].date],
+    [35, "2027-01-05"],
+  );
+});

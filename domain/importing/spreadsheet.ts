@@ -107,7 +107,7 @@ function rowViewer(table: Table, layout: Layout): (row: TableRow) => SheetRow {
   const isFreeText = meanings.map((column) => FREE_TEXT.includes(column));
 
   return ({ number, cells: typed }) => {
-    const cells = typed.map((cell, at) => (isFreeText[at] ? cell : withPlainDigits(cell)));
+    const cells = typed.map((cell, at) => (!cell || isFreeText[at] ? cell : withPlainDigits(cell)));
     const filled = (wanted: number[]): string[] =>
       wanted.map((at) => cells[at] ?? "").filter(Boolean);
     const saidToBeMobile = (at: number): boolean =>

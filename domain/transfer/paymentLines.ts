@@ -7,7 +7,7 @@ import { onOneLine } from "./spreadsheetText";
 
 export type PaymentLine = Pick<Payment, "date" | "amount" | "method" | "note">;
 
-const LINE = /^(\S+) (paid|refunded) ([\d.,]+)(?: by ((?:[^:]|::)+))?(?:: (.+))?$/is;
+const LINE = /^(\S+)\s+(paid|refunded)\s+([\d.,]+)(?:\s+by\s((?:[^:]|::)+))?(?::\s(.+))?$/is;
 
 /** `2027-03-01 paid 300 by Card: a note`. A colon in the method is doubled. */
 export function writePaymentLines(payments: PaymentLine[], formats: Formats): string {
