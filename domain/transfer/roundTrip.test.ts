@@ -59,7 +59,7 @@ const booking = (more) =>
       location: maybe(line),
       coordinates: maybeOneOf(
         { latitude: -33.85, longitude: 151.2 },
-        { latitude: 59, longitude: 18 },
+        { latitude: 65.85, longitude: 24.15, zone: "Europe/Helsinki" },
       ),
       travelMinutes: fc.nat(200),
       price: fc.oneof(amount, fc.constant(0)),
