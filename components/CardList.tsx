@@ -28,6 +28,9 @@ export interface CardListProps<Item> {
   resetKey?: string;
 }
 
+/** FlashList's default on phones. In a browser it would be double. */
+const DRAWN_AHEAD = 250;
+
 // Holding a visible row in place would leave new search results scrolled out of sight.
 const FREE_POSITION = { disabled: true };
 
@@ -75,6 +78,7 @@ export function CardList<Item>({
       data={items}
       renderItem={renderItem}
       CellRendererComponent={ListCell}
+      drawDistance={DRAWN_AHEAD}
       ListHeaderComponent={
         <Stack gap="snug" style={[columnStyle, Boolean(intro) && styles.lastCell]}>
           {intro}

@@ -1,11 +1,12 @@
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
-import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
+import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { size, space } from "@/constants/theme";
 import { type Month, monthsAfter } from "@/domain/time";
 import { useFormats } from "@/hooks/useFormats";
+import { useSidewaysSwipe } from "@/hooks/useSidewaysSwipe";
 import { useCramped } from "@/hooks/useWindowShape";
 
 import { FlatCard } from "../FlatCard";
@@ -23,32 +24,26 @@ interface MonthCardProps extends DayGridProps {
 
 function SwipedGrid({ month, onMonthChange, chosen, onPick }: MonthCardProps): ReactElement {
   const shift = useSharedValue(0);
-  const swiping = useRef(false);
-  const swipe = usePanGesture({
-    // These callbacks set React state and a ref, so they must never be sent to the UI thread.
-    disableReanimated: true,
-    activeOffsetX: [-12, 12],
-    failOffsetY: [-16, 16],
-    onActivate: () => {
-      swiping.current = true;
-    },
-    onUpdate: ({ translationX }) => shift.set(translationX / 3),
-    onDeactivate: ({ translationX }) => {
-      if (Math.abs(translationX) > TURNING_DISTANCE) {
-        onMonthChange(monthsAfter(month, translationX < 0 ? 1 : -1));
-        shift.set(-translationX / 3);
+  const swipe = useSidewaysSwipe({
+    onMove: (distance) => shift.set(distance / 3),
+    onEnd: (distance) => {
+      if (Math.abs(distance) > TURNING_DISTANCE) {
+        onMonthChange(monthsAfter(month, distance < 0 ? 1 : -1));
+        shift.set(-distance / 3);
       }
       shift.set(withTiming(0, { duration: 160 }));
-      // A browser ends a drag with a click on the day under the pointer.
-      setTimeout(() => (swiping.current = false));
     },
   });
   const shifted = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
       <Animated.View style={shifted}>
-        <DayGrid month={month} chosen={chosen} onPick={(day) => swiping.current || onPick(day)} />
+        <DayGrid
+          month={month}
+          chosen={chosen}
+          onPick={(day) => swipe.isUnderWay() || onPick(day)}
+        />
       </Animated.View>
     </GestureDetector>
   );
