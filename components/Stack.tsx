@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { space } from "@/constants/theme";
+import { mapValues } from "@/utils/collections";
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space;
@@ -11,7 +12,7 @@ interface StackProps extends ViewProps {
 
 /** Children from top to bottom. */
 export function Stack({ gap, fill, style, ...rest }: StackProps): ReactElement {
-  return <View {...rest} style={[gap && { gap: space[gap] }, fill && styles.fill, style]} />;
+  return <View {...rest} style={[gap && gaps[gap], fill && styles.fill, style]} />;
 }
 
 interface AbreastProps extends StackProps {
@@ -30,6 +31,8 @@ export function Abreast({ gap = "sm", wrap, apart, style, ...rest }: AbreastProp
     />
   );
 }
+
+const gaps = StyleSheet.create(mapValues(space, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
-import { type ColorRole, lettering } from "@/constants/theme";
+import { type ColorRole, lettering, palettes } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
+import { mapValues } from "@/utils/collections";
 
 interface TxtProps extends TextProps {
   variant?: keyof typeof lettering;
@@ -22,14 +23,14 @@ export function Txt({
   style,
   ...rest
 }: TxtProps): ReactElement {
-  const palette = usePalette();
+  const { scheme } = usePalette();
   return (
     <Text
       {...rest}
       style={[
         styles.text,
         variants[variant],
-        { color: palette[color] },
+        inks[scheme][color],
         centered && styles.centered,
         fill && styles.fill,
         struck && styles.struck,
@@ -44,6 +45,11 @@ export function Caption(props: TxtProps): ReactElement {
 }
 
 const variants = StyleSheet.create(lettering);
+
+// Made once, since a style object of its own makes each text slower to draw.
+const inks = mapValues(palettes, ({ scheme: _scheme, tones: _tones, ...colors }) =>
+  StyleSheet.create(mapValues(colors, (color) => ({ color }))),
+);
 
 const styles = StyleSheet.create({
   centered: { textAlign: "center" },

@@ -79,6 +79,19 @@ export async function withRecordsInSlices(studio: Studio, records: Envelope[]): 
   return finish();
 }
 
+/** For work on every record of some kinds: its last answer stands until one of them changes. */
+export function derivedFrom<Answer>(
+  kinds: Kind[],
+  work: (studio: Studio) => Answer,
+): (studio: Studio) => Answer {
+  let last: { studio: Studio; answer: Answer } | undefined;
+  return (studio) => {
+    if (!last || kinds.some((kind) => studio[kind] !== last?.studio[kind]))
+      last = { studio, answer: work(studio) };
+    return last.answer;
+  };
+}
+
 /** Just these records, without the built-in ones that a device starts with. */
 export const studioOfOnly = (records: Iterable<Envelope>): Studio =>
   withRecords(bareShelves as Studio, records);

@@ -3,6 +3,7 @@ import { accountOf } from "@/domain/clients/clientHistory";
 import { findClients } from "@/domain/clients/clientList";
 import { editingQueue } from "@/domain/followUp/delivery";
 import { paymentsOf } from "@/domain/payments/balance";
+import { unpaidIn } from "@/domain/payments/unpaid";
 import { shootsIn } from "@/domain/shoots/shootList";
 import { movementsIn } from "@/domain/statistics/cash";
 import type { Studio } from "@/domain/studio";
@@ -18,6 +19,7 @@ const FOR_TODAY: Rehearsal[] = [
   shootsIn,
   editingQueue,
   (studio) => paymentsOf(studio, ""),
+  unpaidIn,
   (studio) => checklistsOf(studio, ""),
   (studio) => findReminders(studio, "open"),
 ];

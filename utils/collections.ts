@@ -25,6 +25,14 @@ export function sortedBy<Item>(
     .map(({ item }) => item);
 }
 
+export function mapValues<Key extends string, Value, Result>(
+  source: Record<Key, Value>,
+  convert: (value: Value) => Result,
+): Record<Key, Result> {
+  const entries = Object.entries<Value>(source).map(([key, value]) => [key, convert(value)]);
+  return Object.fromEntries(entries);
+}
+
 export function inRuns<Item>(items: readonly Item[], length: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / length) }, (_, run) =>
     items.slice(run * length, (run + 1) * length),

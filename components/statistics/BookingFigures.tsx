@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 
 import { totalsOf } from "@/domain/payments/balance";
-import { bookingReport, unpaidBefore } from "@/domain/statistics/bookings";
+import { unpaidBefore } from "@/domain/payments/unpaid";
+import { bookingReport } from "@/domain/statistics/bookings";
 import type { Period } from "@/domain/statistics/period";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFormats } from "@/hooks/useFormats";
@@ -48,7 +49,7 @@ export function BookingFigures({ period }: { period: Period }): ReactElement {
           />
         </RowCard>
       )}
-      <ColumnChart subject="Booked" chart={chart} />
+      <ColumnChart subject="Booked" chart={chart} />{" "}
       <Breakdown title="By shoot type" shares={byType} thing="shoot" />
       <Breakdown title="By shoot status" shares={byStatus} thing="shoot" />
       {totals.count === 0 && (

@@ -2,10 +2,11 @@ import { sortedBy } from "@/utils/collections";
 
 import type { Hundredths } from "../money";
 import { balanceOf } from "../payments/balance";
+import { unpaidIn } from "../payments/unpaid";
 import type { Shoot } from "../records";
 import { shootsIn } from "../shoots/shootList";
 import { isActive } from "../shoots/status";
-import type { Studio } from "../studio";
+import { derivedFrom, type Studio } from "../studio";
 import { type Day, dayAt, daysAfter } from "../time";
 import { editingQueue, urgencyOf } from "./delivery";
 import { dueDateOf, isOverdue } from "./terms";
@@ -21,11 +22,15 @@ export type Concern = { shoot: Shoot } & (
 const confirmedOn = (shoot: Shoot): Day =>
   shoot.confirmedOn ?? dayAt(new Date(shoot.createdAt ?? shoot.updatedAt));
 
+const stillOpen = derivedFrom(["shoot"], (studio) =>
+  shootsIn(studio).filter((shoot) => isActive(shoot) && shoot.status !== "completed"),
+);
+
 /** What is owed, either way. Overdue money comes first, then pictures, deposits and loose ends. */
 export function concernsOn(studio: Studio, today: Day): Concern[] {
-  const [balances, deposits, unfinished]: [Concern[], Concern[], Concern[]] = [[], [], []];
+  const [balances, deposits]: [Concern[], Concern[]] = [[], []];
   const aWeekAgo = daysAfter(today, -DAYS_FOR_DEPOSIT);
-  for (const shoot of shootsIn(studio).filter(isActive)) {
+  for (const shoot of unpaidIn(studio)) {
     const balance = balanceOf(studio, shoot);
     if (isOverdue(shoot, balance, today))
       balances.push({ shoot, about: "balance", amount: balance.remaining });
@@ -36,9 +41,10 @@ export function concernsOn(studio: Studio, today: Day): Concern[] {
     ) {
       deposits.push({ shoot, about: "deposit", amount: balance.depositMissing });
     }
-    if (shoot.date < today && shoot.status !== "completed")
-      unfinished.push({ shoot, about: "completion" });
   }
+  const unfinished = stillOpen(studio)
+    .filter(({ date }) => date < today)
+    .map((shoot): Concern => ({ shoot, about: "completion" }));
   const deliveries = editingQueue(studio)
     .filter(({ deadline }) => urgencyOf(deadline, today) !== "Later")
     .map((delivery): Concern => ({ ...delivery, about: "delivery" }));

@@ -10,7 +10,7 @@ import type { Formats } from "../formats";
 import { dayRule, lengthProblem, textRule } from "../inputRules";
 import type { Shoot, ShootType } from "../records";
 import { typeOf } from "../shoots/shootTypes";
-import type { Studio } from "../studio";
+import { derivedFrom, type Studio } from "../studio";
 import { type Day, daysAfter, daysBetween } from "../time";
 
 const LONGEST_LINK = 2000;
@@ -55,13 +55,13 @@ export function turnaroundStart(
 }
 
 /** Nearest deadline first. */
-export function editingQueue(studio: Studio): Delivery[] {
+export const editingQueue = derivedFrom(["shoot", "shootType"], (studio): readonly Delivery[] => {
   const waiting = undelivered(studio.shoot, "completed").flatMap((shoot) => {
     const deadline = deadlineOf(studio, shoot);
     return deadline ? { shoot, deadline } : [];
   });
   return sortedBy(waiting, ({ deadline, shoot }) => deadline + shoot.id);
-}
+});
 
 export function urgencyOf(deadline: Day, today: Day): "Late" | "This week" | "Later" {
   if (deadline < today) return "Late";

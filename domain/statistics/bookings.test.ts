@@ -7,7 +7,8 @@ import { anyDay, anyStudio } from "@/dev/testing/arbitraries";
 import { client, SEEDED, shoot, studioOf } from "@/dev/testing/records";
 
 import { totalsOf } from "../payments/balance";
-import { bookingReport, unpaidBefore, unpaidIn } from "./bookings";
+import { unpaidBefore, unpaidIn } from "../payments/unpaid";
+import { bookingReport } from "./bookings";
 import { periodAround, stepped } from "./period";
 
 const sum = (parts, field = "sum") => parts.reduce((all, part) => all + part[field], 0);

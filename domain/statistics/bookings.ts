@@ -2,13 +2,12 @@ import { sortedBy } from "@/utils/collections";
 import { capitalised } from "@/utils/text";
 
 import { type Hundredths, toHundredths } from "../money";
-import { balanceOf, type Totals, totalsOf } from "../payments/balance";
+import { type Totals, totalsOf } from "../payments/balance";
 import { type Shoot, SHOOT_STATUSES } from "../records";
-import { type DayRange, shootsIn } from "../shoots/shootList";
+import { shootsIn } from "../shoots/shootList";
 import { typeOf } from "../shoots/shootTypes";
 import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
-import { type Day, daysAfter } from "../time";
 import { type Chart, chartOf, largestFirst, type Share, sharesOf } from "./breakdowns";
 import type { Period } from "./period";
 
@@ -31,13 +30,3 @@ export function bookingReport(studio: Studio, period: Period): BookingReport {
     byStatus: sharesOf(inStatusOrder, ({ status }) => capitalised(status), priceOf),
   };
 }
-
-/** Oldest first. */
-export function unpaidIn(studio: Studio, range: DayRange): Shoot[] {
-  return shootsIn(studio, range).filter(
-    (shoot) => isActive(shoot) && balanceOf(studio, shoot).status !== "paid",
-  );
-}
-
-export const unpaidBefore = (studio: Studio, day: Day): Shoot[] =>
-  unpaidIn(studio, { to: daysAfter(day, -1) });

@@ -6,7 +6,7 @@ import { ListPage } from "@/components/page/ListPage";
 import { TopBar } from "@/components/page/TopBar";
 import { ShootRow } from "@/components/shoots/ShootRow";
 import { totalsOf } from "@/domain/payments/balance";
-import { unpaidBefore } from "@/domain/statistics/bookings";
+import { unpaidBefore } from "@/domain/payments/unpaid";
 import { isDay } from "@/domain/time";
 import { useToday } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
