@@ -23,6 +23,21 @@ test("the calendar turns by swipe and arrow, jumps, and returns to today", async
   await expect(app.sheet()).toContainText("Portrait · Old Harbour");
 });
 
+test("a swiped client closes at a tap, and hands its Delete to no other", async ({ app }) => {
+  await app.open("/clients", [client("Ada Holm"), zoe]);
+  await app.drag(app.button("Ada Holm"), { right: -35 });
+  await expect(app.button("Delete")).toBeHidden();
+  await app.drag(app.button("Ada Holm"), { right: -120 });
+  await expect(app.button("Delete")).toBeVisible();
+  await app.tap("Ada Holm");
+  await expect(app.button("Delete")).toBeHidden();
+  await app.drag(app.button("Ada Holm"), { right: -120 });
+  await app.search("zo");
+  await expect(app.button("Delete")).toBeHidden();
+  await app.tap("Zoë Hart");
+  await expect(app.heading("Client")).toBeVisible();
+});
+
 test("shoots are filtered and searched", async ({ app }) => {
   const emile = client("Émile Roy");
   await app.open("/shoots", [zoe, emile, today, shoot(emile, { date: "2027-06-11" })]);

@@ -58,6 +58,36 @@ test("a failed read is not taken for an empty app", async ({ app, page }) => {
   await expect(app.group("Planned earnings")).toContainText("£800");
 });
 
+test("Today is right before the rest has been read, and other screens wait", async ({
+  app,
+  page,
+}) => {
+  await app.open(`/shoots/${portrait.id}`, [mara, portrait]);
+  await app.tap("Edit");
+  await app.type({ Price: "950" });
+  await app.tap("Save");
+  await expect(app.text("Price £950")).toBeVisible();
+  const sealed = () =>
+    new Promise((resolve) => {
+      indexedDB.open("shutterday").onsuccess = ({ target: { result: database } }) => {
+        const memos = database.transaction("memos").objectStore("memos");
+        memos.count("digest seal").onsuccess = ({ target }) => resolve(target.result > 0);
+      };
+    });
+  await expect.poll(() => page.evaluate(sealed)).toBe(true);
+
+  await page.addInitScript(() => {
+    const { getAll } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.getAll = function (range) {
+      return this.name === "packs" ? new Promise(() => {}) : getAll.call(this, range);
+    };
+  });
+  await app.open();
+  await expect(app.group("Planned earnings")).toContainText("£950");
+  await app.tab("Clients");
+  await expect(page.getByRole("progressbar", { name: "Opening" })).toBeVisible();
+});
+
 test("unreadable records are reported and hide no others", async ({ app }) => {
   await app.open("/today", [mara, portrait, shoot(mara, { slots: "none" })]);
   await app.store([["garbled", '{"kind":"sho']]);

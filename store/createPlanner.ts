@@ -11,10 +11,10 @@ import type { SmallStorage } from "@/services/storage/smallStorage";
 import { parseJson, sameJson } from "@/utils/json";
 import { createQueue } from "@/utils/queue";
 import { inSlices } from "@/utils/slices";
+import { PATCH_LIMIT } from "@/utils/table";
 
 import { createDeviceFlags, type DeviceFlags } from "./deviceFlags";
 import { keepDigest, readDigest, unsealDigest } from "./keptDigest";
-import { prepareToday } from "./warmUp";
 import {
   type Effects,
   type OnProgress,
@@ -31,6 +31,8 @@ export interface PlannerServices {
   smallStorage: SmallStorage;
   now(): number;
   newId(): string;
+  /** Readies a studio that has changed wholesale, before the screens get it. */
+  prepare?(studio: Studio): Promise<void>;
 }
 
 export interface PlannerState {
@@ -72,7 +74,13 @@ export interface Planner {
 const recordsInSlices = async (bodies: string[]): Promise<Envelope[]> =>
   (await inSlices(bodies, recordsIn)).flat();
 
-export function createPlanner({ storage, smallStorage, now, newId }: PlannerServices): Planner {
+export function createPlanner({
+  storage,
+  smallStorage,
+  now,
+  newId,
+  prepare,
+}: PlannerServices): Planner {
   const state = createStore<PlannerState>(() => ({
     phase: "opening",
     studio: NEW_STUDIO,
@@ -94,10 +102,10 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
   }
 
   async function publishRecords(records: Envelope[], flagged = false): Promise<void> {
-    const { studio, edits } = state.getState();
-    return publish(await withRecordsInSlices(studio, [...unpublished.splice(0), records].flat()), {
-      edits: edits + Number(flagged),
-    });
+    const arrived = [...unpublished.splice(0), records].flat();
+    const studio = await withRecordsInSlices(state.getState().studio, arrived);
+    if (arrived.length > PATCH_LIMIT) await prepare?.(studio);
+    return publish(studio, { edits: state.getState().edits + Number(flagged) });
   }
 
   /** The settings come first, so that even the launch has the chosen appearance. */
@@ -121,7 +129,7 @@ export function createPlanner({ storage, smallStorage, now, newId }: PlannerServ
       const [bodies] = await Promise.all([storage.readBodies(), loadSmallThings()]);
       const records = await recordsInSlices(bodies);
       const studio = await withRecordsInSlices(NEW_STUDIO, records);
-      await prepareToday(studio);
+      await prepare?.(studio);
       unpublished.length = 0;
       await publish(studio, { phase: "open", garbledRows: bodies.length - records.length });
     } catch (failure) {

@@ -14,6 +14,7 @@ import { createAccount } from "./sync/createAccount";
 import { createAutoSync } from "./sync/createAutoSync";
 import { createSync, type SyncServices } from "./sync/createSync";
 import { showToast } from "./toasts";
+import { prepareToday } from "./warmUp";
 
 const TOAST_LINKS = { SignIn: "Sign in", Versions: "Compare" };
 
@@ -25,6 +26,7 @@ const services: SyncServices = {
   exclusively,
   now: () => Date.now(),
   newId,
+  prepare: prepareToday,
 };
 
 export const planner = createPlanner(services);

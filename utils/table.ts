@@ -11,7 +11,7 @@ export interface Index<Row, Shape> {
 }
 
 /** Past this many changed rows, building an index anew is cheaper than patching it. */
-const PATCH_LIMIT = 200;
+export const PATCH_LIMIT = 200;
 
 /** Immutable rows by id. A changed copy inherits the indexes, so an edit costs little at any size. */
 export class Table<Row extends Identified> {

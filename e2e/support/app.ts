@@ -39,7 +39,8 @@ export class Driver {
   /** Opens a link, after putting these records on the device. */
   async open(path = "/today", records = []) {
     if (records.length > 0) {
-      await this.open();
+      // A page of the app's own origin, where the app does not run.
+      await this.page.goto("/appearance.js");
       await this.store(records.map((record) => [record.id, JSON.stringify(record)]));
     }
     await this.page.goto(path);
@@ -50,8 +51,14 @@ export class Driver {
     this.page.evaluate(
       (rows) =>
         new Promise((resolve) => {
-          indexedDB.open("shutterday").onsuccess = ({ target: { result: database } }) => {
-            const transaction = database.transaction(["labels", "packs"], "readwrite");
+          const opening = indexedDB.open("shutterday");
+          opening.onupgradeneeded = ({ target: { result: database } }) => {
+            database.createObjectStore("labels", { keyPath: "pack", autoIncrement: true });
+            for (const name of ["packs", "memos"]) database.createObjectStore(name);
+          };
+          opening.onsuccess = ({ target: { result: database } }) => {
+            const transaction = database.transaction(database.objectStoreNames, "readwrite");
+            transaction.objectStore("memos").delete("digest seal");
             const bodies = rows.map(([, body]) => body);
             const label = {
               characters: bodies.join("").length,
