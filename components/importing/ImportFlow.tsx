@@ -35,7 +35,7 @@ function Welcome({ flow }: { flow: Import }): ReactElement {
         <IconRow
           icon="people"
           title="Contacts"
-          detail="A .vcf file from iPhone, Android, Google or Outlook"
+          detail="A .vcf file from iPhone, Android, Google or Outlook. Start here, so that shoots join them"
         />
         <IconRow icon="grid" title="A spreadsheet" detail="Clients or shoots, saved as .csv" />
         <IconRow

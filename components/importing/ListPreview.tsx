@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 
+import { likenessRemark } from "@/domain/importing/likeness";
 import { isOnBookedDay } from "@/domain/importing/plan";
 import type { Found, GivenAnswers, Reading } from "@/domain/importing/reading";
 import { guessLayout, readSpreadsheet } from "@/domain/importing/spreadsheet";
@@ -55,18 +56,21 @@ function Entries({
   const { leftOut, known, fresh, wanted, tick, openPoints, additions, edit, upToDate } = choices;
   const firstOpen = openPoints.findIndex(({ question }) => !answers[question]);
 
+  function remarkOn(entry: Found): string | undefined {
+    if (entry.found === "client") return likenessRemark(entry.client, known.has(entry), studio);
+    return isCalendar && !known.has(entry) && isOnBookedDay(entry, studio)
+      ? "You already have a shoot on this day."
+      : undefined;
+  }
+
   function renderRow(entry: Found): ReactElement {
-    if (!hasTicks || entry.found === "nothing" || known.has(entry))
-      return <FoundRow entry={entry} />;
+    const isChoice = hasTicks && entry.found !== "nothing" && !known.has(entry);
+    const onChange = (ticked: boolean): void => tick([entry], ticked);
     return (
       <FoundRow
         entry={entry}
-        remark={
-          isCalendar && isOnBookedDay(entry, studio)
-            ? "You already have a shoot on this day."
-            : undefined
-        }
-        tick={{ ticked: wanted.has(entry), onChange: (ticked) => tick([entry], ticked) }}
+        remark={remarkOn(entry)}
+        tick={isChoice ? { ticked: wanted.has(entry), onChange } : undefined}
       />
     );
   }

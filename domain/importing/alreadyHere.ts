@@ -1,35 +1,36 @@
 import { groupBy } from "@/utils/collections";
 import { filterInSlices, mapInSlices } from "@/utils/slices";
 
-import { clientNameOf, nameKey } from "../clients/clientList";
+import { clientNameOf, clientsNamed, nameKey } from "../clients/clientList";
 import { normalizePhone } from "../clients/phones";
 import type { Client, MiniDay, Shoot } from "../records";
 import { firstStart, startKey } from "../shoots/shootList";
 import type { Studio } from "../studio";
-import { clientWithKey, idInKey } from "../transfer/clientKeys";
 import { shootIdInUid } from "../transfer/eventIds";
-import { mayBe } from "./clientMatcher";
+import { bookingKeyOf, clientWithKey, idInKey } from "../transfer/rowKeys";
+import { haveSameDetails, mayBe } from "./clientMatcher";
 import type { Found, FoundShoot, LeftOut } from "./reading";
 
 type Readable = Exclude<Found, LeftOut>;
 type Importable = Client | Shoot | MiniDay;
 
-/** All three must agree, so two people who share only a name or a phone stay two. */
+/** Two people who share only a name or a phone stay two. */
 const personKey = ({ name, phone, email }: Pick<Client, "name" | "phone" | "email">): string =>
   [nameKey(name), normalizePhone(phone ?? ""), email?.toLowerCase()].join("|");
 
-const bookingKey = (name: string, booking: Pick<FoundShoot, "date" | "slots">): string =>
+const timeKey = (name: string, booking: Pick<FoundShoot, "date" | "slots">): string =>
   [nameKey(name), booking.date, firstStart(booking)].join("|");
 
 function contentKey(entry: Readable): string {
   if (entry.found === "client") return personKey(entry.client);
-  return bookingKey(entry.found === "shoot" ? entry.client.name : entry.title, entry);
+  return timeKey(entry.found === "shoot" ? entry.client.name : entry.title, entry);
 }
 
 export function importKeyOf(entry: Readable): string {
   if (entry.found === "client") return entry.identity?.key ?? contentKey(entry);
+  if (entry.key) return entry.key;
   if (entry.found === "miniDay") return contentKey(entry);
-  return entry.uid || bookingKey(entry.identity?.key ?? entry.client.name, entry);
+  return entry.uid || timeKey(entry.identity?.key ?? entry.client.name, entry);
 }
 
 /** The entries that the studio has, as they are now or as they were imported. Each record counts once. */
@@ -40,14 +41,14 @@ export async function alreadyHere(entries: Found[], studio: Studio): Promise<Set
   const asImported = groupBy(records, ({ importKey }) => importKey);
   const keys = await mapInSlices(records, (record) => {
     if (record.kind === "client") return personKey(record);
-    return bookingKey(
-      record.kind === "shoot" ? clientNameOf(studio, record) : record.title,
-      record,
-    );
+    return timeKey(record.kind === "shoot" ? clientNameOf(studio, record) : record.title, record);
   });
   const asTheyAre = groupBy(records, (_record, position) => keys[position]);
   const byClient = groupBy(records, (record) =>
     record.kind === "shoot" ? record.clientId + startKey(record) : undefined,
+  );
+  const byKey = groupBy(records, (record) =>
+    record.kind === "client" ? undefined : bookingKeyOf(record),
   );
   const claimed = new Set<Importable>();
 
@@ -75,12 +76,30 @@ export async function alreadyHere(entries: Found[], studio: Studio): Promise<Set
       identity && entry.found === "shoot"
         ? byClient.get((holder?.id ?? idInKey(identity.key)) + entry.date + firstStart(entry))
         : undefined;
+    const hasBookingKey = entry.found !== "client" && entry.key;
     return (
-      claim(asImported.get(importKeyOf(entry)), isSameKind) ||
+      (!hasBookingKey && claim(asImported.get(importKeyOf(entry)), isSameKind)) ||
       claim(theirs, isSameKind) ||
       claim(asTheyAre.get(contentKey(entry)), isSamePerson)
     );
   }
 
-  return new Set(await filterInSlices(entries, isHere));
+  /** A booking that was moved, or a person whose details are written otherwise or only in part. */
+  function isHereInAnotherForm(entry: Found): boolean {
+    if (entry.found === "nothing") return false;
+    if (entry.found !== "client")
+      return claim(byKey.get(entry.key ?? ""), ({ kind }) => kind === entry.found);
+    const { client, identity } = entry;
+    return claim(
+      [...clientsNamed(studio, client.name)],
+      (other) =>
+        other.kind === "client" && haveSameDetails(other, client) && mayBe(other, identity, studio),
+    );
+  }
+
+  // Exact matches claim their records first, so that a copy of a row can't take its original's.
+  const exact = new Set(await filterInSlices(entries, isHere));
+  return new Set(
+    await filterInSlices(entries, (entry) => exact.has(entry) || isHereInAnotherForm(entry)),
+  );
 }

@@ -7,7 +7,7 @@ import { significantDigits } from "../clients/phones";
 import type { Client } from "../records";
 import { shootsOfClient } from "../shoots/shootList";
 import type { Studio } from "../studio";
-import { clientWithKey, idInKey, inheritedKey } from "../transfer/clientKeys";
+import { clientWithKey, idInKey, inheritedKey } from "../transfer/rowKeys";
 import type { GivenAnswers, Identity, Mention, OpenPoint } from "./reading";
 
 const SOMEONE_NEW = "new";
@@ -33,6 +33,13 @@ function agreement(a: Contact, b: Contact): number {
   );
 }
 
+/** Whether a phone or an e-mail address agrees, and neither differs. */
+export function haveSameDetails(a: Contact, b: Contact): boolean {
+  const theirs = marksOf(b);
+  const differs = marksOf(a).some((mark, at) => mark && theirs[at] && mark !== theirs[at]);
+  return !differs && agreement(a, b) > 0;
+}
+
 /** False where keys show that this client is someone else. */
 export function mayBe(client: Client, identity: Identity | undefined, studio: Studio): boolean {
   if (!identity) return true;
@@ -52,6 +59,13 @@ function whoIs(
     mayBe(other, identity, studio),
   );
   if (offered.length === 0) return {};
+  if (offered.every((other) => agreement(other, client) < 0)) {
+    const details = client.phone || client.email;
+    return {
+      question: `The file's ${offered[0]?.name} (${details}) has other details than your client. Whose shoots are these?`,
+      offered,
+    };
+  }
   const confirmed =
     offered.length > 1 ? offered.filter((other) => agreement(other, client) > 0) : [];
   const [likeliest, rival] = confirmed.length > 0 ? confirmed : offered;

@@ -44,6 +44,7 @@ export const COLUMNS = {
     headings: "(social( media)?|instagram|insta|ig|facebook|tiktok)( handle)?|handle",
   },
   clientKey: { label: "Client key", headings: "client key" },
+  shootKey: { label: "Shoot key", headings: "shoot key", onlyShoots: true },
   clientNotes: { label: "About the client", headings: "about the client", onlyShoots: true },
   date: {
     label: "Date",

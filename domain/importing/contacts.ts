@@ -6,6 +6,7 @@ import { mapInSlices } from "@/utils/slices";
 import { blocksIn } from "./blocks";
 import { clientFrom } from "./person";
 import { type Found, orLeftOut, type Reading, Unreadable } from "./reading";
+import { withoutRepeats } from "./repeats";
 
 /** Photos and all else are dropped before parsing. */
 const WANTED_LINE =
@@ -100,5 +101,5 @@ export async function readContacts(text: string): Promise<Reading> {
     const place = `Card ${position + 1}`;
     return orLeftOut(place, () => readCard(block, place));
   });
-  return { entries, remarks: [], openPoints: [] };
+  return withoutRepeats({ entries, remarks: [], openPoints: [] });
 }

@@ -2,7 +2,13 @@ import { groupBy } from "@/utils/collections";
 import { mapInSlices } from "@/utils/slices";
 import { counted, excerpt } from "@/utils/text";
 
-import { byCurrency, canBeTheSame, marksInAmount, marksInHeading } from "./currencyMarks";
+import {
+  byCurrency,
+  canBeTheSame,
+  marksInAmount,
+  marksInCurrencyCell,
+  marksInHeading,
+} from "./currencyMarks";
 import { type GivenAnswers, type OpenPoint, Unreadable } from "./reading";
 import { AMOUNT_COLUMNS } from "./rowMoney";
 import type { HeadingOver, SheetRow } from "./sheetRow";
@@ -33,8 +39,9 @@ export async function settleCurrencies(
   const inSeveral = new Map<SheetRow, string[]>();
   await mapInSlices(rows, (row) => {
     const priced = AMOUNT_COLUMNS.filter((column) => /[1-9]/.test(row.one(column)));
+    const stated = marksInCurrencyCell(row.one("currency"));
     const marks = priced.flatMap((column) => {
-      const inRow = [...row.all("currency"), ...marksInAmount(row.one(column), own)];
+      const inRow = [...stated, ...marksInAmount(row.one(column), own)];
       return inRow.length > 0 ? inRow : (inHeadings.get(column) ?? []);
     });
     const names = (new Set(marks).size > 1 ? byCurrency(marks) : [marks]).map(nameOf);

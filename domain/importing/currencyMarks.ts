@@ -2,23 +2,24 @@ import { sortedBy } from "@/utils/collections";
 
 import { readMoney } from "../money";
 
-/** Each currency's code, then its symbols. */
+/** Each currency's code, then its symbols and names. */
 const SPELLINGS = [
-  "eur €",
-  "gbp £",
-  "usd $ us$",
-  "cad $ c$ ca$",
-  "aud $ a$ au$",
-  "nzd $ nz$",
+  "eur € euro euros",
+  "gbp £ pound pounds sterling british",
+  "egp e£ pound pounds egyptian",
+  "usd $ us$ us dollar dollars",
+  "cad $ c$ ca$ canadian dollar dollars",
+  "aud $ a$ au$ australian dollar dollars",
+  "nzd $ nz$ zealand dollar dollars",
   "mxn $ mx$",
-  "sgd $ s$",
-  "hkd $ hk$",
+  "sgd $ s$ singapore dollar dollars",
+  "hkd $ hk$ kong dollar dollars",
   "brl r$",
-  "sek kr",
-  "nok kr",
-  "dkk kr",
-  "isk kr",
-  "chf fr",
+  "sek kr krona kronor",
+  "nok kr norwegian krone kroner",
+  "dkk kr danish krone kroner",
+  "isk kr icelandic",
+  "chf fr swiss franken",
   "jpy ¥ 円",
   "cny ¥ 元",
   "inr ₹ rs",
@@ -62,6 +63,17 @@ export function marksInAmount(cell: string, ownSymbol: string): string[] {
     .split(/\d(?:.*\d)?/s)
     .map((side) => side.replace(/^[\s.,:–-]+|[\s.,:–-]+$/g, ""))
     .filter(Boolean);
+}
+
+/** What a Currency column says. In "US Dollar" or "$ (USD)", one word tells. */
+export function marksInCurrencyCell(cell: string): string[] {
+  if (/^([-–—?]*|n\/a)$/i.test(cell)) return [];
+  const words = cell.toLowerCase().split(/[\s/,()–-]+/);
+  if (words.length === 1) return [cell];
+  const told = words
+    .map((word) => SPELLINGS.filter((spellings) => spellings.includes(word)))
+    .find(({ length }) => length === 1);
+  return [told?.[0]?.[0]?.toUpperCase() ?? cell];
 }
 
 /** As in "Price (€)" and "Fee in SEK". */

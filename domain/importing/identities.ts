@@ -1,9 +1,15 @@
 import { mapInSlices } from "@/utils/slices";
 
 import { nameKey } from "../clients/clientList";
-import { isClientKey } from "../transfer/clientKeys";
+import { isOwnKey } from "../transfer/rowKeys";
 import type { Identity } from "./reading";
 import type { SheetRow } from "./sheetRow";
+
+/** None for a row that was copied and given another name. */
+export function bookingKeyIn(row: SheetRow, identity: Identity | undefined): string | undefined {
+  const key = row.one("shootKey");
+  return isOwnKey(key) && (identity || !row.one("clientKey")) ? key : undefined;
+}
 
 /**
  * Who each row with a client key is about. A row that was copied and given another name is about
@@ -14,7 +20,7 @@ export async function identitiesIn(rows: SheetRow[]): Promise<Map<SheetRow, Iden
   const holders = new Map<string, { name: string; theirRows: SheetRow[] }>();
   await mapInSlices(rows, (row) => {
     const key = row.one("clientKey");
-    if (!isClientKey(key)) return;
+    if (!isOwnKey(key)) return;
     const name = nameKey(row.one("name"));
     const theirRows = byKeyAndName.get(`${key}\n${name}`) ?? [];
     byKeyAndName.set(`${key}\n${name}`, theirRows);

@@ -38,6 +38,8 @@ export interface FoundBooking extends Placed {
   fields: Partial<Booking>;
   /** What a mini-session day and its shoots have in common, with the date. */
   miniDayName?: string;
+  /** From the app's own spreadsheet. A row that was copied there has that of its original. */
+  key?: string;
 }
 
 export interface FoundMiniDay extends FoundBooking {

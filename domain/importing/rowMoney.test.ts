@@ -23,6 +23,12 @@ for (const [headings, cells, paidOfPrice, deposit = 0] of [
   ["Price,Deposit,Payment status", "1000,200,Deposit paid", "200/1000", 200],
   ["Price,Payment status", "1000,Paid", "1000/1000"],
   ["Price,Status", "1000,Paid", "1000/1000"],
+  ["Price,Paid", '1.2E+03,"1,2E+02"', "120/1200"],
+  ["Price,Paid", "333.333333333,99.99000000000001", "99.99/333.33"],
+  ["Price,Paid", '1.200,"49,50"', "49.5/1200"],
+  ["Price,Balance", "1200.0000,-2.8E-14", "1200/1200"],
+  ["Price,Deposit,Paid", "1000,12.5%,50%", "500/1000", 125],
+  ["Price,Deposit", "1000,Yes", "0/1000"],
 ]) {
   test(`${cells} under ${headings} is ${paidOfPrice}`, async () => {
     const { shoots, studio } = await importAnew(table(headings, cells));
@@ -62,4 +68,19 @@ test("a status of Paid or Unpaid leaves the shoot's status to its date", async (
     [shoots.map((shoot) => shoot.split(", ").at(-1)), asked],
     [["0/5 completed", "5/5 planned"], []],
   );
+});
+
+test("three digits after a mark that is the decimal one elsewhere are asked about", async () => {
+  const file = table("Price,Paid", "1249.5,312.375");
+  const { asked, shoots } = await importAnew(file);
+  assert.deepEqual(asked, ["How much is 312.375?"]);
+  assert.match(shoots[0], / 312.38\/1249.5 /);
+  assert.match(
+    (await importAnew(table("Price,Paid", "1.200,49.50"), () => 1)).shoots[0],
+    / 49.5\/1200 /,
+  );
+});
+
+test("an amount that the spreadsheet may have rounded is pointed out", async () => {
+  assert.match((await importAnew(table("Price", "1.23E+03"))).said[0], /“1.23E\+03”.*rounded/);
 });

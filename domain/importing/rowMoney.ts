@@ -4,6 +4,7 @@ import { netPaid } from "../payments/balance";
 import { type PaymentLine, readPaymentLines } from "../transfer/paymentLines";
 import type { Column } from "./columns";
 import { holdsDate } from "./dates";
+import { type FigureRounder, mayLackDigits } from "./figures";
 import { Unreadable } from "./reading";
 import { asNote, refuseCell, type SheetRow } from "./sheetRow";
 
@@ -12,7 +13,7 @@ const NOTHING =
 const YES = /^(y|yes|x|[✓✔✅]\uFE0F?|true|(fully )?paid|(paid )?in full|ja)$/i;
 const SETTLED = /^(\W?\s*[-–—]\s*\W?|none|paid)$/i;
 const ONLY_DEPOSIT = /^(deposit|retainer)( paid| received| only)?$/i;
-const PERCENTAGE = /^(\d{1,3}) ?%$/;
+const PERCENTAGE = /^(\d{1,3}(?:[.,]\d+)?)\s?%$/;
 
 export const AMOUNT_COLUMNS: Column[] = [
   "price",
@@ -37,6 +38,11 @@ export interface RowMoney {
   remark?: string;
 }
 
+export function digitsRemark(row: SheetRow): string | undefined {
+  const cell = AMOUNT_COLUMNS.map(row.one).find(mayLackDigits);
+  return cell && `The spreadsheet wrote “${cell}”, and may have rounded that amount.`;
+}
+
 export function moneyAsNotes(row: SheetRow, currency: string): RowMoney {
   const told = ([...AMOUNT_COLUMNS, "paymentStatus", "payments"] as const).filter((column) =>
     row.one(column),
@@ -52,9 +58,14 @@ export function moneyAsNotes(row: SheetRow, currency: string): RowMoney {
 }
 
 /** What was paid is told in many ways. A figure counts before a word, and a word before a blank. */
-export function moneyIn(row: SheetRow, currency: string, isCancelled: boolean): RowMoney {
+export function moneyIn(
+  row: SheetRow,
+  currency: string,
+  round: FigureRounder,
+  isCancelled: boolean,
+): RowMoney {
   function figure(column: Column, whenYes?: Hundredths): Hundredths | undefined {
-    const cell = row.one(column);
+    const cell = round(row.one(column));
     if (NOTHING.test(cell)) return undefined;
     const problem = moneyProblem(cell, currency);
     // Many note the day of a payment in place of a tick.
@@ -64,11 +75,19 @@ export function moneyIn(row: SheetRow, currency: string, isCancelled: boolean): 
   }
 
   const price = figure("price") ?? figure("slotPrice") ?? NO_MONEY;
-  const percent = PERCENTAGE.exec(row.one("deposit"))?.[1];
-  const agreed = percent
-    ? (Math.round((price * Number(percent)) / 100) as Hundredths)
-    : (figure("deposit") ?? figure("slotDeposit"));
-  const depositPaid = figure("depositPaid", agreed ?? NO_MONEY);
+
+  /** A figure, or a percentage of the price. */
+  function part(column: Column, whenYes?: Hundredths): Hundredths | undefined {
+    const percent = PERCENTAGE.exec(row.one(column))?.[1]?.replace(",", ".");
+    return percent
+      ? (Math.round((price * Number(percent)) / 100) as Hundredths)
+      : figure(column, whenYes);
+  }
+
+  const agreed = YES.test(row.one("deposit"))
+    ? undefined
+    : (part("deposit") ?? part("slotDeposit"));
+  const depositPaid = part("depositPaid", agreed ?? NO_MONEY);
   const deposit = agreed ?? depositPaid ?? NO_MONEY;
   if (deposit > price) throw new Unreadable("The deposit is more than the price.");
 
@@ -78,11 +97,11 @@ export function moneyIn(row: SheetRow, currency: string, isCancelled: boolean): 
   }
 
   function paidSoFar(): Hundredths | undefined {
-    const stated = ONLY_DEPOSIT.test(row.one("paid")) ? deposit : figure("paid", price);
+    const stated = ONLY_DEPOSIT.test(row.one("paid")) ? deposit : part("paid", price);
     if (stated !== undefined) return stated;
-    const rest = figure("balancePaid", excess(price, deposit));
+    const rest = part("balancePaid", excess(price, deposit));
     if (rest) return plus(depositPaid ?? deposit, rest);
-    const balance = SETTLED.test(row.one("balance")) ? NO_MONEY : figure("balance");
+    const balance = SETTLED.test(row.one("balance")) ? NO_MONEY : part("balance");
     if (balance) return excess(price, balance);
     // A cancelled shoot owes nothing, whatever was paid for it.
     if (balance === 0 && !isCancelled && !row.one("paid")) return price;
@@ -97,15 +116,16 @@ export function moneyIn(row: SheetRow, currency: string, isCancelled: boolean): 
   const payments = history ? readPaymentLines(history) : undefined;
   if (payments) {
     const listed = netPaid(payments);
-    const paid = figure("paid", price) ?? listed;
+    const paid = part("paid", price) ?? listed;
     refuseCell(row, "paid", paid < listed ? "Its payment history adds up to more." : undefined);
     return { price, deposit, depositPaid, paid, payments, notes: [] };
   }
 
   const paid = paidSoFar();
-  const told = (["paymentStatus", "paid", "depositPaid"] as const).find(
-    (column) => !NOTHING.test(row.one(column)) && moneyProblem(row.one(column), currency),
-  );
+  const told = (["paymentStatus", "paid", "depositPaid", "deposit"] as const).find((column) => {
+    const cell = round(row.one(column));
+    return !NOTHING.test(cell) && !PERCENTAGE.test(cell) && moneyProblem(cell, currency);
+  });
   const money = { price, deposit, depositPaid, paid };
   if (history)
     return {

@@ -96,3 +96,12 @@ test("times of day under Hours are the start and the end", async () =>
   assert.deepEqual(await whenIn("Client,Date,Hours\nEva,2027-08-01,13:00-15:30\n"), [
     "2027-08-01 13:00-15:30",
   ]));
+
+test("another table's Slots column may hold a count, or a time in the afternoon", async () => {
+  assert.deepEqual(
+    await whenIn(
+      "Client,Date,Time,Slots\nEva,2027-08-01,4pm,2\nEva,2027-08-02,,2-4\nEva,2027-08-03,,02:00-02:30 PM\n",
+    ),
+    ["2027-08-01 16:00-17:00", "2027-08-02 14:00-16:00", "2027-08-03 14:00-14:30"],
+  );
+});

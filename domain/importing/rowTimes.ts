@@ -11,6 +11,8 @@ const NO_TIME = /^(tb[acd]|n\/?a|[-–—?]+|(all|full|whole)[ -]day)$/i;
 const PAST_TWELVE = /(^|[-–—\s])(1[3-9]|2[0-4])([:.h]|\d\d|$)/;
 /** Such as `2:30` or `2-4`: an hour from 1 to 6 with no leading zero, and no am or pm. */
 const BARE_SMALL_HOUR = /^[1-6]([:.]\d\d){0,2}(?=\s*([-–—]|to\b|$))/i;
+/** As the app writes its Slots column. Other tables have a count there, or a time such as `2-3pm`. */
+const SLOT_LIST = /^\d\d:\d\d[-–]\d\d:\d\d(?! ?[ap]m$)|\n/i;
 
 /** A cell of Start or End may hold a time, a date, or both. */
 function timeIn(cell: string): string {
@@ -19,7 +21,9 @@ function timeIn(cell: string): string {
 }
 
 const startIn = (row: SheetRow): string =>
-  timeIn(row.one("start")) || splitMoment(row.one("date")).time;
+  timeIn(row.one("start")) ||
+  splitMoment(row.one("date")).time ||
+  timeIn(row.one("slots").replace(/^\d+$/, ""));
 
 export const usesTwentyFourHours = (rows: SheetRow[]): boolean =>
   rows.some((row) => PAST_TWELVE.test(startIn(row)) || PAST_TWELVE.test(timeIn(row.one("end"))));
@@ -29,7 +33,8 @@ export function slotsIn(
   twentyFourHours: boolean,
   minutesIn: DurationReader,
 ): { slots: FoundShoot["slots"]; remarks: (string | false)[]; notes: string[] } {
-  if (row.one("slots")) return { slots: readSlots(row.one("slots")), remarks: [], notes: [] };
+  const listed = row.one("slots");
+  if (SLOT_LIST.test(listed)) return { slots: readSlots(listed), remarks: [], notes: [] };
   const [start, end, duration] = [startIn(row), timeIn(row.one("end")), row.one("duration")];
   const minutes = minutesIn(duration);
   const isUnread = Boolean(duration) && !minutes;
@@ -43,6 +48,9 @@ export function slotsIn(
       isUnread &&
         `“${excerpt(duration, 40)}” is not a length of up to 24 hours, and goes to its notes.`,
     ],
-    notes: isUnread ? [asNote(row, "duration")] : [],
+    notes: [
+      isUnread ? asNote(row, "duration") : "",
+      listed && listed !== start ? asNote(row, "slots") : "",
+    ],
   };
 }

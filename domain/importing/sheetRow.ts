@@ -2,7 +2,7 @@ import { excerpt, withPlainDigits } from "@/utils/text";
 
 import { type ClientForm, isRoughlyAnAddress } from "../clients/clientForm";
 import { TEXT_LIMITS } from "../inputRules";
-import { isClientKey } from "../transfer/clientKeys";
+import { isOwnKey } from "../transfer/rowKeys";
 import { onOneLine } from "../transfer/spreadsheetText";
 import { type Column, COLUMNS } from "./columns";
 import { clientFrom, within } from "./person";
@@ -67,7 +67,7 @@ export function clientIn(row: SheetRow, notes: string[]): ClientForm {
     socials: row.all("social"),
     notes,
   });
-  if (!name || !isClientKey(row.one("clientKey"))) return client;
+  if (!name || !isOwnKey(row.one("clientKey"))) return client;
   // What was typed into the app is not tidied.
   const phone = row.asTyped("phone");
   return {

@@ -8,10 +8,11 @@ import { onOneLine } from "../transfer/spreadsheetText";
 import type { Currencies } from "./currencies";
 import { type DateOrder, readDate, splitMoment } from "./dates";
 import type { DurationReader } from "./durations";
+import type { FigureRounder } from "./figures";
 import { joinNotes, within } from "./person";
 import { type FoundMiniDay, type FoundShoot, type GivenAnswers, Unreadable } from "./reading";
 import { extrasIn } from "./rowExtras";
-import { moneyAsNotes, moneyIn } from "./rowMoney";
+import { digitsRemark, moneyAsNotes, moneyIn } from "./rowMoney";
 import { slotsIn } from "./rowTimes";
 import { clientIn, phoneRemark, refuseCell, type SheetRow } from "./sheetRow";
 
@@ -27,6 +28,7 @@ export interface RowConventions {
   twentyFourHours: boolean;
   minutesIn: DurationReader;
   currency: string;
+  round: FigureRounder;
   setAside: Currencies["setAside"];
   answers: GivenAnswers;
 }
@@ -47,7 +49,7 @@ export const statusQuestion = (cell: string): string =>
 
 export function shootIn(
   row: SheetRow,
-  { dateOrder, twentyFourHours, minutesIn, currency, setAside, answers }: RowConventions,
+  { dateOrder, twentyFourHours, minutesIn, currency, round, setAside, answers }: RowConventions,
 ): FoundShoot {
   const moment = splitMoment(row.one("date"));
   const date = readDate(moment.date, dateOrder);
@@ -65,7 +67,7 @@ export function shootIn(
   const foreign = setAside(row);
   const money = foreign
     ? moneyAsNotes(row, foreign)
-    : moneyIn(row, currency, status === "cancelled");
+    : moneyIn(row, currency, round, status === "cancelled");
   const { price, deposit, paid, depositPaid, payments } = money;
   // A column with a number format has decimals on whole minutes too.
   const travel = row.one("travel").replace(/^(\d+)[.,]00?$/, "$1");
@@ -76,7 +78,9 @@ export function shootIn(
     found: "shoot",
     miniDayName: within(TEXT_LIMITS.name, "mini-session day", row.one("miniDay")),
     place: row.place,
-    remark: [...times.remarks, money.remark, phoneRemark(row)].filter(Boolean).join(" "),
+    remark: [...times.remarks, money.remark, digitsRemark(row), phoneRemark(row)]
+      .filter(Boolean)
+      .join(" "),
     client: clientIn(row, row.all("clientNotes")),
     typeName: within(TEXT_LIMITS.name, "shoot type", row.one("type")),
     date,

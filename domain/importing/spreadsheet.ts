@@ -18,7 +18,8 @@ import {
 import { settleCurrencies } from "./currencies";
 import { type DateOrder, holdsDate, likelyOrders, readDate, splitMoment } from "./dates";
 import { settleDurations } from "./durations";
-import { identitiesIn } from "./identities";
+import { settleFigures } from "./figures";
+import { bookingKeyIn, identitiesIn } from "./identities";
 import {
   type Found,
   type GivenAnswers,
@@ -27,6 +28,8 @@ import {
   type Reading,
   Unreadable,
 } from "./reading";
+import { withoutRepeats } from "./repeats";
+import { AMOUNT_COLUMNS } from "./rowMoney";
 import { usesTwentyFourHours } from "./rowTimes";
 import { clientIn, phoneRemark, type SheetRow } from "./sheetRow";
 import { isMiniDayStatus, isOddStatus, miniDayIn, shootIn, statusQuestion } from "./shootRow";
@@ -189,9 +192,12 @@ export async function readSpreadsheet(
     answers,
   );
   const currencies = await settleCurrencies(rows, headingOver, formats.currency, answers);
+  const amounts = await mapInSlices(rows, (row) => AMOUNT_COLUMNS.map(row.one).filter(Boolean));
+  const figures = await settleFigures([...new Set(amounts.flat())], answers);
   const identities = await identitiesIn(rows);
   const conventions = {
     minutesIn: durations.minutesIn,
+    round: figures.round,
     setAside: currencies.setAside,
     dateOrder,
     twentyFourHours: usesTwentyFourHours(rows),
@@ -203,9 +209,10 @@ export async function readSpreadsheet(
     if (row.source.damage) throw new Unreadable(row.source.damage);
     if (row.source.cells.slice(table.header.length).some(Boolean))
       throw new Unreadable("It has more cells than there are columns.");
-    if (isMiniDayStatus(row.one("status"))) return miniDayIn(row, conventions);
     const identity = identities.get(row);
-    if (ofShoots) return { ...shootIn(row, conventions), identity };
+    const key = bookingKeyIn(row, identity);
+    if (isMiniDayStatus(row.one("status"))) return { ...miniDayIn(row, conventions), key };
+    if (ofShoots) return { ...shootIn(row, conventions), identity, key };
     return {
       found: "client",
       identity,
@@ -216,7 +223,7 @@ export async function readSpreadsheet(
   }
 
   const totals = all.filter(isTotal).map(({ number }) => number);
-  return {
+  return withoutRepeats({
     entries: await mapInSlices(rows, (row) => orLeftOut(row.place, () => read(row))),
     remarks: [
       ...rowsRemark("Left out above the headings", table.aboveHeader),
@@ -228,7 +235,8 @@ export async function readSpreadsheet(
       ...asked,
       ...durations.asked,
       ...currencies.asked,
+      ...figures.asked,
       ...statusPoints(rows),
     ],
-  };
+  });
 }

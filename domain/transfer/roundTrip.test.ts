@@ -235,6 +235,33 @@ test("a row that was copied and given another name is about someone else", async
   assert.deepEqual(pricesByClient(await importAnew(file + copy)), [...APART, "Jon Ek: 100"]);
 });
 
+test("a shoot or a mini-session day that has moved is known by its key, here and on another device", async () => {
+  const day = { ...theirShoots[1], kind: "miniDay", id: "minis", title: "Minis" };
+  const [here, other] = [await deviceWith([...namesakes, day]), await deviceWith()];
+  const before = await exported(here.studio());
+  await importInto(other, before);
+  await here.apply(() => [theirShoots[0], day].map((each) => update(each, { date: "2027-09-09" })));
+  for (const { studio } of [
+    await importInto(here, before),
+    await importInto(other, await exported(here.studio())),
+  ])
+    assert.deepEqual(
+      [studio.shoot, studio.miniDay, studio.payment].map((kind) => kind.rows().length),
+      [2, 1, 1],
+    );
+});
+
+test("a row that was copied and given another date is a new shoot, even above its original", async () => {
+  const [header, ...rows] = (await exported()).split("\r\n");
+  const file = [header, rows[0].replace("2027-06-12", "2027-09-09"), ...rows].join("\r\n");
+  const device = await deviceWith(namesakes);
+  await importInto(device, file);
+  assert.deepEqual(
+    (await importInto(device, file)).shoots.map((each) => each.slice(0, 10)),
+    ["2027-06-12", "2027-06-12", "2027-09-09"],
+  );
+});
+
 test("where Paid was changed in the spreadsheet, more is one further payment, and less is refused", async () => {
   const withPaid = async (paid) =>
     importAnew((await exported()).replace(",100,0,40,", `,100,0,${paid},`));

@@ -12,15 +12,15 @@ import { shootsIn } from "../shoots/shootList";
 import { typeOf } from "../shoots/shootTypes";
 import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
-import { clientKeyOf } from "./clientKeys";
 import { writeCsv } from "./csv";
 import { MINI_DAY_STATUS, miniDayNames } from "./miniDayNames";
 import { writePaymentLines } from "./paymentLines";
+import { bookingKeyOf, clientKeyOf } from "./rowKeys";
 import { asText, onOneLine } from "./spreadsheetText";
 
 /** It has either a day, or a shoot with its balance. */
 interface Row {
-  booking: Booking;
+  booking: Shoot | MiniDay;
   day?: MiniDay;
   shoot?: Shoot;
   balance?: Balance;
@@ -89,6 +89,7 @@ export function shootsCsv(studio: Studio, formats: Formats): Promise<string[]> {
       "Social handle": ({ client }) => asText(client?.social),
       "About the client": ({ clientNotes }) => asText(clientNotes),
       "Client key": ({ client }) => client && clientKeyOf(studio, client),
+      "Shoot key": ({ booking }) => bookingKeyOf(booking),
     },
     formats,
   );

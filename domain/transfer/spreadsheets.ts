@@ -4,8 +4,8 @@ import type { DayRange } from "../shoots/shootList";
 import { typeOf } from "../shoots/shootTypes";
 import { effectOf, type Movement, movementsIn, natureOf, paymentsIn } from "../statistics/cash";
 import type { Studio } from "../studio";
-import { clientKeyOf } from "./clientKeys";
 import { writeCsv } from "./csv";
+import { clientKeyOf } from "./rowKeys";
 import { asText } from "./spreadsheetText";
 
 export { shootsCsv } from "./shootsCsv";

@@ -14,18 +14,21 @@ export function ExportScreen(): ReactElement {
         <IconRow
           icon="people"
           title="Clients"
+          detail="With your private notes"
           value="CSV"
           onPress={() => exportSpreadsheet("clients")}
         />
         <IconRow
           icon="camera"
           title="Shoots"
+          detail="With your private notes"
           value="CSV"
           onPress={() => exportSpreadsheet("shoots")}
         />
         <IconRow
           icon="wallet"
           title="Payments"
+          detail="For an accountant"
           value="CSV"
           onPress={() => exportSpreadsheet("payments")}
         />

@@ -1,22 +1,25 @@
 import { sortedBy } from "@/utils/collections";
 import { grouping } from "@/utils/indexes";
 
-import type { Client } from "../records";
+import type { Client, MiniDay, Shoot } from "../records";
 import type { Studio } from "../studio";
 
-// A key names a client in spreadsheets. An imported client gets an id of their own and inherits the
-// key, since under the same id they would overwrite the original at the next sync.
+// A key names a client or a booking in spreadsheets. What is imported gets an id of its own and
+// inherits the key, since under the same id it would overwrite the original at the next sync.
 const PREFIX = "SD-";
 
 /** Another program's row numbers are no keys: they mean someone else in each file. */
-export const isClientKey = (text: string): boolean => text.startsWith(PREFIX);
+export const isOwnKey = (text: string): boolean => text.startsWith(PREFIX);
 
-export const inheritedKey = ({ importKey = "" }: Client): string | undefined =>
-  isClientKey(importKey) ? importKey : undefined;
+export const inheritedKey = ({ importKey = "" }: Client | Shoot | MiniDay): string | undefined =>
+  isOwnKey(importKey) ? importKey : undefined;
 
 export const idInKey = (key: string): string => key.slice(PREFIX.length);
 
-const heirsOf = grouping(inheritedKey);
+export const bookingKeyOf = (booking: Shoot | MiniDay): string =>
+  inheritedKey(booking) ?? PREFIX + booking.id;
+
+const heirsOf = grouping<Client>(inheritedKey);
 
 export function clientWithKey(studio: Studio, key: string): Client | undefined {
   return (

@@ -1,0 +1,53 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { deviceWith } from "@/dev/testing/device";
+import { importAnew, importInto } from "@/dev/testing/importing";
+import { client, studioOf } from "@/dev/testing/records";
+
+import { clientToForm } from "../clients/clientForm";
+import { likenessRemark } from "./likeness";
+
+const eva = client("Eva Berg", { phone: "070-111 22 33", email: "eva@example.com" });
+
+for (const [row, people] of [
+  ["Eva Berg,+46 70 111 22 33,EVA@example.com", 1],
+  ["eva berg,701112233,", 1],
+  ["Eva Berg,,eva@example.com", 1],
+  ["Eva Berg,,", 2],
+  ["Eva Berg,0701112233,mum@example.com", 2],
+  ["Jon Berg,0701112233,eva@example.com", 2],
+]) {
+  test(`${row} is ${people === 1 ? "the client who is here" : "someone else"}`, async () => {
+    const { clients } = await importInto(await deviceWith([eva]), `Name,Phone,Email\n${row}\n`);
+    assert.equal(clients.length, people);
+  });
+}
+
+test("exact copies in a file are one person, unless a name is all they have", async () => {
+  const card = (lines) => `BEGIN:VCARD\nVERSION:3.0\n${lines}\nEND:VCARD\n`.repeat(2);
+  for (const file of [
+    "Name,Phone\nEva,0701\nEva,0701\nJon,\nJon,\n",
+    card("FN:Eva\nTEL:0701") + card("FN:Jon"),
+  ]) {
+    const { clients, said } = await importAnew(file);
+    assert.deepEqual(clients, ["Eva | 0701", "Jon", "Jon"]);
+    assert.match(said[0], /1 exact copy/);
+  }
+});
+
+test("a shoot whose details are not those of the one client of that name is asked about", async () => {
+  const file = "Client,Phone,Date,Time\nEva Berg,0739998877,2027-08-01,9\nEva Berg,,2027-08-02,9\n";
+  for (const answer of [0, 1]) {
+    const { asked, studio } = await importInto(await deviceWith([eva]), file, () => answer);
+    const hers = studio.shoot.rows().filter(({ clientId }) => clientId === eva.id);
+    assert.deepEqual([asked.length, hers.length], [1, 2 - answer]);
+  }
+});
+
+test("the preview points out a namesake, and a detail that a known client won't get", () => {
+  const studio = studioOf({ ...eva, email: undefined });
+  assert.match(likenessRemark(clientToForm(eva), false, studio), /adds another/);
+  assert.match(likenessRemark(clientToForm(eva), true, studio), /without this e-mail/);
+  assert.equal(likenessRemark(clientToForm(eva), true, studioOf(eva)), undefined);
+});
