@@ -22,6 +22,7 @@ import { bookedInWords, miniDayOf, miniDaysOn } from "./miniDays/miniDays";
 import { balanceOf } from "./payments/balance";
 import { SHOOT_STATUSES } from "./records";
 import { clashesOn } from "./shoots/clashes";
+import { leavingTonight } from "./shoots/departures";
 import { planOf, runningInto } from "./shoots/schedule";
 import { nextShoots, shootInWords } from "./shoots/shootList";
 import { studioOfOnly } from "./studio";
@@ -74,6 +75,7 @@ const anyStudio = fc
 const todayFrom = (studio, today) => [
   planOf(studio, today),
   runningInto(studio, today),
+  leavingTonight(studio, today),
   clashesOn(studio, today, formats),
   daysOffOn(studio, today),
   miniDaysOn(studio, today).map((miniDay) => bookedInWords(studio, miniDay)),

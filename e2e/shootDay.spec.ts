@@ -59,13 +59,14 @@ test("with no network: a wedding abroad that runs past midnight", async ({
   expect(message).toContain("15:00–17:00, 20:00–01:00 next day\nCentral Park");
   await app.tap("Share");
   const file = await app.download("Confirmation as a calendar file");
-  expect(file).toContain("DTEND:20270613T010000");
+  expect(file).toContain("DTEND:20270613T050000Z");
   expect(message + file).not.toMatch(/uncle|Zoë/);
 
   await app.tap("Back");
   await app.tap("Checklist, 0/2 done");
   await app.tap("Back");
   await expect(app.text("Leave by 14:15")).toBeVisible();
+  await expect(app.text("New York time, 20:15 on your clock")).toBeVisible();
   await expect(app.text(/^15 minutes short: Amara Okafor/)).toBeVisible();
   await page.evaluate(
     () => void (window.open = (link) => (window.opened = [...(window.opened ?? []), link])),
@@ -185,7 +186,10 @@ test("a home place gives the light, time off warns, and the editor remembers", a
 });
 
 test("a border town's clock can be chosen, and is remembered with the place", async ({ app }) => {
-  await app.open("/today", [amara]);
+  await app.open("/today", [
+    amara,
+    shoot(amara, { date: "2027-05-01", location: "Tornio church" }),
+  ]);
   await app.tap("New shoot");
   await app.chooseClient("Amara Okafor");
   await app.tap("Add coordinates");

@@ -18,15 +18,23 @@ interface TimeAdviceProps extends BookingFormPart {
 
 /** What to know while choosing times: the light, and whatever is in the way. */
 export function TimeAdvice({ form: { control }, id, miniDayId }: TimeAdviceProps): ReactElement {
-  const [date, slots, travel, location, coordinates] = useWatch({
+  const [date, slots, travel, location, typed] = useWatch({
     control,
     name: ["date", "slots", "travelMinutes", "location", "coordinates"],
   });
-  const draft = { id, miniDayId, date, slots, travelMinutes: readMinutes(travel) ?? 0 };
+  const coordinates = readCoordinates(typed);
+  const draft = {
+    id,
+    miniDayId,
+    date,
+    slots,
+    coordinates,
+    travelMinutes: readMinutes(travel) ?? 0,
+  };
   return (
     <>
       <Warnings sentences={clashWarnings(useStudio(), draft, useFormats())} />
-      <LightLine day={date} bookings={[{ location, coordinates: readCoordinates(coordinates) }]} />
+      <LightLine day={date} bookings={[{ location, coordinates }]} />
     </>
   );
 }

@@ -5,25 +5,25 @@ import { space } from "@/constants/theme";
 import { checklistsOf } from "@/domain/checklists/attachments";
 import { liveItems, progressInWords, progressOf } from "@/domain/checklists/items";
 import { dialLink } from "@/domain/clients/contactLinks";
-import { type Appointment, leaveBy } from "@/domain/shoots/schedule";
+import { departureInWords, leaveBy } from "@/domain/shoots/departures";
+import type { Appointment } from "@/domain/shoots/schedule";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useFormats } from "@/hooks/useFormats";
 import { usePalette } from "@/hooks/usePalette";
-import { useStudio } from "@/hooks/usePlanner";
+import { useSurroundings } from "@/hooks/useSurroundings";
 import { directionsOpener, opener } from "@/store/handOver";
 
 import { LinkButton } from "../LinkButton";
 import { Abreast } from "../Stack";
-import { Txt } from "../Txt";
+import { Caption, Txt } from "../Txt";
 
 /** The foot of the next slot's card. */
 export function NextUp(appointment: Appointment): ReactElement | null {
   const { shoot } = appointment;
   const navigation = useAppNavigation();
   const palette = usePalette();
-  const studio = useStudio();
-  const formats = useFormats();
-  const departure = leaveBy(studio, appointment);
+  const { studio, formats, today } = useSurroundings();
+  const leave = leaveBy(studio, appointment);
+  const departure = leave !== undefined && departureInWords(leave, shoot, today, formats);
   const lists = checklistsOf(studio, shoot.id);
   const progress = progressOf(lists);
   const nextList = lists.find((list) => liveItems(list).some(({ done }) => !done)) ?? lists[0];
@@ -39,10 +39,10 @@ export function NextUp(appointment: Appointment): ReactElement | null {
     <View style={[styles.foot, { borderColor: palette.highlightEdge }]}>
       <Abreast wrap apart gap="xs">
         {departure && (
-          <Txt
-            variant="strong"
-            style={styles.departure}
-          >{`Leave by ${formats.time(departure)}`}</Txt>
+          <View style={styles.departure}>
+            <Txt variant="strong">{departure.headline}</Txt>
+            {departure.onDevice && <Caption>{departure.onDevice}</Caption>}
+          </View>
         )}
         {nextList && (
           <LinkButton
@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  departure: { paddingVertical: 11 },
+  departure: { flexShrink: 1, paddingVertical: 11 },
 });

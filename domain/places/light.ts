@@ -1,9 +1,10 @@
 import { getPosition, getTimes } from "suncalc";
 
 import type { Booking, Coordinates, Settings } from "../records";
-import { type Day, DAY_IN_MS, MINUTE_IN_MS, MINUTES_IN_DAY } from "../time";
-import { isInDoubt, zoneOf } from "./borders";
-import { agreesWithDevice, isKnownZone, offsetAt } from "./zones";
+import { type Day, DAY_IN_MS, MINUTES_IN_DAY } from "../time";
+import { isInDoubt } from "./borders";
+import { clockOf } from "./clocks";
+import { agreesWithDevice } from "./zones";
 
 /** The sun is in its golden hour below this many degrees. */
 const GOLDEN_BELOW = 6;
@@ -49,18 +50,11 @@ export function placeOf(
 /** Undefined if the device does not know the place's zone: no times are better than wrong ones. */
 export function lightAt(place: Coordinates, day: Day): Light | undefined {
   const { latitude, longitude } = place;
-  const zone = zoneOf(place, day);
-  if (!isKnownZone(zone)) return undefined;
+  const { zone, instantOf, minuteAt } = clockOf(place, day);
+  if (!zone) return undefined;
 
-  const midnightInUtc = Date.parse(`${day}T00:00:00Z`);
-  const middayInUtc = midnightInUtc + DAY_IN_MS / 2;
-  const midday = middayInUtc - offsetAt(zone, middayInUtc) * MINUTE_IN_MS;
-
-  // Each time takes its own offset, since the clocks may change between two of them.
-  function minuteOf(time: Date): number {
-    const inUtc = Math.round((time.getTime() - midnightInUtc) / MINUTE_IN_MS);
-    return inUtc + offsetAt(zone, midnightInUtc + inUtc * MINUTE_IN_MS);
-  }
+  const midday = instantOf(MINUTES_IN_DAY / 2);
+  const minuteOf = (time: Date): number => minuteAt(time.getTime());
   const between = (from: Date | null, to: Date | null): Partial<Stretch> => ({
     from: from ? minuteOf(from) : undefined,
     to: to ? minuteOf(to) : undefined,

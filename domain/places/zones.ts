@@ -2,15 +2,12 @@ import { capitalised } from "@/utils/text";
 
 import { MINUTE_IN_MS } from "../time";
 
-/** Hermes on iOS may know a zone only by its older name. */
+/** Hermes takes its zones from the system, and an old Android has not heard of these renamings. */
 const OLDER_NAMES: Record<string, string> = {
-  "America/Argentina/Buenos_Aires": "America/Buenos_Aires",
   "America/Nuuk": "America/Godthab",
-  "Asia/Ho_Chi_Minh": "Asia/Saigon",
-  "Asia/Kathmandu": "Asia/Katmandu",
-  "Asia/Kolkata": "Asia/Calcutta",
   "Asia/Yangon": "Asia/Rangoon",
   "Europe/Kyiv": "Europe/Kiev",
+  "Pacific/Kanton": "Pacific/Enderbury",
 };
 
 /** Kept, since they are slow to make on phones. */
@@ -47,12 +44,15 @@ export const isKnownZone = (zone: string): boolean => formatterFor(zone) !== und
 export function offsetAt(zone: string, instant: number): number {
   const [month = NaN, day, year = NaN, hour = NaN, minute] =
     formatterFor(zone)?.format(instant).match(/\d+/g)?.map(Number) ?? [];
+  // Hermes writes the hour after midnight as 24.
   const shown = Date.UTC(year, month - 1, day, hour % 24, minute);
   return shown / MINUTE_IN_MS - Math.floor(instant / MINUTE_IN_MS);
 }
 
+export const deviceOffsetAt = (instant: number): number => -new Date(instant).getTimezoneOffset();
+
 export function agreesWithDevice(zone: string, instant: number): boolean {
-  return offsetAt(zone, instant) === -new Date(instant).getTimezoneOffset();
+  return offsetAt(zone, instant) === deviceOffsetAt(instant);
 }
 
 export const isAtSea = (zone: string): boolean => zone.startsWith("Etc/");

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { client, formats, record, shoot, slots, studioOf, TODAY } from "@/dev/testing/records";
 
 import { clashesOn, clashWarnings } from "./clashes";
-import { leaveBy, planOf } from "./schedule";
+import { planOf } from "./schedule";
 import { slotProblems } from "./slots";
 
 const [mara, zoe] = [client("Mara"), client("Zoë")];
@@ -32,19 +32,60 @@ test("the way back to a later slot takes the travel too", () => {
   assert.match(clashesOn(studio, TODAY, formats).join(), /^40 minutes short/);
 });
 
-test("one leaves for a shoot's first slot only", () => {
-  const studio = studioOf(morning);
-  assert.deepEqual(
-    planOf(studio, TODAY).appointments.map((each) => leaveBy(studio, each)),
-    ["08:45", undefined],
+const haparanda = { latitude: 65.83, longitude: 24.12, zone: "Europe/Stockholm" };
+const oulu = { latitude: 65.01, longitude: 25.47 };
+const newYork = { latitude: 40.78, longitude: -73.97 };
+const home = record("settings", { id: "settings-home", home: haparanda });
+
+/** Mara's shoot, then Zoë's with two hours' travel. */
+function clashesOf([first, from], [second, to], { date = TODAY, more = [] } = {}) {
+  const studio = studioOf(
+    mara,
+    zoe,
+    shoot(mara, { date, slots: slots(first), coordinates: from }),
+    shoot(zoe, { date, slots: slots(second), coordinates: to, travelMinutes: 120 }),
+    ...more,
+  );
+  return clashesOn(studio, date, formats).join();
+}
+
+test("across a zone border, gaps and overlaps are in real time, wherever the device is", () => {
+  for (const device of ["Europe/Stockholm", "Europe/Helsinki", "Pacific/Auckland"]) {
+    process.env.TZ = device;
+    assert.equal(
+      clashesOf(["10:00-11:00", haparanda], ["13:30-14:00", oulu]),
+      "30 minutes short: Mara ends at 11:00 Stockholm time, and Zoë starts at 13:30 Helsinki time after 120 min of travel.",
+    );
+    assert.equal(clashesOf(["10:00-11:00", oulu], ["12:00-13:00", haparanda]), "");
+    assert.equal(
+      clashesOf(["10:00-11:00", haparanda], ["11:30-12:00", oulu]),
+      "Zoë clashes with Mara (Portrait), 10:00–11:00 Stockholm time.",
+    );
+  }
+});
+
+test("a shoot with no coordinates keeps home's clock, but on a trip that of the trip", () => {
+  const more = [home];
+  assert.match(clashesOf(["10:00-11:00"], ["13:30-14:00", oulu], { more }), /^30 minutes short/);
+  assert.equal(clashesOf(["10:00-11:00"], ["13:30-14:00", oulu]), "");
+  assert.equal(
+    clashesOf(["10:00-11:00"], ["10:30-12:00", newYork], { more }),
+    "Zoë clashes with Mara (Portrait), 10:00–11:00.",
   );
 });
 
-test("the time to leave allows for a clock change on the way", () => {
+test("a clock change takes an hour from a gap in spring, and adds one in autumn", () => {
   process.env.TZ = "Europe/Stockholm";
-  const date = "2027-03-28";
-  const studio = studioOf(shoot(mara, { date, travelMinutes: 180, slots: slots("05:30-07:00") }));
-  assert.equal(leaveBy(studio, planOf(studio, date).appointments[0]), "01:30");
+  for (const [place, spring] of [
+    [undefined, "2027-03-28"],
+    [newYork, "2027-03-14"],
+  ]) {
+    assert.equal(
+      clashesOf(["00:00-01:30", place], ["04:00-05:00", place], { date: spring }),
+      "30 minutes short: Mara ends at 01:30, and Zoë starts at 04:00 after 120 min of travel and a clock change.",
+    );
+  }
+  assert.equal(clashesOf(["00:00-01:45"], ["03:00-05:00"], { date: "2027-10-31" }), "");
 });
 
 test("a slot may end before it starts only when marked, and then clashes on both days but counts on one", () => {

@@ -3,17 +3,22 @@ import { capitalised, counted } from "@/utils/text";
 
 import { daysOffOn } from "../daysOff";
 import type { Formats } from "../formats";
+import { kmBetween } from "../places/borders";
+import { type Clock, clockOf, type Period, periodOf } from "../places/clocks";
+import { zoneInWords } from "../places/zones";
+import type { Coordinates } from "../records";
+import { settingsOf } from "../settings";
 import type { Studio } from "../studio";
-import { type Day, daysAfter, MINUTES_IN_DAY } from "../time";
+import { clockAtMinute, type Day, daysAfter, MINUTE_IN_MS, MINUTES_IN_DAY } from "../time";
 import { type Engagement, type Outing, outingsOn, type Stint } from "./outings";
-import { endMinute, startMinute } from "./slots";
+import { endMinute } from "./slots";
 
 const MOST_WARNINGS = 4;
+const DAY_TRIP_KM = 300;
 
-/** In minutes from the midnight that starts the day in question. */
-interface Placed extends Stint {
-  from: number;
-  to: number;
+interface Placed extends Stint, Period {
+  date: Day;
+  clock: Clock;
   outing: Outing;
 }
 
@@ -24,20 +29,33 @@ interface Clash {
   minutesShort?: number;
 }
 
+/** Whose clock a booking with no coordinates keeps: home's, unless one is away on a trip. */
+function likelyPlace(outings: Outing[], home?: Coordinates): Coordinates | undefined {
+  const visited = outings.find(({ coordinates }) => coordinates)?.coordinates;
+  return home && (!visited || kmBetween(home, visited) < DAY_TRIP_KM) ? home : visited;
+}
+
 /** Takes in the days on both sides, since a slot or a journey can cross midnight. */
 function clashesAround(studio: Studio, day: Day, draft?: Engagement): Clash[] {
-  const placed = [-1, 0, 1].flatMap((offset) =>
-    outingsOn(studio, daysAfter(day, offset), draft).flatMap((outing) =>
-      outing.stints.map((stint): Placed => {
-        const midnight = offset * MINUTES_IN_DAY;
-        return {
-          ...stint,
-          outing,
-          from: midnight + startMinute(stint.span),
-          to: midnight + endMinute(stint.span),
-        };
-      }),
-    ),
+  const days = [day, daysAfter(day, -1), daysAfter(day, 1)].map((date) => ({
+    date,
+    outings: outingsOn(studio, date, draft),
+  }));
+  const likely = likelyPlace(
+    days.flatMap(({ outings }) => outings),
+    settingsOf(studio).home,
+  );
+  const placed = days.flatMap(({ date, outings }) =>
+    outings.flatMap((outing) => {
+      const clock = clockOf(outing.coordinates ?? likely, date);
+      return outing.stints.map((stint): Placed => ({
+        ...stint,
+        ...periodOf(stint.span, clock),
+        date,
+        clock,
+        outing,
+      }));
+    }),
   );
   const inOrder = sortedBy(
     placed.filter(({ from, to }) => to > from),
@@ -50,7 +68,7 @@ function clashesAround(studio: Studio, day: Day, draft?: Engagement): Clash[] {
     if (overlapping.length > 0) return overlapping.map((earlier) => ({ earlier, later }));
     const earlier = sortedBy(before, ({ to }) => to).at(-1);
     if (!earlier || earlier.outing === later.outing) return [];
-    const minutesShort = later.outing.travelMinutes - (later.from - earlier.to);
+    const minutesShort = later.outing.travelMinutes - (later.from - earlier.to) / MINUTE_IN_MS;
     return minutesShort > 0 ? [{ earlier, later, minutesShort }] : [];
   });
 }
@@ -60,13 +78,24 @@ function inWords(
   formats: Formats,
   ownId?: string,
 ): string {
+  // Without a word on the clocks, the times would seem not to add up.
+  const [first, second] = [earlier, later].map(({ clock }) =>
+    clockAtMinute(clock.minuteAt(later.from)),
+  );
+  const zone = ({ clock }: Placed): string =>
+    clock.zone && first !== second ? ` ${zoneInWords(clock.zone)}` : "";
   if (minutesShort) {
-    const travel = `${later.name} starts at ${formats.time(later.span.start)} after ${later.outing.travelMinutes} min of travel`;
-    return `${counted(minutesShort, "minute")} short: ${earlier.name} ends at ${formats.time(earlier.span.end)}, and ${travel}.`;
+    const { minuteAt } = later.clock;
+    const onTheFace = minuteAt(later.from) - minuteAt(earlier.to);
+    const clocksChange = onTheFace * MINUTE_IN_MS !== later.from - earlier.to;
+    const ends = `${earlier.name} ends at ${formats.time(earlier.span.end)}${zone(earlier)}`;
+    const starts = `${later.name} starts at ${formats.time(later.span.start)}${zone(later)}`;
+    const travel = `${later.outing.travelMinutes} min of travel${clocksChange ? " and a clock change" : ""}`;
+    return `${counted(minutesShort, "minute")} short: ${ends}, and ${starts} after ${travel}.`;
   }
   const other = earlier.id === ownId ? later : earlier;
   return capitalised(
-    `${ownId ? "" : `${later.name} `}clashes with ${other.name} (${other.what}), ${formats.timeSpan(other.span)}.`,
+    `${ownId ? "" : `${later.name} `}clashes with ${other.name} (${other.what}), ${formats.timeSpan(other.span)}${zone(other)}.`,
   );
 }
 
@@ -95,9 +124,8 @@ export function clashWarnings(studio: Studio, draft: Engagement, formats: Format
 }
 
 export function clashesOn(studio: Studio, day: Day, formats: Formats): string[] {
-  const startsOnDay = ({ from }: Placed): boolean => from >= 0 && from < MINUTES_IN_DAY;
   const clashes = clashesAround(studio, day).filter(
-    ({ earlier, later }) => startsOnDay(earlier) || startsOnDay(later),
+    ({ earlier, later }) => earlier.date === day || later.date === day,
   );
   return theFirstFew(clashes.map((clash) => inWords(clash, formats)));
 }

@@ -2,6 +2,7 @@ import { groupBy, sortedBy } from "@/utils/collections";
 
 import { clientNameOf } from "../clients/clientList";
 import { miniDaysOn } from "../miniDays/miniDays";
+import type { Coordinates } from "../records";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
 import { shootsOn } from "./shootList";
@@ -15,6 +16,7 @@ export interface Engagement {
   date: Day;
   slots: readonly Span[];
   travelMinutes: number;
+  coordinates?: Coordinates;
   miniDayId?: string;
 }
 
@@ -30,6 +32,7 @@ export interface Stint {
 /** One journey, and what it is made for: a shoot, or a whole mini-session day. */
 export interface Outing {
   travelMinutes: number;
+  coordinates?: Coordinates;
   /** In time order. */
   stints: Stint[];
 }
@@ -46,6 +49,7 @@ function outingOf(members: Named[]): Outing {
   const leader = members.find(({ id, miniDayId }) => id === miniDayId) ?? members[0];
   return {
     travelMinutes: leader?.travelMinutes ?? 0,
+    coordinates: leader?.coordinates,
     stints: sortedBy(stints, ({ span }) => span.start),
   };
 }

@@ -42,6 +42,22 @@ test("the next slot is the one under way, or the next that takes place", () => {
   ]);
 });
 
+test("across a zone border, the next slot goes by real time", () => {
+  process.env.TZ = "Europe/Helsinki";
+  const lulea = { latitude: 65.58, longitude: 22.15 };
+  const plan = planOf(
+    studioOf(
+      shoot(mara, { slots: slots("10:00-10:30"), coordinates: lulea }),
+      shoot(mara, { slots: slots("10:15-10:30") }),
+    ),
+    TODAY,
+  );
+  assert.deepEqual(
+    ["09:00", "10:45", "11:30"].map((time) => nextAppointment(plan, time)?.slot.start),
+    ["10:15", "10:00", undefined],
+  );
+});
+
 test("a new shoot is offered the first free hour that has not passed", () => {
   assert.equal(firstFreeHour(studio, TODAY).start, "11:00");
   assert.equal(firstFreeHour(studio, TODAY, "14:20").start, "16:00");

@@ -1,13 +1,11 @@
-import { subMinutes } from "date-fns/subMinutes";
-
 import { sortedBy } from "@/utils/collections";
 
 import type { Hundredths } from "../money";
 import { totalsOf } from "../payments/balance";
+import { clockOf, periodOf } from "../places/clocks";
 import type { Shoot, Slot } from "../records";
 import type { Studio } from "../studio";
 import {
-  clockAt,
   clockAtMinute,
   type ClockTime,
   type Day,
@@ -66,15 +64,21 @@ export function runningInto(studio: Studio, day: Day): Appointment[] {
   );
 }
 
-/** The slot that is under way, or else the next to start. */
+export const isStillToDo = (shoot: Shoot): boolean =>
+  isActive(shoot) && shoot.status !== "completed";
+
+/** Of today's slots, the one that is under way, or else the next. `now` is on the device's clock. */
 export function nextAppointment(
   { appointments }: Pick<DayPlan, "appointments">,
   now: ClockTime,
 ): Appointment | undefined {
-  return appointments.find(
-    ({ shoot, slot }) =>
-      isActive(shoot) && shoot.status !== "completed" && endMinute(slot) > minuteOfDay(now),
-  );
+  const unfinished = appointments.flatMap((appointment) => {
+    const { shoot, slot } = appointment;
+    const { from, to } = periodOf(slot, clockOf(shoot.coordinates, shoot.date));
+    const isOver = to <= instantOf(shoot.date, now).getTime();
+    return isStillToDo(shoot) && !isOver ? { appointment, from } : [];
+  });
+  return sortedBy(unfinished, ({ from }) => from)[0]?.appointment;
 }
 
 export function activeSlotsByDay(studio: Studio, month: Month): Map<Day, number> {
@@ -83,16 +87,6 @@ export function activeSlotsByDay(studio: Studio, month: Month): Map<Day, number>
     counts.set(date, (counts.get(date) ?? 0) + slots.length);
   }
   return counts;
-}
-
-/** When to set out, if this slot is the one that the journey is made for. */
-export function leaveBy(studio: Studio, { shoot, slot }: Appointment): ClockTime | undefined {
-  const outing = outingsOn(studio, shoot.date).find(
-    ({ stints }) => stints.find(({ booked }) => booked)?.span === slot,
-  );
-  return outing?.travelMinutes
-    ? clockAt(subMinutes(instantOf(shoot.date, slot.start), outing.travelMinutes))
-    : undefined;
 }
 
 /** The first free hour from ten o'clock, or from `notBefore` if that is later. */

@@ -3,12 +3,13 @@ import ICAL from "ical.js";
 import { inSlices } from "@/utils/slices";
 
 import { clientNameOf } from "../clients/clientList";
-import type { DayOff, Envelope, MiniDay, Shoot, ShootStatus, Slot } from "../records";
-import { shootsIn } from "../shoots/shootList";
+import { clockOf, periodOf } from "../places/clocks";
+import type { Booking, DayOff, Envelope, MiniDay, Shoot, ShootStatus, Slot } from "../records";
+import { firstStart, shootsIn } from "../shoots/shootList";
 import { shootTitle, typeOf } from "../shoots/shootTypes";
 import type { Span } from "../shoots/slots";
 import type { Studio } from "../studio";
-import { type Day, daysAfter } from "../time";
+import { daysAfter } from "../time";
 import { eventUid, NO_SHOOT } from "./eventIds";
 
 const STATUSES: Record<ShootStatus, string> = {
@@ -26,27 +27,37 @@ type Property = [name: string, parameters: object, type: string, value: string |
 const text = (name: string, value: string | undefined): Property[] =>
   value ? [[name, {}, "text", value.replace(/\r\n?/g, "\n")]] : [];
 
+const inUtc = (instant: number): string => `${new Date(instant).toISOString().slice(0, 19)}Z`;
+
 function eventFor(record: Envelope, part: string, properties: Property[]): string {
   const changed = Date.parse(record.updatedAt) || 0;
   const identity: Property[] = [
     ...text("uid", eventUid(record.id, part)),
-    ["dtstamp", {}, "date-time", `${new Date(changed).toISOString().slice(0, 19)}Z`],
+    ["dtstamp", {}, "date-time", inUtc(changed)],
     ["sequence", {}, "integer", Math.max(Math.floor((changed - SEQUENCE_EPOCH) / 1000), 0)],
   ];
   return ICAL.stringify(["vevent", [...identity, ...properties], []]);
 }
 
-// Times carry no zone: like the shoot's own, they stay the same on any clock.
-function timesOf(date: Day, first: Span, last = first): Property[] {
+/** With no coordinates the zone is unknown, so the times stay the same on any clock. */
+function timesOf({ date, coordinates }: Booking, span: Span): Property[] {
+  const clock = coordinates && clockOf(coordinates, date);
+  const period = clock?.zone && periodOf(span, clock);
+  const [start, end] = period
+    ? [inUtc(period.from), inUtc(period.to)]
+    : [
+        `${date}T${span.start}:00`,
+        `${span.endsNextDay ? daysAfter(date, 1) : date}T${span.end}:00`,
+      ];
   return [
-    ["dtstart", {}, "date-time", `${date}T${first.start}:00`],
-    ["dtend", {}, "date-time", `${last.endsNextDay ? daysAfter(date, 1) : date}T${last.end}:00`],
+    ["dtstart", {}, "date-time", start],
+    ["dtend", {}, "date-time", end],
   ];
 }
 
 function slotEvent(shoot: Shoot, slot: Slot, title: string, description?: string): string {
   return eventFor(shoot, slot.id, [
-    ...timesOf(shoot.date, slot),
+    ...timesOf(shoot, slot),
     ...text("summary", title),
     ...text("location", shoot.location),
     ...text("description", description),
@@ -61,7 +72,7 @@ function ownEvents(studio: Studio, shoot: Shoot): string[] {
 }
 
 function miniDayEvent(day: MiniDay): string {
-  const times = timesOf(day.date, day.slots[0] as Slot, day.slots.at(-1));
+  const times = timesOf(day, { ...(day.slots.at(-1) as Slot), start: firstStart(day) });
   return eventFor(day, NO_SHOOT, [
     ...times,
     ...text("summary", day.title),

@@ -82,7 +82,7 @@ test("a calendar file keeps its ids when a shoot moves, keeps text as text, and 
   assert.deepEqual(uids(ownCalendar(studio, { ...group, date: "2028-01-01" })), uids(file));
   assert.match(
     file,
-    /DTEND:20270613T010000\r\nSUMMARY:Newborn: =1\+1\r\nLOCATION:A\\, B\\nEND:VEVENT/,
+    /DTEND:20270612T150000Z\r\nSUMMARY:Newborn: =1\+1\r\nLOCATION:A\\, B\\nEND:VEVENT/,
   );
   assert.doesNotMatch(file, /Private/);
   assert.equal((await importInto(await deviceWith(records), file)).shoots.length, 4);

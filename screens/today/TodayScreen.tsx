@@ -11,6 +11,7 @@ import { Agenda } from "@/components/shoots/Agenda";
 import { BesideShoot } from "@/components/shoots/BesideShoot";
 import { ShootRow } from "@/components/shoots/ShootRow";
 import { BackupNudge } from "@/components/today/BackupNudge";
+import { LeavingTonight } from "@/components/today/LeavingTonight";
 import { NeedsAttention } from "@/components/today/NeedsAttention";
 import { NextUp } from "@/components/today/NextUp";
 import { ShortSection } from "@/components/today/ShortSection";
@@ -81,6 +82,7 @@ export function TodayScreen(): ReactElement {
             compact={shootsIn(studio).length > 0}
           />
         )}
+        <LeavingTonight onOpen={open} />
         <NeedsAttention onOpen={open} />
         <RowSection title="Upcoming">
           {upcoming.map((shoot) => (

@@ -1,0 +1,48 @@
+import type { Coordinates } from "../records";
+import { endMinute, lengthOf, type Span, startMinute } from "../shoots/slots";
+import { type Day, DAY_IN_MS, MINUTE_IN_MS } from "../time";
+import { zoneOf } from "./borders";
+import { deviceOffsetAt, isKnownZone, offsetAt } from "./zones";
+
+/** Turns minutes on the clock face, counted from a day's 00:00, into instants and back. */
+export interface Clock {
+  /** Unset for the device's own clock. */
+  zone?: string;
+  /** For the day and the next. A time that is skipped or repeated is read as before the change. */
+  instantOf(minute: number): number;
+  minuteAt(instant: number): number;
+}
+
+/** In milliseconds. */
+export interface Period {
+  from: number;
+  to: number;
+}
+
+/** The place's clock, or the device's if there is no place or the device does not know its zone. */
+export function clockOf(place: Coordinates | undefined, day: Day): Clock {
+  const named = place && zoneOf(place, day);
+  const zone = named && isKnownZone(named) ? named : undefined;
+  const leadAt = (instant: number): number =>
+    (zone ? offsetAt(zone, instant) : deviceOffsetAt(instant)) * MINUTE_IN_MS;
+  const midnight = Date.parse(`${day}T00:00:00Z`);
+  const [before, after] = [leadAt(midnight - DAY_IN_MS), leadAt(midnight + 3 * DAY_IN_MS)];
+  return {
+    zone,
+    instantOf(minute) {
+      const shown = midnight + minute * MINUTE_IN_MS;
+      const hasChanged = before !== after && leadAt(shown - Math.max(before, after)) === after;
+      return shown - (hasChanged ? after : before);
+    },
+    minuteAt(instant) {
+      const whole = Math.round(instant / MINUTE_IN_MS) * MINUTE_IN_MS;
+      return (whole + leadAt(whole) - midnight) / MINUTE_IN_MS;
+    },
+  };
+}
+
+export function periodOf(span: Span, clock: Clock): Period {
+  const [from, to] = [clock.instantOf(startMinute(span)), clock.instantOf(endMinute(span))];
+  // A span that starts in the hour that spring skips could otherwise end before it starts.
+  return { from, to: to > from ? to : from + lengthOf(span) * MINUTE_IN_MS };
+}
