@@ -3,6 +3,7 @@ import type { Formats } from "./formats";
 import { openSlotsOf } from "./miniDays/miniDays";
 import { toHundredths } from "./money";
 import { balanceOf } from "./payments/balance";
+import { clockOf, periodOf } from "./places/clocks";
 import type { MiniDay, Shoot } from "./records";
 import { settingsOf } from "./settings";
 import { shootTitle } from "./shoots/shootTypes";
@@ -63,17 +64,22 @@ export function paymentNudgeOf(studio: Studio, shoot: Shoot, { fullDay, money }:
     .join("\n\n");
 }
 
+/** Without the slots that have begun by `now`. */
 export function openTimesOf(
   studio: Studio,
   day: MiniDay,
+  now: number,
   { fullDay, timeSpan, money }: Formats,
 ): string {
-  const open = openSlotsOf(studio, day).map(timeSpan);
+  const clock = clockOf(day.coordinates, day.date);
+  const unbooked = openSlotsOf(studio, day);
+  const open = unbooked.filter((slot) => periodOf(slot, clock).from >= now).map(timeSpan);
+  const none = unbooked.length > 0 ? "No times are left." : "Fully booked.";
   const about = lines(
     day.title,
     fullDay(day.date),
     day.location,
     day.price > 0 && `${money(toHundredths(day.price))} a session`,
   );
-  return `${about}\n\n${open.length > 0 ? lines("Open times:", ...open) : "Fully booked."}`;
+  return `${about}\n\n${open.length > 0 ? lines("Open times:", ...open) : none}`;
 }

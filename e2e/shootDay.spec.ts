@@ -197,6 +197,8 @@ test("a border town's clock can be chosen, and is remembered with the place", as
   await expect(app.group("Time zone")).toHaveCount(0);
   await app.type({ Coordinates: "65.85, 24.15" });
   await expect(app.group("Light")).toContainText(/Daylight 00:.*in Stockholm time/);
+  await app.tap("Tornio church");
+  await expect(app.field("Coordinates")).toHaveValue("65.85, 24.15");
   await app.choice("Helsinki time").click();
   await app.tap("Save");
   await app.button("Share").waitFor();

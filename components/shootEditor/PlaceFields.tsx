@@ -28,12 +28,15 @@ export function PlaceFields({ form: { control, setValue } }: BookingFormPart): R
   // Directions go by the coordinates, so they must not outlive the place that they were given for.
   const [given, setGiven] = useState({ location, coordinates });
   if (given.coordinates !== coordinates) setGiven({ location, coordinates });
-  const outlived = coordinates !== "" && !fold(location).includes(fold(given.location.trim()));
+  const wereGivenFor = (name: string): boolean => fold(name).includes(fold(given.location.trim()));
+  const outlived = coordinates !== "" && !wereGivenFor(location);
 
   function take(earlier: Shoot): void {
     const values = bookingToForm(earlier, formats);
-    for (const field of ["location", "travelMinutes", "coordinates"] as const)
-      setValue(field, values[field], AS_EDIT);
+    setValue("location", values.location, AS_EDIT);
+    setValue("travelMinutes", values.travelMinutes, AS_EDIT);
+    if (values.coordinates || !wereGivenFor(values.location))
+      setValue("coordinates", values.coordinates, AS_EDIT);
     setTyped("");
   }
 

@@ -12,6 +12,7 @@ import { planOf } from "../shoots/schedule";
 import { shootsIn } from "../shoots/shootList";
 import { inPlaceOf, seriesFormSchema, seriesOf } from "../shoots/slotSeries";
 import { bringBack } from "../sync/versions";
+import { instantOf } from "../time";
 import { bookSitting, miniDayToForm, saveMiniDay } from "./miniDayEdits";
 import { bookedInWords, sittingsOf } from "./miniDays";
 
@@ -46,13 +47,22 @@ test("each family pays for itself, and the travel counts once, even after the da
   }
 });
 
+test("the open times that are shared are neither booked nor past", async () => {
+  const device = await twoBooked();
+  const sharedAt = (time) =>
+    openTimesOf(device.studio(), day, instantOf(TODAY, time).getTime(), formats);
+  assert.equal(
+    sharedAt("09:00"),
+    "Minis\nSaturday 12 June 2027\n£150 a session\n\nOpen times:\n11:00–11:20",
+  );
+  assert.match(sharedAt("11:01"), /\n\nNo times are left\.$/);
+  await device.apply(book(2, "Okafor"));
+  assert.match(sharedAt("09:00"), /\n\nFully booked\.$/);
+});
+
 test("a slot is taken until its shoot is cancelled or moved", async () => {
   const device = await twoBooked();
   await assert.rejects(device.apply(book(0, "Late")), /just been booked/);
-  assert.equal(
-    openTimesOf(device.studio(), day, formats),
-    "Minis\nSaturday 12 June 2027\n£150 a session\n\nOpen times:\n11:00–11:20",
-  );
   const [first, second] = shootsIn(device.studio());
   await device.apply(() => [
     update(first, { status: "cancelled" }),

@@ -13,6 +13,7 @@ for (const typed of [
   "S 33° 51′ E 151° 12′",
   "https://maps.example/dir/59.1,18.1/-33.85,151.2/@10.5,20.5,3z",
   "geo:-33.85,151.2?z=9",
+  "Pier 3/12,45 Bay Road\nhttps://maps.example/@-33.85,151.2,17z",
   "https://maps.example/place/Pier/@-30.1,150.9,17z/data=!3d-33.85!4d151.2",
   "https://maps.example/?ll=-33.85%2C151.2",
 ]) {

@@ -2,7 +2,8 @@ import { textRule } from "../inputRules";
 import type { Coordinates } from "../records";
 import { isKnownZone } from "./zones";
 
-const LINK = /^(https?|geo):/i;
+/** A map's Share can put the place's name before the link. */
+const LINK = /\b(?:https?|geo):.*/i;
 const LONGEST_LINK = 2000;
 const DECIMAL = String.raw`(-?\d+(?:\.\d+)?)`;
 
@@ -32,8 +33,9 @@ function angleOf(
 }
 
 function pairIn(typed: string): number[] {
-  if (LINK.test(typed)) {
-    return IN_LINKS.map((pattern) => pattern.exec(typed)?.slice(1).map(Number)).find(Boolean) ?? [];
+  const link = LINK.exec(typed)?.[0];
+  if (link) {
+    return IN_LINKS.map((pattern) => pattern.exec(link)?.slice(1).map(Number)).find(Boolean) ?? [];
   }
   // Where no point is used, a comma between digits is the decimal mark.
   const text = typed.includes(".") ? typed : typed.replace(/(\d),(\d)/g, "$1.$2");

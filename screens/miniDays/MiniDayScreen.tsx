@@ -29,7 +29,7 @@ import { dotted } from "@/utils/text";
 export function MiniDayScreen({ navigation, route }: RouteProps<"MiniDay">): ReactElement {
   const { id } = route.params;
   const { studio, formats } = useSurroundings();
-  const [sharing, setSharing] = useState(false);
+  const [openTimes, setOpenTimes] = useState<string>();
   const day = studio.miniDay.get(id);
   if (!day) return <GonePage thing="mini-session day" />;
   const { received, remaining } = totalsOf(studio, shootsOfMiniDay(studio, day));
@@ -70,16 +70,20 @@ export function MiniDayScreen({ navigation, route }: RouteProps<"MiniDay">): Rea
           note={remaining > 0 ? `${formats.money(remaining)} to come` : undefined}
         />
       </TilePair>
-      <PillButton main label="Share open times" onPress={() => setSharing(true)} />
+      <PillButton
+        main
+        label="Share open times"
+        onPress={() => setOpenTimes(openTimesOf(studio, day, Date.now(), formats))}
+      />
       <Sittings day={day} />
       <LightSection booking={day} />
       <EarlierVersionsLink id={id} />
       <PillButton destroys label="Delete day" onPress={askAndDelete} />
-      {sharing && (
+      {openTimes && (
         <MessageSheet
           title="Open times"
-          message={openTimesOf(studio, day, formats)}
-          onClose={() => setSharing(false)}
+          message={openTimes}
+          onClose={() => setOpenTimes(undefined)}
         />
       )}
     </ScrollPage>
