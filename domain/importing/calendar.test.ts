@@ -115,3 +115,9 @@ for (const [what, lines, expected] of [
     assert.match([...shoots, ...said].join("\n"), expected);
   });
 }
+
+test("a time in UTC is the same in small letters", async () => {
+  const file =
+    "BEGIN:VCALENDAR\nBEGIN:VEVENT\nSUMMARY:eva\nDTSTART:20270801T100000Z\nDTEND;TZID=Asia/Tokyo:20270801T220000\nEND:VEVENT\nEND:VCALENDAR";
+  assert.deepEqual((await importAnew(file.toLowerCase())).shoots, (await importAnew(file)).shoots);
+});

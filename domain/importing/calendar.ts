@@ -23,9 +23,14 @@ import { type Found, orLeftOut, type Reading, Unreadable } from "./reading";
 // Lenient parsing takes a bare date where a date and time is due, as many calendars write it.
 ICAL.design.strict = false;
 
+/** The parser would pass over a small `z`, and take a time in UTC for a local one. */
+const SMALL_UTC_MARK = /^((?:dtstart|dtend|exdate|rdate|recurrence-id)\b.*:)(.*z)$/gim;
+const withCapitalZ = (block: string): string =>
+  block.replace(SMALL_UTC_MARK, (_line, head: string, times: string) => head + times.toUpperCase());
+
 // A space that an editor left after a date or a rule would be taken as part of it.
 const parse = (block: string): ICAL.Component =>
-  new ICAL.Component(ICAL.parse(block.replace(/[ \t]+\n(?![ \t])/g, "\n")));
+  new ICAL.Component(ICAL.parse(withCapitalZ(block.replace(/[ \t]+\n(?![ \t])/g, "\n"))));
 
 /** One date of a series, whichever zone it is written in. */
 const occurrence = (event: ICAL.Component, moment: Moment, zones: Zones): string =>

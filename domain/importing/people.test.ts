@@ -32,7 +32,7 @@ test("exact copies in a file are one person, unless a name is all they have", as
   ]) {
     const { clients, said } = await importAnew(file);
     assert.deepEqual(clients, ["Eva | 0701", "Jon", "Jon"]);
-    assert.match(said[0], /1 exact copy/);
+    assert.match(said[0], /1 repeat/);
   }
 });
 

@@ -18,6 +18,6 @@ export async function withoutRepeats(reading: Reading): Promise<Reading> {
   });
   const copies = reading.entries.length - entries.length;
   if (copies === 0) return reading;
-  const remark = `Left out: ${counted(copies, "exact copy", "exact copies")} of someone else in the file.`;
+  const remark = `Left out: ${counted(copies, "repeat")} of someone in the file.`;
   return { ...reading, entries, remarks: [...reading.remarks, remark] };
 }

@@ -105,3 +105,12 @@ test("another table's Slots column may hold a count, or a time in the afternoon"
     ["2027-08-01 16:00-17:00", "2027-08-02 14:00-16:00", "2027-08-03 14:00-14:30"],
   );
 });
+
+test("noon and midnight are times, and 08:00 in a column of its own is in the morning", async () => {
+  assert.deepEqual(
+    await whenIn(
+      "Client,Date,Start,End\nEva,2027-08-01,Noon,midnight\nEva,2027-08-02,10 to 12 noon,\nEva,2027-08-03,08:00,10 pm\n",
+    ),
+    ["2027-08-01 12:00-00:00+1", "2027-08-02 10:00-12:00", "2027-08-03 08:00-22:00"],
+  );
+});

@@ -17,7 +17,9 @@ const SLOT_LIST = /^\d\d:\d\d[-–]\d\d:\d\d(?! ?[ap]m$)|\n/i;
 /** A cell of Start or End may hold a time, a date, or both. */
 function timeIn(cell: string): string {
   if (NO_TIME.test(cell)) return "";
-  return holdsDate(cell) ? splitMoment(cell).time : cell;
+  return holdsDate(cell)
+    ? splitMoment(cell).time
+    : cell.replace(/(12 )?\b(noon|midday)/i, "12:00").replace(/(12 )?midnight/i, "00:00");
 }
 
 const startIn = (row: SheetRow): string =>

@@ -36,7 +36,8 @@ export function readSpan(startText: string, endText: string, minutes?: number): 
     return minutes ? movedTo(start, minutes, true) : spanFrom(start, USUAL_SLOT_MINUTES);
   const end = timeIn(to);
   // In "02:00-02:30 PM", the leading zero is no sign of a 24-hour clock.
-  const [laterStart, laterEnd] = [afternoonOf(from.replace(/^0(?=[1-9]\b)/, "")), afternoonOf(to)];
+  const bare = from === startText ? from : from.replace(/^0(?=[1-9]\b)/, "");
+  const [laterStart, laterEnd] = [afternoonOf(bare), afternoonOf(to)];
   if (laterStart && laterStart < end && /p/i.test(to)) start = laterStart;
   if (end > start) return { start, end };
   if (/^12(?!.*[ap])/i.test(to)) return { start, end: `00${end.slice(2)}`, endsNextDay: true };
