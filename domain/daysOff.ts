@@ -1,11 +1,14 @@
 import { object, type ObjectSchema } from "yup";
 
 import { ordering } from "@/utils/indexes";
-import { unlessBlank } from "@/utils/text";
+import { counted, unlessBlank } from "@/utils/text";
 
 import { create, type Edit, saveFields } from "./edits";
 import { dayRule, optionalText, TEXT_LIMITS } from "./inputRules";
+import { miniDaysIn } from "./miniDays/miniDays";
 import type { Content, DayOff } from "./records";
+import { type DayRange, shootsIn } from "./shoots/shootList";
+import { isActive } from "./shoots/status";
 import type { Studio } from "./studio";
 import type { Day } from "./time";
 
@@ -15,6 +18,17 @@ const byEnd = ordering<DayOff>(({ to }) => to);
 
 export function daysOffOn(studio: Studio, day: Day): DayOff[] {
   return byEnd(studio.dayOff, { from: day }).filter(({ from }) => from <= day);
+}
+
+/** What is booked already in time that is being taken off. Never a block. */
+export function dayOffWarnings(studio: Studio, days: DayRange): string[] {
+  const shoots = shootsIn(studio, days).filter(isActive).length;
+  const miniDays = miniDaysIn(studio, days).length;
+  const booked = [
+    shoots > 0 && counted(shoots, "shoot"),
+    miniDays > 0 && counted(miniDays, "mini-session day"),
+  ].filter(Boolean);
+  return booked.length > 0 ? [`You have ${booked.join(" and ")} in this time.`] : [];
 }
 
 export const dayOffFormSchema: ObjectSchema<DayOffForm> = object({

@@ -1,11 +1,14 @@
 import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 
-import { dayOffFormSchema, dayOffToForm, saveDayOff } from "@/domain/daysOff";
+import { dayOffFormSchema, dayOffToForm, dayOffWarnings, saveDayOff } from "@/domain/daysOff";
 import type { DayOff } from "@/domain/records";
 import type { Day } from "@/domain/time";
 import { useEditor } from "@/hooks/useEditor";
+import { useStudio } from "@/hooks/usePlanner";
 import { commit } from "@/store/perform";
 
+import { Warnings } from "../Callout";
 import { DayField } from "../form/DayField";
 import { DeleteButton } from "../form/DeleteButton";
 import { FormSheet } from "../form/FormSheet";
@@ -26,6 +29,8 @@ export function DayOffSheet({ day, opened, onClose }: DayOffSheetProps): ReactEl
     onStored: onClose,
   });
   const { control } = editor.form;
+  const [from, to] = useWatch({ control, name: ["from", "to"] });
+  const warnings = dayOffWarnings(useStudio(), { from, to });
   return (
     <FormSheet
       title="Time off"
@@ -38,6 +43,7 @@ export function DayOffSheet({ day, opened, onClose }: DayOffSheetProps): ReactEl
         <DayField control={control} name="from" label="From" width={150} />
         <DayField control={control} name="to" label="To" width={150} />
       </FieldRow>
+      <Warnings sentences={warnings} />
       <TextField
         control={control}
         name="reason"
