@@ -49,7 +49,7 @@ export function BookingFigures({ period }: { period: Period }): ReactElement {
           />
         </RowCard>
       )}
-      <ColumnChart subject="Booked" chart={chart} />{" "}
+      <ColumnChart subject="Booked" chart={chart} />
       <Breakdown title="By shoot type" shares={byType} thing="shoot" />
       <Breakdown title="By shoot status" shares={byStatus} thing="shoot" />
       {totals.count === 0 && (
