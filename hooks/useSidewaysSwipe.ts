@@ -3,7 +3,7 @@ import { usePanGesture } from "react-native-gesture-handler";
 
 interface SwipeHandlers {
   onStart?(): void;
-  /** Distances are from where the finger came down, and negative to the left. */
+  /** Distances are from where the swipe was recognised, and negative to the left. */
   onMove(distance: number): void;
   onEnd(distance: number): void;
 }
@@ -26,8 +26,9 @@ export function useSidewaysSwipe({ onStart, onMove, onEnd }: SwipeHandlers): Swi
       onStart?.();
     },
     onUpdate: ({ translationX }) => onMove(translationX),
-    onDeactivate: ({ translationX }) => {
-      onEnd(translationX);
+    onDeactivate: ({ translationX, canceled }) => {
+      // Android's back gesture starts as a swipe, which the system then cancels.
+      onEnd(canceled ? 0 : translationX);
       setTimeout(() => (underWay.current = false));
     },
   });
