@@ -2,7 +2,7 @@ import "fake-indexeddb/auto";
 
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { describe, test } from "node:test";
@@ -114,6 +114,21 @@ test("3 MB of notes are all there when the SQLite file is opened again", async (
     bodies,
     rows.map(({ body }) => body),
   );
+});
+
+test("clearing leaves nothing to read in SQLite's files", async (context) => {
+  const folder = mkdtempSync(join(tmpdir(), "shutterday-"));
+  context.after(() => rmSync(folder, { recursive: true }));
+  const database = await openSqlite(join(folder, "records.db"));
+  const storage = createSqliteStorage(async () => database);
+  const rows = Array.from({ length: 500 }, (_, number) => row(`Mara Lind ${number}`));
+  await storage.transact((transaction) => transaction.write(rows));
+  await storage.transact((transaction) => transaction.clear());
+  const telling = ["records.db", "records.db-wal"].filter((name) =>
+    readFileSync(join(folder, name)).includes("Mara Lind"),
+  );
+  database.close();
+  assert.deepEqual(telling, []);
 });
 
 test("a database of a newer format is refused", async () => {

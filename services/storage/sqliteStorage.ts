@@ -75,7 +75,7 @@ async function readBodies(database: SqliteDatabase): Promise<string[]> {
 }
 
 // Rows go in as one JSON parameter: a statement a row is several times as slow.
-function transactionOn(database: SqliteDatabase): Transaction {
+function transactionOn(database: SqliteDatabase, onCleared: () => void): Transaction {
   const run = async (sql: string, list: unknown[]): Promise<void> =>
     void (await database.runAsync(sql, [JSON.stringify(list)]));
   return {
@@ -92,7 +92,7 @@ function transactionOn(database: SqliteDatabase): Transaction {
         rows.map(({ id, body, changed, ownEdit }) => [keyOf(id), body, changed, ownEdit]),
       ),
     drop: (ids) => run(`DELETE FROM records WHERE id IN ${LISTED}`, ids.map(keyOf)),
-    clear: () => database.execAsync("DELETE FROM records; DELETE FROM memos"),
+    clear: () => database.execAsync("DELETE FROM records; DELETE FROM memos").then(onCleared),
     async changedIds() {
       const [all] = await database.getAllAsync<{ ids: string | null }>(
         "SELECT group_concat(id) AS ids FROM records WHERE changed",
@@ -118,6 +118,12 @@ function transactionOn(database: SqliteDatabase): Transaction {
   };
 }
 
+/** Deleted rows stay readable in free pages and in the log, and so in the phone's own backups. */
+async function removeTraces(database: SqliteDatabase): Promise<void> {
+  // The rows are gone already, so a failure here must not be reported as a failed delete.
+  await database.execAsync("VACUUM; PRAGMA wal_checkpoint(TRUNCATE)").catch(() => undefined);
+}
+
 export function createSqliteStorage(open: () => Promise<SqliteDatabase>): RecordStorage {
   const connect = untilItWorks(async () => prepare(await open()));
   // The connection is shared, so a statement outside the queue would join another's transaction.
@@ -127,7 +133,11 @@ export function createSqliteStorage(open: () => Promise<SqliteDatabase>): Record
     transact: (work) =>
       inTurn(async () => {
         const database = await connect();
-        return atomically(database, () => work(transactionOn(database)));
+        let cleared = false;
+        const transaction = transactionOn(database, () => (cleared = true));
+        const result = await atomically(database, () => work(transaction));
+        if (cleared) await removeTraces(database);
+        return result;
       }),
   };
 }
