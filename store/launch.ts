@@ -9,13 +9,15 @@ import { warmUp } from "./warmUp";
 
 const inAMoment = createPostponer(1000);
 
+const isOpen = (): boolean => planner.state.getState().phase === "open";
+
 let onFirstScreen: (() => void) | undefined;
 
 export const noteFirstScreen = (): void => onFirstScreen?.();
 
 export async function openApp(drawn?: Promise<void>): Promise<void> {
   await planner.open(drawn);
-  if (planner.state.getState().phase !== "open") return;
+  if (!isOpen()) return;
   void warmUp(currentStudio);
   // If this fails, the sync after it fails too, and says so.
   await account.open().catch(() => undefined);
@@ -32,7 +34,8 @@ function keepDigestFresh(): void {
 
 /** Called once, at launch. */
 export function startApp(): void {
-  onChanceToSync(autoSync.quietly);
+  // A phone reports its network at once, when unloaded flags would pass for sync being off.
+  onChanceToSync(() => isOpen() && autoSync.quietly());
   watchSmallStorage(() => void planner.flags.load().then(sync.refresh));
   keepDigestFresh();
   void openApp(new Promise((resolve) => (onFirstScreen = resolve)));
