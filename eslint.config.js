@@ -47,6 +47,7 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       "import/no-restricted-paths": ["error", { zones }],
+      "no-restricted-properties": ["error", { property: "toSorted", message: "Hermes lacks it." }],
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
     },
