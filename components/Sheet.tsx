@@ -5,7 +5,7 @@ import {
   useIsFocused,
 } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, use, useEffect } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import Animated, {
   Easing,
@@ -19,6 +19,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { radius, size, space } from "@/constants/theme";
 import { useFadeIn } from "@/hooks/useFadeIn";
 import { usePalette } from "@/hooks/usePalette";
+import { usePlanner } from "@/hooks/usePlanner";
 
 import { AboveKeyboard } from "./keyboard";
 import { Overlay } from "./Overlay";
@@ -48,6 +49,10 @@ interface SheetProps {
 export function Sheet(props: SheetProps): ReactElement | null {
   const [navigation, route] = [use(NavigationContext), use(NavigationRouteContext)];
   const preventRemove = use(PreventRemoveContext);
+  const palette = usePalette();
+  // A date picker or a warning looks at more records than a launch's digest has.
+  const loaded = usePlanner(({ phase }) => phase === "open");
+  const spinner = <ActivityIndicator aria-label="Opening" color={palette.quiet} />;
   if (!useIsFocused()) return null;
   // On phones the overlay is drawn outside the screen, so what it knew of navigation is handed on.
   return (
@@ -55,7 +60,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
           <PreventRemoveContext value={preventRemove}>
-            <Panel {...props} />
+            <Panel {...props} {...(!loaded && { children: spinner, pinned: null })} />
           </PreventRemoveContext>
         </NavigationRouteContext>
       </NavigationContext>
@@ -85,9 +90,10 @@ function Panel({
       "worklet";
       drop.set(Math.max(translationY, 0));
     },
-    onDeactivate: ({ translationY, velocityY }) => {
+    onDeactivate: ({ translationY, velocityY, canceled }) => {
       "worklet";
-      if (translationY > CLOSING_DISTANCE || velocityY > CLOSING_SPEED) scheduleOnRN(onClose);
+      if (!canceled && (translationY > CLOSING_DISTANCE || velocityY > CLOSING_SPEED))
+        scheduleOnRN(onClose);
       // Back up in any case, since closing may first ask about unsaved edits.
       drop.set(withTiming(0, SLIDE));
     },

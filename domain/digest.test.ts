@@ -22,9 +22,9 @@ import { bookedInWords, miniDayOf, miniDaysOn } from "./miniDays/miniDays";
 import { balanceOf } from "./payments/balance";
 import { SHOOT_STATUSES } from "./records";
 import { clashesOn } from "./shoots/clashes";
-import { leavingTonight } from "./shoots/departures";
+import { leaveBy, leavingTonight } from "./shoots/departures";
 import { planOf, runningInto } from "./shoots/schedule";
-import { nextShoots, shootInWords } from "./shoots/shootList";
+import { nextShoots, shootInWords, shootsIn } from "./shoots/shootList";
 import { studioOfOnly } from "./studio";
 import { daysAfter } from "./time";
 import { dueReminders } from "./workspace/reminders";
@@ -37,12 +37,18 @@ const times = fc.constantFrom(slots("00:10-01:00"), slots("10:00-11:00"), [
   { ...slots("22:00-02:00")[0], endsNextDay: true },
 ]);
 
+const place = fc.constantFrom(
+  { latitude: -36.85, longitude: 174.76 },
+  { latitude: 21.31, longitude: -157.86 },
+);
+
 const anyShoot = fc
   .record({
     date: day,
     slots: times,
     status: fc.constantFrom(...SHOOT_STATUSES),
     travelMinutes: fc.nat(90),
+    coordinates: maybe(place),
     confirmedOn: day,
     dueDays: maybe(fc.integer({ min: -20, max: 20 })),
     turnaroundDays: maybe(fc.nat(30)),
@@ -73,7 +79,9 @@ const anyStudio = fc
   );
 
 const todayFrom = (studio, today) => [
+  shootsIn(studio).length > 0,
   planOf(studio, today),
+  planOf(studio, today).appointments.map((appointment) => leaveBy(studio, appointment)),
   runningInto(studio, today),
   leavingTonight(studio, today),
   clashesOn(studio, today, formats),
@@ -104,12 +112,13 @@ test("on each of its days, and for each of its shoots, a digest answers as the s
     SEEDED,
   ));
 
-test("finished work is left out", () => {
+test("finished work is left out, but for one shoot that tells a quiet studio from a new one", () => {
   const mara = client("Mara Lind");
-  const done = shoot(mara, { date: daysAfter(TODAY, -2), status: "completed", price: 500 });
-  const digest = studioOfOnly(digestOf(studioOf(mara, done, payment(done, 500)), TODAY, TODAY));
-  assert.deepEqual(
-    [digest.client.rows(), digest.shoot.rows(), digest.payment.rows()],
-    [[], [], []],
+  const [first, second] = [-3, -2].map((offset) =>
+    shoot(mara, { date: daysAfter(TODAY, offset), status: "completed", price: 500 }),
   );
+  const finished = [mara, first, payment(first, 500), second, payment(second, 500)];
+  const kept = (...records) => shootsIn(studioOfOnly(digestOf(studioOf(...records), TODAY, TODAY)));
+  const booked = shoot(mara);
+  assert.deepEqual([kept(...finished, booked), kept(...finished)], [[booked], [first]]);
 });

@@ -42,6 +42,8 @@ export function digestOf(studio: Studio, from: Day, to: Day): Envelope[] {
     ...concernsOn(studio, to).map(({ shoot }) => shoot),
     ...reminders.flatMap(({ shootId }) => studio.shoot.get(shootId) ?? []),
   ];
+  // An empty Today is laid out differently for someone who has never booked.
+  if (shown.length === 0) shown.push(...shootsIn(studio).slice(0, 1));
   const shoots = new Set(shown.flatMap((shoot) => withItsSiblings(studio, shoot)));
   const records = new Set([
     ...[...shoots].flatMap((shoot) => allAbout(studio, shoot)),

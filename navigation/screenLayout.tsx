@@ -3,7 +3,9 @@ import type { ReactElement } from "react";
 
 import { WaitingPage } from "@/components/page/WaitingPage";
 import type { Studio } from "@/domain/studio";
+import { useToday } from "@/hooks/useClock";
 import { usePlanner } from "@/hooks/usePlanner";
+import { holdsOn } from "@/store/keptDigest";
 
 import { Backstage } from "./Backstage";
 import type { AppRoutes } from "./routes";
@@ -20,7 +22,11 @@ function digestServes({ name, params }: Route<string>, digest: Studio): boolean 
 
 /** No screen is drawn from fewer records than it needs. */
 function OnceLoaded({ route, children }: ScreenProps): ReactElement {
-  const loaded = usePlanner(({ phase, studio }) => phase === "open" || digestServes(route, studio));
+  const today = useToday();
+  const loaded = usePlanner(
+    ({ phase, seal, studio }) =>
+      phase === "open" || (holdsOn(seal, today) && digestServes(route, studio)),
+  );
   return loaded ? children : <WaitingPage />;
 }
 

@@ -14,7 +14,7 @@ import { inSlices } from "@/utils/slices";
 import { PATCH_LIMIT } from "@/utils/table";
 
 import { createDeviceFlags, type DeviceFlags } from "./deviceFlags";
-import { keepDigest, readDigest, unsealDigest } from "./keptDigest";
+import { keepDigest, readDigest, readWriteCount, type Seal, unsealDigest } from "./keptDigest";
 import {
   type Effects,
   type OnProgress,
@@ -38,6 +38,8 @@ export interface PlannerServices {
 export interface PlannerState {
   /** While it is "digest", the studio holds only what `digestOf` picks, and writes wait. */
   phase: "opening" | "digest" | "open" | "failed";
+  /** Of the digest that the launch started from. */
+  seal?: Seal;
   failure?: unknown;
   studio: Studio;
   settings: Settings;
@@ -91,6 +93,7 @@ export function createPlanner({
   const flags = createDeviceFlags(smallStorage);
   const inTurn = createQueue();
   const unpublished: Envelope[][] = [];
+  let writesInStudio = NaN;
   const today = (): Day => dayAt(new Date(now()));
 
   async function publish(studio: Studio, rest?: Partial<PlannerState>): Promise<void> {
@@ -110,6 +113,7 @@ export function createPlanner({
 
   /** The settings come first, so that even the launch has the chosen appearance. */
   async function loadSettings(): Promise<void> {
+    if (state.getState().phase !== "opening") return;
     const saved = parseJson((await smallStorage.getItem(SETTINGS_KEY)) ?? "{}");
     if (areSettings(saved)) state.setState({ settings: { ...DEFAULT_SETTINGS, ...saved } });
   }
@@ -118,14 +122,16 @@ export function createPlanner({
     Promise.allSettled([loadSettings(), flags.load()]);
 
   async function showDigest(drawn: Promise<void>): Promise<void> {
-    const [records] = await Promise.all([readDigest(storage, today()), loadSmallThings()]);
-    if (!records) return;
-    await publish(studioOfOnly(records), { phase: "digest" });
+    const [digest] = await Promise.all([readDigest(storage, today()), loadSmallThings()]);
+    if (!digest) return;
+    await publish(studioOfOnly(digest.records), { phase: "digest", seal: digest.seal });
     await drawn;
   }
 
   async function load(): Promise<void> {
     try {
+      // Counted before the records are read, so that no write in between is taken for read.
+      writesInStudio = await storage.transact(readWriteCount).catch(() => NaN);
       const [bodies] = await Promise.all([storage.readBodies(), loadSmallThings()]);
       const records = await recordsInSlices(bodies);
       const studio = await withRecordsInSlices(NEW_STUDIO, records);
@@ -140,7 +146,7 @@ export function createPlanner({
   async function renewDigest(): Promise<void> {
     const { phase, studio } = state.getState();
     if (phase === "open" && unpublished.flat().length === 0)
-      await keepDigest(storage, studio, today());
+      await keepDigest(storage, studio, writesInStudio, today());
   }
 
   function refuseUnlessOpen(): void {
@@ -151,11 +157,15 @@ export function createPlanner({
   const writeNow: Planner["write"] = async (work, options) => {
     refuseUnlessOpen();
     const effects: Effects = { records: [], flagged: false, dropped: false };
+    const changesRecords = (): boolean => effects.dropped || effects.records.length > 0;
     const result = await storage.transact(async (transaction) => {
+      // Read first, so that the count carries on past a `clear`.
+      const earlierWrites = await readWriteCount(transaction);
       const outcome = await work(writingOn(transaction, effects));
-      if (effects.dropped || effects.records.length > 0) await unsealDigest(transaction);
+      if (changesRecords()) await unsealDigest(transaction, earlierWrites + 1);
       return outcome;
     });
+    if (changesRecords()) writesInStudio++;
     if (effects.dropped) await load();
     else if (options?.unseen) unpublished.push(effects.records);
     else await publishRecords(effects.records, effects.flagged);

@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { deviceWith } from "@/dev/testing/device";
 import { client, payment, shoot, TODAY } from "@/dev/testing/records";
 import { remove, update } from "@/domain/edits";
+import { setSetting } from "@/domain/settings";
 import { daysAfter } from "@/domain/time";
 
 import { createPlanner } from "./createPlanner";
@@ -50,6 +51,37 @@ test("none is made while a sync has stored more than it has shown", async () => 
   await device.write((writing) => writing.put([arriving]), { unseen: true });
   await device.renewDigest();
   assert.equal(await launch(device), undefined);
+});
+
+for (const [deed, doIt] of Object.entries({
+  edit: (tab) => tab.apply(() => [update(mara, { name: "Mara Berg" })]),
+  "Delete all local data": (tab) => tab.write((writing) => writing.clear()),
+})) {
+  test(`a tab that has yet to hear of another's ${deed} keeps no digest`, async () => {
+    const behind = await deviceWith([mara, eva, booked]);
+    await behind.apply(() => [update(eva, { notes: "Twins" })]);
+    await doIt(await behind.restart());
+    await behind.renewDigest();
+    const memos = await behind.services.storage.transact(({ readMemos }) => readMemos(""));
+    assert.doesNotMatch(JSON.stringify(memos), /Mara Lind/);
+    assert.equal(await launch(behind), undefined);
+  });
+}
+
+test("an outdated copy of the settings never replaces the digest's", async () => {
+  const device = await deviceWithDigest();
+  await device.apply(() => [setSetting("currency", "kr")]);
+  device.services.smallStorage.setItem = () => Promise.reject(new Error("Full"));
+  await device.apply(() => [setSetting("currency", "€")]);
+  await device.renewDigest();
+
+  const planner = createPlanner(device.services);
+  const shown = new Set();
+  planner.state.subscribe(
+    ({ phase, settings }) => phase !== "opening" && shown.add(settings.currency),
+  );
+  await planner.open(Promise.resolve());
+  assert.deepEqual([...shown], ["€"]);
 });
 
 test("an edit that is made on the digest waits, and works on the whole studio", async () => {

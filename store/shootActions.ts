@@ -93,24 +93,37 @@ async function confirmIfAhead({ date }: Shoot): Promise<boolean> {
   );
 }
 
+const underWay = new Set<string>();
+
+/** A write can wait for the launch or a sync, and a second tap meanwhile must not refund twice. */
+async function unlessUnderWay(key: string, act: () => Promise<boolean>): Promise<boolean> {
+  if (underWay.has(key)) return false;
+  underWay.add(key);
+  return act().finally(() => underWay.delete(key));
+}
+
 export async function changeStatus(
   shoot: Shoot,
   status: ShootStatus,
   confirmation: string,
 ): Promise<void> {
-  if (status === "completed" && !(await confirmIfAhead(shoot))) return;
-  const { paid } = balanceOf(currentStudio(), shoot);
-  const along = status === "cancelled" ? await askAboutPayments(shoot.id, paid) : NOTHING_MORE;
-  if (along) await perform(together(moveToStatus(shoot, status), along), confirmation);
+  await unlessUnderWay(`${status} ${shoot.id}`, async () => {
+    if (status === "completed" && !(await confirmIfAhead(shoot))) return false;
+    const { paid } = balanceOf(currentStudio(), shoot);
+    const along = status === "cancelled" ? await askAboutPayments(shoot.id, paid) : NOTHING_MORE;
+    return along ? perform(together(moveToStatus(shoot, status), along), confirmation) : false;
+  });
 }
 
-/** Resolves with whether the shoot is gone. */
-export async function askAndDeleteShoot(shoot: Shoot): Promise<boolean> {
-  const [studio, formats] = [currentStudio(), currentFormats()];
-  const which = `${clientNameOf(studio, shoot)}, ${formats.fullDay(shoot.date)}.`;
-  const agreed = await confirmDelete(
-    "Delete this shoot?",
-    which + cashWarning(paymentsOf(studio, shoot.id), formats),
-  );
-  return agreed && perform(() => [remove(shoot)], "Shoot deleted");
+/** Resolves with whether this call deleted the shoot. */
+export function askAndDeleteShoot(shoot: Shoot): Promise<boolean> {
+  return unlessUnderWay(`delete ${shoot.id}`, async () => {
+    const [studio, formats] = [currentStudio(), currentFormats()];
+    const which = `${clientNameOf(studio, shoot)}, ${formats.fullDay(shoot.date)}.`;
+    const agreed = await confirmDelete(
+      "Delete this shoot?",
+      which + cashWarning(paymentsOf(studio, shoot.id), formats),
+    );
+    return agreed && perform(() => [remove(shoot)], "Shoot deleted");
+  });
 }

@@ -4,8 +4,8 @@ import type { Hundredths } from "../money";
 import { balanceOf } from "../payments/balance";
 import { unpaidIn } from "../payments/unpaid";
 import type { Shoot } from "../records";
+import { isStillToDo } from "../shoots/schedule";
 import { shootsIn } from "../shoots/shootList";
-import { isActive } from "../shoots/status";
 import { derivedFrom, type Studio } from "../studio";
 import { type Day, dayAt, daysAfter } from "../time";
 import { editingQueue, urgencyOf } from "./delivery";
@@ -22,9 +22,7 @@ export type Concern = { shoot: Shoot } & (
 const confirmedOn = (shoot: Shoot): Day =>
   shoot.confirmedOn ?? dayAt(new Date(shoot.createdAt ?? shoot.updatedAt));
 
-const stillOpen = derivedFrom(["shoot"], (studio) =>
-  shootsIn(studio).filter((shoot) => isActive(shoot) && shoot.status !== "completed"),
-);
+const stillOpen = derivedFrom(["shoot"], (studio) => shootsIn(studio).filter(isStillToDo));
 
 /** What is owed, either way. Overdue money comes first, then pictures, deposits and loose ends. */
 export function concernsOn(studio: Studio, today: Day): Concern[] {

@@ -25,7 +25,7 @@ export function ShootScreen({ navigation, route }: RouteProps<"Shoot">): ReactEl
       }
     >
       <ShootHeading shoot={shoot} />
-      <ShootDetails shoot={shoot} onDeleted={navigation.goBack} />
+      <ShootDetails shoot={shoot} onDeleted={() => navigation.isFocused() && navigation.goBack()} />
     </ScrollPage>
   );
 }
