@@ -4,9 +4,10 @@ import { findClients } from "@/domain/clients/clientList";
 import { editingQueue } from "@/domain/followUp/delivery";
 import { paymentsOf } from "@/domain/payments/balance";
 import { unpaidIn } from "@/domain/payments/unpaid";
-import { shootsIn } from "@/domain/shoots/shootList";
+import { findShoots, shootsIn } from "@/domain/shoots/shootList";
 import { movementsIn } from "@/domain/statistics/cash";
 import type { Studio } from "@/domain/studio";
+import { findNotes } from "@/domain/workspace/notes";
 import { findReminders } from "@/domain/workspace/reminders";
 import { inSlices } from "@/utils/slices";
 
@@ -28,6 +29,8 @@ const FOR_LATER: Rehearsal[] = [
   (studio) => findClients(studio, ""),
   (studio) => accountOf(studio, ""),
   (studio) => findClients(studio, "?"),
+  (studio) => findShoots(studio, "all", "?", ""),
+  (studio) => findNotes(studio, "?"),
   (studio) => movementsIn(studio, { to: "0" }),
 ];
 
@@ -36,7 +39,7 @@ export async function prepareToday(studio: Studio): Promise<void> {
   await inSlices(FOR_TODAY, ([rehearse]) => rehearse?.(studio), 1);
 }
 
-/** Spares the first visit to Clients or Cash its wait. One step at a time, so that taps get in between. */
+/** Spares Clients, Cash and a first search their wait. One step at a time, so that taps get in between. */
 export async function warmUp(currentStudio: () => Studio): Promise<void> {
   for (const rehearse of FOR_LATER) {
     await new Promise((resolve) => setTimeout(resolve, PAUSE));

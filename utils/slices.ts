@@ -1,3 +1,8 @@
+import {
+  unstable_LowPriority as LowPriority,
+  unstable_scheduleCallback as scheduleCallback,
+} from "scheduler";
+
 import { inRuns } from "./collections";
 
 const RUN_LENGTH = 200;
@@ -13,7 +18,8 @@ export async function inSlices<Item, Result>(
   let resumedAt = performance.now();
   for (const run of inRuns(items, runLength)) {
     if (results.length > 0 && performance.now() - resumedAt > SLICE_MS) {
-      await new Promise((resume) => setTimeout(resume));
+      // Not a timer: in the background Android stops those, and a browser slows them.
+      await new Promise<void>((resume) => scheduleCallback(LowPriority, () => resume()));
       resumedAt = performance.now();
     }
     results.push(work(run));
