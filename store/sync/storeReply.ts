@@ -15,11 +15,18 @@ export interface Outcome {
   /** Whether the position in the reply is void, and sync has to begin again from what is stored. */
   interrupted: boolean;
   /** Records that the server will not take as they are, with its reasons. */
-  refused: Map<string, string>;
+  refused: ReadonlyMap<string, string>;
   keptVersions: number;
   /** Edits that were replaced before any server had them. */
   lostEdits: number;
 }
+
+const UNEVENTFUL: Outcome = {
+  interrupted: false,
+  refused: new Map(),
+  keptVersions: 0,
+  lostEdits: 0,
+};
 
 export const positionAfter = ({ serverTime, head }: Answer["outline"]): Position => ({
   since: serverTime,
@@ -90,7 +97,7 @@ async function takeChanges(
   }
 
   await writing.put(entries);
-  await keepVersions(writing, versions);
+  if (versions.length > 0) await keepVersions(writing, versions);
   return { interrupted, lostEdits, keptVersions: versions.length };
 }
 
@@ -101,16 +108,17 @@ export async function storeReply(
   sent: Row[],
   reply: ReceivedReply,
 ): Promise<Outcome> {
+  const stored = await readLink(writing);
   // A late reply to an earlier sign-in.
-  if ((await readLink(writing))?.id !== link.id)
-    return { interrupted: true, refused: new Map(), keptVersions: 0, lostEdits: 0 };
+  if (stored?.id !== link.id) return { ...UNEVENTFUL, interrupted: true };
 
-  await unflagDelivered(writing, sent, reply);
-  const refused = await mendRejected(writing, reply);
-  const taken = await takeChanges(writing, reply);
+  // Most replies have little to store, and on a phone each call is a trip to SQLite's thread.
+  if (sent.length > 0) await unflagDelivered(writing, sent, reply);
+  const refused = reply.rejected?.length ? await mendRejected(writing, reply) : UNEVENTFUL.refused;
+  const taken = reply.changes.length > 0 ? await takeChanges(writing, reply) : UNEVENTFUL;
   const interrupted = taken.interrupted || reply.reset === true;
-  await (interrupted
-    ? startOver(writing, link)
-    : writeLink(writing, { ...link, ...positionAfter(reply) }));
+  const moved = { ...link, ...positionAfter(reply) };
+  if (interrupted) await startOver(writing, link);
+  else if (!sameJson(moved, stored)) await writeLink(writing, moved);
   return { ...taken, interrupted, refused };
 }
