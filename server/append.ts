@@ -9,14 +9,9 @@ import type { Serialised } from "./syncRequest";
 export const BATCH = { count: SYNC_LIMITS.records / 4, size: PAGE_BYTES / 4 };
 
 /** The write that stores these records under new, strictly increasing stamps. */
-export function appending(
-  records: Iterable<Serialised>,
-  isHeld: (id: string) => boolean,
-  headBefore: number,
-  now: number,
-): Write {
+export function appending(records: Iterable<Serialised>, headBefore: number, now: number): Write {
   const write: Write = { headBefore, head: headBefore, records: [] };
-  for (const batch of inBatches(records, BATCH, ({ body }) => Buffer.byteLength(body))) {
+  for (const batch of inBatches(records, BATCH, ({ bytes }) => bytes)) {
     write.head = Math.max(now, write.head + 1);
     for (const { record, body } of batch) {
       write.records.push({
@@ -26,7 +21,6 @@ export function appending(
         deletedAt: record.deleted && !isBare(record) ? now : null,
         owningShoot: owningShoot(record) ?? null,
         purged: isBare(record),
-        isNew: !isHeld(record.id),
       });
     }
   }

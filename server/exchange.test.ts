@@ -52,6 +52,15 @@ onBothStores((server) => {
     }
   });
 
+  test("one push both adds and replaces", async () => {
+    const [phone, tablet] = await twoDevices();
+    const first = note({ updatedAt: EARLIER });
+    const changes = [note(), { ...first, updatedAt: NOW }];
+    await server.sync(phone, null, [first]);
+    await server.sync(phone, null, changes);
+    assert.deepEqual(new Set((await server.sync(tablet)).changes), new Set(changes));
+  });
+
   test("unknown kinds, odd ids, NUL and half an emoji pass through whole", async () => {
     const [phone, tablet] = await twoDevices();
     const odd = [
@@ -154,6 +163,18 @@ onBothStores((server) => {
     const pages = await server.pages(tablet);
     assert.deepEqual(ids(pages.flat()), ids(pushes.flat()));
     assert.ok(pages.every((page) => page.length <= 1000 && JSON.stringify(page).length < 530_000));
+  });
+
+  test("a reply says where the next page will end, unless that is the last", async () => {
+    const [phone, tablet] = await twoDevices();
+    for (const changes of [notes(1000), notes(8, { body: "x".repeat(100_000) }), notes(10)])
+      await server.sync(phone, null, changes);
+    const replies = [await server.sync(tablet)];
+    while (replies.at(-1).more) replies.push(await server.sync(tablet, replies.at(-1).serverTime));
+    assert.deepEqual(
+      replies.map(({ ahead }) => ahead),
+      [replies[1].serverTime, replies[2].serverTime, undefined, undefined],
+    );
   });
 
   test("a slow link can ask for smaller pages, and many winners wait for their page", async () => {

@@ -1,4 +1,4 @@
-import { messageText } from "@/domain/sync/message";
+import { messageParts } from "@/domain/sync/message";
 import { SYNC_LIMITS, type SyncReply } from "@/domain/sync/protocol";
 import { DAY_IN_MS } from "@/domain/time";
 
@@ -7,12 +7,12 @@ import { push } from "./push";
 import type { DeviceSession, Page, Store } from "./store";
 import { readSyncRequest } from "./syncRequest";
 
-const EMPTY_PAGE: Page = { bodies: "", stoppedAt: null };
+const EMPTY_PAGE: Page = { bodies: [], stoppedAt: null };
 
 const iso = (time: number): string => new Date(time).toISOString();
 
-function replyText(fields: Omit<SyncReply, "changes">, bodies: string[]): string {
-  return messageText(fields, bodies.filter(Boolean));
+function reply(fields: Omit<SyncReply, "changes">, bodies: string[]): Buffer {
+  return Buffer.concat(messageParts(fields, bodies).map((part) => Buffer.from(part)));
 }
 
 /** Answers one sync call, from JSON to JSON. */
@@ -21,7 +21,7 @@ export async function exchange(
   session: DeviceSession,
   request: string,
   now: number,
-): Promise<string> {
+): Promise<Buffer> {
   const { since, seen, pageBytes, accepted, rejected } = readSyncRequest(request, now);
   // The device knows of more than this server told it, so the server was restored from a backup.
   // The mark then stays where it is, since the reply may be lost.
@@ -35,7 +35,7 @@ export async function exchange(
   };
 
   if (restored || pushed.forgetMarks) {
-    return replyText({ ...common, serverTime: iso(0), reset: true, more: true }, []);
+    return reply({ ...common, serverTime: iso(0), reset: true, more: true }, []);
   }
 
   // The page stops short of what was just pushed, and leaves room for the batch that it ends on.
@@ -57,8 +57,11 @@ export async function exchange(
   const due = corrections.filter(
     ({ stamp }) => stamp <= since || (stamp > (stoppedAt ?? headBefore) && !canWait),
   );
-  return replyText({ ...common, serverTime: iso(stoppedAt ?? head), head: iso(head), more }, [
-    bodies,
-    ...due.map(({ body }) => body),
-  ]);
+  const ahead = more && (await store.endOfPage(session.accountId, { ...page, after: stoppedAt }));
+  const cursors = {
+    serverTime: iso(stoppedAt ?? head),
+    ahead: ahead ? iso(ahead) : undefined,
+    head: iso(head),
+  };
+  return reply({ ...common, ...cursors, more }, [...bodies, ...due.map(({ body }) => body)]);
 }

@@ -3,15 +3,14 @@ import { bare, KEPT_FOR } from "@/domain/sync/deletes";
 import { appending } from "./append";
 import { SESSION_LAPSES_AFTER } from "./signIn";
 import type { Store } from "./store";
+import { serialised } from "./syncRequest";
 
 async function emptyOldDeletes(store: Store, accountId: string, now: number): Promise<void> {
   for (;;) {
     const due = await store.readDeletedBefore(accountId, now - KEPT_FOR);
     if (!due?.records.length) return;
-    const envelopes = due.records
-      .map(({ body }) => bare(JSON.parse(body)))
-      .map((record) => ({ record, body: JSON.stringify(record) }));
-    const write = appending(envelopes, () => true, due.head, now);
+    const envelopes = due.records.map(({ body }) => serialised(bare(JSON.parse(body))));
+    const write = appending(envelopes, due.head, now);
     if (await store.write(accountId, write)) return;
   }
 }

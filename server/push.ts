@@ -7,7 +7,7 @@ import { sameJson } from "@/utils/json";
 import { appending } from "./append";
 import { notSignedIn } from "./httpError";
 import type { DeviceSession, Snapshot, Store, Write } from "./store";
-import { isTooLarge, type Serialised } from "./syncRequest";
+import { isTooLarge, type Serialised, serialised } from "./syncRequest";
 
 export interface Pushed extends Write {
   /** What the server holds where that is not what the device sent. */
@@ -30,24 +30,24 @@ function mergeInto(snapshot: Snapshot, arriving: Serialised[], now: number): Pus
     const { id } = sent.record;
     const before = (changed.get(id) ?? held.get(id))?.record;
     const record = merge(before, sent.record);
-    const body = record === sent.record ? sent.body : JSON.stringify(record);
-    if (record !== sent.record && isTooLarge(body)) {
+    const merged = record === sent.record ? sent : serialised(record);
+    if (isTooLarge(merged)) {
       rejected.push({ id, reason: "Merged with the stored checklist, this would be over 1 MB." });
       continue;
     }
     if (sameJson(record, sent.record)) differing.delete(id);
-    else differing.set(id, body);
-    if (record !== before) changed.set(id, { record, body });
+    else differing.set(id, merged.body);
+    if (record !== before) changed.set(id, merged);
     forgetMarks ||= returnsFromPurge(before, record);
   }
 
-  const write = appending(changed.values(), (id) => held.has(id), snapshot.head, now);
+  const write = appending(changed.values(), snapshot.head, now);
   const corrections = Array.from(differing, ([id, body]) => ({
     id,
     body,
     stamp: changed.has(id) ? write.head : (held.get(id)?.stamp ?? write.head),
   }));
-  return { ...write, forgetMarks, corrections, rejected };
+  return { ...write, allNew: held.size === 0, forgetMarks, corrections, rejected };
 }
 
 /** Merges without holding the account's lock, and again if another write got in first. */

@@ -28,8 +28,8 @@ export interface PageRequest {
 }
 
 export interface Page {
-  /** The bodies joined by `BETWEEN_RECORDS`, ready to go into a reply unparsed. */
-  bodies: string;
+  /** Ready to go into a reply unparsed. Several may come as one, joined by `BETWEEN_RECORDS`. */
+  bodies: string[];
   /** The page's last stamp, if more records follow it. */
   stoppedAt: number | null;
 }
@@ -44,7 +44,9 @@ export interface Write {
   /** The head of the snapshot that this was worked out from. */
   headBefore: number;
   head: number;
-  records: (StoredRecord & { isNew: boolean })[];
+  records: StoredRecord[];
+  /** None of them replaces a stored record, which spares the store looking for one. */
+  allNew?: boolean;
   /** Makes every device that has synced start over. */
   forgetMarks?: boolean;
   /** Otherwise this session's mark is raised to the new head, as by `noteUse`. */
@@ -75,6 +77,8 @@ export interface AccountStore {
   /** Under the account's lock. False, with nothing stored, if the head has moved meanwhile. */
   write(accountId: string, write: Write): Promise<boolean>;
   readPage(accountId: string, request: PageRequest): Promise<Page>;
+  /** That page's `stoppedAt`, without reading its bodies. */
+  endOfPage(accountId: string, request: PageRequest): Promise<number | null>;
 
   accountsToPurge(deletedBefore: number): Promise<string[]>;
   readDeletedBefore(accountId: string, time: number): Promise<Snapshot | undefined>;

@@ -9,10 +9,11 @@ import { HttpError } from "./httpError";
 
 const DEEPEST_NESTING = 32;
 
-/** A record with its JSON, which is worked out once. */
+/** A record with its JSON and the size of that, which are worked out once. */
 export interface Serialised {
   record: Envelope;
   body: string;
+  bytes: number;
 }
 
 export interface SyncRequest {
@@ -23,8 +24,11 @@ export interface SyncRequest {
   rejected: Rejection[];
 }
 
-export const isTooLarge = (body: string): boolean =>
-  Buffer.byteLength(body) > SYNC_LIMITS.recordBytes;
+export function serialised(record: Envelope, body = JSON.stringify(record)): Serialised {
+  return { record, body, bytes: Buffer.byteLength(body) };
+}
+
+export const isTooLarge = ({ bytes }: Serialised): boolean => bytes > SYNC_LIMITS.recordBytes;
 
 function timeIn(value: unknown, name: string): number {
   if (value === undefined || value === null) return 0;
@@ -56,8 +60,8 @@ function vet(value: unknown, text: string | undefined, now: number): Serialised 
   const record = value as Envelope;
   if (isFromTheFuture(record, now))
     return "updatedAt is more than five minutes ahead of the server's clock.";
-  const body = isShallow ? text : JSON.stringify(record);
-  return isTooLarge(body) ? "A record can be at most 1 MB." : { record, body };
+  const sent = serialised(record, isShallow ? text : undefined);
+  return isTooLarge(sent) ? "A record can be at most 1 MB." : sent;
 }
 
 export function readSyncRequest(text: string, now: number): SyncRequest {

@@ -1,4 +1,3 @@
-import { BETWEEN_RECORDS } from "@/domain/sync/message";
 import type {
   AccountStore,
   DeviceSession,
@@ -100,6 +99,20 @@ function accountStore({ accounts, sessions }: Tables): AccountStore {
     return account && { head: account.head, records };
   }
 
+  const readPage: AccountStore["readPage"] = async (accountId, { after, upTo, records, bytes }) => {
+    const wanted = recordsOf(accountId).filter(({ stamp }) => stamp > after && stamp <= upTo);
+    const bodies: string[] = [];
+    let [size, last] = [0, after];
+    for (const { body, stamp } of sortedBy(wanted, (record) => record.stamp)) {
+      if (stamp > last && (bodies.length >= records || size >= bytes))
+        return { bodies, stoppedAt: last };
+      bodies.push(body);
+      size += Buffer.byteLength(body);
+      last = stamp;
+    }
+    return { bodies, stoppedAt: null };
+  };
+
   return {
     read: async (accountId, ids) =>
       snapshotOf(
@@ -127,19 +140,8 @@ function accountStore({ accounts, sessions }: Tables): AccountStore {
       account.head++;
       dropWhere(account.records, ownedByPurgedShoot(account));
     },
-    async readPage(accountId, { after, upTo, records, bytes }) {
-      const wanted = recordsOf(accountId).filter(({ stamp }) => stamp > after && stamp <= upTo);
-      const bodies: string[] = [];
-      let [size, last] = [0, after];
-      for (const { body, stamp } of sortedBy(wanted, (record) => record.stamp)) {
-        if (stamp > last && (bodies.length >= records || size >= bytes))
-          return { bodies: bodies.join(BETWEEN_RECORDS), stoppedAt: last };
-        bodies.push(body);
-        size += Buffer.byteLength(body);
-        last = stamp;
-      }
-      return { bodies: bodies.join(BETWEEN_RECORDS), stoppedAt: null };
-    },
+    readPage,
+    endOfPage: async (accountId, request) => (await readPage(accountId, request)).stoppedAt,
     accountsToPurge: async (time) =>
       [...accounts]
         .filter(([id, account]) =>

@@ -24,10 +24,11 @@ export class World {
 
   get store() {
     const store = createMemoryStore(this.tables);
+    const shrunk = (page) => ({ ...page, records: this.pageRecords ?? page.records });
     return {
       ...store,
-      readPage: (id, page) =>
-        store.readPage(id, { ...page, records: this.pageRecords ?? page.records }),
+      readPage: (id, page) => store.readPage(id, shrunk(page)),
+      endOfPage: (id, page) => store.endOfPage(id, shrunk(page)),
     };
   }
 
@@ -44,15 +45,11 @@ export class World {
   api = {
     requestCode: (email) => this.signIn.requestCode(email, "caller"),
     verify: (email, code) => this.signIn.verify(email, code),
-    sync: async (token, position, bodies) =>
-      answerIn(
-        await exchange(
-          this.store,
-          await this.session(token),
-          syncRequestText(position, bodies),
-          this.time,
-        ),
-      ),
+    sync: async (token, position, bodies) => {
+      const request = syncRequestText(position, bodies);
+      const reply = await exchange(this.store, await this.session(token), request, this.time);
+      return answerIn(reply.toString());
+    },
     signOut: async (token) => this.store.endSession(await this.session(token)),
   };
 

@@ -15,9 +15,18 @@ export interface Message {
   bodies?: string[];
 }
 
-export function messageText(fields: object, bodies: string[]): string {
-  return JSON.stringify(fields).slice(0, -1) + OPENING + bodies.join(BETWEEN_RECORDS) + CLOSING;
+/** The message in pieces, so that its half a megabyte is copied only once. */
+export function messageParts(fields: object, bodies: string[]): string[] {
+  const parts = [JSON.stringify(fields).slice(0, -1) + OPENING];
+  for (const body of bodies) {
+    if (parts.length > 1) parts.push(BETWEEN_RECORDS);
+    parts.push(body);
+  }
+  return [...parts, CLOSING];
 }
+
+export const messageText = (fields: object, bodies: string[]): string =>
+  messageParts(fields, bodies).join("");
 
 /** The message with no changes, read from its first line. Undefined for another layout. */
 export function readOutline(text: string): JsonObject | undefined {

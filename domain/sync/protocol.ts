@@ -38,6 +38,8 @@ export interface SyncReply {
   /** The account's newest stamp. */
   head?: Stamp;
   more?: boolean;
+  /** Where the next page is expected to end, if yet another follows it. */
+  ahead?: Stamp;
   reset?: boolean;
   rejected?: Rejection[];
   /** The pushes that did not stand as sent. What did is in this page or, if it is much, a later one. */
@@ -50,6 +52,7 @@ const replyShape = shaped<SyncReply>({
   now: isInstant,
   head: optional(isInstant),
   more: optional(isFlag),
+  ahead: optional(isInstant),
   reset: optional(isFlag),
   overruled: optional(listOf(isText)),
   rejected: optional(listOf(shaped<Rejection>({ id: optional(isText), reason: isText }))),

@@ -2,7 +2,7 @@ import type { Pool } from "pg";
 
 import { BETWEEN_RECORDS } from "@/domain/sync/message";
 
-import type { AccountStore, Page, Snapshot } from "../store";
+import type { AccountStore, Page, PageRequest, Snapshot } from "../store";
 import { inTransaction, queryOn } from "./database";
 
 const keyOf = (accountId: string, id: string): string => accountId + JSON.stringify(id);
@@ -27,27 +27,25 @@ const READ = snapshotOf(`
 
 const READ_DELETED = snapshotOf("SELECT * FROM records WHERE account_id = $1 AND deleted_at < $2");
 
-const INSERT = `
-  INSERT INTO records (account_id, key, body, stamp, deleted_at, owning_shoot, purged)
-  SELECT $1, key, body, stamp, deleted_at, owning_shoot, purged FROM arriving`;
-
-// Every part hangs on "moved", which takes the lock. New rows are spared the cost of ON CONFLICT.
-const WRITE = `
+// Every part hangs on "moved", which takes the lock.
+const writeWith = (onConflict: string): string => `
   WITH moved AS (UPDATE accounts SET head = $3 WHERE id = $1 AND head = $2 RETURNING head),
-  arriving AS (
-    SELECT * FROM moved, (SELECT
-      ${column(4, "text")}, ${column(5, "text")}, ${column(6, "bigint")}, ${column(7, "bigint")},
-      ${column(8, "text")}, ${column(9, "boolean")}, ${column(10, "boolean")}
-    ) AS sent (key, body, stamp, deleted_at, owning_shoot, purged, is_new)),
-  added AS (${INSERT} WHERE is_new),
-  replaced AS (${INSERT} WHERE NOT is_new
-    ON CONFLICT (key) DO UPDATE SET
-      (body, stamp, deleted_at, owning_shoot, purged) =
-      (excluded.body, excluded.stamp, excluded.deleted_at, excluded.owning_shoot, excluded.purged)),
+  stored AS (
+    INSERT INTO records (account_id, key, body, stamp, deleted_at, owning_shoot, purged)
+    SELECT $1, ${column(4, "text")}, ${column(5, "text")}, ${column(6, "bigint")},
+      ${column(7, "bigint")}, ${column(8, "text")}, ${column(9, "boolean")}
+    FROM moved ${onConflict}),
   marked AS (
-    UPDATE sessions SET mark = CASE WHEN $11 THEN least(mark, 0) - 1 ELSE head END FROM moved
-    WHERE account_id = $1 AND ($11 OR token_hash = $12 AND mark >= $13))
+    UPDATE sessions SET mark = CASE WHEN $10 THEN least(mark, 0) - 1 ELSE head END FROM moved
+    WHERE account_id = $1 AND ($10 OR token_hash = $11 AND mark >= $12))
   SELECT head FROM moved`;
+
+const ADD = writeWith("");
+const ADD_OR_REPLACE = writeWith(`
+  ON CONFLICT (key) DO UPDATE SET (body, stamp, deleted_at, owning_shoot, purged) =
+    (excluded.body, excluded.stamp, excluded.deleted_at, excluded.owning_shoot, excluded.purged)`);
+
+type Batch = Pick<Page, "stoppedAt"> & { bodies: string };
 
 const NEXT_STAMP = `
   SELECT stamp FROM records WHERE account_id = $1 AND stamp > page.last AND stamp <= $3
@@ -55,17 +53,20 @@ const NEXT_STAMP = `
 
 // Walks from batch to batch. Asked for a whole page in order, the planner would sort all the rest
 // of an account that it believes to be small.
-const READ_PAGE = `
+const pageOf = (bodies: string): string => `
   WITH RECURSIVE page (last, bodies, count, bytes) AS (
     SELECT $2::bigint, NULL::text, 0::bigint, 0::bigint
     UNION ALL
     SELECT next.stamp, batch.bodies, page.count + batch.count, page.bytes + batch.bytes
     FROM page, LATERAL (${NEXT_STAMP}) AS next, LATERAL (
-      SELECT string_agg(body, '${BETWEEN_RECORDS}') AS bodies, count(*), sum(octet_length(body)) AS bytes
+      SELECT ${bodies} AS bodies, count(*), sum(octet_length(body)) AS bytes
       FROM records WHERE account_id = $1 AND stamp = next.stamp) AS batch
     WHERE page.count < $4 AND page.bytes < $5)
   SELECT bodies, (SELECT last::float8 FROM (${NEXT_STAMP}) AS next) AS "stoppedAt"
   FROM page WHERE count > 0 ORDER BY last`;
+
+const READ_PAGE = pageOf(`string_agg(body, '${BETWEEN_RECORDS}')`);
+const MEASURE_PAGE = pageOf("''");
 
 const OWNED_BY_PURGED_SHOOT = "shoot.key = owned.owning_shoot AND shoot.purged";
 
@@ -78,6 +79,15 @@ export function accountQueries(pool: Pool): AccountStore {
     return rows[0] && { head: rows[0].head, records: rows[0].body ? rows : [] };
   }
 
+  async function readPage(text: string, accountId: string, request: PageRequest): Promise<Page> {
+    const values = [accountId, request.after, request.upTo, request.records, request.bytes];
+    const batches = await queryOn(pool)<Batch>(text, ...values);
+    return {
+      bodies: batches.map(({ bodies }) => bodies),
+      stoppedAt: batches.at(-1)?.stoppedAt ?? null,
+    };
+  }
+
   return {
     read: (accountId, ids) =>
       readSnapshot(
@@ -87,9 +97,9 @@ export function accountQueries(pool: Pool): AccountStore {
       ),
     readDeletedBefore: (accountId, time) => readSnapshot(READ_DELETED, accountId, time),
 
-    async write(accountId, { headBefore, head, records, forgetMarks = false, told }) {
+    async write(accountId, { headBefore, head, records, allNew, forgetMarks = false, told }) {
       const moved = await queryOn(pool)(
-        WRITE,
+        allNew ? ADD : ADD_OR_REPLACE,
         accountId,
         headBefore,
         head,
@@ -99,7 +109,6 @@ export function accountQueries(pool: Pool): AccountStore {
         lines(records, ({ deletedAt }) => deletedAt),
         lines(records, ({ owningShoot }) => owningShoot && keyOf(accountId, owningShoot)),
         lines(records, ({ purged }) => purged),
-        lines(records, ({ isNew }) => isNew),
         forgetMarks,
         told?.tokenHash,
         told?.mark,
@@ -107,13 +116,9 @@ export function accountQueries(pool: Pool): AccountStore {
       return moved.length > 0;
     },
 
-    async readPage(accountId, { after, upTo, records, bytes }) {
-      const batches = await queryOn(pool)<Page>(READ_PAGE, accountId, after, upTo, records, bytes);
-      return {
-        bodies: batches.map(({ bodies }) => bodies).join(BETWEEN_RECORDS),
-        stoppedAt: batches.at(-1)?.stoppedAt ?? null,
-      };
-    },
+    readPage: (accountId, request) => readPage(READ_PAGE, accountId, request),
+    endOfPage: async (accountId, request) =>
+      (await readPage(MEASURE_PAGE, accountId, request)).stoppedAt,
 
     async accountsToPurge(deletedBefore) {
       const rows = await queryOn(pool)<{ account_id: string }>(

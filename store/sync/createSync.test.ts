@@ -7,6 +7,7 @@ import { Device, World } from "@/dev/testing/world";
 import { create, remove, update } from "@/domain/edits";
 import { balanceOf } from "@/domain/payments/balance";
 import { setSetting } from "@/domain/settings";
+import { PAGE_BYTES } from "@/domain/sync/protocol";
 import { bringBack } from "@/domain/sync/versions";
 import { DAY_IN_MS, HOUR_IN_MS } from "@/domain/time";
 import { ServerFailure } from "@/services/sync/syncApi";
@@ -201,6 +202,71 @@ test("a long sync goes in pages, and shows no part of itself before the whole", 
   await syncInTurn(phone, tablet);
   assert.ok(pages.every((bodies) => bodies.length <= 1000 && bodies.join().length < 530_000));
   assert.deepEqual([...shown], [2501]);
+});
+
+/** Leaves the tablet five pages to fetch. Lists how many calls are under way as each one leaves. */
+async function fivePages(network = (send) => send()) {
+  world.pageRecords = 1;
+  for (const title of "ABCDE") await write(phone, title, title).then(() => phone.sync());
+  const underWay = [];
+  let open = 0;
+  tablet.network = async (send, request) => {
+    const call = underWay.push(++open);
+    await settle();
+    return network(send, call, request).finally(() => open--);
+  };
+  return underWay;
+}
+
+test("a download has two pages under way and fetches none twice", async () => {
+  const underWay = await fivePages();
+  await tablet.sync();
+  assert.deepEqual([underWay.length, Math.max(...underWay)], [5, 2]);
+  assert.equal(titles(tablet), titles(phone));
+});
+
+test("a slow link has one page under way", async () => {
+  const underWay = await fivePages((send) => send().finally(() => (world.time += 3000)));
+  await tablet.sync();
+  assert.deepEqual(underWay, [1, 1, 1, 1, 1]);
+});
+
+test("a page that was asked for early is dropped if the one before it ends elsewhere", async () => {
+  await fivePages((send, call) => {
+    world.pageRecords = call === 1 ? 2 : 1;
+    return send();
+  });
+  await tablet.sync();
+  assert.equal(titles(tablet), titles(phone));
+});
+
+test("a page that overtakes a lost one is not stored", async () => {
+  await fivePages((send, call) => (call === 2 ? settle().then(offline) : send()));
+  await assert.rejects(tablet.sync(), { reason: "unreachable" });
+  assert.equal(titles(tablet), "A,First");
+  await tablet.sync();
+  assert.equal(titles(tablet), titles(phone));
+});
+
+test("two pages that time out together make pages smaller once", async () => {
+  const sizes = new Set();
+  await fivePages(async (send, call, [, { pageBytes }]) => {
+    sizes.add(pageBytes);
+    if (call === 2 || call === 3) throw new ServerFailure("slow", "Too long.");
+    return send();
+  });
+  await assert.rejects(tablet.sync(), { reason: "slow" });
+  await settle();
+  await tablet.sync();
+  assert.deepEqual([...sizes], [undefined, PAGE_BYTES / 4]);
+});
+
+test("a sync with nothing to do writes nothing to the device's database", async (context) => {
+  const { transact } = tablet.services.storage;
+  const written = context.mock.fn();
+  tablet.services.storage.transact = (work) =>
+    transact((transaction) => work({ ...transaction, write: written, writeMemos: written }));
+  assert.deepEqual([await tablet.sync(), written.mock.callCount()], [[], 0]);
 });
 
 test("a record that the server refuses keeps waiting and holds up no other", async () => {

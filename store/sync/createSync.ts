@@ -16,6 +16,8 @@ import { positionAfter, storeReply } from "./storeReply";
 /** Enough for a reset and a restamp. Someone who edits all the while gets the next sync. */
 const MOST_ROUNDS = 6;
 const SMALLEST_PAGE = PAGE_BYTES / 32;
+/** A link that brings a page in this many milliseconds fits two at once well within the timeout. */
+const QUICK = 2000;
 
 export interface SyncServices extends PlannerServices {
   api: SyncApi;
@@ -50,6 +52,12 @@ interface Round {
   token: string;
   ids: string[];
   refused: Map<string, string>;
+}
+
+interface Flight {
+  since: Position["since"];
+  leftAt: number;
+  landing: Promise<[sent: Row[], answer: Answer, upcoming: Row[]]>;
 }
 
 /** A request leaves only once the event loop turns. Timers can stall in the background, hence the race. */
@@ -88,15 +96,16 @@ export function createSync(
   }
 
   async function send({ link, token }: Round, position: Position, rows: Row[]): Promise<Answer> {
+    const pageBytes = pageSize;
     try {
       return await api.sync(
         token,
-        pageSize < PAGE_BYTES ? { ...position, pageBytes: pageSize } : position,
+        pageBytes < PAGE_BYTES ? { ...position, pageBytes } : position,
         rows.map(({ body }) => body),
       );
     } catch (error) {
       // So that even the slowest link gets somewhere at the next try.
-      if (failedAs("slow", error)) pageSize = Math.max(pageSize / 4, SMALLEST_PAGE);
+      if (failedAs("slow", error)) pageSize = Math.max(pageBytes / 4, SMALLEST_PAGE);
       await signOutIfRefused(link, error);
       throw error;
     }
@@ -107,18 +116,27 @@ export function createSync(
     let progress = { sent: 0, toSend: round.ids.length, received: 0 };
     state.setState({ progress });
     const nextPage = outboxOf(storage, round.ids, pageSize);
-    const begin = (position: Position, rows: Row[]): Promise<[Row[], Answer, Row[]]> =>
-      Promise.all([rows, send(round, position, rows), nextPage()]);
+    function begin(position: Position, rows: Row[]): Flight {
+      const landing = Promise.all([rows, send(round, position, rows), nextPage()]);
+      // Nothing waits for a flight that is dropped.
+      landing.catch(() => undefined);
+      return { since: position.since, leftAt: now(), landing };
+    }
 
     let flight = begin(round.link, await nextPage());
+    let early: Flight | undefined;
     for (;;) {
-      const [sent, { outline, read }, upcoming] = await flight;
+      const [sent, { outline, read }, upcoming] = await flight.landing;
       const finished = !outline.more && upcoming.length === 0;
       const goesOn = !finished && !outline.reset && isOn();
-      // The next page travels while this one is stored. If the round ends first, it is dropped.
+      // The next page travels while this one is stored, and in a download so does the one after it.
+      // If the round ends first, they are dropped.
       if (goesOn) {
-        flight = begin(positionAfter(outline), upcoming);
-        await onItsWay(flight);
+        const next = positionAfter(outline);
+        const ahead = upcoming.length === 0 && now() - flight.leftAt < QUICK && outline.ahead;
+        flight = early?.since === next.since ? early : begin(next, upcoming);
+        early = ahead ? begin({ ...next, since: ahead }, []) : undefined;
+        await onItsWay(flight.landing);
       }
       const reply = read();
       const outcome = await planner.write(
