@@ -57,7 +57,8 @@ interface Round {
 interface Flight {
   since: Position["since"];
   leftAt: number;
-  landing: Promise<[sent: Row[], answer: Answer, upcoming: Row[]]>;
+  sent: Row[];
+  answer: Promise<Answer>;
 }
 
 /** A request leaves only once the event loop turns. Timers can stall in the background, hence the race. */
@@ -111,32 +112,34 @@ export function createSync(
     }
   }
 
+  function begin(round: Round, position: Position, sent: Row[]): Flight {
+    const answer = send(round, position, sent);
+    // Nothing waits for a flight that is dropped.
+    answer.catch(() => undefined);
+    return { since: position.since, leftAt: now(), sent, answer };
+  }
+
   /** Sends and fetches page after page. Gives the last reply, or nothing if it was interrupted. */
   async function exchangePages(round: Round): Promise<SyncReply | undefined> {
     let progress = { sent: 0, toSend: round.ids.length, received: 0 };
     state.setState({ progress });
     const nextPage = outboxOf(storage, round.ids, pageSize);
-    function begin(position: Position, rows: Row[]): Flight {
-      const landing = Promise.all([rows, send(round, position, rows), nextPage()]);
-      // Nothing waits for a flight that is dropped.
-      landing.catch(() => undefined);
-      return { since: position.since, leftAt: now(), landing };
-    }
 
-    let flight = begin(round.link, await nextPage());
+    let flight = begin(round, round.link, await nextPage());
     let early: Flight | undefined;
     for (;;) {
-      const [sent, { outline, read }, upcoming] = await flight.landing;
+      const { sent, leftAt, answer } = flight;
+      const [{ outline, read }, upcoming] = await Promise.all([answer, nextPage()]);
       const finished = !outline.more && upcoming.length === 0;
       const goesOn = !finished && !outline.reset && isOn();
       // The next page travels while this one is stored, and in a download so does the one after it.
       // If the round ends first, they are dropped.
       if (goesOn) {
         const next = positionAfter(outline);
-        const ahead = upcoming.length === 0 && now() - flight.leftAt < QUICK && outline.ahead;
-        flight = early?.since === next.since ? early : begin(next, upcoming);
-        early = ahead ? begin({ ...next, since: ahead }, []) : undefined;
-        await onItsWay(flight.landing);
+        const ahead = upcoming.length === 0 && now() - leftAt < QUICK && outline.ahead;
+        flight = early?.since === next.since ? early : begin(round, next, upcoming);
+        early = ahead ? begin(round, { ...next, since: ahead }, []) : undefined;
+        await onItsWay(flight.answer);
       }
       const reply = read();
       const outcome = await planner.write(
