@@ -51,13 +51,14 @@ export async function deploy() {
       },
     });
     children.push(child);
+    const log = createInterface(child.stdout);
     const port = await new Promise((resolve, reject) => {
-      createInterface(child.stdout).on(
-        "line",
-        (line) => line.includes("Listening") && resolve(JSON.parse(line).port),
-      );
+      log.on("line", (line) => line.includes("Listening") && resolve(JSON.parse(line).port));
       text(child.stderr).then((said) => reject(new Error(said)));
     });
+    // The rest of the log is let through unread, so that it costs a benchmark's devices no time.
+    log.close();
+    child.stdout.resume();
     const url = `http://127.0.0.1:${port}`;
     return { url, child, ...clientOf(url, codes) };
   }
