@@ -22,7 +22,7 @@ const test = base.extend({
     );
     const flip = (switches = {}) =>
       fetch(`${url}/switches`, { method: "POST", body: new URLSearchParams(switches) });
-    await provide({ codes, flip, device: () => signedInDevice(url, codes, TEST_LOGIN) });
+    await provide({ url, codes, flip, device: () => signedInDevice(url, codes, TEST_LOGIN) });
     close();
   },
 });
@@ -126,6 +126,32 @@ test("a lost phone is signed out, and deleting the account signs out every tab",
   await expect(kept.button("Sign in")).toBeVisible();
   await kept.goTo("Workspace");
   await expect(kept.button("Places to scout")).toBeVisible();
+});
+
+test("a device left open gets another's edit within a minute, unless it is hidden", async ({
+  standIn,
+  page,
+}) => {
+  const [phone, tablet] = [await standIn.device(), new Driver(page)];
+  await page.clock.install();
+  await tablet.open(`${standIn.url}/settings`);
+  await tablet.tap("Sign in");
+  await tablet.signIn(TEST_LOGIN, standIn.codes);
+  await expect(tablet.text(/^Last sync/)).toBeVisible();
+  await Promise.all([phone.page.waitForResponse("**/sync"), phone.choice("Dark").click()]);
+
+  let calls = 0;
+  page.on("request", (request) => request.url().endsWith("/sync") && calls++);
+  for (const value of ["hidden", "visible"]) {
+    await page.evaluate(
+      (value) => Object.defineProperty(document, "visibilityState", { value, configurable: true }),
+      value,
+    );
+    await page.clock.fastForward("01:00");
+  }
+  await expect(tablet.choice("Dark")).toBeChecked();
+  await expect(tablet.text("No changes waiting")).toBeVisible();
+  expect(calls).toBe(1);
 });
 
 test("two tabs take turns to sync", async ({ standIn }) => {

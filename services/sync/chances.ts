@@ -1,8 +1,12 @@
 import { addNetworkStateListener } from "expo-network";
 import { AppState } from "react-native";
 
-/** Calls back when the app returns to the foreground, and when the network returns. */
+/** So that a tablet left open shows what was booked on the phone. */
+const WHILE_OPEN = 60_000;
+
+/** Calls back on a return to the foreground or the network, and now and then while in front. */
 export function onChanceToSync(callback: () => void): void {
   AppState.addEventListener("change", (state) => state === "active" && callback());
   addNetworkStateListener(({ isConnected }) => isConnected && callback());
+  setInterval(() => AppState.currentState === "active" && callback(), WHILE_OPEN);
 }
