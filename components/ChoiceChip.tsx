@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { type Palette, radius, size, space } from "@/constants/theme";
+import { type Palette, radius, size, space, TIGHT_SCALE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
 import type { ButtonAction } from "./PillButton";
@@ -28,7 +28,7 @@ function colorsOf(
 
 /** Not Paper's chip, which is under 44 high and tells no browser whether it is chosen. */
 export function ChoiceChip(props: ChoiceChipProps): ReactElement {
-  const { label, onPress, chosen, adds } = props;
+  const { label, onPress, chosen, filter, adds } = props;
   const { ground, edge, ink } = colorsOf(usePalette(), props);
   return (
     <Tappable
@@ -39,7 +39,12 @@ export function ChoiceChip(props: ChoiceChipProps): ReactElement {
       style={styles.target}
     >
       <View style={[styles.chip, { backgroundColor: ground, borderColor: edge }]}>
-        <Txt variant="control" numberOfLines={2} style={{ color: ink }}>
+        <Txt
+          variant="control"
+          numberOfLines={2}
+          maxFontSizeMultiplier={filter ? TIGHT_SCALE : undefined}
+          style={{ color: ink }}
+        >
           {adds ? `+ ${label}` : label}
         </Txt>
       </View>
@@ -68,6 +73,7 @@ const styles = StyleSheet.create({
     minHeight: size.chip,
     minWidth: size.target,
     paddingHorizontal: space.snug,
+    paddingVertical: space.xs,
     borderRadius: radius.card,
     borderWidth: 1.5,
     alignItems: "center",

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, use } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radius, size, space } from "@/constants/theme";
@@ -6,6 +6,7 @@ import { usePalette } from "@/hooks/usePalette";
 import { spoken } from "@/utils/text";
 
 import { Icon, type IconName } from "./Icon";
+import { LargeText } from "./LargeText";
 import { Stack } from "./Stack";
 import { Tappable } from "./Tappable";
 import { Caption, Txt } from "./Txt";
@@ -14,7 +15,7 @@ interface IconRowProps {
   icon: IconName;
   title: string;
   detail?: string;
-  /** A short text at the right. */
+  /** A short text at the right, or under the others when text is large. */
   value?: string;
   destroys?: boolean;
   onPress?(): void;
@@ -32,26 +33,34 @@ export function IconRow({
   control,
 }: IconRowProps): ReactElement {
   const palette = usePalette();
+  const large = use(LargeText);
+  const shownValue = value ? (
+    <Txt color="quiet" style={!large && styles.value}>
+      {value}
+    </Txt>
+  ) : null;
   const content = (
     <>
-      <View style={[styles.well, { backgroundColor: palette.well }]}>
-        <Icon name={icon} size={19} color={destroys ? "error" : "emblem"} />
-      </View>
+      {!large && (
+        <View style={[styles.well, { backgroundColor: palette.well }]}>
+          <Icon name={icon} size={19} color={destroys ? "error" : "emblem"} />
+        </View>
+      )}
       <Stack fill>
         <Txt variant="strong" color={destroys ? "error" : "ink"} numberOfLines={onPress && 2}>
           {title}
         </Txt>
         {detail ? <Caption numberOfLines={onPress && 3}>{detail}</Caption> : null}
+        {large && shownValue}
       </Stack>
-      {value ? (
-        <Txt color="quiet" style={styles.value}>
-          {value}
-        </Txt>
-      ) : null}
+      {!large && shownValue}
       {onPress && !control && <Icon name="chevron-forward" size={19} color="quiet" />}
     </>
   );
-  const style = [rowStyle, Boolean(control) && styles.beforeControl];
+  const style = [
+    rowStyle,
+    Boolean(control) && (large ? styles.aboveWideControl : styles.beforeControl),
+  ];
   const row = onPress ? (
     <Tappable label={spoken(title, detail, value)} onPress={onPress} style={style}>
       {content}
@@ -76,6 +85,8 @@ const styles = StyleSheet.create({
     minHeight: size.row,
     paddingHorizontal: space.md,
     paddingVertical: space.snug,
+    // Keeps the focus ring clear of the card's round corners.
+    outlineOffset: -6,
   },
   well: {
     width: size.well,
@@ -85,8 +96,15 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   value: { maxWidth: "45%", textAlign: "right" },
-  withControl: { flexDirection: "row", alignItems: "center", paddingRight: space.snug },
+  withControl: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    alignItems: "center",
+    paddingRight: space.snug,
+  },
   beforeControl: { flex: 1, paddingRight: space.xs },
+  aboveWideControl: { flexGrow: 1, flexBasis: "78%", paddingRight: space.xs },
 });
 
 /** The measures that every row in a card shares. */

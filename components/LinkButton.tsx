@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { size, space } from "@/constants/theme";
+import { size, space, TIGHT_SCALE } from "@/constants/theme";
 
 import { Icon, type IconName } from "./Icon";
 import type { ButtonAction } from "./PillButton";
@@ -12,13 +12,26 @@ interface LinkButtonProps extends ButtonAction {
   icon?: IconName;
   /** For screen readers, where the label alone says too little. */
   spokenAs?: string;
+  /** In a bar, where large text must leave room for the words beside it. */
+  tight?: boolean;
 }
 
-export function LinkButton({ label, onPress, icon, spokenAs }: LinkButtonProps): ReactElement {
+export function LinkButton({
+  label,
+  onPress,
+  icon,
+  spokenAs,
+  tight,
+}: LinkButtonProps): ReactElement {
   return (
     <Tappable label={spokenAs ?? label} onPress={onPress} style={styles.link}>
       {icon && <Icon name={icon} color="link" />}
-      <Txt variant="strong" color="link" style={styles.label}>
+      <Txt
+        variant="strong"
+        color="link"
+        maxFontSizeMultiplier={tight ? TIGHT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </Txt>
     </Tappable>

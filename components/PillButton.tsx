@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { Button } from "react-native-paper";
 
@@ -6,11 +6,11 @@ import { lettering, radius, size, space } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
 import type { IconName } from "./Icon";
+import { LargeText } from "./LargeText";
+import { Tappable } from "./Tappable";
+import { Txt } from "./Txt";
 
 const NARROWEST = 150;
-
-/** Paper keeps a label on one line, so larger text would be cut off on a small phone. */
-const LARGEST_TEXT = 1.6;
 
 export interface ButtonAction {
   label: string;
@@ -38,22 +38,39 @@ export function PillButton({
 }: PillButtonProps): ReactElement {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
-  const outlinedInk = destroys ? palette.error : palette.ink;
+  const outlinedInk = destroys ? "error" : "ink";
+  const ink = main ? "onGold" : outlinedInk;
+  const height = main ? styles.main : styles.outlined;
+
+  // Paper keeps a label on one line, and would cut a large one off.
+  if (use(LargeText)) {
+    const ground = main
+      ? { backgroundColor: palette.gold }
+      : { borderWidth: 1, borderColor: palette.outline };
+    return (
+      <Tappable
+        label={label}
+        disabled={disabled}
+        onPress={onPress}
+        style={[styles.wrapping, height, ground, grow && styles.wholeLine]}
+      >
+        <Txt variant={main ? "strong" : "control"} color={ink} centered>
+          {label}
+        </Txt>
+      </Tappable>
+    );
+  }
   return (
     <Button
       mode={main ? "contained" : "outlined"}
       buttonColor={main ? palette.gold : undefined}
-      textColor={main ? palette.onGold : outlinedInk}
+      textColor={palette[ink]}
       accessibilityLabel={label}
       icon={icon}
       disabled={disabled}
       onPress={() => onPress()}
-      maxFontSizeMultiplier={LARGEST_TEXT}
-      style={[
-        styles.pill,
-        grow && [styles.grow, { minWidth: NARROWEST * Math.min(fontScale, LARGEST_TEXT) }],
-      ]}
-      contentStyle={main ? styles.main : styles.outlined}
+      style={[styles.pill, grow && [styles.grow, { minWidth: NARROWEST * fontScale }]]}
+      contentStyle={height}
       labelStyle={main ? styles.mainLabel : [styles.label, !icon && styles.plainLabel]}
     >
       {label}
@@ -64,6 +81,13 @@ export function PillButton({
 const styles = StyleSheet.create({
   pill: { borderRadius: radius.pill },
   grow: { flexGrow: 1, flexBasis: "40%" },
+  wrapping: {
+    justifyContent: "center",
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: size.mainButton / 2,
+  },
+  wholeLine: { width: "100%" },
   main: { minHeight: size.mainButton },
   outlined: { minHeight: size.target },
   mainLabel: { ...lettering.strong, letterSpacing: 0 },

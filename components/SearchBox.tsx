@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { radius, size, space } from "@/constants/theme";
+import { radius, size, space, TIGHT_SCALE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
 import { BareInput, type BareInputProps } from "./form/BareInput";
@@ -23,6 +23,7 @@ export function SearchBox(props: SearchBoxProps): ReactElement {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
+        maxFontSizeMultiplier={TIGHT_SCALE}
         {...props}
       />
       {props.value !== "" && (

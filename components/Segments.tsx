@@ -1,9 +1,10 @@
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { radius, size, space } from "@/constants/theme";
+import { radius, size, space, TIGHT_SCALE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
+import { LargeText } from "./LargeText";
 import { Tappable } from "./Tappable";
 import { Txt } from "./Txt";
 
@@ -22,6 +23,7 @@ export function Segments<Value extends string>({
   onChange,
 }: SegmentsProps<Value>): ReactElement {
   const palette = usePalette();
+  const large = use(LargeText);
   return (
     <View
       role="radiogroup"
@@ -35,13 +37,13 @@ export function Segments<Value extends string>({
           label={options[option]}
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={styles.target}
+          style={[styles.target, !large && styles.even]}
         >
           <View style={[styles.segment, option === value && { backgroundColor: palette.ink }]}>
             <Txt
               variant="control"
               color={option === value ? "card" : "ink"}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={TIGHT_SCALE}
               centered
             >
               {options[option]}
@@ -55,7 +57,8 @@ export function Segments<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", borderRadius: radius.pill },
-  target: { flex: 1, padding: space.xs },
+  target: { flexGrow: 1, padding: space.xs },
+  even: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     minHeight: size.chip,

@@ -16,7 +16,7 @@ import Animated, {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { radius, size, space } from "@/constants/theme";
+import { radius, size, space, TIGHT_SCALE } from "@/constants/theme";
 import { useFadeIn } from "@/hooks/useFadeIn";
 import { usePalette } from "@/hooks/usePalette";
 import { usePlanner } from "@/hooks/usePlanner";
@@ -100,6 +100,8 @@ function Panel({
   });
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   const fading = useFadeIn();
+  // In the dark the scrim alone does not set a sheet off from the page.
+  const ground = { backgroundColor: palette.page, boxShadow: `0 0 0 1px ${palette.well}` };
 
   return (
     <>
@@ -107,18 +109,23 @@ function Panel({
         <Scrim onTap={onClose} />
       </Animated.View>
       <AboveKeyboard style={[styles.stage, { paddingTop: insets.top + space.md }]}>
-        <Animated.View
-          style={[styles.panel, tall && styles.tall, { backgroundColor: palette.page }, sliding]}
-        >
+        <Animated.View style={[styles.panel, tall && styles.tall, ground, sliding]}>
           <GestureDetector gesture={pullDown}>
             <View collapsable={false} style={styles.head}>
               <View style={[styles.handle, { backgroundColor: palette.outline }]} />
               <Abreast>
                 <Stack fill>
-                  <Txt role="heading" variant="heading" numberOfLines={2}>
+                  <Txt
+                    role="heading"
+                    variant="heading"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={TIGHT_SCALE}
+                  >
                     {title}
                   </Txt>
-                  {subtitle ? <Caption>{subtitle}</Caption> : null}
+                  {subtitle ? (
+                    <Caption maxFontSizeMultiplier={TIGHT_SCALE}>{subtitle}</Caption>
+                  ) : null}
                 </Stack>
                 <RoundButton
                   label="Close"
@@ -138,15 +145,14 @@ function Panel({
           ) : (
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: pinned ? space.snug : paddingBottom },
-              ]}
+              contentContainerStyle={[styles.content, !pinned && { paddingBottom }]}
             >
               {children}
             </ScrollView>
           )}
-          {pinned ? <View style={[styles.content, { paddingBottom }]}>{pinned}</View> : null}
+          {pinned ? (
+            <View style={[styles.content, styles.pinned, { paddingBottom }]}>{pinned}</View>
+          ) : null}
         </Animated.View>
       </AboveKeyboard>
     </>
@@ -171,5 +177,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     marginVertical: space.sm,
   },
+  pinned: { paddingTop: space.snug },
   content: { gap: space.snug, paddingHorizontal: space.gutter },
 });

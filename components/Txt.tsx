@@ -1,9 +1,11 @@
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
-import { type ColorRole, lettering, palettes } from "@/constants/theme";
+import { type ColorRole, largestScale, lettering, palettes } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { mapValues } from "@/utils/collections";
+
+import { LargeText } from "./LargeText";
 
 interface TxtProps extends TextProps {
   variant?: keyof typeof lettering;
@@ -12,6 +14,8 @@ interface TxtProps extends TextProps {
   /** Takes the room that its siblings in a row leave. */
   fill?: boolean;
   struck?: boolean;
+  /** Doubled for large text, which then says as much before it is cut. */
+  numberOfLines?: number;
 }
 
 export function Txt({
@@ -20,12 +24,15 @@ export function Txt({
   centered,
   fill,
   struck,
+  numberOfLines,
   style,
   ...rest
 }: TxtProps): ReactElement {
   const { scheme } = usePalette();
   return (
     <Text
+      maxFontSizeMultiplier={largestScale[variant]}
+      numberOfLines={numberOfLines && use(LargeText) ? 2 * numberOfLines : numberOfLines}
       {...rest}
       style={[
         styles.text,

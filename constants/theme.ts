@@ -156,3 +156,15 @@ export const lettering = {
   sectionLabel: { ...capitals, fontSize: 13, lineHeight: 18, letterSpacing: 0.8 },
   inputLabel: { ...capitals, fontSize: 12, lineHeight: 16, letterSpacing: 0.6 },
 } as const satisfies Record<string, TextStyle>;
+
+/** Big lettering follows the user's text size only until it is about as big as body text at 200%. */
+export const largestScale: Partial<Record<keyof typeof lettering, number>> = {
+  hero: 1.15,
+  title: 1.4,
+  figure: 1.3,
+  heading: 1.65,
+  subheading: 1.8,
+};
+
+/** How far text grows in a fixed cell, or in a bar that takes its room from the page. */
+export const TIGHT_SCALE = 1.3;

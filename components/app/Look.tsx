@@ -10,6 +10,7 @@ import { useSetting } from "@/hooks/usePlanner";
 import { applyAppearance } from "@/services/systemAppearance";
 
 import type { IconName } from "../Icon";
+import { LargeTextProvider } from "../LargeText";
 import { paperThemeFor } from "./paperTheme";
 
 const paperSettings: ComponentProps<typeof PaperProvider>["settings"] = {
@@ -27,10 +28,12 @@ export function Look({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <PaletteContext value={palette}>
-      <PaperProvider theme={paperThemeFor(palette)} settings={paperSettings}>
-        <StatusBar style={palette.scheme === "dark" ? "light" : "dark"} />
-        {children}
-      </PaperProvider>
+      <LargeTextProvider>
+        <PaperProvider theme={paperThemeFor(palette)} settings={paperSettings}>
+          <StatusBar style={palette.scheme === "dark" ? "light" : "dark"} />
+          {children}
+        </PaperProvider>
+      </LargeTextProvider>
     </PaletteContext>
   );
 }

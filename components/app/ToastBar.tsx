@@ -48,6 +48,7 @@ function Message({ toast }: { toast: Toast }): ReactElement {
         </Txt>
         {action && (
           <LinkButton
+            tight
             label={action.label}
             onPress={() => {
               dismissToast(toast);

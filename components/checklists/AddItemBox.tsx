@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { size } from "@/constants/theme";
+import { size, TIGHT_SCALE } from "@/constants/theme";
 import { addItems } from "@/domain/checklists/itemEdits";
 import { itemsInText } from "@/domain/checklists/items";
 import type { ShootChecklist } from "@/domain/records";
@@ -37,6 +37,7 @@ export function AddItemBox({ list }: { list: ShootChecklist }): ReactElement {
         <BareInput
           label="New item"
           placeholder="Add an item for this shoot"
+          maxFontSizeMultiplier={TIGHT_SCALE}
           {...GROWS_FROM_ONE_LINE}
           style={[GROWS_FROM_ONE_LINE.style, styles.input]}
           value={typed}
@@ -45,7 +46,7 @@ export function AddItemBox({ list }: { list: ShootChecklist }): ReactElement {
             text.includes("\n") && !typed.includes("\n") ? add(text) : setTyped(text)
           }
         />
-        <LinkButton label="Add" spokenAs="Add item" onPress={() => add(typed)} />
+        <LinkButton tight label="Add" spokenAs="Add item" onPress={() => add(typed)} />
       </View>
       <FieldProblem message={problem} />
     </>

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 
 import { accountOf } from "@/domain/clients/clientHistory";
 import type { Client } from "@/domain/records";
@@ -6,6 +6,7 @@ import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import { counted, dotted } from "@/utils/text";
 
+import { LargeText } from "../LargeText";
 import { Monogram } from "../Monogram";
 import { Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
@@ -20,9 +21,10 @@ export function useAccountLine(client: Client): string {
 
 /** The inside of a client's row. */
 export function ClientSummary({ name, detail }: { name: string; detail: string }): ReactElement {
+  const large = use(LargeText);
   return (
     <>
-      <Monogram name={name} />
+      {!large && <Monogram name={name} />}
       <Stack fill>
         <Txt variant="strong" numberOfLines={2}>
           {name}

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: size.target,
     paddingHorizontal: 0,
-    paddingVertical: 0,
+    paddingVertical: space.sm,
     fontFamily: lettering.body.fontFamily,
     fontSize: lettering.body.fontSize,
     // The caret and the box around it show the focus.

@@ -1,11 +1,12 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, use, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import { radius, size, space } from "@/constants/theme";
+import { radius, size, space, TIGHT_SCALE } from "@/constants/theme";
 import { clockAtMinute, type ClockTime, minuteOfDay, readClockTime } from "@/domain/time";
 import { useFormats } from "@/hooks/useFormats";
 import { usePalette } from "@/hooks/usePalette";
 
+import { LargeText } from "../LargeText";
 import { PillButton } from "../PillButton";
 import { Abreast, Stack } from "../Stack";
 import { Tappable } from "../Tappable";
@@ -38,6 +39,7 @@ function TypedTime({ onPick }: Pick<TimeChooserProps, "onPick">): ReactElement {
   const formats = useFormats();
   const [typed, setTyped] = useState("");
   const [problem, setProblem] = useState<string>();
+  const large = use(LargeText);
   const readings = readingsOf(typed, formats.uses24Hours);
 
   function submit(): void {
@@ -49,7 +51,12 @@ function TypedTime({ onPick }: Pick<TimeChooserProps, "onPick">): ReactElement {
   return (
     <Stack gap="sm" style={styles.typed}>
       <Abreast wrap>
-        <View style={[boxStyle(palette, { invalid: Boolean(problem) }), styles.typedBox]}>
+        <View
+          style={[
+            boxStyle(palette, { invalid: Boolean(problem) }),
+            large ? styles.wholeLine : styles.typedBox,
+          ]}
+        >
           <BareInput
             label="Type a time"
             placeholder="Type a time"
@@ -96,7 +103,7 @@ function HourRow({ hour, chosen, onPick }: TimeChooserProps & { hour: number }):
           <Txt
             variant={formats.uses24Hours ? "strong" : "badge"}
             color={time === chosen ? "onGold" : "ink"}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={TIGHT_SCALE}
             centered
           >
             {formats.time(time)}
@@ -127,6 +134,7 @@ export function TimeChooser({ chosen, onPick }: TimeChooserProps): ReactElement 
 const styles = StyleSheet.create({
   typed: { paddingHorizontal: space.gutter, paddingBottom: space.snug },
   typedBox: { flexGrow: 1, flexBasis: 120 },
+  wholeLine: { width: "100%" },
   hour: {
     flexDirection: "row",
     gap: space.sm,

@@ -47,7 +47,7 @@ export function PreviewIntro({
         <Caption fill numberOfLines={2}>
           {fileName}
         </Caption>
-        <LinkButton label="Choose file" onPress={flow.choose} />
+        <LinkButton tight label="Choose file" onPress={flow.choose} />
       </Abreast>
       <FlatCard role="group" aria-label="Preview">
         <Stack gap="xs">

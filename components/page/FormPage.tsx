@@ -55,7 +55,7 @@ export function FormPage({ title, editor, children }: FormPageProps): ReactEleme
       header={
         <>
           <TopBar title={title} closes>
-            <LinkButton label="Save" onPress={editor.save} />
+            <LinkButton tight label="Save" onPress={editor.save} />
           </TopBar>
           {editor.failure ? <Callout tone="bad">{editor.failure}</Callout> : null}
         </>

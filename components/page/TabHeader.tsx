@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { size, space } from "@/constants/theme";
+import { size, space, TIGHT_SCALE } from "@/constants/theme";
 
 import { Abreast, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
@@ -17,8 +17,8 @@ export function TabHeader({ title, eyebrow, children }: TabHeaderProps): ReactEl
   return (
     <Abreast gap="md" style={styles.header}>
       <Stack fill>
-        {eyebrow ? <Caption maxFontSizeMultiplier={1.4}>{eyebrow}</Caption> : null}
-        <Txt role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+        {eyebrow ? <Caption maxFontSizeMultiplier={TIGHT_SCALE}>{eyebrow}</Caption> : null}
+        <Txt role="heading" variant="title">
           {title}
         </Txt>
       </Stack>

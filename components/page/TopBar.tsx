@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { size, space } from "@/constants/theme";
+import { size, space, TIGHT_SCALE } from "@/constants/theme";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
 import { RoundButton } from "../RoundButton";
@@ -32,8 +32,9 @@ export function TopBar({ title, closes, children }: TopBarProps): ReactElement {
       <Txt
         role="heading"
         variant="subheading"
+        centered
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={TIGHT_SCALE}
         style={styles.title}
       >
         {title}

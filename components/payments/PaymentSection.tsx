@@ -44,7 +44,7 @@ export function PaymentSection({ shoot }: { shoot: Shoot }): ReactElement {
             <Abreast wrap apart>
               <View role="group" aria-label="Remaining balance">
                 <Caption>Remaining balance</Caption>
-                <Txt variant="hero" maxFontSizeMultiplier={1.2} struck={waived}>
+                <Txt variant="hero" struck={waived}>
                   {money(balance.remaining)}
                 </Txt>
                 {owed && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 
-import { radius } from "@/constants/theme";
+import { radius, TIGHT_SCALE } from "@/constants/theme";
 import { type Stretch, stretchesOf } from "@/domain/places/light";
 import type { Booking } from "@/domain/records";
 import { endMinute, startMinute } from "@/domain/shoots/slots";
@@ -56,7 +56,7 @@ export function LightSection({ booking }: { booking: Booking }): ReactElement | 
             </View>
             <Abreast apart>
               {[0, length / 2, length].map((minute) => (
-                <Txt key={minute} variant="badge" color="quiet" maxFontSizeMultiplier={1.3}>
+                <Txt key={minute} variant="badge" color="quiet" maxFontSizeMultiplier={TIGHT_SCALE}>
                   {formats.time(clockAtMinute(minute))}
                 </Txt>
               ))}

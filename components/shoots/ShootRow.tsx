@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radius, space } from "@/constants/theme";
@@ -11,11 +11,15 @@ import { useShootFacts } from "@/hooks/useShootFacts";
 import { dotted, spoken } from "@/utils/text";
 
 import { rowStyle } from "../IconRow";
+import { LargeText } from "../LargeText";
 import { Stack } from "../Stack";
 import { Tappable } from "../Tappable";
 import { Caption, Txt } from "../Txt";
 import { DayBadge } from "./DayBadge";
 import { StatusTags } from "./StatusTags";
+
+/** Any larger, and 10,000,000 would break in two on a small phone. */
+const LARGEST_AMOUNT_SCALE = 1.8;
 
 interface ShootRowProps {
   shoot: Shoot;
@@ -36,6 +40,7 @@ export function ShootRow({
 }: ShootRowProps): ReactElement {
   const palette = usePalette();
   const formats = useFormats();
+  const large = use(LargeText);
   const { clientName, typeName, balance } = useShootFacts(shoot);
   const about = dotted(titledByType ? formats.time(firstStart(shoot)) : typeName, shoot.location);
   const title = titledByType ? typeName : clientName;
@@ -64,11 +69,15 @@ export function ShootRow({
       <DayBadge day={shoot.date} />
       <Stack fill gap="sm">
         <View>
-          <View style={styles.top}>
+          <View style={!large && styles.top}>
             <Txt variant="strong" numberOfLines={2} style={styles.name}>
               {title}
             </Txt>
-            <Txt variant="strong" struck={!isActive(shoot)}>
+            <Txt
+              variant="strong"
+              struck={!isActive(shoot)}
+              maxFontSizeMultiplier={LARGEST_AMOUNT_SCALE}
+            >
               {amount}
             </Txt>
           </View>

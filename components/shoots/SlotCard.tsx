@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { radius, space } from "@/constants/theme";
+import { radius, space, TIGHT_SCALE } from "@/constants/theme";
 import { miniDayOf } from "@/domain/miniDays/miniDays";
 import type { Appointment } from "@/domain/shoots/schedule";
 import { firstStart } from "@/domain/shoots/shootList";
@@ -45,6 +45,12 @@ export function SlotCard({
     shoot.travelMinutes > 0 &&
     `${shoot.travelMinutes} min`;
   const about = dotted(slot.label, typeName, shoot.location);
+  const journey = travel && (
+    <Abreast gap="xs">
+      <Icon name="car" size={15} color="quiet" />
+      <Caption maxFontSizeMultiplier={TIGHT_SCALE}>{travel}</Caption>
+    </Abreast>
+  );
 
   return (
     <View
@@ -76,17 +82,17 @@ export function SlotCard({
         />
         <Stack fill gap="sm">
           <View>
-            {cramped && <Txt variant="control">{formats.timeSpan(slot)}</Txt>}
+            {cramped && (
+              <Abreast wrap apart gap="xs">
+                <Txt variant="control">{formats.timeSpan(slot)}</Txt>
+                {journey}
+              </Abreast>
+            )}
             <Abreast style={styles.top}>
               <Txt variant="strong" fill numberOfLines={2} struck={!isActive(shoot)}>
                 {clientName}
               </Txt>
-              {travel && (
-                <Abreast gap="xs">
-                  <Icon name="car" size={15} color="quiet" />
-                  <Caption maxFontSizeMultiplier={1.3}>{travel}</Caption>
-                </Abreast>
-              )}
+              {!cramped && journey}
             </Abreast>
             <Caption numberOfLines={2}>{about}</Caption>
           </View>

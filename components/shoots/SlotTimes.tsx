@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { TIGHT_SCALE } from "@/constants/theme";
 import type { Slot } from "@/domain/records";
 import { useFormats } from "@/hooks/useFormats";
 
@@ -10,10 +11,10 @@ export function SlotTimes({ slot }: { slot: Slot }): ReactElement {
   const { time, uses24Hours } = useFormats();
   return (
     <View style={uses24Hours ? styles.shortTimes : styles.longTimes}>
-      <Txt variant="strong" maxFontSizeMultiplier={1.3}>
+      <Txt variant="strong" maxFontSizeMultiplier={TIGHT_SCALE}>
         {time(slot.start)}
       </Txt>
-      <Caption maxFontSizeMultiplier={1.3}>
+      <Caption maxFontSizeMultiplier={TIGHT_SCALE}>
         {slot.endsNextDay ? `${time(slot.end)}\n+1 day` : time(slot.end)}
       </Caption>
     </View>

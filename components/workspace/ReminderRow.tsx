@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { size, space } from "@/constants/theme";
+import { size, space, TIGHT_SCALE } from "@/constants/theme";
 import type { Reminder } from "@/domain/records";
 import { shootInWords } from "@/domain/shoots/shootList";
 import { dayAt, instantOf } from "@/domain/time";
@@ -71,7 +71,7 @@ export function ReminderRow({
           }
           style={styles.later}
         >
-          <Txt variant="control" color="link" maxFontSizeMultiplier={1.3}>
+          <Txt variant="control" color="link" maxFontSizeMultiplier={TIGHT_SCALE}>
             Snooze
           </Txt>
         </Tappable>

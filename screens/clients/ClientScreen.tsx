@@ -32,7 +32,11 @@ export function ClientScreen({ navigation, route }: RouteProps<"Client">): React
     <ListPage
       header={
         <TopBar title="Client">
-          <LinkButton label="Edit" onPress={() => navigation.navigate("EditClient", { id })} />
+          <LinkButton
+            tight
+            label="Edit"
+            onPress={() => navigation.navigate("EditClient", { id })}
+          />
         </TopBar>
       }
       intro={

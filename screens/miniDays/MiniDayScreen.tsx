@@ -46,7 +46,11 @@ export function MiniDayScreen({ navigation, route }: RouteProps<"MiniDay">): Rea
     <ScrollPage
       header={
         <TopBar title="Mini-sessions">
-          <LinkButton label="Edit" onPress={() => navigation.navigate("EditMiniDay", { id })} />
+          <LinkButton
+            tight
+            label="Edit"
+            onPress={() => navigation.navigate("EditMiniDay", { id })}
+          />
         </TopBar>
       }
     >

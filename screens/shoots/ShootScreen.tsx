@@ -18,6 +18,7 @@ export function ShootScreen({ navigation, route }: RouteProps<"Shoot">): ReactEl
       header={
         <TopBar title="Shoot">
           <LinkButton
+            tight
             label="Edit"
             onPress={() => navigation.navigate("EditShoot", { id: shoot.id })}
           />
