@@ -1,5 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
 
+import { space } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { spoken } from "@/utils/text";
 
@@ -38,7 +40,7 @@ export function PickerButton({
         onPress={() => setOpen(true)}
         style={boxStyle(palette, { invalid: Boolean(problem), focused: open })}
       >
-        <Txt fill numberOfLines={2} color={shown ? "ink" : "quiet"}>
+        <Txt fill numberOfLines={2} color={shown ? "ink" : "quiet"} style={styles.shown}>
           {shown ?? placeholder}
         </Txt>
         <Icon name={icon} size={19} color="quiet" />
@@ -47,3 +49,5 @@ export function PickerButton({
     </Labelled>
   );
 }
+
+const styles = StyleSheet.create({ shown: { marginVertical: space.sm } });

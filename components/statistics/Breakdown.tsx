@@ -31,7 +31,9 @@ export function Breakdown({ title, shares, thing }: BreakdownProps): ReactElemen
               {name}
             </Txt>
             <Caption style={styles.count}>{counted(count, thing)}</Caption>
-            <Txt variant="strong">{money(sum)}</Txt>
+            <Txt variant="strong" style={styles.sum}>
+              {money(sum)}
+            </Txt>
           </Abreast>
           <Meter part={sum} whole={whole} />
         </Stack>
@@ -44,5 +46,6 @@ const styles = StyleSheet.create({
   share: { paddingHorizontal: space.md, paddingVertical: 14 },
   words: { rowGap: 0 },
   name: { flexShrink: 1 },
+  sum: { marginLeft: "auto" },
   count: { flexGrow: 1 },
 });
