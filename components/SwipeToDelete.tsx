@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
+import { TIGHT_SCALE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { useSidewaysSwipe } from "@/hooks/useSidewaysSwipe";
 
@@ -16,6 +17,14 @@ const SETTLING = { duration: 160 };
 
 /** Screen readers take over swipes, so they get Delete as an action. */
 const SPOKEN_ACTIONS = [{ name: "delete", label: "Delete" }];
+
+let swipedLast: { id: string; close(): void } | undefined;
+
+/** One row is open at a time. Kept outside React, so that no row subscribes to the others. */
+function closeOtherRow(id: string, close: () => void): void {
+  if (swipedLast?.id !== id) swipedLast?.close();
+  swipedLast = { id, close };
+}
 
 interface SwipeToDeleteProps {
   id: string;
@@ -52,7 +61,10 @@ export function SwipeToDelete({
   }
 
   const swipe = useSidewaysSwipe({
-    onStart: () => setSwiped({ id, open }),
+    onStart: () => {
+      closeOtherRow(id, () => settle(false));
+      setSwiped({ id, open });
+    },
     onMove: (distance) => shift.set(shiftAfter(distance)),
     onEnd: (distance) => settle(shiftAfter(distance) < -BUTTON_WIDTH / 2),
   });
@@ -73,7 +85,7 @@ export function SwipeToDelete({
           style={[styles.delete, { backgroundColor: palette.danger }]}
         >
           <Icon name="trash" color="onDanger" />
-          <Txt variant="control" color="onDanger" maxFontSizeMultiplier={1.4}>
+          <Txt variant="control" color="onDanger" maxFontSizeMultiplier={TIGHT_SCALE}>
             Delete
           </Txt>
         </Tappable>
@@ -109,6 +121,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     width: BUTTON_WIDTH,
+    outlineOffset: rowStyle.outlineOffset,
     alignItems: "center",
     justifyContent: "center",
   },

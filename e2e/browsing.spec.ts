@@ -38,6 +38,14 @@ test("a swiped client closes at a tap, and hands its Delete to no other", async 
   await expect(app.heading("Client")).toBeVisible();
 });
 
+test("swiping a client closes the one that was open", async ({ app }) => {
+  await app.open("/clients", [client("Ada Holm"), zoe]);
+  for (const name of ["Ada Holm", "Zoë Hart"]) await app.drag(app.button(name), { right: -120 });
+  await expect(app.button("Delete")).toHaveCount(1);
+  await app.tap("Delete");
+  await expect(app.heading("Delete Zoë Hart?")).toBeVisible();
+});
+
 test("shoots are filtered and searched", async ({ app }) => {
   const emile = client("Émile Roy");
   await app.open("/shoots", [zoe, emile, today, shoot(emile, { date: "2027-06-11" })]);
