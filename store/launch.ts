@@ -1,6 +1,6 @@
 import { AppState } from "react-native";
 
-import { onChanceToSync } from "@/services/sync/chances";
+import { nowAndThenWhileInFront, onChanceToSync } from "@/services/sync/chances";
 import { watchSmallStorage } from "@/services/sync/otherTabs";
 import { createPostponer } from "@/utils/postponer";
 
@@ -36,6 +36,7 @@ function keepDigestFresh(): void {
 export function startApp(): void {
   // A phone reports its network at once, when unloaded flags would pass for sync being off.
   onChanceToSync(() => isOpen() && autoSync.quietly());
+  nowAndThenWhileInFront(() => isOpen() && autoSync.silently());
   watchSmallStorage(() => void planner.flags.load().then(sync.refresh));
   keepDigestFresh();
   void openApp(new Promise((resolve) => (onFirstScreen = resolve)));

@@ -14,6 +14,8 @@ export type Tell = (message: string, leadsTo?: "SignIn" | "Versions") => void;
 export interface AutoSync {
   /** For "Sync now", which always answers. */
   now(): Promise<void>;
+  /** For a routine look, whose failures would nag wherever the signal comes and goes. */
+  silently(): Promise<void>;
   /** For every other trigger. A run of failures is reported once. */
   quietly(): Promise<void>;
 }
@@ -33,8 +35,10 @@ export function createAutoSync(planner: Planner, sync: Sync, tell: Tell): AutoSy
       .catch(() => undefined);
   }
 
-  async function attempt(asked: boolean): Promise<void> {
+  async function attempt(manner: keyof AutoSync): Promise<void> {
+    const asked = manner === "now";
     function complain(message: string): void {
+      if (manner === "silently") return;
       if (asked || !complained) tell(message);
       complained = true;
     }
@@ -73,8 +77,12 @@ export function createAutoSync(planner: Planner, sync: Sync, tell: Tell): AutoSy
   planner.state.subscribe(({ edits }, before) => {
     if (edits === before.edits || !planner.flags.state.getState().syncEnabled) return;
     clearTimeout(pause);
-    pause = setTimeout(() => void attempt(false), PAUSE_AFTER_EDIT);
+    pause = setTimeout(() => void attempt("quietly"), PAUSE_AFTER_EDIT);
   });
 
-  return { now: () => attempt(true), quietly: () => attempt(false) };
+  return {
+    now: () => attempt("now"),
+    silently: () => attempt("silently"),
+    quietly: () => attempt("quietly"),
+  };
 }

@@ -298,6 +298,8 @@ test("edits sync shortly after; offline that is one toast, while Sync now always
   }
 
   phone.network = offline;
+  await autoSync.silently();
+  assert.deepEqual(told, []);
   for (const title of ["A", "B", "C"]) await editAndPause(title);
   assert.equal(told.length, 1);
   await autoSync.now();
