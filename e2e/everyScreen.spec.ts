@@ -3,6 +3,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { sampleStudio } from "@/dev/sampleStudio";
 import { TODAY } from "@/dev/testing/records";
 import { SCREENS } from "@/dev/testing/screens";
+import { inRuns } from "@/utils/collections";
 
 import { expect, test } from "./support/app";
 
@@ -24,38 +25,40 @@ const OVERLAYS = [
   ["/settings/shoot-types", "Newborn"],
 ];
 
-for (const colorScheme of ["light", "dark"]) {
-  test.describe(`in ${colorScheme}`, () => {
-    test.use({ colorScheme, reducedMotion: "reduce" });
+const INKS = { light: "rgb(26, 26, 26)", dark: "rgb(255, 255, 255)" };
 
-    for (const [what, visits] of Object.entries({
-      screen: SCREENS.map(([path]) => [path]),
-      sheet: OVERLAYS,
-    })) {
-      test(`every ${what} passes axe, and asks for nothing but the app's own files`, async ({
-        app,
-        page,
-        baseURL,
-      }) => {
-        test.slow();
-        const [violations, requests] = [[], []];
-        page.on("request", (request) => {
-          if (request.method() !== "GET" || !request.url().startsWith(baseURL))
-            requests.push(request.url());
-        });
-        async function examine(place) {
-          const found = (await new AxeBuilder({ page }).setLegacyMode().analyze()).violations;
-          violations.push(...found.map(({ id, nodes }) => `${place}: ${id} ${nodes[0].html}`));
-        }
+const VISITS = [...SCREENS.map(([path]) => [path]), ...OVERLAYS];
 
-        await app.open("/today", sampleStudio(TODAY));
-        for (const [path, ...taps] of visits) {
-          await app.open(path);
-          if (taps.length === 0) await examine(path);
-          for (const name of taps) await app.tap(name).then(() => examine(name));
-        }
-        expect({ violations, requests }).toEqual({ violations: [], requests: [] });
-      });
+test.use({ reducedMotion: "reduce" });
+
+inRuns(VISITS, 9).forEach((visits, part) =>
+  test(`screens and sheets, part ${part + 1}, pass axe in light and dark, and ask for nothing but the app's own files`, async ({
+    app,
+    page,
+    baseURL,
+  }) => {
+    const [violations, requests] = [[], []];
+    page.on("request", (request) => {
+      if (request.method() !== "GET" || !request.url().startsWith(baseURL))
+        requests.push(request.url());
+    });
+    async function examine(place) {
+      for (const colorScheme of ["light", "dark"] as const) {
+        await page.emulateMedia({ colorScheme });
+        await expect(page.getByRole("heading").first()).toHaveCSS("color", INKS[colorScheme]);
+        const found = (await new AxeBuilder({ page }).setLegacyMode().analyze()).violations;
+        violations.push(
+          ...found.map(({ id, nodes }) => `${place} in ${colorScheme}: ${id} ${nodes[0].html}`),
+        );
+      }
     }
-  });
-}
+
+    await app.open("/today", sampleStudio(TODAY));
+    for (const [path, ...taps] of visits) {
+      await app.open(path);
+      if (taps.length === 0) await examine(path);
+      for (const name of taps) await app.tap(name).then(() => examine(name));
+    }
+    expect({ violations, requests }).toEqual({ violations: [], requests: [] });
+  }),
+);
