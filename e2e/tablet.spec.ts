@@ -38,6 +38,23 @@ test("the Calendar shows a day under the month, and its shoot beside it", async 
   await expect(app.sheet()).toHaveCount(0);
 });
 
+test("half-typed time off outlasts a change between a tablet's size and a phone's", async ({
+  app,
+  page,
+}) => {
+  await app.open("/calendar");
+  for (const size of [{ width: 390, height: 820 }, LANDSCAPE]) {
+    await app.tap("Monday 21 June 2027");
+    await app.tap("Take time off");
+    await app.type({ Reason: `At ${size.width}` });
+    await page.setViewportSize(size);
+    await app.setDay("To", "23 June 2027");
+    await app.setDay("From", "23 June 2027");
+    await expect(app.field("Reason")).toHaveValue(`At ${size.width}`);
+    await app.tap("Save");
+  }
+});
+
 test("Statistics opens an unpaid shoot beside its figures", async ({ app }) => {
   await app.open("/statistics", records);
   await app.tap("Zoë Hart, Saturday 19 June 2027");

@@ -9,3 +9,5 @@ export function useOverlay(): { covered: boolean } {
   useEffect(() => raiseOverlay(id), [id]);
   return { covered: useStore(overlays, ({ ids }) => ids.slice(0, -1).includes(id)) };
 }
+
+export const useCovered = (): boolean => useStore(overlays, ({ ids }) => ids.length > 0);

@@ -23,7 +23,7 @@ export async function askAndDeleteClient(client: Client): Promise<boolean> {
         })
       : await ask({
           title,
-          message: `This client has ${counted(shoots.length, "shoot")}. Shoots that you keep will show “Deleted client”.${warning && `\n\nIf you delete them too:${warning}`}`,
+          message: `This client has ${counted(shoots.length, "shoot")}. Shoots that you keep will show “Deleted client”.${warning && `\n\nDeleting them takes their payments along.${warning}`}`,
           answers: [{ label: "Keep shoots" }, { label: "Delete shoots too", destroys: true }],
         });
   if (!answer) return false;

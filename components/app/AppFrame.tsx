@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { Portal } from "react-native-paper";
-import { useStore } from "zustand";
 
+import { useCovered } from "@/hooks/useOverlay";
 import { usePlanner } from "@/hooks/usePlanner";
 import { NewerFormatError } from "@/services/storage/recordStorage";
 import { openApp } from "@/store/launch";
-import { overlays } from "@/store/overlays";
 
 import { Stack } from "../Stack";
 import { Mishap } from "./Mishap";
@@ -16,7 +15,7 @@ import { ToastBar } from "./ToastBar";
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const failed = usePlanner(({ phase }) => phase === "failed");
   const failure = usePlanner((state) => state.failure);
-  const covered = useStore(overlays, ({ ids }) => ids.length > 0);
+  const covered = useCovered();
 
   if (failed) {
     return (

@@ -6,7 +6,6 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import type { ShootSelection } from "@/hooks/useShootSelection";
-import { useTablet } from "@/hooks/useWindowShape";
 import { counted, dotted } from "@/utils/text";
 
 import { NothingHere } from "../NothingHere";
@@ -19,14 +18,14 @@ import { DayNotices } from "./DayNotices";
 
 interface DayViewProps {
   day: Day;
+  inPage: boolean;
   selection: ShootSelection;
   onClose(): void;
 }
 
 /** A day's slots: in a sheet, or under the month on a tablet. */
-export function DayView({ day, selection, onClose }: DayViewProps): ReactElement {
+export function DayView({ day, inPage, selection, onClose }: DayViewProps): ReactElement {
   const navigation = useAppNavigation();
-  const tablet = useTablet();
   const title = useFormats().weekdayAndDay(day);
   const plan = planOf(useStudio(), day);
   const { activeSlots } = plan;
@@ -56,7 +55,7 @@ export function DayView({ day, selection, onClose }: DayViewProps): ReactElement
     </>
   );
 
-  if (tablet) return <Section title={dotted(title, load)}>{content}</Section>;
+  if (inPage) return <Section title={dotted(title, load)}>{content}</Section>;
   return (
     <Sheet
       title={title}

@@ -24,9 +24,15 @@ interface BackupPreviewProps {
 
 const inWords = (records: Envelope[]): string => tally(records.map(({ kind }) => kind));
 
+const fitsHeadline = (records: Envelope[]): boolean =>
+  new Set(records.map(({ kind }) => kind)).size <= 2;
+
+const inBrief = (records: Envelope[]): string =>
+  fitsHeadline(records) ? inWords(records) : counted(records.length, "entry", "entries");
+
 function headlineFor({ added }: RestorePlan, wantedBack: Envelope[]): string {
-  if (added.length > 0) return `Adds ${inWords(added)}`;
-  return wantedBack.length > 0 ? `Brings back ${inWords(wantedBack)}` : "Nothing to add";
+  if (added.length > 0) return `Adds ${inBrief(added)}`;
+  return wantedBack.length > 0 ? `Brings back ${inBrief(wantedBack)}` : "Nothing to add";
 }
 
 export function BackupPreview({ flow, name, plan }: BackupPreviewProps): ReactElement {
@@ -47,6 +53,7 @@ export function BackupPreview({ flow, name, plan }: BackupPreviewProps): ReactEl
           fileName={name}
           headline={headlineFor(plan, wantedBack)}
           facts={[
+            !fitsHeadline(added) && `They are ${inWords(added)}.`,
             updated.length > 0 && `It has newer versions of ${inWords(updated)}.`,
             removed.length > 0 &&
               `It deletes ${inWords(removed)}, deleted before the backup was made.${cashWarning(lostPayments, formats)}`,

@@ -33,7 +33,7 @@ export const COLUMNS = {
   },
   company: { label: "Company", headings: "(company|organi[sz]ation|business)( 1)?( name)?" },
   mobile: { label: "Mobile", headings: `${WHOSE}(mobile?|cell|handy)( ?phone)?( number| no)?` },
-  phoneKind: { label: "Kind of the phone after it", headings: "phone \\d+ (label|type)" },
+  phoneKind: { label: "Phone type", headings: "phone \\d+ (label|type)" },
   phone: {
     label: "Phone",
     headings: `${WHOSE}((home|work|business|other|main|company main) )?(phone|tel|telephone|telefono?)( number| no)?( \\d+)?( value)?|contact (number|no)`,

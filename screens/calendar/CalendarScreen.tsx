@@ -12,13 +12,17 @@ import { shootsOn } from "@/domain/shoots/shootList";
 import { type Day, type Month, monthContaining } from "@/domain/time";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useToday } from "@/hooks/useClock";
+import { useCovered } from "@/hooks/useOverlay";
 import { useStudio } from "@/hooks/usePlanner";
 import { useShootSelection } from "@/hooks/useShootSelection";
 import { useTablet } from "@/hooks/useWindowShape";
 
 export function CalendarScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const tablet = useTablet();
+  const [tabletNow, covered] = [useTablet(), useCovered()];
+  // A resized window waits for open sheets, which would be lost with what was typed in them.
+  const [tablet, setTablet] = useState(tabletNow);
+  if (tablet !== tabletNow && !covered) setTablet(tabletNow);
   const today = useToday();
   const [turnedTo, setTurnedTo] = useState<Month>();
   const [picked, setPicked] = useState<Day>();
@@ -64,7 +68,12 @@ export function CalendarScreen(): ReactElement {
         />
         <Legend />
         {showsDay && (
-          <DayView day={day} selection={selection} onClose={() => setSheetOpen(false)} />
+          <DayView
+            day={day}
+            inPage={tablet}
+            selection={selection}
+            onClose={() => setSheetOpen(false)}
+          />
         )}
       </ScrollPage>
     </BesideShoot>
