@@ -31,6 +31,9 @@ export interface CardListProps<Item> {
 /** FlashList's default on phones. In a browser it would be double. */
 const DRAWN_AHEAD = 250;
 
+// By default the first screenful is drawn and measured two rows at a time.
+const FIRST_ROWS_AT_ONCE = { initialDrawBatchSize: 12 };
+
 // Holding a visible row in place would leave new search results scrolled out of sight.
 const FREE_POSITION = { disabled: true };
 
@@ -79,6 +82,7 @@ export function CardList<Item>({
       renderItem={renderItem}
       CellRendererComponent={ListCell}
       drawDistance={DRAWN_AHEAD}
+      overrideProps={FIRST_ROWS_AT_ONCE}
       ListHeaderComponent={
         <Stack gap="snug" style={[columnStyle, Boolean(intro) && styles.lastCell]}>
           {intro}
