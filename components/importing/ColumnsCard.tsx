@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
 import { type Column, COLUMNS, columnsFor, withMeaning } from "@/domain/importing/columns";
-import { headingOf, type Layout, meaningsIn } from "@/domain/importing/spreadsheet";
+import { headingOf, type Layout, meaningsIn } from "@/domain/importing/layout";
 import type { Table } from "@/domain/importing/table";
 import { excerpt } from "@/utils/text";
 

@@ -1,9 +1,10 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 
+import { guessLayout } from "@/domain/importing/layout";
 import { likenessRemark } from "@/domain/importing/likeness";
 import { isOnBookedDay } from "@/domain/importing/plan";
 import type { Found, GivenAnswers, Reading } from "@/domain/importing/reading";
-import { guessLayout, readSpreadsheet } from "@/domain/importing/spreadsheet";
+import { readSpreadsheet } from "@/domain/importing/spreadsheet";
 import type { Table } from "@/domain/importing/table";
 import { useFormats } from "@/hooks/useFormats";
 import type { Import, ListSource } from "@/hooks/useImport";

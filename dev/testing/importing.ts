@@ -1,8 +1,9 @@
 import { clientNameOf, findClients } from "@/domain/clients/clientList";
 import { alreadyHere } from "@/domain/importing/alreadyHere";
+import { guessLayout } from "@/domain/importing/layout";
 import { planImport, pointsToSettle } from "@/domain/importing/plan";
 import { openSource } from "@/domain/importing/source";
-import { guessLayout, readSpreadsheet } from "@/domain/importing/spreadsheet";
+import { readSpreadsheet } from "@/domain/importing/spreadsheet";
 import { balanceOf } from "@/domain/payments/balance";
 import { shootsIn } from "@/domain/shoots/shootList";
 import { typeOf } from "@/domain/shoots/shootTypes";

@@ -1,25 +1,16 @@
-import { groupBy } from "@/utils/collections";
 import { mapInSlices } from "@/utils/slices";
-import { capitalised, withPlainDigits } from "@/utils/text";
+import { capitalised } from "@/utils/text";
 
 import type { Formats } from "../formats";
 import { readMoney } from "../money";
 import { SHOOT_STATUSES } from "../records";
-import {
-  type Column,
-  columnsFor,
-  guessMapping,
-  guessSubject,
-  type Mapping,
-  recognise,
-  type Subject,
-  withMeaning,
-} from "./columns";
+import type { Column } from "./columns";
 import { settleCurrencies } from "./currencies";
-import { type DateOrder, holdsDate, likelyOrders, readDate, splitMoment } from "./dates";
+import { type DateOrder, likelyOrders, readDate, splitMoment } from "./dates";
 import { settleDurations } from "./durations";
 import { settleFigures } from "./figures";
 import { bookingKeyIn, identitiesIn } from "./identities";
+import { type Layout, meaningsIn, rowViewer } from "./layout";
 import {
   type Found,
   type GivenAnswers,
@@ -36,27 +27,6 @@ import { isMiniDayStatus, isOddStatus, miniDayIn, shootIn, statusQuestion } from
 import type { Table, TableRow } from "./table";
 
 const TOTAL = /^((grand |sub ?)?totals?|sum|summa|summe|totalt|gesamt):?( \d{4})?$/i;
-/** "Hours" may hold `10:00-12:00` or `2pm`. */
-const TIME_OF_DAY = /\d\d\s*([-–—]|to)\s*\d|\d\s*[ap]\.?m/i;
-/** Kept as typed, whichever digits they are written with. */
-const FREE_TEXT: Mapping = [
-  "name",
-  "firstName",
-  "middleName",
-  "lastName",
-  "company",
-  "social",
-  "type",
-  "location",
-  "slots",
-  "email",
-  "gallery",
-  "miniDay",
-  "payments",
-  "clientNotes",
-  "notes",
-  null,
-];
 const MOST_STATUS_QUESTIONS = 12;
 const ORDER_NAMES = {
   dmy: "The day comes first",
@@ -67,70 +37,6 @@ const FIRST_ROW: OpenPoint = {
   question: "Does the first row hold the columns' names?",
   answers: { yes: "Yes", no: "No" },
 };
-
-/** How a table is to be read. It is guessed, and the user can correct it. */
-export interface Layout {
-  subject: Subject;
-  mapping: Mapping;
-  leftoversToNotes: boolean;
-}
-
-export function guessLayout({ header, rows }: Table): Layout {
-  let mapping = guessMapping(header);
-  function reconsider(said: Column, meant: Column, holds: (cell: string) => boolean): void {
-    const position = mapping.indexOf(said);
-    if (position < 0 || mapping.includes(meant)) return;
-    if (holds(rows.find(({ cells }) => cells[position])?.cells[position] ?? ""))
-      mapping = withMeaning(mapping, position, meant);
-  }
-  // Booking services write the day and the time together, under "Start time".
-  reconsider("start", "date", holdsDate);
-  reconsider("duration", "start", (cell) => TIME_OF_DAY.test(cell));
-  return { subject: guessSubject(mapping), mapping, leftoversToNotes: false };
-}
-
-export function meaningsIn({ subject, mapping }: Layout): Mapping {
-  return mapping.map((column) => (column && columnsFor(subject).includes(column) ? column : null));
-}
-
-export const headingOf = ({ header }: Table, position: number): string =>
-  header[position] || `Column ${position + 1}`;
-
-function rowViewer(table: Table, layout: Layout): (row: TableRow) => SheetRow {
-  const meanings = meaningsIn(layout);
-  const positions = groupBy(
-    meanings.keys(),
-    (at) => meanings[at] ?? (layout.leftoversToNotes ? "notes" : undefined),
-  );
-  const where = (column: Column): number[] => positions.get(column) ?? [];
-  const noteLeads = table.header.map((heading) =>
-    !heading || recognise(heading) === "notes" ? "" : `${heading}: `,
-  );
-
-  const isFreeText = meanings.map((column) => FREE_TEXT.includes(column));
-
-  return ({ number, cells: typed }) => {
-    const cells = typed.map((cell, at) => (!cell || isFreeText[at] ? cell : withPlainDigits(cell)));
-    const filled = (wanted: number[]): string[] =>
-      wanted.map((at) => cells[at] ?? "").filter(Boolean);
-    const saidToBeMobile = (at: number): boolean =>
-      meanings[at - 1] === "phoneKind" && /mobile|cell/i.test(cells[at - 1] ?? "");
-    return {
-      place: `Row ${number}`,
-      one: (column) => cells[where(column)[0] ?? -1] ?? "",
-      asTyped: (column) => typed[where(column)[0] ?? -1] ?? "",
-      all: (column) =>
-        filled(
-          column === "mobile"
-            ? [...where(column), ...where("phone").filter(saidToBeMobile)]
-            : where(column),
-        ),
-      has: (column) => positions.has(column),
-      notes: () =>
-        where("notes").flatMap((at) => (cells[at] ? `${noteLeads[at]}${cells[at]}` : [])),
-    };
-  };
-}
 
 /** The order of day and month is settled once, for the whole column. */
 function settleDates(
