@@ -1,13 +1,26 @@
-import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import ICAL from "ical.js";
 
 import { sortedBy } from "@/utils/collections";
 
+import { clockIn } from "../places/clocks";
+import { isKnownZone } from "../places/zones";
 import type { Span } from "../shoots/slots";
-import { clockAt, type Day, DAY_IN_MS, dayAt, daysBetween, HOUR_IN_MS, isDay } from "../time";
+import {
+  clockAt,
+  type Day,
+  DAY_IN_MS,
+  dayAt,
+  daysBetween,
+  HOUR_IN_MS,
+  isDay,
+  MINUTE_IN_MS,
+} from "../time";
 import { Unreadable } from "./reading";
 
 export const WHOLE_DAY: Span = { start: "09:00", end: "17:00" };
+
+/** Some programs write `Z` or `+02:00` in place of a zone's name. */
+const FIXED_OFFSET = /^(?:Z|([+-][01]\d):?([0-5]\d)?)$/;
 
 export type Zones = Map<string, ICAL.Timezone>;
 
@@ -39,12 +52,12 @@ export function instantAt({ time, zoneName }: Moment, zones: Zones): number {
   if (!zoneName || time.isDate || time.zone === ICAL.Timezone.utcTimezone)
     return time.toJSDate().getTime();
   const zone = zones.get(zoneName);
-  const instant = zone
-    ? Object.assign(time.clone(), { zone }).toJSDate()
-    : fromZonedTime(time.toString(), zoneName);
-  if (Number.isNaN(instant.getTime()))
-    throw new Unreadable(`Its time zone, ${zoneName}, is unknown.`);
-  return instant.getTime();
+  if (zone) return Object.assign(time.clone(), { zone }).toJSDate().getTime();
+  const [offset, hours = "+00", minutes = "00"] = FIXED_OFFSET.exec(zoneName) ?? [];
+  if (offset) return Date.parse(`${time.toString()}${hours}:${minutes}`);
+  if (!isKnownZone(zoneName)) throw new Unreadable(`Its time zone, ${zoneName}, is unknown.`);
+  const clock = clockIn(zoneName, writtenDay({ time, zoneName }));
+  return clock.instantOf(time.hour * 60 + time.minute) + time.second * 1000;
 }
 
 /** For a daily or weekly rule that no day meets, such as 30 February, ical.js searches without end. */
@@ -114,7 +127,7 @@ export function timingOf(event: ICAL.Component, first: Moment, zones: Zones): Ti
 
   const start = new Date(instantAt(first, zones));
   const length = to ? instantAt(to, zones) - instantAt(from, zones) : duration;
-  const end = new Date(start.getTime() + (length >= 60_000 ? length : HOUR_IN_MS));
+  const end = new Date(start.getTime() + (length >= MINUTE_IN_MS ? length : HOUR_IN_MS));
   const severalDays = length >= DAY_IN_MS;
   const span: Span = { start: clockAt(start), end: severalDays ? "00:00" : clockAt(end) };
   return {

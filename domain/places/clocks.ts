@@ -19,10 +19,7 @@ export interface Period {
   to: number;
 }
 
-/** The place's clock, or the device's if there is no place or the device does not know its zone. */
-export function clockOf(place: Coordinates | undefined, day: Day): Clock {
-  const named = place && zoneOf(place, day);
-  const zone = named && isKnownZone(named) ? named : undefined;
+export function clockIn(zone: string | undefined, day: Day): Clock {
   const leadAt = (instant: number): number =>
     (zone ? offsetAt(zone, instant) : deviceOffsetAt(instant)) * MINUTE_IN_MS;
   const midnight = Date.parse(`${day}T00:00:00Z`);
@@ -39,6 +36,12 @@ export function clockOf(place: Coordinates | undefined, day: Day): Clock {
       return (whole + leadAt(whole) - midnight) / MINUTE_IN_MS;
     },
   };
+}
+
+/** The place's clock, or the device's if there is no place or the device does not know its zone. */
+export function clockOf(place: Coordinates | undefined, day: Day): Clock {
+  const zone = place && zoneOf(place, day);
+  return clockIn(zone && isKnownZone(zone) ? zone : undefined, day);
 }
 
 export function periodOf(span: Span, clock: Clock): Period {
