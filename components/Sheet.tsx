@@ -5,7 +5,7 @@ import {
   useIsFocused,
 } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, use, useEffect } from "react";
-import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import Animated, {
   Easing,
@@ -25,6 +25,7 @@ import { AboveKeyboard } from "./keyboard";
 import { Overlay } from "./Overlay";
 import { RoundButton } from "./RoundButton";
 import { Scrim } from "./Scrim";
+import { Spinner } from "./Spinner";
 import { Abreast, Stack } from "./Stack";
 import { Caption, Txt } from "./Txt";
 
@@ -49,10 +50,8 @@ interface SheetProps {
 export function Sheet(props: SheetProps): ReactElement | null {
   const [navigation, route] = [use(NavigationContext), use(NavigationRouteContext)];
   const preventRemove = use(PreventRemoveContext);
-  const palette = usePalette();
   // A date picker or a warning looks at more records than a launch's digest has.
   const loaded = usePlanner(({ phase }) => phase === "open");
-  const spinner = <ActivityIndicator aria-label="Opening" color={palette.quiet} />;
   if (!useIsFocused()) return null;
   // On phones the overlay is drawn outside the screen, so what it knew of navigation is handed on.
   return (
@@ -60,7 +59,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
           <PreventRemoveContext value={preventRemove}>
-            <Panel {...props} {...(!loaded && { children: spinner, pinned: null })} />
+            <Panel {...props} {...(!loaded && { children: <Spinner />, pinned: null })} />
           </PreventRemoveContext>
         </NavigationRouteContext>
       </NavigationContext>
