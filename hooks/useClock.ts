@@ -1,16 +1,14 @@
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
-import { clockAt, type ClockTime, type Day, dayAt } from "@/domain/time";
-
-const MINUTE = 60_000;
+import { clockAt, type ClockTime, type Day, dayAt, MINUTE_IN_MS } from "@/domain/time";
 
 /** Calls back as each minute turns, and on return to the foreground, where timers were frozen. */
 function watchClock(onTick: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   function tick(): void {
     clearTimeout(timer);
-    timer = setTimeout(tick, MINUTE - (Date.now() % MINUTE));
+    timer = setTimeout(tick, MINUTE_IN_MS - (Date.now() % MINUTE_IN_MS));
     onTick();
   }
   tick();

@@ -2,7 +2,7 @@ import { createHash, createHmac, randomBytes, randomInt, timingSafeEqual } from 
 import { domainToASCII } from "node:url";
 
 import { NOT_AN_ADDRESS, readEmail } from "@/domain/sync/email";
-import { DAY_IN_MS, HOUR_IN_MS } from "@/domain/time";
+import { DAY_IN_MS, HOUR_IN_MS, MINUTE_IN_MS } from "@/domain/time";
 
 import { HttpError, notSignedIn } from "./httpError";
 import type { Clock, DeviceSession, Mailer, Store } from "./store";
@@ -64,7 +64,7 @@ export function createSignIn({ store, mailer, clock, secret }: SignInParts): Sig
         await store.uncount(sign("address", email));
         throw error;
       });
-      await store.saveCode(email, sign(email, code), clock() + CODE_MINUTES * 60_000);
+      await store.saveCode(email, sign(email, code), clock() + CODE_MINUTES * MINUTE_IN_MS);
     },
 
     async verify(typedEmail, code) {

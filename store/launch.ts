@@ -36,7 +36,7 @@ function keepDigestFresh(): void {
 export function startApp(): void {
   // A phone reports its network at once, when unloaded flags would pass for sync being off.
   onChanceToSync(() => isOpen() && autoSync.quietly());
-  nowAndThenWhileInFront(() => isOpen() && autoSync.silently());
+  nowAndThenWhileInFront(() => isOpen() && autoSync.routinely());
   watchSmallStorage(() => void planner.flags.load().then(sync.refresh));
   keepDigestFresh();
   void openApp(new Promise((resolve) => (onFirstScreen = resolve)));

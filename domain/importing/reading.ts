@@ -27,7 +27,7 @@ export interface Mention {
   identity?: Identity;
 }
 
-export interface FoundClient extends Placed, Mention {
+interface FoundClient extends Placed, Mention {
   found: "client";
 }
 

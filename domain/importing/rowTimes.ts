@@ -15,7 +15,7 @@ const BARE_SMALL_HOUR = /^[1-6]([:.]\d\d){0,2}(?=\s*([-–—]|to\b|$))/i;
 const SLOT_LIST = /^\d\d:\d\d[-–]\d\d:\d\d(?! ?[ap]m$)|\n/i;
 
 /** A cell of Start or End may hold a time, a date, or both. */
-function timeIn(cell: string): string {
+function timePartOf(cell: string): string {
   if (NO_TIME.test(cell)) return "";
   return holdsDate(cell)
     ? splitMoment(cell).time
@@ -23,12 +23,14 @@ function timeIn(cell: string): string {
 }
 
 const startIn = (row: SheetRow): string =>
-  timeIn(row.one("start")) ||
+  timePartOf(row.one("start")) ||
   splitMoment(row.one("date")).time ||
-  timeIn(row.one("slots").replace(/^\d+$/, ""));
+  timePartOf(row.one("slots").replace(/^\d+$/, ""));
 
 export const usesTwentyFourHours = (rows: SheetRow[]): boolean =>
-  rows.some((row) => PAST_TWELVE.test(startIn(row)) || PAST_TWELVE.test(timeIn(row.one("end"))));
+  rows.some(
+    (row) => PAST_TWELVE.test(startIn(row)) || PAST_TWELVE.test(timePartOf(row.one("end"))),
+  );
 
 export function slotsIn(
   row: SheetRow,
@@ -37,7 +39,7 @@ export function slotsIn(
 ): { slots: FoundShoot["slots"]; remarks: (string | false)[]; notes: string[] } {
   const listed = row.one("slots");
   if (SLOT_LIST.test(listed)) return { slots: readSlots(listed), remarks: [], notes: [] };
-  const [start, end, duration] = [startIn(row), timeIn(row.one("end")), row.one("duration")];
+  const [start, end, duration] = [startIn(row), timePartOf(row.one("end")), row.one("duration")];
   const minutes = minutesIn(duration);
   const isUnread = Boolean(duration) && !minutes;
   const isAfternoon = !twentyFourHours && BARE_SMALL_HOUR.test(start) && !/a/i.test(start + end);

@@ -15,7 +15,7 @@ import { type Period, yearBefore } from "./period";
 /** Money that moved, on the day that it did. */
 export type Movement = Payment | Expense;
 
-export interface Flow {
+interface Flow {
   moneyIn: Hundredths;
   refunds: Hundredths;
   expenses: Hundredths;

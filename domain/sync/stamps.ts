@@ -1,7 +1,8 @@
 import { isChecklist } from "../checklists/items";
 import type { Envelope, Stamp } from "../records";
+import { MINUTE_IN_MS } from "../time";
 
-const CLOCK_TOLERANCE = 5 * 60_000;
+const CLOCK_TOLERANCE = 5 * MINUTE_IN_MS;
 
 /** The record's own stamp, or that of an item if one is newer, in milliseconds. */
 export function newestStamp(record: Envelope): number {

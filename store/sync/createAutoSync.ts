@@ -15,7 +15,7 @@ export interface AutoSync {
   /** For "Sync now", which always answers. */
   now(): Promise<void>;
   /** For a routine look, whose failures would nag wherever the signal comes and goes. */
-  silently(): Promise<void>;
+  routinely(): Promise<void>;
   /** For every other trigger. A run of failures is reported once. */
   quietly(): Promise<void>;
 }
@@ -38,7 +38,7 @@ export function createAutoSync(planner: Planner, sync: Sync, tell: Tell): AutoSy
   async function attempt(manner: keyof AutoSync): Promise<void> {
     const asked = manner === "now";
     function complain(message: string): void {
-      if (manner === "silently") return;
+      if (manner === "routinely") return;
       if (asked || !complained) tell(message);
       complained = true;
     }
@@ -82,7 +82,7 @@ export function createAutoSync(planner: Planner, sync: Sync, tell: Tell): AutoSy
 
   return {
     now: () => attempt("now"),
-    silently: () => attempt("silently"),
+    routinely: () => attempt("routinely"),
     quietly: () => attempt("quietly"),
   };
 }

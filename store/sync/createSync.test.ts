@@ -298,7 +298,7 @@ test("edits sync shortly after; offline that is one toast, while Sync now always
   }
 
   phone.network = offline;
-  await autoSync.silently();
+  await autoSync.routinely();
   assert.deepEqual(told, []);
   for (const title of ["A", "B", "C"]) await editAndPause(title);
   assert.equal(told.length, 1);
