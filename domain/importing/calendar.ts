@@ -49,7 +49,7 @@ function readEvent(
   const text = (name: string): string => String(event.getFirstPropertyValue(name) ?? "").trim();
   const title = text("summary");
   if (isNoShoot(text("uid")))
-    throw new Unreadable("Time off and mini-session days come back from a backup only.");
+    throw new Unreadable("A backup brings back time off and mini-session days. A calendar can't.");
   if (!title) throw new Unreadable("It has no title to name a client by.");
   const { date, span, severalDays } = timingOf(event, first, zones);
   const { clientName, typeName } = readTitle(title, studio);
