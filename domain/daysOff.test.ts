@@ -19,3 +19,12 @@ test("time off names what is booked in it, both ends included", () => {
   assert.deepEqual(warnings("2027-07-02", "2027-07-02"), []);
   assert.deepEqual(warnings("2027-07-03", "2027-07-01"), []);
 });
+
+test("a shoot that runs past midnight into time off counts, and only once", () => {
+  const slots = [{ id: "reception", start: "20:00", end: "02:00", endsNextDay: true, order: 0 }];
+  const studio = studioOf(shoot(client("Mara Lind"), { date: "2027-07-03", slots }));
+  const warnings = (from) => dayOffWarnings(studio, { from, to: "2027-07-10" });
+  assert.deepEqual(warnings("2027-07-03"), ["You have 1 shoot in this time."]);
+  assert.deepEqual(warnings("2027-07-04"), ["You have 1 shoot in this time."]);
+  assert.deepEqual(warnings("2027-07-05"), []);
+});

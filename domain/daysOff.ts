@@ -7,7 +7,8 @@ import { create, type Edit, saveFields } from "./edits";
 import { dayRule, optionalText, TEXT_LIMITS } from "./inputRules";
 import { miniDaysIn } from "./miniDays/miniDays";
 import type { Content, DayOff } from "./records";
-import { type DayRange, shootsIn } from "./shoots/shootList";
+import { runningInto } from "./shoots/schedule";
+import { shootsIn } from "./shoots/shootList";
 import { isActive } from "./shoots/status";
 import type { Studio } from "./studio";
 import type { Day } from "./time";
@@ -21,8 +22,9 @@ export function daysOffOn(studio: Studio, day: Day): DayOff[] {
 }
 
 /** What is booked already in time that is being taken off. Never a block. */
-export function dayOffWarnings(studio: Studio, days: DayRange): string[] {
-  const shoots = shootsIn(studio, days).filter(isActive).length;
+export function dayOffWarnings(studio: Studio, days: Pick<DayOff, "from" | "to">): string[] {
+  const shoots =
+    shootsIn(studio, days).filter(isActive).length + runningInto(studio, days.from).length;
   const miniDays = miniDaysIn(studio, days).length;
   const booked = [
     shoots > 0 && counted(shoots, "shoot"),
