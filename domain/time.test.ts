@@ -1,7 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { daysAfter, daysOfMonth, isDay, readClockTime, weeksOfMonth } from "./time";
+import {
+  daysAfter,
+  daysOfMonth,
+  endAfterNewStart,
+  isDay,
+  readClockTime,
+  weeksOfMonth,
+} from "./time";
 
 test("a time is read as people type it", () => {
   const typed = [
@@ -65,4 +72,12 @@ test("no day is lost or doubled where the clocks change, even at midnight", () =
     );
     assert.equal(new Set(year).size, 365);
   }
+});
+
+test("a range keeps its end until the start passes it, and then its length", () => {
+  const range = { from: "2027-07-05", to: "2027-07-07" };
+  assert.equal(endAfterNewStart(range, "2027-07-01"), "2027-07-07");
+  assert.equal(endAfterNewStart(range, "2027-07-07"), "2027-07-07");
+  assert.equal(endAfterNewStart(range, "2027-07-30"), "2027-08-01");
+  assert.equal(endAfterNewStart({ ...range, to: "2027-07-01" }, "2027-07-30"), "2027-07-30");
 });

@@ -110,3 +110,8 @@ export function readClockTime(typed: string): ClockTime | null {
   const hourOfDay = half ? (hour % 12) + (half === "p" ? 12 : 0) : hour;
   return clockAtMinute(hourOfDay * 60 + minute);
 }
+
+/** A range's last day once it starts on another. A start that passes the end takes it along. */
+export function endAfterNewStart({ from, to }: { from: Day; to: Day }, start: Day): Day {
+  return start > to ? daysAfter(start, Math.max(daysBetween(from, to), 0)) : to;
+}

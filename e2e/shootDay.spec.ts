@@ -164,6 +164,9 @@ test("a home place gives the light, time off warns, and the editor remembers", a
   await app.tab("Calendar");
   await app.tap("Monday 21 June 2027");
   await app.tap("Take time off");
+  await app.setDay("From", "22 June 2027");
+  await expect(app.button("To, 22 Jun 2027")).toBeVisible();
+  await app.setDay("From", "21 June 2027");
   await app.setDay("To", "23 June 2027");
   await app.type({ Reason: "Midsummer" });
   await app.tap("Save");

@@ -3,8 +3,8 @@ import { useWatch } from "react-hook-form";
 
 import { dayOffFormSchema, dayOffToForm, dayOffWarnings, saveDayOff } from "@/domain/daysOff";
 import type { DayOff } from "@/domain/records";
-import type { Day } from "@/domain/time";
-import { useEditor } from "@/hooks/useEditor";
+import { type Day, endAfterNewStart } from "@/domain/time";
+import { AS_EDIT, useEditor } from "@/hooks/useEditor";
 import { useStudio } from "@/hooks/usePlanner";
 import { commit } from "@/store/perform";
 
@@ -28,7 +28,7 @@ export function DayOffSheet({ day, opened, onClose }: DayOffSheetProps): ReactEl
     store: (form) => commit(saveDayOff(opened, form)),
     onStored: onClose,
   });
-  const { control } = editor.form;
+  const { control, setValue } = editor.form;
   const [from, to] = useWatch({ control, name: ["from", "to"] });
   const warnings = dayOffWarnings(useStudio(), { from, to });
   return (
@@ -40,7 +40,13 @@ export function DayOffSheet({ day, opened, onClose }: DayOffSheetProps): ReactEl
       onClose={onClose}
     >
       <FieldRow control={control} names={["from", "to"]}>
-        <DayField control={control} name="from" label="From" width={150} />
+        <DayField
+          control={control}
+          name="from"
+          label="From"
+          width={150}
+          onPick={(start) => setValue("to", endAfterNewStart({ from, to }, start), AS_EDIT)}
+        />
         <DayField control={control} name="to" label="To" width={150} />
       </FieldRow>
       <Warnings sentences={warnings} />

@@ -56,17 +56,26 @@ export function DayButton({ chosen, onPick, ...field }: DayButtonProps): ReactEl
   );
 }
 
+interface DayFieldProps<Form extends FieldValues> extends FieldProps<Form> {
+  /** Called just before the form takes the new day. */
+  onPick?(day: Day): void;
+}
+
 export function DayField<Form extends FieldValues>({
   control,
   name,
+  onPick,
   ...rest
-}: FieldProps<Form>): ReactElement {
+}: DayFieldProps<Form>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
     <DayButton
       {...rest}
       chosen={field.value}
-      onPick={field.onChange}
+      onPick={(day) => {
+        onPick?.(day);
+        field.onChange(day);
+      }}
       problem={fieldState.error?.message}
     />
   );

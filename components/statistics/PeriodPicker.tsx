@@ -8,6 +8,7 @@ import {
   periodProblem,
   stepped,
 } from "@/domain/statistics/period";
+import { endAfterNewStart } from "@/domain/time";
 import { useToday } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
 
@@ -49,7 +50,7 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
               label="From"
               width={END_WIDTH}
               chosen={period.from}
-              onPick={(from) => onChange({ ...period, from })}
+              onPick={(from) => onChange({ ...period, from, to: endAfterNewStart(period, from) })}
             />
           </View>
           <View style={styles.end}>
