@@ -1,11 +1,12 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { type Edit, Refusal } from "@/domain/edits";
 import { planRestore, type RestorePlan } from "@/domain/importing/restore";
 import { openSource, type Source } from "@/domain/importing/source";
 import { chooseFile } from "@/services/files/chooseFile";
-import { whyNotSaved } from "@/store/perform";
+import { offerUndo, whyNotSaved } from "@/store/perform";
 import { currentStudio, planner } from "@/store/planner";
+import { showToast } from "@/store/toasts";
 import type { OnProgress } from "@/store/writing";
 
 export type ListSource = Exclude<Source, { format: "backup" }>;
@@ -36,6 +37,25 @@ export function useImport(): Import {
   const [problem, setProblem] = useState<string>();
   const [progress, setProgress] = useState<number>();
   const startAgain = (): void => setStage({ is: "choosing" });
+  // Storing goes on after the page is closed, and then its outcome needs a toast.
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
+
+  function showDone({ what, undo }: Imported): void {
+    if (isOpen.current) setStage({ is: "done", what, undo });
+    else if (undo) offerUndo(`Imported ${what}`, undo);
+    else showToast(`Imported ${what}`);
+  }
+
+  function showFailure(error: unknown): void {
+    if (isOpen.current) setProblem(whyNotSaved(error));
+    else showToast(`The import failed. ${whyNotSaved(error)}`);
+  }
 
   async function chooseAndRead(): Promise<void> {
     const file = await chooseFile();
@@ -65,10 +85,7 @@ export function useImport(): Import {
     async store(work) {
       setProblem(undefined);
       setProgress(0);
-      await work(setProgress).then(
-        (imported) => setStage({ is: "done", ...imported }),
-        (error: unknown) => setProblem(whyNotSaved(error)),
-      );
+      await work(setProgress).then(showDone, showFailure);
       setProgress(undefined);
     },
   };
