@@ -78,6 +78,7 @@ test("a 401 keeps the data and offers sign-in, where a wrong code is an inline e
 
   await app.tap("Change address");
   await app.signIn("other@example.com", standIn.codes);
+  await expect(app.sheet()).toContainText(/belongs to demo@.*account of other@example.com/);
   await app.tap("Merge it in");
   await expect(app.text("Everything is synced")).toBeVisible();
   await app.goTo("Workspace");

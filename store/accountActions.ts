@@ -19,18 +19,19 @@ export async function unsyncedWarning(): Promise<string> {
     : " Every change has been synced.";
 }
 
-async function askHandover(previousEmail: string): Promise<Handover> {
+async function askHandover(previousEmail: string, email: string): Promise<Handover> {
   const warning = cashWarning(paymentsIn(currentStudio(), {}), currentFormats());
   const answer = await ask({
     title: "What about the data on this device?",
-    message: `It belongs to ${previousEmail}.${await unsyncedWarning()} You can merge it into this account, or remove it and take this account's instead.${warning && `\n\nIf you replace it:${warning}`}`,
+    message: `It belongs to ${previousEmail}.${await unsyncedWarning()} You can merge it into the account of ${email}, or erase it here and take that account's data instead.${warning && `\n\nIf you replace it:${warning}`}`,
     answers: [{ label: "Merge it in" }, { label: "Replace it", destroys: true }],
   });
   return answer && (answer === "Merge it in" ? "merge" : "replace");
 }
 
 export async function signIn(email: string, code: string): Promise<void> {
-  if (await account.signIn(email, code, askHandover)) void autoSync.now();
+  if (await account.signIn(email, code, (previous) => askHandover(previous, email)))
+    void autoSync.now();
 }
 
 export function switchSync(syncEnabled: boolean): Promise<void> {
