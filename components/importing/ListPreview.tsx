@@ -84,6 +84,9 @@ function Entries({
           fileName={name}
           headline={additions ? `Adds ${additions}` : "Nothing to add"}
           facts={[
+            isCalendar &&
+              fresh.length > 0 &&
+              "Each ticked event becomes a shoot, and its title names the client. Untick those that aren't shoots.",
             known.size > 0 && `${counted(known.size, "is", "are")} already here.`,
             leftOut.length > 0 &&
               `${withCommas(leftOut.length)} can't be read, and will be left out.`,
