@@ -13,6 +13,13 @@ import { questions } from "@/store/questions";
 
 import { appNavigator } from "./routes";
 
+/** With the timers faked too, the next test hangs on Node 20. */
+const ALL_BUT_THE_DATE = [
+  ...["Immediate", "Interval", "Timeout"].flatMap((kind) => [`set${kind}`, `clear${kind}`]),
+  ...["AnimationFrame", "IdleCallback"].flatMap((kind) => [`request${kind}`, `cancel${kind}`]),
+  ...["hrtime", "nextTick", "performance", "queueMicrotask"],
+];
+
 beforeAll(async () => {
   const rows = sampleStudio(dayAt(new Date())).map(asRow);
   await deviceStorage.transact((transaction) => transaction.write(rows));
@@ -71,7 +78,7 @@ test.each([
 
 test("Today waits if a launch in the background has outlived its digest", async () => {
   const finishLaunch = await beginLaunch("/today");
-  jest.useFakeTimers({ now: addDays(new Date(), 20), advanceTimers: true });
+  jest.useFakeTimers({ now: addDays(new Date(), 20), doNotFake: ALL_BUT_THE_DATE });
   await render(<Shutterday />);
   const waited = waits();
   await finishLaunch();
