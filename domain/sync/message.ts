@@ -8,7 +8,7 @@ const OPENING = ',"changes":[\n';
 const CLOSING = "\n]}";
 export const BETWEEN_RECORDS = ",\n";
 
-export interface Message {
+export interface SyncMessage {
   /** Undefined if the text is not JSON. */
   content: unknown;
   /** The JSON of each of its changes, if they came one to a line. */
@@ -36,7 +36,7 @@ export function readOutline(text: string): JsonObject | undefined {
   return isObject(outline) ? outline : undefined;
 }
 
-function readByLine(text: string): Message | undefined {
+function readByLine(text: string): SyncMessage | undefined {
   const outline = readOutline(text);
   if (!outline) return undefined;
   const list = text.slice(text.indexOf("\n") + 1, -CLOSING.length);
@@ -53,5 +53,5 @@ function readByLine(text: string): Message | undefined {
 }
 
 /** Reads JSON of any layout. */
-export const readMessage = (text: string): Message =>
+export const readMessage = (text: string): SyncMessage =>
   readByLine(text) ?? { content: parseJson(text) };

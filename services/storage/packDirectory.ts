@@ -1,7 +1,7 @@
 import type { Row } from "./recordStorage";
 
 /** What a pack holds, in the order of its bodies. */
-export interface Label {
+export interface PackLabel {
   /** Counts up, and is never used twice. */
   pack: number;
   characters: number;
@@ -17,11 +17,11 @@ export interface Place extends Omit<Row, "body"> {
 
 /** Where the newest version of each row lies. It is worked out from the labels, oldest first. */
 export class PackDirectory {
-  readonly labels = new Map<number, Label>();
+  readonly labels = new Map<number, PackLabel>();
   readonly places = new Map<string, Place>();
   lastPack = 0;
 
-  add(label: Label): void {
+  add(label: PackLabel): void {
     const { pack, ids, changed, ownEdits } = label;
     this.labels.set(pack, label);
     this.lastPack = pack;
@@ -43,7 +43,7 @@ export class PackDirectory {
   }
 
   /** Those that list a version which has been replaced or dropped. */
-  outdatedLabels(): Label[] {
+  outdatedLabels(): PackLabel[] {
     const counts = new Map<number, number>();
     this.places.forEach(({ pack }) => counts.set(pack, (counts.get(pack) ?? 0) + 1));
     return [...this.labels.values()].filter(({ pack, ids }) => counts.get(pack) !== ids.length);

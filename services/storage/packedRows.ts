@@ -2,11 +2,11 @@ import type { DBSchema, IDBPTransaction } from "idb";
 
 import { inBatches, inRuns } from "@/utils/collections";
 
-import { type Label, PackDirectory } from "./packDirectory";
+import { PackDirectory, type PackLabel } from "./packDirectory";
 import type { Row } from "./recordStorage";
 
 export interface Schema extends DBSchema {
-  labels: { key: number; value: Label };
+  labels: { key: number; value: PackLabel };
   packs: { key: number; value: string[] };
   memos: { key: string; value: unknown };
 }
@@ -103,14 +103,14 @@ export class PackedRows {
   }
 
   private async addPack(rows: Row[]): Promise<void> {
-    const contents: Omit<Label, "pack"> = {
+    const contents: Omit<PackLabel, "pack"> = {
       characters: rows.reduce((sum, { body }) => sum + body.length, 0),
       ids: rows.map(({ id }) => id),
       changed: rows.map(({ changed }) => changed),
       ownEdits: rows.map(({ ownEdit }) => ownEdit),
     };
     // The store fills in the number.
-    const pack = await this.stores.objectStore("labels").put(contents as Label);
+    const pack = await this.stores.objectStore("labels").put(contents as PackLabel);
     this.directory.add({ ...contents, pack });
     await this.stores.objectStore("packs").put(
       rows.map(({ body }) => body),

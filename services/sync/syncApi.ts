@@ -1,14 +1,14 @@
 import { type AxiosRequestConfig, create as createClient, isAxiosError } from "axios";
 
 import { Refusal } from "@/domain/edits";
-import { type Message, messageText, readMessage, readOutline } from "@/domain/sync/message";
+import { messageText, readMessage, readOutline, type SyncMessage } from "@/domain/sync/message";
 import { isSyncReply, type Pull, type SyncReply } from "@/domain/sync/protocol";
 import { isObject, parseJson } from "@/utils/json";
 
 const TIMEOUT = 10_000;
 const NO_CONTENT = 204;
 
-export type ReceivedReply = SyncReply & Pick<Message, "bodies">;
+export type ReceivedReply = SyncReply & Pick<SyncMessage, "bodies">;
 
 /** A reply whose records are yet to be parsed, so that the next request need not wait for that. */
 export interface Answer {
