@@ -1,13 +1,11 @@
+import { inSlices } from "@/utils/slices";
+
 import { FILE_TYPES, type OutgoingFile, portionsOf } from "./outgoingFile";
 
 const TIME_TO_DOWNLOAD = 60_000;
 
 export async function shareFile({ name, type, text }: OutgoingFile): Promise<void> {
-  const parts: Blob[] = [];
-  for (const portion of portionsOf(text)) {
-    if (parts.length > 0) await new Promise((resume) => setTimeout(resume));
-    parts.push(new Blob([portion.join("")]));
-  }
+  const parts = await inSlices(portionsOf(text), (run) => new Blob([run.flat().join("")]), 1);
   const link = document.createElement("a");
   link.href = URL.createObjectURL(new Blob(parts, { type: FILE_TYPES[type].mimeType }));
   link.download = `${name}.${type}`;
