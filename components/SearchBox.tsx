@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { radius, size, space, TIGHT_SCALE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
-import { BareInput, type BareInputProps } from "./form/BareInput";
+import { PlainInput, type PlainInputProps } from "./form/PlainInput";
 import { Icon } from "./Icon";
 import { RoundButton } from "./RoundButton";
 
-interface SearchBoxProps extends BareInputProps {
+interface SearchBoxProps extends PlainInputProps {
   value: string;
   onChangeText(text: string): void;
 }
@@ -18,7 +18,7 @@ export function SearchBox(props: SearchBoxProps): ReactElement {
   return (
     <View style={[styles.box, { backgroundColor: palette.well }]}>
       <Icon name="search" size={19} color="quiet" />
-      <BareInput
+      <PlainInput
         role="searchbox"
         autoCorrect={false}
         autoCapitalize="none"

@@ -26,7 +26,7 @@ import { Overlay } from "./Overlay";
 import { RoundButton } from "./RoundButton";
 import { Scrim } from "./Scrim";
 import { Spinner } from "./Spinner";
-import { Abreast, Stack } from "./Stack";
+import { Row, Stack } from "./Stack";
 import { Caption, Txt } from "./Txt";
 
 const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
@@ -50,7 +50,7 @@ interface SheetProps {
 export function Sheet(props: SheetProps): ReactElement | null {
   const [navigation, route] = [use(NavigationContext), use(NavigationRouteContext)];
   const preventRemove = use(PreventRemoveContext);
-  // A date picker or a warning looks at more records than a launch's digest has.
+  // A date picker or a warning looks at more records than a launch's cache has.
   const loaded = usePlanner(({ phase }) => phase === "open");
   if (!useIsFocused()) return null;
   // On phones the overlay is drawn outside the screen, so what it knew of navigation is handed on.
@@ -112,7 +112,7 @@ function Panel({
           <GestureDetector gesture={pullDown}>
             <View collapsable={false} style={styles.head}>
               <View style={[styles.handle, { backgroundColor: palette.outline }]} />
-              <Abreast>
+              <Row>
                 <Stack fill>
                   <Txt
                     role="heading"
@@ -134,7 +134,7 @@ function Panel({
                   onPress={onClose}
                 />
                 {accessory}
-              </Abreast>
+              </Row>
             </View>
           </GestureDetector>
           {tall ? (

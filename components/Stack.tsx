@@ -15,14 +15,14 @@ export function Stack({ gap, fill, style, ...rest }: StackProps): ReactElement {
   return <View {...rest} style={[gap && gaps[gap], fill && styles.fill, style]} />;
 }
 
-interface AbreastProps extends StackProps {
+interface RowProps extends StackProps {
   wrap?: boolean;
   /** Pushes the first and last child to the two ends. */
   apart?: boolean;
 }
 
 /** Children side by side. */
-export function Abreast({ gap = "sm", wrap, apart, style, ...rest }: AbreastProps): ReactElement {
+export function Row({ gap = "sm", wrap, apart, style, ...rest }: RowProps): ReactElement {
   return (
     <Stack
       {...rest}

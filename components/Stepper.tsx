@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { RoundButton } from "./RoundButton";
-import { Abreast } from "./Stack";
+import { Row } from "./Stack";
 
 interface StepperProps {
   /** Names the arrows: "Previous month", "Next month". */
@@ -12,10 +12,10 @@ interface StepperProps {
 
 export function Stepper({ unit, onStep, children }: StepperProps): ReactElement {
   return (
-    <Abreast apart gap="xs">
+    <Row apart gap="xs">
       <RoundButton label={`Previous ${unit}`} icon="chevron-back" onPress={() => onStep(-1)} />
       {children}
       <RoundButton label={`Next ${unit}`} icon="chevron-forward" onPress={() => onStep(1)} />
-    </Abreast>
+    </Row>
   );
 }

@@ -6,7 +6,7 @@ import { spoken } from "@/utils/text";
 
 import { Icon } from "./Icon";
 import { rowStyle } from "./IconRow";
-import { Abreast, Stack } from "./Stack";
+import { Row, Stack } from "./Stack";
 import { Tappable } from "./Tappable";
 import { Caption, Txt } from "./Txt";
 
@@ -41,7 +41,7 @@ export function TickRow({
 }: TickRowProps): ReactElement {
   const struck = crossesOut && ticked;
   return (
-    <Abreast style={styles.row}>
+    <Row style={styles.row}>
       <Tappable
         role="checkbox"
         aria-checked={ticked}
@@ -58,7 +58,7 @@ export function TickRow({
         </Stack>
       </Tappable>
       {children}
-    </Abreast>
+    </Row>
   );
 }
 

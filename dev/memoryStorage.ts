@@ -20,7 +20,7 @@ function place(map: Map<string, unknown>, key: string, value: unknown): void {
 export function recordStorageInMemory(): RecordStorage {
   const rows = new Map<string, Row>();
   const changed = new Map<string, true>();
-  const memos = new Map<string, string>();
+  const metadata = new Map<string, string>();
   const inTurn = createQueue();
   let undoLog: Parameters<typeof place>[] = [];
 
@@ -42,14 +42,14 @@ export function recordStorageInMemory(): RecordStorage {
     drop: async (ids) => ids.forEach((id) => setRow(id, undefined)),
     async clear() {
       rows.forEach(({ id }) => setRow(id, undefined));
-      memos.forEach((_value, key) => set(memos, key, undefined));
+      metadata.forEach((_value, key) => set(metadata, key, undefined));
     },
     changedIds: async () => [...changed.keys()],
     flagAll: async () => rows.forEach((row) => setRow(row.id, { ...row, changed: true })),
-    readMemos: async (prefix) =>
-      [...memos].filter(([key]) => key.startsWith(prefix)).map(([, value]) => JSON.parse(value)),
-    writeMemos: async (entries) =>
-      Object.entries(entries).forEach(([key, value]) => set(memos, key, JSON.stringify(value))),
+    readMetadata: async (prefix) =>
+      [...metadata].filter(([key]) => key.startsWith(prefix)).map(([, value]) => JSON.parse(value)),
+    writeMetadata: async (entries) =>
+      Object.entries(entries).forEach(([key, value]) => set(metadata, key, JSON.stringify(value))),
   };
 
   return {

@@ -128,7 +128,7 @@ export function sampleStudio(today: Day): Envelope[] {
     price: 150,
     deposit: 0,
   };
-  const sittings = [7, 8].map((client, position) => ({
+  const miniSlots = [7, 8].map((client, position) => ({
     ...minis,
     clientId: idOf("client", client),
     miniDayId: idOf("miniDay", 0),
@@ -155,7 +155,7 @@ export function sampleStudio(today: Day): Envelope[] {
       })),
     ),
     ...all("shootType", [{ name: "Newborn", builtIn: false }]),
-    ...all("shoot", [...shoots, ...sittings]),
+    ...all("shoot", [...shoots, ...miniSlots]),
     ...all("miniDay", [{ title: "Meadow minis", ...minis }]),
     ...all("dayOff", [{ from: day(9), to: day(11), reason: "Editing" }]),
     ...all("payment", payments),

@@ -4,7 +4,7 @@ import { BUILT_INS } from "./builtIns";
 import type { Content, Envelope, Kind, KnownRecord, RecordOf, Stamp } from "./records";
 import { isReadable } from "./recordShapes";
 import type { Studio } from "./studio";
-import { bare } from "./sync/deletes";
+import { tombstoneOf } from "./sync/deletes";
 import { newestStamp } from "./sync/stamps";
 import type { Day } from "./time";
 
@@ -110,7 +110,7 @@ function takeBack({ before, after }: Revision): Change {
     return {
       id: after.id,
       apply: (stored) =>
-        stored && (sameJson(stored, after) ? bare(stored) : { ...stored, deleted: true }),
+        stored && (sameJson(stored, after) ? tombstoneOf(stored) : { ...stored, deleted: true }),
     };
   }
   return {

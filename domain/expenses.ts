@@ -44,7 +44,7 @@ export function expensesOf(studio: Studio, shootId: string): Expense[] {
 
 /** What has been paid for a shoot so far, less what it cost. */
 export function earnedBy(studio: Studio, shoot: Shoot): Hundredths {
-  return minus(balanceOf(studio, shoot).paid, sumOfAmounts(expensesOf(studio, shoot.id)));
+  return minus(balanceOf(studio, shoot).paidAmount, sumOfAmounts(expensesOf(studio, shoot.id)));
 }
 
 /** The last used first. */

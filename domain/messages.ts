@@ -25,7 +25,7 @@ export function confirmationOf(
   shoot: Shoot,
   { fullDay, timeSpan, money }: Formats,
 ): string {
-  const { price, paid, remaining, depositMissing } = balanceOf(studio, shoot);
+  const { price, paidAmount, remaining, depositMissing } = balanceOf(studio, shoot);
   const when = lines(
     shootTitle(studio, shoot),
     fullDay(shoot.date),
@@ -37,8 +37,8 @@ export function confirmationOf(
   const cost = lines(
     price > 0 && `Price: ${money(price)}`,
     depositMissing > 0 && `Deposit to pay: ${money(depositMissing)}`,
-    paid > 0 && `Paid: ${money(paid)}`,
-    paid > 0 && remaining > 0 && `Remaining: ${money(remaining)}`,
+    paidAmount > 0 && `Paid: ${money(paidAmount)}`,
+    paidAmount > 0 && remaining > 0 && `Remaining: ${money(remaining)}`,
   );
   return [
     greeting(studio, shoot),

@@ -4,7 +4,7 @@ import { Table } from "@/utils/table";
 import { BUILT_INS } from "./builtIns";
 import type { Envelope, Kind, KnownRecord, RecordOf } from "./records";
 import { isKnownKind, isReadable, KINDS } from "./recordShapes";
-import { isBare } from "./sync/deletes";
+import { isTombstone } from "./sync/deletes";
 
 /** Everything that the photographer has, as one immutable value: a table of live records a kind. */
 export type Studio = { readonly [K in Kind]: Table<RecordOf<K>> } & {
@@ -25,7 +25,7 @@ const SHELVES = [...KINDS, ...BACK_SHELVES];
 const bareShelves = Object.fromEntries(SHELVES.map((shelf) => [shelf, new Table()])) as Shelves;
 
 function shelfFor(record: Envelope): Shelf | undefined {
-  if (isBare(record)) return record.kind === "shoot" ? "purgedShoots" : undefined;
+  if (isTombstone(record)) return record.kind === "shoot" ? "purgedShoots" : undefined;
   if (isReadable(record)) return record.deleted ? "trash" : record.kind;
   return isKnownKind(record.kind) && !record.deleted ? "damaged" : undefined;
 }

@@ -67,14 +67,14 @@ test("Today is right before the rest has been read, and other screens wait", asy
   await app.type({ Price: "950" });
   await app.tap("Save");
   await expect(app.text("Price £950")).toBeVisible();
-  const sealed = () =>
+  const isCached = () =>
     new Promise((resolve) => {
       indexedDB.open("shutterday").onsuccess = ({ target: { result: database } }) => {
         const memos = database.transaction("memos").objectStore("memos");
         memos.count("digest seal").onsuccess = ({ target }) => resolve(target.result > 0);
       };
     });
-  await expect.poll(() => page.evaluate(sealed)).toBe(true);
+  await expect.poll(() => page.evaluate(isCached)).toBe(true);
 
   await page.addInitScript(() => {
     const { getAll } = IDBObjectStore.prototype;

@@ -2,25 +2,25 @@ import { useCallback, useMemo, useState } from "react";
 
 import type { EditContext, LongEdit } from "@/domain/edits";
 import { alreadyHere } from "@/domain/importing/alreadyHere";
-import { isOnBookedDay, planImport, pointsToSettle } from "@/domain/importing/plan";
-import type { Found, GivenAnswers, Reading } from "@/domain/importing/reading";
+import type { GivenAnswers, ParsedEntry, ParsedFile } from "@/domain/importing/parsedFile";
+import { isOnBookedDay, planImport, questionsBeforeImport } from "@/domain/importing/plan";
 import { tally } from "@/domain/importing/tally";
 import { DAWN_OF_TIME } from "@/domain/records";
 import type { Studio } from "@/domain/studio";
 import type { Day } from "@/domain/time";
 
+import { useAsyncValue } from "./useAsyncValue";
 import { useSurroundings } from "./useSurroundings";
-import { useWorkedOut } from "./useWorkedOut";
 
-interface SortedReading extends Reading {
-  leftOut: Found[];
-  known: Set<Found>;
-  fresh: Found[];
+interface SortedFile extends ParsedFile {
+  leftOut: ParsedEntry[];
+  known: Set<ParsedEntry>;
+  fresh: ParsedEntry[];
 }
 
-export interface ImportChoices extends SortedReading {
-  wanted: Set<Found>;
-  tick(entries: Found[], ticked: boolean): void;
+export interface ImportChoices extends SortedFile {
+  wanted: Set<ParsedEntry>;
+  tick(entries: ParsedEntry[], ticked: boolean): void;
   /** What would be added, in words. Empty for nothing. */
   additions: string;
   edit: LongEdit;
@@ -28,14 +28,14 @@ export interface ImportChoices extends SortedReading {
   upToDate: boolean;
 }
 
-async function sortOut(reading: Reading, studio: Studio): Promise<SortedReading> {
-  const { entries } = reading;
+async function sortOut(parsed: ParsedFile, studio: Studio): Promise<SortedFile> {
+  const { entries } = parsed;
   const known = await alreadyHere(entries, studio);
   return {
-    ...reading,
-    leftOut: entries.filter(({ found }) => found === "nothing"),
+    ...parsed,
+    leftOut: entries.filter(({ kind }) => kind === "nothing"),
     known,
-    fresh: entries.filter((entry) => entry.found !== "nothing" && !known.has(entry)),
+    fresh: entries.filter((entry) => entry.kind !== "nothing" && !known.has(entry)),
   };
 }
 
@@ -46,15 +46,15 @@ const dryRun = (today: Day): EditContext => ({ today, now: DAWN_OF_TIME, newId: 
  * file can have 100,000 rows.
  */
 export function useImportChoices(
-  reading: Reading | Promise<Reading>,
+  parsed: ParsedFile | Promise<ParsedFile>,
   answers: GivenAnswers,
   { isCalendar, storing }: { isCalendar: boolean; storing: boolean },
 ): ImportChoices | undefined {
   const { studio, formats, today } = useSurroundings();
   const { currency } = formats;
-  const [ticks, setTicks] = useState<ReadonlyMap<Found, boolean>>(new Map());
-  const file = useWorkedOut(
-    useCallback(async () => sortOut(await reading, studio), [reading, studio]),
+  const [ticks, setTicks] = useState<ReadonlyMap<ParsedEntry, boolean>>(new Map());
+  const file = useAsyncValue(
+    useCallback(async () => sortOut(await parsed, studio), [parsed, studio]),
     storing,
   );
   const fresh = file.value?.fresh;
@@ -65,13 +65,13 @@ export function useImportChoices(
       ),
     [fresh, ticks, isCalendar, studio],
   );
-  const outlook = useWorkedOut(
+  const outlook = useAsyncValue(
     useCallback(
       async () => ({
         additions: tally(
           (await planImport(wanted, answers, currency, studio, dryRun(today))).kinds,
         ),
-        openPoints: await pointsToSettle(wanted, studio, today),
+        questions: await questionsBeforeImport(wanted, studio, today),
       }),
       [wanted, answers, currency, studio, today],
     ),
@@ -84,7 +84,7 @@ export function useImportChoices(
     wanted: new Set(wanted),
     tick: (changed, ticked) =>
       setTicks(new Map([...ticks, ...changed.map((entry) => [entry, ticked] as const)])),
-    openPoints: [...file.value.openPoints, ...outlook.value.openPoints],
+    questions: [...file.value.questions, ...outlook.value.questions],
     additions: outlook.value.additions,
     edit: async (current, context) =>
       (await planImport(wanted, answers, currency, current, context)).changes,

@@ -25,19 +25,19 @@ beforeAll(async () => {
   await deviceStorage.transact((transaction) => transaction.write(rows));
   await planner.open();
 });
-beforeEach(() => planner.renewDigest());
+beforeEach(() => planner.renewLaunchCache());
 afterEach(() => jest.useRealTimers());
 
 const tap = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 const waits = () => screen.queryByLabelText("Opening") !== null;
 const words = () => screen.queryAllByText(/./).map(({ children }) => children.join(""));
 
-/** Stops at the digest, and gives back the way to load the rest. */
+/** Stops at the cache, and gives back the way to load the rest. */
 async function beginLaunch(path) {
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`shutterday:/${path}`);
   let loadTheRest;
   const shown = new Promise((resolve) =>
-    planner.state.subscribe(({ phase }) => phase === "digest" && resolve()),
+    planner.state.subscribe(({ phase }) => phase === "cached" && resolve()),
   );
   const opening = planner.open(new Promise((resolve) => (loadTheRest = resolve)));
   await shown;
@@ -47,7 +47,7 @@ async function beginLaunch(path) {
   };
 }
 
-/** What the screen says while only the digest is loaded, and once everything is. */
+/** What the screen says while only the cache is loaded, and once everything is. */
 async function launchAt(path) {
   const finishLaunch = await beginLaunch(path);
   await render(<Shutterday />);
@@ -60,7 +60,7 @@ test.each([
   ["/today", "Needs attention"],
   ["/shoots/sample-shoot-0", "Record payment"],
   ["/shoots/sample-shoot-4", "Lakeside Manor"],
-])("%s says the same from the digest as from the whole studio", async (path, someWords) => {
+])("%s says the same from the cache as from the whole studio", async (path, someWords) => {
   const { early, late } = await launchAt(path);
   expect(late).toContain(someWords);
   expect(early.words).toEqual(late);
@@ -76,7 +76,7 @@ test.each([
   expect(late).toContain(someWords);
 });
 
-test("Today waits if a launch in the background has outlived its digest", async () => {
+test("Today waits if a launch in the background has outlived its cache", async () => {
   const finishLaunch = await beginLaunch("/today");
   jest.useFakeTimers({ now: addDays(new Date(), 20), doNotFake: ALL_BUT_THE_DATE });
   await render(<Shutterday />);

@@ -5,9 +5,9 @@ import { WaitingPage } from "@/components/page/WaitingPage";
 import type { Studio } from "@/domain/studio";
 import { useToday } from "@/hooks/useClock";
 import { usePlanner } from "@/hooks/usePlanner";
-import { holdsOn } from "@/store/keptDigest";
+import { holdsOn } from "@/store/launchCache";
 
-import { Backstage } from "./Backstage";
+import { HiddenWhenCovered } from "./HiddenWhenCovered";
 import type { AppRoutes } from "./routes";
 
 interface ScreenProps {
@@ -15,8 +15,8 @@ interface ScreenProps {
   children: ReactElement;
 }
 
-function digestServes({ name, params }: Route<string>, digest: Studio): boolean {
-  if (name === "Shoot") return digest.shoot.get((params as AppRoutes["Shoot"]).id) !== undefined;
+function cacheServes({ name, params }: Route<string>, cache: Studio): boolean {
+  if (name === "Shoot") return cache.shoot.get((params as AppRoutes["Shoot"]).id) !== undefined;
   return name === "Tabs" || name === "Today";
 }
 
@@ -24,14 +24,14 @@ function digestServes({ name, params }: Route<string>, digest: Studio): boolean 
 function OnceLoaded({ route, children }: ScreenProps): ReactElement {
   const today = useToday();
   const loaded = usePlanner(
-    ({ phase, seal, studio }) =>
-      phase === "open" || (holdsOn(seal, today) && digestServes(route, studio)),
+    ({ phase, validity, studio }) =>
+      phase === "open" || (holdsOn(validity, today) && cacheServes(route, studio)),
   );
   return loaded ? children : <WaitingPage />;
 }
 
 export const screenLayout = ({ route, children }: ScreenProps): ReactElement => (
-  <Backstage>
+  <HiddenWhenCovered>
     <OnceLoaded route={route}>{children}</OnceLoaded>
-  </Backstage>
+  </HiddenWhenCovered>
 );

@@ -3,7 +3,7 @@ import type { NativeStackNavigationOptions } from "@react-navigation/native-stac
 
 import { inter, type Palette } from "@/constants/theme";
 
-import { COVERING } from "./Backstage";
+import { COVERING } from "./HiddenWhenCovered";
 
 /** Pages draw their own bars, which are the same on every platform. */
 export const pageOptions: NativeStackNavigationOptions = { headerShown: false, ...COVERING };

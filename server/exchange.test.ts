@@ -15,7 +15,7 @@ import {
 } from "@/dev/testing/records";
 import { newAddress, onBothStores } from "@/dev/testing/server";
 import { DAWN_OF_TIME } from "@/domain/records";
-import { bare } from "@/domain/sync/deletes";
+import { tombstoneOf } from "@/domain/sync/deletes";
 import { messageText } from "@/domain/sync/message";
 import { DAY_IN_MS } from "@/domain/time";
 
@@ -221,7 +221,7 @@ onBothStores((server) => {
       return (await server.sync(phone)).changes;
     };
     assert.equal((await after(29)).length, 3);
-    assert.deepEqual(new Set(await after(31)), new Set([linked, bare(gone)]));
+    assert.deepEqual(new Set(await after(31)), new Set([linked, tombstoneOf(gone)]));
   });
 
   test("a thousand records take no more statements than one, and an idle sync takes one at most", async (context) => {

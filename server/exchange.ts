@@ -7,7 +7,7 @@ import { push } from "./push";
 import type { DeviceSession, Page, Store } from "./store";
 import { readSyncRequest } from "./syncRequest";
 
-const EMPTY_PAGE: Page = { bodies: [], stoppedAt: null };
+const EMPTY_PAGE: Page = { bodies: [], nextCursor: null };
 
 const iso = (time: number): string => new Date(time).toISOString();
 
@@ -24,9 +24,9 @@ export async function exchange(
 ): Promise<Buffer> {
   const { since, seen, pageBytes, accepted, rejected } = readSyncRequest(request, now);
   // The device knows of more than this server told it, so the server was restored from a backup.
-  // The mark then stays where it is, since the reply may be lost.
-  const restored = Math.max(since, seen) > Math.max(session.mark, 0);
-  const pushed = await push(store, session, accepted, { now, raisesMark: !restored });
+  // Its issued cursor then stays where it is, since the reply may be lost.
+  const restored = Math.max(since, seen) > Math.max(session.issuedCursor, 0);
+  const pushed = await push(store, session, accepted, { now, notesHead: !restored });
   const { headBefore, head, corrections } = pushed;
   const common = {
     now: iso(now),
@@ -34,32 +34,32 @@ export async function exchange(
     overruled: corrections.map(({ id }) => id),
   };
 
-  if (restored || pushed.forgetMarks) {
+  if (restored || pushed.resetsDevices) {
     return reply({ ...common, serverTime: iso(0), reset: true, more: true }, []);
   }
 
   // The page stops short of what was just pushed, and leaves room for the batch that it ends on.
   const page = {
-    after: since,
-    upTo: headBefore,
+    since,
+    head: headBefore,
     records: SYNC_LIMITS.records - BATCH.count + 1,
     bytes: Math.max(pageBytes - BATCH.size, 1),
   };
-  const mark = pushed.told ? head : session.mark;
-  const [{ bodies, stoppedAt }] = await Promise.all([
+  const issuedCursor = pushed.pushedBy ? head : session.issuedCursor;
+  const [{ bodies, nextCursor }] = await Promise.all([
     since < headBefore ? store.readPage(session.accountId, page) : EMPTY_PAGE,
-    (head > mark || now - session.usedAt > DAY_IN_MS) && store.noteUse(session, head, now),
+    (head > issuedCursor || now - session.usedAt > DAY_IN_MS) && store.noteUse(session, head, now),
   ]);
 
-  const more = stoppedAt !== null;
+  const more = nextCursor !== null;
   const canWait =
     more && corrections.reduce((size, { body }) => size + body.length, 0) > BATCH.size;
   const due = corrections.filter(
-    ({ stamp }) => stamp <= since || (stamp > (stoppedAt ?? headBefore) && !canWait),
+    ({ cursor }) => cursor <= since || (cursor > (nextCursor ?? headBefore) && !canWait),
   );
-  const ahead = more && (await store.endOfPage(session.accountId, { ...page, after: stoppedAt }));
+  const ahead = more && (await store.endOfPage(session.accountId, { ...page, since: nextCursor }));
   const cursors = {
-    serverTime: iso(stoppedAt ?? head),
+    serverTime: iso(nextCursor ?? head),
     ahead: ahead ? iso(ahead) : undefined,
     head: iso(head),
   };

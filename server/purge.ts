@@ -1,4 +1,4 @@
-import { bare, KEPT_FOR } from "@/domain/sync/deletes";
+import { KEPT_FOR, tombstoneOf } from "@/domain/sync/deletes";
 
 import { appending } from "./append";
 import { SESSION_LAPSES_AFTER } from "./signIn";
@@ -9,7 +9,7 @@ async function emptyOldDeletes(store: Store, accountId: string, now: number): Pr
   for (;;) {
     const due = await store.readDeletedBefore(accountId, now - KEPT_FOR);
     if (!due?.records.length) return;
-    const envelopes = due.records.map(({ body }) => serialised(bare(JSON.parse(body))));
+    const envelopes = due.records.map(({ body }) => serialised(tombstoneOf(JSON.parse(body))));
     const write = appending(envelopes, due.head, now);
     if (await store.write(accountId, write)) return;
   }

@@ -11,21 +11,21 @@ import { isTooLarge, type Serialised, serialised } from "./syncRequest";
 
 export interface Pushed extends Write {
   /** What the server holds where that is not what the device sent. */
-  corrections: { id: string; body: string; stamp: number }[];
+  corrections: { id: string; body: string; cursor: number }[];
   rejected: Rejection[];
 }
 
 function mergeInto(snapshot: Snapshot, arriving: Serialised[], now: number): Pushed {
-  const held = new Map<string, { record: Envelope; stamp: number }>();
-  for (const { body, stamp } of snapshot.records) {
+  const held = new Map<string, { record: Envelope; cursor: number }>();
+  for (const { body, cursor } of snapshot.records) {
     const record: Envelope = JSON.parse(body);
-    held.set(record.id, { record, stamp });
+    held.set(record.id, { record, cursor });
   }
 
   const changed = new Map<string, Serialised>();
   const differing = new Map<string, string>();
   const rejected: Rejection[] = [];
-  let forgetMarks = false;
+  let resetsDevices = false;
   for (const sent of arriving) {
     const { id } = sent.record;
     const before = (changed.get(id) ?? held.get(id))?.record;
@@ -38,16 +38,16 @@ function mergeInto(snapshot: Snapshot, arriving: Serialised[], now: number): Pus
     if (sameJson(record, sent.record)) differing.delete(id);
     else differing.set(id, merged.body);
     if (record !== before) changed.set(id, merged);
-    forgetMarks ||= returnsFromPurge(before, record);
+    resetsDevices ||= returnsFromPurge(before, record);
   }
 
   const write = appending(changed.values(), snapshot.head, now);
   const corrections = Array.from(differing, ([id, body]) => ({
     id,
     body,
-    stamp: changed.has(id) ? write.head : (held.get(id)?.stamp ?? write.head),
+    cursor: changed.has(id) ? write.head : (held.get(id)?.cursor ?? write.head),
   }));
-  return { ...write, allNew: held.size === 0, forgetMarks, corrections, rejected };
+  return { ...write, allNew: held.size === 0, resetsDevices, corrections, rejected };
 }
 
 /** Merges without holding the account's lock, and again if another write got in first. */
@@ -55,7 +55,7 @@ export async function push(
   store: Store,
   session: DeviceSession,
   arriving: Serialised[],
-  { now, raisesMark }: { now: number; raisesMark: boolean },
+  { now, notesHead }: { now: number; notesHead: boolean },
 ): Promise<Pushed> {
   if (arriving.length === 0) return mergeInto({ head: session.head, records: [] }, [], now);
   const ids = arriving.map(({ record }) => record.id);
@@ -64,7 +64,7 @@ export async function push(
     if (!snapshot) throw notSignedIn();
     const merged = mergeInto(snapshot, arriving, now);
     if (merged.records.length === 0) return merged;
-    const pushed = { ...merged, told: raisesMark ? session : undefined };
+    const pushed = { ...merged, pushedBy: notesHead ? session : undefined };
     if (await store.write(session.accountId, pushed)) return pushed;
   }
 }

@@ -2,17 +2,17 @@
 export interface DeviceSession {
   tokenHash: string;
   accountId: string;
-  /** The stamp of the account's newest batch. */
+  /** The cursor of the account's newest batch. */
   head: number;
   /** The newest head that this token was told of. */
-  mark: number;
+  issuedCursor: number;
   usedAt: number;
 }
 
 export interface StoredRecord {
   id: string;
   body: string;
-  stamp: number;
+  cursor: number;
   /** When the server learned of a delete whose content it still holds. */
   deletedAt: number | null;
   owningShoot: string | null;
@@ -20,8 +20,8 @@ export interface StoredRecord {
 }
 
 export interface PageRequest {
-  after: number;
-  upTo: number;
+  since: number;
+  head: number;
   /** No further batch is begun once either is reached. A batch is never split. */
   records: number;
   bytes: number;
@@ -30,14 +30,14 @@ export interface PageRequest {
 export interface Page {
   /** Ready to go into a reply unparsed. Several may come as one, joined by `BETWEEN_RECORDS`. */
   bodies: string[];
-  /** The page's last stamp, if more records follow it. */
-  stoppedAt: number | null;
+  /** The page's last cursor, if more records follow it. */
+  nextCursor: number | null;
 }
 
 /** Some of an account's records, and its head at that same moment. */
 export interface Snapshot {
   head: number;
-  records: Pick<StoredRecord, "body" | "stamp">[];
+  records: Pick<StoredRecord, "body" | "cursor">[];
 }
 
 export interface Write {
@@ -48,9 +48,9 @@ export interface Write {
   /** None of them replaces a stored record, which spares the store looking for one. */
   allNew?: boolean;
   /** Makes every device that has synced start over. */
-  forgetMarks?: boolean;
-  /** Otherwise this session's mark is raised to the new head, as by `noteUse`. */
-  told?: DeviceSession;
+  resetsDevices?: boolean;
+  /** Otherwise this session's issued cursor is raised to the new head, as by `noteUse`. */
+  pushedBy?: DeviceSession;
 }
 
 export interface SignInStore {
@@ -64,8 +64,8 @@ export interface SignInStore {
   redeemCode(email: string, codeHash: string, tokenHash: string, now: number): Promise<boolean>;
 
   findSession(tokenHash: string): Promise<DeviceSession | undefined>;
-  /** Raises the mark, unless it was forgotten since the session was read. */
-  noteUse(session: DeviceSession, mark: number, now: number): Promise<void>;
+  /** Raises the issued cursor, unless it was reset since the session was read. */
+  noteUse(session: DeviceSession, issuedCursor: number, now: number): Promise<void>;
   endSession(session: DeviceSession): Promise<void>;
   endOtherSessions(session: DeviceSession): Promise<void>;
   dropExpired(now: number, sessionsUnusedSince: number): Promise<void>;
@@ -77,7 +77,7 @@ export interface AccountStore {
   /** Under the account's lock. False, with nothing stored, if the head has moved meanwhile. */
   write(accountId: string, write: Write): Promise<boolean>;
   readPage(accountId: string, request: PageRequest): Promise<Page>;
-  /** That page's `stoppedAt`, without reading its bodies. */
+  /** That page's `nextCursor`, without reading its bodies. */
   endOfPage(accountId: string, request: PageRequest): Promise<number | null>;
 
   accountsToPurge(deletedBefore: number): Promise<string[]>;

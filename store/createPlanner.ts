@@ -14,7 +14,13 @@ import { inSlices } from "@/utils/slices";
 import { PATCH_LIMIT } from "@/utils/table";
 
 import { createDeviceFlags, type DeviceFlags } from "./deviceFlags";
-import { keepDigest, readDigest, readWriteCount, type Seal, unsealDigest } from "./keptDigest";
+import {
+  invalidateLaunchCache,
+  readLaunchCache,
+  readWriteCount,
+  type Validity,
+  writeLaunchCache,
+} from "./launchCache";
 import {
   type Effects,
   type OnProgress,
@@ -36,10 +42,10 @@ export interface PlannerServices {
 }
 
 export interface PlannerState {
-  /** While it is "digest", the studio holds only what `digestOf` picks, and writes wait. */
-  phase: "opening" | "digest" | "open" | "failed";
-  /** Of the digest that the launch started from. */
-  seal?: Seal;
+  /** While it is "cached", the studio holds only what `launchRecordsOf` picks, and writes wait. */
+  phase: "opening" | "cached" | "open" | "failed";
+  /** Of the cache that the launch started from. */
+  validity?: Validity;
   failure?: unknown;
   studio: Studio;
   settings: Settings;
@@ -52,10 +58,10 @@ export interface PlannerState {
 export interface Planner {
   state: StoreApi<PlannerState>;
   flags: DeviceFlags;
-  /** At launch the kept digest is shown first, and the rest is read once that is `drawn`. */
+  /** At launch the kept cache is shown first, and the rest is read once that is `drawn`. */
   open(drawn?: Promise<void>): Promise<void>;
-  /** Lets the next launch start from a digest, unless a record changes before it. */
-  renewDigest(): Promise<void>;
+  /** Lets the next launch start from a cache, unless a record changes before it. */
+  renewLaunchCache(): Promise<void>;
   /** Resolves, with the edit that would undo this one, once it is stored and on screen. */
   apply(edit: Edit | LongEdit, onProgress?: OnProgress): Promise<Edit>;
   /**
@@ -121,10 +127,10 @@ export function createPlanner({
   const loadSmallThings = (): Promise<unknown> =>
     Promise.allSettled([loadSettings(), flags.load()]);
 
-  async function showDigest(drawn: Promise<void>): Promise<void> {
-    const [digest] = await Promise.all([readDigest(storage, today()), loadSmallThings()]);
-    if (!digest) return;
-    await publish(studioOfOnly(digest.records), { phase: "digest", seal: digest.seal });
+  async function showLaunchCache(drawn: Promise<void>): Promise<void> {
+    const [cache] = await Promise.all([readLaunchCache(storage, today()), loadSmallThings()]);
+    if (!cache) return;
+    await publish(studioOfOnly(cache.records), { phase: "cached", validity: cache.validity });
     await drawn;
   }
 
@@ -143,10 +149,10 @@ export function createPlanner({
     }
   }
 
-  async function renewDigest(): Promise<void> {
+  async function renewLaunchCache(): Promise<void> {
     const { phase, studio } = state.getState();
     if (phase === "open" && unpublished.flat().length === 0)
-      await keepDigest(storage, studio, writesInStudio, today());
+      await writeLaunchCache(storage, studio, writesInStudio, today());
   }
 
   function refuseUnlessOpen(): void {
@@ -162,7 +168,7 @@ export function createPlanner({
       // Read first, so that the count carries on past a `clear`.
       const earlierWrites = await readWriteCount(transaction);
       const outcome = await work(writingOn(transaction, effects));
-      if (changesRecords()) await unsealDigest(transaction, earlierWrites + 1);
+      if (changesRecords()) await invalidateLaunchCache(transaction, earlierWrites + 1);
       return outcome;
     });
     if (changesRecords()) writesInStudio++;
@@ -201,8 +207,8 @@ export function createPlanner({
   return {
     state,
     flags,
-    open: (drawn) => inTurn(() => (drawn ? showDigest(drawn).then(load, load) : load())),
-    renewDigest: () => inTurn(renewDigest),
+    open: (drawn) => inTurn(() => (drawn ? showLaunchCache(drawn).then(load, load) : load())),
+    renewLaunchCache: () => inTurn(renewLaunchCache),
     apply,
     write: (work, options) => inTurn(() => writeNow(work, options)),
     showUnseen: () => inTurn(() => publishRecords([])),

@@ -24,9 +24,9 @@ export async function openApp(drawn?: Promise<void>): Promise<void> {
   await autoSync.quietly();
 }
 
-function keepDigestFresh(): void {
+function keepLaunchCacheFresh(): void {
   // Without one the next launch is slower, and that is all.
-  const renew = (): void => void planner.renewDigest().catch(() => undefined);
+  const renew = (): void => void planner.renewLaunchCache().catch(() => undefined);
   planner.state.subscribe(({ studio }, before) => studio !== before.studio && inAMoment(renew));
   // A phone's timers stop in the background.
   AppState.addEventListener("change", (state) => state === "background" && renew());
@@ -38,6 +38,6 @@ export function startApp(): void {
   onChanceToSync(() => isOpen() && autoSync.quietly());
   nowAndThenWhileInFront(() => isOpen() && autoSync.routinely());
   watchSmallStorage(() => void planner.flags.load().then(sync.refresh));
-  keepDigestFresh();
+  keepLaunchCacheFresh();
   void openApp(new Promise((resolve) => (onFirstScreen = resolve)));
 }

@@ -1,7 +1,7 @@
 import { checklistsOf } from "@/domain/checklists/attachments";
 import { paymentsOf } from "@/domain/payments/balance";
 import type { Envelope } from "@/domain/records";
-import { bare, isPurgedShoot, KEPT_FOR } from "@/domain/sync/deletes";
+import { isPurgedShoot, KEPT_FOR, tombstoneOf } from "@/domain/sync/deletes";
 
 import type { Planner } from "./createPlanner";
 import { forgetVersions, readVersions } from "./sync/keptVersions";
@@ -13,7 +13,7 @@ type Sightings = Record<string, number>;
 const keyOf = ({ id, updatedAt }: Envelope): string => `${updatedAt} ${id}`;
 
 async function emptyOldTrash(writing: Writing, trash: Envelope[], now: number): Promise<void> {
-  const [earlier = {}] = await writing.readMemos<Sightings>("sightings");
+  const [earlier = {}] = await writing.readMetadata<Sightings>("sightings");
   const firstSeen = (record: Envelope): number => Math.min(earlier[keyOf(record)] ?? now, now);
   const isDue = (record: Envelope): boolean => record.deleted && now - firstSeen(record) > KEPT_FOR;
 
@@ -21,9 +21,9 @@ async function emptyOldTrash(writing: Writing, trash: Envelope[], now: number): 
   await writing.put(
     [...stored.values()]
       .filter(({ record }) => isDue(record))
-      .map((entry) => ({ ...entry, record: bare(entry.record) })),
+      .map((entry) => ({ ...entry, record: tombstoneOf(entry.record) })),
   );
-  await writing.writeMemos({
+  await writing.writeMetadata({
     sightings: Object.fromEntries(trash.map((record) => [keyOf(record), firstSeen(record)])),
   });
 }

@@ -20,16 +20,21 @@ import { ask, confirmDelete } from "./questions";
 const NOTHING_MORE = together();
 
 /** What has to go with cancelling a shoot. Undefined if the user backs out. */
-async function askAboutPayments(shootId: string, paid: Hundredths): Promise<Edit | undefined> {
-  if (paid === 0) return NOTHING_MORE;
+async function askAboutPayments(
+  shootId: string,
+  paidAmount: Hundredths,
+): Promise<Edit | undefined> {
+  if (paidAmount === 0) return NOTHING_MORE;
   const answer = await ask({
-    title: `What happens to the ${currentFormats().money(paid)} paid?`,
+    title: `What happens to the ${currentFormats().money(paidAmount)} paid?`,
     message:
       "What you keep still counts as money in. To give back a part, keep it and then record a refund.",
     answers: [{ label: "Cancel, keep the money" }, { label: "Cancel and refund" }],
     decline: "Don't cancel",
   });
-  return answer && (answer === "Cancel, keep the money" ? NOTHING_MORE : refundOf(shootId, paid));
+  return (
+    answer && (answer === "Cancel, keep the money" ? NOTHING_MORE : refundOf(shootId, paidAmount))
+  );
 }
 
 /** What has to go with moving these shoots by some days. */
@@ -54,7 +59,7 @@ export async function askAndChangeShoot(
   currency: string,
 ): Promise<Edit> {
   const { shoot, payments } = opened;
-  const wanted = typedMoney(form.paid, currency);
+  const wanted = typedMoney(form.paidAmount, currency);
   const emptied = loweredTo(payments, wanted).flatMap(({ payment, rest }) =>
     rest === 0 ? payment : [],
   );
@@ -68,9 +73,12 @@ export async function askAndChangeShoot(
     throw new Refusal("Nothing was saved. Check the amount paid.");
   }
   const addedInEditor = minus(wanted, netPaid(payments));
-  const paid = excess(plus(balanceOf(currentStudio(), shoot).paid, addedInEditor), NO_MONEY);
+  const paidAmount = excess(
+    plus(balanceOf(currentStudio(), shoot).paidAmount, addedInEditor),
+    NO_MONEY,
+  );
   const cancels = form.status === "cancelled" && shoot.status !== "cancelled";
-  const refund = cancels ? await askAboutPayments(shoot.id, paid) : NOTHING_MORE;
+  const refund = cancels ? await askAboutPayments(shoot.id, paidAmount) : NOTHING_MORE;
   if (!refund)
     throw new Refusal(
       "Nothing was saved. Choose another status, or save again to cancel the shoot.",
@@ -109,8 +117,9 @@ export async function changeStatus(
 ): Promise<void> {
   await unlessUnderWay(`${status} ${shoot.id}`, async () => {
     if (status === "completed" && !(await confirmIfAhead(shoot))) return false;
-    const { paid } = balanceOf(currentStudio(), shoot);
-    const along = status === "cancelled" ? await askAboutPayments(shoot.id, paid) : NOTHING_MORE;
+    const { paidAmount } = balanceOf(currentStudio(), shoot);
+    const along =
+      status === "cancelled" ? await askAboutPayments(shoot.id, paidAmount) : NOTHING_MORE;
     return along ? perform(together(moveToStatus(shoot, status), along), confirmation) : false;
   });
 }

@@ -7,7 +7,7 @@ import { NewerFormatError } from "@/services/storage/recordStorage";
 import { openApp } from "@/store/launch";
 
 import { Stack } from "../Stack";
-import { Mishap } from "./Mishap";
+import { ErrorPage } from "./ErrorPage";
 import { QuestionDialog } from "./QuestionDialog";
 import { ToastBar } from "./ToastBar";
 
@@ -19,7 +19,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
 
   if (failed) {
     return (
-      <Mishap
+      <ErrorPage
         title="Your data could not be opened"
         sentence={
           failure instanceof NewerFormatError

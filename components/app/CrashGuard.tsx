@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from "react";
 
-import { Mishap } from "./Mishap";
+import { ErrorPage } from "./ErrorPage";
 
 interface CrashGuardProps {
   /** `restarted` lets the app start from Today instead of from the link that crashed it. */
@@ -22,7 +22,7 @@ export class CrashGuard extends Component<CrashGuardProps, CrashGuardState> {
   render(): ReactNode {
     if (!this.state.crashed) return this.props.children(this.state.restarted);
     return (
-      <Mishap
+      <ErrorPage
         title="Something went wrong"
         sentence="Everything that you saved is safe."
         action={{

@@ -4,14 +4,14 @@ import type { Day } from "@/domain/time";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
 import { LinkButton } from "../LinkButton";
-import { Abreast } from "../Stack";
+import { Row } from "../Stack";
 import { DayOffSheet } from "./DayOffSheet";
 
 export function DayActions({ day }: { day: Day }): ReactElement {
   const navigation = useAppNavigation();
   const [blocking, setBlocking] = useState(false);
   return (
-    <Abreast wrap apart>
+    <Row wrap apart>
       <LinkButton icon="cafe" label="Take time off" onPress={() => setBlocking(true)} />
       <LinkButton
         icon="people"
@@ -19,6 +19,6 @@ export function DayActions({ day }: { day: Day }): ReactElement {
         onPress={() => navigation.navigate("NewMiniDay", { date: day })}
       />
       {blocking && <DayOffSheet day={day} onClose={() => setBlocking(false)} />}
-    </Abreast>
+    </Row>
   );
 }

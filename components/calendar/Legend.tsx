@@ -6,16 +6,16 @@ import { usePalette } from "@/hooks/usePalette";
 import { useStudio } from "@/hooks/usePlanner";
 
 import { Icon } from "../Icon";
-import { Abreast } from "../Stack";
+import { Row } from "../Stack";
 import { Caption } from "../Txt";
 import { SlotDot } from "./DayCell";
 
 function Entry({ meaning, children }: { meaning: string; children: ReactNode }): ReactElement {
   return (
-    <Abreast>
+    <Row>
       {children}
       <Caption>{meaning}</Caption>
-    </Abreast>
+    </Row>
   );
 }
 

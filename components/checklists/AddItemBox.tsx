@@ -9,9 +9,9 @@ import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { usePalette } from "@/hooks/usePalette";
 import { commit, whyNotSaved } from "@/store/perform";
 
-import { BareInput, GROWS_FROM_ONE_LINE } from "../form/BareInput";
 import { FieldProblem } from "../form/FieldProblem";
 import { boxStyle } from "../form/Labelled";
+import { GROWS_FROM_ONE_LINE, PlainInput } from "../form/PlainInput";
 import { LinkButton } from "../LinkButton";
 
 export function AddItemBox({ list }: { list: ShootChecklist }): ReactElement {
@@ -34,7 +34,7 @@ export function AddItemBox({ list }: { list: ShootChecklist }): ReactElement {
   return (
     <>
       <View style={boxStyle(palette, { invalid: Boolean(problem) })}>
-        <BareInput
+        <PlainInput
           label="New item"
           placeholder="Add an item for this shoot"
           maxFontSizeMultiplier={TIGHT_SCALE}

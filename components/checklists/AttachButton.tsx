@@ -1,7 +1,7 @@
 import { type ComponentProps, type ReactElement, useState } from "react";
 
 import { LinkButton } from "../LinkButton";
-import { Abreast } from "../Stack";
+import { Row } from "../Stack";
 import { TemplateSheet } from "./TemplateSheet";
 
 export function AttachButton(
@@ -9,9 +9,9 @@ export function AttachButton(
 ): ReactElement {
   const [open, setOpen] = useState(false);
   return (
-    <Abreast>
+    <Row>
       <LinkButton icon="add-circle" label="Attach checklist" onPress={() => setOpen(true)} />
       {open && <TemplateSheet {...props} onClose={() => setOpen(false)} />}
-    </Abreast>
+    </Row>
   );
 }

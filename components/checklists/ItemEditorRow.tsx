@@ -9,9 +9,9 @@ import { lengthProblem, TEXT_LIMITS } from "@/domain/inputRules";
 import type { ItemLineActions } from "@/hooks/useItemLines";
 import { usePalette } from "@/hooks/usePalette";
 
-import { BareInput, GROWS_FROM_ONE_LINE, type InputHandle } from "../form/BareInput";
 import { FieldProblem } from "../form/FieldProblem";
 import { boxStyle } from "../form/Labelled";
+import { GROWS_FROM_ONE_LINE, type InputHandle, PlainInput } from "../form/PlainInput";
 import { RoundButton } from "../RoundButton";
 
 interface ItemEditorRowProps {
@@ -54,7 +54,7 @@ export function ItemEditorRow({
             onPress={() => onHandleTap(id)}
           />
         </Sortable.Handle>
-        <BareInput
+        <PlainInput
           ref={input}
           label="Item"
           placeholder="Something to pack or do"

@@ -13,7 +13,7 @@ import { LinkButton } from "../LinkButton";
 import { PageScroller } from "../page/FormPage";
 import { PillButton } from "../PillButton";
 import { Sheet } from "../Sheet";
-import { Abreast } from "../Stack";
+import { Row } from "../Stack";
 import { ItemEditorRow } from "./ItemEditorRow";
 
 /** A template's items. A handle is dragged, or tapped for Move up and Move down. */
@@ -60,16 +60,16 @@ export function ItemFields({ form }: { form: UseFormReturn<TemplateForm> }): Rea
           />
         )}
       />
-      <Abreast>
+      <Row>
         <LinkButton icon="add-circle" label="Add item" onPress={actions.append} />
-      </Abreast>
+      </Row>
       {position >= 0 && (
         <Sheet
           title="Move item"
           subtitle={`Number ${position + 1} of ${ids.length}`}
           onClose={() => setMovingId("")}
         >
-          <Abreast wrap>
+          <Row wrap>
             <PillButton
               grow
               icon="arrow-up"
@@ -84,7 +84,7 @@ export function ItemFields({ form }: { form: UseFormReturn<TemplateForm> }): Rea
               disabled={position === ids.length - 1}
               onPress={() => actions.move(movingId, position + 1)}
             />
-          </Abreast>
+          </Row>
         </Sheet>
       )}
     </Labelled>

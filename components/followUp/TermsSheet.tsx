@@ -5,7 +5,7 @@ import { changeTerms, termsFormSchema, termsToForm } from "@/domain/followUp/ter
 import type { Shoot } from "@/domain/records";
 import { typeOf } from "@/domain/shoots/shootTypes";
 import { useEditor } from "@/hooks/useEditor";
-import { useOpening } from "@/hooks/useOpening";
+import { useInitialValue } from "@/hooks/useInitialValue";
 import { useStudio } from "@/hooks/usePlanner";
 import { commit } from "@/store/perform";
 
@@ -14,7 +14,7 @@ import { TermsFields } from "./TermsFields";
 
 export function TermsSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }): ReactElement {
   const studio = useStudio();
-  const opened = useOpening(() => shoot);
+  const opened = useInitialValue(() => shoot);
   const type = typeOf(studio, shoot);
   const editor = useEditor({
     schema: termsFormSchema,

@@ -5,10 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { size, space } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
-import { BareInput, type BareInputProps } from "./BareInput";
 import { boxStyle, type FieldProps, Labelled } from "./Labelled";
+import { PlainInput, type PlainInputProps } from "./PlainInput";
 
-export interface TextFieldProps<Form extends FieldValues> extends FieldProps<Form>, BareInputProps {
+export interface TextFieldProps<Form extends FieldValues>
+  extends FieldProps<Form>, PlainInputProps {
   before?: ReactNode;
   after?: ReactNode;
   /** A round button at the very edge of the box. */
@@ -36,7 +37,7 @@ export function TextField<Form extends FieldValues>({
     <Labelled label={label} width={width} problem={fieldState.error?.message ?? problem}>
       <View style={boxStyle(palette, { invalid, focused })}>
         {before}
-        <BareInput
+        <PlainInput
           {...input}
           label={label}
           aria-invalid={invalid}

@@ -8,12 +8,12 @@ import { usePalette } from "@/hooks/usePalette";
 
 import { LargeText } from "../LargeText";
 import { PillButton } from "../PillButton";
-import { Abreast, Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { Tappable } from "../Tappable";
 import { Txt } from "../Txt";
-import { BareInput } from "./BareInput";
 import { FieldProblem } from "./FieldProblem";
 import { boxStyle } from "./Labelled";
+import { PlainInput } from "./PlainInput";
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const QUARTERS = [0, 15, 30, 45];
@@ -50,14 +50,14 @@ function TypedTime({ onPick }: Pick<TimeChooserProps, "onPick">): ReactElement {
 
   return (
     <Stack gap="sm" style={styles.typed}>
-      <Abreast wrap>
+      <Row wrap>
         <View
           style={[
             boxStyle(palette, { invalid: Boolean(problem) }),
             large ? styles.wholeLine : styles.typedBox,
           ]}
         >
-          <BareInput
+          <PlainInput
             label="Type a time"
             placeholder="Type a time"
             keyboardType="numbers-and-punctuation"
@@ -82,7 +82,7 @@ function TypedTime({ onPick }: Pick<TimeChooserProps, "onPick">): ReactElement {
         ) : (
           <PillButton label="Set time" onPress={submit} />
         )}
-      </Abreast>
+      </Row>
       <FieldProblem message={problem} />
     </Stack>
   );

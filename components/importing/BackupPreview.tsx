@@ -13,7 +13,7 @@ import { counted } from "@/utils/text";
 import { CardList } from "../CardList";
 import { RowCard } from "../FlatCard";
 import { TickRow } from "../TickRow";
-import { FoundRow } from "./FoundRow";
+import { EntryRow } from "./EntryRow";
 import { PreviewIntro } from "./PreviewIntro";
 
 interface BackupPreviewProps {
@@ -82,7 +82,7 @@ export function BackupPreview({ flow, name, plan }: BackupPreviewProps): ReactEl
       }
       items={leftOut}
       headingOf={() => "Can't be read"}
-      renderRow={(entry) => <FoundRow entry={entry} />}
+      renderRow={(entry) => <EntryRow entry={entry} />}
     />
   );
 }

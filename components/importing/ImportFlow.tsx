@@ -13,7 +13,7 @@ import { NothingHere } from "../NothingHere";
 import { columnStyle } from "../page/PageFrame";
 import { PillButton } from "../PillButton";
 import { RowSection } from "../Section";
-import { Abreast } from "../Stack";
+import { Row } from "../Stack";
 import { Txt } from "../Txt";
 import { BackupPreview } from "./BackupPreview";
 import { ListPreview } from "./ListPreview";
@@ -67,10 +67,10 @@ function Finished({
       sentence="It is all saved on this device."
       action={{ label: "Done", onPress: onDone }}
     >
-      <Abreast gap="xl">
+      <Row gap="xl">
         {undo && <LinkButton label="Undo" onPress={takeBack} />}
         <LinkButton label="Choose file" onPress={flow.choose} />
-      </Abreast>
+      </Row>
     </NothingHere>
   );
 }

@@ -2,8 +2,8 @@ import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 
 import { guessLayout } from "@/domain/importing/layout";
 import { likenessRemark } from "@/domain/importing/likeness";
+import type { GivenAnswers, ParsedEntry, ParsedFile } from "@/domain/importing/parsedFile";
 import { isOnBookedDay } from "@/domain/importing/plan";
-import type { Found, GivenAnswers, Reading } from "@/domain/importing/reading";
 import { readSpreadsheet } from "@/domain/importing/spreadsheet";
 import type { Table } from "@/domain/importing/table";
 import { useFormats } from "@/hooks/useFormats";
@@ -16,11 +16,11 @@ import { counted, withCommas } from "@/utils/text";
 import { Warnings } from "../Callout";
 import { CardList } from "../CardList";
 import { LinkButton } from "../LinkButton";
-import { Abreast } from "../Stack";
+import { Row } from "../Stack";
 import { Caption } from "../Txt";
 import { ColumnsCard } from "./ColumnsCard";
-import { FoundRow } from "./FoundRow";
-import { OpenPointCard } from "./OpenPointCard";
+import { EntryRow } from "./EntryRow";
+import { ImportQuestionCard } from "./ImportQuestionCard";
 import { PreviewIntro } from "./PreviewIntro";
 
 /** Further questions appear as these are answered. */
@@ -43,32 +43,32 @@ function Entries({
   source,
   answers,
   setAnswers,
-  reading,
+  parsed,
   children,
-}: Answering & { reading: Reading | Promise<Reading>; children?: ReactNode }): ReactElement {
+}: Answering & { parsed: ParsedFile | Promise<ParsedFile>; children?: ReactNode }): ReactElement {
   const studio = useStudio();
   const isCalendar = source.format === "calendar";
   const hasTicks = source.format !== "spreadsheet";
-  const choices = useImportChoices(reading, answers, {
+  const choices = useImportChoices(parsed, answers, {
     isCalendar,
     storing: flow.progress !== undefined,
   });
   if (!choices) return <Caption centered>Reading…</Caption>;
-  const { leftOut, known, fresh, wanted, tick, openPoints, additions, edit, upToDate } = choices;
-  const firstOpen = openPoints.findIndex(({ question }) => !answers[question]);
+  const { leftOut, known, fresh, wanted, tick, questions, additions, edit, upToDate } = choices;
+  const firstOpen = questions.findIndex(({ question }) => !answers[question]);
 
-  function remarkOn(entry: Found): string | undefined {
-    if (entry.found === "client") return likenessRemark(entry.client, known.has(entry), studio);
+  function remarkOn(entry: ParsedEntry): string | undefined {
+    if (entry.kind === "client") return likenessRemark(entry.client, known.has(entry), studio);
     return isCalendar && !known.has(entry) && isOnBookedDay(entry, studio)
       ? "You already have a shoot on this day."
       : undefined;
   }
 
-  function renderRow(entry: Found): ReactElement {
-    const isChoice = hasTicks && entry.found !== "nothing" && !known.has(entry);
+  function renderRow(entry: ParsedEntry): ReactElement {
+    const isChoice = hasTicks && entry.kind !== "nothing" && !known.has(entry);
     const onChange = (ticked: boolean): void => tick([entry], ticked);
     return (
-      <FoundRow
+      <EntryRow
         entry={entry}
         remark={remarkOn(entry)}
         tick={isChoice ? { ticked: wanted.has(entry), onChange } : undefined}
@@ -106,27 +106,27 @@ function Entries({
         >
           <Warnings sentences={choices.warnings ?? []} />
           {children}
-          {openPoints
+          {questions
             .slice(0, firstOpen < 0 ? undefined : firstOpen + QUESTIONS_AHEAD)
-            .map((point) => (
-              <OpenPointCard
-                key={point.question}
-                {...point}
-                chosen={answers[point.question]}
-                onAnswer={(answer) => setAnswers({ ...answers, [point.question]: answer })}
+            .map((asked) => (
+              <ImportQuestionCard
+                key={asked.question}
+                {...asked}
+                chosen={answers[asked.question]}
+                onAnswer={(answer) => setAnswers({ ...answers, [asked.question]: answer })}
               />
             ))}
           {hasTicks && fresh.length > 1 && (
-            <Abreast apart>
+            <Row apart>
               <LinkButton label="Tick all" onPress={() => tick(fresh, true)} />
               <LinkButton label="Tick none" onPress={() => tick(fresh, false)} />
-            </Abreast>
+            </Row>
           )}
         </PreviewIntro>
       }
       items={[...leftOut, ...fresh, ...known]}
       headingOf={(entry) =>
-        entry.found === "nothing" ? "Can't be read" : known.has(entry) ? "Already here" : "New"
+        entry.kind === "nothing" ? "Can't be read" : known.has(entry) ? "Already here" : "New"
       }
       renderRow={renderRow}
     />
@@ -136,12 +136,12 @@ function Entries({
 function TableEntries({ table, ...props }: Answering & { table: Table }): ReactElement {
   const formats = useFormats();
   const [layout, setLayout] = useState(() => guessLayout(table));
-  const reading = useMemo(
+  const parsed = useMemo(
     () => readSpreadsheet(table, layout, props.answers, formats),
     [table, layout, props.answers, formats],
   );
   return (
-    <Entries {...props} reading={reading}>
+    <Entries {...props} parsed={parsed}>
       <ColumnsCard table={table} layout={layout} onChange={setLayout} />
     </Entries>
   );
@@ -155,6 +155,6 @@ export function ListPreview(props: ListPreviewProps): ReactElement {
   return source.format === "spreadsheet" ? (
     <TableEntries {...answering} table={source.table} />
   ) : (
-    <Entries {...answering} reading={source.reading} />
+    <Entries {...answering} parsed={source.parsed} />
   );
 }

@@ -7,7 +7,7 @@ import { FlatCard } from "../FlatCard";
 import { LinkButton } from "../LinkButton";
 import { Meter } from "../Meter";
 import { PillButton } from "../PillButton";
-import { Abreast, Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 
 interface PreviewIntroProps {
@@ -43,12 +43,12 @@ export function PreviewIntro({
   }
   return (
     <>
-      <Abreast>
+      <Row>
         <Caption fill numberOfLines={2}>
           {fileName}
         </Caption>
         <LinkButton tight label="Choose file" onPress={flow.choose} />
-      </Abreast>
+      </Row>
       <FlatCard role="group" aria-label="Preview">
         <Stack gap="xs">
           <Txt variant="subheading">{headline}</Txt>

@@ -6,7 +6,7 @@ import { space } from "@/constants/theme";
 import { useBottomClearance } from "@/hooks/useBottomClearance";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import type { EditorStatus } from "@/hooks/useEditor";
-import { useOpening } from "@/hooks/useOpening";
+import { useInitialValue } from "@/hooks/useInitialValue";
 
 import { Callout } from "../Callout";
 import { type ProblemView, ShownProblems } from "../form/FieldProblem";
@@ -35,7 +35,7 @@ export function FormPage({ title, editor, children }: FormPageProps): ReactEleme
   const paddingBottom = useBottomClearance();
   const scroller = useAnimatedRef<FormScrollerHandle>();
   const content = useRef<ProblemView>(null);
-  const problems = useOpening(() => new Set<ProblemView>());
+  const problems = useInitialValue(() => new Set<ProblemView>());
 
   useDiscardGuard(editor);
 

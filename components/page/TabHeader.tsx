@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { size, space, TIGHT_SCALE } from "@/constants/theme";
 
-import { Abreast, Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 
 interface TabHeaderProps {
@@ -15,7 +15,7 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, eyebrow, children }: TabHeaderProps): ReactElement {
   return (
-    <Abreast gap="md" style={styles.header}>
+    <Row gap="md" style={styles.header}>
       <Stack fill>
         {eyebrow ? <Caption maxFontSizeMultiplier={TIGHT_SCALE}>{eyebrow}</Caption> : null}
         <Txt role="heading" variant="title">
@@ -23,7 +23,7 @@ export function TabHeader({ title, eyebrow, children }: TabHeaderProps): ReactEl
         </Txt>
       </Stack>
       {children}
-    </Abreast>
+    </Row>
   );
 }
 

@@ -5,7 +5,7 @@ import { size, space, TIGHT_SCALE } from "@/constants/theme";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
 import { RoundButton } from "../RoundButton";
-import { Abreast } from "../Stack";
+import { Row } from "../Stack";
 import { Txt } from "../Txt";
 
 interface TopBarProps {
@@ -19,7 +19,7 @@ interface TopBarProps {
 export function TopBar({ title, closes, children }: TopBarProps): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <Abreast style={styles.bar}>
+    <Row style={styles.bar}>
       <View style={styles.side}>
         <View style={styles.leave}>
           <RoundButton
@@ -40,7 +40,7 @@ export function TopBar({ title, closes, children }: TopBarProps): ReactElement {
         {title}
       </Txt>
       <View style={[styles.side, styles.right]}>{children}</View>
-    </Abreast>
+    </Row>
   );
 }
 

@@ -21,7 +21,7 @@ import { LinkButton } from "../LinkButton";
 import { Meter } from "../Meter";
 import { PillButton } from "../PillButton";
 import { Section } from "../Section";
-import { Abreast, Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 import { PaymentSheet } from "./PaymentSheet";
 
@@ -41,7 +41,7 @@ export function PaymentSection({ shoot }: { shoot: Shoot }): ReactElement {
       <FlatCard>
         <Stack gap="md">
           <Stack gap="sm">
-            <Abreast wrap apart>
+            <Row wrap apart>
               <View role="group" aria-label="Remaining balance">
                 <Caption>Remaining balance</Caption>
                 <Txt variant="hero" struck={waived}>
@@ -61,13 +61,13 @@ export function PaymentSection({ shoot }: { shoot: Shoot }): ReactElement {
                 )}
               </View>
               {overdue && <NudgeButton shoot={shoot} />}
-            </Abreast>
+            </Row>
             <Meter part={balance.received} whole={balance.price} />
-            <Abreast wrap apart>
-              <Caption>{`Paid ${money(balance.paid)}`}</Caption>
+            <Row wrap apart>
+              <Caption>{`Paid ${money(balance.paidAmount)}`}</Caption>
               <Caption>{`Deposit ${money(balance.deposit)}`}</Caption>
               <Caption>{`Price ${money(balance.price)}`}</Caption>
-            </Abreast>
+            </Row>
           </Stack>
           <PillButton
             main={owed}
@@ -90,16 +90,16 @@ export function PaymentSection({ shoot }: { shoot: Shoot }): ReactElement {
           />
         ))}
       </RowCard>
-      <Abreast wrap apart>
+      <Row wrap apart>
         <LinkButton label="Due dates" onPress={() => setEditsTerms(true)} />
-        {balance.paid > 0 && (
+        {balance.paidAmount > 0 && (
           <LinkButton label="Record refund" onPress={() => setTask({ isRefund: true })} />
         )}
         <LinkButton
           label="Add expense"
           onPress={() => navigation.navigate("NewExpense", { shootId: shoot.id })}
         />
-      </Abreast>
+      </Row>
       {editsTerms && <TermsSheet shoot={shoot} onClose={() => setEditsTerms(false)} />}
       {task && <PaymentSheet shoot={shoot} task={task} onClose={() => setTask(undefined)} />}
     </Section>

@@ -10,7 +10,7 @@ import { currentPosition } from "@/services/position";
 import type { FieldProps } from "../form/Labelled";
 import { TextField } from "../form/TextField";
 import { LinkButton } from "../LinkButton";
-import { Abreast, Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { ZoneChips } from "./ZoneChips";
 
 export function CoordinatesField<Form extends FieldValues>({
@@ -50,13 +50,13 @@ export function CoordinatesField<Form extends FieldValues>({
         problem={problem}
         onChangeText={() => setProblem(undefined)}
       />
-      <Abreast>
+      <Row>
         <LinkButton
           icon="locate"
           label={locating ? "Finding you…" : "Use my position"}
           onPress={locate}
         />
-      </Abreast>
+      </Row>
       {place && (
         <ZoneChips place={place} onChoose={(chosen) => onChange(coordinatesInWords(chosen))} />
       )}

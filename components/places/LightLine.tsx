@@ -4,19 +4,19 @@ import { type LightQuery, useLight } from "@/hooks/useLight";
 import { dotted } from "@/utils/text";
 
 import { Icon } from "../Icon";
-import { Abreast, Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { Caption } from "../Txt";
 
 export function LightLine(query: LightQuery): ReactElement | null {
   const words = useLight(query);
   if (!words) return null;
   return (
-    <Abreast role="group" aria-label="Light">
+    <Row role="group" aria-label="Light">
       <Icon name="sunny" size={19} color="link" />
       <Stack fill>
         <Caption>{dotted(words.sunInBrief, words.where)}</Caption>
         {words.golden ? <Caption>{words.golden}</Caption> : null}
       </Stack>
-    </Abreast>
+    </Row>
   );
 }

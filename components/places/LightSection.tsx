@@ -12,7 +12,7 @@ import { usePalette } from "@/hooks/usePalette";
 
 import { FlatCard } from "../FlatCard";
 import { Section } from "../Section";
-import { Abreast, Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 
 export function LightSection({ booking }: { booking: Booking }): ReactElement | null {
@@ -54,13 +54,13 @@ export function LightSection({ booking }: { booking: Booking }): ReactElement | 
               {paint("sunUp", palette.gold)}
               {paint("sunHigh", palette.daylight)}
             </View>
-            <Abreast apart>
+            <Row apart>
               {[0, length / 2, length].map((minute) => (
                 <Txt key={minute} variant="badge" color="quiet" maxFontSizeMultiplier={TIGHT_SCALE}>
                   {formats.time(clockAtMinute(minute))}
                 </Txt>
               ))}
-            </Abreast>
+            </Row>
           </Stack>
           <Stack>
             <Txt variant="strong">{words.sun}</Txt>

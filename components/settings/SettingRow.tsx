@@ -5,8 +5,8 @@ import type { Change } from "@/domain/edits";
 import { useEditor } from "@/hooks/useEditor";
 import { commit } from "@/store/perform";
 
-import type { BareInputProps } from "../form/BareInput";
 import { FormSheet } from "../form/FormSheet";
+import type { PlainInputProps } from "../form/PlainInput";
 import { TextField } from "../form/TextField";
 import type { IconName } from "../Icon";
 import { SheetRow } from "../SheetRow";
@@ -19,7 +19,7 @@ interface SettingRowProps {
   shown: string;
   text: string;
   rule: StringSchema<string>;
-  input?: Omit<BareInputProps, "label">;
+  input?: Omit<PlainInputProps, "label">;
   toChange(text: string): Change;
 }
 

@@ -10,7 +10,7 @@ import { FieldRow } from "../form/Labelled";
 import { TextField } from "../form/TextField";
 import { TimeField } from "../form/TimeField";
 import { RoundButton } from "../RoundButton";
-import { Abreast, Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { TickRow } from "../TickRow";
 import { Txt } from "../Txt";
 import type { BookingFormPart } from "./formParts";
@@ -48,7 +48,7 @@ export function OneSlot({
   return (
     <Stack role="group" aria-label={title}>
       {onRemove && (
-        <Abreast apart>
+        <Row apart>
           <Txt variant="strong">{title}</Txt>
           <RoundButton
             label={`Remove slot ${position + 1}`}
@@ -56,7 +56,7 @@ export function OneSlot({
             color="quiet"
             onPress={onRemove}
           />
-        </Abreast>
+        </Row>
       )}
       <Stack gap="sm">
         <FieldRow control={control} names={[`${path}.end`]}>

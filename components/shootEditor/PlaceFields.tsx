@@ -6,7 +6,7 @@ import { bookingToForm } from "@/domain/shoots/bookingForm";
 import { placesLike } from "@/domain/shoots/suggestions";
 import { AS_EDIT } from "@/hooks/useEditor";
 import { useFormats } from "@/hooks/useFormats";
-import { useOpening } from "@/hooks/useOpening";
+import { useInitialValue } from "@/hooks/useInitialValue";
 import { currentStudio } from "@/store/planner";
 import { dotted, fold } from "@/utils/text";
 
@@ -22,7 +22,7 @@ export function PlaceFields({ form: { control, setValue } }: BookingFormPart): R
   const formats = useFormats();
   const [typed, setTyped] = useState("");
   // As it was, or Save would wait for every earlier shoot to be searched again.
-  const places = placesLike(useOpening(currentStudio), typed);
+  const places = placesLike(useInitialValue(currentStudio), typed);
   const [showsCoordinates, setShowsCoordinates] = useState(false);
   const [location, coordinates] = useWatch({ control, name: ["location", "coordinates"] });
   // Directions go by the coordinates, so they must not outlive the place that they were given for.

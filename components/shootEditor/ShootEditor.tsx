@@ -67,10 +67,10 @@ export function ShootEditor({
       ) : (
         <PlaceFields form={booking} />
       )}
-      <FieldRow control={control} names={["price", "deposit", "paid"]}>
+      <FieldRow control={control} names={["price", "deposit", "paidAmount"]}>
         <MoneyField control={control} name="price" label="Price" />
         <MoneyField control={control} name="deposit" label="Deposit" />
-        <MoneyField control={control} name="paid" label="Amount paid" />
+        <MoneyField control={control} name="paidAmount" label="Amount paid" />
       </FieldRow>
       <ChoiceField control={control} name="status" label="Shoot status" choices={statuses} />
       <TextField control={control} name="notes" label="Notes" multiline />

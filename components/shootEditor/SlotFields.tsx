@@ -9,7 +9,7 @@ import { newId } from "@/services/ids";
 
 import { LinkButton } from "../LinkButton";
 import { RoundButton } from "../RoundButton";
-import { Abreast, Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { Caption } from "../Txt";
 import type { BookingFormPart } from "./formParts";
 import { MakeSlotsSheet } from "./MakeSlotsSheet";
@@ -47,8 +47,8 @@ export function SlotFields({
           onRemove={several ? () => remove(position) : undefined}
         />
       ))}
-      <Abreast apart>
-        <Abreast wrap fill gap="gutter">
+      <Row apart>
+        <Row wrap fill gap="gutter">
           {fields.length < MOST_SLOTS ? (
             <LinkButton icon="add-circle" label="Add slot" onPress={addSlot} />
           ) : (
@@ -58,7 +58,7 @@ export function SlotFields({
             label="Make slots"
             onPress={() => setSeriesStart(firstStart(form.getValues()))}
           />
-        </Abreast>
+        </Row>
         {withParticipants && !showsLabels && (
           <RoundButton
             label="Add participant"
@@ -67,7 +67,7 @@ export function SlotFields({
             onPress={() => setLabelWanted(true)}
           />
         )}
-      </Abreast>
+      </Row>
       {seriesStart !== undefined && (
         <MakeSlotsSheet
           start={seriesStart}

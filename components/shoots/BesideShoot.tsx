@@ -10,7 +10,7 @@ import { useTwoPanes } from "@/hooks/useWindowShape";
 import { LinkButton } from "../LinkButton";
 import { NothingHere } from "../NothingHere";
 import { ScrollPage } from "../page/ScrollPage";
-import { Abreast, Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { ShootDetails } from "./ShootDetails";
 import { ShootHeading } from "./ShootHeading";
 
@@ -25,7 +25,7 @@ function ShootPane({ shootId }: PaneProps): ReactElement {
     <ScrollPage>
       {shoot ? (
         <>
-          <Abreast style={styles.heading}>
+          <Row style={styles.heading}>
             <Stack fill>
               <ShootHeading shoot={shoot} />
             </Stack>
@@ -33,7 +33,7 @@ function ShootPane({ shootId }: PaneProps): ReactElement {
               label="Edit"
               onPress={() => navigation.navigate("EditShoot", { id: shoot.id })}
             />
-          </Abreast>
+          </Row>
           <ShootDetails shoot={shoot} />
         </>
       ) : (

@@ -19,7 +19,7 @@ export function ShareSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }
   const studioName = useSetting("studioName");
   const studio = useStudio();
   const formats = useFormats();
-  const { paid, remaining } = balanceOf(studio, shoot);
+  const { paidAmount, remaining } = balanceOf(studio, shoot);
   const notice = isActive(shoot) ? "Confirmation" : "Cancellation";
   const [writing, setWriting] = useState(false);
   const closeAnd = (send: (shoot: Shoot) => Promise<void>) => (): void => {
@@ -46,7 +46,7 @@ export function ShareSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }
         />
         <IconRow
           icon="document"
-          title={`${isActive(shoot) && paid > 0 && remaining === 0 ? "Receipt" : "Statement"} as PDF`}
+          title={`${isActive(shoot) && paidAmount > 0 && remaining === 0 ? "Receipt" : "Statement"} as PDF`}
           onPress={closeAnd(exportStatement)}
         />
         {!studioName && (

@@ -3,11 +3,11 @@ import { type ReactElement, useState } from "react";
 import type { Shoot, ShootStatus } from "@/domain/records";
 import { statusesAfter } from "@/domain/shoots/status";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useOpening } from "@/hooks/useOpening";
+import { useInitialValue } from "@/hooks/useInitialValue";
 import { askAndDeleteShoot, changeStatus } from "@/store/shootActions";
 
 import { PillButton } from "../PillButton";
-import { Abreast } from "../Stack";
+import { Row } from "../Stack";
 import { ShareSheet } from "./ShareSheet";
 
 const MOVES: Record<ShootStatus, { label: string; done: string }> = {
@@ -31,7 +31,7 @@ export function ShootActions({
   const [sharing, setSharing] = useState(false);
   const possible = movesFrom(shoot.status);
   // Buttons keep their places while the page is open, or a double tap would press a neighbour.
-  const offeredAtFirst = useOpening(() => possible);
+  const offeredAtFirst = useInitialValue(() => possible);
   const moveButton = (status: ShootStatus): ReactElement => (
     <PillButton
       key={status}
@@ -43,7 +43,7 @@ export function ShootActions({
   );
 
   return (
-    <Abreast wrap>
+    <Row wrap>
       {offeredAtFirst.map(moveButton)}
       <PillButton
         grow
@@ -59,6 +59,6 @@ export function ShootActions({
         label="Delete"
         onPress={async () => (await askAndDeleteShoot(shoot)) && onDeleted?.()}
       />
-    </Abreast>
+    </Row>
   );
 }

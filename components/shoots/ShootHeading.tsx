@@ -8,7 +8,7 @@ import { useShootFacts } from "@/hooks/useShootFacts";
 
 import { Icon } from "../Icon";
 import { Monogram } from "../Monogram";
-import { Abreast, Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { Tappable } from "../Tappable";
 import { Txt } from "../Txt";
 import { StatusTags } from "./StatusTags";
@@ -23,7 +23,7 @@ export function ShootHeading({ shoot }: { shoot: Shoot }): ReactElement {
     </Txt>
   );
   return (
-    <Abreast gap="snug">
+    <Row gap="snug">
       <Monogram name={client?.name} large />
       <Stack fill gap="xs">
         {client ? (
@@ -40,7 +40,7 @@ export function ShootHeading({ shoot }: { shoot: Shoot }): ReactElement {
         )}
         <StatusTags status={shoot.status} payment={balance.status} />
       </Stack>
-    </Abreast>
+    </Row>
   );
 }
 

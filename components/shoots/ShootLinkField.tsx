@@ -14,7 +14,7 @@ import { LinkButton } from "../LinkButton";
 import { NothingHere } from "../NothingHere";
 import { Sheet } from "../Sheet";
 import { SheetSearch } from "../SheetSearch";
-import { Abreast, Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { ShootRow } from "./ShootRow";
 
 function ShootChooser({ onPick }: { onPick(shootId: string): void }): ReactElement {
@@ -81,12 +81,12 @@ export function ShootLinkField<Form extends FieldValues>({
         )}
       />
       {id !== "" && (
-        <Abreast wrap apart>
+        <Row wrap apart>
           {studio.shoot.get(id) && (
             <LinkButton label="Open shoot" onPress={() => navigation.navigate("Shoot", { id })} />
           )}
           <LinkButton label="Remove link" onPress={() => onChange("")} />
-        </Abreast>
+        </Row>
       )}
     </Stack>
   );

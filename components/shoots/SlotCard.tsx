@@ -14,7 +14,7 @@ import { useCramped } from "@/hooks/useWindowShape";
 import { dotted, spoken } from "@/utils/text";
 
 import { Icon } from "../Icon";
-import { Abreast, Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { Tappable } from "../Tappable";
 import { Caption, Txt } from "../Txt";
 import { SlotTimes } from "./SlotTimes";
@@ -46,10 +46,10 @@ export function SlotCard({
     `${shoot.travelMinutes} min`;
   const about = dotted(slot.label, typeName, shoot.location);
   const journey = travel && (
-    <Abreast gap="xs">
+    <Row gap="xs">
       <Icon name="car" size={15} color="quiet" />
       <Caption maxFontSizeMultiplier={TIGHT_SCALE}>{travel}</Caption>
-    </Abreast>
+    </Row>
   );
 
   return (
@@ -83,17 +83,17 @@ export function SlotCard({
         <Stack fill gap="sm">
           <View>
             {cramped && (
-              <Abreast wrap apart gap="xs">
+              <Row wrap apart gap="xs">
                 <Txt variant="control">{formats.timeSpan(slot)}</Txt>
                 {journey}
-              </Abreast>
+              </Row>
             )}
-            <Abreast style={styles.top}>
+            <Row style={styles.top}>
               <Txt variant="strong" fill numberOfLines={2} struck={!isActive(shoot)}>
                 {clientName}
               </Txt>
               {!cramped && journey}
-            </Abreast>
+            </Row>
             <Caption numberOfLines={2}>{about}</Caption>
           </View>
           <StatusTags status={shoot.status} payment={balance.status} />

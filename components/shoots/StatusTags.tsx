@@ -5,7 +5,7 @@ import type { PaymentStatus } from "@/domain/payments/balance";
 import type { ShootStatus } from "@/domain/records";
 import { capitalised } from "@/utils/text";
 
-import { Abreast } from "../Stack";
+import { Row } from "../Stack";
 import { Tag } from "../Tag";
 
 const TONES: Record<ShootStatus | PaymentStatus, StatusTone> = {
@@ -28,7 +28,7 @@ interface StatusTagsProps {
 
 export function StatusTags({ status, payment, children }: StatusTagsProps): ReactElement {
   return (
-    <Abreast wrap gap="xs">
+    <Row wrap gap="xs">
       <Tag label={capitalised(status)} tone={TONES[status]} />
       {/* Nothing is owed for a cancelled shoot, so its payment raises no alarm. */}
       <Tag
@@ -36,6 +36,6 @@ export function StatusTags({ status, payment, children }: StatusTagsProps): Reac
         tone={status === "cancelled" ? "neutral" : TONES[payment]}
       />
       {children}
-    </Abreast>
+    </Row>
   );
 }

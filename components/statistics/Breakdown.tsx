@@ -9,7 +9,7 @@ import { counted } from "@/utils/text";
 
 import { Meter } from "../Meter";
 import { RowSection } from "../Section";
-import { Abreast, Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 
 interface BreakdownProps {
@@ -26,7 +26,7 @@ export function Breakdown({ title, shares, thing }: BreakdownProps): ReactElemen
     <RowSection title={title}>
       {shares.map(({ name, count, sum }) => (
         <Stack key={name} accessible gap="sm" style={styles.share}>
-          <Abreast wrap style={styles.words}>
+          <Row wrap style={styles.words}>
             <Txt variant="strong" style={styles.name}>
               {name}
             </Txt>
@@ -34,7 +34,7 @@ export function Breakdown({ title, shares, thing }: BreakdownProps): ReactElemen
             <Txt variant="strong" style={styles.sum}>
               {money(sum)}
             </Txt>
-          </Abreast>
+          </Row>
           <Meter part={sum} whole={whole} />
         </Stack>
       ))}

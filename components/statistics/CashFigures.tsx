@@ -12,7 +12,7 @@ import { FigureTile, TilePair } from "../FigureTile";
 import { rowStyle } from "../IconRow";
 import { PillButton } from "../PillButton";
 import { RowSection } from "../Section";
-import { Abreast, Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 import { Breakdown } from "./Breakdown";
 
@@ -32,18 +32,18 @@ function MonthRow({
   const formats = useFormats();
   const { money } = formats;
   return (
-    <Abreast role="group" aria-label={formats.month(month)} style={rowStyle}>
+    <Row role="group" aria-label={formats.month(month)} style={rowStyle}>
       <Stack fill>
-        <Abreast wrap apart>
+        <Row wrap apart>
           <Txt variant="strong">{formats.month(month)}</Txt>
           <Txt variant="strong">{money(flow.net)}</Txt>
-        </Abreast>
-        <Abreast wrap apart gap="xs">
+        </Row>
+        <Row wrap apart gap="xs">
           <Caption>{`${money(flow.moneyIn)} in · ${money(plus(flow.refunds, flow.expenses))} out`}</Caption>
           {compares && <Caption>{`Last year ${money(lastYear.net)}`}</Caption>}
-        </Abreast>
+        </Row>
       </Stack>
-    </Abreast>
+    </Row>
   );
 }
 
@@ -68,10 +68,10 @@ export function CashFigures({ period }: { period: Period }): ReactElement {
           />
         ))}
       </TilePair>
-      <Abreast wrap>
+      <Row wrap>
         <PillButton grow label="Add expense" onPress={() => navigation.navigate("NewExpense")} />
         <PillButton grow label="Export CSV" onPress={() => exportCash(period)} />
-      </Abreast>
+      </Row>
       <RowSection title="By month">
         {months.map((month) => (
           <MonthRow key={month.month} {...month} compares={compares} />

@@ -15,7 +15,7 @@ import { useFormats } from "@/hooks/useFormats";
 import { DayButton } from "../form/DayField";
 import { FieldProblem } from "../form/FieldProblem";
 import { Segments } from "../Segments";
-import { Abreast, Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { Stepper } from "../Stepper";
 import { Txt } from "../Txt";
 
@@ -44,7 +44,7 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
         </Txt>
       </Stepper>
       {period.kind === "custom" && (
-        <Abreast wrap>
+        <Row wrap>
           <View style={styles.end}>
             <DayButton
               label="From"
@@ -61,7 +61,7 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
               onPick={(to) => onChange({ ...period, to })}
             />
           </View>
-        </Abreast>
+        </Row>
       )}
       <FieldProblem message={periodProblem(period)} />
     </Stack>

@@ -11,7 +11,7 @@ import { showToast } from "@/store/toasts";
 import { TextField } from "../form/TextField";
 import { LinkButton } from "../LinkButton";
 import { PillButton } from "../PillButton";
-import { Abreast } from "../Stack";
+import { Row } from "../Stack";
 import { Txt } from "../Txt";
 
 /** Finds the code in what was typed or pasted, such as "123 456" or the mail's whole line. */
@@ -56,10 +56,10 @@ export function CodeStep({ email, onOtherAddress, onDone }: CodeStepProps): Reac
         problem={failure}
       />
       <PillButton main label={busy ? "Signing in…" : "Sign in"} onPress={save} />
-      <Abreast wrap apart>
+      <Row wrap apart>
         <LinkButton label="Resend code" onPress={resend} />
         <LinkButton label="Change address" onPress={onOtherAddress} />
-      </Abreast>
+      </Row>
     </>
   );
 }

@@ -6,7 +6,7 @@ import { useFlag } from "@/hooks/useSync";
 import { exportBackup } from "@/store/exportActions";
 
 import { LinkButton } from "../LinkButton";
-import { Abreast } from "../Stack";
+import { Row } from "../Stack";
 import { Caption } from "../Txt";
 
 const QUIET_DAYS = 30;
@@ -16,9 +16,9 @@ export function BackupNudge(): ReactElement | null {
   const since = useFlag("onlyHereSince");
   if (!since || daysBetween(since, today) < QUIET_DAYS) return null;
   return (
-    <Abreast>
+    <Row>
       <Caption fill>A month of changes is only on this device.</Caption>
       <LinkButton label="Export backup" onPress={exportBackup} />
-    </Abreast>
+    </Row>
   );
 }

@@ -1,12 +1,12 @@
 import { type ReactElement, useDeferredValue } from "react";
 
-import { concernsOn } from "@/domain/followUp/attention";
+import { attentionItemsOn } from "@/domain/followUp/attention";
 import { NEW_STUDIO } from "@/domain/studio";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useToday } from "@/hooks/useClock";
 import { useStudio } from "@/hooks/usePlanner";
 
-import { ConcernRow } from "../followUp/ConcernRow";
+import { AttentionRow } from "../followUp/AttentionRow";
 import { ShortSection } from "./ShortSection";
 
 export function NeedsAttention({ onOpen }: { onOpen(shootId: string): void }): ReactElement {
@@ -17,10 +17,10 @@ export function NeedsAttention({ onOpen }: { onOpen(shootId: string): void }): R
   return (
     <ShortSection
       title="Needs attention"
-      items={concernsOn(studio, today)}
+      items={attentionItemsOn(studio, today)}
       most={3}
-      renderRow={(concern) => (
-        <ConcernRow key={concern.about + concern.shoot.id} concern={concern} onOpen={onOpen} />
+      renderRow={(item) => (
+        <AttentionRow key={item.about + item.shoot.id} item={item} onOpen={onOpen} />
       )}
       onShowAll={() => navigation.navigate("Attention")}
     />

@@ -13,7 +13,7 @@ import { useSurroundings } from "@/hooks/useSurroundings";
 import { directionsOpener, opener } from "@/store/handOver";
 
 import { LinkButton } from "../LinkButton";
-import { Abreast } from "../Stack";
+import { Row } from "../Stack";
 import { Caption, Txt } from "../Txt";
 
 /** The foot of the next slot's card. */
@@ -37,7 +37,7 @@ export function NextUp(appointment: Appointment): ReactElement | null {
 
   return (
     <View style={[styles.foot, { borderColor: palette.highlightEdge }]}>
-      <Abreast wrap apart gap="xs">
+      <Row wrap apart gap="xs">
         {departure && (
           <View style={styles.departure}>
             <Txt variant="strong">{departure.headline}</Txt>
@@ -52,12 +52,12 @@ export function NextUp(appointment: Appointment): ReactElement | null {
             onPress={() => navigation.navigate("ShootChecklist", { id: nextList.id })}
           />
         )}
-      </Abreast>
-      <Abreast wrap apart>
+      </Row>
+      <Row wrap apart>
         {call && <LinkButton icon="call" label="Call" onPress={call} />}
         {text && <LinkButton icon="chatbubble" label="Text" onPress={text} />}
         {directions && <LinkButton icon="navigate" label="Directions" onPress={directions} />}
-      </Abreast>
+      </Row>
     </View>
   );
 }

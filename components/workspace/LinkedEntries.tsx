@@ -8,7 +8,7 @@ import { useStudio } from "@/hooks/usePlanner";
 import { RowCard } from "../FlatCard";
 import { LinkButton } from "../LinkButton";
 import { Section } from "../Section";
-import { Abreast } from "../Stack";
+import { Row } from "../Stack";
 import { NoteRow } from "./NoteRow";
 import { ReminderRow } from "./ReminderRow";
 
@@ -25,7 +25,7 @@ export function LinkedEntries({ shootId }: { shootId: string }): ReactElement {
   return (
     <Section title="Workspace">
       <RowCard>{rows}</RowCard>
-      <Abreast wrap gap="gutter">
+      <Row wrap gap="gutter">
         <LinkButton
           icon="add-circle"
           label="Add note"
@@ -36,7 +36,7 @@ export function LinkedEntries({ shootId }: { shootId: string }): ReactElement {
           label="Add reminder"
           onPress={() => navigation.navigate("NewReminder", { shootId })}
         />
-      </Abreast>
+      </Row>
     </Section>
   );
 }

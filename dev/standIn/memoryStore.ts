@@ -54,17 +54,20 @@ function signInStore({ accounts, sessions, codes, counters }: Tables): SignInSto
       if (codes.get(email)?.codeHash !== codeHash) return false;
       codes.delete(email);
       if (!accounts.has(email)) accounts.set(email, { head: 0, records: new Map() });
-      sessions.set(tokenHash, { tokenHash, accountId: email, mark: 0, usedAt: now });
+      sessions.set(tokenHash, { tokenHash, accountId: email, issuedCursor: 0, usedAt: now });
       return true;
     },
     async findSession(tokenHash) {
       const session = sessions.get(tokenHash);
       return session && { ...session, head: accounts.get(session.accountId)?.head ?? 0 };
     },
-    async noteUse(read, mark, usedAt) {
+    async noteUse(read, issuedCursor, usedAt) {
       const session = sessions.get(read.tokenHash);
-      if (session && session.mark >= read.mark)
-        Object.assign(session, { mark: Math.max(session.mark, mark), usedAt });
+      if (session && session.issuedCursor >= read.issuedCursor)
+        Object.assign(session, {
+          issuedCursor: Math.max(session.issuedCursor, issuedCursor),
+          usedAt,
+        });
     },
     endSession: async ({ tokenHash }) => void sessions.delete(tokenHash),
     endOtherSessions: async (own) =>
@@ -99,18 +102,18 @@ function accountStore({ accounts, sessions }: Tables): AccountStore {
     return account && { head: account.head, records };
   }
 
-  const readPage: AccountStore["readPage"] = async (accountId, { after, upTo, records, bytes }) => {
-    const wanted = recordsOf(accountId).filter(({ stamp }) => stamp > after && stamp <= upTo);
+  const readPage: AccountStore["readPage"] = async (accountId, { since, head, records, bytes }) => {
+    const wanted = recordsOf(accountId).filter(({ cursor }) => cursor > since && cursor <= head);
     const bodies: string[] = [];
-    let [size, last] = [0, after];
-    for (const { body, stamp } of sortedBy(wanted, (record) => record.stamp)) {
-      if (stamp > last && (bodies.length >= records || size >= bytes))
-        return { bodies, stoppedAt: last };
+    let [size, last] = [0, since];
+    for (const { body, cursor } of sortedBy(wanted, (record) => record.cursor)) {
+      if (cursor > last && (bodies.length >= records || size >= bytes))
+        return { bodies, nextCursor: last };
       bodies.push(body);
       size += Buffer.byteLength(body);
-      last = stamp;
+      last = cursor;
     }
-    return { bodies, stoppedAt: null };
+    return { bodies, nextCursor: null };
   };
 
   return {
@@ -121,16 +124,19 @@ function accountStore({ accounts, sessions }: Tables): AccountStore {
       ),
     readDeletedBefore: async (accountId, time) =>
       snapshotOf(accountId, recordsOf(accountId).filter(deletedBefore(time))),
-    async write(accountId, { headBefore, head, records, forgetMarks, told }) {
+    async write(accountId, { headBefore, head, records, resetsDevices, pushedBy }) {
       const account = accounts.get(accountId);
       if (account?.head !== headBefore) return false;
       account.head = head;
       for (const record of records) account.records.set(record.id, record);
       for (const session of sessions.values()) {
         if (session.accountId !== accountId) continue;
-        if (forgetMarks) session.mark = Math.min(session.mark, 0) - 1;
-        else if (session.tokenHash === told?.tokenHash && session.mark >= told.mark)
-          session.mark = head;
+        if (resetsDevices) session.issuedCursor = Math.min(session.issuedCursor, 0) - 1;
+        else if (
+          session.tokenHash === pushedBy?.tokenHash &&
+          session.issuedCursor >= pushedBy.issuedCursor
+        )
+          session.issuedCursor = head;
       }
       return true;
     },
@@ -141,7 +147,7 @@ function accountStore({ accounts, sessions }: Tables): AccountStore {
       dropWhere(account.records, ownedByPurgedShoot(account));
     },
     readPage,
-    endOfPage: async (accountId, request) => (await readPage(accountId, request)).stoppedAt,
+    endOfPage: async (accountId, request) => (await readPage(accountId, request)).nextCursor,
     accountsToPurge: async (time) =>
       [...accounts]
         .filter(([id, account]) =>

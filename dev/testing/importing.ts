@@ -1,7 +1,7 @@
 import { clientNameOf, findClients } from "@/domain/clients/clientList";
 import { alreadyHere } from "@/domain/importing/alreadyHere";
 import { guessLayout } from "@/domain/importing/layout";
-import { planImport, pointsToSettle } from "@/domain/importing/plan";
+import { planImport, questionsBeforeImport } from "@/domain/importing/plan";
 import { openSource } from "@/domain/importing/source";
 import { readSpreadsheet } from "@/domain/importing/spreadsheet";
 import { balanceOf } from "@/domain/payments/balance";
@@ -22,21 +22,21 @@ export async function importInto(device, content, answer = () => 0, currency = "
   const source = await openSource(fileOf(content), device.studio());
   const answers = {};
   const read = () =>
-    source.reading ??
+    source.parsed ??
     readSpreadsheet(source.table, guessLayout(source.table), answers, { ...formats, currency });
   const settle = (points) =>
     points.forEach(
-      (point) =>
-        (answers[point.question] = Object.keys(point.answers)[
-          answer(Object.values(point.answers))
+      (asked) =>
+        (answers[asked.question] = Object.keys(asked.answers)[
+          answer(Object.values(asked.answers))
         ]),
     );
 
-  settle((await read()).openPoints);
+  settle((await read()).questions);
   const { entries, remarks, warnings = [] } = await read();
   const known = await alreadyHere(entries, device.studio());
   const fresh = entries.filter((entry) => !known.has(entry));
-  settle(await pointsToSettle(fresh, device.studio(), TODAY));
+  settle(await questionsBeforeImport(fresh, device.studio(), TODAY));
   const undo = await device.apply(
     async (studio, context) =>
       (await planImport(fresh, answers, currency, studio, context)).changes,
@@ -60,7 +60,7 @@ export async function importInto(device, content, answer = () => 0, currency = "
       const times = slots.map(
         ({ start, end, endsNextDay }) => `${start}-${end}${endsNextDay ? "+1" : ""}`,
       );
-      return `${date} ${times} ${clientNameOf(studio, shoot)}, ${typeOf(studio, shoot).name}, ${balanceOf(studio, shoot).paid / 100}/${price} ${status}`;
+      return `${date} ${times} ${clientNameOf(studio, shoot)}, ${typeOf(studio, shoot).name}, ${balanceOf(studio, shoot).paidAmount / 100}/${price} ${status}`;
     }),
   };
 }

@@ -45,8 +45,8 @@ export class World {
   api = {
     requestCode: (email) => this.signIn.requestCode(email, "caller"),
     verify: (email, code) => this.signIn.verify(email, code),
-    sync: async (token, position, bodies) => {
-      const request = syncRequestText(position, bodies);
+    sync: async (token, cursor, bodies) => {
+      const request = syncRequestText(cursor, bodies);
       const reply = await exchange(this.store, await this.session(token), request, this.time);
       return answerIn(reply.toString());
     },

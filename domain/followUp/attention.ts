@@ -13,7 +13,7 @@ import { dueDateOf, isOverdue } from "./terms";
 
 const DAYS_FOR_DEPOSIT = 7;
 
-export type Concern = { shoot: Shoot } & (
+export type AttentionItem = { shoot: Shoot } & (
   | { about: "balance" | "deposit"; amount: Hundredths }
   | { about: "delivery"; deadline: Day }
   | { about: "completion" }
@@ -25,8 +25,8 @@ const confirmedOn = (shoot: Shoot): Day =>
 const stillOpen = derivedFrom(["shoot"], (studio) => shootsIn(studio).filter(isStillToDo));
 
 /** What is owed, either way. Overdue money comes first, then pictures, deposits and loose ends. */
-export function concernsOn(studio: Studio, today: Day): Concern[] {
-  const [balances, deposits]: [Concern[], Concern[]] = [[], []];
+export function attentionItemsOn(studio: Studio, today: Day): AttentionItem[] {
+  const [balances, deposits]: [AttentionItem[], AttentionItem[]] = [[], []];
   const aWeekAgo = daysAfter(today, -DAYS_FOR_DEPOSIT);
   for (const shoot of unpaidIn(studio)) {
     const balance = balanceOf(studio, shoot);
@@ -42,10 +42,10 @@ export function concernsOn(studio: Studio, today: Day): Concern[] {
   }
   const unfinished = stillOpen(studio)
     .filter(({ date }) => date < today)
-    .map((shoot): Concern => ({ shoot, about: "completion" }));
+    .map((shoot): AttentionItem => ({ shoot, about: "completion" }));
   const deliveries = editingQueue(studio)
     .filter(({ deadline }) => urgencyOf(deadline, today) !== "Later")
-    .map((delivery): Concern => ({ ...delivery, about: "delivery" }));
+    .map((delivery): AttentionItem => ({ ...delivery, about: "delivery" }));
   return [
     ...sortedBy(balances, ({ shoot }) => dueDateOf(shoot)),
     ...deliveries,

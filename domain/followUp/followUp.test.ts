@@ -8,7 +8,7 @@ import { client, formats, payment, shoot, studioOf, TODAY } from "@/dev/testing/
 import { bookShoot, changeShoot, moveToStatus, openShoot } from "../shoots/shootEdits";
 import { shootToForm } from "../shoots/shootForm";
 import { saveType, typeToForm } from "../shoots/typeEdits";
-import { concernsOn } from "./attention";
+import { attentionItemsOn } from "./attention";
 import { editingQueue } from "./delivery";
 import { dueDateOf } from "./terms";
 
@@ -45,7 +45,7 @@ for (const [what, fields, paid, expected] of [
   test(`a shoot that is ${what} raises ${expected || "nothing"}`, () => {
     const booked = shoot(mara, { price: 100, ...fields });
     assert.equal(
-      concernsOn(studioOf(booked, payment(booked, paid)), TODAY)
+      attentionItemsOn(studioOf(booked, payment(booked, paid)), TODAY)
         .map(({ about }) => about)
         .join(),
       expected,
@@ -58,7 +58,7 @@ test("the week for a deposit runs from the confirmation, not the booking", async
   const device = await deviceWith([booked]);
   await device.apply(moveToStatus(booked, "confirmed"));
   assert.deepEqual(
-    [TODAY, "2027-06-19"].map((day) => concernsOn(device.studio(), day).length),
+    [TODAY, "2027-06-19"].map((day) => attentionItemsOn(device.studio(), day).length),
     [0, 1],
   );
 });

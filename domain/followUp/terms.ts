@@ -73,7 +73,7 @@ export function dueDaysAtBooking(
 export const dueDateOf = ({ date, dueDays }: Shoot): Day =>
   dueDays ? daysAfter(date, dueDays) : date;
 
-export function isOverdue(shoot: Shoot, { paid, remaining }: Balance, today: Day): boolean {
-  const pencilledIn = shoot.status === "planned" && paid === 0;
+export function isOverdue(shoot: Shoot, { paidAmount, remaining }: Balance, today: Day): boolean {
+  const pencilledIn = shoot.status === "planned" && paidAmount === 0;
   return remaining > 0 && isActive(shoot) && !pencilledIn && dueDateOf(shoot) < today;
 }

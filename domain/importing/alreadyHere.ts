@@ -9,33 +9,36 @@ import type { Studio } from "../studio";
 import { shootIdInUid } from "../transfer/eventIds";
 import { bookingKeyOf, clientWithKey, idInKey } from "../transfer/rowKeys";
 import { haveSameDetails, mayBe } from "./clientMatcher";
-import type { Found, FoundShoot, LeftOut } from "./reading";
+import type { LeftOut, ParsedEntry, ParsedShoot } from "./parsedFile";
 
-type Readable = Exclude<Found, LeftOut>;
+type Readable = Exclude<ParsedEntry, LeftOut>;
 type Importable = Client | Shoot | MiniDay;
 
 /** Two people who share only a name or a phone stay two. */
 const personKey = ({ name, phone, email }: Pick<Client, "name" | "phone" | "email">): string =>
   [nameKey(name), normalizePhone(phone ?? ""), email?.toLowerCase()].join("|");
 
-const timeKey = (name: string, booking: Pick<FoundShoot, "date" | "slots">): string =>
+const timeKey = (name: string, booking: Pick<ParsedShoot, "date" | "slots">): string =>
   [nameKey(name), booking.date, firstStart(booking)].join("|");
 
 function contentKey(entry: Readable): string {
-  if (entry.found === "client") return personKey(entry.client);
-  return timeKey(entry.found === "shoot" ? entry.client.name : entry.title, entry);
+  if (entry.kind === "client") return personKey(entry.client);
+  return timeKey(entry.kind === "shoot" ? entry.client.name : entry.title, entry);
 }
 
 export function importKeyOf(entry: Readable): string {
-  if (entry.found === "client") return entry.identity?.key ?? contentKey(entry);
+  if (entry.kind === "client") return entry.identity?.key ?? contentKey(entry);
   if (entry.key) return entry.key;
-  if (entry.found === "miniDay") return contentKey(entry);
+  if (entry.kind === "miniDay") return contentKey(entry);
   return entry.uid || timeKey(entry.identity?.key ?? entry.client.name, entry);
 }
 
 /** The entries that the studio has, as they are now or as they were imported. Each record counts once. */
-export async function alreadyHere(entries: Found[], studio: Studio): Promise<Set<Found>> {
-  const records: Importable[] = entries.some(({ found }) => found === "client")
+export async function alreadyHere(
+  entries: ParsedEntry[],
+  studio: Studio,
+): Promise<Set<ParsedEntry>> {
+  const records: Importable[] = entries.some(({ kind }) => kind === "client")
     ? studio.client.rows()
     : [...studio.shoot.rows(), ...studio.miniDay.rows()];
   const asImported = groupBy(records, ({ importKey }) => importKey);
@@ -59,24 +62,24 @@ export async function alreadyHere(entries: Found[], studio: Studio): Promise<Set
     return position >= 0;
   }
 
-  function isHere(entry: Found): boolean {
-    if (entry.found === "nothing") return false;
-    if (entry.found === "shoot" && studio.shoot.get(shootIdInUid(entry.uid))) return true;
-    const identity = entry.found === "miniDay" ? undefined : entry.identity;
+  function isHere(entry: ParsedEntry): boolean {
+    if (entry.kind === "nothing") return false;
+    if (entry.kind === "shoot" && studio.shoot.get(shootIdInUid(entry.uid))) return true;
+    const identity = entry.kind === "miniDay" ? undefined : entry.identity;
     const holder = identity && clientWithKey(studio, identity.key);
-    if (holder && entry.found === "client") return true;
+    if (holder && entry.kind === "client") return true;
 
-    const isSameKind = ({ kind }: Importable): boolean => kind === entry.found;
+    const isSameKind = ({ kind }: Importable): boolean => kind === entry.kind;
     function isSamePerson(record: Importable): boolean {
       const client = studio.client.get(record.kind === "shoot" ? record.clientId : record.id);
       return isSameKind(record) && (!client || mayBe(client, identity, studio));
     }
     // A key finds a shoot even if its client has been renamed or deleted since.
     const theirs =
-      identity && entry.found === "shoot"
+      identity && entry.kind === "shoot"
         ? byClient.get((holder?.id ?? idInKey(identity.key)) + entry.date + firstStart(entry))
         : undefined;
-    const hasBookingKey = entry.found !== "client" && entry.key;
+    const hasBookingKey = entry.kind !== "client" && entry.key;
     return (
       (!hasBookingKey && claim(asImported.get(importKeyOf(entry)), isSameKind)) ||
       claim(theirs, isSameKind) ||
@@ -85,10 +88,10 @@ export async function alreadyHere(entries: Found[], studio: Studio): Promise<Set
   }
 
   /** A booking that was moved, or a person whose details are written otherwise or only in part. */
-  function isHereInAnotherForm(entry: Found): boolean {
-    if (entry.found === "nothing") return false;
-    if (entry.found !== "client")
-      return claim(byKey.get(entry.key ?? ""), ({ kind }) => kind === entry.found);
+  function isHereInAnotherForm(entry: ParsedEntry): boolean {
+    if (entry.kind === "nothing") return false;
+    if (entry.kind !== "client")
+      return claim(byKey.get(entry.key ?? ""), ({ kind }) => kind === entry.kind);
     const { client, identity } = entry;
     return claim(
       [...clientsNamed(studio, client.name)],

@@ -17,8 +17,8 @@ import {
   type Zones,
 } from "./eventTimes";
 import { readTitle } from "./eventTitle";
+import { orLeftOut, type ParsedEntry, type ParsedFile, Unreadable } from "./parsedFile";
 import { joinNotes, within } from "./person";
-import { type Found, orLeftOut, type Reading, Unreadable } from "./reading";
 
 // Lenient parsing takes a bare date where a date and time is due, as many calendars write it.
 ICAL.design.strict = false;
@@ -45,7 +45,7 @@ function readEvent(
   place: string,
   zones: Zones,
   studio: Studio,
-): Found {
+): ParsedEntry {
   const text = (name: string): string => String(event.getFirstPropertyValue(name) ?? "").trim();
   const title = text("summary");
   if (isNoShoot(text("uid")))
@@ -59,7 +59,7 @@ function readEvent(
     repeats(event) && "It repeats, and only its first date is taken.",
   ];
   return {
-    found: "shoot",
+    kind: "shoot",
     place,
     remark: remarks.filter(Boolean).join(" "),
     uid: text("uid") + text("recurrence-id"),
@@ -81,7 +81,7 @@ function readEvent(
   };
 }
 
-export async function readCalendar(text: string, studio: Studio): Promise<Reading> {
+export async function readCalendar(text: string, studio: Studio): Promise<ParsedFile> {
   if (!/^END:VCALENDAR/im.test(text.slice(-1000))) throw cutOff();
   const zones: Zones = new Map(
     blocksIn(text, "VTIMEZONE")
@@ -95,14 +95,14 @@ export async function readCalendar(text: string, studio: Studio): Promise<Readin
     return orLeftOut(place, () => {
       const event = parse(block);
       const first = firstMoment(event, zones);
-      const found = readEvent(event, first, place, zones, studio);
+      const entry = readEvent(event, first, place, zones, studio);
       const [original] = momentsIn(event, "recurrence-id");
       if (original) replaced.add(occurrence(event, original, zones));
       else if (repeats(event)) firstDates.set(place, occurrence(event, first, zones));
-      return found;
+      return entry;
     });
   });
   // A first date that was moved or edited is an event of its own, which replaces the series'.
   const entries = events.filter(({ place }) => !replaced.has(firstDates.get(place)));
-  return { entries, remarks: [], openPoints: [] };
+  return { entries, remarks: [], questions: [] };
 }

@@ -8,7 +8,7 @@ import type { Client } from "../records";
 import { shootsOfClient } from "../shoots/shootList";
 import type { Studio } from "../studio";
 import { clientWithKey, idInKey, inheritedKey } from "../transfer/rowKeys";
-import type { GivenAnswers, Identity, Mention, OpenPoint } from "./reading";
+import type { GivenAnswers, Identity, ImportQuestion, Mention } from "./parsedFile";
 
 const SOMEONE_NEW = "new";
 const TELLING_DIGITS = 8;
@@ -79,21 +79,24 @@ function whoIs(
   return { question, offered };
 }
 
-export async function clientPoints(mentions: Mention[], studio: Studio): Promise<OpenPoint[]> {
-  const points = new Map<string, OpenPoint>();
+export async function clientQuestions(
+  mentions: Mention[],
+  studio: Studio,
+): Promise<ImportQuestion[]> {
+  const questions = new Map<string, ImportQuestion>();
   await mapInSlices(mentions, (mention) => {
     const { question, offered = [] } = whoIs(mention, studio);
-    if (!question || points.has(question)) return;
+    if (!question || questions.has(question)) return;
     const labels = offered.map(({ id, phone, email }) => [
       id,
       dotted(phone || email || "No details", counted(shootsOfClient(studio, id).length, "shoot")),
     ]);
-    points.set(question, {
+    questions.set(question, {
       question,
       answers: { ...Object.fromEntries(labels), [SOMEONE_NEW]: "Someone new" },
     });
   });
-  return [...points.values()];
+  return [...questions.values()];
 }
 
 function existingId(mention: Mention, studio: Studio, answers: GivenAnswers): string | undefined {

@@ -4,8 +4,8 @@ import { sortedBy } from "@/utils/collections";
 import { mapInSlices } from "@/utils/slices";
 
 import { blocksIn } from "./blocks";
+import { orLeftOut, type ParsedEntry, type ParsedFile, Unreadable } from "./parsedFile";
 import { clientFrom } from "./person";
-import { type Found, orLeftOut, type Reading, Unreadable } from "./reading";
 import { withoutRepeats } from "./repeats";
 
 /** Photos and all else are dropped before parsing. */
@@ -61,7 +61,7 @@ function asVersion3(card: string): { text: string; incomplete: boolean } {
   return { text: ["BEGIN:VCARD", "VERSION:3.0", ...lines, "END:VCARD"].join("\n"), incomplete };
 }
 
-function readCard(block: string, place: string): Found {
+function readCard(block: string, place: string): ParsedEntry {
   const { text, incomplete } = asVersion3(block);
   const card = new ICAL.Component(ICAL.parse(text));
   const partsOf = (property: ICAL.Property | null): string[] =>
@@ -89,17 +89,17 @@ function readCard(block: string, place: string): Found {
     notes: [...all("note"), ...all("adr").map((address) => address && `Address: ${address}`)],
   });
   return {
-    found: "client",
+    kind: "client",
     place,
     client,
     remark: incomplete ? "One damaged detail is left out." : undefined,
   };
 }
 
-export async function readContacts(text: string): Promise<Reading> {
+export async function readContacts(text: string): Promise<ParsedFile> {
   const entries = await mapInSlices(blocksIn(text, "VCARD"), (block, position) => {
     const place = `Card ${position + 1}`;
     return orLeftOut(place, () => readCard(block, place));
   });
-  return withoutRepeats({ entries, remarks: [], openPoints: [] });
+  return withoutRepeats({ entries, remarks: [], questions: [] });
 }

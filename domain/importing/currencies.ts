@@ -9,7 +9,7 @@ import {
   marksInCurrencyCell,
   marksInHeading,
 } from "./currencyMarks";
-import { type GivenAnswers, type OpenPoint, Unreadable } from "./reading";
+import { type GivenAnswers, type ImportQuestion, Unreadable } from "./parsedFile";
 import { AMOUNT_COLUMNS } from "./rowMoney";
 import type { HeadingOver, SheetRow } from "./sheetRow";
 
@@ -18,7 +18,7 @@ const AS_OWN = "own";
 export interface Currencies {
   /** The currency of a row whose amounts are to go to its notes. Throws for a row that has two. */
   setAside(row: SheetRow): string | undefined;
-  asked: OpenPoint[];
+  asked: ImportQuestion[];
   warnings: string[];
 }
 

@@ -2,7 +2,7 @@ import { excerpt, fold } from "@/utils/text";
 
 import { readMinutes } from "../inputRules";
 import { durationInWords, MINUTES_IN_DAY } from "../time";
-import type { GivenAnswers, OpenPoint } from "./reading";
+import type { GivenAnswers, ImportQuestion } from "./parsedFile";
 
 const NUMBER = /^(\d+|\d*[.,]\d+)[\s-]*(h|hrs?|hours?|std|tim(?:me|mar)?)?\.?$/i;
 /** `1.30` is how many write an hour and a half. */
@@ -45,14 +45,14 @@ export function settleDurations(
   heading: string,
   column: string[],
   answers: GivenAnswers,
-): { minutesIn: DurationReader; asked: OpenPoint[] } {
+): { minutesIn: DurationReader; asked: ImportQuestion[] } {
   const cells = [...new Set(column)];
   const stated = unitInHeading(heading);
   const [usual, other] = new Set(cells.flatMap((cell) => unitOfSize(numberIn(cell)) ?? []));
   const unitOf = (number: number): Unit | undefined =>
     stated ?? unitOfSize(number) ?? (other ? undefined : usual);
 
-  const asked: OpenPoint[] = [];
+  const asked: ImportQuestion[] = [];
   const settled = new Map<string, number | undefined>();
   for (const cell of cells) {
     const lengths = lengthsIn(cell, unitOf).filter(

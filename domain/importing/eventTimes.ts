@@ -15,7 +15,7 @@ import {
   isDay,
   MINUTE_IN_MS,
 } from "../time";
-import { Unreadable } from "./reading";
+import { Unreadable } from "./parsedFile";
 
 export const WHOLE_DAY: Span = { start: "09:00", end: "17:00" };
 

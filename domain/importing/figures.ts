@@ -1,7 +1,7 @@
 import { mapInSlices } from "@/utils/slices";
 
 import { readMoney, toAmount, toHundredths } from "../money";
-import type { GivenAnswers, OpenPoint } from "./reading";
+import type { GivenAnswers, ImportQuestion } from "./parsedFile";
 
 const SCIENTIFIC = /^-?\d([.,]\d+)?E[+-]\d\d?$/i;
 const MANY_DECIMALS = /^-?\d+[.,]\d{3,}$/;
@@ -27,7 +27,7 @@ const hasDecimals = (cell: string): boolean =>
 export async function settleFigures(
   cells: string[],
   answers: GivenAnswers,
-): Promise<{ round: FigureRounder; asked: OpenPoint[] }> {
+): Promise<{ round: FigureRounder; asked: ImportQuestion[] }> {
   const decimalMarks = new Set<string | undefined>();
   const doubtful = new Map<string | undefined, string>();
   await mapInSlices(cells, (cell) => {
@@ -35,7 +35,7 @@ export async function settleFigures(
     else if (hasDecimals(cell)) decimalMarks.add(lastMark(cell));
   });
 
-  const asked: OpenPoint[] = [];
+  const asked: ImportQuestion[] = [];
   for (const [mark, cell] of doubtful) {
     if (!decimalMarks.has(mark)) continue;
     const question = `How much is ${cell}?`;

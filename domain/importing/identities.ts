@@ -2,7 +2,7 @@ import { mapInSlices } from "@/utils/slices";
 
 import { nameKey } from "../clients/clientList";
 import { isOwnKey } from "../transfer/rowKeys";
-import type { Identity } from "./reading";
+import type { Identity } from "./parsedFile";
 import type { SheetRow } from "./sheetRow";
 
 /** None for a row that was copied and given another name. */

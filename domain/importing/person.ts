@@ -1,7 +1,7 @@
 import { type ClientForm, isRoughlyAnAddress } from "../clients/clientForm";
 import { normalizePhone } from "../clients/phones";
 import { lengthProblem, TEXT_LIMITS } from "../inputRules";
-import { Unreadable } from "./reading";
+import { Unreadable } from "./parsedFile";
 
 export interface PersonDetails {
   /** In order of preference. The first that is not empty is taken. */

@@ -15,9 +15,15 @@ import { typeKey, typeNamed } from "../shoots/shootTypes";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
 import { importKeyOf } from "./alreadyHere";
-import { clientPoints, matchClients } from "./clientMatcher";
+import { clientQuestions, matchClients } from "./clientMatcher";
 import { matchMiniDays } from "./miniDayMatcher";
-import type { Found, FoundBooking, FoundShoot, GivenAnswers, OpenPoint } from "./reading";
+import type {
+  GivenAnswers,
+  ImportQuestion,
+  ParsedBooking,
+  ParsedEntry,
+  ParsedShoot,
+} from "./parsedFile";
 
 const WERE_THEY_PAID = "The file doesn't say what was paid. Were its past shoots paid in full?";
 
@@ -27,33 +33,33 @@ export interface Plan {
   kinds: Kind[];
 }
 
-const isShoot = (entry: Found): entry is FoundShoot => entry.found === "shoot";
+const isShoot = (entry: ParsedEntry): entry is ParsedShoot => entry.kind === "shoot";
 
-const paymentIsUnknown = ({ paid, date, fields }: FoundShoot, today: Day): boolean =>
+const paymentIsUnknown = ({ paid, date, fields }: ParsedShoot, today: Day): boolean =>
   paid === undefined && date < today && Boolean(fields.price) && fields.status !== "cancelled";
 
 /** Such an event is most likely that shoot itself, under another title. */
-export const isOnBookedDay = (entry: Found, studio: Studio): boolean =>
+export const isOnBookedDay = (entry: ParsedEntry, studio: Studio): boolean =>
   isShoot(entry) && shootsOn(studio, entry.date).length > 0;
 
 /** What has to be asked before these entries can be added. */
-export async function pointsToSettle(
-  entries: Found[],
+export async function questionsBeforeImport(
+  entries: ParsedEntry[],
   studio: Studio,
   today: Day,
-): Promise<OpenPoint[]> {
+): Promise<ImportQuestion[]> {
   const shoots = entries.filter(isShoot);
   const unknown = shoots.filter((shoot) => paymentIsUnknown(shoot, today)).length;
   const paid = {
     question: WERE_THEY_PAID,
     answers: { yes: `Yes, mark ${counted(unknown, "shoot")} paid`, no: "No, leave unpaid" },
   };
-  return [...(unknown > 0 ? [paid] : []), ...(await clientPoints(shoots, studio))];
+  return [...(unknown > 0 ? [paid] : []), ...(await clientQuestions(shoots, studio))];
 }
 
 /** An import only ever creates, so its Undo can't touch what was there before. */
 export async function planImport(
-  entries: Found[],
+  entries: ParsedEntry[],
   answers: GivenAnswers,
   currency: string,
   studio: Studio,
@@ -88,14 +94,14 @@ export async function planImport(
     return id;
   }
 
-  function paidFor(entry: FoundShoot): Hundredths {
+  function paidFor(entry: ParsedShoot): Hundredths {
     const inFull = paymentIsUnknown(entry, today) && answers[WERE_THEY_PAID] === "yes";
     return inFull
       ? toHundredths(entry.fields.price ?? 0)
       : (entry.paid ?? entry.depositPaid ?? NO_MONEY);
   }
 
-  const bookingOf = ({ typeName, date, slots, fields }: FoundBooking): Booking => ({
+  const bookingOf = ({ typeName, date, slots, fields }: ParsedBooking): Booking => ({
     typeId: typeIdFor(typeName),
     date,
     slots: slots.map((slot, order) => ({ id: newId(), ...slot, order })),
@@ -109,7 +115,7 @@ export async function planImport(
     add("miniDay", { ...bookingOf(day), title: day.title, importKey: importKeyOf(day) }),
   );
 
-  function addPayments(shootId: string, entry: FoundShoot): void {
+  function addPayments(shootId: string, entry: ParsedShoot): void {
     const { date, payments = [] } = entry;
     payments.forEach((payment, position) => {
       // A millisecond apart, so that those of one day keep their order.
@@ -122,7 +128,7 @@ export async function planImport(
       add("payment", undatedPayment({ id: shootId, date }, unlisted, context));
   }
 
-  function addShoot(entry: FoundShoot): void {
+  function addShoot(entry: ParsedShoot): void {
     const { date, fields } = entry;
     const booking = bookingOf(entry);
     const id = add("shoot", {
@@ -139,7 +145,7 @@ export async function planImport(
 
   await mapInSlices(entries, (entry) => {
     if (isShoot(entry)) addShoot(entry);
-    else if (entry.found === "client")
+    else if (entry.kind === "client")
       add("client", { ...clientFromForm(entry.client), importKey: importKeyOf(entry), createdAt });
   });
   return plan;

@@ -6,7 +6,7 @@ import { isKnownKind, isReadable } from "../recordShapes";
 import { merge } from "../sync/merge";
 import { envelopeProblem } from "../sync/protocol";
 import { sameContent } from "../sync/versions";
-import type { LeftOut } from "./reading";
+import type { LeftOut } from "./parsedFile";
 
 /** What merging a backup into the device's records would do. */
 export interface RestorePlan {
@@ -43,7 +43,7 @@ export async function planRestore(records: unknown[], stored: Envelope[]): Promi
   const inBackup = new Map<string, Envelope>();
   await mapInSlices(records, (value, position) => {
     const [remark, record] = [problemWith(value), value as Envelope];
-    if (remark) plan.leftOut.push({ found: "nothing", place: `Entry ${position + 1}`, remark });
+    if (remark) plan.leftOut.push({ kind: "nothing", place: `Entry ${position + 1}`, remark });
     else inBackup.set(record.id, merge(inBackup.get(record.id), record));
   });
 

@@ -4,7 +4,7 @@ import { readCoordinates } from "../places/coordinates";
 import { type Day, daysBetween } from "../time";
 import type { Column } from "./columns";
 import { type DateOrder, readDate } from "./dates";
-import type { FoundShoot } from "./reading";
+import type { ParsedShoot } from "./parsedFile";
 import { asNote, type SheetRow } from "./sheetRow";
 
 /** What few tables but the app's own have. A cell that can't be read goes to the notes. */
@@ -12,7 +12,7 @@ export function extrasIn(
   row: SheetRow,
   date: Day,
   dateOrder: DateOrder,
-): { fields: FoundShoot["fields"]; notes: string[] } {
+): { fields: ParsedShoot["fields"]; notes: string[] } {
   const notes: string[] = [];
   function read<Value>(
     column: Column,

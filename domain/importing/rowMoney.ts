@@ -5,7 +5,7 @@ import { type PaymentLine, readPaymentLines } from "../transfer/paymentLines";
 import type { Column } from "./columns";
 import { holdsDate } from "./dates";
 import { type FigureRounder, mayLackDigits } from "./figures";
-import { Unreadable } from "./reading";
+import { Unreadable } from "./parsedFile";
 import { asNote, refuseCell, type SheetRow } from "./sheetRow";
 
 const NOTHING =

@@ -2,7 +2,7 @@ import { excerpt } from "@/utils/text";
 
 import { holdsDate, splitMoment } from "./dates";
 import type { DurationReader } from "./durations";
-import type { FoundShoot } from "./reading";
+import type { ParsedShoot } from "./parsedFile";
 import { asNote, type SheetRow } from "./sheetRow";
 import { readSlots, readSpan } from "./times";
 
@@ -36,7 +36,7 @@ export function slotsIn(
   row: SheetRow,
   twentyFourHours: boolean,
   minutesIn: DurationReader,
-): { slots: FoundShoot["slots"]; remarks: (string | false)[]; notes: string[] } {
+): { slots: ParsedShoot["slots"]; remarks: (string | false)[]; notes: string[] } {
   const listed = row.one("slots");
   if (SLOT_LIST.test(listed)) return { slots: readSlots(listed), remarks: [], notes: [] };
   const [start, end, duration] = [startIn(row), timePartOf(row.one("end")), row.one("duration")];

@@ -5,8 +5,8 @@ import { TEXT_LIMITS } from "../inputRules";
 import { isOwnKey } from "../transfer/rowKeys";
 import { onOneLine } from "../transfer/spreadsheetText";
 import { type Column, COLUMNS } from "./columns";
+import { Unreadable } from "./parsedFile";
 import { clientFrom, within } from "./person";
-import { Unreadable } from "./reading";
 
 /** A table's row, seen through the meanings of its columns. */
 export interface SheetRow {

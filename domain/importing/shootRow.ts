@@ -9,8 +9,8 @@ import type { Currencies } from "./currencies";
 import { type DateOrder, readDate, splitMoment } from "./dates";
 import type { DurationReader } from "./durations";
 import type { FigureRounder } from "./figures";
+import { type GivenAnswers, type ParsedMiniDay, type ParsedShoot, Unreadable } from "./parsedFile";
 import { joinNotes, within } from "./person";
-import { type FoundMiniDay, type FoundShoot, type GivenAnswers, Unreadable } from "./reading";
 import { extrasIn } from "./rowExtras";
 import { digitsRemark, moneyAsNotes, moneyIn } from "./rowMoney";
 import { slotsIn } from "./rowTimes";
@@ -50,7 +50,7 @@ export const statusQuestion = (cell: string): string =>
 export function shootIn(
   row: SheetRow,
   { dateOrder, twentyFourHours, minutesIn, currency, round, setAside, answers }: RowConventions,
-): FoundShoot {
+): ParsedShoot {
   const moment = splitMoment(row.one("date"));
   const date = readDate(moment.date, dateOrder);
   if (!date)
@@ -75,7 +75,7 @@ export function shootIn(
 
   const extras = extrasIn(row, date, dateOrder);
   return {
-    found: "shoot",
+    kind: "shoot",
     miniDayName: within(TEXT_LIMITS.name, "mini-session day", row.one("miniDay")),
     place: row.place,
     remark: [...times.remarks, money.remark, digitsRemark(row), phoneRemark(row)]
@@ -108,16 +108,16 @@ export function shootIn(
 }
 
 /** A day's row is laid out as a shoot's, with its title in place of a client. */
-export function miniDayIn(row: SheetRow, conventions: RowConventions): FoundMiniDay {
+export function miniDayIn(row: SheetRow, conventions: RowConventions): ParsedMiniDay {
   const shoot = shootIn(row, conventions);
   return miniDayLike(shoot, onOneLine(row.one("name")) || shoot.client.name);
 }
 
-export function miniDayLike(shoot: FoundShoot, title: string): FoundMiniDay {
+export function miniDayLike(shoot: ParsedShoot, title: string): ParsedMiniDay {
   const { place, remark, typeName, date, slots, miniDayName } = shoot;
   const { location, coordinates, travelMinutes, price, deposit } = shoot.fields;
   return {
-    found: "miniDay",
+    kind: "miniDay",
     place,
     remark,
     title,

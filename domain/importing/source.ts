@@ -5,14 +5,14 @@ import type { Studio } from "../studio";
 import { BACKUP_FORMAT, parseBackup } from "../transfer/backup";
 import { readCalendar } from "./calendar";
 import { readContacts } from "./contacts";
-import type { Reading } from "./reading";
+import type { ParsedFile } from "./parsedFile";
 import { readTable, type Table } from "./table";
 
 const MOST_MEGABYTES = { backup: 400, other: 100 };
 
 export type Source =
   | { format: "backup"; records: unknown[] }
-  | { format: "contacts" | "calendar"; reading: Reading }
+  | { format: "contacts" | "calendar"; parsed: ParsedFile }
   | { format: "spreadsheet"; table: Table };
 
 export interface ChosenFile {
@@ -76,8 +76,8 @@ export async function openSource(
 
   const text = raw.replace(/\r+\n?/g, "\n");
   if (/^\s*BEGIN:VCARD/i.test(text))
-    return { format: "contacts", reading: await readContacts(text.trim()) };
+    return { format: "contacts", parsed: await readContacts(text.trim()) };
   if (/^\s*BEGIN:VCALENDAR/i.test(text))
-    return { format: "calendar", reading: await readCalendar(text.trim(), studio) };
+    return { format: "calendar", parsed: await readCalendar(text.trim(), studio) };
   return readSheet(name, text);
 }

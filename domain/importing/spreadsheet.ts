@@ -12,13 +12,13 @@ import { settleFigures } from "./figures";
 import { bookingKeyIn, identitiesIn } from "./identities";
 import { type Layout, meaningsIn, rowViewer } from "./layout";
 import {
-  type Found,
   type GivenAnswers,
-  type OpenPoint,
+  type ImportQuestion,
   orLeftOut,
-  type Reading,
+  type ParsedEntry,
+  type ParsedFile,
   Unreadable,
-} from "./reading";
+} from "./parsedFile";
 import { withoutRepeats } from "./repeats";
 import { AMOUNT_COLUMNS } from "./rowMoney";
 import { usesTwentyFourHours } from "./rowTimes";
@@ -33,7 +33,7 @@ const ORDER_NAMES = {
   mdy: "The month comes first",
   ymd: "The year comes first",
 };
-const FIRST_ROW: OpenPoint = {
+const FIRST_ROW: ImportQuestion = {
   question: "Does the first row hold the columns' names?",
   answers: { yes: "Yes", no: "No" },
 };
@@ -43,7 +43,7 @@ function settleDates(
   rows: SheetRow[],
   answers: GivenAnswers,
   formats: Formats,
-): { dateOrder: DateOrder; asked: OpenPoint[] } {
+): { dateOrder: DateOrder; asked: ImportQuestion[] } {
   const { orders, disputed } = likelyOrders(rows.map((row) => splitMoment(row.one("date")).date));
   const question = `Which day is ${disputed}?`;
   const dateOrder = orders.find((order) => order === answers[question]) ?? orders[0] ?? "dmy";
@@ -55,7 +55,7 @@ function settleDates(
   return { dateOrder, asked: [{ question, answers: Object.fromEntries(labels) }] };
 }
 
-function statusPoints(rows: SheetRow[]): OpenPoint[] {
+function statusQuestions(rows: SheetRow[]): ImportQuestion[] {
   const odd = [...new Set(rows.map((row) => row.one("status")))].filter(isOddStatus);
   const answers = Object.fromEntries(SHOOT_STATUSES.map((status) => [status, capitalised(status)]));
   return [...new Set(odd.map(statusQuestion))]
@@ -73,7 +73,7 @@ export async function readSpreadsheet(
   layout: Layout,
   answers: GivenAnswers,
   formats: Formats,
-): Promise<Reading> {
+): Promise<ParsedFile> {
   const view = rowViewer(table, layout);
   const ofShoots = layout.subject === "shoots";
   const headless = !table.header.some(Boolean);
@@ -111,7 +111,7 @@ export async function readSpreadsheet(
     answers,
   };
 
-  function read(row: (typeof rows)[number]): Found {
+  function read(row: (typeof rows)[number]): ParsedEntry {
     if (row.source.damage) throw new Unreadable(row.source.damage);
     if (row.source.cells.slice(table.header.length).some(Boolean))
       throw new Unreadable("It has more cells than there are columns.");
@@ -120,7 +120,7 @@ export async function readSpreadsheet(
     if (isMiniDayStatus(row.one("status"))) return { ...miniDayIn(row, conventions), key };
     if (ofShoots) return { ...shootIn(row, conventions), identity, key };
     return {
-      found: "client",
+      kind: "client",
       identity,
       place: row.place,
       remark: phoneRemark(row),
@@ -136,13 +136,13 @@ export async function readSpreadsheet(
       ...rowsRemark("Left out as a total", totals),
     ],
     warnings: currencies.warnings,
-    openPoints: [
+    questions: [
       ...(headless ? [FIRST_ROW] : []),
       ...asked,
       ...durations.asked,
       ...currencies.asked,
       ...figures.asked,
-      ...statusPoints(rows),
+      ...statusQuestions(rows),
     ],
   });
 }

@@ -8,8 +8,8 @@ import {
   USUAL_SLOT_MINUTES,
 } from "../shoots/slots";
 import { clockAtMinute, type ClockTime, isClockTime, minuteOfDay, readClockTime } from "../time";
+import { type ParsedShoot, Unreadable } from "./parsedFile";
 import { within } from "./person";
-import { type FoundShoot, Unreadable } from "./reading";
 
 const RANGE_MARK = /\s*(?:[-–—]|\bto\b)\s*/i;
 const SLOT_LINE = /^(\S+)[-–](\S+)\s*(.*)$/;
@@ -48,7 +48,7 @@ export function readSpan(startText: string, endText: string, minutes?: number): 
 }
 
 /** One slot a line, as the app's own export writes them. */
-export function readSlots(text: string): FoundShoot["slots"] {
+export function readSlots(text: string): ParsedShoot["slots"] {
   const slots = text.split("\n").map((line) => {
     const [, start = line, end = "", label = ""] = SLOT_LINE.exec(line.trim()) ?? [];
     const pastMidnight = isClockTime(start) && isClockTime(end) && end <= start;

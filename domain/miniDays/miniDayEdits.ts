@@ -81,7 +81,7 @@ export function saveMiniDay(
   };
 }
 
-export function bookSitting(
+export function bookMiniSlot(
   day: MiniDay,
   slot: Slot,
   client: ClientChoice,

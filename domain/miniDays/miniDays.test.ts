@@ -13,8 +13,8 @@ import { shootsIn } from "../shoots/shootList";
 import { inPlaceOf, seriesFormSchema, seriesOf } from "../shoots/slotSeries";
 import { bringBack } from "../sync/versions";
 import { instantOf } from "../time";
-import { bookSitting, miniDayToForm, saveMiniDay } from "./miniDayEdits";
-import { bookedInWords, sittingsOf } from "./miniDays";
+import { bookMiniSlot, miniDayToForm, saveMiniDay } from "./miniDayEdits";
+import { bookedInWords, miniSlotsOf } from "./miniDays";
 
 const day = record("miniDay", {
   title: "Minis",
@@ -26,7 +26,7 @@ const day = record("miniDay", {
   slots: slots("10:00-10:20", "10:20-10:40", "11:00-11:20"),
 });
 const book = (position, name) =>
-  bookSitting(day, day.slots[position], { clientId: name, newClientName: name }, formats);
+  bookMiniSlot(day, day.slots[position], { clientId: name, newClientName: name }, formats);
 
 async function twoBooked() {
   const device = await deviceWith([day]);
@@ -129,7 +129,7 @@ test("a slot that two devices filled shows both, as a clash", async () => {
   }
   await phone.sync();
   await tablet.sync();
-  assert.equal(sittingsOf(tablet.studio, day)[0].shoots.length, 2);
+  assert.equal(miniSlotsOf(tablet.studio, day)[0].shoots.length, 2);
   assert.match(clashesOn(tablet.studio, TODAY, formats).join(), /clashes with/);
 });
 

@@ -8,7 +8,7 @@ import type { Studio } from "../studio";
 import type { Day } from "../time";
 
 /** A slot with whoever has it: nobody while it is open, and several if two devices filled it. */
-export interface Sitting {
+export interface MiniSlot {
   slot: Slot;
   shoots: Shoot[];
 }
@@ -35,7 +35,7 @@ export function shootsOfMiniDay(studio: Studio, day: MiniDay): Shoot[] {
 }
 
 /** A slot is taken by time, so moving or cancelling a shoot frees it with no further step. */
-export function sittingsOf(studio: Studio, day: MiniDay): Sitting[] {
+export function miniSlotsOf(studio: Studio, day: MiniDay): MiniSlot[] {
   const active = shootsOfMiniDay(studio, day).filter(isActive);
   return day.slots.map((slot) => ({
     slot,
@@ -44,7 +44,7 @@ export function sittingsOf(studio: Studio, day: MiniDay): Sitting[] {
 }
 
 export function openSlotsOf(studio: Studio, day: MiniDay): Slot[] {
-  return sittingsOf(studio, day).flatMap(({ slot, shoots }) => (shoots.length === 0 ? slot : []));
+  return miniSlotsOf(studio, day).flatMap(({ slot, shoots }) => (shoots.length === 0 ? slot : []));
 }
 
 export function bookedInWords(studio: Studio, day: MiniDay): string {

@@ -34,17 +34,17 @@ for (const [price, deposit, amounts, status, remaining] of [
 test("no hundredth is lost between price, payments and balance", () => {
   fc.assert(
     fc.property(fc.nat(1e9), fc.array(fc.nat(3e8)), (price, parts) => {
-      const { paid, received, remaining, overpaid } = balanceAfter(
+      const { paidAmount, received, remaining, overpaid } = balanceAfter(
         price / 100,
         0,
         parts.map((part) => part / 100),
       );
       assert.equal(
-        paid,
+        paidAmount,
         parts.reduce((sum, part) => sum + part, 0),
       );
       assert.equal(received + remaining, price);
-      assert.equal(received + overpaid, paid);
+      assert.equal(received + overpaid, paidAmount);
     }),
     SEEDED,
   );

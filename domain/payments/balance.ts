@@ -12,7 +12,7 @@ export type PaymentStatus = "unpaid" | "partly paid" | "deposit paid" | "paid";
 export interface Balance {
   price: Hundredths;
   deposit: Hundredths;
-  paid: Hundredths;
+  paidAmount: Hundredths;
   /** What was paid, up to the price. */
   received: Hundredths;
   remaining: Hundredths;
@@ -46,25 +46,29 @@ export function paymentsOf(studio: Studio, shootId: string): Payment[] {
   );
 }
 
-function paymentStatus(price: Hundredths, deposit: Hundredths, paid: Hundredths): PaymentStatus {
-  if (paid >= price) return "paid";
-  if (paid === 0) return "unpaid";
-  return paid >= deposit ? "deposit paid" : "partly paid";
+function paymentStatus(
+  price: Hundredths,
+  deposit: Hundredths,
+  paidAmount: Hundredths,
+): PaymentStatus {
+  if (paidAmount >= price) return "paid";
+  if (paidAmount === 0) return "unpaid";
+  return paidAmount >= deposit ? "deposit paid" : "partly paid";
 }
 
 export function balanceOf(studio: Studio, shoot: Shoot): Balance {
   const price = toHundredths(shoot.price);
   const deposit = toHundredths(shoot.deposit);
-  const paid = netPaid(forShoot(studio.payment, shoot.id));
+  const paidAmount = netPaid(forShoot(studio.payment, shoot.id));
   return {
     price,
     deposit,
-    paid,
-    received: lesser(paid, price),
-    remaining: excess(price, paid),
-    overpaid: excess(paid, price),
-    depositMissing: excess(deposit, paid),
-    status: paymentStatus(price, deposit, paid),
+    paidAmount,
+    received: lesser(paidAmount, price),
+    remaining: excess(price, paidAmount),
+    overpaid: excess(paidAmount, price),
+    depositMissing: excess(deposit, paidAmount),
+    status: paymentStatus(price, deposit, paidAmount),
   };
 }
 

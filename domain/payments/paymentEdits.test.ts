@@ -26,5 +26,5 @@ test("by no route is more refunded than was paid", async () => {
     await assert.rejects(device.apply(edit), /More would be refunded/);
   }
   await device.apply(correctPayment(paid, 15000, {}));
-  assert.equal(balanceOf(device.studio(), booked).paid, 0);
+  assert.equal(balanceOf(device.studio(), booked).paidAmount, 0);
 });

@@ -27,22 +27,22 @@ function verdictOn(
   today: Day,
   { money, fullDay }: Formats,
 ): Verdict {
-  const { paid, remaining, overpaid } = balance;
+  const { paidAmount, remaining, overpaid } = balance;
   if (!isActive(shoot))
     return {
       title: "Statement",
       label: "Paid, after any refunds",
       detail: "The booking is cancelled, and nothing more is due.",
-      amount: paid,
+      amount: paidAmount,
     };
-  if (remaining === 0 && paid === 0)
-    return { title: "Statement", label: "Nothing to pay", detail: "", amount: paid };
+  if (remaining === 0 && paidAmount === 0)
+    return { title: "Statement", label: "Nothing to pay", detail: "", amount: paidAmount };
   if (remaining === 0) {
     return {
       title: "Receipt",
       label: "Paid in full",
       detail: overpaid > 0 ? `This is ${money(overpaid)} more than the price.` : "Thank you.",
-      amount: paid,
+      amount: paidAmount,
     };
   }
   const detail = `${isOverdue(shoot, balance, today) ? "Was due" : "Due"} on ${fullDay(dueDateOf(shoot))}`;

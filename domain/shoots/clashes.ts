@@ -10,16 +10,16 @@ import type { Coordinates } from "../records";
 import { settingsOf } from "../settings";
 import type { Studio } from "../studio";
 import { clockAtMinute, type Day, daysAfter, MINUTE_IN_MS, MINUTES_IN_DAY } from "../time";
-import { type Engagement, type Outing, outingsOn, type Stint } from "./outings";
 import { endMinute } from "./slots";
+import { type TimedBooking, type Trip, type TripSlot, tripsOn } from "./trips";
 
 const MOST_WARNINGS = 4;
 const DAY_TRIP_KM = 300;
 
-interface Placed extends Stint, Period {
+interface Placed extends TripSlot, Period {
   date: Day;
   clock: Clock;
-  outing: Outing;
+  trip: Trip;
 }
 
 interface Clash {
@@ -30,30 +30,30 @@ interface Clash {
 }
 
 /** Whose clock a booking with no coordinates keeps: home's, unless one is away on a trip. */
-function likelyPlace(outings: Outing[], home?: Coordinates): Coordinates | undefined {
-  const visited = outings.find(({ coordinates }) => coordinates)?.coordinates;
+function likelyPlace(trips: Trip[], home?: Coordinates): Coordinates | undefined {
+  const visited = trips.find(({ coordinates }) => coordinates)?.coordinates;
   return home && (!visited || kmBetween(home, visited) < DAY_TRIP_KM) ? home : visited;
 }
 
 /** Takes in the days on both sides, since a slot or a journey can cross midnight. */
-function clashesAround(studio: Studio, day: Day, draft?: Engagement): Clash[] {
+function clashesAround(studio: Studio, day: Day, draft?: TimedBooking): Clash[] {
   const days = [day, daysAfter(day, -1), daysAfter(day, 1)].map((date) => ({
     date,
-    outings: outingsOn(studio, date, draft),
+    trips: tripsOn(studio, date, draft),
   }));
   const likely = likelyPlace(
-    days.flatMap(({ outings }) => outings),
+    days.flatMap(({ trips }) => trips),
     settingsOf(studio).home,
   );
-  const placed = days.flatMap(({ date, outings }) =>
-    outings.flatMap((outing) => {
-      const clock = clockOf(outing.coordinates ?? likely, date);
-      return outing.stints.map((stint): Placed => ({
-        ...stint,
-        ...periodOf(stint.span, clock),
+  const placed = days.flatMap(({ date, trips }) =>
+    trips.flatMap((trip) => {
+      const clock = clockOf(trip.coordinates ?? likely, date);
+      return trip.tripSlots.map((tripSlot): Placed => ({
+        ...tripSlot,
+        ...periodOf(tripSlot.span, clock),
         date,
         clock,
-        outing,
+        trip,
       }));
     }),
   );
@@ -67,8 +67,8 @@ function clashesAround(studio: Studio, day: Day, draft?: Engagement): Clash[] {
     const overlapping = before.filter(({ id, to }) => id !== later.id && to > later.from);
     if (overlapping.length > 0) return overlapping.map((earlier) => ({ earlier, later }));
     const earlier = sortedBy(before, ({ to }) => to).at(-1);
-    if (!earlier || earlier.outing === later.outing) return [];
-    const minutesShort = later.outing.travelMinutes - (later.from - earlier.to) / MINUTE_IN_MS;
+    if (!earlier || earlier.trip === later.trip) return [];
+    const minutesShort = later.trip.travelMinutes - (later.from - earlier.to) / MINUTE_IN_MS;
     return minutesShort > 0 ? [{ earlier, later, minutesShort }] : [];
   });
 }
@@ -90,7 +90,7 @@ function inWords(
     const clocksChange = onTheFace * MINUTE_IN_MS !== later.from - earlier.to;
     const ends = `${earlier.name} ends at ${formats.time(earlier.span.end)}${zone(earlier)}`;
     const starts = `${later.name} starts at ${formats.time(later.span.start)}${zone(later)}`;
-    const travel = `${later.outing.travelMinutes} min of travel${clocksChange ? " and a clock change" : ""}`;
+    const travel = `${later.trip.travelMinutes} min of travel${clocksChange ? " and a clock change" : ""}`;
     return `${counted(minutesShort, "minute")} short: ${ends}, and ${starts} after ${travel}.`;
   }
   const other = earlier.id === ownId ? later : earlier;
@@ -106,7 +106,7 @@ function theFirstFew(sentences: string[]): string[] {
 }
 
 /** What stands in the way of a booking that is being typed. Never a block. */
-export function clashWarnings(studio: Studio, draft: Engagement, formats: Formats): string[] {
+export function clashWarnings(studio: Studio, draft: TimedBooking, formats: Formats): string[] {
   const runsOver = draft.slots.some((slot) => endMinute(slot) > MINUTES_IN_DAY);
   const daysOff = [draft.date, ...(runsOver ? [daysAfter(draft.date, 1)] : [])].flatMap((day) =>
     daysOffOn(studio, day),

@@ -6,24 +6,24 @@ import { zoneInWords } from "../places/zones";
 import type { Shoot } from "../records";
 import type { Studio } from "../studio";
 import { clockAtMinute, type Day, daysAfter, MINUTE_IN_MS, MINUTES_IN_DAY } from "../time";
-import { outingsOn } from "./outings";
 import { type Appointment, appointmentsOf, isStillToDo } from "./schedule";
 import { shootsOn } from "./shootList";
 import { startMinute } from "./slots";
+import { tripsOn } from "./trips";
 
 /** The instant to set out, unless one is already there from the slot before. */
 export function leaveBy(studio: Studio, { shoot, slot }: Appointment): number | undefined {
   const stops = sortedBy(
-    outingsOn(studio, shoot.date).flatMap((outing) =>
-      outing.stints.flatMap(({ booked, span }) => (booked ? { outing, span } : [])),
+    tripsOn(studio, shoot.date).flatMap((trip) =>
+      trip.tripSlots.flatMap(({ booked, span }) => (booked ? { trip, span } : [])),
     ),
     ({ span }) => span.start,
   );
   const position = stops.findIndex(({ span }) => span === slot);
-  const outing = stops[position]?.outing;
-  if (!outing?.travelMinutes || stops[position - 1]?.outing === outing) return undefined;
+  const trip = stops[position]?.trip;
+  if (!trip?.travelMinutes || stops[position - 1]?.trip === trip) return undefined;
   const start = clockOf(shoot.coordinates, shoot.date).instantOf(startMinute(slot));
-  return start - outing.travelMinutes * MINUTE_IN_MS;
+  return start - trip.travelMinutes * MINUTE_IN_MS;
 }
 
 /** Tomorrow's slots whose journey starts before the device's midnight. */

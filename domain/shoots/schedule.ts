@@ -15,10 +15,10 @@ import {
   MINUTES_IN_DAY,
   type Month,
 } from "../time";
-import { outingsOn } from "./outings";
 import { shootsIn, shootsOn } from "./shootList";
 import { endMinute, overlap, type Span, spanFrom, USUAL_SLOT_MINUTES } from "./slots";
 import { isActive } from "./status";
+import { tripsOn } from "./trips";
 
 const BUSY_FROM_SLOTS = 3;
 const USUAL_START = minuteOfDay("10:00");
@@ -50,10 +50,7 @@ export function planOf(studio: Studio, day: Day): DayPlan {
     appointments: appointmentsOf(shoots),
     activeSlots: active.reduce((count, shoot) => count + shoot.slots.length, 0),
     earnings: totalsOf(studio, shoots).booked,
-    travelMinutes: outingsOn(studio, day).reduce(
-      (minutes, outing) => minutes + outing.travelMinutes,
-      0,
-    ),
+    travelMinutes: tripsOn(studio, day).reduce((minutes, trip) => minutes + trip.travelMinutes, 0),
   };
 }
 
@@ -91,7 +88,7 @@ export function activeSlotsByDay(studio: Studio, month: Month): Map<Day, number>
 
 /** The first free hour from ten o'clock, or from `notBefore` if that is later. */
 export function firstFreeHour(studio: Studio, day: Day, notBefore: ClockTime = "00:00"): Span {
-  const taken = outingsOn(studio, day).flatMap(({ stints }) => stints.map(({ span }) => span));
+  const taken = tripsOn(studio, day).flatMap(({ tripSlots }) => tripSlots.map(({ span }) => span));
   const lastStart = MINUTES_IN_DAY - 2 * USUAL_SLOT_MINUTES;
   const earliest = Math.max(USUAL_START, Math.ceil(minuteOfDay(notBefore) / 60) * 60);
   for (let start = earliest; start <= lastStart; start += 30) {

@@ -60,8 +60,8 @@ test("a shoot takes 20 slots and no more", () => {
 
 test("an amount paid is dated the earlier of today and the shoot's day", async () => {
   const device = await deviceWith([mara]);
-  await device.apply(bookShoot("past", form({ date: "2027-03-01", paid: "50" }), "£"));
-  await device.apply(bookShoot("future", form({ date: "2027-09-01", paid: "60" }), "£"));
+  await device.apply(bookShoot("past", form({ date: "2027-03-01", paidAmount: "50" }), "£"));
+  await device.apply(bookShoot("future", form({ date: "2027-09-01", paidAmount: "60" }), "£"));
   assert.deepEqual(
     [paid(device, "past"), paid(device, "future")],
     [["50 2027-03-01"], [`60 ${TODAY}`]],
@@ -76,7 +76,7 @@ test("lowering the amount paid corrects the newest payments, and spares one that
   ]);
   const save = openEditor(device);
   await device.apply(recordPayment("meanwhile", booked.id, 4000));
-  await save({ paid: "150.50" });
+  await save({ paidAmount: "150.50" });
   assert.deepEqual(paid(device), ["150.5 2027-01-01", `40 ${TODAY}`]);
 });
 
@@ -98,11 +98,11 @@ test("two edits that are each fine can't together put the deposit above the pric
   const device = await deviceWith([booked]);
   const save = openEditor(device);
   await device.apply(() => [update(booked, { price: 300 })]);
-  await assert.rejects(save({ deposit: "500", paid: "10" }), /changed elsewhere/);
+  await assert.rejects(save({ deposit: "500", paidAmount: "10" }), /changed elsewhere/);
   assert.deepEqual(paid(device), []);
 });
 
-for (const fields of [{ location: "Pier 4" }, { paid: "10" }]) {
+for (const fields of [{ location: "Pier 4" }, { paidAmount: "10" }]) {
   test(`saving ${Object.keys(fields)} revives a shoot that was deleted meanwhile`, async () => {
     const device = await deviceWith([booked]);
     const save = openEditor(device);

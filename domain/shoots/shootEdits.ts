@@ -78,7 +78,7 @@ export function bookShoot(id: string, form: ShootForm, currency: string): Edit {
         createdAt: context.now,
       }),
       ...reattach(id, [], form.checklists, context),
-      ...adjustPaid({ id, date: form.date }, [], typedMoney(form.paid, currency), context),
+      ...adjustPaid({ id, date: form.date }, [], typedMoney(form.paidAmount, currency), context),
     ];
   };
 }
@@ -104,7 +104,7 @@ export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: stri
       ...adjustPaid(
         { id: shoot.id, date: form.date },
         payments,
-        typedMoney(form.paid, currency),
+        typedMoney(form.paidAmount, currency),
         context,
       ),
     ];

@@ -30,7 +30,7 @@ export interface ClientChoice {
 
 export interface ShootForm extends BookingForm, ClientChoice {
   miniDayId: string;
-  paid: string;
+  paidAmount: string;
   status: ShootStatus;
   notes: string;
   checklists: Attachment[];
@@ -41,7 +41,7 @@ export function shootFormSchema(currency: string): ObjectSchema<ShootForm> {
     clientId: string().required("Choose a client."),
     newClientName: optionalText(TEXT_LIMITS.name),
     miniDayId: string().defined(),
-    paid: moneyRule(currency),
+    paidAmount: moneyRule(currency),
     status: string().oneOf(SHOOT_STATUSES).defined(),
     notes: optionalText(TEXT_LIMITS.notes),
     checklists: mixed<Attachment[]>().defined(),
@@ -55,7 +55,7 @@ export function newShootForm(booking: Booking, clientId: string, formats: Format
     clientId,
     newClientName: "",
     miniDayId: "",
-    paid: "",
+    paidAmount: "",
     status: "planned",
     notes: "",
     checklists: [],
@@ -66,7 +66,7 @@ export function shootToForm(studio: Studio, shoot: Shoot, formats: Formats): Sho
   return {
     ...newShootForm(shoot, shoot.clientId, formats),
     miniDayId: shoot.miniDayId ?? "",
-    paid: moneyToField(balanceOf(studio, shoot).paid, formats),
+    paidAmount: moneyToField(balanceOf(studio, shoot).paidAmount, formats),
     status: shoot.status,
     notes: shoot.notes ?? "",
     checklists: checklistsOf(studio, shoot.id).map((list) => copyOf(list, list.id)),

@@ -17,7 +17,7 @@ import {
 } from "@/dev/testing/records";
 
 import { accountOf } from "../clients/clientHistory";
-import { concernsOn } from "../followUp/attention";
+import { attentionItemsOn } from "../followUp/attention";
 import { readMoney } from "../money";
 import { statementOf } from "../payments/statement";
 import { planOf } from "../shoots/schedule";
@@ -62,8 +62,10 @@ test("Today, clients, Statistics, statements and spreadsheets agree on every fig
       ]) {
         assert.equal(owed, remaining);
       }
-      for (const concern of concernsOn(studio, TODAY).filter(({ about }) => about === "balance")) {
-        assert.equal(concern.amount, askedFor(concern.shoot));
+      for (const item of attentionItemsOn(studio, TODAY).filter(
+        ({ about }) => about === "balance",
+      )) {
+        assert.equal(item.amount, askedFor(item.shoot));
       }
 
       const live = (kind) => records.filter((each) => each.kind === kind && !each.deleted);

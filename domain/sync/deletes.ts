@@ -9,18 +9,18 @@ export const KEPT_FOR = KEPT_DAYS * DAY_IN_MS;
 const ENVELOPE_FIELDS = 4;
 
 /** What a purge leaves. Without it, a device that was away would bring the record back. */
-export const bare = ({ kind, id, updatedAt }: Envelope): Envelope => ({
+export const tombstoneOf = ({ kind, id, updatedAt }: Envelope): Envelope => ({
   kind,
   id,
   updatedAt,
   deleted: true,
 });
 
-export const isBare = (record: { deleted: boolean }): boolean =>
+export const isTombstone = (record: { deleted: boolean }): boolean =>
   record.deleted && Object.keys(record).length === ENVELOPE_FIELDS;
 
 export const isPurgedShoot = (record: Envelope): boolean =>
-  record.kind === "shoot" && isBare(record);
+  record.kind === "shoot" && isTombstone(record);
 
 /** The shoot that this record is hidden with, and purged with. A delete of its own must outlast that. */
 export function owningShoot(record: Envelope & { shootId?: unknown }): string | undefined {
@@ -32,5 +32,5 @@ export function owningShoot(record: Envelope & { shootId?: unknown }): string | 
 
 /** Then the shoot's payments are gone from here, and must be fetched from whoever still has them. */
 export function returnsFromPurge(held: Envelope | undefined, merged: Envelope): boolean {
-  return held !== undefined && isPurgedShoot(held) && !isBare(merged);
+  return held !== undefined && isPurgedShoot(held) && !isTombstone(merged);
 }

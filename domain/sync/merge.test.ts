@@ -6,17 +6,17 @@ import fc from "fast-check";
 import { EARLIER, items, NOW, record, SEEDED, template } from "@/dev/testing/records";
 
 import { liveItems } from "../checklists/items";
-import { bare } from "./deletes";
+import { tombstoneOf } from "./deletes";
 import { merge } from "./merge";
 
 const note = record("note", { title: "A", body: "" });
 const deleted = { ...note, deleted: true };
 
 for (const [rule, winner, loser] of [
-  ["the newer version wins, even over a purge", { ...note, updatedAt: NOW }, bare(note)],
+  ["the newer version wins, even over a purge", { ...note, updatedAt: NOW }, tombstoneOf(note)],
   ["time counts, not how it is written", note, { ...note, updatedAt: "2027-01-07T11:00:00+02:00" }],
   ["on a tie a delete wins", deleted, { ...note, body: "Z" }],
-  ["a bare envelope wins a tie", bare(note), deleted],
+  ["a tombstone wins a tie", tombstoneOf(note), deleted],
   ["last, the greater content wins", { ...note, title: "B" }, note],
 ]) {
   test(rule, () =>

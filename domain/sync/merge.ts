@@ -2,7 +2,7 @@ import { canonicalJson, sameJson } from "@/utils/json";
 
 import { isChecklist, type StampedItem, stampedItems } from "../checklists/items";
 import type { Checklist, Envelope } from "../records";
-import { isBare } from "./deletes";
+import { isTombstone } from "./deletes";
 
 type Version = Pick<Envelope, "updatedAt" | "deleted">;
 
@@ -11,7 +11,7 @@ function beats(a: Version, b: Version): boolean {
   const lead =
     Date.parse(a.updatedAt) - Date.parse(b.updatedAt) ||
     Number(a.deleted) - Number(b.deleted) ||
-    Number(isBare(a)) - Number(isBare(b));
+    Number(isTombstone(a)) - Number(isTombstone(b));
   return lead ? lead > 0 : !sameJson(a, b) && canonicalJson(a) > canonicalJson(b);
 }
 

@@ -13,13 +13,13 @@ export const SYNC_LIMITS = { records: 1000, requestBytes: 8 * MEGABYTE, recordBy
 export const PAGE_BYTES = MEGABYTE / 2;
 
 /** How far a device has come. */
-export interface Position {
+export interface Cursor {
   since: Stamp | null;
   /** The `head` of the last reply. It shows a restore even when `since` has not moved. */
   seen?: Stamp;
 }
 
-export interface Pull extends Position {
+export interface Pull extends Cursor {
   /** Asks for smaller pages than usual. */
   pageBytes?: number;
 }

@@ -108,8 +108,8 @@ const anyRecords = fc
     const clients = people.map((fields) => record("client", fields));
     const days = miniDays.map((fields) => record("miniDay", fields));
     const booked = shoots.flatMap(({ owner, day, payments, ...fields }) => {
-      const sitting = days[day] && { miniDayId: days[day].id, date: days[day].date };
-      const made = shoot(clients[owner] ?? { id: "deleted" }, { ...fields, ...sitting });
+      const miniSlot = days[day] && { miniDayId: days[day].id, date: days[day].date };
+      const made = shoot(clients[owner] ?? { id: "deleted" }, { ...fields, ...miniSlot });
       return [made, ...payments.map((each) => payment(made, each.amount, each))];
     });
     return [newborn, ...clients, ...days, ...booked];

@@ -70,7 +70,7 @@ export function shootsCsv(studio: Studio, formats: Formats): Promise<string[]> {
       Currency: () => currency,
       Price: ({ balance }) => balance && money(balance.price),
       Deposit: ({ balance }) => balance && money(balance.deposit),
-      Paid: ({ balance }) => balance && money(balance.paid),
+      Paid: ({ balance }) => balance && money(balance.paidAmount),
       Remaining: ({ shoot, balance }) =>
         shoot && balance && (isActive(shoot) ? money(balance.remaining) : 0),
       "Balance due on": ({ shoot }) => shoot && dueDateOf(shoot),

@@ -8,7 +8,7 @@ import { NothingHere } from "@/components/NothingHere";
 import { GonePage } from "@/components/page/GonePage";
 import { ListPage } from "@/components/page/ListPage";
 import { TopBar } from "@/components/page/TopBar";
-import { Abreast, Stack } from "@/components/Stack";
+import { Row, Stack } from "@/components/Stack";
 import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
 import { Caption } from "@/components/Txt";
 import { liveItems, progressInWords, progressOf } from "@/domain/checklists/items";
@@ -28,12 +28,12 @@ export function ShootChecklistScreen({
       header={
         <>
           <TopBar title={list.title} />
-          <Abreast gap="snug">
+          <Row gap="snug">
             <Stack fill>
               <Meter part={progress.done} whole={progress.all} />
             </Stack>
             <Caption>{progressInWords(progress)}</Caption>
-          </Abreast>
+          </Row>
           <AddItemBox list={list} />
         </>
       }

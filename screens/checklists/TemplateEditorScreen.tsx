@@ -7,7 +7,7 @@ import { FormPage } from "@/components/page/FormPage";
 import { GonePage } from "@/components/page/GonePage";
 import { saveTemplate, templateFormSchema, templateToForm } from "@/domain/checklists/templates";
 import { useEditor } from "@/hooks/useEditor";
-import { useOpening } from "@/hooks/useOpening";
+import { useInitialValue } from "@/hooks/useInitialValue";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
@@ -18,8 +18,8 @@ export function TemplateEditorScreen({
   route,
 }: RouteProps<"NewTemplate" | "EditTemplate">): ReactElement {
   const studio = useStudio();
-  const opened = useOpening(() => studio.checklistTemplate.get(route.params?.id));
-  const initial = useOpening(() => {
+  const opened = useInitialValue(() => studio.checklistTemplate.get(route.params?.id));
+  const initial = useInitialValue(() => {
     const { title, items } = opened ? templateToForm(opened) : { title: "", items: [] };
     return { title, items: items.length > 0 ? items : [{ id: newId(), text: "" }] };
   });

@@ -8,7 +8,7 @@ import { GonePage } from "@/components/page/GonePage";
 import { addClient, changeClient } from "@/domain/clients/clientEdits";
 import { clientFormSchema, clientToForm } from "@/domain/clients/clientForm";
 import { useEditor } from "@/hooks/useEditor";
-import { useOpening } from "@/hooks/useOpening";
+import { useInitialValue } from "@/hooks/useInitialValue";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
@@ -21,8 +21,8 @@ export function ClientEditorScreen({
   route,
 }: RouteProps<"NewClient" | "EditClient">): ReactElement {
   const studio = useStudio();
-  const id = useOpening(() => route.params?.id ?? newId());
-  const opened = useOpening(() => studio.client.get(id));
+  const id = useInitialValue(() => route.params?.id ?? newId());
+  const opened = useInitialValue(() => studio.client.get(id));
   const editor = useEditor({
     schema: clientFormSchema,
     initial: clientToForm(opened),

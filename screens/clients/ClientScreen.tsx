@@ -11,7 +11,7 @@ import { ListPage } from "@/components/page/ListPage";
 import { TopBar } from "@/components/page/TopBar";
 import { PillButton } from "@/components/PillButton";
 import { ShootRow } from "@/components/shoots/ShootRow";
-import { Abreast } from "@/components/Stack";
+import { Row } from "@/components/Stack";
 import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
 import { Txt } from "@/components/Txt";
 import { accountOf, historyOf } from "@/domain/clients/clientHistory";
@@ -41,12 +41,12 @@ export function ClientScreen({ navigation, route }: RouteProps<"Client">): React
       }
       intro={
         <>
-          <Abreast gap="snug">
+          <Row gap="snug">
             <Monogram name={client.name} large />
             <Txt variant="heading" fill selectable>
               {client.name}
             </Txt>
-          </Abreast>
+          </Row>
           <ContactCard client={client} />
           <TilePair>
             <FigureTile label="Total booked" figure={money(booked)} />

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
-import { ConcernRow } from "@/components/followUp/ConcernRow";
+import { AttentionRow } from "@/components/followUp/AttentionRow";
 import { NothingHere } from "@/components/NothingHere";
 import { ListPage } from "@/components/page/ListPage";
 import { TopBar } from "@/components/page/TopBar";
-import { concernsOn } from "@/domain/followUp/attention";
+import { attentionItemsOn } from "@/domain/followUp/attention";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import type { RouteProps } from "@/navigation/routes";
 
@@ -20,10 +20,10 @@ export function AttentionScreen({ navigation }: RouteProps<"Attention">): ReactE
   return (
     <ListPage
       header={<TopBar title="Needs attention" />}
-      items={concernsOn(studio, today)}
+      items={attentionItemsOn(studio, today)}
       headingOf={({ about }) => HEADINGS[about]}
-      renderRow={(concern) => (
-        <ConcernRow concern={concern} onOpen={(id) => navigation.navigate("Shoot", { id })} />
+      renderRow={(item) => (
+        <AttentionRow item={item} onOpen={(id) => navigation.navigate("Shoot", { id })} />
       )}
       empty={
         <NothingHere

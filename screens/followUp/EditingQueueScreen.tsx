@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ConcernRow } from "@/components/followUp/ConcernRow";
+import { AttentionRow } from "@/components/followUp/AttentionRow";
 import { NothingHere } from "@/components/NothingHere";
 import { ListPage } from "@/components/page/ListPage";
 import { TopBar } from "@/components/page/TopBar";
@@ -16,8 +16,8 @@ export function EditingQueueScreen({ navigation }: RouteProps<"EditingQueue">): 
       items={editingQueue(studio)}
       headingOf={({ deadline }) => urgencyOf(deadline, today)}
       renderRow={(delivery) => (
-        <ConcernRow
-          concern={{ ...delivery, about: "delivery" }}
+        <AttentionRow
+          item={{ ...delivery, about: "delivery" }}
           onOpen={(id) => navigation.navigate("Shoot", { id })}
         />
       )}

@@ -19,7 +19,7 @@ import { blankBooking } from "@/domain/shoots/bookingForm";
 import { firstFreeHour } from "@/domain/shoots/schedule";
 import { daysBetween, isDay } from "@/domain/time";
 import { useEditor } from "@/hooks/useEditor";
-import { useOpening } from "@/hooks/useOpening";
+import { useInitialValue } from "@/hooks/useInitialValue";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import type { RouteProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
@@ -32,9 +32,9 @@ export function MiniDayEditorScreen({
 }: RouteProps<"NewMiniDay" | "EditMiniDay">): ReactElement {
   const params: { id?: string; date?: string } = route.params ?? {};
   const { studio, formats, today } = useSurroundings();
-  const id = useOpening(() => params.id ?? newId());
-  const opened = useOpening(() => studio.miniDay.get(id));
-  const initial = useOpening(() => {
+  const id = useInitialValue(() => params.id ?? newId());
+  const opened = useInitialValue(() => studio.miniDay.get(id));
+  const initial = useInitialValue(() => {
     const date = isDay(params.date) ? params.date : today;
     return miniDayToForm(
       opened ?? {

@@ -5,7 +5,7 @@ import { RowCard } from "@/components/FlatCard";
 import { IconRow } from "@/components/IconRow";
 import { LinkButton } from "@/components/LinkButton";
 import { MessageSheet } from "@/components/MessageSheet";
-import { Sittings } from "@/components/miniDays/Sittings";
+import { MiniSlots } from "@/components/miniDays/MiniSlots";
 import { GonePage } from "@/components/page/GonePage";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TopBar } from "@/components/page/TopBar";
@@ -79,7 +79,7 @@ export function MiniDayScreen({ navigation, route }: RouteProps<"MiniDay">): Rea
         label="Share open times"
         onPress={() => setOpenTimes(openTimesOf(studio, day, Date.now(), formats))}
       />
-      <Sittings day={day} />
+      <MiniSlots day={day} />
       <LightSection booking={day} />
       <EarlierVersionsLink id={id} />
       <PillButton destroys label="Delete day" onPress={askAndDelete} />

@@ -7,7 +7,7 @@ import { Caption } from "@/components/Txt";
 import { optionalText, TEXT_LIMITS } from "@/domain/inputRules";
 import { changeSettings } from "@/domain/settings";
 import { useEditor } from "@/hooks/useEditor";
-import { useOpening } from "@/hooks/useOpening";
+import { useInitialValue } from "@/hooks/useInitialValue";
 import { usePlanner } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { commit } from "@/store/perform";
@@ -20,7 +20,7 @@ const schema = object({
 
 export function StudioDetailsScreen({ navigation }: RouteProps<"StudioDetails">): ReactElement {
   const { studioName, studioDetails, howToPay } = usePlanner(({ settings }) => settings);
-  const initial = useOpening(() => ({ studioName, studioDetails, howToPay }));
+  const initial = useInitialValue(() => ({ studioName, studioDetails, howToPay }));
   const editor = useEditor({
     schema,
     initial,

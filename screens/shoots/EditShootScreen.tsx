@@ -5,7 +5,7 @@ import { ShootEditor } from "@/components/shootEditor/ShootEditor";
 import { openShoot } from "@/domain/shoots/shootEdits";
 import { statusesAfter } from "@/domain/shoots/status";
 import { useFormats } from "@/hooks/useFormats";
-import { useOpening } from "@/hooks/useOpening";
+import { useInitialValue } from "@/hooks/useInitialValue";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { askAndChangeShoot } from "@/store/shootActions";
@@ -13,7 +13,7 @@ import { askAndChangeShoot } from "@/store/shootActions";
 export function EditShootScreen({ navigation, route }: RouteProps<"EditShoot">): ReactElement {
   const studio = useStudio();
   const formats = useFormats();
-  const opened = useOpening(() => openShoot(studio, route.params.id, formats));
+  const opened = useInitialValue(() => openShoot(studio, route.params.id, formats));
   if (!opened) return <GonePage thing="shoot" />;
 
   return (

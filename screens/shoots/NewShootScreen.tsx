@@ -8,7 +8,7 @@ import { copyToForm, newShootForm } from "@/domain/shoots/shootForm";
 import { statusesAfter } from "@/domain/shoots/status";
 import { clockAt, dayAt, isDay } from "@/domain/time";
 import { useFormats } from "@/hooks/useFormats";
-import { useOpening } from "@/hooks/useOpening";
+import { useInitialValue } from "@/hooks/useInitialValue";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
@@ -19,8 +19,8 @@ export function NewShootScreen({
 }: RouteProps<"NewShoot">): ReactElement {
   const studio = useStudio();
   const formats = useFormats();
-  const id = useOpening(newId);
-  const initial = useOpening(() => {
+  const id = useInitialValue(newId);
+  const initial = useInitialValue(() => {
     const original = studio.shoot.get(params?.copyOf);
     const now = new Date();
     if (original) {

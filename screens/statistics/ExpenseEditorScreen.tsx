@@ -11,7 +11,7 @@ import { GonePage } from "@/components/page/GonePage";
 import { ShootLinkField } from "@/components/shoots/ShootLinkField";
 import { categoriesOf, expenseFormSchema, expenseToForm, saveExpense } from "@/domain/expenses";
 import { useEditor } from "@/hooks/useEditor";
-import { useOpening } from "@/hooks/useOpening";
+import { useInitialValue } from "@/hooks/useInitialValue";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import type { RouteProps } from "@/navigation/routes";
 import { commit } from "@/store/perform";
@@ -24,7 +24,7 @@ export function ExpenseEditorScreen({
 }: RouteProps<"NewExpense" | "EditExpense">): ReactElement {
   const { id, shootId }: { id?: string; shootId?: string } = route.params ?? {};
   const { studio, formats, today } = useSurroundings();
-  const opened = useOpening(() => studio.expense.get(id));
+  const opened = useInitialValue(() => studio.expense.get(id));
   const editor = useEditor({
     schema: expenseFormSchema(formats.currency),
     initial: expenseToForm(opened ?? { date: today, shootId }, formats),

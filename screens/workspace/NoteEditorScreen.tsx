@@ -8,7 +8,7 @@ import { GonePage } from "@/components/page/GonePage";
 import { ShootLinkField } from "@/components/shoots/ShootLinkField";
 import { noteFormSchema, noteToForm, saveNote } from "@/domain/workspace/notes";
 import { useEditor } from "@/hooks/useEditor";
-import { useOpening } from "@/hooks/useOpening";
+import { useInitialValue } from "@/hooks/useInitialValue";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { commit } from "@/store/perform";
@@ -19,7 +19,7 @@ export function NoteEditorScreen({
 }: RouteProps<"NewNote" | "EditNote">): ReactElement {
   const { id, shootId }: { id?: string; shootId?: string } = route.params ?? {};
   const studio = useStudio();
-  const opened = useOpening(() => studio.note.get(id));
+  const opened = useInitialValue(() => studio.note.get(id));
   const editor = useEditor({
     schema: noteFormSchema,
     initial: noteToForm(opened ?? { shootId }),

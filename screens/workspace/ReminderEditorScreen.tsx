@@ -16,7 +16,7 @@ import {
   saveReminder,
 } from "@/domain/workspace/reminders";
 import { useEditor } from "@/hooks/useEditor";
-import { useOpening } from "@/hooks/useOpening";
+import { useInitialValue } from "@/hooks/useInitialValue";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { commit } from "@/store/perform";
@@ -27,10 +27,10 @@ export function ReminderEditorScreen({
 }: RouteProps<"NewReminder" | "EditReminder">): ReactElement {
   const { id, shootId }: { id?: string; shootId?: string } = route.params ?? {};
   const studio = useStudio();
-  const opened = useOpening(() => studio.reminder.get(id));
+  const opened = useInitialValue(() => studio.reminder.get(id));
   const editor = useEditor({
     schema: reminderFormSchema,
-    initial: useOpening(() =>
+    initial: useInitialValue(() =>
       reminderToForm(opened ?? { shootId, dueAt: nextWholeHour(new Date()) }),
     ),
     store: (form) => commit(saveReminder(opened, form)),

@@ -17,7 +17,7 @@ const column = (position: number, type: string): string =>
 
 /** One statement, so that the head and the records are of the same moment. */
 const snapshotOf = (records: string): string => `
-  SELECT head::float8, body, stamp::float8
+  SELECT head::float8, body, stamp::float8 AS cursor
   FROM accounts LEFT JOIN (${records}) AS held ON true WHERE accounts.id = $1`;
 
 // One look-up a key, whatever the planner believes of a table that is just filling up.
@@ -45,7 +45,7 @@ const ADD_OR_REPLACE = writeWith(`
   ON CONFLICT (key) DO UPDATE SET (body, stamp, deleted_at, owning_shoot, purged) =
     (excluded.body, excluded.stamp, excluded.deleted_at, excluded.owning_shoot, excluded.purged)`);
 
-type Batch = Pick<Page, "stoppedAt"> & { bodies: string };
+type Batch = Pick<Page, "nextCursor"> & { bodies: string };
 
 const NEXT_STAMP = `
   SELECT stamp FROM records WHERE account_id = $1 AND stamp > page.last AND stamp <= $3
@@ -62,7 +62,7 @@ const pageOf = (bodies: string): string => `
       SELECT ${bodies} AS bodies, count(*), sum(octet_length(body)) AS bytes
       FROM records WHERE account_id = $1 AND stamp = next.stamp) AS batch
     WHERE page.count < $4 AND page.bytes < $5)
-  SELECT bodies, (SELECT last::float8 FROM (${NEXT_STAMP}) AS next) AS "stoppedAt"
+  SELECT bodies, (SELECT last::float8 FROM (${NEXT_STAMP}) AS next) AS "nextCursor"
   FROM page WHERE count > 0 ORDER BY last`;
 
 const READ_PAGE = pageOf(`string_agg(body, '${BETWEEN_RECORDS}')`);
@@ -72,7 +72,7 @@ const OWNED_BY_PURGED_SHOOT = "shoot.key = owned.owning_shoot AND shoot.purged";
 
 export function accountQueries(pool: Pool): AccountStore {
   async function readSnapshot(text: string, ...values: unknown[]): Promise<Snapshot | undefined> {
-    const rows = await queryOn(pool)<{ head: number; body: string; stamp: number }>(
+    const rows = await queryOn(pool)<{ head: number; body: string; cursor: number }>(
       text,
       ...values,
     );
@@ -80,11 +80,11 @@ export function accountQueries(pool: Pool): AccountStore {
   }
 
   async function readPage(text: string, accountId: string, request: PageRequest): Promise<Page> {
-    const values = [accountId, request.after, request.upTo, request.records, request.bytes];
+    const values = [accountId, request.since, request.head, request.records, request.bytes];
     const batches = await queryOn(pool)<Batch>(text, ...values);
     return {
       bodies: batches.map(({ bodies }) => bodies),
-      stoppedAt: batches.at(-1)?.stoppedAt ?? null,
+      nextCursor: batches.at(-1)?.nextCursor ?? null,
     };
   }
 
@@ -97,7 +97,7 @@ export function accountQueries(pool: Pool): AccountStore {
       ),
     readDeletedBefore: (accountId, time) => readSnapshot(READ_DELETED, accountId, time),
 
-    async write(accountId, { headBefore, head, records, allNew, forgetMarks = false, told }) {
+    async write(accountId, { headBefore, head, records, allNew, resetsDevices = false, pushedBy }) {
       const moved = await queryOn(pool)(
         allNew ? ADD : ADD_OR_REPLACE,
         accountId,
@@ -105,20 +105,20 @@ export function accountQueries(pool: Pool): AccountStore {
         head,
         lines(records, ({ id }) => keyOf(accountId, id)),
         lines(records, ({ body }) => body),
-        lines(records, ({ stamp }) => stamp),
+        lines(records, ({ cursor }) => cursor),
         lines(records, ({ deletedAt }) => deletedAt),
         lines(records, ({ owningShoot }) => owningShoot && keyOf(accountId, owningShoot)),
         lines(records, ({ purged }) => purged),
-        forgetMarks,
-        told?.tokenHash,
-        told?.mark,
+        resetsDevices,
+        pushedBy?.tokenHash,
+        pushedBy?.issuedCursor,
       );
       return moved.length > 0;
     },
 
     readPage: (accountId, request) => readPage(READ_PAGE, accountId, request),
     endOfPage: async (accountId, request) =>
-      (await readPage(MEASURE_PAGE, accountId, request)).stoppedAt,
+      (await readPage(MEASURE_PAGE, accountId, request)).nextCursor,
 
     async accountsToPurge(deletedBefore) {
       const rows = await queryOn(pool)<{ account_id: string }>(

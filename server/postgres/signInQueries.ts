@@ -61,19 +61,19 @@ export function signInQueries(query: Query): SignInStore {
     async findSession(tokenHash) {
       const [session] = await query<DeviceSession>(
         `SELECT token_hash AS "tokenHash", account_id AS "accountId",
-           head::float8, mark::float8, used_at::float8 AS "usedAt"
+           head::float8, mark::float8 AS "issuedCursor", used_at::float8 AS "usedAt"
          FROM sessions JOIN accounts ON accounts.id = account_id WHERE token_hash = $1`,
         tokenHash,
       );
       return session;
     },
 
-    async noteUse(session, mark, now) {
+    async noteUse(session, issuedCursor, now) {
       await query(
         "UPDATE sessions SET mark = greatest(mark, $3), used_at = $4 WHERE token_hash = $1 AND mark >= $2",
         session.tokenHash,
-        session.mark,
-        mark,
+        session.issuedCursor,
+        issuedCursor,
         now,
       );
     },

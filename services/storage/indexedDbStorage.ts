@@ -34,11 +34,11 @@ async function open(name: string, onClosed: () => void): Promise<IDBPDatabase<Sc
   }
 }
 
-/** Asked for only when needed: reading the directory would hold up a memo at launch. */
+/** Asked for only when needed: reading the directory would hold up the metadata at launch. */
 type OpenRows = () => Promise<PackedRows>;
 
 function transactionOn(stores: Stores, openRows: OpenRows, written: Written): Transaction {
-  const memos = stores.objectStore("memos");
+  const metadata = stores.objectStore("memos");
   return {
     read: async (ids) => (await openRows()).read(ids),
     async write(versions) {
@@ -51,7 +51,7 @@ function transactionOn(stores: Stores, openRows: OpenRows, written: Written): Tr
     },
     async clear() {
       written.dropped = true;
-      await Promise.all([(await openRows()).clear(), memos.clear()]);
+      await Promise.all([(await openRows()).clear(), metadata.clear()]);
     },
     changedIds: async () => (await openRows()).directory.idsWhere(({ changed }) => changed),
     async flagAll() {
@@ -60,12 +60,12 @@ function transactionOn(stores: Stores, openRows: OpenRows, written: Written): Tr
       await rows.write(unflagged.map((row) => ({ ...row, changed: true })));
       await rows.tidy();
     },
-    readMemos: <Value>(prefix: string) =>
-      memos.getAll(IDBKeyRange.bound(prefix, `${prefix}\uffff`)) as Promise<Value[]>,
-    async writeMemos(entries) {
+    readMetadata: <Value>(prefix: string) =>
+      metadata.getAll(IDBKeyRange.bound(prefix, `${prefix}\uffff`)) as Promise<Value[]>,
+    async writeMetadata(entries) {
       await Promise.all(
         Object.entries(entries).map(([key, value]) =>
-          value === undefined ? memos.delete(key) : memos.put(value, key),
+          value === undefined ? metadata.delete(key) : metadata.put(value, key),
         ),
       );
     },

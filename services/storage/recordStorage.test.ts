@@ -70,17 +70,17 @@ for (const [name, create] of Object.entries({
         assert.deepEqual([await transaction.changedIds(), await transaction.read(["a"])], [[], []]);
       }));
 
-    test("memos are found by the start of their keys", () =>
+    test("metadata is found by the start of its key", () =>
       create().transact(async (transaction) => {
-        await transaction.writeMemos({
+        await transaction.writeMetadata({
           "version 1": { number: 1 },
           "version 2": { number: 2 },
           link: {},
         });
-        await transaction.writeMemos({ "version 1": undefined, "version 2": { number: 3 } });
-        assert.deepEqual(await transaction.readMemos("version "), [{ number: 3 }]);
+        await transaction.writeMetadata({ "version 1": undefined, "version 2": { number: 3 } });
+        assert.deepEqual(await transaction.readMetadata("version "), [{ number: 3 }]);
         await transaction.clear();
-        assert.deepEqual(await transaction.readMemos("link"), []);
+        assert.deepEqual(await transaction.readMetadata("link"), []);
       }));
 
     test("a failed transaction stores nothing, and takes no other with it", async () => {

@@ -12,7 +12,7 @@ export interface Row {
 }
 
 /** Bookkeeping that has to change together with the records, such as sync's cursor. */
-export type Memos = Record<string, unknown>;
+export type Metadata = Record<string, unknown>;
 
 export interface Transaction {
   read(ids: string[]): Promise<Row[]>;
@@ -23,9 +23,9 @@ export interface Transaction {
   changedIds(): Promise<string[]>;
   flagAll(): Promise<void>;
   /** The values whose keys start with this. */
-  readMemos<Value>(prefix: string): Promise<Value[]>;
+  readMetadata<Value>(prefix: string): Promise<Value[]>;
   /** An undefined value removes its key. */
-  writeMemos(memos: Memos): Promise<void>;
+  writeMetadata(metadata: Metadata): Promise<void>;
 }
 
 export interface Written {

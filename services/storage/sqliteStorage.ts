@@ -101,18 +101,18 @@ function transactionOn(database: SqliteDatabase, onCleared: () => void): Transac
       return JSON.parse(`[${all?.ids ?? ""}]`);
     },
     flagAll: () => database.execAsync("UPDATE records SET changed = 1 WHERE NOT changed"),
-    async readMemos(prefix) {
+    async readMetadata(prefix) {
       const rows = await database.getAllAsync<{ value: string }>(
         "SELECT value FROM memos WHERE key >= ? AND key < ? || char(1114111)",
         [prefix, prefix],
       );
       return rows.map(({ value }) => JSON.parse(value));
     },
-    async writeMemos(memos) {
-      await run(`DELETE FROM memos WHERE key IN ${LISTED}`, Object.keys(memos));
+    async writeMetadata(metadata) {
+      await run(`DELETE FROM memos WHERE key IN ${LISTED}`, Object.keys(metadata));
       await run(
         "INSERT INTO memos SELECT value ->> 0, value ->> 1 FROM json_each(?) WHERE value ->> 1 NOT NULL",
-        Object.entries(memos).map(([key, value]) => [key, JSON.stringify(value)]),
+        Object.entries(metadata).map(([key, value]) => [key, JSON.stringify(value)]),
       );
     },
   };

@@ -20,7 +20,7 @@ export interface SyncApi {
   requestCode(email: string): Promise<void>;
   verify(email: string, code: string): Promise<string>;
   /** `bodies` are records as JSON. */
-  sync(token: string, position: Pull, bodies: string[]): Promise<Answer>;
+  sync(token: string, cursor: Pull, bodies: string[]): Promise<Answer>;
   signOut(token: string, others: boolean): Promise<void>;
   deleteAccount(token: string): Promise<void>;
 }
@@ -117,8 +117,8 @@ export function createSyncApi(baseURL: string | undefined): SyncApi {
       if (typeof token !== "string") throw foreignReply();
       return token;
     },
-    async sync(token, position, bodies) {
-      const { data } = await call("/sync", token, { data: syncRequestText(position, bodies) });
+    async sync(token, cursor, bodies) {
+      const { data } = await call("/sync", token, { data: syncRequestText(cursor, bodies) });
       return answerIn(data);
     },
     signOut: (token, others) =>

@@ -75,7 +75,7 @@ test("a purged shoot that a newer edit revives has its payments again everywhere
   await letDaysPass(45, phone);
   assert.deepEqual(phone.studio.payment.rows(), []);
   await syncInTurn(tablet, phone);
-  assert.equal(balanceOf(phone.studio, phone.studio.shoot.get(booked.id)).paid, 20000);
+  assert.equal(balanceOf(phone.studio, phone.studio.shoot.get(booked.id)).paidAmount, 20000);
 });
 
 test("a device whose clock is an hour slow wins with its edit of what it has synced", async () => {
@@ -265,7 +265,7 @@ test("a sync with nothing to do writes nothing to the device's database", async 
   const { transact } = tablet.services.storage;
   const written = context.mock.fn();
   tablet.services.storage.transact = (work) =>
-    transact((transaction) => work({ ...transaction, write: written, writeMemos: written }));
+    transact((transaction) => work({ ...transaction, write: written, writeMetadata: written }));
   assert.deepEqual([await tablet.sync(), written.mock.callCount()], [[], 0]);
 });
 

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { PAGE_BYTES, type Position, type SyncReply } from "@/domain/sync/protocol";
+import { type Cursor, PAGE_BYTES, type SyncReply } from "@/domain/sync/protocol";
 import type { EarlierVersion } from "@/domain/sync/versions";
 import type { Row } from "@/services/storage/recordStorage";
 import type { SmallStorage } from "@/services/storage/smallStorage";
@@ -11,7 +11,7 @@ import type { Planner, PlannerServices } from "../createPlanner";
 import { readVersions } from "./keptVersions";
 import { dropToken, type Link, readLink, tokenFor } from "./link";
 import { outboxOf, unflagGarbled } from "./outbox";
-import { positionAfter, storeReply } from "./storeReply";
+import { cursorAfter, storeReply } from "./storeReply";
 
 /** Enough for a reset and a restamp. Someone who edits all the while gets the next sync. */
 const MOST_ROUNDS = 6;
@@ -55,7 +55,7 @@ interface Round {
 }
 
 interface Flight {
-  since: Position["since"];
+  since: Cursor["since"];
   leftAt: number;
   sent: Row[];
   answer: Promise<Answer>;
@@ -96,12 +96,12 @@ export function createSync(
     state.setState({ signedIn: false });
   }
 
-  async function send({ link, token }: Round, position: Position, rows: Row[]): Promise<Answer> {
+  async function send({ link, token }: Round, cursor: Cursor, rows: Row[]): Promise<Answer> {
     const pageBytes = pageSize;
     try {
       return await api.sync(
         token,
-        pageBytes < PAGE_BYTES ? { ...position, pageBytes } : position,
+        pageBytes < PAGE_BYTES ? { ...cursor, pageBytes } : cursor,
         rows.map(({ body }) => body),
       );
     } catch (error) {
@@ -112,11 +112,11 @@ export function createSync(
     }
   }
 
-  function begin(round: Round, position: Position, sent: Row[]): Flight {
-    const answer = send(round, position, sent);
+  function begin(round: Round, cursor: Cursor, sent: Row[]): Flight {
+    const answer = send(round, cursor, sent);
     // Nothing waits for a flight that is dropped.
     answer.catch(() => undefined);
-    return { since: position.since, leftAt: now(), sent, answer };
+    return { since: cursor.since, leftAt: now(), sent, answer };
   }
 
   /** Sends and fetches page after page. Gives the last reply, or nothing if it was interrupted. */
@@ -135,7 +135,7 @@ export function createSync(
       // The next page travels while this one is stored, and in a download so does the one after it.
       // If the round ends first, they are dropped.
       if (goesOn) {
-        const next = positionAfter(outline);
+        const next = cursorAfter(outline);
         const ahead = upcoming.length === 0 && now() - leftAt < QUICK && outline.ahead;
         flight = early?.since === next.since ? early : begin(round, next, upcoming);
         early = ahead ? begin(round, { ...next, since: ahead }, []) : undefined;

@@ -7,10 +7,10 @@ const keyOf = ({ record }: EarlierVersion): string =>
   PREFIX + JSON.stringify([record.id, record.updatedAt]);
 
 export const readVersions = (transaction: Transaction): Promise<EarlierVersion[]> =>
-  transaction.readMemos(PREFIX);
+  transaction.readMetadata(PREFIX);
 
 export function keepVersions(transaction: Transaction, versions: EarlierVersion[]): Promise<void> {
-  return transaction.writeMemos(
+  return transaction.writeMetadata(
     Object.fromEntries(versions.map((version) => [keyOf(version), version])),
   );
 }
@@ -19,7 +19,7 @@ export function forgetVersions(
   transaction: Transaction,
   versions: EarlierVersion[],
 ): Promise<void> {
-  return transaction.writeMemos(
+  return transaction.writeMetadata(
     Object.fromEntries(versions.map((version) => [keyOf(version), undefined])),
   );
 }

@@ -1,22 +1,22 @@
-import type { Position } from "@/domain/sync/protocol";
+import type { Cursor } from "@/domain/sync/protocol";
 import type { Transaction } from "@/services/storage/recordStorage";
 import type { SmallStorage } from "@/services/storage/smallStorage";
 
 const TOKEN_KEY = "shutterday.token";
 
 /** Ties this device's records to an account. It outlasts a sign-out, to remember whose they are. */
-export interface Link extends Position {
+export interface Link extends Cursor {
   /** New at every sign-in. */
   id: string;
   email: string;
 }
 
 export async function readLink(transaction: Transaction): Promise<Link | undefined> {
-  return (await transaction.readMemos<Link>("link"))[0];
+  return (await transaction.readMetadata<Link>("link"))[0];
 }
 
 export function writeLink(transaction: Transaction, link: Link): Promise<void> {
-  return transaction.writeMemos({ link });
+  return transaction.writeMetadata({ link });
 }
 
 /** Absence never means deletion: everything is sent again, and everything is fetched again. */

@@ -1,6 +1,6 @@
 import { returnsFromPurge } from "@/domain/sync/deletes";
 import { merge } from "@/domain/sync/merge";
-import type { Position, SyncReply } from "@/domain/sync/protocol";
+import type { Cursor, SyncReply } from "@/domain/sync/protocol";
 import { isFromTheFuture, stampedNoLaterThan } from "@/domain/sync/stamps";
 import { type EarlierVersion, losesContent } from "@/domain/sync/versions";
 import type { Row } from "@/services/storage/recordStorage";
@@ -12,7 +12,7 @@ import { keepVersions } from "./keptVersions";
 import { type Link, readLink, startOver, writeLink } from "./link";
 
 export interface Outcome {
-  /** Whether the position in the reply is void, and sync has to begin again from what is stored. */
+  /** Whether the cursor in the reply is void, and sync has to begin again from what is stored. */
   interrupted: boolean;
   /** Records that the server will not take as they are, with its reasons. */
   refused: ReadonlyMap<string, string>;
@@ -28,7 +28,7 @@ const UNEVENTFUL: Outcome = {
   lostEdits: 0,
 };
 
-export const positionAfter = ({ serverTime, head }: Answer["outline"]): Position => ({
+export const cursorAfter = ({ serverTime, head }: Answer["outline"]): Cursor => ({
   since: serverTime,
   seen: head,
 });
@@ -117,7 +117,7 @@ export async function storeReply(
   const refused = reply.rejected?.length ? await mendRejected(writing, reply) : UNEVENTFUL.refused;
   const taken = reply.changes.length > 0 ? await takeChanges(writing, reply) : UNEVENTFUL;
   const interrupted = taken.interrupted || reply.reset === true;
-  const moved = { ...link, ...positionAfter(reply) };
+  const moved = { ...link, ...cursorAfter(reply) };
   if (interrupted) await startOver(writing, link);
   else if (!sameJson(moved, stored)) await writeLink(writing, moved);
   return { ...taken, interrupted, refused };

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 
-import { isBare, owningShoot } from "@/domain/sync/deletes";
+import { isTombstone, owningShoot } from "@/domain/sync/deletes";
 
 export const noFacts = () => ({
   created: [],
@@ -20,7 +20,8 @@ export async function observe(facts, world, devices) {
   ]);
   for (const { id } of onServer.filter(({ purged }) => purged)) facts.purged.add(id);
   for (const device of devices) {
-    for (const { id } of (await device.planner.everything()).filter(isBare)) facts.purged.add(id);
+    for (const { id } of (await device.planner.everything()).filter(isTombstone))
+      facts.purged.add(id);
   }
 }
 
@@ -37,13 +38,15 @@ export async function check(facts, devices, { allPurged }) {
       Object.fromEntries((await planner.everything()).map((record) => [record.id, record])),
     ),
   );
-  // Of what a purged shoot owned, a bare envelope and nothing at all come to the same.
+  // Of what a purged shoot owned, a tombstone and nothing at all come to the same.
   const orphans = facts.created
     .filter((record) => final[owningShoot(record)]?.deleted)
     .map(({ id }) => id);
   const whatIsLeft = (records) =>
     Object.fromEntries(
-      Object.entries(records).filter(([id, record]) => !(orphans.includes(id) && isBare(record))),
+      Object.entries(records).filter(
+        ([id, record]) => !(orphans.includes(id) && isTombstone(record)),
+      ),
     );
   const compared = allPurged ? whatIsLeft : whatShows;
   for (const other of others)

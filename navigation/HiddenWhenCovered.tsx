@@ -4,4 +4,5 @@ import type { ReactElement } from "react";
 // On phones the navigators put covered screens away by themselves.
 export const COVERING: NativeStackNavigationOptions = {};
 
-export const Backstage = ({ children }: { children: ReactElement }): ReactElement => children;
+export const HiddenWhenCovered = ({ children }: { children: ReactElement }): ReactElement =>
+  children;

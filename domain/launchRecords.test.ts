@@ -16,8 +16,8 @@ import {
 } from "@/dev/testing/records";
 
 import { daysOffOn } from "./daysOff";
-import { digestOf } from "./digest";
-import { concernsOn } from "./followUp/attention";
+import { attentionItemsOn } from "./followUp/attention";
+import { launchRecordsOf } from "./launchRecords";
 import { bookedInWords, miniDayOf, miniDaysOn } from "./miniDays/miniDays";
 import { balanceOf } from "./payments/balance";
 import { SHOOT_STATUSES } from "./records";
@@ -91,7 +91,7 @@ const todayFrom = (studio, today) => [
     id,
     shootInWords(studio, shootId, formats),
   ]),
-  concernsOn(studio, today),
+  attentionItemsOn(studio, today),
   nextShoots(studio, today),
 ];
 
@@ -100,14 +100,14 @@ function figuresFrom(studio, booked) {
   return [balanceOf(studio, booked), miniDay && bookedInWords(studio, miniDay)];
 }
 
-test("on each of its days, and for each of its shoots, a digest answers as the studio does", () =>
+test("on each of its days, and for each of its shoots, a cache answers as the studio does", () =>
   fc.assert(
     fc.property(anyStudio, fc.nat(LAST_DAY), (studio, offset) => {
-      const digest = studioOfOnly(digestOf(studio, TODAY, daysAfter(TODAY, LAST_DAY)));
+      const cache = studioOfOnly(launchRecordsOf(studio, TODAY, daysAfter(TODAY, LAST_DAY)));
       const today = daysAfter(TODAY, offset);
-      assert.deepEqual(todayFrom(digest, today), todayFrom(studio, today));
-      for (const booked of digest.shoot.rows())
-        assert.deepEqual(figuresFrom(digest, booked), figuresFrom(studio, booked));
+      assert.deepEqual(todayFrom(cache, today), todayFrom(studio, today));
+      for (const booked of cache.shoot.rows())
+        assert.deepEqual(figuresFrom(cache, booked), figuresFrom(studio, booked));
     }),
     SEEDED,
   ));
@@ -118,7 +118,8 @@ test("finished work is left out, but for one shoot that tells a quiet studio fro
     shoot(mara, { date: daysAfter(TODAY, offset), status: "completed", price: 500 }),
   );
   const finished = [mara, first, payment(first, 500), second, payment(second, 500)];
-  const kept = (...records) => shootsIn(studioOfOnly(digestOf(studioOf(...records), TODAY, TODAY)));
+  const kept = (...records) =>
+    shootsIn(studioOfOnly(launchRecordsOf(studioOf(...records), TODAY, TODAY)));
   const booked = shoot(mara);
   assert.deepEqual([kept(...finished, booked), kept(...finished)], [[booked], [first]]);
 });

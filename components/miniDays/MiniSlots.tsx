@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 
 import { clientNameOf } from "@/domain/clients/clientList";
-import { bookSitting } from "@/domain/miniDays/miniDayEdits";
-import { shootsOfMiniDay, sittingsOf } from "@/domain/miniDays/miniDays";
+import { bookMiniSlot } from "@/domain/miniDays/miniDayEdits";
+import { miniSlotsOf, shootsOfMiniDay } from "@/domain/miniDays/miniDays";
 import type { MiniDay, Slot } from "@/domain/records";
 import { appointmentsOf, nextAppointment } from "@/domain/shoots/schedule";
 import { isActive } from "@/domain/shoots/status";
@@ -14,17 +14,17 @@ import { Warnings } from "../Callout";
 import { ClientChooser } from "../clients/ClientChooser";
 import { RowSection } from "../Section";
 import { Sheet } from "../Sheet";
-import { BookedSitting, OpenSitting } from "./SittingRows";
+import { BookedSlotRow, OpenSlotRow } from "./MiniSlotRows";
 
-export function Sittings({ day }: { day: MiniDay }): ReactElement {
+export function MiniSlots({ day }: { day: MiniDay }): ReactElement {
   const { studio, formats, today } = useSurroundings();
   const now = useTimeOfDay();
   const [booking, setBooking] = useState<Slot>();
-  const sittings = sittingsOf(studio, day);
+  const miniSlots = miniSlotsOf(studio, day);
   const appointments = appointmentsOf(shootsOfMiniDay(studio, day));
   const next = day.date === today ? nextAppointment({ appointments }, now)?.shoot : undefined;
   const elsewhere = appointments.filter(
-    ({ shoot }) => !sittings.some(({ shoots }) => shoots.includes(shoot)),
+    ({ shoot }) => !miniSlots.some(({ shoots }) => shoots.includes(shoot)),
   );
 
   return (
@@ -38,12 +38,12 @@ export function Sittings({ day }: { day: MiniDay }): ReactElement {
           )}
       />
       <RowSection title="Slots">
-        {sittings.flatMap(({ slot, shoots }) =>
+        {miniSlots.flatMap(({ slot, shoots }) =>
           shoots.length === 0 ? (
-            <OpenSitting key={slot.id} slot={slot} onBook={() => setBooking(slot)} />
+            <OpenSlotRow key={slot.id} slot={slot} onBook={() => setBooking(slot)} />
           ) : (
             shoots.map((shoot) => (
-              <BookedSitting
+              <BookedSlotRow
                 key={slot.id + shoot.id}
                 slot={slot}
                 shoot={shoot}
@@ -56,7 +56,7 @@ export function Sittings({ day }: { day: MiniDay }): ReactElement {
       </RowSection>
       <RowSection title="Cancelled or at other times">
         {elsewhere.map(({ shoot, slot }) => (
-          <BookedSitting
+          <BookedSlotRow
             key={slot.id + shoot.id}
             slot={slot}
             shoot={shoot}
@@ -75,7 +75,7 @@ export function Sittings({ day }: { day: MiniDay }): ReactElement {
             onPick={(client) => {
               setBooking(undefined);
               void perform(
-                bookSitting(day, booking, client, formats),
+                bookMiniSlot(day, booking, client, formats),
                 `${formats.time(booking.start)} is booked`,
               );
             }}

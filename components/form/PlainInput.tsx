@@ -6,12 +6,12 @@ import { usePalette } from "@/hooks/usePalette";
 
 export type InputHandle = ComponentRef<typeof TextInput>;
 
-export interface BareInputProps extends ComponentProps<typeof TextInput> {
+export interface PlainInputProps extends ComponentProps<typeof TextInput> {
   label: string;
 }
 
 /** Typed text in our lettering, to be put inside a box of some kind. */
-export function BareInput({ label, style, ...rest }: BareInputProps): ReactElement {
+export function PlainInput({ label, style, ...rest }: PlainInputProps): ReactElement {
   const palette = usePalette();
   return (
     <TextInput

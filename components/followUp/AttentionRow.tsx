@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { clientNameOf } from "@/domain/clients/clientList";
 import type { Surroundings } from "@/domain/describe";
-import type { Concern } from "@/domain/followUp/attention";
+import type { AttentionItem } from "@/domain/followUp/attention";
 import { deadlineInWords } from "@/domain/followUp/delivery";
 import { dueDateOf } from "@/domain/followUp/terms";
 import { typeOf } from "@/domain/shoots/shootTypes";
@@ -19,34 +19,34 @@ const ICONS = {
   completion: "checkmark-circle",
 } as const;
 
-function inWords(concern: Concern, { studio, formats, today }: Surroundings): string {
-  const { shoot } = concern;
-  switch (concern.about) {
+function inWords(item: AttentionItem, { studio, formats, today }: Surroundings): string {
+  const { shoot } = item;
+  switch (item.about) {
     case "balance":
-      return `${formats.money(concern.amount)} overdue since ${formats.shortDay(dueDateOf(shoot))}`;
+      return `${formats.money(item.amount)} overdue since ${formats.shortDay(dueDateOf(shoot))}`;
     case "deposit":
-      return `${formats.money(concern.amount)} of the deposit is missing`;
+      return `${formats.money(item.amount)} of the deposit is missing`;
     case "delivery":
-      return dotted(deadlineInWords(concern.deadline, today, formats), typeOf(studio, shoot).name);
+      return dotted(deadlineInWords(item.deadline, today, formats), typeOf(studio, shoot).name);
     case "completion":
       return `${formats.shortDay(shoot.date)} is not marked completed`;
   }
 }
 
-export function ConcernRow({
-  concern,
+export function AttentionRow({
+  item,
   onOpen,
 }: {
-  concern: Concern;
+  item: AttentionItem;
   onOpen(shootId: string): void;
 }): ReactElement {
   const around = useSurroundings();
-  const { shoot, about } = concern;
+  const { shoot, about } = item;
   return (
     <IconRow
       icon={ICONS[about]}
       title={clientNameOf(around.studio, shoot)}
-      detail={inWords(concern, around)}
+      detail={inWords(item, around)}
       onPress={() => onOpen(shoot.id)}
       control={about === "balance" && <NudgeButton key={shoot.id} shoot={shoot} />}
     />

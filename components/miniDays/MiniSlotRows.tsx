@@ -16,7 +16,7 @@ import { Tag } from "../Tag";
 import { Tappable } from "../Tappable";
 import { Txt } from "../Txt";
 
-export function OpenSitting({ slot, onBook }: { slot: Slot; onBook(): void }): ReactElement {
+export function OpenSlotRow({ slot, onBook }: { slot: Slot; onBook(): void }): ReactElement {
   return (
     <Tappable label={spoken(useFormats().timeSpan(slot), "open")} onPress={onBook} style={rowStyle}>
       <SlotTimes slot={slot} />
@@ -28,14 +28,14 @@ export function OpenSitting({ slot, onBook }: { slot: Slot; onBook(): void }): R
   );
 }
 
-interface BookedSittingProps {
+interface BookedSlotRowProps {
   slot: Slot;
   shoot: Shoot;
   isNext: boolean;
   clashes: boolean;
 }
 
-export function BookedSitting({ slot, shoot, isNext, clashes }: BookedSittingProps): ReactElement {
+export function BookedSlotRow({ slot, shoot, isNext, clashes }: BookedSlotRowProps): ReactElement {
   const navigation = useAppNavigation();
   const palette = usePalette();
   const { clientName, balance } = useShootFacts(shoot);

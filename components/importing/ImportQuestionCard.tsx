@@ -1,23 +1,23 @@
 import type { ReactElement } from "react";
 
-import type { OpenPoint } from "@/domain/importing/reading";
+import type { ImportQuestion } from "@/domain/importing/parsedFile";
 
 import { ChipGroup, ChoiceChip } from "../ChoiceChip";
 import { FlatCard } from "../FlatCard";
 import { Stack } from "../Stack";
 import { Txt } from "../Txt";
 
-interface OpenPointCardProps extends OpenPoint {
+interface ImportQuestionCardProps extends ImportQuestion {
   chosen: string | undefined;
   onAnswer(answer: string): void;
 }
 
-export function OpenPointCard({
+export function ImportQuestionCard({
   question,
   answers,
   chosen,
   onAnswer,
-}: OpenPointCardProps): ReactElement {
+}: ImportQuestionCardProps): ReactElement {
   return (
     <FlatCard>
       <Stack gap="snug">

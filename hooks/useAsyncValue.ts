@@ -1,13 +1,16 @@
 import { useEffect, useState } from "react";
 
-interface WorkedOut<Value> {
+interface AsyncValue<Value> {
   value: Value | undefined;
   /** False while the value is still that of earlier work. */
   upToDate: boolean;
 }
 
 /** Like `useMemo`, for work that runs in slices. It starts anew whenever the function changes. */
-export function useWorkedOut<Value>(work: () => Promise<Value>, paused: boolean): WorkedOut<Value> {
+export function useAsyncValue<Value>(
+  work: () => Promise<Value>,
+  paused: boolean,
+): AsyncValue<Value> {
   const [last, setLast] = useState<{ work: typeof work; value: Value }>();
   const [failure, setFailure] = useState<Error>();
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { checklistsOf } from "./checklists/attachments";
 import { expensesOf } from "./expenses";
-import { concernsOn } from "./followUp/attention";
+import { attentionItemsOn } from "./followUp/attention";
 import { miniDayOf, miniDaysIn, shootsOfMiniDay } from "./miniDays/miniDays";
 import { paymentsOf } from "./payments/balance";
 import type { Envelope, Shoot } from "./records";
@@ -10,8 +10,8 @@ import { type Day, daysAfter } from "./time";
 import { notesOf } from "./workspace/notes";
 import { dueReminders, remindersOf } from "./workspace/reminders";
 
-/** Raise it when a digest has to hold more, so that none from an older version is shown. */
-export const DIGEST_EDITION = 1;
+/** Raise it when a cache has to hold more, so that none from an older version is shown. */
+export const LAUNCH_CACHE_EDITION = 1;
 
 const withItsSiblings = (studio: Studio, shoot: Shoot): Shoot[] => {
   const miniDay = miniDayOf(studio, shoot);
@@ -31,15 +31,15 @@ const allAbout = (studio: Studio, shoot: Shoot): (Envelope | undefined)[] => [
  * The few records from which Today, on any of these days, comes out just as from the whole studio.
  * So does the page of each shoot among them.
  */
-export function digestOf(studio: Studio, from: Day, to: Day): Envelope[] {
+export function launchRecordsOf(studio: Studio, from: Day, to: Day): Envelope[] {
   // A slot or a journey can cross midnight, and a reminder's day depends on the device's zone.
   const days = { from: daysAfter(from, -1), to: daysAfter(to, 1) };
   const reminders = dueReminders(studio, daysAfter(days.to, 1));
   const shown = [
     ...shootsIn(studio, days),
     ...nextShoots(studio, to),
-    // Time alone settles no concern, so the last day has them all.
-    ...concernsOn(studio, to).map(({ shoot }) => shoot),
+    // Time alone settles no item, so the last day has them all.
+    ...attentionItemsOn(studio, to).map(({ shoot }) => shoot),
     ...reminders.flatMap(({ shootId }) => studio.shoot.get(shootId) ?? []),
   ];
   // An empty Today is laid out differently for someone who has never booked.

@@ -27,11 +27,11 @@ export interface Mention {
   identity?: Identity;
 }
 
-interface FoundClient extends Placed, Mention {
-  found: "client";
+interface ParsedClient extends Placed, Mention {
+  kind: "client";
 }
 
-export interface FoundBooking extends Placed {
+export interface ParsedBooking extends Placed {
   typeName: string;
   date: Day;
   slots: Omit<Slot, "id" | "order">[];
@@ -42,13 +42,13 @@ export interface FoundBooking extends Placed {
   key?: string;
 }
 
-export interface FoundMiniDay extends FoundBooking {
-  found: "miniDay";
+export interface ParsedMiniDay extends ParsedBooking {
+  kind: "miniDay";
   title: string;
 }
 
-export interface FoundShoot extends FoundBooking, Mention {
-  found: "shoot";
+export interface ParsedShoot extends ParsedBooking, Mention {
+  kind: "shoot";
   fields: Partial<Content<Shoot>>;
   /** Undefined where the file does not say. */
   paid?: Hundredths;
@@ -61,14 +61,14 @@ export interface FoundShoot extends FoundBooking, Mention {
 }
 
 export interface LeftOut extends Placed {
-  found: "nothing";
+  kind: "nothing";
   remark: string;
 }
 
-export type Found = FoundClient | FoundShoot | FoundMiniDay | LeftOut;
+export type ParsedEntry = ParsedClient | ParsedShoot | ParsedMiniDay | LeftOut;
 
 /** Something that the file can't tell, and that has to be answered before anything is imported. */
-export interface OpenPoint {
+export interface ImportQuestion {
   question: string;
   /** Each answer with its label. */
   answers: Record<string, string>;
@@ -78,20 +78,20 @@ export interface OpenPoint {
 export type GivenAnswers = Readonly<Record<string, string>>;
 
 /** What a file holds, whatever its format. */
-export interface Reading {
-  entries: Found[];
+export interface ParsedFile {
+  entries: ParsedEntry[];
   remarks: string[];
   /** What could make totals wrong if it were overlooked. */
   warnings?: string[];
-  openPoints: OpenPoint[];
+  questions: ImportQuestion[];
 }
 
-export function orLeftOut(place: string, read: () => Found): Found {
+export function orLeftOut(place: string, read: () => ParsedEntry): ParsedEntry {
   try {
     return read();
   } catch (error) {
     return {
-      found: "nothing",
+      kind: "nothing",
       place,
       remark: error instanceof Unreadable ? error.message : "It is damaged.",
     };

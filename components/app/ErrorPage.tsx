@@ -4,14 +4,14 @@ import { NothingHere } from "../NothingHere";
 import { ScrollPage } from "../page/ScrollPage";
 import type { ButtonAction } from "../PillButton";
 
-interface MishapProps {
+interface ErrorPageProps {
   title: string;
   sentence: string;
   action: ButtonAction;
 }
 
 /** A whole page for when the app can't go on as it is. */
-export function Mishap(props: MishapProps): ReactElement {
+export function ErrorPage(props: ErrorPageProps): ReactElement {
   return (
     <ScrollPage>
       <NothingHere icon="alert-circle" {...props} />

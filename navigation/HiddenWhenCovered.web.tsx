@@ -9,7 +9,7 @@ import type { ReactElement } from "react";
 export const COVERING: NativeStackNavigationOptions = { presentation: "transparentModal" };
 
 /** Takes a covered screen out of sight and out of the keyboard's reach. */
-export function Backstage({ children }: { children: ReactElement }): ReactElement {
+export function HiddenWhenCovered({ children }: { children: ReactElement }): ReactElement {
   const visibility = useIsFocused() ? undefined : "hidden";
   return (
     <div style={{ display: "flex", flexDirection: "column", flex: 1, minHeight: 0, visibility }}>

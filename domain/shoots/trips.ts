@@ -11,7 +11,7 @@ import { overlap, type Span } from "./slots";
 import { isActive } from "./status";
 
 /** A shoot or a mini-session day, stored or being typed. A day's `miniDayId` is its own id. */
-export interface Engagement {
+export interface TimedBooking {
   id: string;
   date: Day;
   slots: readonly Span[];
@@ -20,7 +20,7 @@ export interface Engagement {
   miniDayId?: string;
 }
 
-export interface Stint {
+export interface TripSlot {
   /** Of the shoot, or of the mini-session day whose open slot this is. */
   id: string;
   name: string;
@@ -30,38 +30,38 @@ export interface Stint {
 }
 
 /** One journey, and what it is made for: a shoot, or a whole mini-session day. */
-export interface Outing {
+export interface Trip {
   travelMinutes: number;
   coordinates?: Coordinates;
   /** In time order. */
-  stints: Stint[];
+  tripSlots: TripSlot[];
 }
 
-type Named = Engagement & Pick<Stint, "name" | "what">;
+type Named = TimedBooking & Pick<TripSlot, "name" | "what">;
 
-function outingOf(members: Named[]): Outing {
+function tripOf(members: Named[]): Trip {
   const all = members.flatMap(({ id, name, what, slots, miniDayId }) =>
     slots.map((span) => ({ id, name, what, span, booked: id !== miniDayId })),
   );
-  const stints = all.filter(
+  const tripSlots = all.filter(
     ({ booked, span }) => booked || !all.some((other) => other.booked && overlap(other.span, span)),
   );
   const leader = members.find(({ id, miniDayId }) => id === miniDayId) ?? members[0];
   return {
     travelMinutes: leader?.travelMinutes ?? 0,
     coordinates: leader?.coordinates,
-    stints: sortedBy(stints, ({ span }) => span.start),
+    tripSlots: sortedBy(tripSlots, ({ span }) => span.start),
   };
 }
 
 /** A shoot that was moved off its mini-session day travels alone. Those of a deleted day don't. */
-function journeyOf(studio: Studio, { id, date, miniDayId }: Engagement): string {
+function tripIdOf(studio: Studio, { id, date, miniDayId }: TimedBooking): string {
   const hasLeft = (studio.miniDay.get(miniDayId)?.date ?? date) !== date;
   return !miniDayId || hasLeft ? id : miniDayId;
 }
 
 /** A draft takes the place of the stored record with its id. */
-export function outingsOn(studio: Studio, day: Day, draft?: Engagement): Outing[] {
+export function tripsOn(studio: Studio, day: Day, draft?: TimedBooking): Trip[] {
   const stored: Named[] = [
     ...miniDaysOn(studio, day).map((miniDay) => ({
       ...miniDay,
@@ -78,12 +78,9 @@ export function outingsOn(studio: Studio, day: Day, draft?: Engagement): Outing[
       })),
   ];
   // The shoots of a day that is being edited will follow its slots, which stand in for them.
-  const engagements = stored.filter(
+  const bookings = stored.filter(
     ({ id, miniDayId }) => !draft || (id !== draft.id && miniDayId !== draft.id),
   );
-  if (draft?.date === day) engagements.push({ ...draft, name: "this booking", what: "" });
-  return Array.from(
-    groupBy(engagements, (engagement) => journeyOf(studio, engagement)).values(),
-    outingOf,
-  );
+  if (draft?.date === day) bookings.push({ ...draft, name: "this booking", what: "" });
+  return Array.from(groupBy(bookings, (booking) => tripIdOf(studio, booking)).values(), tripOf);
 }
