@@ -13,6 +13,7 @@ import {
   TODAY,
 } from "@/dev/testing/records";
 
+import { checklistsOf } from "../checklists/attachments";
 import { remove, update } from "../edits";
 import { paymentsOf } from "../payments/balance";
 import { recordPayment } from "../payments/paymentEdits";
@@ -57,6 +58,57 @@ test("a shoot takes 20 slots and no more", () => {
     [true, false],
   );
 });
+
+const ines = client("Ines Duarte");
+
+/** For each field of the form: what is entered, what must be stored, and where if not under its name. */
+const ENTRIES = {
+  clientId: [ines.id, ines.id],
+  newClientName: [
+    "Zoë Hart",
+    "Zoë Hart",
+    (studio, { clientId }) => studio.client.get(clientId).name,
+  ],
+  typeId: ["type-wedding", "type-wedding"],
+  newTypeName: ["Newborn", "Newborn", (studio, saved) => typeOf(studio, saved).name],
+  date: ["2027-09-01", "2027-09-01"],
+  slots: [
+    [{ id: "late", start: "22:00", end: "01:00", endsNextDay: true, label: "Party" }],
+    [{ id: "late", start: "22:00", end: "01:00", endsNextDay: true, label: "Party", order: 0 }],
+  ],
+  location: ["Pier 4", "Pier 4"],
+  coordinates: ["59.327, 18.114", { latitude: 59.327, longitude: 18.114 }],
+  travelMinutes: ["45", 45],
+  price: ["950.50", 950.5],
+  deposit: ["300", 300],
+  paidAmount: ["120", 120, (studio, { id }) => paymentsOf(studio, id)[0].amount],
+  miniDayId: ["autumn-minis", "autumn-minis"],
+  status: ["confirmed", "confirmed"],
+  notes: ["Bring the reflector.\nShy dog.", "Bring the reflector.\nShy dog."],
+  checklists: [
+    [{ id: "kit", title: "Kit", texts: ["Flash"] }],
+    "Flash",
+    (studio, { id }) => checklistsOf(studio, id)[0].items[0].text,
+  ],
+};
+
+for (const field of Object.keys(shootFormSchema("£").fields)) {
+  test(`what is entered as ${field} is saved, on a new shoot and on an edited one`, async () => {
+    assert.ok(ENTRIES[field], `Add ${field} to ENTRIES.`);
+    const [entered, expected, read = (_studio, saved) => saved[field]] = ENTRIES[field];
+    const fields = { [field]: entered, ...(field === "newClientName" && { clientId: "zoe" }) };
+    const saves = {
+      new: (device) => device.apply(bookShoot("new", form(fields), "£")),
+      [booked.id]: (device) => openEditor(device)(fields),
+    };
+    for (const [id, save] of Object.entries(saves)) {
+      const device = await deviceWith([mara, ines, booked]);
+      await save(device);
+      const studio = (await device.restart()).studio();
+      assert.deepEqual(read(studio, studio.shoot.get(id)), expected);
+    }
+  });
+}
 
 test("an amount paid is dated the earlier of today and the shoot's day", async () => {
   const device = await deviceWith([mara]);
