@@ -4,7 +4,7 @@ import { counted } from "@/utils/text";
 import { currentFormats } from "./formats";
 import { whyNotSaved } from "./perform";
 import { account, autoSync, currentStudio, planner, sync } from "./planner";
-import { ask, type Question } from "./questions";
+import { ask, askToConfirm, type Confirmation } from "./questions";
 import type { Handover } from "./sync/createAccount";
 import { orToast, showToast } from "./toasts";
 
@@ -21,12 +21,14 @@ export async function unsyncedWarning(): Promise<string> {
 
 async function askHandover(previousEmail: string, email: string): Promise<Handover> {
   const warning = cashWarning(paymentsIn(currentStudio(), {}), currentFormats());
-  const answer = await ask({
+  return ask({
     title: "What about the data on this device?",
     message: `It belongs to ${previousEmail}.${await unsyncedWarning()} You can merge it into the account of ${email}, or erase it here and take that account's data instead.${warning && `\n\nIf you replace it:${warning}`}`,
-    answers: [{ label: "Merge it in" }, { label: "Replace it", destroys: true }],
+    answers: [
+      { value: "merge", label: "Merge it in" },
+      { value: "replace", label: "Replace it", destroys: true },
+    ],
   });
-  return answer && (answer === "Merge it in" ? "merge" : "replace");
 }
 
 export async function signIn(email: string, code: string): Promise<void> {
@@ -40,17 +42,17 @@ export function switchSync(syncEnabled: boolean): Promise<void> {
   );
 }
 
-async function askThen(question: Question, work: () => Promise<void>, done: string): Promise<void> {
-  if (await ask(question)) showToast(await work().then(() => done, whyNotSaved));
+async function askThen(
+  question: Confirmation,
+  work: () => Promise<void>,
+  done: string,
+): Promise<void> {
+  if (await askToConfirm(question)) showToast(await work().then(() => done, whyNotSaved));
 }
 
 export async function askAndSignOut(): Promise<void> {
   const message = `Your data stays on this device.${await unsyncedWarning()}`;
-  await askThen(
-    { title: "Sign out?", message, answers: [{ label: "Sign out" }] },
-    account.signOut,
-    "Signed out",
-  );
+  await askThen({ title: "Sign out?", message, label: "Sign out" }, account.signOut, "Signed out");
 }
 
 export function askAndSignOutOthers(): Promise<void> {
@@ -58,7 +60,8 @@ export function askAndSignOutOthers(): Promise<void> {
     {
       title: "Sign out your other devices?",
       message: "They stop syncing until they sign in again. What they already hold stays on them.",
-      answers: [{ label: "Sign them out", destroys: true }],
+      label: "Sign them out",
+      destroys: true,
     },
     account.signOutOthers,
     "Your other devices are signed out",
@@ -71,7 +74,8 @@ export function askAndDeleteAccount(): Promise<void> {
       title: "Delete your account?",
       message:
         "Everything on the server is removed for good, and all devices are signed out. Each keeps its own data.",
-      answers: [{ label: "Delete account", destroys: true }],
+      label: "Delete account",
+      destroys: true,
     },
     account.deleteAccount,
     "Account deleted",

@@ -1,7 +1,7 @@
 import { deleteClient } from "@/domain/clients/clientEdits";
 import type { Client } from "@/domain/records";
 import { shootsOfClient } from "@/domain/shoots/shootList";
-import { cashWarning, paymentsOfAll } from "@/domain/statistics/cash";
+import { cashWarning, paymentsOfClient } from "@/domain/statistics/cash";
 import { counted } from "@/utils/text";
 
 import { currentFormats } from "./formats";
@@ -12,23 +12,22 @@ import { ask } from "./questions";
 /** Asks first, and what is to become of the shoots. Resolves with whether the client is gone. */
 export async function askAndDeleteClient(client: Client): Promise<boolean> {
   const shoots = shootsOfClient(currentStudio(), client.id);
-  const warning = cashWarning(paymentsOfAll(currentStudio(), shoots), currentFormats());
+  const warning = cashWarning(paymentsOfClient(currentStudio(), client.id), currentFormats());
   const title = `Delete ${client.name}?`;
-  const answer =
+  const choice =
     shoots.length === 0
       ? await ask({
           title,
           message: "This client has no shoots.",
-          answers: [{ label: "Delete", destroys: true }],
+          answers: [{ value: { withShoots: false }, label: "Delete", destroys: true }],
         })
       : await ask({
           title,
           message: `This client has ${counted(shoots.length, "shoot")}. Shoots that you keep will show “Deleted client”.${warning && `\n\nDeleting them takes their payments along.${warning}`}`,
-          answers: [{ label: "Keep shoots" }, { label: "Delete shoots too", destroys: true }],
+          answers: [
+            { value: { withShoots: false }, label: "Keep shoots" },
+            { value: { withShoots: true }, label: "Delete shoots too", destroys: true },
+          ],
         });
-  if (!answer) return false;
-  return perform(
-    deleteClient(client, { withShoots: answer === "Delete shoots too" }),
-    "Client deleted",
-  );
+  return choice ? perform(deleteClient(client, choice), "Client deleted") : false;
 }

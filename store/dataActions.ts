@@ -12,9 +12,12 @@ export async function askAndEraseDevice(): Promise<void> {
   const answer = await ask({
     title: "Delete all local data?",
     message: `Every client, shoot, payment, checklist, note and setting is removed from this device.${cashWarning(paymentsIn(currentStudio(), {}), currentFormats())} This can't be undone.${unsynced && `${unsynced} Sync ends here, and your other devices keep their data.`}`,
-    answers: [{ label: "Export backup first" }, { label: "Delete everything", destroys: true }],
+    answers: [
+      { value: "export", label: "Export backup first" },
+      { value: "erase", label: "Delete everything", destroys: true },
+    ],
   });
-  if (answer === "Export backup first") return exportBackup();
+  if (answer === "export") return exportBackup();
   if (!answer) return;
   await orToast("Your data could not be deleted. Try again.", async () => {
     await account.eraseDevice();

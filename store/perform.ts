@@ -30,10 +30,10 @@ export async function perform(edit: Edit, confirmation?: string): Promise<boolea
 }
 
 export function offerUndo(confirmation: string, undo: Edit): void {
-  showToast(confirmation, { label: "Undo", run: () => void perform(undo) });
+  showToast(confirmation, { label: "Undo", run: () => void perform(undo), undoes: true });
 }
 
 export function withdrawUndo(): void {
   const { current } = toasts.getState();
-  if (current?.action?.label === "Undo") dismissToast(current);
+  if (current?.action?.undoes) dismissToast(current);
 }

@@ -1,15 +1,26 @@
 import { createStore } from "zustand/vanilla";
 
-export interface Question<Label extends string = string> {
+interface Wording {
   title: string;
   message: string;
-  answers: { label: Label; destroys?: boolean }[];
   /** The way out that changes nothing. "Cancel" unless given. */
   decline?: string;
 }
 
-export interface OpenQuestion extends Question {
-  answer(label: string | undefined): void;
+interface AnswerButton {
+  label: string;
+  destroys?: boolean;
+}
+
+export interface Question<Value> extends Wording {
+  answers: (AnswerButton & { value: Value })[];
+}
+
+/** A question with one answer besides backing out. */
+export type Confirmation = Wording & AnswerButton;
+
+export interface OpenQuestion extends Question<unknown> {
+  answer(value: unknown): void;
 }
 
 export const questions = createStore<{ current?: OpenQuestion }>(() => ({}));
@@ -18,28 +29,36 @@ export function withdrawQuestion(): void {
   questions.getState().current?.answer(undefined);
 }
 
-/** Shows a dialog, and resolves with the chosen label, or undefined if the user backs out. */
-export function ask<Label extends string>(question: Question<Label>): Promise<Label | undefined> {
+/** Shows a dialog, and resolves with the chosen value, or undefined if the user backs out. */
+export function ask<const Value>(question: Question<Value>): Promise<Value | undefined> {
   withdrawQuestion();
   return new Promise((resolve) => {
-    function answer(label: string | undefined): void {
+    function answer(value: Value | undefined): void {
       questions.setState({ current: undefined });
-      resolve(label as Label | undefined);
+      resolve(value);
     }
     questions.setState({ current: { ...question, answer } });
   });
 }
 
-export async function confirmDelete(title: string, message: string): Promise<boolean> {
-  return Boolean(await ask({ title, message, answers: [{ label: "Delete", destroys: true }] }));
+export async function askToConfirm({
+  label,
+  destroys,
+  ...wording
+}: Confirmation): Promise<boolean> {
+  return (await ask({ ...wording, answers: [{ value: true, label, destroys }] })) ?? false;
 }
 
-export async function confirmDiscard(): Promise<boolean> {
-  const answer = await ask({
+export function confirmDelete(title: string, message: string): Promise<boolean> {
+  return askToConfirm({ title, message, label: "Delete", destroys: true });
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return askToConfirm({
     title: "Discard your changes?",
     message: "What you entered here has not been saved.",
-    answers: [{ label: "Discard", destroys: true }],
+    label: "Discard",
+    destroys: true,
     decline: "Keep editing",
   });
-  return Boolean(answer);
 }

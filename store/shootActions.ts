@@ -1,55 +1,60 @@
 import { clientNameOf } from "@/domain/clients/clientList";
 import { type Edit, Refusal, remove, together } from "@/domain/edits";
-import { typedMoney } from "@/domain/inputRules";
-import { excess, type Hundredths, minus, NO_MONEY, plus } from "@/domain/money";
-import { balanceOf, netPaid, paymentsOf } from "@/domain/payments/balance";
-import { loweredTo, refundOf } from "@/domain/payments/paymentEdits";
+import type { Hundredths } from "@/domain/money";
+import { paymentsOf } from "@/domain/payments/balance";
 import type { Shoot, ShootStatus } from "@/domain/records";
+import {
+  completesEarly,
+  paymentsDeletedByForm,
+  refundableByForm,
+  refundableByStatus,
+  remindersToMove,
+  settleCancellation,
+} from "@/domain/shoots/consequences";
 import { changeShoot, moveToStatus, type OpenedShoot } from "@/domain/shoots/shootEdits";
 import type { ShootForm } from "@/domain/shoots/shootForm";
 import { cashWarning } from "@/domain/statistics/cash";
 import { dayAt, daysBetween } from "@/domain/time";
-import { remindersOf, shiftReminders } from "@/domain/workspace/reminders";
+import { shiftReminders } from "@/domain/workspace/reminders";
 import { counted } from "@/utils/text";
 
 import { currentFormats } from "./formats";
 import { perform } from "./perform";
 import { currentStudio } from "./planner";
-import { ask, confirmDelete } from "./questions";
+import { ask, askToConfirm, confirmDelete } from "./questions";
 
 const NOTHING_MORE = together();
 
 /** What has to go with cancelling a shoot. Undefined if the user backs out. */
 async function askAboutPayments(
   shootId: string,
-  paidAmount: Hundredths,
+  refundable: Hundredths,
 ): Promise<Edit | undefined> {
-  if (paidAmount === 0) return NOTHING_MORE;
-  const answer = await ask({
-    title: `What happens to the ${currentFormats().money(paidAmount)} paid?`,
+  if (refundable === 0) return NOTHING_MORE;
+  const choice = await ask({
+    title: `What happens to the ${currentFormats().money(refundable)} paid?`,
     message:
       "What you keep still counts as money in. To give back a part, keep it and then record a refund.",
-    answers: [{ label: "Cancel, keep the money" }, { label: "Cancel and refund" }],
+    answers: [
+      { value: "keep", label: "Cancel, keep the money" },
+      { value: "refund", label: "Cancel and refund" },
+    ],
     decline: "Don't cancel",
   });
-  return (
-    answer && (answer === "Cancel, keep the money" ? NOTHING_MORE : refundOf(shootId, paidAmount))
-  );
+  return choice && settleCancellation(shootId, refundable, choice);
 }
 
 /** What has to go with moving these shoots by some days. */
 export async function askAboutReminders(shoots: Shoot[], days: number): Promise<Edit> {
-  const open = shoots
-    .flatMap(({ id }) => remindersOf(currentStudio(), id))
-    .filter(({ done }) => !done);
-  if (days === 0 || open.length === 0) return NOTHING_MORE;
-  const answer = await ask({
-    title: `Move ${counted(open.length, "reminder")} too?`,
+  const reminders = remindersToMove(currentStudio(), shoots, days);
+  if (reminders.length === 0) return NOTHING_MORE;
+  const agreed = await askToConfirm({
+    title: `Move ${counted(reminders.length, "reminder")} too?`,
     message: `The new date is ${counted(Math.abs(days), "day")} ${days > 0 ? "later" : "earlier"}.`,
-    answers: [{ label: "Move reminders" }],
+    label: "Move reminders",
     decline: "Leave them",
   });
-  return answer ? shiftReminders(open, days) : NOTHING_MORE;
+  return agreed ? shiftReminders(reminders, days) : NOTHING_MORE;
 }
 
 /** The editor's edit, with whatever the user wants done about payments and reminders. */
@@ -58,27 +63,19 @@ export async function askAndChangeShoot(
   form: ShootForm,
   currency: string,
 ): Promise<Edit> {
-  const { shoot, payments } = opened;
-  const wanted = typedMoney(form.paidAmount, currency);
-  const emptied = loweredTo(payments, wanted).flatMap(({ payment, rest }) =>
-    rest === 0 ? payment : [],
-  );
+  const { shoot } = opened;
+  const deleted = paymentsDeletedByForm(opened, form, currency);
   if (
-    emptied.length > 0 &&
+    deleted.length > 0 &&
     !(await confirmDelete(
-      `Delete ${counted(emptied.length, "payment")}?`,
-      `You lowered the amount paid.${cashWarning(emptied, currentFormats())}`,
+      `Delete ${counted(deleted.length, "payment")}?`,
+      `You lowered the amount paid.${cashWarning(deleted, currentFormats())}`,
     ))
   ) {
     throw new Refusal("Nothing was saved. Check the amount paid.");
   }
-  const addedInEditor = minus(wanted, netPaid(payments));
-  const paidAmount = excess(
-    plus(balanceOf(currentStudio(), shoot).paidAmount, addedInEditor),
-    NO_MONEY,
-  );
-  const cancels = form.status === "cancelled" && shoot.status !== "cancelled";
-  const refund = cancels ? await askAboutPayments(shoot.id, paidAmount) : NOTHING_MORE;
+  const refundable = refundableByForm(currentStudio(), opened, form, currency);
+  const refund = await askAboutPayments(shoot.id, refundable);
   if (!refund)
     throw new Refusal(
       "Nothing was saved. Choose another status, or save again to cancel the shoot.",
@@ -87,18 +84,13 @@ export async function askAndChangeShoot(
   return together(changeShoot(opened, form, currency), refund, reminders);
 }
 
-/** Completed is final, so a slip on a shoot that is still to come must not go through. */
-async function confirmIfAhead({ date }: Shoot): Promise<boolean> {
-  if (date <= dayAt(new Date())) return true;
-  const message = `It is not until ${currentFormats().fullDay(date)}, and a completed shoot can't be cancelled.`;
-  return Boolean(
-    await ask({
-      title: "Complete this shoot already?",
-      message,
-      answers: [{ label: "Mark completed" }],
-      decline: "Not yet",
-    }),
-  );
+function confirmEarlyCompletion({ date }: Shoot): Promise<boolean> {
+  return askToConfirm({
+    title: "Complete this shoot already?",
+    message: `It is not until ${currentFormats().fullDay(date)}, and a completed shoot can't be cancelled.`,
+    label: "Mark completed",
+    decline: "Not yet",
+  });
 }
 
 const underWay = new Set<string>();
@@ -116,10 +108,12 @@ export async function changeStatus(
   confirmation: string,
 ): Promise<void> {
   await unlessUnderWay(`${status} ${shoot.id}`, async () => {
-    if (status === "completed" && !(await confirmIfAhead(shoot))) return false;
-    const { paidAmount } = balanceOf(currentStudio(), shoot);
-    const along =
-      status === "cancelled" ? await askAboutPayments(shoot.id, paidAmount) : NOTHING_MORE;
+    if (completesEarly(shoot, status, dayAt(new Date())) && !(await confirmEarlyCompletion(shoot)))
+      return false;
+    const along = await askAboutPayments(
+      shoot.id,
+      refundableByStatus(currentStudio(), shoot, status),
+    );
     return along ? perform(together(moveToStatus(shoot, status), along), confirmation) : false;
   });
 }

@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 export interface Toast {
   message: string;
-  action?: { label: string; run(): void };
+  action?: { label: string; run(): void; undoes?: boolean };
 }
 
 /** `serial` tells a toast from the one before it, even when they say the same. */

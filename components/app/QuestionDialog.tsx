@@ -25,8 +25,8 @@ function Box({ title, message, answers, decline = "Cancel", answer }: OpenQuesti
           <Txt color="quiet" style={styles.message}>
             {message}
           </Txt>
-          {answers.map((choice) => (
-            <PillButton key={choice.label} {...choice} onPress={() => answer(choice.label)} />
+          {answers.map(({ value, ...button }) => (
+            <PillButton key={button.label} {...button} onPress={() => answer(value)} />
           ))}
           <PillButton label={decline} onPress={() => answer(undefined)} />
         </ScrollView>

@@ -55,7 +55,7 @@ function Entries({
   });
   if (!choices) return <Caption centered>Reading…</Caption>;
   const { leftOut, known, fresh, wanted, tick, questions, additions, edit, upToDate } = choices;
-  const firstOpen = questions.findIndex(({ question }) => !answers[question]);
+  const firstOpen = questions.findIndex(({ id }) => !answers[id]);
 
   function remarkOn(entry: ParsedEntry): string | undefined {
     if (entry.kind === "client") return likenessRemark(entry.client, known.has(entry), studio);
@@ -110,10 +110,10 @@ function Entries({
             .slice(0, firstOpen < 0 ? undefined : firstOpen + QUESTIONS_AHEAD)
             .map((asked) => (
               <ImportQuestionCard
-                key={asked.question}
+                key={asked.id}
                 {...asked}
-                chosen={answers[asked.question]}
-                onAnswer={(answer) => setAnswers({ ...answers, [asked.question]: answer })}
+                chosen={answers[asked.id]}
+                onAnswer={(answer) => setAnswers({ ...answers, [asked.id]: answer })}
               />
             ))}
           {hasTicks && fresh.length > 1 && (

@@ -24,13 +24,13 @@ export async function importInto(device, content, answer = () => 0, currency = "
   const read = () =>
     source.parsed ??
     readSpreadsheet(source.table, guessLayout(source.table), answers, { ...formats, currency });
-  const settle = (points) =>
-    points.forEach(
-      (asked) =>
-        (answers[asked.question] = Object.keys(asked.answers)[
-          answer(Object.values(asked.answers))
-        ]),
-    );
+  const asked = [];
+  function settle(questions) {
+    for (const { id, question, answers: offered } of questions) {
+      asked.push(question);
+      answers[id] = Object.keys(offered)[answer(Object.values(offered))];
+    }
+  }
 
   settle((await read()).questions);
   const { entries, remarks, warnings = [] } = await read();
@@ -46,7 +46,7 @@ export async function importInto(device, content, answer = () => 0, currency = "
   return {
     undo,
     studio,
-    asked: Object.keys(answers),
+    asked,
     said: [
       ...remarks,
       ...warnings,

@@ -44,7 +44,7 @@ export function attentionItemsOn(studio: Studio, today: Day): AttentionItem[] {
     .filter(({ date }) => date < today)
     .map((shoot): AttentionItem => ({ shoot, about: "completion" }));
   const deliveries = editingQueue(studio)
-    .filter(({ deadline }) => urgencyOf(deadline, today) !== "Later")
+    .filter(({ deadline }) => urgencyOf(deadline, today) !== "later")
     .map((delivery): AttentionItem => ({ ...delivery, about: "delivery" }));
   return [
     ...sortedBy(balances, ({ shoot }) => dueDateOf(shoot)),

@@ -63,9 +63,9 @@ export const editingQueue = derivedFrom(["shoot", "shootType"], (studio): readon
   return sortedBy(waiting, ({ deadline, shoot }) => deadline + shoot.id);
 });
 
-export function urgencyOf(deadline: Day, today: Day): "Late" | "This week" | "Later" {
-  if (deadline < today) return "Late";
-  return deadline < daysAfter(today, 7) ? "This week" : "Later";
+export function urgencyOf(deadline: Day, today: Day): "late" | "thisWeek" | "later" {
+  if (deadline < today) return "late";
+  return deadline < daysAfter(today, 7) ? "thisWeek" : "later";
 }
 
 export function deadlineInWords(deadline: Day, today: Day, formats: Formats): string {

@@ -52,19 +52,18 @@ export function mayBe(client: Client, identity: Identity | undefined, studio: St
 function whoIs(
   { client, identity }: Mention,
   studio: Studio,
-): { id?: string; question?: string; offered?: readonly Client[] } {
+): { id?: string; asked?: Omit<ImportQuestion, "answers">; offered?: readonly Client[] } {
   const holder = identity && clientWithKey(studio, identity.key);
   if (holder) return { id: holder.id };
   const offered = clientsNamed(studio, client.name).filter((other) =>
     mayBe(other, identity, studio),
   );
   if (offered.length === 0) return {};
+  const name = nameKey(client.name);
   if (offered.every((other) => agreement(other, client) < 0)) {
     const details = client.phone || client.email;
-    return {
-      question: `The file's ${offered[0]?.name} (${details}) has other details than your client. Whose shoots are these?`,
-      offered,
-    };
+    const question = `The file's ${offered[0]?.name} (${details}) has other details than your client. Whose shoots are these?`;
+    return { asked: { id: `otherDetails:${name}:${details}`, question }, offered };
   }
   const confirmed =
     offered.length > 1 ? offered.filter((other) => agreement(other, client) > 0) : [];
@@ -76,7 +75,8 @@ function whoIs(
   const question = hasNamesake
     ? `The file has several clients called ${client.name}. Who is the one in ${identity?.firstPlace.toLowerCase()}?`
     : `You have several clients called ${offered[0]?.name}. Whose shoots are these?`;
-  return { question, offered };
+  const id = hasNamesake ? `namesakeInFile:${name}:${identity?.key}` : `namesakesHere:${name}`;
+  return { asked: { id, question }, offered };
 }
 
 export async function clientQuestions(
@@ -85,14 +85,14 @@ export async function clientQuestions(
 ): Promise<ImportQuestion[]> {
   const questions = new Map<string, ImportQuestion>();
   await mapInSlices(mentions, (mention) => {
-    const { question, offered = [] } = whoIs(mention, studio);
-    if (!question || questions.has(question)) return;
+    const { asked, offered = [] } = whoIs(mention, studio);
+    if (!asked || questions.has(asked.id)) return;
     const labels = offered.map(({ id, phone, email }) => [
       id,
       dotted(phone || email || "No details", counted(shootsOfClient(studio, id).length, "shoot")),
     ]);
-    questions.set(question, {
-      question,
+    questions.set(asked.id, {
+      ...asked,
       answers: { ...Object.fromEntries(labels), [SOMEONE_NEW]: "Someone new" },
     });
   });
@@ -100,8 +100,8 @@ export async function clientQuestions(
 }
 
 function existingId(mention: Mention, studio: Studio, answers: GivenAnswers): string | undefined {
-  const { id, question } = whoIs(mention, studio);
-  const chosen = question ? answers[question] : id;
+  const { id, asked } = whoIs(mention, studio);
+  const chosen = asked ? answers[asked.id] : id;
   if (chosen && chosen !== SOMEONE_NEW) return chosen;
   return mention.client.name === DELETED_CLIENT && !mention.identity ? "deleted-client" : undefined;
 }

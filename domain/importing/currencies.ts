@@ -77,10 +77,11 @@ export async function settleCurrencies(
   }
 
   const asked = foreign.map((marks) => {
-    const question = `${counted(rowsIn(marks), "row has", "rows have")} amounts in ${nameOf(marks)}. What should happen to those amounts?`;
-    if (answers[question] !== AS_OWN) for (const mark of marks) aside.add(mark);
+    const id = `currency:${marks[0]}`;
+    if (answers[id] !== AS_OWN) for (const mark of marks) aside.add(mark);
     return {
-      question,
+      id,
+      question: `${counted(rowsIn(marks), "row has", "rows have")} amounts in ${nameOf(marks)}. What should happen to those amounts?`,
       answers: { notes: "Put them in the notes", [AS_OWN]: `Count them as ${own}` },
     };
   });

@@ -40,6 +40,9 @@ function lengthsIn(cell: string, unitOf: (number: number) => Unit | undefined): 
   return [...(minutes ? [Number(hours) * 60 + Number(minutes)] : []), Math.round(number * 60)];
 }
 
+/** Not the bare number, since an object would sort such keys, and the likeliest must come first. */
+const asAnswer = (minutes: number): string => `minutes:${minutes}`;
+
 /** A bare number's unit is told by the heading, by its size, or by the rest of its column. */
 export function settleDurations(
   heading: string,
@@ -58,15 +61,15 @@ export function settleDurations(
     const lengths = lengthsIn(cell, unitOf).filter(
       (length) => length > 0 && length <= MINUTES_IN_DAY,
     );
-    const question = `How long is “${excerpt(cell, 40)}”?`;
-    settled.set(
-      cell,
-      lengths.find((length) => durationInWords(length) === answers[question]) ?? lengths[0],
-    );
+    const id = `duration:${cell}`;
+    settled.set(cell, lengths.find((length) => asAnswer(length) === answers[id]) ?? lengths[0]);
     if (lengths.length > 1)
       asked.push({
-        question,
-        answers: Object.fromEntries(lengths.map(durationInWords).map((words) => [words, words])),
+        id,
+        question: `How long is “${excerpt(cell, 40)}”?`,
+        answers: Object.fromEntries(
+          lengths.map((length) => [asAnswer(length), durationInWords(length)]),
+        ),
       });
   }
   return { minutesIn: (cell) => settled.get(cell), asked };

@@ -38,12 +38,13 @@ export async function settleFigures(
   const asked: ImportQuestion[] = [];
   for (const [mark, cell] of doubtful) {
     if (!decimalMarks.has(mark)) continue;
-    const question = `How much is ${cell}?`;
+    const id = `figure:${cell}`;
     asked.push({
-      question,
+      id,
+      question: `How much is ${cell}?`,
       answers: { decimals: rounded(cell), [THOUSANDS]: cell.replace(/\D/, "") },
     });
-    if (answers[question] === THOUSANDS) decimalMarks.delete(mark);
+    if (answers[id] === THOUSANDS) decimalMarks.delete(mark);
   }
 
   const isWorkedOut = (cell: string): boolean =>

@@ -69,12 +69,14 @@ export type ParsedEntry = ParsedClient | ParsedShoot | ParsedMiniDay | LeftOut;
 
 /** Something that the file can't tell, and that has to be answered before anything is imported. */
 export interface ImportQuestion {
+  /** What it is about. Its answer is kept under this, however it is worded. */
+  id: string;
   question: string;
   /** Each answer with its label. */
   answers: Record<string, string>;
 }
 
-/** By question. */
+/** By the question's id. */
 export type GivenAnswers = Readonly<Record<string, string>>;
 
 /** What a file holds, whatever its format. */

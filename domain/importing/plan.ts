@@ -25,7 +25,7 @@ import type {
   ParsedShoot,
 } from "./parsedFile";
 
-const WERE_THEY_PAID = "The file doesn't say what was paid. Were its past shoots paid in full?";
+const WERE_THEY_PAID = "pastShootsPaid";
 
 export interface Plan {
   changes: Change[];
@@ -51,7 +51,8 @@ export async function questionsBeforeImport(
   const shoots = entries.filter(isShoot);
   const unknown = shoots.filter((shoot) => paymentIsUnknown(shoot, today)).length;
   const paid = {
-    question: WERE_THEY_PAID,
+    id: WERE_THEY_PAID,
+    question: "The file doesn't say what was paid. Were its past shoots paid in full?",
     answers: { yes: `Yes, mark ${counted(unknown, "shoot")} paid`, no: "No, leave unpaid" },
   };
   return [...(unknown > 0 ? [paid] : []), ...(await clientQuestions(shoots, studio))];

@@ -44,8 +44,7 @@ export const isOddStatus = (cell: string): boolean =>
   !knownStatus(cell) &&
   !isMiniDayStatus(cell);
 
-export const statusQuestion = (cell: string): string =>
-  `What does the status “${excerpt(cell.toLowerCase(), 40)}” mean?`;
+export const statusQuestionId = (cell: string): string => `status:${cell.toLowerCase()}`;
 
 export function shootIn(
   row: SheetRow,
@@ -63,7 +62,7 @@ export function shootIn(
   const statusCell = row.one("status");
   const known = knownStatus(statusCell);
   const isOdd = isOddStatus(statusCell);
-  const status = isOdd ? (answers[statusQuestion(statusCell)] as ShootStatus | undefined) : known;
+  const status = isOdd ? (answers[statusQuestionId(statusCell)] as ShootStatus | undefined) : known;
   const foreign = setAside(row);
   const money = foreign
     ? moneyAsNotes(row, foreign)

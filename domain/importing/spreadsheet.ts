@@ -1,5 +1,5 @@
 import { mapInSlices } from "@/utils/slices";
-import { capitalised } from "@/utils/text";
+import { capitalised, excerpt } from "@/utils/text";
 
 import type { Formats } from "../formats";
 import { readMoney } from "../money";
@@ -23,7 +23,7 @@ import { withoutRepeats } from "./repeats";
 import { AMOUNT_COLUMNS } from "./rowMoney";
 import { usesTwentyFourHours } from "./rowTimes";
 import { clientIn, phoneRemark, type SheetRow } from "./sheetRow";
-import { isMiniDayStatus, isOddStatus, miniDayIn, shootIn, statusQuestion } from "./shootRow";
+import { isMiniDayStatus, isOddStatus, miniDayIn, shootIn, statusQuestionId } from "./shootRow";
 import type { Table, TableRow } from "./table";
 
 const TOTAL = /^((grand |sub ?)?totals?|sum|summa|summe|totalt|gesamt):?( \d{4})?$/i;
@@ -34,6 +34,7 @@ const ORDER_NAMES = {
   ymd: "The year comes first",
 };
 const FIRST_ROW: ImportQuestion = {
+  id: "firstRow",
   question: "Does the first row hold the columns' names?",
   answers: { yes: "Yes", no: "No" },
 };
@@ -45,22 +46,27 @@ function settleDates(
   formats: Formats,
 ): { dateOrder: DateOrder; asked: ImportQuestion[] } {
   const { orders, disputed } = likelyOrders(rows.map((row) => splitMoment(row.one("date")).date));
-  const question = `Which day is ${disputed}?`;
-  const dateOrder = orders.find((order) => order === answers[question]) ?? orders[0] ?? "dmy";
+  const id = `dateOrder:${disputed}`;
+  const dateOrder = orders.find((order) => order === answers[id]) ?? orders[0] ?? "dmy";
   if (!disputed) return { dateOrder, asked: [] };
   const labels = orders.map((order) => {
     const day = readDate(disputed, order);
     return [order, day ? formats.fullDay(day) : ORDER_NAMES[order]];
   });
-  return { dateOrder, asked: [{ question, answers: Object.fromEntries(labels) }] };
+  const question = `Which day is ${disputed}?`;
+  return { dateOrder, asked: [{ id, question, answers: Object.fromEntries(labels) }] };
 }
 
 function statusQuestions(rows: SheetRow[]): ImportQuestion[] {
   const odd = [...new Set(rows.map((row) => row.one("status")))].filter(isOddStatus);
   const answers = Object.fromEntries(SHOOT_STATUSES.map((status) => [status, capitalised(status)]));
-  return [...new Set(odd.map(statusQuestion))]
+  return [...new Set(odd.map((cell) => cell.toLowerCase()))]
     .slice(0, MOST_STATUS_QUESTIONS)
-    .map((question) => ({ question, answers }));
+    .map((cell) => ({
+      id: statusQuestionId(cell),
+      question: `What does the status “${excerpt(cell, 40)}” mean?`,
+      answers,
+    }));
 }
 
 const rowsRemark = (lead: string, numbers: number[]): string[] =>
@@ -84,7 +90,7 @@ export async function readSpreadsheet(
     const beside = row.cells.filter(Boolean).slice(1);
     return ofShoots || (beside.length > 0 && beside.every((cell) => readMoney(cell) !== null));
   }
-  const all = table.rows.slice(headless && answers[FIRST_ROW.question] === "yes" ? 1 : 0);
+  const all = table.rows.slice(headless && answers[FIRST_ROW.id] === "yes" ? 1 : 0);
   const rows = await mapInSlices(
     all.filter((row) => !isTotal(row)),
     (row) => ({ ...view(row), source: row }),

@@ -8,7 +8,7 @@ import type { Shoot } from "../records";
 import { settingsOf } from "../settings";
 import { shootTitle } from "../shoots/shootTypes";
 import { isActive } from "../shoots/status";
-import { natureOf } from "../statistics/cash";
+import { natureInWords } from "../statistics/cash";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
 import { type Balance, balanceOf, paymentsOf } from "./balance";
@@ -114,7 +114,7 @@ export function statementOf(
           </thead>
           <tbody>
             ${line(shoot.date, dotted(shootTitle(studio, shoot), !isActive(shoot) && "cancelled"), balance.price)}
-            ${paymentsOf(studio, shoot.id).map((payment) => line(payment.date, dotted(natureOf(payment), payment.method), negated(toHundredths(payment.amount))))}
+            ${paymentsOf(studio, shoot.id).map((payment) => line(payment.date, dotted(natureInWords(payment), payment.method), negated(toHundredths(payment.amount))))}
           </tbody>
         </table>
         <section class="balance">

@@ -5,8 +5,8 @@ import { expensesIn } from "../expenses";
 import type { Formats } from "../formats";
 import { type Hundredths, negated, toHundredths, total } from "../money";
 import { paymentsOf, sumOfAmounts } from "../payments/balance";
-import type { Expense, Payment, Shoot } from "../records";
-import type { DayRange } from "../shoots/shootList";
+import type { Expense, Payment } from "../records";
+import { type DayRange, shootsOfClient } from "../shoots/shootList";
 import type { Studio } from "../studio";
 import { type Month, monthContaining, monthsAfter } from "../time";
 import { largestFirst, type Share, sharesOf } from "./breakdowns";
@@ -14,6 +14,10 @@ import { type Period, yearBefore } from "./period";
 
 /** Money that moved, on the day that it did. */
 export type Movement = Payment | Expense;
+
+const NATURE_NAMES = { payment: "Payment", refund: "Refund", expense: "Expense" };
+
+type Nature = keyof typeof NATURE_NAMES;
 
 interface Flow {
   moneyIn: Hundredths;
@@ -36,10 +40,12 @@ const byDate = ordering<Payment>(({ date }) => date);
 export const effectOf = ({ kind, amount }: Movement): Hundredths =>
   kind === "expense" ? negated(toHundredths(amount)) : toHundredths(amount);
 
-export function natureOf({ kind, amount }: Movement): "Payment" | "Refund" | "Expense" {
-  if (kind === "expense") return "Expense";
-  return amount < 0 ? "Refund" : "Payment";
+function natureOf({ kind, amount }: Movement): Nature {
+  if (kind === "expense") return "expense";
+  return amount < 0 ? "refund" : "payment";
 }
+
+export const natureInWords = (movement: Movement): string => NATURE_NAMES[natureOf(movement)];
 
 /** Oldest first. A cancelled shoot's payments count here, and a deleted one's nowhere. */
 export function paymentsIn(studio: Studio, range: DayRange): Payment[] {
@@ -52,12 +58,11 @@ export function movementsIn(studio: Studio, range: DayRange): Movement[] {
 
 function flowOf(movements: Movement[] = []): Flow {
   const byNature = groupBy(movements, natureOf);
-  const sum = (nature: ReturnType<typeof natureOf>): Hundredths =>
-    total(byNature.get(nature) ?? [], effectOf);
+  const sum = (nature: Nature): Hundredths => total(byNature.get(nature) ?? [], effectOf);
   return {
-    moneyIn: sum("Payment"),
-    refunds: negated(sum("Refund")),
-    expenses: negated(sum("Expense")),
+    moneyIn: sum("payment"),
+    refunds: negated(sum("refund")),
+    expenses: negated(sum("expense")),
     net: total(movements, effectOf),
   };
 }
@@ -93,13 +98,13 @@ export function cashWarning(payments: Payment[], { money }: Formats): string {
   const parts = Array.from(groupBy(payments, natureOf), ([nature, group]) => {
     const years = [...new Set(group.map(({ date }) => date.slice(0, 4)))].sort();
     const sum = sumOfAmounts(group);
-    return `${money(sum < 0 ? negated(sum) : sum)} ${nature === "Refund" ? "refunded" : "paid"} in ${years.join(", ")}`;
+    return `${money(sum < 0 ? negated(sum) : sum)} ${nature === "refund" ? "refunded" : "paid"} in ${years.join(", ")}`;
   });
   return parts.length > 0
     ? ` The Cash view in Statistics will no longer count ${parts.join(" and ")}.`
     : "";
 }
 
-export function paymentsOfAll(studio: Studio, shoots: readonly Shoot[]): Payment[] {
-  return shoots.flatMap(({ id }) => paymentsOf(studio, id));
+export function paymentsOfClient(studio: Studio, clientId: string): Payment[] {
+  return shootsOfClient(studio, clientId).flatMap(({ id }) => paymentsOf(studio, id));
 }

@@ -2,7 +2,13 @@ import { clientNameOf, findClients } from "../clients/clientList";
 import type { Formats } from "../formats";
 import type { DayRange } from "../shoots/shootList";
 import { typeOf } from "../shoots/shootTypes";
-import { effectOf, type Movement, movementsIn, natureOf, paymentsIn } from "../statistics/cash";
+import {
+  effectOf,
+  type Movement,
+  movementsIn,
+  natureInWords,
+  paymentsIn,
+} from "../statistics/cash";
 import type { Studio } from "../studio";
 import { writeCsv } from "./csv";
 import { clientKeyOf } from "./rowKeys";
@@ -33,7 +39,7 @@ function movementsCsv(studio: Studio, movements: Movement[], formats: Formats): 
     (movement) => ({ movement, shoot: studio.shoot.get(movement.shootId) }),
     {
       "Payment date": ({ movement }) => movement.date,
-      Kind: ({ movement }) => natureOf(movement),
+      Kind: ({ movement }) => natureInWords(movement),
       Amount: ({ movement }) => formats.editableMoney(effectOf(movement)),
       Method: ({ movement }) => (movement.kind === "payment" ? asText(movement.method) : ""),
       Note: ({ movement }) => asText(movement.note),

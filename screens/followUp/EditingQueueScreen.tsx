@@ -8,13 +8,15 @@ import { editingQueue, urgencyOf } from "@/domain/followUp/delivery";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import type { RouteProps } from "@/navigation/routes";
 
+const HEADINGS = { late: "Late", thisWeek: "This week", later: "Later" };
+
 export function EditingQueueScreen({ navigation }: RouteProps<"EditingQueue">): ReactElement {
   const { studio, today } = useSurroundings();
   return (
     <ListPage
       header={<TopBar title="Editing queue" />}
       items={editingQueue(studio)}
-      headingOf={({ deadline }) => urgencyOf(deadline, today)}
+      headingOf={({ deadline }) => HEADINGS[urgencyOf(deadline, today)]}
       renderRow={(delivery) => (
         <AttentionRow
           item={{ ...delivery, about: "delivery" }}

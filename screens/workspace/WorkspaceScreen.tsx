@@ -14,20 +14,21 @@ import { findReminders } from "@/domain/workspace/reminders";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 
-const FILTERS = ["Notes", "Reminders", "Done"] as const;
+const FILTERS = ["notes", "open", "done"] as const;
+const FILTER_LABELS = { notes: "Notes", open: "Reminders", done: "Done" };
 
 const WHEN_EMPTY = {
-  Notes: {
+  notes: {
     icon: "document-text",
     title: "No notes yet",
     sentence: "Keep ideas, places and plans here. Only you see them.",
   },
-  Reminders: {
+  open: {
     icon: "alarm",
     title: "No reminders",
     sentence: "A reminder shows on Today when it is due.",
   },
-  Done: {
+  done: {
     icon: "checkmark-circle",
     title: "Nothing done yet",
     sentence: "Reminders that you tick off end up here.",
@@ -37,14 +38,14 @@ const WHEN_EMPTY = {
 export function WorkspaceScreen({ navigation, route }: RouteProps<"Workspace">): ReactElement {
   const studio = useStudio();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>(
-    route.params?.show ? "Reminders" : "Notes",
+    route.params?.show ? "open" : "notes",
   );
   const [typed, setTyped] = useState("");
   const query = typed.trim();
-  const showsNotes = filter === "Notes";
+  const showsNotes = filter === "notes";
   const entries: (Note | Reminder)[] = showsNotes
     ? findNotes(studio, query)
-    : findReminders(studio, filter === "Done" ? "done" : "open", query);
+    : findReminders(studio, filter, query);
   const add = (): void =>
     showsNotes ? navigation.navigate("NewNote") : navigation.navigate("NewReminder");
   const thing = showsNotes ? "note" : "reminder";
@@ -67,7 +68,7 @@ export function WorkspaceScreen({ navigation, route }: RouteProps<"Workspace">):
               <ChoiceChip
                 key={name}
                 filter
-                label={name}
+                label={FILTER_LABELS[name]}
                 chosen={name === filter}
                 onPress={() => setFilter(name)}
               />

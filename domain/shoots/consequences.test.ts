@@ -1,0 +1,99 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { deviceWith } from "@/dev/testing/device";
+import {
+  client,
+  formats,
+  NOW,
+  payment,
+  record,
+  shoot,
+  studioOf,
+  TODAY,
+} from "@/dev/testing/records";
+
+import { together } from "../edits";
+import { paymentsOf } from "../payments/balance";
+import { paymentsOfClient } from "../statistics/cash";
+import {
+  completesEarly,
+  paymentsDeletedByForm,
+  refundableByForm,
+  refundableByStatus,
+  remindersToMove,
+  settleCancellation,
+} from "./consequences";
+import { changeShoot, openShoot } from "./shootEdits";
+
+const mara = client("Mara Lind");
+const booked = shoot(mara, { price: 800 });
+const first = payment(booked, 200, { date: "2027-01-01" });
+const second = payment(booked, 100, { date: "2027-02-01" });
+const records = [mara, booked, first, second];
+const opened = openShoot(studioOf(...records), booked.id, formats);
+
+test("only cancelling raises the question of what was paid, less earlier refunds", () => {
+  const studio = studioOf(...records, payment(booked, -50));
+  assert.equal(refundableByStatus(studio, booked, "cancelled"), 250_00);
+  assert.equal(refundableByStatus(studio, booked, "completed"), 0);
+  assert.equal(refundableByStatus(studio, { ...booked, status: "cancelled" }, "cancelled"), 0);
+});
+
+for (const [paidAmount, meanwhile, refundable] of [
+  ["350", [], 350_00],
+  ["120", [40], 160_00],
+  ["", [-300], 0],
+]) {
+  test(`cancelling with "${paidAmount}" typed and [${meanwhile}] paid meanwhile`, () => {
+    const studio = studioOf(...records, ...meanwhile.map((amount) => payment(booked, amount)));
+    const form = { ...opened.form, status: "cancelled", paidAmount };
+    assert.equal(refundableByForm(studio, opened, form, "£"), refundable);
+  });
+}
+
+for (const [choice, amounts] of [
+  ["keep", [50, 100, 200]],
+  ["refund", [-350, 50, 100, 200]],
+]) {
+  test(`to ${choice} the money covers a payment that is typed along with cancelling`, async () => {
+    const device = await deviceWith(records);
+    const form = { ...opened.form, status: "cancelled", paidAmount: "350" };
+    const refundable = refundableByForm(device.studio(), opened, form, "£");
+    await device.apply(
+      together(changeShoot(opened, form, "£"), settleCancellation(booked.id, refundable, choice)),
+    );
+    const stored = paymentsOf(device.studio(), booked.id).map(({ amount }) => amount);
+    assert.deepEqual(
+      stored.sort((a, b) => a - b),
+      amounts,
+    );
+  });
+}
+
+test("a lower amount paid deletes only the payments of which nothing is left", () => {
+  const deletedBy = (paidAmount) =>
+    paymentsDeletedByForm(opened, { ...opened.form, paidAmount }, "£");
+  assert.deepEqual(["400", "201", "200", ""].map(deletedBy), [[], [], [second], [second, first]]);
+});
+
+test("a shoot that moves can take its own open reminders along", () => {
+  const reminder = (fields) =>
+    record("reminder", { title: "Call", dueAt: NOW, done: false, shootId: booked.id, ...fields });
+  const open = reminder({});
+  const studio = studioOf(booked, open, reminder({ done: true }), reminder({ shootId: "other" }));
+  assert.deepEqual(remindersToMove(studio, [booked], -2), [open]);
+  assert.deepEqual(remindersToMove(studio, [booked], 0), []);
+});
+
+test("completing is early only before the shoot's day", () => {
+  assert.equal(completesEarly(booked, "completed", "2027-06-11"), true);
+  assert.equal(completesEarly(booked, "completed", TODAY), false);
+  assert.equal(completesEarly(booked, "confirmed", "2027-06-11"), false);
+});
+
+test("deleting a client's shoots would take along their payments and no one else's", () => {
+  const other = shoot(client("Ines Duarte"));
+  const studio = studioOf(...records, other, payment(other, 70));
+  assert.deepEqual(paymentsOfClient(studio, mara.id), [first, second]);
+});

@@ -1,0 +1,64 @@
+// What a change to a shoot brings with it, and that the user is asked about first.
+import { type Edit, together } from "../edits";
+import { typedMoney } from "../inputRules";
+import { excess, type Hundredths, minus, NO_MONEY, plus } from "../money";
+import { balanceOf, netPaid } from "../payments/balance";
+import { loweredTo, refundOf } from "../payments/paymentEdits";
+import type { Payment, Reminder, Shoot, ShootStatus } from "../records";
+import type { Studio } from "../studio";
+import type { Day } from "../time";
+import { remindersOf } from "../workspace/reminders";
+import type { OpenedShoot } from "./shootEdits";
+import type { ShootForm } from "./shootForm";
+
+/** What has to be kept or refunded if the shoot takes this status. Nothing, unless that cancels it. */
+export function refundableByStatus(
+  studio: Studio,
+  shoot: Shoot,
+  status: ShootStatus,
+  paidAlongWithIt: Hundredths = NO_MONEY,
+): Hundredths {
+  if (status !== "cancelled" || shoot.status === "cancelled") return NO_MONEY;
+  return excess(plus(balanceOf(studio, shoot).paidAmount, paidAlongWithIt), NO_MONEY);
+}
+
+/** The same for the editor. It counts what was typed there, and what arrived while it was open. */
+export function refundableByForm(
+  studio: Studio,
+  { shoot, payments }: OpenedShoot,
+  form: ShootForm,
+  currency: string,
+): Hundredths {
+  const added = minus(typedMoney(form.paidAmount, currency), netPaid(payments));
+  return refundableByStatus(studio, shoot, form.status, added);
+}
+
+/** Money that is kept stays as it was recorded, and so still counts as money in. */
+export function settleCancellation(
+  shootId: string,
+  refundable: Hundredths,
+  choice: "keep" | "refund",
+): Edit {
+  return choice === "refund" ? refundOf(shootId, refundable) : together();
+}
+
+/** Those of which a lower "Amount paid" leaves nothing. */
+export function paymentsDeletedByForm(
+  { payments }: OpenedShoot,
+  form: ShootForm,
+  currency: string,
+): Payment[] {
+  return loweredTo(payments, typedMoney(form.paidAmount, currency)).flatMap(({ payment, rest }) =>
+    rest === 0 ? payment : [],
+  );
+}
+
+/** Those that could go along when these shoots move by some days. */
+export function remindersToMove(studio: Studio, shoots: Shoot[], days: number): Reminder[] {
+  if (days === 0) return [];
+  return shoots.flatMap(({ id }) => remindersOf(studio, id)).filter(({ done }) => !done);
+}
+
+/** Completed is final, so a slip on a shoot that is still to come must not go through. */
+export const completesEarly = ({ date }: Shoot, status: ShootStatus, today: Day): boolean =>
+  status === "completed" && date > today;
