@@ -36,7 +36,7 @@ test("when a write fails, the editor stays open and says so", async ({ app, page
     };
   });
   await app.tap("Save");
-  await expect(app.alert()).toContainText("could not be saved");
+  await expect(app.alert()).toContainText("could not be saved. There is no free space");
   await expect(app.field("Name")).toHaveValue("Ines Duarte");
   await app.tap("Save");
   await expect(app.heading("Client")).toBeVisible();

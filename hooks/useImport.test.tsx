@@ -7,7 +7,7 @@ import { useImport } from "./useImport";
 test.each([
   [/^Imported 2 shoots$/, "Undo", async () => ({ what: "2 shoots", undo: () => [] })],
   [/^Imported the backup$/, undefined, async () => ({ what: "the backup" })],
-  [/^The import failed.*free space/, undefined, () => Promise.reject(new Error("Full"))],
+  [/^The import failed.*free space/, undefined, () => Promise.reject(new Error("ENOSPC"))],
 ])("an import that ends after its page is closed says %s", async (message, action, end) => {
   const { result, unmount } = await renderHook(useImport);
   let goOn;

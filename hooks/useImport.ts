@@ -3,8 +3,10 @@ import { useEffect, useRef, useState } from "react";
 import { type Edit, Refusal } from "@/domain/edits";
 import { planRestore, type RestorePlan } from "@/domain/importing/restore";
 import { openSource, type Source } from "@/domain/importing/source";
+import { ACTIVITIES } from "@/services/errors/explainError";
 import { chooseFile } from "@/services/files/chooseFile";
-import { offerUndo, whyNotSaved } from "@/store/perform";
+import { logAndExplain } from "@/store/errors";
+import { offerUndo } from "@/store/perform";
 import { currentStudio, planner } from "@/store/planner";
 import { showToast } from "@/store/toasts";
 import type { OnProgress } from "@/store/writing";
@@ -53,8 +55,9 @@ export function useImport(): Import {
   }
 
   function showFailure(error: unknown): void {
-    if (isOpen.current) setProblem(whyNotSaved(error));
-    else showToast(`The import failed. ${whyNotSaved(error)}`);
+    const sentence = logAndExplain("import", error);
+    if (isOpen.current) setProblem(sentence);
+    else showToast(error instanceof Refusal ? `${ACTIVITIES.import}. ${sentence}` : sentence);
   }
 
   async function chooseAndRead(): Promise<void> {
@@ -80,7 +83,7 @@ export function useImport(): Import {
     choose: () =>
       chooseAndRead().catch((error: unknown) => {
         startAgain();
-        setProblem(error instanceof Refusal ? error.message : "This file could not be read.");
+        setProblem(logAndExplain("readFile", error));
       }),
     async store(work) {
       setProblem(undefined);

@@ -14,6 +14,7 @@ import { MiniDayEditorScreen } from "@/screens/miniDays/MiniDayEditorScreen";
 import { MiniDayScreen } from "@/screens/miniDays/MiniDayScreen";
 import { MiniDaysScreen } from "@/screens/miniDays/MiniDaysScreen";
 import { AppSettingsScreen } from "@/screens/settings/AppSettingsScreen";
+import { ErrorLogScreen } from "@/screens/settings/ErrorLogScreen";
 import { RecentlyDeletedScreen } from "@/screens/settings/RecentlyDeletedScreen";
 import { ShootTypesScreen } from "@/screens/settings/ShootTypesScreen";
 import { StudioDetailsScreen } from "@/screens/settings/StudioDetailsScreen";
@@ -68,6 +69,7 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
         <Pages.Screen name="Versions" component={VersionsScreen} />
         <Pages.Screen name="Export" component={ExportScreen} />
         <Pages.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+        <Pages.Screen name="ErrorLog" component={ErrorLogScreen} />
         <Pages.Screen name="MiniDays" component={MiniDaysScreen} />
         <Pages.Screen name="MiniDay" component={MiniDayScreen} />
         <Pages.Screen name="Attention" component={AttentionScreen} />

@@ -42,6 +42,7 @@ export const links: LinkingOptions<AppRoutes> = {
       Import: "import",
       Export: "export",
       RecentlyDeleted: "settings/recently-deleted",
+      ErrorLog: "settings/error-log",
       MiniDays: "mini-sessions",
       MiniDay: "mini-sessions/:id",
       NewMiniDay: "mini-sessions/new",

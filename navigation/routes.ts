@@ -36,6 +36,7 @@ export type AppRoutes = {
   Import: undefined;
   Export: undefined;
   RecentlyDeleted: undefined;
+  ErrorLog: undefined;
   MiniDays: undefined;
   MiniDay: { id: string };
   NewMiniDay: { date?: string } | undefined;

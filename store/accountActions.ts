@@ -1,12 +1,12 @@
 import { cashWarning, paymentsIn } from "@/domain/statistics/cash";
 import { counted } from "@/utils/text";
 
+import { orToast } from "./errors";
 import { currentFormats } from "./formats";
-import { whyNotSaved } from "./perform";
 import { account, autoSync, currentStudio, planner, sync } from "./planner";
 import { ask, askToConfirm, type Confirmation } from "./questions";
 import type { Handover } from "./sync/createAccount";
-import { orToast, showToast } from "./toasts";
+import { showToast } from "./toasts";
 
 /** A sentence on what exists only on this device, if it has ever been signed in. */
 export async function unsyncedWarning(): Promise<string> {
@@ -37,9 +37,7 @@ export async function signIn(email: string, code: string): Promise<void> {
 }
 
 export function switchSync(syncEnabled: boolean): Promise<void> {
-  return orToast("That could not be saved.", () =>
-    planner.flags.set({ syncEnabled }).then(autoSync.quietly),
-  );
+  return orToast("save", () => planner.flags.set({ syncEnabled }).then(autoSync.quietly));
 }
 
 async function askThen(
@@ -47,7 +45,8 @@ async function askThen(
   work: () => Promise<void>,
   done: string,
 ): Promise<void> {
-  if (await askToConfirm(question)) showToast(await work().then(() => done, whyNotSaved));
+  if (await askToConfirm(question))
+    await orToast("account", () => work().then(() => showToast(done)));
 }
 
 export async function askAndSignOut(): Promise<void> {

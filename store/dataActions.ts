@@ -1,11 +1,12 @@
 import { cashWarning, paymentsIn } from "@/domain/statistics/cash";
 
 import { unsyncedWarning } from "./accountActions";
+import { errorLog, orToast } from "./errors";
 import { exportBackup } from "./exportActions";
 import { currentFormats } from "./formats";
 import { account, currentStudio } from "./planner";
 import { ask } from "./questions";
-import { orToast, showToast } from "./toasts";
+import { showToast } from "./toasts";
 
 export async function askAndEraseDevice(): Promise<void> {
   const unsynced = await unsyncedWarning();
@@ -19,8 +20,9 @@ export async function askAndEraseDevice(): Promise<void> {
   });
   if (answer === "export") return exportBackup();
   if (!answer) return;
-  await orToast("Your data could not be deleted. Try again.", async () => {
+  await orToast("erase", async () => {
     await account.eraseDevice();
+    await errorLog.clear();
     showToast("All local data deleted");
   });
 }

@@ -8,11 +8,9 @@ import type { OutgoingFile } from "@/services/files/outgoingFile";
 import { shareFile } from "@/services/files/shareFile";
 import { sharePdf } from "@/services/files/sharePdf";
 
+import { errorLog, orToast } from "./errors";
 import { currentFormats } from "./formats";
 import { currentStudio, planner } from "./planner";
-import { orToast } from "./toasts";
-
-const NOT_MADE = "The file could not be made. Check that the device has free space.";
 
 async function send(
   subject: string,
@@ -26,14 +24,17 @@ async function send(
   });
 }
 
-const exportFile: typeof send = (...file) => orToast(NOT_MADE, () => send(...file));
+const exportFile: typeof send = (...file) => orToast("export", () => send(...file));
 
 export function exportBackup(): Promise<void> {
-  return orToast(NOT_MADE, async () => {
+  return orToast("export", async () => {
     await send("backup", "json", async () =>
       writeBackup(await planner.everything(), new Date().toISOString()),
     );
-    await planner.flags.set({ onlyHereSince: null });
+    // The file is made, so a failure here must not be reported as a failed export.
+    await planner.flags
+      .set({ onlyHereSince: null })
+      .catch((error: unknown) => errorLog.record("tidy", error));
   });
 }
 
@@ -55,7 +56,7 @@ export function exportClientCalendar(shoot: Shoot): Promise<void> {
 }
 
 export function exportCash(period: Period): Promise<void> {
-  return orToast(NOT_MADE, async () => {
+  return orToast("export", async () => {
     const { cashCsv } = await import("@/domain/transfer/spreadsheets");
     const text = await cashCsv(currentStudio(), period, currentFormats());
     await shareFile({ name: `shutterday-cash-${period.from}-to-${period.to}`, type: "csv", text });
@@ -63,7 +64,7 @@ export function exportCash(period: Period): Promise<void> {
 }
 
 export function exportStatement(shoot: Shoot): Promise<void> {
-  return orToast(NOT_MADE, async () => {
+  return orToast("export", async () => {
     const { statementOf } = await import("@/domain/payments/statement");
     const { title, page } = statementOf(
       currentStudio(),

@@ -5,13 +5,12 @@ import { Refusal } from "@/domain/edits";
 import type { Booking } from "@/domain/records";
 import { shareText } from "@/services/shareText";
 
-import { orToast, showToast } from "./toasts";
+import { logAndExplain, orToast } from "./errors";
+import { showToast } from "./toasts";
 
 /** A press handler that opens a link in another app, or none where there is no link. */
 export function opener(link: string | undefined): (() => void) | undefined {
-  return link
-    ? () => void orToast("No app on this device can open that.", () => Linking.openURL(link))
-    : undefined;
+  return link ? () => void orToast("openLink", () => Linking.openURL(link)) : undefined;
 }
 
 export function directionsOpener(booking: Booking): ReturnType<typeof opener> {
@@ -19,8 +18,8 @@ export function directionsOpener(booking: Booking): ReturnType<typeof opener> {
 }
 
 export async function shareMessage(message: string): Promise<void> {
-  const outcome = await shareText(message).catch(() =>
-    Promise.reject(new Refusal("That could not be shared.")),
+  const outcome = await shareText(message).catch((error: unknown) =>
+    Promise.reject(new Refusal(logAndExplain("share", error))),
   );
   if (outcome === "copied") showToast("Copied, ready to paste");
 }

@@ -1,9 +1,11 @@
 import { AppState } from "react-native";
 
+import { watchUncaughtErrors } from "@/services/errors/uncaught";
 import { nowAndThenWhileInFront, onChanceToSync } from "@/services/sync/chances";
 import { watchSmallStorage } from "@/services/sync/otherTabs";
 import { createPostponer } from "@/utils/postponer";
 
+import { errorLog } from "./errors";
 import { account, autoSync, currentStudio, planner, sync } from "./planner";
 import { warmUp } from "./warmUp";
 
@@ -20,20 +22,29 @@ export async function openApp(drawn?: Promise<void>): Promise<void> {
   if (!isOpen()) return;
   void warmUp(currentStudio);
   // If this fails, the sync after it fails too, and says so.
-  await account.open().catch(() => undefined);
+  await account.open().catch((error: unknown) => errorLog.record("sync", error));
   await autoSync.quietly();
 }
 
 function keepLaunchCacheFresh(): void {
   // Without one the next launch is slower, and that is all.
-  const renew = (): void => void planner.renewLaunchCache().catch(() => undefined);
+  const renew = (): void =>
+    void planner.renewLaunchCache().catch((error: unknown) => errorLog.record("tidy", error));
   planner.state.subscribe(({ studio }, before) => studio !== before.studio && inAMoment(renew));
   // A phone's timers stop in the background.
   AppState.addEventListener("change", (state) => state === "background" && renew());
 }
 
+function logErrors(): void {
+  watchUncaughtErrors((error) => errorLog.record("unknown", error));
+  planner.state.subscribe(({ phase, failure }, before) => {
+    if (phase === "failed" && failure !== before.failure) void errorLog.record("open", failure);
+  });
+}
+
 /** Called once, at launch. */
 export function startApp(): void {
+  logErrors();
   // A phone reports its network at once, when unloaded flags would pass for sync being off.
   onChanceToSync(() => isOpen() && autoSync.quietly());
   nowAndThenWhileInFront(() => isOpen() && autoSync.routinely());

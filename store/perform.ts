@@ -1,13 +1,10 @@
-import { type Edit, Refusal } from "@/domain/edits";
+import type { Edit } from "@/domain/edits";
 
+import { logAndExplain } from "./errors";
 import { planner } from "./planner";
 import { dismissToast, showToast, toasts } from "./toasts";
 
-export function whyNotSaved(error: unknown): string {
-  return error instanceof Refusal
-    ? error.message
-    : "That could not be saved. Check that the device has free space, then try again.";
-}
+export const whyNotSaved = (error: unknown): string => logAndExplain("save", error);
 
 /**
  * Stores an edit, and throws if that fails. Given a confirmation, it shows it with Undo.

@@ -15,8 +15,3 @@ export function showToast(message: string, action?: Toast["action"]): void {
 export function dismissToast(toast: Toast): void {
   if (toasts.getState().current === toast) toasts.setState({ current: undefined });
 }
-
-/** Runs something that a tap started, and says so if it fails. */
-export async function orToast(failure: string, work: () => Promise<unknown>): Promise<void> {
-  await work().catch(() => showToast(failure));
-}

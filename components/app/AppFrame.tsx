@@ -3,7 +3,7 @@ import { Portal } from "react-native-paper";
 
 import { useCovered } from "@/hooks/useOverlay";
 import { usePlanner } from "@/hooks/usePlanner";
-import { NewerFormatError } from "@/services/storage/recordStorage";
+import { ACTIVITIES } from "@/services/errors/explainError";
 import { openApp } from "@/store/launch";
 
 import { Stack } from "../Stack";
@@ -20,12 +20,9 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   if (failed) {
     return (
       <ErrorPage
-        title="Your data could not be opened"
-        sentence={
-          failure instanceof NewerFormatError
-            ? failure.message
-            : "Nothing has been changed or removed. Check that the device has free space."
-        }
+        title={ACTIVITIES.open}
+        error={failure}
+        reassurance="Nothing has been changed or removed."
         action={{ label: "Try again", onPress: () => openApp() }}
       />
     );

@@ -1,5 +1,7 @@
 import { Component, type ReactNode } from "react";
 
+import { errorLog } from "@/store/errors";
+
 import { ErrorPage } from "./ErrorPage";
 
 interface CrashGuardProps {
@@ -9,14 +11,19 @@ interface CrashGuardProps {
 
 interface CrashGuardState {
   crashed: boolean;
+  error?: unknown;
   restarted: boolean;
 }
 
 export class CrashGuard extends Component<CrashGuardProps, CrashGuardState> {
-  state = { crashed: false, restarted: false };
+  state: CrashGuardState = { crashed: false, restarted: false };
 
-  static getDerivedStateFromError(): Partial<CrashGuardState> {
-    return { crashed: true };
+  static getDerivedStateFromError(error: unknown): Partial<CrashGuardState> {
+    return { crashed: true, error };
+  }
+
+  componentDidCatch(error: unknown): void {
+    void errorLog.record("draw", error);
   }
 
   render(): ReactNode {
@@ -24,7 +31,8 @@ export class CrashGuard extends Component<CrashGuardProps, CrashGuardState> {
     return (
       <ErrorPage
         title="Something went wrong"
-        sentence="Everything that you saved is safe."
+        error={this.state.error}
+        reassurance="Everything that you saved is safe."
         action={{
           label: "Go to Today",
           onPress: () => this.setState({ crashed: false, restarted: true }),

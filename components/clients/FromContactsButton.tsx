@@ -2,16 +2,15 @@ import type { ReactElement } from "react";
 import type { UseFormReturn } from "react-hook-form";
 
 import type { ClientForm } from "@/domain/clients/clientForm";
-import { Refusal } from "@/domain/edits";
 import { clientFrom } from "@/domain/importing/person";
 import { AS_EDIT } from "@/hooks/useEditor";
 import { pickContact } from "@/services/contactPicker";
+import { logAndExplain } from "@/store/errors";
 import { showToast } from "@/store/toasts";
 
 import { PillButton } from "../PillButton";
 
-const sayWhy = (error: unknown): void =>
-  showToast(error instanceof Refusal ? error.message : "That contact could not be read.");
+const sayWhy = (error: unknown): void => showToast(logAndExplain("readContact", error));
 
 export function FromContactsButton({
   form,

@@ -6,6 +6,8 @@ import { DUE_MOMENTS, type TermsForm } from "@/domain/followUp/terms";
 import { ChoiceField } from "../form/ChoiceField";
 import { TextField } from "../form/TextField";
 
+const DUE_LABELS = { sameDay: "On the day", before: "Before", after: "After" };
+
 interface TermsFieldsProps<Form extends TermsForm> {
   control: Control<Form>;
   /** What an empty turnaround comes to. */
@@ -17,8 +19,14 @@ export function TermsFields<Form extends TermsForm>(props: TermsFieldsProps<Form
   const due = useWatch({ control, name: "due" });
   return (
     <>
-      <ChoiceField control={control} name="due" label="Balance due" choices={DUE_MOMENTS} />
-      {due !== "on the day" && (
+      <ChoiceField
+        control={control}
+        name="due"
+        label="Balance due"
+        choices={DUE_MOMENTS}
+        labels={DUE_LABELS}
+      />
+      {due !== "sameDay" && (
         <TextField
           control={control}
           name="dueDays"

@@ -8,6 +8,8 @@ import { type FieldProps, Labelled } from "./Labelled";
 
 interface ChoiceFieldProps<Form extends FieldValues> extends FieldProps<Form> {
   choices: readonly string[];
+  /** By choice. One that has none is shown under its own name. */
+  labels?: Record<string, string>;
 }
 
 export function ChoiceField<Form extends FieldValues>({
@@ -15,6 +17,7 @@ export function ChoiceField<Form extends FieldValues>({
   name,
   label,
   choices,
+  labels,
 }: ChoiceFieldProps<Form>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
@@ -23,7 +26,7 @@ export function ChoiceField<Form extends FieldValues>({
         {choices.map((choice) => (
           <ChoiceChip
             key={choice}
-            label={capitalised(choice)}
+            label={labels?.[choice] ?? capitalised(choice)}
             chosen={choice === field.value}
             onPress={() => field.onChange(choice)}
           />

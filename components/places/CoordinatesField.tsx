@@ -5,7 +5,9 @@ import { Refusal } from "@/domain/edits";
 import { withDeviceZone } from "@/domain/places/borders";
 import { coordinatesInWords, readCoordinates } from "@/domain/places/coordinates";
 import { useToday } from "@/hooks/useClock";
+import { ACTIVITIES } from "@/services/errors/explainError";
 import { currentPosition } from "@/services/position";
+import { errorLog } from "@/store/errors";
 
 import type { FieldProps } from "../form/Labelled";
 import { TextField } from "../form/TextField";
@@ -28,12 +30,11 @@ export function CoordinatesField<Form extends FieldValues>({
     setLocating(true);
     await currentPosition().then(
       (position) => onChange(coordinatesInWords(withDeviceZone(position, today))),
-      (error) =>
-        setProblem(
-          error instanceof Refusal
-            ? error.message
-            : "Your position could not be found. Is location turned on?",
-        ),
+      (error: unknown) => {
+        if (error instanceof Refusal) return setProblem(error.message);
+        void errorLog.record("locate", error);
+        setProblem(`${ACTIVITIES.locate}. Is location turned on?`);
+      },
     );
     setLocating(false);
   }

@@ -29,6 +29,7 @@ export const SCREENS = [
   ["/import", "Import"],
   ["/export", "Export"],
   ["/settings/recently-deleted", "Recently deleted"],
+  ["/settings/error-log", "Error log"],
   ["/mini-sessions", "Mini-session days"],
   ["/mini-sessions/sample-miniDay-0", "Mini-sessions"],
   ["/mini-sessions/new", "Mini-session day"],

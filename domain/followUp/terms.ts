@@ -11,7 +11,7 @@ import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
 import { type Day, daysAfter, daysBetween } from "../time";
 
-export const DUE_MOMENTS = ["on the day", "before", "after"] as const;
+export const DUE_MOMENTS = ["sameDay", "before", "after"] as const;
 
 const MOST_DAYS = 730;
 
@@ -31,20 +31,20 @@ export const termsFormSchema: ObjectSchema<TermsForm> = object({
   due: string().oneOf(DUE_MOMENTS).defined(),
   dueDays: string()
     .defined()
-    .when("due", ([due], unchecked) => (due === "on the day" ? unchecked : textRule(daysProblem))),
+    .when("due", ([due], unchecked) => (due === "sameDay" ? unchecked : textRule(daysProblem))),
   turnaroundDays: textRule((text) => text !== "" && daysProblem(text)),
 });
 
 export function termsToForm({ dueDays, turnaroundDays }: Terms): TermsForm {
   return {
-    due: !dueDays ? "on the day" : dueDays < 0 ? "before" : "after",
+    due: !dueDays ? "sameDay" : dueDays < 0 ? "before" : "after",
     dueDays: dueDays ? String(Math.abs(dueDays)) : "",
     turnaroundDays: String(turnaroundDays ?? ""),
   };
 }
 
 export function termsFromForm({ due, dueDays, turnaroundDays }: TermsForm): Terms {
-  const direction = { "on the day": 0, before: -1, after: 1 }[due];
+  const direction = { sameDay: 0, before: -1, after: 1 }[due];
   return {
     dueDays: direction * Number(dueDays) || undefined,
     turnaroundDays: turnaroundDays.trim() ? Number(turnaroundDays) : undefined,

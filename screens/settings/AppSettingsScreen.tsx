@@ -54,6 +54,11 @@ export function AppSettingsScreen({ navigation }: RouteProps<"Settings">): React
           title="Recently deleted"
           onPress={() => navigation.navigate("RecentlyDeleted")}
         />
+        <IconRow
+          icon="document-text"
+          title="Error log"
+          onPress={() => navigation.navigate("ErrorLog")}
+        />
         <IconRow icon="trash" title="Delete all local data" destroys onPress={askAndEraseDevice} />
       </RowSection>
     </ScrollPage>
