@@ -6,9 +6,16 @@ import { useAppNavigation } from "./useAppNavigation";
 import type { EditorStatus } from "./useEditor";
 
 /** Asks before any way of leaving the screen drops what was typed. */
-export function useDiscardGuard(editor: Pick<EditorStatus, "dirty" | "isSettled">): void {
+export function useDiscardGuard(
+  editor: Pick<EditorStatus, "dirty" | "isSettled">,
+  onDiscard?: () => void,
+): void {
   const navigation = useAppNavigation();
   usePreventRemove(editor.dirty, async ({ data }) => {
-    if (editor.isSettled() || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!editor.isSettled()) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 }

@@ -13,7 +13,7 @@ import type { AnyObjectSchema, ObjectSchema } from "yup";
 import { warnBeforeClosing } from "@/services/leaveWarning";
 import { whyNotSaved, withdrawUndo } from "@/store/perform";
 
-interface EditorOptions<Form extends FieldValues> {
+export interface EditorOptions<Form extends FieldValues> {
   schema: ObjectSchema<Form>;
   initial: Form;
   /** If it throws, the editor stays open with its text and says why. */

@@ -1,19 +1,23 @@
 import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import type { FieldValues } from "react-hook-form";
 import { View } from "react-native";
 import { type AnimatedRef, useAnimatedRef } from "react-native-reanimated";
 
 import { space } from "@/constants/theme";
 import { useBottomClearance } from "@/hooks/useBottomClearance";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
-import type { EditorStatus } from "@/hooks/useEditor";
+import { useDraft } from "@/hooks/useDraft";
 import { useInitialValue } from "@/hooks/useInitialValue";
+import type { PageEditor } from "@/hooks/usePageEditor";
 
 import { Callout } from "../Callout";
+import { DraftNotices } from "../drafts/DraftNotices";
 import { type ProblemView, ShownProblems } from "../form/FieldProblem";
 import { FormScroller, type FormScrollerHandle } from "../keyboard";
 import { LinkButton } from "../LinkButton";
 import { columnStyle, PageFrame } from "./PageFrame";
 import { TopBar } from "./TopBar";
+import { WaitingPage } from "./WaitingPage";
 
 /** Enough to show the label and the box above a problem. */
 const FIELD_HEIGHT = 160;
@@ -21,9 +25,9 @@ const FIELD_HEIGHT = 160;
 /** For a field that scrolls the page, as dragging a checklist item does. */
 export const PageScroller = createContext<AnimatedRef<FormScrollerHandle> | undefined>(undefined);
 
-interface FormPageProps {
+interface FormPageProps<Form extends FieldValues> {
   title: string;
-  editor: EditorStatus;
+  editor: PageEditor<Form>;
   children: ReactNode;
 }
 
@@ -31,13 +35,18 @@ function topWithin(view: ProblemView, content: ProblemView): Promise<number> {
   return new Promise((resolve) => view.measureLayout(content, (_left, top) => resolve(top)));
 }
 
-export function FormPage({ title, editor, children }: FormPageProps): ReactElement {
+export function FormPage<Form extends FieldValues>({
+  title,
+  editor,
+  children,
+}: FormPageProps<Form>): ReactElement {
   const paddingBottom = useBottomClearance();
   const scroller = useAnimatedRef<FormScrollerHandle>();
   const content = useRef<ProblemView>(null);
   const problems = useInitialValue(() => new Set<ProblemView>());
 
-  useDiscardGuard(editor);
+  const { loading, continued } = useDraft(editor);
+  useDiscardGuard(editor, editor.draft.discard);
 
   useEffect(() => {
     // A frame later, when the problems have been laid out.
@@ -50,6 +59,7 @@ export function FormPage({ title, editor, children }: FormPageProps): ReactEleme
     return () => cancelAnimationFrame(frame);
   }, [editor.rejections, problems, scroller]);
 
+  if (loading) return <WaitingPage />;
   return (
     <PageFrame
       header={
@@ -67,6 +77,7 @@ export function FormPage({ title, editor, children }: FormPageProps): ReactEleme
           collapsable={false}
           style={[columnStyle, { gap: space.md, paddingBottom }]}
         >
+          <DraftNotices dirty={editor.dirty} continued={continued} />
           <PageScroller value={scroller}>
             <ShownProblems value={problems}>{children}</ShownProblems>
           </PageScroller>

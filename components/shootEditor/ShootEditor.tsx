@@ -5,10 +5,9 @@ import type { Edit } from "@/domain/edits";
 import { miniDayOf } from "@/domain/miniDays/miniDays";
 import type { ShootStatus } from "@/domain/records";
 import { type ShootForm, shootFormSchema } from "@/domain/shoots/shootForm";
-import { useEditor } from "@/hooks/useEditor";
 import { useFormats } from "@/hooks/useFormats";
+import { usePageEditor } from "@/hooks/usePageEditor";
 import { useStudio } from "@/hooks/usePlanner";
-import { commit } from "@/store/perform";
 
 import { ChoiceField } from "../form/ChoiceField";
 import { DayField } from "../form/DayField";
@@ -26,7 +25,7 @@ import { TimeAdvice } from "./TimeAdvice";
 import { TypeField } from "./TypeField";
 
 interface ShootEditorProps {
-  title: string;
+  isNew: boolean;
   shootId: string;
   initial: ShootForm;
   statuses: ShootStatus[];
@@ -35,7 +34,7 @@ interface ShootEditorProps {
 }
 
 export function ShootEditor({
-  title,
+  isNew,
   shootId,
   initial,
   statuses,
@@ -43,10 +42,12 @@ export function ShootEditor({
   onStored,
 }: ShootEditorProps): ReactElement {
   const { currency } = useFormats();
-  const editor = useEditor({
+  const editor = usePageEditor({
+    thing: "shoot",
+    isNew,
     schema: shootFormSchema(currency),
     initial,
-    store: async (values) => commit(await toEdit(values, currency)),
+    toEdit: (values) => toEdit(values, currency),
     onStored,
   });
   const { form } = editor;
@@ -56,7 +57,7 @@ export function ShootEditor({
   const miniDay = miniDayOf(useStudio(), { miniDayId, date: useWatch({ control, name: "date" }) });
 
   return (
-    <FormPage title={title} editor={editor}>
+    <FormPage title={isNew ? "New shoot" : "Edit shoot"} editor={editor}>
       <ClientField form={form} />
       <TypeField form={booking} />
       <DayField control={control} name="date" label="Date" />

@@ -6,12 +6,11 @@ import { TextField } from "@/components/form/TextField";
 import { FormPage } from "@/components/page/FormPage";
 import { GonePage } from "@/components/page/GonePage";
 import { saveTemplate, templateFormSchema, templateToForm } from "@/domain/checklists/templates";
-import { useEditor } from "@/hooks/useEditor";
 import { useInitialValue } from "@/hooks/useInitialValue";
+import { usePageEditor } from "@/hooks/usePageEditor";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
-import { commit } from "@/store/perform";
 
 export function TemplateEditorScreen({
   navigation,
@@ -23,10 +22,12 @@ export function TemplateEditorScreen({
     const { title, items } = opened ? templateToForm(opened) : { title: "", items: [] };
     return { title, items: items.length > 0 ? items : [{ id: newId(), text: "" }] };
   });
-  const editor = useEditor({
+  const editor = usePageEditor({
+    thing: "checklist",
+    isNew: !opened,
     schema: templateFormSchema,
     initial,
-    store: (form) => commit(saveTemplate(opened, form)),
+    toEdit: (form) => saveTemplate(opened, form),
     onStored: navigation.goBack,
   });
   if (route.name === "EditTemplate" && !opened) return <GonePage thing="checklist" />;

@@ -7,12 +7,11 @@ import { FormPage } from "@/components/page/FormPage";
 import { GonePage } from "@/components/page/GonePage";
 import { addClient, changeClient } from "@/domain/clients/clientEdits";
 import { clientFormSchema, clientToForm } from "@/domain/clients/clientForm";
-import { useEditor } from "@/hooks/useEditor";
 import { useInitialValue } from "@/hooks/useInitialValue";
+import { usePageEditor } from "@/hooks/usePageEditor";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
-import { commit } from "@/store/perform";
 
 const AS_TYPED = { autoCapitalize: "none", autoCorrect: false } as const;
 
@@ -23,10 +22,12 @@ export function ClientEditorScreen({
   const studio = useStudio();
   const id = useInitialValue(() => route.params?.id ?? newId());
   const opened = useInitialValue(() => studio.client.get(id));
-  const editor = useEditor({
+  const editor = usePageEditor({
+    thing: "client",
+    isNew: !opened,
     schema: clientFormSchema,
     initial: clientToForm(opened),
-    store: (form) => commit(opened ? changeClient(opened, form) : addClient(id, form)),
+    toEdit: (form) => (opened ? changeClient(opened, form) : addClient(id, form)),
     onStored: () => (opened ? navigation.goBack() : navigation.replace("Client", { id })),
   });
   const { control } = editor.form;

@@ -18,12 +18,11 @@ import { shootsOfMiniDay } from "@/domain/miniDays/miniDays";
 import { blankBooking } from "@/domain/shoots/bookingForm";
 import { firstFreeHour } from "@/domain/shoots/schedule";
 import { daysBetween, isDay } from "@/domain/time";
-import { useEditor } from "@/hooks/useEditor";
 import { useInitialValue } from "@/hooks/useInitialValue";
+import { usePageEditor } from "@/hooks/usePageEditor";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import type { RouteProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
-import { commit } from "@/store/perform";
 import { askAboutReminders } from "@/store/shootActions";
 
 export function MiniDayEditorScreen({
@@ -44,15 +43,17 @@ export function MiniDayEditorScreen({
       formats,
     );
   });
-  const editor = useEditor({
+  const editor = usePageEditor({
+    thing: "mini-session day",
+    isNew: !opened,
     schema: miniDayFormSchema(formats.currency),
     initial,
-    async store(form) {
+    async toEdit(form) {
       const reminders = await askAboutReminders(
         opened ? shootsOfMiniDay(studio, opened) : [],
         daysBetween(initial.date, form.date),
       );
-      await commit(together(saveMiniDay(id, opened, form, formats), reminders));
+      return together(saveMiniDay(id, opened, form, formats), reminders);
     },
     onStored: () => (opened ? navigation.goBack() : navigation.replace("MiniDay", { id })),
   });

@@ -6,11 +6,10 @@ import { FormPage } from "@/components/page/FormPage";
 import { Caption } from "@/components/Txt";
 import { optionalText, TEXT_LIMITS } from "@/domain/inputRules";
 import { changeSettings } from "@/domain/settings";
-import { useEditor } from "@/hooks/useEditor";
 import { useInitialValue } from "@/hooks/useInitialValue";
+import { usePageEditor } from "@/hooks/usePageEditor";
 import { usePlanner } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
-import { commit } from "@/store/perform";
 
 const schema = object({
   studioName: optionalText(TEXT_LIMITS.name),
@@ -21,10 +20,12 @@ const schema = object({
 export function StudioDetailsScreen({ navigation }: RouteProps<"StudioDetails">): ReactElement {
   const { studioName, studioDetails, howToPay } = usePlanner(({ settings }) => settings);
   const initial = useInitialValue(() => ({ studioName, studioDetails, howToPay }));
-  const editor = useEditor({
+  const editor = usePageEditor({
+    thing: "studio details",
+    isNew: false,
     schema,
     initial,
-    store: (form) => commit(changeSettings(initial, form)),
+    toEdit: (form) => changeSettings(initial, form),
     onStored: navigation.goBack,
   });
   const { control } = editor.form;

@@ -18,7 +18,7 @@ export function EditShootScreen({ navigation, route }: RouteProps<"EditShoot">):
 
   return (
     <ShootEditor
-      title="Edit shoot"
+      isNew={false}
       shootId={opened.shoot.id}
       initial={opened.form}
       statuses={statusesAfter(opened.shoot.status)}

@@ -35,7 +35,7 @@ export function NewShootScreen({
 
   return (
     <ShootEditor
-      title="New shoot"
+      isNew
       shootId={id}
       initial={initial}
       statuses={statusesAfter(undefined)}

@@ -10,11 +10,10 @@ import { FormPage } from "@/components/page/FormPage";
 import { GonePage } from "@/components/page/GonePage";
 import { ShootLinkField } from "@/components/shoots/ShootLinkField";
 import { categoriesOf, expenseFormSchema, expenseToForm, saveExpense } from "@/domain/expenses";
-import { useEditor } from "@/hooks/useEditor";
 import { useInitialValue } from "@/hooks/useInitialValue";
+import { usePageEditor } from "@/hooks/usePageEditor";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import type { RouteProps } from "@/navigation/routes";
-import { commit } from "@/store/perform";
 
 const SUGGESTED_CATEGORIES = 8;
 
@@ -25,10 +24,13 @@ export function ExpenseEditorScreen({
   const { id, shootId }: { id?: string; shootId?: string } = route.params ?? {};
   const { studio, formats, today } = useSurroundings();
   const opened = useInitialValue(() => studio.expense.get(id));
-  const editor = useEditor({
+  const editor = usePageEditor({
+    thing: "expense",
+    isNew: !opened,
     schema: expenseFormSchema(formats.currency),
     initial: expenseToForm(opened ?? { date: today, shootId }, formats),
-    store: (form) => commit(saveExpense(opened, form, formats), "Expense saved"),
+    toEdit: (form) => saveExpense(opened, form, formats),
+    confirmation: "Expense saved",
     onStored: navigation.goBack,
   });
   const { control } = editor.form;

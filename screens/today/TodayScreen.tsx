@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { DayNotices } from "@/components/calendar/DayNotices";
+import { LostDrafts } from "@/components/drafts/DraftOffers";
 import { FigureTile, TilePair } from "@/components/FigureTile";
 import { NothingHere } from "@/components/NothingHere";
 import { ScrollPage } from "@/components/page/ScrollPage";
@@ -53,6 +54,7 @@ export function TodayScreen(): ReactElement {
           <FigureTile label="Planned earnings" figure={formats.money(plan.earnings)} />
           <FigureTile label="Travel" figure={`${plan.travelMinutes} min`} />
         </TilePair>
+        <LostDrafts />
         <DayNotices day={today} />
         <BackupNudge />
         <ShortSection

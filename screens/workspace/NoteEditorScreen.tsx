@@ -7,11 +7,10 @@ import { FormPage } from "@/components/page/FormPage";
 import { GonePage } from "@/components/page/GonePage";
 import { ShootLinkField } from "@/components/shoots/ShootLinkField";
 import { noteFormSchema, noteToForm, saveNote } from "@/domain/workspace/notes";
-import { useEditor } from "@/hooks/useEditor";
 import { useInitialValue } from "@/hooks/useInitialValue";
+import { usePageEditor } from "@/hooks/usePageEditor";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
-import { commit } from "@/store/perform";
 
 export function NoteEditorScreen({
   navigation,
@@ -20,10 +19,12 @@ export function NoteEditorScreen({
   const { id, shootId }: { id?: string; shootId?: string } = route.params ?? {};
   const studio = useStudio();
   const opened = useInitialValue(() => studio.note.get(id));
-  const editor = useEditor({
+  const editor = usePageEditor({
+    thing: "note",
+    isNew: !opened,
     schema: noteFormSchema,
     initial: noteToForm(opened ?? { shootId }),
-    store: (form) => commit(saveNote(opened, form)),
+    toEdit: (form) => saveNote(opened, form),
     onStored: navigation.goBack,
   });
   const { control } = editor.form;

@@ -15,11 +15,10 @@ import {
   reminderToForm,
   saveReminder,
 } from "@/domain/workspace/reminders";
-import { useEditor } from "@/hooks/useEditor";
 import { useInitialValue } from "@/hooks/useInitialValue";
+import { usePageEditor } from "@/hooks/usePageEditor";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
-import { commit } from "@/store/perform";
 
 export function ReminderEditorScreen({
   navigation,
@@ -28,12 +27,14 @@ export function ReminderEditorScreen({
   const { id, shootId }: { id?: string; shootId?: string } = route.params ?? {};
   const studio = useStudio();
   const opened = useInitialValue(() => studio.reminder.get(id));
-  const editor = useEditor({
+  const editor = usePageEditor({
+    thing: "reminder",
+    isNew: !opened,
     schema: reminderFormSchema,
     initial: useInitialValue(() =>
       reminderToForm(opened ?? { shootId, dueAt: nextWholeHour(new Date()) }),
     ),
-    store: (form) => commit(saveReminder(opened, form)),
+    toEdit: (form) => saveReminder(opened, form),
     onStored: navigation.goBack,
   });
   const { control } = editor.form;

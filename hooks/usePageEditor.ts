@@ -1,0 +1,53 @@
+import type { FieldValues } from "react-hook-form";
+import type { AnyObjectSchema } from "yup";
+
+import type { Edit } from "@/domain/edits";
+import type { DraftWriter } from "@/store/drafts/createDraftWriter";
+import { drafts } from "@/store/drafts/drafts";
+import { offerUndo } from "@/store/perform";
+
+import { type Editor, type EditorOptions, useEditor } from "./useEditor";
+import { useInitialValue } from "./useInitialValue";
+
+interface EditedThing {
+  /** As in "Unsaved shoot". */
+  thing: string;
+  /** Whether Save makes a record, or changes one. */
+  isNew: boolean;
+}
+
+interface PageEditorOptions<Form extends FieldValues>
+  extends Omit<EditorOptions<Form>, "store">, EditedThing {
+  /** If it throws, the editor stays open with its text and says why. */
+  toEdit(form: Form): Edit | Promise<Edit>;
+  /** Shown with Undo after Save. */
+  confirmation?: string;
+}
+
+export interface PageEditor<Form extends FieldValues> extends Editor<Form>, EditedThing {
+  schema: AnyObjectSchema;
+  initial: Form;
+  draft: DraftWriter;
+}
+
+/** The editor of a `FormPage`, which keeps a draft of what has not been saved. */
+export function usePageEditor<Form extends FieldValues>(
+  options: PageEditorOptions<Form>,
+): PageEditor<Form> {
+  const { thing, isNew, schema, toEdit, confirmation, onStored } = options;
+  const draft = useInitialValue(drafts.newWriter);
+  const initial = useInitialValue(() => options.initial);
+  const editor = useEditor({
+    schema,
+    initial,
+    async store(form) {
+      const undo = await draft.save(await toEdit(form));
+      if (confirmation) offerUndo(confirmation, undo);
+    },
+    onStored() {
+      void draft.discard();
+      onStored();
+    },
+  });
+  return { ...editor, thing, isNew, schema: schema as AnyObjectSchema, initial, draft };
+}
