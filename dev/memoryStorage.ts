@@ -48,6 +48,8 @@ export function recordStorageInMemory(): RecordStorage {
     flagAll: async () => rows.forEach((row) => setRow(row.id, { ...row, changed: true })),
     readMetadata: async (prefix) =>
       [...metadata].filter(([key]) => key.startsWith(prefix)).map(([, value]) => JSON.parse(value)),
+    dropMetadata: async (prefix) =>
+      metadata.forEach((_value, key) => key.startsWith(prefix) && set(metadata, key, undefined)),
     writeMetadata: async (entries) =>
       Object.entries(entries).forEach(([key, value]) => set(metadata, key, JSON.stringify(value))),
   };

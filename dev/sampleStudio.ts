@@ -193,6 +193,14 @@ export function sampleStudio(today: Day): Envelope[] {
         body: "The glasshouse behind the library, and the old tram depot.",
       },
     ]),
+    ...all("conflict", [
+      {
+        recordKind: "note",
+        recordId: idOf("note", 1),
+        values: { title: "Locations" },
+        enteredAt: at(-3, "09:00"),
+      },
+    ]).map((lookedAt) => ({ ...lookedAt, deleted: true })),
     ...all("reminder", [
       { title: "Charge spare batteries", dueAt: at(0, "08:30"), done: false },
       {

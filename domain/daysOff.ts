@@ -6,7 +6,7 @@ import { counted, unlessBlank } from "@/utils/text";
 import { create, type Edit, saveFields } from "./edits";
 import { dayRule, optionalText, TEXT_LIMITS } from "./inputRules";
 import { miniDaysIn } from "./miniDays/miniDays";
-import type { Content, DayOff } from "./records";
+import type { Content, DayOff, Saved } from "./records";
 import { runningInto } from "./shoots/schedule";
 import { shootsIn } from "./shoots/shootList";
 import { isActive } from "./shoots/status";
@@ -49,7 +49,7 @@ export const dayOffToForm = ({ from, to, reason }: Content<DayOff>): DayOffForm 
   reason: reason ?? "",
 });
 
-const fromForm = (form: DayOffForm): Content<DayOff> => ({
+const fromForm = (form: DayOffForm): Saved<DayOff, DayOffForm> => ({
   ...form,
   reason: unlessBlank(form.reason),
 });

@@ -1,14 +1,16 @@
+import { fieldOf } from "@/utils/json";
 import { capitalised, dotted } from "@/utils/text";
 
 import { liveItems } from "./checklists/items";
 import { clientNameOf } from "./clients/clientList";
 import { dueDaysInWords } from "./followUp/terms";
 import type { Formats } from "./formats";
+import type { FieldDescription, ValueStyle } from "./kinds/fields";
+import { descriptionOf, isKnownKind } from "./kinds/kinds";
 import { toHundredths } from "./money";
 import { coordinatesInWords } from "./places/coordinates";
-import type { Content, Kind, KnownRecord, RecordOf } from "./records";
+import type { ChecklistItem, KnownRecord, Settings, Slot } from "./records";
 import { shootInWords } from "./shoots/shootList";
-import { typeOf } from "./shoots/shootTypes";
 import type { Studio } from "./studio";
 import type { Day } from "./time";
 
@@ -18,20 +20,8 @@ export interface Surroundings {
   today: Day;
 }
 
-export const KIND_NAMES: Record<Kind, string> = {
-  client: "client",
-  shootType: "shoot type",
-  shoot: "shoot",
-  payment: "payment",
-  checklistTemplate: "checklist",
-  shootChecklist: "shoot checklist",
-  note: "note",
-  reminder: "reminder",
-  expense: "expense",
-  miniDay: "mini-session day",
-  dayOff: "time off",
-  settings: "setting",
-};
+export const kindName = (kind: string): string =>
+  isKnownKind(kind) ? descriptionOf(kind).name : "other item";
 
 /** What a record is called in a list of records of any kind. */
 export function titleOf(record: KnownRecord, { studio, formats }: Surroundings): string {
@@ -44,108 +34,38 @@ export function titleOf(record: KnownRecord, { studio, formats }: Surroundings):
     );
   }
   if (record.kind === "dayOff") return dotted(record.reason, formats.dayRange(record));
-  if (record.kind !== "shoot") return capitalised(KIND_NAMES[record.kind]);
+  if (record.kind !== "shoot") return `${capitalised(kindName(record.kind))}s`;
   const deletedClient = studio.trash.get(record.clientId);
   const name = deletedClient?.kind === "client" ? deletedClient.name : clientNameOf(studio, record);
   return `${name}, ${formats.shortDay(record.date)}`;
 }
 
-/** The fields of all kinds together. */
-type Fields = { [K in Kind]: (content: Required<Content<RecordOf<K>>>) => void }[Kind] extends (
-  all: infer All,
-) => void
-  ? All
-  : never;
-
-/** A label, with a way to show the value where it is not plain text. Null for bookkeeping. */
-type Wording<Value> = string | [string, (value: Value, around: Surroundings) => string] | null;
-
-const money = (amount: number, { formats }: Surroundings): string =>
-  formats.money(toHundredths(amount));
-const day = (date: Day, { formats }: Surroundings): string => formats.mediumDay(date);
-
-const WORDINGS: { [Name in keyof Fields]: Wording<Fields[Name]> } = {
-  name: "Name",
-  title: "Title",
-  phone: "Phone",
-  email: "E-mail",
-  social: "Social handle",
-  clientId: ["Client", (clientId, { studio }) => clientNameOf(studio, { clientId })],
-  typeId: ["Shoot type", (typeId, { studio }) => typeOf(studio, { typeId }).name],
-  shootId: ["Shoot", (id, { studio, formats }) => shootInWords(studio, id, formats) ?? ""],
-  date: ["Date", day],
-  slots: [
-    "Time",
-    (slots, { formats }) =>
-      slots.map((slot) => dotted(formats.timeSpan(slot), slot.label)).join("\n"),
-  ],
-  from: ["From", day],
-  to: ["To", day],
-  reason: "Reason",
-  location: "Location",
-  coordinates: ["Coordinates", coordinatesInWords],
-  home: ["Home place", (home) => dotted(home.name, coordinatesInWords(home))],
-  travelMinutes: "Travel minutes",
-  price: ["Price", money],
-  deposit: ["Deposit", money],
-  amount: ["Amount", money],
-  method: "Method",
-  category: "Category",
-  dueDays: ["Balance due", dueDaysInWords],
-  turnaroundDays: "Turnaround in days",
-  deliveredOn: ["Delivered", day],
-  galleryUrl: "Gallery link",
-  studioName: "Studio name",
-  studioDetails: "Contact details",
-  howToPay: "How to pay",
-  status: ["Shoot status", capitalised],
-  items: [
-    "Items",
-    (items) =>
-      liveItems({ items })
-        .map(({ text, done }) => (done ? `✓ ${text}` : text))
-        .join("\n"),
-  ],
-  dueAt: ["Due", (instant, { formats, today }) => formats.moment(instant, today)],
-  done: ["Done", (done) => (done ? "Yes" : "No")],
-  body: "Body",
-  note: "Note",
-  notes: "Notes",
-  appearance: ["Appearance", capitalised],
-  currency: "Currency symbol",
-  defaultTravelMinutes: "Default travel minutes",
-  builtIn: null,
-  confirmedOn: null,
-  createdAt: null,
-  turnaroundSince: null,
-  deletedWithClient: null,
-  importKey: null,
-  miniDayId: null,
-  phoneNormalized: null,
-  templateId: null,
+const STYLES: Record<ValueStyle, (value: never, around: Surroundings) => string> = {
+  longText: String,
+  word: capitalised,
+  money: (amount: number, { formats }) => formats.money(toHundredths(amount)),
+  day: (day: Day, { formats }) => formats.mediumDay(day),
+  instant: (instant: string, { formats, today }) => formats.moment(instant, today),
+  yesOrNo: (yes: boolean) => (yes ? "Yes" : "No"),
+  dueDays: dueDaysInWords,
+  slots: (slots: Slot[], { formats }) =>
+    slots.map((slot) => dotted(formats.timeSpan(slot), slot.label)).join("\n"),
+  items: (items: ChecklistItem[]) =>
+    liveItems({ items })
+      .map(({ text, done }) => (done ? `✓ ${text}` : text))
+      .join("\n"),
+  place: (place: Settings["home"]) => dotted(place?.name, coordinatesInWords(place)),
 };
 
-export interface Difference {
-  label: string;
-  earlier: string;
-  current: string;
-}
-
-/** Where two versions differ, in a photographer's words. */
-export function compare(
-  earlier: KnownRecord,
-  current: KnownRecord | undefined,
+/** A field's value in a photographer's words. Empty where there is none. */
+export function valueInWords(
+  source: object,
+  [name, { check, style, pointsTo }]: [string, FieldDescription],
   around: Surroundings,
-): Difference[] {
-  return Object.entries(WORDINGS as Record<string, Wording<unknown>>).flatMap(([name, wording]) => {
-    if (!wording) return [];
-    const [label, show] = typeof wording === "string" ? [wording, String] : wording;
-    const shown = (record: object = {}): string => {
-      const value: unknown = Reflect.get(record, name);
-      return value === undefined || value === null ? "" : show(value, around);
-    };
-    return shown(earlier) === shown(current)
-      ? []
-      : { label, earlier: shown(earlier), current: shown(current) };
-  });
+): string {
+  const value = fieldOf(source, name) ?? undefined;
+  if (value === undefined || !check(value)) return "";
+  if (!pointsTo) return style ? STYLES[style](value as never, around) : String(value);
+  const target = around.studio[pointsTo.kind].get(String(value));
+  return target ? titleOf(target, around) : `Deleted ${kindName(pointsTo.kind)}`;
 }

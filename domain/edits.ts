@@ -1,17 +1,22 @@
-import { differences, type JsonObject, sameJson } from "@/utils/json";
+import { differences, fieldOf } from "@/utils/json";
+import { mergeLines } from "@/utils/mergeLines";
 
-import { BUILT_INS } from "./builtIns";
+import { isLongText } from "./kinds/kinds";
 import type { Content, Envelope, Kind, KnownRecord, RecordOf, Stamp } from "./records";
 import { isReadable } from "./recordShapes";
 import type { Studio } from "./studio";
-import { tombstoneOf } from "./sync/deletes";
-import { newestStamp } from "./sync/stamps";
 import type { Day } from "./time";
 
 /** A change to one record. It works on the stored version, which may be newer than the screen's. */
 export interface Change {
   id: string;
-  apply(stored: Envelope | undefined, stamp: Stamp): Envelope | undefined;
+  apply(stored: Envelope | undefined): Envelope | undefined;
+  /** The screen's version. It is what was changed if the stored one is missing or purged. */
+  seen?: Envelope;
+  /** Whether that version may have been open for long, so that replacing a newer value is reported. */
+  fromEditor?: boolean;
+  /** Whether the record keeps the stamp that it comes with. No Undo takes that back. */
+  keepsStamp?: boolean;
 }
 
 export interface EditContext {
@@ -26,11 +31,6 @@ export type Edit = (studio: Studio, context: EditContext) => Change[];
 /** One that may take so long to work out that the screen has to answer meanwhile. */
 export type LongEdit = (studio: Studio, context: EditContext) => Promise<Change[]>;
 
-export interface Revision {
-  before: Envelope | undefined;
-  after: Envelope;
-}
-
 /** An edit that the rules refuse. Its message is a sentence for the user. */
 export class Refusal extends Error {}
 
@@ -42,89 +42,67 @@ export const together =
 export function create<K extends Kind>(kind: K, id: string, content: Content<RecordOf<K>>): Change {
   return {
     id,
-    apply: (stored, updatedAt) => ({ ...stored, kind, id, updatedAt, deleted: false, ...content }),
+    apply: (stored) => ({ ...stored, kind, id, updatedAt: "", deleted: false, ...content }),
   };
+}
+
+/** Stores a record as it is, unless there has been one with its id. */
+export function adopt(record: Envelope): Change {
+  return { id: record.id, apply: (stored) => (stored ? undefined : record), keepsStamp: true };
 }
 
 export function update<R extends KnownRecord>(
   seen: R,
-  patch: Partial<R> | ((current: R, stamp: Stamp) => Partial<R>),
+  patch: Partial<R> | ((current: R) => Partial<R>),
 ): Change {
   return {
     id: seen.id,
-    apply(stored, stamp) {
-      // A purge leaves only the envelope, and then the screen's copy is all there is.
+    seen,
+    apply(stored) {
+      // A purge leaves only a tombstone, and then the screen's copy is all there is.
       const current = stored?.kind === seen.kind && isReadable(stored) ? (stored as R) : seen;
-      const fields = typeof patch === "function" ? patch(current, stamp) : patch;
+      const fields = typeof patch === "function" ? patch(current) : patch;
       if (Object.keys(fields).length === 0) return undefined;
       return { ...current, deleted: stored?.deleted ?? false, ...fields };
     },
   };
 }
 
-/**
- * What an editor stores: only the fields that the user changed, so that it can't undo what came
- * from elsewhere meanwhile. Saving a change revives a record that was deleted in that time.
- */
+/** Long texts that were also changed elsewhere meanwhile, with the lines of both. */
+function mergedTexts(opened: Envelope, current: Envelope, changed: object): object {
+  const texts = Object.keys(changed).flatMap((name) => {
+    const textIn = (version: object): string => String(fieldOf(version, name) ?? "");
+    return isLongText(opened.kind, name) && textIn(opened) !== textIn(current)
+      ? [[name, mergeLines(textIn(opened), textIn(current), textIn(changed))]]
+      : [];
+  });
+  return Object.fromEntries(texts);
+}
+
+/** An editor's changes. Saving them revives a record that was deleted while it was open. */
+export function saveChanges<R extends KnownRecord>(
+  opened: R,
+  changesTo: (current: R) => Partial<R>,
+): Change {
+  const change = update(opened, (current) => {
+    const changed = changesTo(current);
+    return { ...changed, ...mergedTexts(opened, current, changed), deleted: false };
+  });
+  return { ...change, fromEditor: true };
+}
+
+/** Stores only the fields that the user changed, so that it can't undo what came meanwhile. */
 export function saveFields<R extends KnownRecord>(
   opened: R,
   before: Partial<R>,
   after: Partial<R>,
 ): Change {
   const changed = differences(before, after);
-  return update(opened, Object.keys(changed).length > 0 ? { ...changed, deleted: false } : {});
+  return Object.keys(changed).length > 0
+    ? saveChanges<R>(opened, () => changed)
+    : update(opened, {});
 }
 
 export function remove({ id }: { id: string }): Change {
   return { id, apply: (stored) => stored && { ...stored, deleted: true } };
-}
-
-/** Never earlier than the version that it replaces, however slow the clock is. */
-function stampAfter(record: Envelope | undefined, earliest: number): Stamp {
-  const last = record ? newestStamp(record) : 0;
-  return new Date(Math.max(earliest, last + 1)).toISOString();
-}
-
-/** Applies and stamps changes. Those that leave their record as it was are dropped. */
-export function revise(
-  changes: Change[],
-  stored: (id: string) => Envelope | undefined,
-  earliestStamp: number,
-): Revision[] {
-  const revisions = new Map<string, Revision>();
-  for (const { id, apply } of changes) {
-    const before = stored(id) ?? BUILT_INS.get(id);
-    const current = revisions.get(id)?.after ?? before;
-    const updatedAt = stampAfter(before, earliestStamp);
-    const next = apply(current, updatedAt);
-    if (!next || (current && sameJson(current, { ...next, updatedAt: current.updatedAt })))
-      continue;
-    revisions.set(id, { before, after: { ...next, updatedAt } });
-  }
-  return [...revisions.values()];
-}
-
-function takeBack({ before, after }: Revision): Change {
-  // What is undone untouched was never meant to be, so it leaves nothing in Recently deleted.
-  if (!before) {
-    return {
-      id: after.id,
-      apply: (stored) =>
-        stored && (sameJson(stored, after) ? tombstoneOf(stored) : { ...stored, deleted: true }),
-    };
-  }
-  return {
-    id: after.id,
-    apply(stored) {
-      const changedSince: JsonObject = differences(after, stored ?? after);
-      const earlier = Object.entries(differences(after, before));
-      const stillOurs = earlier.filter(([name]) => !(name in changedSince));
-      return stored && { ...stored, ...Object.fromEntries(stillOurs) };
-    },
-  };
-}
-
-/** The edit that undoes these revisions, and leaves alone whatever has changed since. */
-export function undoOf(revisions: Revision[]): Edit {
-  return () => revisions.map(takeBack);
 }

@@ -1,7 +1,7 @@
 import { object, type ObjectSchema, string } from "yup";
 
 import { sortedBy } from "@/utils/collections";
-import { grouping, ordering } from "@/utils/indexes";
+import { ordering } from "@/utils/indexes";
 import { fold, unlessBlank } from "@/utils/text";
 
 import { create, type Edit, saveFields } from "./edits";
@@ -14,9 +14,10 @@ import {
   TEXT_LIMITS,
   typedMoney,
 } from "./inputRules";
+import { pointingBy } from "./kinds/pointers";
 import { type Hundredths, minus, toAmount, toHundredths } from "./money";
 import { balanceOf, sumOfAmounts } from "./payments/balance";
-import type { Content, Expense, Shoot } from "./records";
+import type { Expense, Saved, Shoot } from "./records";
 import { pinCurrency } from "./settings";
 import type { DayRange } from "./shoots/shootList";
 import type { Studio } from "./studio";
@@ -33,13 +34,13 @@ export interface ExpenseForm {
 }
 
 const byDate = ordering<Expense>(({ date }) => date);
-const forShoot = grouping<Expense>(({ shootId }) => shootId);
+const forShoot = pointingBy("expense", "shootId");
 
 export const expensesIn = (studio: Studio, range: DayRange): Expense[] =>
   byDate(studio.expense, range);
 
 export function expensesOf(studio: Studio, shootId: string): Expense[] {
-  return sortedBy(forShoot(studio.expense, shootId), ({ date }) => date);
+  return sortedBy(forShoot(studio, shootId), ({ date }) => date);
 }
 
 /** What has been paid for a shoot so far, less what it cost. */
@@ -94,7 +95,7 @@ export function saveExpense(
       category,
       shootId,
       note,
-    }: ExpenseForm): Content<Expense> => ({
+    }: ExpenseForm): Saved<Expense, ExpenseForm> => ({
       date,
       amount: toAmount(typedMoney(amount, formats.currency)),
       category:

@@ -1,31 +1,37 @@
-import { checklistsOf } from "./checklists/attachments";
-import { expensesOf } from "./expenses";
 import { attentionItemsOn } from "./followUp/attention";
-import { miniDayOf, miniDaysIn, shootsOfMiniDay } from "./miniDays/miniDays";
-import { paymentsOf } from "./payments/balance";
-import type { Envelope, Shoot } from "./records";
+import { descriptionOf, KINDS } from "./kinds/kinds";
+import { sourcesOf, targetsOf } from "./kinds/pointers";
+import { miniDayOf, shootsOfMiniDay } from "./miniDays/miniDays";
+import type { Envelope, Kind, KnownRecord } from "./records";
 import { nextShoots, shootsIn } from "./shoots/shootList";
 import type { Studio } from "./studio";
+import { subjectOf } from "./sync/earlierVersions";
 import { type Day, daysAfter } from "./time";
-import { notesOf } from "./workspace/notes";
-import { dueReminders, remindersOf } from "./workspace/reminders";
+import { dueReminders } from "./workspace/reminders";
 
-/** Raise it when a cache has to hold more, so that none from an older version is shown. */
-export const LAUNCH_CACHE_EDITION = 1;
+/** Raise it when the launch cache has to hold more, so that none from an older version is shown. */
+export const LAUNCH_CACHE_EDITION = 2;
 
-const withItsSiblings = (studio: Studio, shoot: Shoot): Shoot[] => {
-  const miniDay = miniDayOf(studio, shoot);
-  return miniDay ? shootsOfMiniDay(studio, miniDay) : [shoot];
-};
+function shownBetween(studio: Studio, kind: Kind, from: Day, to: Day): KnownRecord[] {
+  const { onToday } = descriptionOf(kind);
+  if (onToday === "none") return [];
+  return studio[kind].rows().filter((record) => {
+    const days = onToday === "all" ? { from, to } : onToday.days(record);
+    return days.from <= to && days.to >= from;
+  });
+}
 
-const allAbout = (studio: Studio, shoot: Shoot): (Envelope | undefined)[] => [
-  shoot,
-  studio.client.get(shoot.clientId),
-  studio.miniDay.get(shoot.miniDayId),
-  ...[paymentsOf, checklistsOf, expensesOf, notesOf, remindersOf].flatMap<Envelope>((owned) =>
-    owned(studio, shoot.id),
-  ),
-];
+/** What is shown along with a record. A shoot's page shows all that points to it. */
+function linkedTo(studio: Studio, record: KnownRecord): (KnownRecord | undefined)[] {
+  if (record.kind === "conflict") return [subjectOf(studio, record)];
+  if (record.kind !== "shoot") return targetsOf(studio, record);
+  const miniDay = miniDayOf(studio, record);
+  return [
+    ...targetsOf(studio, record),
+    ...sourcesOf(studio, record),
+    ...(miniDay ? shootsOfMiniDay(studio, miniDay) : []),
+  ];
+}
 
 /**
  * The few records from which Today, on any of these days, comes out just as from the whole studio.
@@ -33,27 +39,19 @@ const allAbout = (studio: Studio, shoot: Shoot): (Envelope | undefined)[] => [
  */
 export function launchRecordsOf(studio: Studio, from: Day, to: Day): Envelope[] {
   // A slot or a journey can cross midnight, and a reminder's day depends on the device's zone.
-  const days = { from: daysAfter(from, -1), to: daysAfter(to, 1) };
-  const reminders = dueReminders(studio, daysAfter(days.to, 1));
-  const shown = [
-    ...shootsIn(studio, days),
+  const records = new Set<KnownRecord>([
+    ...KINDS.flatMap((kind) => shownBetween(studio, kind, daysAfter(from, -1), daysAfter(to, 1))),
+    ...dueReminders(studio, daysAfter(to, 2)),
     ...nextShoots(studio, to),
-    // Time alone settles no item, so the last day has them all.
+    // Time alone settles nothing that needs attention, so the last day has it all.
     ...attentionItemsOn(studio, to).map(({ shoot }) => shoot),
-    ...reminders.flatMap(({ shootId }) => studio.shoot.get(shootId) ?? []),
-  ];
-  // An empty Today is laid out differently for someone who has never booked.
-  if (shown.length === 0) shown.push(...shootsIn(studio).slice(0, 1));
-  const shoots = new Set(shown.flatMap((shoot) => withItsSiblings(studio, shoot)));
-  const records = new Set([
-    ...[...shoots].flatMap((shoot) => allAbout(studio, shoot)),
-    ...reminders,
-    ...miniDaysIn(studio, days),
-    ...studio.dayOff.rows().filter((off) => off.from <= days.to && off.to >= days.from),
-    ...studio.shootType.rows(),
-    ...studio.checklistTemplate.rows(),
-    ...studio.settings.rows(),
-    ...studio.damaged.rows(),
   ]);
-  return [...records].filter((record) => record !== undefined);
+  // An empty Today is laid out differently for someone who has never booked.
+  const [anyShoot] = shootsIn(studio);
+  if (anyShoot && ![...records].some(({ kind }) => kind === "shoot")) records.add(anyShoot);
+  // The loop also visits what it adds.
+  for (const record of records) {
+    for (const linked of linkedTo(studio, record)) if (linked) records.add(linked);
+  }
+  return [...records, ...studio.damaged.rows()];
 }

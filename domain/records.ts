@@ -6,12 +6,33 @@ export type Stamp = string;
 
 export const DAWN_OF_TIME: Stamp = "1970-01-01T00:00:00.000Z";
 
-/** What every record has, whatever its kind. Fields that this version does not know ride along. */
-export interface Envelope {
-  kind: string;
-  id: string;
+/** When an edit was made, in milliseconds, and on which device. The device is "" where unknown. */
+export type EditStamp = [time: number, device: string];
+
+/** Which edit gave each field its value. A record has none until it is first edited. */
+export interface FieldStamps {
+  /** The `updatedAt` that these are true for. An app that knows nothing of them outdates them. */
+  at: number;
+  /** The time of every field that is not listed. */
+  rest: number;
+  fields: Record<string, EditStamp>;
+  /** The last edit of each device that no field shows any more. */
+  seen?: EditStamp[];
+}
+
+/** What merging goes by, in a record or a checklist's item. */
+export interface Version {
   updatedAt: Stamp;
   deleted: boolean;
+  stamps?: FieldStamps;
+}
+
+/** What every record has, whatever its kind. Fields that this version does not know ride along. */
+export interface Envelope extends Version {
+  kind: string;
+  id: string;
+  /** Set while it is deleted because its making was undone. */
+  undone?: boolean;
 }
 
 export interface Client extends Envelope {
@@ -25,6 +46,8 @@ export interface Client extends Envelope {
   importKey?: string;
   notes?: string;
   createdAt?: Stamp;
+  /** Set while it is deleted because it was merged into this client. */
+  mergedInto?: string;
 }
 
 /** In days from the shoot. A type has the defaults, and a shoot its own. */
@@ -113,6 +136,8 @@ export interface Payment extends Envelope {
   method?: string;
   note?: string;
   createdAt?: Stamp;
+  /** Counts a shoot's payments. Two with one number were entered without sight of each other. */
+  number?: number;
 }
 
 export interface Expense extends Envelope {
@@ -133,6 +158,7 @@ export interface ChecklistItem {
   updatedAt?: Stamp;
   /** A deleted item stays in its list, or a merge would revive it. */
   deleted?: boolean;
+  stamps?: FieldStamps;
 }
 
 export interface ChecklistTemplate extends Envelope {
@@ -188,6 +214,25 @@ export interface SettingRecord extends Envelope, Partial<Settings> {
   kind: "settings";
 }
 
+/** A value that was overruled by someone who had not seen it. It is deleted once it has been shown. */
+export interface Conflict extends Envelope {
+  kind: "conflict";
+  recordKind: string;
+  recordId: string;
+  itemId?: string;
+  /** By field. Null for one that was empty. */
+  values: Record<string, unknown>;
+  enteredAt: Stamp;
+  /** For a delete that did not stand: the kind of record that turned out to need this one. */
+  neededBy?: string;
+}
+
+/** Lists what depended on a record as it was deleted. It outlasts the purge, and holds only ids. */
+export interface DeleteReceipt extends Envelope {
+  kind: "deleteReceipt";
+  dependentIds: string[];
+}
+
 export type KnownRecord =
   | Client
   | ShootType
@@ -200,9 +245,19 @@ export type KnownRecord =
   | Expense
   | MiniDay
   | DayOff
-  | SettingRecord;
+  | SettingRecord
+  | Conflict
+  | DeleteReceipt;
 export type Kind = KnownRecord["kind"];
 export type RecordOf<K extends Kind> = Extract<KnownRecord, { kind: K }>;
 
 /** A record's own fields, without the envelope. */
 export type Content<R extends Envelope> = Omit<R, keyof Envelope>;
+
+/**
+ * What a form has to store: each of its fields under the same name, but for those `Elsewhere`. So
+ * one that is never saved does not compile.
+ */
+export type Saved<R, Form, Elsewhere extends keyof Form = never> = Partial<R> & {
+  [Name in Exclude<keyof Form, Elsewhere>]: Name extends keyof R ? R[Name] : never;
+};

@@ -1,11 +1,13 @@
 import { grouping, ordering } from "@/utils/indexes";
 
 import { type Change, type Edit, update } from "./edits";
+import { isInternal } from "./kinds/kinds";
+import { idIn, isDepending, ownerPointerOf, pointersFrom } from "./kinds/pointers";
 import { toHundredths } from "./money";
 import { keepRefundsCovered } from "./payments/paymentEdits";
 import type { KnownRecord } from "./records";
 import type { Studio } from "./studio";
-import { owningShoot } from "./sync/deletes";
+import { unknownTo } from "./sync/revival";
 
 const byAge = ordering<KnownRecord>((record) => record.updatedAt);
 const withClient = grouping<KnownRecord>((record) =>
@@ -16,12 +18,11 @@ export const shootsDeletedWith = (studio: Studio, clientId: string): readonly Kn
   withClient(studio.trash, clientId);
 
 function standsAlone(studio: Studio, record: KnownRecord): boolean {
+  if (record.undone || record.kind === "settings" || isInternal(record.kind)) return false;
   if (record.kind === "shoot")
     return !(record.deletedWithClient && studio.trash.get(record.clientId));
-  const shootId = owningShoot({ ...record, deleted: false });
-  return (
-    record.kind !== "settings" && (shootId === undefined || studio.shoot.get(shootId) !== undefined)
-  );
+  const owner = ownerPointerOf(record.kind);
+  return !owner || studio[owner.to].get(idIn(record, owner)) !== undefined;
 }
 
 /** Last deleted first, without what returns along with something else or would not show if it did. */
@@ -31,14 +32,23 @@ export function recentlyDeleted(studio: Studio): KnownRecord[] {
     .filter((record) => standsAlone(studio, record));
 }
 
-function revive(studio: Studio, record: KnownRecord | undefined): Change[] {
-  if (record?.kind === "payment")
+/** Deleted while this record was out of sight, as a type is once it seems unused. */
+function deletedMeanwhile(studio: Studio, record: KnownRecord): KnownRecord[] {
+  return pointersFrom(record.kind)
+    .filter(isDepending)
+    .flatMap((pointer) => studio.trash.get(idIn(record, pointer)) ?? [])
+    .filter(
+      (needed) =>
+        needed.updatedAt > record.updatedAt || unknownTo(studio, { record: needed })(record),
+    );
+}
+
+function revive(studio: Studio, record: KnownRecord): Change[] {
+  if (record.kind === "payment")
     keepRefundsCovered(studio, record.shootId, toHundredths(record.amount));
-  if (record?.kind !== "shoot") return record ? [update(record, { deleted: false })] : [];
-  // Its type may have been removed as unused since.
   return [
-    update(record, { deleted: false, deletedWithClient: undefined }),
-    ...revive(studio, studio.trash.get(record.typeId)),
+    update(record, { deleted: false }),
+    ...deletedMeanwhile(studio, record).flatMap((needed) => revive(studio, needed)),
   ];
 }
 

@@ -30,14 +30,15 @@ test("when a write fails, the editor stays open and says so", async ({ app, page
   await app.type({ Name: "Ines Duarte" });
   await page.evaluate(() => {
     const { put } = IDBObjectStore.prototype;
+    window.makeRoom = () => (IDBObjectStore.prototype.put = put);
     IDBObjectStore.prototype.put = () => {
-      IDBObjectStore.prototype.put = put;
       throw new DOMException("Full", "QuotaExceededError");
     };
   });
   await app.tap("Save");
   await expect(app.alert()).toContainText("could not be saved. There is no free space");
   await expect(app.field("Name")).toHaveValue("Ines Duarte");
+  await page.evaluate(() => void window.makeRoom());
   await app.tap("Save");
   await expect(app.heading("Client")).toBeVisible();
 });
@@ -107,4 +108,19 @@ test("a crash offers a way on", async ({ page }) => {
   await app.tap("New client");
   await app.tap("Go to Today");
   await expect(app.heading("Today")).toBeVisible();
+});
+
+test("after the site's data is cleared under the tab, a backup holds what is on screen", async ({
+  app,
+  page,
+}) => {
+  await app.open("/settings", [client("Eva Berg")]);
+  const session = await page.context().newCDPSession(page);
+  await session.send("Storage.clearDataForOrigin", {
+    origin: new URL(page.url()).origin,
+    storageTypes: "all",
+  });
+  expect(await app.download("Export backup")).toContain("Eva Berg");
+  await app.open("/clients");
+  await expect(app.button("Eva Berg")).toBeVisible();
 });

@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from "react";
 
-import { type Edit, Refusal } from "@/domain/edits";
+import { Refusal } from "@/domain/edits";
 import { planRestore, type RestorePlan } from "@/domain/importing/restore";
 import { openSource, type Source } from "@/domain/importing/source";
+import type { Undo } from "@/domain/undo";
 import { ACTIVITIES } from "@/services/errors/explainError";
 import { chooseFile } from "@/services/files/chooseFile";
 import { logAndExplain } from "@/store/errors";
@@ -15,7 +16,7 @@ export type ListSource = Exclude<Source, { format: "backup" }>;
 
 export interface Imported {
   what: string;
-  undo?: Edit;
+  undo?: Undo;
 }
 
 type Stage =
@@ -71,7 +72,11 @@ export function useImport(): Import {
       setStage({
         is: "previewingBackup",
         name: file.name,
-        plan: await planRestore(source.records, await planner.everything()),
+        plan: await planRestore(
+          source.records,
+          await planner.everything(),
+          planner.earliestStamp()[0],
+        ),
       });
   }
 

@@ -1,4 +1,4 @@
-import { isTombstone, owningShoot } from "@/domain/sync/deletes";
+import { isTombstone, ownerIdOf } from "@/domain/sync/deletes";
 import { PAGE_BYTES, SYNC_LIMITS } from "@/domain/sync/protocol";
 import { inBatches } from "@/utils/collections";
 
@@ -19,7 +19,7 @@ export function appending(records: Iterable<Serialised>, headBefore: number, now
         body,
         cursor: write.head,
         deletedAt: record.deleted && !isTombstone(record) ? now : null,
-        owningShoot: owningShoot(record) ?? null,
+        ownerId: ownerIdOf(record) ?? null,
         purged: isTombstone(record),
       });
     }

@@ -31,7 +31,7 @@ export async function exchange(
   const common = {
     now: iso(now),
     rejected: [...rejected, ...pushed.rejected],
-    overruled: corrections.map(({ id }) => id),
+    overruled: corrections.map(({ id }) => id).filter((id) => !pushed.conflictIds.has(id)),
   };
 
   if (restored || pushed.resetsDevices) {

@@ -20,6 +20,6 @@ export async function purge(store: Store, now: number): Promise<void> {
   await store.dropExpired(now, now - SESSION_LAPSES_AFTER);
   for (const accountId of await store.accountsToPurge(now - KEPT_FOR)) {
     await emptyOldDeletes(store, accountId, now);
-    await store.dropWhatPurgedShootsOwn(accountId);
+    await store.dropWhatTombstonesOwn(accountId);
   }
 }

@@ -15,7 +15,7 @@ export interface StoredRecord {
   cursor: number;
   /** When the server learned of a delete whose content it still holds. */
   deletedAt: number | null;
-  owningShoot: string | null;
+  ownerId: string | null;
   purged: boolean;
 }
 
@@ -83,7 +83,7 @@ export interface AccountStore {
   accountsToPurge(deletedBefore: number): Promise<string[]>;
   readDeletedBefore(accountId: string, time: number): Promise<Snapshot | undefined>;
   /** Moves the head too, as every change to the records must. */
-  dropWhatPurgedShootsOwn(accountId: string): Promise<void>;
+  dropWhatTombstonesOwn(accountId: string): Promise<void>;
   deleteAccount(accountId: string): Promise<void>;
 }
 

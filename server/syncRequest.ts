@@ -1,5 +1,5 @@
+import { isInstant } from "@/domain/kinds/fields";
 import type { Envelope } from "@/domain/records";
-import { isInstant } from "@/domain/recordShapes";
 import { readMessage } from "@/domain/sync/message";
 import { envelopeProblem, PAGE_BYTES, type Rejection, SYNC_LIMITS } from "@/domain/sync/protocol";
 import { isFromTheFuture } from "@/domain/sync/stamps";

@@ -1,8 +1,12 @@
+import { together } from "@/domain/edits";
 import { cashWarning, paymentsIn } from "@/domain/statistics/cash";
+import { overruledCurrency } from "@/domain/sync/accountSettings";
+import { bringBackValue, markLookedAt } from "@/domain/sync/earlierVersions";
 import { counted } from "@/utils/text";
 
 import { orToast } from "./errors";
 import { currentFormats } from "./formats";
+import { perform } from "./perform";
 import { account, autoSync, currentStudio, planner, sync } from "./planner";
 import { ask, askToConfirm, type Confirmation } from "./questions";
 import type { Handover } from "./sync/createAccount";
@@ -31,9 +35,26 @@ async function askHandover(previousEmail: string, email: string): Promise<Handov
   });
 }
 
+/** If the user backs out, the account's symbol stands and Today goes on saying so. */
+async function askAboutCurrency(): Promise<void> {
+  const conflict = overruledCurrency(currentStudio());
+  if (!conflict) return;
+  const [own, accounts] = [String(conflict.values.currency), currentFormats().currency];
+  const choice = await ask({
+    title: "Which currency do you use?",
+    message: `Your account has ${accounts}, and this device had ${own}. Amounts are not converted.`,
+    answers: [
+      { value: together(), label: `Keep ${accounts}` },
+      { value: bringBackValue(conflict), label: `Use ${own} everywhere` },
+    ],
+    decline: "Decide later",
+  });
+  if (choice) await perform(together(choice, markLookedAt(conflict.recordId)));
+}
+
 export async function signIn(email: string, code: string): Promise<void> {
   if (await account.signIn(email, code, (previous) => askHandover(previous, email)))
-    void autoSync.now();
+    void autoSync.now().then(askAboutCurrency);
 }
 
 export function switchSync(syncEnabled: boolean): Promise<void> {

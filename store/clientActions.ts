@@ -7,7 +7,7 @@ import { counted } from "@/utils/text";
 import { currentFormats } from "./formats";
 import { perform } from "./perform";
 import { currentStudio } from "./planner";
-import { ask } from "./questions";
+import { ask, askToConfirm } from "./questions";
 
 /** Asks first, and what is to become of the shoots. Resolves with whether the client is gone. */
 export async function askAndDeleteClient(client: Client): Promise<boolean> {
@@ -30,4 +30,13 @@ export async function askAndDeleteClient(client: Client): Promise<boolean> {
           ],
         });
   return choice ? perform(deleteClient(client, choice), "Client deleted") : false;
+}
+
+export function confirmMerge(kept: Client, other: Pick<Client, "id" | "name">): Promise<boolean> {
+  const { length } = shootsOfClient(currentStudio(), other.id);
+  return askToConfirm({
+    title: `Merge ${other.name || "this client"} into ${kept.name}?`,
+    message: `${kept.name} gets ${length > 0 ? `their ${counted(length, "shoot")} and ` : ""}their details. Where the two differ, the other goes into the notes.`,
+    label: "Merge",
+  });
 }

@@ -2,9 +2,13 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { deviceWith } from "@/dev/testing/device";
-import { client, shoot } from "@/dev/testing/records";
-import { update } from "@/domain/edits";
+import { client, NOW, shoot, TODAY } from "@/dev/testing/records";
+import { openSqlite } from "@/dev/testing/sqlite";
+import { create, update } from "@/domain/edits";
 import { setSetting } from "@/domain/settings";
+import { createSqliteStorage } from "@/services/storage/sqliteStorage";
+
+import { readLaunchCache } from "./launchCache";
 
 const mara = client("Mara Lind");
 const booked = shoot(mara);
@@ -73,4 +77,47 @@ test("the settings are known even when the records can't be opened", async (cont
     Promise.reject(new Error("Busy")),
   );
   assert.equal((await device.restart()).state.getState().settings.appearance, "dark");
+});
+
+test("a new record is stamped after the last sync, however slow the clock", async () => {
+  const device = await deviceWith([], { now: () => 0 });
+  await device.flags.set({ lastSyncAt: NOW });
+  await device.apply(() => [create("note", "note", { title: "Ferry", body: "" })]);
+  assert.equal(device.studio().note.get("note").updatedAt, "2027-06-12T06:00:00.001Z");
+});
+
+test("with all of its bookkeeping garbled a device still saves, caches and erases", async () => {
+  const database = await openSqlite();
+  const first = await deviceWith([mara, booked], {
+    storage: createSqliteStorage(async () => database),
+  });
+  await first.apply(() => [update(mara, { notes: "Twins" })]);
+  await first.renewLaunchCache();
+  await database.execAsync(`UPDATE memos SET value = '{"cut'`);
+  const device = await first.restart();
+  await device.apply(() => [update(mara, { name: "Mara Berg" })]);
+  await device.renewLaunchCache();
+  assert.match(JSON.stringify(await readLaunchCache(device.services.storage, TODAY)), /Mara Berg/);
+  await device.write((writing) => writing.clear());
+  assert.deepEqual(await device.everything(), []);
+});
+
+for (const [deed, doIt] of Object.entries({
+  export: (device) => device.everything(),
+  edit: (device) => device.apply(() => [update(mara, { notes: "Twins" })]),
+})) {
+  test(`after the database is wiped under the app, an ${deed} stores everything again`, async () => {
+    const device = await deviceWith([mara, booked]);
+    await device.apply(() => [update(booked, { price: 900 })]);
+    await device.services.storage.transact((transaction) => transaction.clear());
+    await doIt(device);
+    const { client, shoot } = (await device.restart()).studio();
+    assert.deepEqual([client.get(mara.id).name, shoot.get(booked.id).price], ["Mara Lind", 900]);
+  });
+}
+
+test("what another tab has erased on purpose is not stored again", async () => {
+  const device = await deviceWith([mara, booked]);
+  await (await device.restart()).write((writing) => writing.clear());
+  assert.deepEqual(await device.everything(), []);
 });

@@ -1,11 +1,19 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { type Edit, type LongEdit, Refusal, undoOf } from "@/domain/edits";
-import type { Envelope, Settings } from "@/domain/records";
+import { type Edit, type LongEdit, Refusal } from "@/domain/edits";
+import type { EditStamp, Envelope, Settings } from "@/domain/records";
 import { areSettings } from "@/domain/recordShapes";
 import { DEFAULT_SETTINGS, settingsOf } from "@/domain/settings";
-import { NEW_STUDIO, type Studio, studioOfOnly, withRecordsInSlices } from "@/domain/studio";
+import {
+  NEW_STUDIO,
+  recordsOf,
+  type Studio,
+  studioOfOnly,
+  withRecordsInSlices,
+} from "@/domain/studio";
+import { receiptsFor } from "@/domain/sync/revival";
 import { type Day, dayAt } from "@/domain/time";
+import { type Undo, undoOf } from "@/domain/undo";
 import type { RecordStorage } from "@/services/storage/recordStorage";
 import type { SmallStorage } from "@/services/storage/smallStorage";
 import { parseJson, sameJson } from "@/utils/json";
@@ -26,11 +34,13 @@ import {
   type OnProgress,
   recordsIn,
   storeChanges,
+  storeNew,
   type Writing,
   writingOn,
 } from "./writing";
 
 const SETTINGS_KEY = "shutterday.settings";
+const DEVICE_ID_LENGTH = 8;
 
 export interface PlannerServices {
   storage: RecordStorage;
@@ -63,7 +73,7 @@ export interface Planner {
   /** Lets the next launch start from a cache, unless a record changes before it. */
   renewLaunchCache(): Promise<void>;
   /** Resolves, with the edit that would undo this one, once it is stored and on screen. */
-  apply(edit: Edit | LongEdit, onProgress?: OnProgress): Promise<Edit>;
+  apply(edit: Edit | LongEdit, onProgress?: OnProgress): Promise<Undo>;
   /**
    * The one way in which records are stored and published. What is stored `unseen` stays off the
    * screens for now, so that a sync of many pages shows as a whole.
@@ -74,13 +84,22 @@ export interface Planner {
   ): Promise<Result>;
   showUnseen(): Promise<void>;
   /** No edit made now is stamped earlier than this. */
-  earliestStamp(): number;
+  earliestStamp(): EditStamp;
+  /** From now on this device's edits count as another's, which may not have seen its earlier ones. */
+  renewDeviceId(): Promise<void>;
   /** Every stored record, deleted ones and those of unknown kinds included. */
   everything(): Promise<Envelope[]>;
 }
 
 const recordsInSlices = async (bodies: string[]): Promise<Envelope[]> =>
   (await inSlices(bodies, recordsIn)).flat();
+
+/** A browser's site data can be cleared under an open tab, which then holds the only copy. */
+async function storeAgainIfWiped(writing: Writing, studio: Studio): Promise<void> {
+  const records = recordsOf(studio);
+  const sample = await writing.read(records.slice(0, 10).map(({ id }) => id));
+  if (sample.length === 0) await storeNew(writing, records);
+}
 
 export function createPlanner({
   storage,
@@ -100,6 +119,8 @@ export function createPlanner({
   const inTurn = createQueue();
   const unpublished: Envelope[][] = [];
   let writesInStudio = NaN;
+  const newDeviceId = (): string => newId().slice(-DEVICE_ID_LENGTH);
+  const spareDeviceId = newDeviceId();
   const today = (): Day => dayAt(new Date(now()));
 
   async function publish(studio: Studio, rest?: Partial<PlannerState>): Promise<void> {
@@ -167,33 +188,48 @@ export function createPlanner({
     const result = await storage.transact(async (transaction) => {
       // Read first, so that the count carries on past a `clear`.
       const earlierWrites = await readWriteCount(transaction);
-      const outcome = await work(writingOn(transaction, effects));
-      if (changesRecords()) await invalidateLaunchCache(transaction, earlierWrites + 1);
+      const writing = writingOn(transaction, effects);
+      const mayBeWiped = earlierWrites === 0 || earlierWrites < writesInStudio;
+      if (mayBeWiped) await storeAgainIfWiped(writing, state.getState().studio);
+      const outcome = await work(writing);
+      const writes = Math.max(earlierWrites, writesInStudio || 0) + 1;
+      if (changesRecords()) await invalidateLaunchCache(transaction, writes);
       return outcome;
     });
     if (changesRecords()) writesInStudio++;
     if (effects.dropped) await load();
     else if (options?.unseen) unpublished.push(effects.records);
     else await publishRecords(effects.records, effects.flagged);
-    if (effects.flagged && !flags.state.getState().onlyHereSince) {
+    const { onlyHereSince, deviceId } = flags.state.getState();
+    if (effects.flagged && !(onlyHereSince && deviceId)) {
+      const noted = {
+        onlyHereSince: onlyHereSince ?? today(),
+        deviceId: deviceId ?? spareDeviceId,
+      };
       // The edit is stored, so a failure here must not be reported as a failed save.
-      await flags.set({ onlyHereSince: today() }).catch(() => undefined);
+      await flags.set(noted).catch(() => undefined);
     }
     return result;
   };
 
-  function earliestStamp(): number {
-    const { clockOffset, lastSyncAt } = flags.state.getState();
-    return Math.max(now() + clockOffset, lastSyncAt ? Date.parse(lastSyncAt) + 1 : 0);
+  function earliestStamp(): EditStamp {
+    const { clockOffset, lastSyncAt, deviceId } = flags.state.getState();
+    const time = Math.max(now() + clockOffset, lastSyncAt ? Date.parse(lastSyncAt) + 1 : 0);
+    return [time, deviceId ?? spareDeviceId];
   }
 
   const apply: Planner["apply"] = (edit, onProgress) =>
     inTurn(async () => {
       refuseUnlessOpen();
       const stamp = earliestStamp();
-      const context = { today: today(), now: new Date(stamp).toISOString(), newId };
-      const changes = await edit(state.getState().studio, context);
-      return undoOf(await writeNow((writing) => storeChanges(writing, changes, stamp, onProgress)));
+      const context = { today: today(), now: new Date(stamp[0]).toISOString(), newId };
+      const { studio } = state.getState();
+      const changes = await edit(studio, context);
+      return writeNow(async (writing) => {
+        const revisions = await storeChanges(writing, changes, stamp, onProgress);
+        await storeChanges(writing, receiptsFor(revisions, studio), stamp);
+        return undoOf(revisions);
+      });
     });
 
   storage.watch?.(({ ids, dropped }) => {
@@ -213,6 +249,13 @@ export function createPlanner({
     write: (work, options) => inTurn(() => writeNow(work, options)),
     showUnseen: () => inTurn(() => publishRecords([])),
     earliestStamp,
-    everything: () => inTurn(() => storage.readBodies()).then(recordsInSlices),
+    renewDeviceId: () => flags.set({ deviceId: newDeviceId() }),
+    everything: () =>
+      inTurn(async () => {
+        // Any write notices a wiped database, and fills it again.
+        if (state.getState().phase === "open")
+          await writeNow(async () => undefined, { unseen: true });
+        return storage.readBodies();
+      }).then(recordsInSlices),
   };
 }

@@ -17,6 +17,8 @@ export interface Flags {
   clockOffset: number;
   /** The day of the oldest change that neither a sync nor a backup has taken off the device. */
   onlyHereSince: Day | null;
+  /** Stands for this device in the stamps of its edits. */
+  deviceId: string | null;
 }
 
 export const NEW_FLAGS: Flags = {
@@ -24,6 +26,7 @@ export const NEW_FLAGS: Flags = {
   lastSyncAt: null,
   clockOffset: 0,
   onlyHereSince: null,
+  deviceId: null,
 };
 
 export interface DeviceFlags {

@@ -2,10 +2,12 @@ import { LAUNCH_CACHE_EDITION, launchRecordsOf } from "@/domain/launchRecords";
 import type { Envelope } from "@/domain/records";
 import { isEnvelope } from "@/domain/recordShapes";
 import type { Studio } from "@/domain/studio";
-import { type Day, daysAfter } from "@/domain/time";
+import { type Day, daysAfter, isDay } from "@/domain/time";
 import type { Metadata, RecordStorage, Transaction } from "@/services/storage/recordStorage";
 import { sameJson } from "@/utils/json";
+import { isNumber, shaped } from "@/utils/shape";
 
+// The keys are those that the first version stored.
 const VALIDITY = "digest seal";
 const RECORD = "digest record ";
 const WRITE_COUNT = "digest write count";
@@ -21,6 +23,9 @@ export interface Validity {
   to: Day;
 }
 
+const validityShape = shaped<Validity>({ edition: isNumber, from: isDay, to: isDay });
+const isValidity = (value: unknown): value is Validity => validityShape(value);
+
 /** The last day is spare, for a change of time zone. */
 export const holdsOn = (validity: Validity | undefined, day: Day): boolean =>
   validity?.edition === LAUNCH_CACHE_EDITION && day >= validity.from && day < validity.to;
@@ -28,9 +33,10 @@ export const holdsOn = (validity: Validity | undefined, day: Day): boolean =>
 /** Escaped, since an id may hold NUL or half an emoji. */
 const keyOf = ({ id }: Envelope): string => RECORD + JSON.stringify(id);
 
-/** How many transactions, of any tab, have changed a record. */
+/** How many transactions, of any tab, have changed a record. A garbled count starts again. */
 export async function readWriteCount({ readMetadata }: Transaction): Promise<number> {
-  return (await readMetadata<number>(WRITE_COUNT))[0] ?? 0;
+  const [count] = await readMetadata(WRITE_COUNT);
+  return Number.isSafeInteger(count) ? (count as number) : 0;
 }
 
 /** Belongs in every transaction that changes a record. */
@@ -44,8 +50,8 @@ export function readLaunchCache(
   today: Day,
 ): Promise<{ validity: Validity; records: Envelope[] } | undefined> {
   return storage.transact(async ({ readMetadata }) => {
-    const [validity] = await readMetadata<Validity>(VALIDITY);
-    if (!validity || !holdsOn(validity, today)) return undefined;
+    const [validity] = await readMetadata(VALIDITY);
+    if (!isValidity(validity) || !holdsOn(validity, today)) return undefined;
     const records = await readMetadata(RECORD);
     return records.every(isEnvelope) ? { validity, records } : undefined;
   });
@@ -68,10 +74,13 @@ export function writeLaunchCache(
   return storage.transact(async (transaction) => {
     // Another tab has written, and this studio may not have caught up.
     if ((await readWriteCount(transaction)) !== writesInStudio) return;
-    const { readMetadata, writeMetadata } = transaction;
+    const { readMetadata, writeMetadata, dropMetadata } = transaction;
     const metadata: Metadata = { [VALIDITY]: worthKeeping ? validity : undefined };
     if (worthKeeping) for (const record of records) metadata[keyOf(record)] = record;
-    for (const kept of await readMetadata<Envelope>(RECORD)) {
+    const earlier = await readMetadata(RECORD);
+    const isSound = earlier.every(isEnvelope);
+    if (!isSound) await dropMetadata(RECORD);
+    for (const kept of isSound ? earlier : []) {
       const key = keyOf(kept);
       if (sameJson(kept, metadata[key])) delete metadata[key];
       else metadata[key] ??= undefined;

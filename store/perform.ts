@@ -1,7 +1,9 @@
 import type { Edit } from "@/domain/edits";
+import { tally } from "@/domain/importing/tally";
+import type { Undo } from "@/domain/undo";
 
 import { logAndExplain } from "./errors";
-import { planner } from "./planner";
+import { currentStudio, planner } from "./planner";
 import { dismissToast, showToast, toasts } from "./toasts";
 
 export const whyNotSaved = (error: unknown): string => logAndExplain("save", error);
@@ -26,8 +28,17 @@ export async function perform(edit: Edit, confirmation?: string): Promise<boolea
   }
 }
 
-export function offerUndo(confirmation: string, undo: Edit): void {
-  showToast(confirmation, { label: "Undo", run: () => void perform(undo), undoes: true });
+/** Resolves with whether it was stored, and says what it had to leave. */
+export async function performUndo(undo: Undo, confirmation?: string): Promise<boolean> {
+  const left = tally(undo.leaves(currentStudio()).map(({ kind }) => kind));
+  if (!(await perform(undo))) return false;
+  if (left) showToast(`Undo left what has been changed or built on since: ${left}.`);
+  else if (confirmation) showToast(confirmation);
+  return true;
+}
+
+export function offerUndo(confirmation: string, undo: Undo): void {
+  showToast(confirmation, { label: "Undo", run: () => void performUndo(undo), undoes: true });
 }
 
 export function withdrawUndo(): void {

@@ -10,6 +10,7 @@ import { exclusively } from "@/services/sync/otherTabs";
 import { createSyncApi } from "@/services/sync/syncApi";
 
 import { createPlanner } from "./createPlanner";
+import { errorLog } from "./errors";
 import { createAccount } from "./sync/createAccount";
 import { createAutoSync } from "./sync/createAutoSync";
 import { createSync, type SyncServices } from "./sync/createSync";
@@ -33,9 +34,13 @@ export const planner = createPlanner(services);
 export const currentStudio = (): Studio => planner.state.getState().studio;
 export const sync = createSync(planner, services);
 export const account = createAccount(planner, sync, services);
-export const autoSync = createAutoSync(planner, sync, (message, screen) =>
-  showToast(
-    message,
-    screen && { label: TOAST_LINKS[screen], run: () => appNavigator.navigate(screen) },
-  ),
+export const autoSync = createAutoSync(
+  planner,
+  sync,
+  (message, screen) =>
+    showToast(
+      message,
+      screen && { label: TOAST_LINKS[screen], run: () => appNavigator.navigate(screen) },
+    ),
+  errorLog,
 );

@@ -12,6 +12,7 @@ import { deleteClient } from "@/domain/clients/clientEdits";
 import { remove, update } from "@/domain/edits";
 import { planRestore } from "@/domain/importing/restore";
 import { openSource } from "@/domain/importing/source";
+import { bringBackValue, earlierVersionsOf } from "@/domain/sync/earlierVersions";
 import { writeBackup } from "@/domain/transfer/backup";
 import { recentlyDeleted, restoreDeleted } from "@/domain/trash";
 
@@ -34,7 +35,11 @@ test("export, delete all and restore gives back the same records", async () => {
       const before = await device.everything();
       const file = fileOf((await writeBackup(before, NOW)).join(""));
       await device.write((writing) => writing.clear());
-      const plan = await planRestore((await openSource(file)).records, await device.everything());
+      const plan = await planRestore(
+        (await openSource(file)).records,
+        await device.everything(),
+        Date.parse(NOW),
+      );
       await restoreBackup(device, plan.arriving, []);
       assert.deepEqual(await device.everything(), before);
     }),
@@ -49,6 +54,7 @@ test("what was deleted or changed since a backup returns only when asked for", a
   const plan = await planRestore(
     [gone, renamed, same, client("Added"), { id: 5 }],
     await device.everything(),
+    Date.parse(NOW),
   );
   assert.deepEqual(
     [plan.added.length, plan.same, plan.outdated.length, plan.leftOut.length],
@@ -84,4 +90,24 @@ test("a restored client brings back the shoots deleted with them, and no other",
       .map(({ id }) => id),
     [along.id],
   );
+});
+
+test("a backup from a clock that is still ahead adds what is missing, and replaces nothing unasked", async () => {
+  const [mara, eva] = ["Old name", "Eva"].map((name) =>
+    client(name, { updatedAt: "2028-06-01T00:00:00.000Z" }),
+  );
+  const device = await deviceWith([{ ...mara, name: "New name", updatedAt: NOW }]);
+  const plan = await planRestore([mara, eva], await device.everything(), Date.parse(NOW));
+  await restoreBackup(device, plan.arriving, []);
+  assert.deepEqual([names(device), plan.outdated], [["Eva", "New name"], [mara]]);
+  assert.equal(device.studio().client.get(eva.id).updatedAt, NOW);
+});
+
+test("what a backup with later stamps replaces can be had back", async () => {
+  const mara = client("New name");
+  const device = await deviceWith([mara]);
+  await restoreBackup(device, [{ ...mara, name: "Old name", updatedAt: NOW }], []);
+  assert.deepEqual(names(device), ["Old name"]);
+  await device.apply(bringBackValue(earlierVersionsOf(device.studio())[0]));
+  assert.deepEqual(names(device), ["New name"]);
 });

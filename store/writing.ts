@@ -1,6 +1,8 @@
-import { type Change, revise, type Revision } from "@/domain/edits";
-import type { Envelope } from "@/domain/records";
+import { adopt, type Change } from "@/domain/edits";
+import type { EditStamp, Envelope } from "@/domain/records";
 import { isEnvelope } from "@/domain/recordShapes";
+import { revise, type Revision } from "@/domain/revise";
+import { AUTOMATIC } from "@/domain/sync/history";
 import type { Row, Transaction } from "@/services/storage/recordStorage";
 import { parseJson } from "@/utils/json";
 
@@ -80,17 +82,26 @@ export async function inSteps<Item>(
 export async function storeChanges(
   writing: Writing,
   changes: Change[],
-  earliestStamp: number,
+  earliest: EditStamp,
   onProgress?: OnProgress,
 ): Promise<Revision[]> {
   const all: Revision[] = [];
   await inSteps(changes, onProgress, async (part) => {
     const stored = await writing.get(part.map(({ id }) => id));
-    const revisions = revise(part, (id) => stored.get(id)?.record, earliestStamp);
+    const revisions = revise(part, (id) => stored.get(id)?.record, earliest);
     await writing.put(
       revisions.map(({ after }) => ({ record: after, changed: true, ownEdit: "unsent" })),
+    );
+    await storeNew(
+      writing,
+      revisions.flatMap(({ conflicts = [] }) => conflicts),
     );
     all.push(...revisions);
   });
   return all;
+}
+
+/** Stores those of these records that the device lacks, with the stamps that they have. */
+export async function storeNew(writing: Writing, records: Envelope[]): Promise<void> {
+  await storeChanges(writing, records.map(adopt), AUTOMATIC);
 }

@@ -41,3 +41,7 @@ export function differences<Fields extends object>(before: Fields, after: Fields
   const changed = names.filter((name) => !sameJson(before[name], after[name]));
   return Object.fromEntries(changed.map((name) => [name, after[name]])) as Partial<Fields>;
 }
+
+/** Undefined for a name that the object only inherits, such as "constructor". */
+export const fieldOf = (source: object, name: string): unknown =>
+  Object.hasOwn(source, name) ? (source as JsonObject)[name] : undefined;

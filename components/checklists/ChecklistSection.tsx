@@ -29,7 +29,7 @@ export function ChecklistSection({ shootId }: { shootId: string }): ReactElement
       </RowCard>
       <AttachButton
         attached={lists}
-        onAttach={(copies) => perform((_studio, context) => reattach(shootId, [], copies, context))}
+        onAttach={(copies) => perform((studio) => reattach(studio, shootId, [], copies))}
       />
     </Section>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { changeItem } from "@/domain/checklists/itemEdits";
 import type { ChecklistItem, ShootChecklist } from "@/domain/records";
 import { feelTick } from "@/services/haptics";
-import { offerUndo, perform } from "@/store/perform";
+import { perform } from "@/store/perform";
 import { isSecondTap } from "@/utils/doubleTap";
 
 import { RoundButton } from "../RoundButton";
@@ -21,10 +21,8 @@ export function TaskRow({
     void perform(changeItem(list, item.id, { done }));
   }
 
-  async function removeItem(): Promise<void> {
-    if (isSecondTap() || !(await perform(changeItem(list, item.id, { deleted: true })))) return;
-    // An undo of its own, which still works after other items have been ticked.
-    offerUndo("Item removed", changeItem(list, item.id, { deleted: false }));
+  function removeItem(): void {
+    if (!isSecondTap()) void perform(changeItem(list, item.id, { deleted: true }), "Item removed");
   }
 
   return (

@@ -21,7 +21,10 @@ interface ClientChooserProps {
   onPick(choice: ClientChoice): void;
 }
 
-function Candidate({ client, onPick }: ClientChooserProps & { client: Client }): ReactElement {
+export function ClientChoiceRow({
+  client,
+  onPick,
+}: ClientChooserProps & { client: Client }): ReactElement {
   const account = useAccountLine(client);
   // A phone or an address tells two people of one name apart.
   const detail = client.phone || client.email || account;
@@ -79,7 +82,7 @@ export function ClientChooser({ onPick }: ClientChooserProps): ReactElement {
       <CardList
         items={clients}
         resetKey={name}
-        renderRow={(client) => <Candidate client={client} onPick={onPick} />}
+        renderRow={(client) => <ClientChoiceRow client={client} onPick={onPick} />}
         intro={addFirst && addRow}
         outro={!addFirst && addRow}
         empty={

@@ -5,6 +5,7 @@ import type { Surroundings } from "@/domain/describe";
 import type { AttentionItem } from "@/domain/followUp/attention";
 import { deadlineInWords } from "@/domain/followUp/delivery";
 import { dueDateOf } from "@/domain/followUp/terms";
+import { doubleInWords } from "@/domain/payments/doubles";
 import { typeOf } from "@/domain/shoots/shootTypes";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { dotted } from "@/utils/text";
@@ -16,6 +17,7 @@ const ICONS = {
   balance: "wallet",
   deposit: "cash",
   delivery: "images",
+  double: "copy",
   completion: "checkmark-circle",
 } as const;
 
@@ -28,6 +30,8 @@ function inWords(item: AttentionItem, { studio, formats, today }: Surroundings):
       return `${formats.money(item.amount)} of the deposit is missing`;
     case "delivery":
       return dotted(deadlineInWords(item.deadline, today, formats), typeOf(studio, shoot).name);
+    case "double":
+      return doubleInWords(item.payment, formats);
     case "completion":
       return `${formats.shortDay(shoot.date)} is not marked completed`;
   }

@@ -11,6 +11,7 @@ import {
 import type { Shoot } from "@/domain/records";
 import { useToday } from "@/hooks/useClock";
 import { useEditor } from "@/hooks/useEditor";
+import { useInitialValue } from "@/hooks/useInitialValue";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { opener } from "@/store/handOver";
 import { commit } from "@/store/perform";
@@ -26,10 +27,11 @@ import { SheetRow } from "../SheetRow";
 
 function DeliverySheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }): ReactElement {
   const today = useToday();
+  const opened = useInitialValue(() => shoot);
   const editor = useEditor({
     schema: deliveryFormSchema,
-    initial: { deliveredOn: shoot.deliveredOn ?? today, galleryUrl: shoot.galleryUrl ?? "" },
-    store: (form) => commit(markDelivered(shoot, form), "Marked delivered"),
+    initial: { deliveredOn: opened.deliveredOn ?? today, galleryUrl: opened.galleryUrl ?? "" },
+    store: (form) => commit(markDelivered(opened, form), "Marked delivered"),
     onStored: onClose,
   });
   const { control } = editor.form;

@@ -54,7 +54,8 @@ export function BackupPreview({ flow, name, plan }: BackupPreviewProps): ReactEl
           headline={headlineFor(plan, wantedBack)}
           facts={[
             !fitsHeadline(added) && `They are ${inWords(added)}.`,
-            updated.length > 0 && `It has newer versions of ${inWords(updated)}.`,
+            updated.length > 0 &&
+              `It has newer versions of ${inWords(updated)}. What they replace is kept under Earlier versions.`,
             removed.length > 0 &&
               `It deletes ${inWords(removed)}, deleted before the backup was made.${cashWarning(lostPayments, formats)}`,
             same > 0 && `${counted(same, "entry is", "entries are")} already here.`,

@@ -3,8 +3,7 @@ import { ScrollView } from "react-native";
 
 import { space } from "@/constants/theme";
 import { type Import, type Imported, useImport } from "@/hooks/useImport";
-import { perform } from "@/store/perform";
-import { showToast } from "@/store/toasts";
+import { performUndo } from "@/store/perform";
 
 import { Callout } from "../Callout";
 import { IconRow } from "../IconRow";
@@ -56,9 +55,7 @@ function Finished({
   onDone,
 }: Imported & { flow: Import; onDone(): void }): ReactElement {
   async function takeBack(): Promise<void> {
-    if (!undo || !(await perform(undo))) return;
-    showToast("The import was undone");
-    flow.startAgain();
+    if (undo && (await performUndo(undo, "The import was undone"))) flow.startAgain();
   }
   return (
     <NothingHere

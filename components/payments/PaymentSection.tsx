@@ -23,6 +23,7 @@ import { PillButton } from "../PillButton";
 import { Section } from "../Section";
 import { Row, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
+import { LikelyDouble } from "./LikelyDouble";
 import { PaymentSheet } from "./PaymentSheet";
 
 export function PaymentSection({ shoot }: { shoot: Shoot }): ReactElement {
@@ -79,6 +80,7 @@ export function PaymentSection({ shoot }: { shoot: Shoot }): ReactElement {
       {sumOfAmounts(paymentsOf(studio, shoot.id)) < 0 && (
         <Callout tone="caution">{OVER_REFUNDED}</Callout>
       )}
+      <LikelyDouble shootId={shoot.id} />
       <RowCard>
         {paymentsOf(studio, shoot.id).map((payment) => (
           <IconRow

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { KIND_NAMES, titleOf } from "@/domain/describe";
+import { kindName, titleOf } from "@/domain/describe";
 import type { KnownRecord } from "@/domain/records";
 import { restoreDeleted, shootsDeletedWith } from "@/domain/trash";
 import { useSurroundings } from "@/hooks/useSurroundings";
@@ -14,7 +14,7 @@ import { LinkButton } from "../LinkButton";
 export function DeletedRow({ record }: { record: KnownRecord }): ReactElement {
   const around = useSurroundings();
   const title = titleOf(record, around);
-  const kind = capitalised(KIND_NAMES[record.kind]);
+  const kind = capitalised(kindName(record.kind));
   const shoots = shootsDeletedWith(around.studio, record.id).length;
   return (
     <IconRow

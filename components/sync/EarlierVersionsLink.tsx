@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 
+import { earlierVersionsOf } from "@/domain/sync/earlierVersions";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useEarlierVersions } from "@/hooks/useEarlierVersions";
+import { useStudio } from "@/hooks/usePlanner";
 
 import { RowCard } from "../FlatCard";
 import { IconRow } from "../IconRow";
@@ -17,7 +18,7 @@ export function EarlierVersionsLink({
   inEditor,
 }: EarlierVersionsLinkProps): ReactElement | null {
   const navigation = useAppNavigation();
-  const { length } = useEarlierVersions(id);
+  const { length } = earlierVersionsOf(useStudio(), id);
   if (length === 0) return null;
   const params = id === undefined ? undefined : { id };
   return (

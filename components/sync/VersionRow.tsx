@@ -2,50 +2,51 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { space } from "@/constants/theme";
-import { compare, KIND_NAMES, titleOf } from "@/domain/describe";
-import { bringBack, type EarlierVersion } from "@/domain/sync/versions";
+import { kindName } from "@/domain/describe";
+import type { Conflict } from "@/domain/records";
+import { conflictInWords } from "@/domain/sync/conflictInWords";
+import { bringBackValue } from "@/domain/sync/earlierVersions";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { perform } from "@/store/perform";
+import { isSecondTap } from "@/utils/doubleTap";
 import { capitalised, dotted } from "@/utils/text";
 
 import { PillButton } from "../PillButton";
 import { Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 
-export function VersionRow({ record, replacedAt }: EarlierVersion): ReactElement {
+export function VersionRow({ conflict }: { conflict: Conflict }): ReactElement {
   const around = useSurroundings();
-  const current = around.studio[record.kind].get(record.id);
-  const differences = compare(record, current, around);
-  const fate = current ? "Replaced" : "Deleted";
+  const { title, fate, differences } = conflictInWords(conflict, around);
   return (
     <Stack gap="snug" style={styles.version}>
       <Stack>
-        <Txt variant="strong">{titleOf(record, around)}</Txt>
+        <Txt variant="strong">{title}</Txt>
         <Caption>
           {dotted(
-            capitalised(KIND_NAMES[record.kind]),
-            `${fate}: ${around.formats.moment(replacedAt, around.today)}`,
+            capitalised(kindName(conflict.recordKind)),
+            around.formats.moment(conflict.enteredAt, around.today),
           )}
         </Caption>
       </Stack>
-      {differences.map((difference) => (
-        <Stack key={difference.label}>
+      {fate ? <Txt>{`${fate}.`}</Txt> : null}
+      {differences.map(({ label, earlier, current }) => (
+        <Stack key={label}>
           <Txt variant="inputLabel" color="quiet">
-            {difference.label}
+            {label}
           </Txt>
-          <Txt selectable>{`Earlier: ${difference.earlier || "nothing"}`}</Txt>
-          {current && (
-            <Txt selectable color="quiet">{`Now: ${difference.current || "nothing"}`}</Txt>
-          )}
+          <Txt selectable>{`Earlier: ${earlier}`}</Txt>
+          {current ? <Txt selectable color="quiet">{`Now: ${current}`}</Txt> : null}
         </Stack>
       ))}
-      {differences.length > 0 ? (
+      {/* What is back is deleted from its own page, which says what goes with it. */}
+      {conflict.values.deleted !== true && (
         <PillButton
           label="Bring back"
-          onPress={() => perform(() => [bringBack(record)], "Earlier version brought back")}
+          onPress={() =>
+            isSecondTap() || perform(bringBackValue(conflict), "Earlier version brought back")
+          }
         />
-      ) : (
-        <Caption>The same as the current version.</Caption>
       )}
     </Stack>
   );

@@ -14,12 +14,14 @@ import { pino } from "pino";
 import { planRestore } from "@/domain/importing/restore";
 import { openSource } from "@/domain/importing/source";
 import { balanceOf } from "@/domain/payments/balance";
+import { bringBackValue, earlierVersionsOf } from "@/domain/sync/earlierVersions";
 import { createApp } from "@/server/createApp";
 import { openPostgresStore } from "@/server/postgres/postgresStore";
 import { createIndexedDbStorage } from "@/services/storage/indexedDbStorage";
 import { createSqliteStorage } from "@/services/storage/sqliteStorage";
 import { restoreBackup } from "@/store/restoreBackup";
 import { readLink } from "@/store/sync/link";
+import { migrateEarlierVersions } from "@/store/sync/migrateEarlierVersions";
 
 import { deviceWith } from "../testing/device";
 import { clientOf, listen } from "../testing/http";
@@ -50,7 +52,7 @@ async function assertOpens(storage) {
 
 test("a backup of format 1 is restored whole", async () => {
   const device = await deviceWith();
-  const plan = await planRestore((await openSource(fileOf(backup))).records, []);
+  const plan = await planRestore((await openSource(fileOf(backup))).records, [], Date.parse(NOW));
   await restoreBackup(device, plan.arriving, []);
   await assertWhole(device);
 });
@@ -128,4 +130,15 @@ test("a server's database at migration 0001 serves a signed-in device everything
   });
   const { changes } = await clientOf(server.url, new Map()).sync("token");
   await assertWhole(await deviceWith(changes));
+});
+
+test("an earlier version that 1.0 kept can still be brought back", async () => {
+  const device = await deviceWith(records);
+  const record = { ...device.studio().shoot.get("evening"), location: "The old pier" };
+  await device.services.storage.transact(({ writeMetadata }) =>
+    writeMetadata({ [`version ["evening","${record.updatedAt}"]`]: { record, replacedAt: NOW } }),
+  );
+  await migrateEarlierVersions(device);
+  await device.apply(bringBackValue(earlierVersionsOf(device.studio(), "evening")[0]));
+  assert.equal(device.studio().shoot.get("evening").location, "The old pier");
 });

@@ -87,10 +87,10 @@ const deletedBefore =
   (time: number) =>
   ({ deletedAt }: StoredRecord) =>
     deletedAt !== null && deletedAt < time;
-const ownedByPurgedShoot =
+const ownedByTombstone =
   ({ records }: Account) =>
-  ({ owningShoot }: StoredRecord) =>
-    owningShoot !== null && records.get(owningShoot)?.purged === true;
+  ({ ownerId }: StoredRecord) =>
+    ownerId !== null && records.get(ownerId)?.purged === true;
 
 function accountStore({ accounts, sessions }: Tables): AccountStore {
   const recordsOf = (accountId: string): StoredRecord[] => [
@@ -140,18 +140,18 @@ function accountStore({ accounts, sessions }: Tables): AccountStore {
       }
       return true;
     },
-    async dropWhatPurgedShootsOwn(accountId) {
+    async dropWhatTombstonesOwn(accountId) {
       const account = accounts.get(accountId);
       if (!account) return;
       account.head++;
-      dropWhere(account.records, ownedByPurgedShoot(account));
+      dropWhere(account.records, ownedByTombstone(account));
     },
     readPage,
     endOfPage: async (accountId, request) => (await readPage(accountId, request)).nextCursor,
     accountsToPurge: async (time) =>
       [...accounts]
         .filter(([id, account]) =>
-          [deletedBefore(time), ownedByPurgedShoot(account)].some((isDue) =>
+          [deletedBefore(time), ownedByTombstone(account)].some((isDue) =>
             recordsOf(id).some(isDue),
           ),
         )

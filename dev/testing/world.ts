@@ -1,3 +1,6 @@
+import { test } from "node:test";
+
+import { bringBack } from "@/domain/sync/versions";
 import { exchange } from "@/server/exchange";
 import { purge } from "@/server/purge";
 import { createSignIn } from "@/server/signIn";
@@ -11,7 +14,7 @@ import { recordStorageInMemory, smallStorageInMemory } from "../memoryStorage";
 import { createMemoryStore, emptyTables } from "../standIn/memoryStore";
 import { NOW } from "./records";
 
-const EMAIL = "studio@example.com";
+export const EMAIL = "studio@example.com";
 
 /** The server's real logic and any number of real devices in one process, under one clock. */
 export class World {
@@ -53,6 +56,14 @@ export class World {
     signOut: async (token) => this.store.endSession(await this.session(token)),
   };
 
+  newId = () => `id-${++this.ids}`;
+
+  async tokenFor(email) {
+    this.tables.counters.clear();
+    await this.api.requestCode(email);
+    return this.api.verify(email, this.codes.get(email));
+  }
+
   backUp = () => structuredClone(this.tables);
   restore = (backup = emptyTables()) => void (this.tables = structuredClone(backup));
   purge = () => purge(this.store, this.time);
@@ -82,7 +93,7 @@ export class Device {
       },
       exclusively: createQueue(),
       now: () => world.time + this.clockError,
-      newId: () => `id-${++world.ids}`,
+      newId: world.newId,
     };
   }
 
@@ -130,5 +141,23 @@ export class Device {
   sync() {
     this.world.time += 1000;
     return this.engine.run();
+  }
+}
+
+export async function syncInTurn(...devices) {
+  for (const device of devices) await device.sync();
+}
+
+/** Runs a test of two synced devices twice: `meet` syncs them, with either one first. */
+export function inBothOrders(title, records, run) {
+  for (const first of ["phone", "tablet"]) {
+    test(`${title} (the ${first} syncs first)`, async () => {
+      const world = new World();
+      const [phone, tablet] = await world.devices(2);
+      await phone.apply(() => records.map(bringBack));
+      await syncInTurn(phone, tablet);
+      const [a, b] = first === "phone" ? [phone, tablet] : [tablet, phone];
+      await run({ world, phone, tablet, meet: () => syncInTurn(a, b, a, b) });
+    });
   }
 }

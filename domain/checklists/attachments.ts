@@ -1,9 +1,10 @@
 import { sortedBy } from "@/utils/collections";
-import { grouping } from "@/utils/indexes";
+import { derivedId } from "@/utils/derivedId";
 import { sortKey } from "@/utils/text";
 
-import { type Change, create, type EditContext, remove } from "../edits";
-import type { Checklist, ShootChecklist } from "../records";
+import { type Change, create, remove } from "../edits";
+import { pointingBy } from "../kinds/pointers";
+import { type Checklist, DAWN_OF_TIME, type ShootChecklist } from "../records";
 import type { Studio } from "../studio";
 import { liveItems } from "./items";
 
@@ -15,13 +16,10 @@ export interface Attachment {
   texts: string[];
 }
 
-const forShoot = grouping<ShootChecklist>((list) => list.shootId);
+const forShoot = pointingBy("shootChecklist", "shootId");
 
 export function checklistsOf(studio: Studio, shootId: string): ShootChecklist[] {
-  return sortedBy(
-    forShoot(studio.shootChecklist, shootId),
-    ({ title, id }) => `${sortKey(title)}\0${id}`,
-  );
+  return sortedBy(forShoot(studio, shootId), ({ title, id }) => `${sortKey(title)}\0${id}`);
 }
 
 export function copyOf(list: Checklist, id: string): Attachment {
@@ -29,18 +27,40 @@ export function copyOf(list: Checklist, id: string): Attachment {
   return { id, templateId, title: list.title, texts: liveItems(list).map(({ text }) => text) };
 }
 
+/**
+ * Two devices that attach the same list make the same record, with the same items. Those are as old
+ * as can be, so that the later copy takes back no tick.
+ */
+function attach(shootId: string, id: string, { templateId, title, texts }: Attachment): Change {
+  const items = texts.map((text, order) => ({
+    id: derivedId(text, texts.slice(0, order).filter((earlier) => earlier === text).length),
+    text,
+    done: false,
+    order,
+    updatedAt: DAWN_OF_TIME,
+  }));
+  return create("shootChecklist", id, { shootId, templateId, title, items });
+}
+
 /** Gives a shoot its own unticked copy of each list that was added, and removes those taken off. */
 export function reattach(
+  studio: Studio,
   shootId: string,
   before: Attachment[],
   after: Attachment[],
-  { newId }: EditContext,
 ): Change[] {
+  const given = new Set<string>();
+  function freeId(list: Attachment, copy = 0): string {
+    const id = derivedId(shootId, list.templateId ?? list.id, copy);
+    if (given.has(id) || studio.shootChecklist.get(id) || studio.trash.get(id))
+      return freeId(list, copy + 1);
+    given.add(id);
+    return id;
+  }
   const missingFrom = (lists: Attachment[]) => (list: Attachment) =>
     !lists.some(({ id }) => id === list.id);
-  const added = after.filter(missingFrom(before)).map(({ id, templateId, title, texts }) => {
-    const items = texts.map((text, order) => ({ id: newId(), text, done: false, order }));
-    return create("shootChecklist", id, { shootId, templateId, title, items });
-  });
-  return [...added, ...before.filter(missingFrom(after)).map(remove)];
+  return [
+    ...after.filter(missingFrom(before)).map((list) => attach(shootId, freeId(list), list)),
+    ...before.filter(missingFrom(after)).map(remove),
+  ];
 }

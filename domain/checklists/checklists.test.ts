@@ -19,8 +19,8 @@ const texts = (list) => liveItems(list).map(({ text }) => text);
 
 async function deviceWithCopy() {
   const device = await deviceWith([kit, booked]);
-  await device.apply((_studio, context) => reattach(booked.id, [], [copyOf(kit, "copy")], context));
-  const copy = () => device.studio().shootChecklist.get("copy");
+  await device.apply((studio) => reattach(studio, booked.id, [], [copyOf(kit, "copy")]));
+  const copy = () => checklistsOf(device.studio(), booked.id)[0];
   await device.apply(changeItem(copy(), copy().items[0].id, { done: true }));
   return { device, copy };
 }

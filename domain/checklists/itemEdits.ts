@@ -1,7 +1,7 @@
 import { type Edit, Refusal, update } from "../edits";
 import { lengthProblem, TEXT_LIMITS } from "../inputRules";
 import type { ChecklistItem, ShootChecklist } from "../records";
-import { liveItems, stampedItems } from "./items";
+import { liveItems, stampedItems, withItems } from "./items";
 
 export const MOST_ITEMS = 500;
 export const TOO_MANY_ITEMS = `A checklist can have at most ${MOST_ITEMS} items.`;
@@ -12,30 +12,20 @@ export function changeItem(
   patch: Pick<ChecklistItem, "done" | "deleted">,
 ): Edit {
   return () => [
-    update(list, (current, updatedAt) => ({
-      items: stampedItems(current).map((item) =>
-        item.id === itemId ? { ...item, ...patch, updatedAt } : item,
-      ),
+    update(list, ({ items }) => ({
+      items: items.map((item) => (item.id === itemId ? { ...item, ...patch } : item)),
     })),
   ];
 }
 
 export function addItems(list: ShootChecklist, texts: string[]): Edit {
   return (_studio, { newId }) => [
-    update(list, (current, updatedAt) => {
+    update(list, (current) => {
       const problem = texts.map((text) => lengthProblem(text, TEXT_LIMITS.line)).find(Boolean);
       if (problem) throw new Refusal(problem);
       if (liveItems(current).length + texts.length > MOST_ITEMS) throw new Refusal(TOO_MANY_ITEMS);
-      const added = texts.map((text) => ({
-        id: newId(),
-        text,
-        done: false,
-        updatedAt,
-        deleted: false,
-      }));
-      return {
-        items: [...stampedItems(current), ...added].map((item, order) => ({ ...item, order })),
-      };
+      const added = texts.map((text) => ({ id: newId(), text, done: false }));
+      return withItems(current, [...stampedItems(current), ...added]);
     }),
   ];
 }

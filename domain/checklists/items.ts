@@ -1,9 +1,9 @@
 import { sortedBy } from "@/utils/collections";
 
-import type { Checklist, ChecklistItem, Envelope, Stamp } from "../records";
+import type { Checklist, ChecklistItem, Envelope, Version } from "../records";
 import { isReadable } from "../recordShapes";
 
-export type StampedItem = ChecklistItem & { updatedAt: Stamp; deleted: boolean };
+export type StampedItem = Omit<ChecklistItem, "order"> & Version;
 
 export function isChecklist(record: Envelope): record is Checklist {
   return (
@@ -13,11 +13,19 @@ export function isChecklist(record: Envelope): record is Checklist {
 
 /** Every item in order, each with its own stamp, so that stamping the list changes none of them. */
 export function stampedItems(list: Checklist): StampedItem[] {
-  return sortedBy(list.items, ({ order }) => order).map((item) => ({
+  return sortedBy(list.items, ({ order }) => order).map(({ order: _order, ...item }) => ({
     ...item,
     updatedAt: item.updatedAt ?? list.updatedAt,
     deleted: item.deleted ?? false,
   }));
+}
+
+/** The list with these items, in this order. */
+export function withItems<List extends Checklist>(
+  list: List,
+  items: Omit<ChecklistItem, "order">[],
+): List {
+  return { ...list, items: items.map((item, order) => ({ ...item, order })) };
 }
 
 export function liveItems(list: Pick<Checklist, "items">): ChecklistItem[] {

@@ -4,9 +4,9 @@ import { ordering } from "@/utils/indexes";
 import { sameJson } from "@/utils/json";
 import { sortKey } from "@/utils/text";
 
-import { create, type Edit, saveFields, update } from "../edits";
+import { create, type Edit, saveChanges, saveFields } from "../edits";
 import { optionalText, requiredText, TEXT_LIMITS } from "../inputRules";
-import type { ChecklistItem, ChecklistTemplate, Stamp } from "../records";
+import type { ChecklistItem, ChecklistTemplate } from "../records";
 import type { Studio } from "../studio";
 import { MOST_ITEMS, TOO_MANY_ITEMS } from "./itemEdits";
 import { liveItems, stampedItems } from "./items";
@@ -45,20 +45,19 @@ const filledIn = (lines: ItemLine[]): ItemLine[] =>
 
 const idsOf = (lines: ItemLine[]): string[] => lines.map(({ id }) => id);
 
-/** Stamps only the items that the user added, reworded or deleted. Moving one stamps nothing. */
+/** Touches only the items that the user added, reworded or deleted. */
 function itemsAfterEdit(
   current: ChecklistTemplate,
   before: ItemLine[],
   after: ItemLine[],
-  updatedAt: Stamp,
 ): ChecklistItem[] {
-  const items = new Map<string, ChecklistItem>(
+  const items = new Map<string, Omit<ChecklistItem, "order">>(
     stampedItems(current).map((item) => [item.id, item]),
   );
   const textBefore = new Map(before.map(({ id, text }) => [id, text]));
   const kept = new Set(idsOf(after));
   const touch = (line: ItemLine, deleted: boolean): unknown =>
-    items.set(line.id, { order: 0, ...items.get(line.id), ...line, updatedAt, deleted });
+    items.set(line.id, { ...items.get(line.id), ...line, deleted });
 
   for (const line of before) if (!kept.has(line.id)) touch(line, true);
   for (const line of after) if (textBefore.get(line.id) !== line.text) touch(line, false);
@@ -84,11 +83,9 @@ export function saveTemplate(opened: ChecklistTemplate | undefined, form: Templa
     const before = templateToForm(opened).items;
     return [
       saveFields(opened, { title: opened.title }, { title }),
-      update(opened, (current, stamp) =>
-        sameJson(before, after)
-          ? {}
-          : { items: itemsAfterEdit(current, before, after, stamp), deleted: false },
-      ),
+      ...(sameJson(before, after)
+        ? []
+        : [saveChanges(opened, (current) => ({ items: itemsAfterEdit(current, before, after) }))]),
     ];
   };
 }

@@ -3,7 +3,7 @@ import { object, type ObjectSchema } from "yup";
 import { unlessBlank } from "@/utils/text";
 
 import { lengthProblem, optionalText, requiredText, TEXT_LIMITS, textRule } from "../inputRules";
-import type { Client, Content } from "../records";
+import type { Client, Saved } from "../records";
 import { normalizePhone } from "./phones";
 
 export interface ClientForm {
@@ -38,7 +38,7 @@ export function clientToForm(client: Partial<Client> = {}): ClientForm {
   };
 }
 
-export function clientFromForm(form: ClientForm): Content<Client> {
+export function clientFromForm(form: ClientForm): Saved<Client, ClientForm> {
   return {
     name: form.name.trim(),
     phone: unlessBlank(form.phone),

@@ -34,11 +34,11 @@ for (const [phone, warning] of [
   ["none", undefined],
 ]) {
   test(`the warning for "${phone}"`, () =>
-    assert.equal(phoneWarning(studio, phone, "new"), warning));
+    assert.equal(phoneWarning(studio, phone, "new")?.sentence, warning));
 }
 
 test("a client's own number is no duplicate", () =>
-  assert.equal(phoneWarning(studio, mara.phone, mara.id), undefined));
+  assert.equal(phoneWarning(studio, mara.phone, mara.id)?.sentence, undefined));
 
 test("search ignores case, accents and word order, and finds a phone by its digits", () => {
   for (const query of ["zoe", "O'HART zoë"]) assert.deepEqual(found(query), ["Zoë O’Hart"]);

@@ -36,10 +36,16 @@ function differOnlyByCountryCode(a: string, b: string): boolean {
 }
 
 /** The warning for a number that another client has, or seems to have. It never blocks a save. */
-export function phoneWarning(studio: Studio, phone: string, ownId: string): string | undefined {
+export function phoneWarning(
+  studio: Studio,
+  phone: string,
+  ownId: string,
+): { sentence: string; other: Client } | undefined {
   const others = withEnding(studio.client, ending(phone)).filter(({ id }) => id !== ownId);
   const same = others.find((other) => normalizePhone(other.phone ?? "") === normalizePhone(phone));
-  if (same) return `Another client uses this number: ${same.name}`;
+  if (same) return { sentence: `Another client uses this number: ${same.name}`, other: same };
   const similar = others.find((other) => differOnlyByCountryCode(other.phone ?? "", phone));
-  return similar && `This may be the same number as ${similar.name}'s`;
+  return (
+    similar && { sentence: `This may be the same number as ${similar.name}'s`, other: similar }
+  );
 }

@@ -1,10 +1,12 @@
 import type { AnyObjectSchema } from "yup";
 
 import { differences, type JsonObject, sameJson } from "@/utils/json";
+import { mergeLines } from "@/utils/mergeLines";
 import { isText, listOf, shaped } from "@/utils/shape";
 
 import type { Formats } from "../formats";
 import { typedMoney } from "../inputRules";
+import { isLongText, KINDS } from "../kinds/kinds";
 import { excess, type Hundredths, plus } from "../money";
 import { moneyToField } from "../shoots/bookingForm";
 import { type FormChange, typedText } from "./draft";
@@ -62,6 +64,8 @@ function mergedPaidAmount({ before, after, now }: Versions, formats: Formats): u
 /** For a field that has changed both in the draft and in its record. */
 function mergedField(name: string, versions: Versions, formats: Formats): unknown {
   if (name === "paidAmount") return mergedPaidAmount(versions, formats);
+  if (KINDS.some((kind) => isLongText(kind, name)))
+    return mergeLines(String(versions.before ?? ""), String(versions.now), String(versions.after));
   // Slots go together, or two versions could mix into an overlap.
   return name !== "slots" && areLines(versions) ? mergedLines(versions) : versions.after;
 }

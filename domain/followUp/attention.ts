@@ -2,8 +2,9 @@ import { sortedBy } from "@/utils/collections";
 
 import type { Hundredths } from "../money";
 import { balanceOf } from "../payments/balance";
+import { likelyDoubles } from "../payments/doubles";
 import { unpaidIn } from "../payments/unpaid";
-import type { Shoot } from "../records";
+import type { Payment, Shoot } from "../records";
 import { isStillToDo } from "../shoots/schedule";
 import { shootsIn } from "../shoots/shootList";
 import { derivedFrom, type Studio } from "../studio";
@@ -17,6 +18,7 @@ export type AttentionItem = { shoot: Shoot } & (
   | { about: "balance" | "deposit"; amount: Hundredths }
   | { about: "delivery"; deadline: Day }
   | { about: "completion" }
+  | { about: "double"; payment: Payment }
 );
 
 const confirmedOn = (shoot: Shoot): Day =>
@@ -24,7 +26,7 @@ const confirmedOn = (shoot: Shoot): Day =>
 
 const stillOpen = derivedFrom(["shoot"], (studio) => shootsIn(studio).filter(isStillToDo));
 
-/** What is owed, either way. Overdue money comes first, then pictures, deposits and loose ends. */
+/** What is owed, either way. Money comes first, then pictures, deposits and loose ends. */
 export function attentionItemsOn(studio: Studio, today: Day): AttentionItem[] {
   const [balances, deposits]: [AttentionItem[], AttentionItem[]] = [[], []];
   const aWeekAgo = daysAfter(today, -DAYS_FOR_DEPOSIT);
@@ -46,7 +48,12 @@ export function attentionItemsOn(studio: Studio, today: Day): AttentionItem[] {
   const deliveries = editingQueue(studio)
     .filter(({ deadline }) => urgencyOf(deadline, today) !== "later")
     .map((delivery): AttentionItem => ({ ...delivery, about: "delivery" }));
+  const doubles = likelyDoubles(studio).flatMap((payment): AttentionItem[] => {
+    const shoot = studio.shoot.get(payment.shootId);
+    return shoot ? [{ shoot, about: "double", payment }] : [];
+  });
   return [
+    ...doubles,
     ...sortedBy(balances, ({ shoot }) => dueDateOf(shoot)),
     ...deliveries,
     ...deposits,

@@ -5,7 +5,7 @@ import { grouping } from "@/utils/indexes";
 import { counted } from "@/utils/text";
 
 import { webLink } from "../clients/contactLinks";
-import { type Edit, update } from "../edits";
+import { type Edit, saveFields, update } from "../edits";
 import type { Formats } from "../formats";
 import { dayRule, lengthProblem, textRule } from "../inputRules";
 import type { Shoot, ShootType } from "../records";
@@ -82,8 +82,10 @@ export const deliveryFormSchema: ObjectSchema<DeliveryForm> = object({
   ),
 });
 
-export function markDelivered(shoot: Shoot, { deliveredOn, galleryUrl }: DeliveryForm): Edit {
-  return () => [update(shoot, { deliveredOn, galleryUrl: webLink(galleryUrl) })];
+export function markDelivered(opened: Shoot, form: DeliveryForm): Edit {
+  const { deliveredOn, galleryUrl } = opened;
+  const after = { ...form, galleryUrl: webLink(form.galleryUrl) };
+  return () => [saveFields(opened, { deliveredOn, galleryUrl }, after)];
 }
 
 export const markUndelivered =

@@ -1,6 +1,6 @@
 import { fold } from "@/utils/text";
 
-import { isInstant } from "../recordShapes";
+import { isInstant } from "../kinds/fields";
 import { clockAt, type Day, dayAt, daysAfter, isDay } from "../time";
 
 const DATE_ORDERS = ["dmy", "mdy", "ymd"] as const;

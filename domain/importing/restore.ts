@@ -1,11 +1,13 @@
 import { mapInSlices } from "@/utils/slices";
 
 import { BUILT_INS } from "../builtIns";
+import { isInternal } from "../kinds/kinds";
 import type { Envelope } from "../records";
-import { isKnownKind, isReadable } from "../recordShapes";
+import { isDamaged } from "../recordShapes";
 import { merge } from "../sync/merge";
 import { envelopeProblem } from "../sync/protocol";
-import { sameContent } from "../sync/versions";
+import { asIfMadeAt, isFromTheFuture } from "../sync/stamps";
+import { mended, sameContent } from "../sync/versions";
 import type { LeftOut } from "./parsedFile";
 
 /** What merging a backup into the device's records would do. */
@@ -24,13 +26,14 @@ export interface RestorePlan {
 
 function problemWith(value: unknown): string | undefined {
   if (envelopeProblem(value)) return "It is damaged.";
-  const record = value as Envelope;
-  return isKnownKind(record.kind) && !record.deleted && !isReadable(record)
-    ? "Some of its details are damaged."
-    : undefined;
+  return isDamaged(value as Envelope) ? "Some of its details are damaged." : undefined;
 }
 
-export async function planRestore(records: unknown[], stored: Envelope[]): Promise<RestorePlan> {
+export async function planRestore(
+  records: unknown[],
+  stored: Envelope[],
+  now: number,
+): Promise<RestorePlan> {
   const plan: RestorePlan = {
     arriving: [],
     added: [],
@@ -50,9 +53,14 @@ export async function planRestore(records: unknown[], stored: Envelope[]): Promi
   const onDevice = new Map(stored.map((record) => [record.id, record]));
   await mapInSlices([...inBackup.values()], (record) => {
     const held = onDevice.get(record.id) ?? BUILT_INS.get(record.id);
-    const merged = merge(held, record);
+    // A stamp from a fast clock says nothing of what is newer, so what is here stays.
+    const trusted = isFromTheFuture(record, now)
+      ? (onDevice.get(record.id) ?? asIfMadeAt(record, new Date(now).toISOString()))
+      : record;
+    const merged = merge(held && mended(held, trusted), trusted);
     const shown = held?.deleted === false ? held : undefined;
-    if (merged !== held) plan.arriving.push(record);
+    if (merged !== held) plan.arriving.push(trusted);
+    if (isInternal(record.kind)) return;
 
     if (!record.deleted && !sameContent(record, merged)) plan.outdated.push(record);
     else if (merged.deleted) plan.removed.push(...(shown ? [shown] : []));

@@ -6,6 +6,7 @@ import { importAnew, importInto } from "@/dev/testing/importing";
 import { client } from "@/dev/testing/records";
 
 import { update } from "../edits";
+import { paymentsIn } from "../statistics/cash";
 import { readTable } from "./table";
 
 const CLEAN =
@@ -84,18 +85,23 @@ test("a shoot joins the client of its name, and asks only if the row can't tell 
   );
 });
 
-test("the same file adds nothing, even after edits, and Undo removes only what it made", async () => {
-  const device = await deviceWith([client("Noor Aziz")]);
-  const { undo } = await importInto(device, CLEAN);
+test("the same file adds nothing, even after edits", async () => {
+  const device = await deviceWith();
+  await importInto(device, CLEAN);
   await device.apply((studio) =>
     studio.shoot.rows().map((shoot) => update(shoot, { date: "2028-01-01" })),
   );
   assert.equal((await importInto(device, CLEAN)).shoots.length, 2);
-  await device.apply(undo);
+});
+
+test("Undo removes only what the import made, and the file can be imported again", async () => {
+  const device = await deviceWith([client("Noor Aziz")]);
+  await device.apply((await importInto(device, CLEAN)).undo);
   assert.deepEqual(
-    ["client", "shoot", "payment", "shootType"].map((kind) => device.studio()[kind].rows().length),
-    [1, 0, 0, 4],
+    ["client", "shoot", "shootType"].map((kind) => device.studio()[kind].rows().length),
+    [1, 0, 4],
   );
+  assert.deepEqual(paymentsIn(device.studio(), {}), []);
   assert.deepEqual((await importInto(device, CLEAN)).shoots, SHOOTS);
 });
 

@@ -5,7 +5,7 @@ import { differences } from "@/utils/json";
 import { type Change, create, type Edit, Refusal, saveFields, update } from "../edits";
 import type { Formats } from "../formats";
 import { lengthProblem, requiredText, TEXT_LIMITS } from "../inputRules";
-import type { Booking, Content, MiniDay, Shoot, Slot } from "../records";
+import type { Booking, Content, MiniDay, Saved, Shoot, Slot } from "../records";
 import {
   type BookingForm,
   bookingFormSchema,
@@ -63,7 +63,7 @@ export function saveMiniDay(
   form: MiniDayForm,
   formats: Formats,
 ): Edit {
-  const fromForm = (values: MiniDayForm): Content<MiniDay> => ({
+  const fromForm = (values: MiniDayForm): Saved<MiniDay, MiniDayForm, "newTypeName"> => ({
     title: values.title.trim(),
     ...bookingFromForm(values, formats.currency),
   });

@@ -1,6 +1,6 @@
 import { sortedBy } from "@/utils/collections";
-import { grouping } from "@/utils/indexes";
 
+import { pointingBy } from "../kinds/pointers";
 import { excess, type Hundredths, lesser, NO_MONEY, toHundredths, total } from "../money";
 import type { Payment, Shoot } from "../records";
 import { isActive } from "../shoots/status";
@@ -29,7 +29,7 @@ export interface Totals {
   remaining: Hundredths;
 }
 
-const forShoot = grouping<Payment>((payment) => payment.shootId);
+const forShoot = pointingBy("payment", "shootId");
 
 export const sumOfAmounts = (entries: Iterable<{ amount: number }>): Hundredths =>
   total(entries, ({ amount }) => toHundredths(amount));
@@ -41,7 +41,7 @@ export const netPaid = (payments: readonly Pick<Payment, "amount">[]): Hundredth
 /** Oldest first. */
 export function paymentsOf(studio: Studio, shootId: string): Payment[] {
   return sortedBy(
-    forShoot(studio.payment, shootId),
+    forShoot(studio, shootId),
     ({ date, createdAt, updatedAt, id }) => date + (createdAt ?? updatedAt) + id,
   );
 }
@@ -59,7 +59,7 @@ function paymentStatus(
 export function balanceOf(studio: Studio, shoot: Shoot): Balance {
   const price = toHundredths(shoot.price);
   const deposit = toHundredths(shoot.deposit);
-  const paidAmount = netPaid(forShoot(studio.payment, shoot.id));
+  const paidAmount = netPaid(forShoot(studio, shoot.id));
   return {
     price,
     deposit,

@@ -21,6 +21,7 @@ import {
 import type { Content, Payment, Shoot } from "../records";
 import type { Studio } from "../studio";
 import { netPaid, paymentsOf, sumOfAmounts } from "./balance";
+import { numberAfter } from "./doubles";
 
 export const OVER_REFUNDED =
   "More is refunded than was paid. If two devices recorded the same refund, delete one.";
@@ -52,6 +53,7 @@ export function recordPayment(
         date: today,
         ...particulars,
         createdAt: now,
+        number: numberAfter(paymentsOf(studio, shootId)),
       }),
     ];
   };
@@ -121,17 +123,19 @@ export function adjustPaid(
     );
   }
   if (sumOfAmounts(seen) < 0) throw new Refusal(OVER_REFUNDED);
-  return [create("payment", context.newId(), undatedPayment(shoot, minus(wanted, paid), context))];
+  const payment = undatedPayment(shoot, minus(wanted, paid), context);
+  return [create("payment", context.newId(), { ...payment, number: numberAfter(seen) })];
 }
 
 /** For a cancellation, whose own edit may hold the very payment that this gives back. */
 export function refundOf(shootId: string, paid: Hundredths): Edit {
-  return (_studio, { newId, today, now }) => [
+  return (studio, { newId, today, now }) => [
     create("payment", newId(), {
       shootId,
       amount: toAmount(negated(paid)),
       date: today,
       createdAt: now,
+      number: numberAfter(paymentsOf(studio, shootId)),
     }),
   ];
 }

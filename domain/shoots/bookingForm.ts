@@ -18,7 +18,7 @@ import {
 } from "../inputRules";
 import { type Hundredths, toAmount, toHundredths } from "../money";
 import { coordinatesInWords, coordinatesRule, readCoordinates } from "../places/coordinates";
-import type { Booking, Slot } from "../records";
+import type { Booking, Saved, Slot } from "../records";
 import { pinCurrency, settingsOf } from "../settings";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
@@ -116,7 +116,10 @@ export function blankBooking(studio: Studio, date: Day, slot: Omit<Slot, "order"
   };
 }
 
-export function bookingFromForm(form: BookingForm, currency: string): Booking {
+export function bookingFromForm(
+  form: BookingForm,
+  currency: string,
+): Saved<Booking, BookingForm, "newTypeName"> {
   return {
     typeId: form.typeId,
     date: form.date,

@@ -1,7 +1,15 @@
 import { differences, sameJson } from "@/utils/json";
 
 import { reattach } from "../checklists/attachments";
-import { type Change, create, type Edit, type EditContext, Refusal, update } from "../edits";
+import {
+  type Change,
+  create,
+  type Edit,
+  type EditContext,
+  Refusal,
+  saveChanges,
+  update,
+} from "../edits";
 import { dueDaysAtBooking } from "../followUp/terms";
 import type { Formats } from "../formats";
 import { typedMoney } from "../inputRules";
@@ -44,9 +52,9 @@ function readForm(
 /** Holds a change to the rules once it has met the stored shoot, which the form never saw. */
 function checked(change: Change, today: Day): Change {
   return {
-    id: change.id,
-    apply(stored, stamp) {
-      const next = change.apply(stored, stamp) as Shoot;
+    ...change,
+    apply(stored) {
+      const next = change.apply(stored) as Shoot;
       const { status, price, deposit } = (stored ?? {}) as Partial<Shoot>;
       if (status && !statusesAfter(status).includes(next.status)) {
         throw new Refusal(`This shoot is now ${status}, so it can't be marked ${next.status}.`);
@@ -58,11 +66,7 @@ function checked(change: Change, today: Day): Change {
       }
       const confirmedOn =
         status === "planned" && next.status === "confirmed" ? today : next.confirmedOn;
-      return {
-        ...next,
-        confirmedOn,
-        deletedWithClient: next.deleted ? next.deletedWithClient : undefined,
-      };
+      return { ...next, confirmedOn };
     },
   };
 }
@@ -77,7 +81,7 @@ export function bookShoot(id: string, form: ShootForm, currency: string): Edit {
         dueDays: dueDaysAtBooking(studio, fields, context.today),
         createdAt: context.now,
       }),
-      ...reattach(id, [], form.checklists, context),
+      ...reattach(studio, id, [], form.checklists),
       ...adjustPaid({ id, date: form.date }, [], typedMoney(form.paidAmount, currency), context),
     ];
   };
@@ -99,8 +103,11 @@ export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: stri
     return [
       ...companions,
       // Revived for any change, since even a payment is lost with its shoot.
-      checked(update<Shoot>(shoot, { ...changed, deleted: false }), context.today),
-      ...reattach(shoot.id, opened.form.checklists, form.checklists, context),
+      checked(
+        saveChanges<Shoot>(shoot, () => changed),
+        context.today,
+      ),
+      ...reattach(studio, shoot.id, opened.form.checklists, form.checklists),
       ...adjustPaid(
         { id: shoot.id, date: form.date },
         payments,

@@ -9,6 +9,7 @@ import { balanceOf } from "../payments/balance";
 import {
   type Booking,
   type Content,
+  type Saved,
   type Shoot,
   SHOOT_STATUSES,
   type ShootStatus,
@@ -88,7 +89,13 @@ export function copyToForm(
   };
 }
 
-export function shootFromForm(form: ShootForm, currency: string): Content<Shoot> {
+/** The fields that become records of their own. */
+type OtherRecords = "newClientName" | "newTypeName" | "paidAmount" | "checklists";
+
+export function shootFromForm(
+  form: ShootForm,
+  currency: string,
+): Saved<Content<Shoot>, ShootForm, OtherRecords> {
   return {
     clientId: form.clientId,
     ...bookingFromForm(form, currency),

@@ -1,9 +1,10 @@
 import { oncePer } from "@/utils/collections";
-import { grouping, ordering } from "@/utils/indexes";
+import { ordering } from "@/utils/indexes";
 import { fold, searchWords } from "@/utils/text";
 
 import { clientNameOf } from "../clients/clientList";
 import type { Formats } from "../formats";
+import { pointingBy } from "../kinds/pointers";
 import type { Client, Shoot } from "../records";
 import type { Studio } from "../studio";
 import { type ClockTime, type Day, daysAfter } from "../time";
@@ -26,7 +27,7 @@ export function firstStart({ slots }: { slots: readonly { start: ClockTime }[] }
 export const startKey = (shoot: Shoot): string => shoot.date + firstStart(shoot);
 
 const chronologically = ordering(startKey);
-const forClient = grouping<Shoot>((shoot) => shoot.clientId);
+const forClient = pointingBy("shoot", "clientId");
 
 /** Earliest first, cancelled ones included. */
 export function shootsIn(studio: Studio, range: DayRange = {}): Shoot[] {
@@ -37,7 +38,7 @@ export const shootsOn = (studio: Studio, day: Day): Shoot[] =>
   shootsIn(studio, { from: day, to: day });
 
 export function shootsOfClient(studio: Studio, clientId: string): readonly Shoot[] {
-  return forClient(studio.shoot, clientId);
+  return forClient(studio, clientId);
 }
 
 export function nextShoots(studio: Studio, today: Day): Shoot[] {

@@ -1,9 +1,9 @@
 import { groupBy, oncePer, sortedBy } from "@/utils/collections";
-import { grouping } from "@/utils/indexes";
 import type { Table } from "@/utils/table";
 import { sortKey } from "@/utils/text";
 
 import { BUILT_IN_TYPES, OTHER_TYPE } from "../builtIns";
+import { pointingBy } from "../kinds/pointers";
 import type { Shoot, ShootType } from "../records";
 import type { Studio } from "../studio";
 
@@ -42,10 +42,10 @@ export function typeOf(studio: Studio, { typeId }: { typeId: string }): ShootTyp
   return twinsOf(studio, typeId)[0] ?? studio.shootType.get(OTHER_TYPE.id) ?? OTHER_TYPE;
 }
 
-const withType = grouping<Shoot>((shoot) => shoot.typeId);
+const withType = pointingBy("shoot", "typeId");
 
 export function shootsOfType(studio: Studio, typeId: string): Shoot[] {
-  return twinsOf(studio, typeId).flatMap(({ id }) => withType(studio.shoot, id));
+  return twinsOf(studio, typeId).flatMap(({ id }) => withType(studio, id));
 }
 
 /** What a shoot is called to its client. */

@@ -1,10 +1,14 @@
+import { idIn, ownerPointerOf, ownsOthers } from "../kinds/pointers";
 import type { Envelope } from "../records";
 import { DAY_IN_MS } from "../time";
 
 export const KEPT_DAYS = 30;
 
-/** How long the content of a deleted record, and a replaced version, can be brought back. */
+/** How long the content of a deleted record can be brought back. */
 export const KEPT_FOR = KEPT_DAYS * DAY_IN_MS;
+
+/** Fields that say why a record is deleted. A live record has none of them. */
+export const DELETE_REASONS = ["undone", "deletedWithClient", "mergedInto"];
 
 const ENVELOPE_FIELDS = 4;
 
@@ -19,18 +23,16 @@ export const tombstoneOf = ({ kind, id, updatedAt }: Envelope): Envelope => ({
 export const isTombstone = (record: { deleted: boolean }): boolean =>
   record.deleted && Object.keys(record).length === ENVELOPE_FIELDS;
 
-export const isPurgedShoot = (record: Envelope): boolean =>
-  record.kind === "shoot" && isTombstone(record);
+export const isPurgedOwner = (record: Envelope): boolean =>
+  isTombstone(record) && ownsOthers(record.kind);
 
-/** The shoot that this record is hidden with, and purged with. A delete of its own must outlast that. */
-export function owningShoot(record: Envelope & { shootId?: unknown }): string | undefined {
-  const owned = record.kind === "payment" || record.kind === "shootChecklist";
-  return owned && !record.deleted && typeof record.shootId === "string"
-    ? record.shootId
-    : undefined;
+/** What this record is hidden with, and purged with. A delete of its own must outlast that. */
+export function ownerIdOf(record: Envelope): string | undefined {
+  const pointer = ownerPointerOf(record.kind);
+  return pointer && !record.deleted ? idIn(record, pointer) : undefined;
 }
 
-/** Then the shoot's payments are gone from here, and must be fetched from whoever still has them. */
+/** Then what it owned is gone from here, and must be fetched from whoever still has it. */
 export function returnsFromPurge(held: Envelope | undefined, merged: Envelope): boolean {
-  return held !== undefined && isPurgedShoot(held) && !isTombstone(merged);
+  return held !== undefined && isPurgedOwner(held) && !isTombstone(merged);
 }

@@ -1,8 +1,9 @@
 import { isObject } from "@/utils/json";
 import { isFlag, isText, listOf, optional, shaped } from "@/utils/shape";
 
+import { isInstant } from "../kinds/fields";
 import type { Envelope, Stamp } from "../records";
-import { isEnvelope, isInstant } from "../recordShapes";
+import { isEnvelope } from "../recordShapes";
 
 const MEGABYTE = 1024 * 1024;
 

@@ -1,44 +1,22 @@
-import { sameJson } from "@/utils/json";
+import { fieldOf, sameJson } from "@/utils/json";
 
-import { isChecklist, liveItems, stampedItems } from "../checklists/items";
 import type { Change } from "../edits";
-import type { Envelope, KnownRecord, Stamp } from "../records";
-import { isReadable } from "../recordShapes";
-
-/** A version that was edited on this device, and that sync replaced. */
-export interface EarlierVersion {
-  record: KnownRecord;
-  replacedAt: Stamp;
-}
+import { fieldsOf } from "../kinds/kinds";
+import { DAWN_OF_TIME, type Envelope } from "../records";
+import { isDamaged, isReadable } from "../recordShapes";
+import { asIfMadeAt } from "./stamps";
 
 export const sameContent = (a: Envelope, b: Envelope): boolean =>
-  a === b || sameJson(a, { ...b, updatedAt: a.updatedAt });
-
-/** Whether the merge dropped something that the user might want back. */
-export function losesContent(own: Envelope, merged: Envelope): own is KnownRecord {
-  if (own === merged || own.deleted || !isReadable(own)) return false;
-  if (!isChecklist(own) || !isChecklist(merged) || merged.deleted) {
-    return !sameContent(own, merged);
-  }
-  const texts = new Set(liveItems(merged).map(({ text }) => text));
-  return own.title !== merged.title || liveItems(own).some(({ text }) => !texts.has(text));
-}
+  sameJson(a, b) || sameJson(asIfMadeAt(a, DAWN_OF_TIME), asIfMadeAt(b, DAWN_OF_TIME));
 
 /** Makes an old version the newest, as an edit like any other. */
-export function bringBack(version: Envelope): Change {
-  return {
-    id: version.id,
-    apply(stored, updatedAt) {
-      if (!isChecklist(version)) return version;
-      const own = stampedItems(version);
-      // An item added since has to be marked, or the next merge would put it back.
-      const since = (stored && isChecklist(stored) ? stampedItems(stored) : [])
-        .filter((item) => !own.some(({ id }) => id === item.id))
-        .map((item) => ({ ...item, deleted: true }));
-      return {
-        ...version,
-        items: [...own, ...since].map((item, order) => ({ ...item, order, updatedAt })),
-      };
-    },
-  };
+export const bringBack = (version: Envelope): Change => ({ id: version.id, apply: () => version });
+
+/** A stored record, with whatever makes no sense in it taken from a healthy copy. */
+export function mended(stored: Envelope, copy: Envelope): Envelope {
+  if (!isDamaged(stored) || !isReadable(copy)) return stored;
+  const mends = Object.entries(fieldsOf(stored.kind))
+    .filter(([name, { check }]) => !check(fieldOf(stored, name)))
+    .map(([name]) => [name, fieldOf(copy, name)]);
+  return { ...stored, ...Object.fromEntries(mends) };
 }

@@ -1,12 +1,13 @@
 import { object, type ObjectSchema, string } from "yup";
 
 import { oncePer, sortedBy } from "@/utils/collections";
-import { grouping, ordering } from "@/utils/indexes";
+import { ordering } from "@/utils/indexes";
 import { fold, searchWords, unlessBlank } from "@/utils/text";
 
 import { create, type Edit, saveFields } from "../edits";
 import { optionalText, requiredText, TEXT_LIMITS } from "../inputRules";
-import type { Content, Note } from "../records";
+import { pointingBy } from "../kinds/pointers";
+import type { Note, Saved } from "../records";
 import { linkedClientText } from "../shoots/shootList";
 import type { Studio } from "../studio";
 
@@ -17,7 +18,7 @@ export interface NoteForm {
 }
 
 const byAge = ordering<Note>((note) => note.updatedAt);
-const forShoot = grouping<Note>((note) => note.shootId);
+const forShoot = pointingBy("note", "shootId");
 const searchText = oncePer((note: Note) => fold(`${note.title} ${note.body}`));
 
 /** Last changed first. */
@@ -33,7 +34,7 @@ export function findNotes(studio: Studio, query: string): Note[] {
 }
 
 export function notesOf(studio: Studio, shootId: string): Note[] {
-  return sortedBy(forShoot(studio.note, shootId), (note) => note.updatedAt).reverse();
+  return sortedBy(forShoot(studio, shootId), (note) => note.updatedAt).reverse();
 }
 
 export const noteFormSchema: ObjectSchema<NoteForm> = object({
@@ -46,7 +47,7 @@ export function noteToForm(note: Partial<Note>): NoteForm {
   return { title: note.title ?? "", body: note.body ?? "", shootId: note.shootId ?? "" };
 }
 
-function noteFromForm({ title, body, shootId }: NoteForm): Content<Note> {
+function noteFromForm({ title, body, shootId }: NoteForm): Saved<Note, NoteForm> {
   return { title: title.trim(), body, shootId: unlessBlank(shootId) };
 }
 

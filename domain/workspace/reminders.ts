@@ -3,12 +3,13 @@ import { startOfHour } from "date-fns/startOfHour";
 import { object, type ObjectSchema, string } from "yup";
 
 import { sortedBy } from "@/utils/collections";
-import { grouping, ordering } from "@/utils/indexes";
+import { ordering } from "@/utils/indexes";
 import { fold, searchWords, unlessBlank } from "@/utils/text";
 
 import { type Change, create, type Edit, saveFields, update } from "../edits";
 import { dayRule, requiredText, TEXT_LIMITS } from "../inputRules";
-import type { Content, Reminder } from "../records";
+import { pointingBy } from "../kinds/pointers";
+import type { Reminder, Saved } from "../records";
 import { linkedClientText } from "../shoots/shootList";
 import type { Studio } from "../studio";
 import { clockAt, type ClockTime, type Day, dayAt, daysAfter, instantOf } from "../time";
@@ -23,7 +24,7 @@ export interface ReminderForm {
 const dueKey = ({ done, dueAt }: Reminder): string =>
   (done ? "done" : "open") + new Date(dueAt).toISOString();
 const byDue = ordering(dueKey);
-const forShoot = grouping<Reminder>((reminder) => reminder.shootId);
+const forShoot = pointingBy("reminder", "shootId");
 
 /** Open ones soonest first, done ones latest first. */
 export function findReminders(studio: Studio, state: "open" | "done", query = ""): Reminder[] {
@@ -43,7 +44,7 @@ export function dueReminders(studio: Studio, today: Day): Reminder[] {
 }
 
 export function remindersOf(studio: Studio, shootId: string): Reminder[] {
-  return sortedBy(forShoot(studio.reminder, shootId), ({ dueAt }) => Date.parse(dueAt));
+  return sortedBy(forShoot(studio, shootId), ({ dueAt }) => Date.parse(dueAt));
 }
 
 export const reminderFormSchema: ObjectSchema<ReminderForm> = object({
@@ -70,7 +71,7 @@ function reminderFromForm({
   date,
   time,
   shootId,
-}: ReminderForm): Omit<Content<Reminder>, "done"> {
+}: ReminderForm): Saved<Reminder, ReminderForm, "date" | "time"> & Pick<Reminder, "dueAt"> {
   return {
     title: title.trim(),
     dueAt: instantOf(date, time).toISOString(),

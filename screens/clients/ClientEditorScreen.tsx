@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 
 import { FromContactsButton } from "@/components/clients/FromContactsButton";
 import { PhoneWarning } from "@/components/clients/PhoneWarning";
@@ -6,12 +6,22 @@ import { TextField } from "@/components/form/TextField";
 import { FormPage } from "@/components/page/FormPage";
 import { GonePage } from "@/components/page/GonePage";
 import { addClient, changeClient } from "@/domain/clients/clientEdits";
-import { clientFormSchema, clientToForm } from "@/domain/clients/clientForm";
+import {
+  type ClientForm,
+  clientFormSchema,
+  clientFromForm,
+  clientToForm,
+} from "@/domain/clients/clientForm";
+import { mergeClients } from "@/domain/clients/mergeClients";
+import type { Client } from "@/domain/records";
 import { useInitialValue } from "@/hooks/useInitialValue";
 import { usePageEditor } from "@/hooks/usePageEditor";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
+import { confirmMerge } from "@/store/clientActions";
+import { commit } from "@/store/perform";
+import { differences } from "@/utils/json";
 
 const AS_TYPED = { autoCapitalize: "none", autoCorrect: false } as const;
 
@@ -22,14 +32,30 @@ export function ClientEditorScreen({
   const studio = useStudio();
   const id = useInitialValue(() => route.params?.id ?? newId());
   const opened = useInitialValue(() => studio.client.get(id));
+  const mergedInto = useRef<string>(undefined);
   const editor = usePageEditor({
     thing: "client",
     isNew: !opened,
     schema: clientFormSchema,
     initial: clientToForm(opened),
     toEdit: (form) => (opened ? changeClient(opened, form) : addClient(id, form)),
-    onStored: () => (opened ? navigation.goBack() : navigation.replace("Client", { id })),
+    onStored() {
+      if (mergedInto.current !== undefined) navigation.popTo("Client", { id: mergedInto.current });
+      else if (opened) navigation.goBack();
+      else navigation.replace("Client", { id });
+    },
   });
+
+  async function mergeInto(other: Client, form: ClientForm): Promise<void> {
+    const typed = clientFromForm(form);
+    if (!(await confirmMerge(other, { id, name: typed.name }))) return;
+    const unsaved = differences(clientFromForm(editor.initial), typed);
+    await editor.finishWith(async () => {
+      await commit(mergeClients(other.id, id, unsaved), "Clients merged");
+      mergedInto.current = other.id;
+    });
+  }
+
   const { control } = editor.form;
   if (route.name === "EditClient" && !opened) return <GonePage thing="client" />;
 
@@ -45,7 +71,13 @@ export function ClientEditorScreen({
         autoFocus={!opened}
       />
       <TextField control={control} name="phone" label="Phone" inputMode="tel" />
-      <PhoneWarning control={control} clientId={id} />
+      <PhoneWarning
+        control={control}
+        clientId={id}
+        onMerge={(other) =>
+          editor.form.handleSubmit((form) => mergeInto(other, form), editor.save)()
+        }
+      />
       <TextField control={control} name="email" label="E-mail" inputMode="email" {...AS_TYPED} />
       <TextField
         control={control}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { ContactCard } from "@/components/clients/ContactCard";
+import { MergeButton } from "@/components/clients/MergeButton";
 import { FigureTile, TilePair } from "@/components/FigureTile";
 import { LinkButton } from "@/components/LinkButton";
 import { Monogram } from "@/components/Monogram";
@@ -79,11 +80,14 @@ export function ClientScreen({ navigation, route }: RouteProps<"Client">): React
         />
       }
       outro={
-        <PillButton
-          destroys
-          label="Delete client"
-          onPress={async () => (await askAndDeleteClient(client)) && navigation.goBack()}
-        />
+        <>
+          <MergeButton client={client} />
+          <PillButton
+            destroys
+            label="Delete client"
+            onPress={async () => (await askAndDeleteClient(client)) && navigation.goBack()}
+          />
+        </>
       }
     />
   );

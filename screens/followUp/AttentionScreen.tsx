@@ -9,6 +9,7 @@ import { useSurroundings } from "@/hooks/useSurroundings";
 import type { RouteProps } from "@/navigation/routes";
 
 const HEADINGS = {
+  double: "Recorded twice?",
   balance: "Overdue",
   delivery: "To deliver",
   deposit: "Deposit missing",

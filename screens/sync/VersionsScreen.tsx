@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 
 import { NothingHere } from "@/components/NothingHere";
 import { ListPage } from "@/components/page/ListPage";
@@ -6,19 +6,23 @@ import { TopBar } from "@/components/page/TopBar";
 import { VersionRow } from "@/components/sync/VersionRow";
 import { Caption } from "@/components/Txt";
 import { KEPT_DAYS } from "@/domain/sync/deletes";
-import { useEarlierVersions } from "@/hooks/useEarlierVersions";
+import { earlierVersionsOf, markLookedAt } from "@/domain/sync/earlierVersions";
+import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
+import { perform } from "@/store/perform";
 
-const EXPLANATION = `When another device replaces something that you wrote here, it is kept for ${KEPT_DAYS} days.`;
+const EXPLANATION = `When the same thing is changed in two places, the newer change wins. The other is kept here for ${KEPT_DAYS} days.`;
 
 export function VersionsScreen({ route }: RouteProps<"Versions">): ReactElement {
-  const versions = useEarlierVersions(route.params?.id);
+  const recordId = route.params?.id;
+  const conflicts = earlierVersionsOf(useStudio(), recordId);
+  useEffect(() => void perform(markLookedAt(recordId)), [recordId]);
   return (
     <ListPage
       header={<TopBar title="Earlier versions" />}
-      intro={versions.length > 0 && <Caption>{EXPLANATION}</Caption>}
-      items={versions}
-      renderRow={(version) => <VersionRow {...version} />}
+      intro={conflicts.length > 0 && <Caption>{EXPLANATION}</Caption>}
+      items={conflicts}
+      renderRow={(conflict) => <VersionRow conflict={conflict} />}
       empty={<NothingHere icon="albums" title="No earlier versions" sentence={EXPLANATION} />}
     />
   );

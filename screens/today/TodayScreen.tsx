@@ -12,6 +12,7 @@ import { Agenda } from "@/components/shoots/Agenda";
 import { BesideShoot } from "@/components/shoots/BesideShoot";
 import { ShootRow } from "@/components/shoots/ShootRow";
 import { BackupNudge } from "@/components/today/BackupNudge";
+import { ConflictNotice } from "@/components/today/ConflictNotice";
 import { LeavingTonight } from "@/components/today/LeavingTonight";
 import { NeedsAttention } from "@/components/today/NeedsAttention";
 import { NextUp } from "@/components/today/NextUp";
@@ -54,6 +55,7 @@ export function TodayScreen(): ReactElement {
           <FigureTile label="Planned earnings" figure={formats.money(plan.earnings)} />
           <FigureTile label="Travel" figure={`${plan.travelMinutes} min`} />
         </TilePair>
+        <ConflictNotice />
         <LostDrafts />
         <DayNotices day={today} />
         <BackupNudge />

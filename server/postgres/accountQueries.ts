@@ -68,7 +68,7 @@ const pageOf = (bodies: string): string => `
 const READ_PAGE = pageOf(`string_agg(body, '${BETWEEN_RECORDS}')`);
 const MEASURE_PAGE = pageOf("''");
 
-const OWNED_BY_PURGED_SHOOT = "shoot.key = owned.owning_shoot AND shoot.purged";
+const OWNED_BY_TOMBSTONE = "owner.key = owned.owning_shoot AND owner.purged";
 
 export function accountQueries(pool: Pool): AccountStore {
   async function readSnapshot(text: string, ...values: unknown[]): Promise<Snapshot | undefined> {
@@ -107,7 +107,7 @@ export function accountQueries(pool: Pool): AccountStore {
         lines(records, ({ body }) => body),
         lines(records, ({ cursor }) => cursor),
         lines(records, ({ deletedAt }) => deletedAt),
-        lines(records, ({ owningShoot }) => owningShoot && keyOf(accountId, owningShoot)),
+        lines(records, ({ ownerId }) => ownerId && keyOf(accountId, ownerId)),
         lines(records, ({ purged }) => purged),
         resetsDevices,
         pushedBy?.tokenHash,
@@ -123,17 +123,17 @@ export function accountQueries(pool: Pool): AccountStore {
     async accountsToPurge(deletedBefore) {
       const rows = await queryOn(pool)<{ account_id: string }>(
         `SELECT account_id FROM records WHERE deleted_at < $1
-         UNION SELECT owned.account_id FROM records owned, records shoot WHERE ${OWNED_BY_PURGED_SHOOT}`,
+         UNION SELECT owned.account_id FROM records owned, records owner WHERE ${OWNED_BY_TOMBSTONE}`,
         deletedBefore,
       );
       return rows.map((row) => row.account_id);
     },
 
-    dropWhatPurgedShootsOwn: (accountId) =>
+    dropWhatTombstonesOwn: (accountId) =>
       inTransaction(pool, async (query) => {
         await query("UPDATE accounts SET head = head + 1 WHERE id = $1", accountId);
         await query(
-          `DELETE FROM records owned USING records shoot WHERE owned.account_id = $1 AND ${OWNED_BY_PURGED_SHOOT}`,
+          `DELETE FROM records owned USING records owner WHERE owned.account_id = $1 AND ${OWNED_BY_TOMBSTONE}`,
           accountId,
         );
       }),

@@ -37,6 +37,8 @@ async function open(name: string, onClosed: () => void): Promise<IDBPDatabase<Sc
 /** Asked for only when needed: reading the directory would hold up the metadata at launch. */
 type OpenRows = () => Promise<PackedRows>;
 
+const startingWith = (prefix: string): IDBKeyRange => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+
 function transactionOn(stores: Stores, openRows: OpenRows, written: Written): Transaction {
   const metadata = stores.objectStore("memos");
   return {
@@ -60,8 +62,8 @@ function transactionOn(stores: Stores, openRows: OpenRows, written: Written): Tr
       await rows.write(unflagged.map((row) => ({ ...row, changed: true })));
       await rows.tidy();
     },
-    readMetadata: <Value>(prefix: string) =>
-      metadata.getAll(IDBKeyRange.bound(prefix, `${prefix}\uffff`)) as Promise<Value[]>,
+    readMetadata: (prefix) => metadata.getAll(startingWith(prefix)),
+    dropMetadata: (prefix) => metadata.delete(startingWith(prefix)),
     async writeMetadata(entries) {
       await Promise.all(
         Object.entries(entries).map(([key, value]) =>
@@ -96,7 +98,10 @@ export function createIndexedDbStorage(name: string, otherTabs: BroadcastChannel
         if (!stores.error) stores.abort();
         throw error;
       });
-      const [result] = await Promise.all([working, stores.done]);
+      const [result] = await Promise.all([working, stores.done]).catch((error: unknown) =>
+        // A full disk aborts the transaction, and its requests then report only that.
+        Promise.reject(stores.error ?? error),
+      );
       if (opening) directories.set(database, (await opening).directory);
       return result;
     });

@@ -22,8 +22,9 @@ export interface Transaction {
   clear(): Promise<void>;
   changedIds(): Promise<string[]>;
   flagAll(): Promise<void>;
-  /** The values whose keys start with this. */
-  readMetadata<Value>(prefix: string): Promise<Value[]>;
+  /** The values whose keys start with this. Any may be garbled, so check them. */
+  readMetadata(prefix: string): Promise<unknown[]>;
+  dropMetadata(prefix: string): Promise<void>;
   /** An undefined value removes its key. */
   writeMetadata(metadata: Metadata): Promise<void>;
 }

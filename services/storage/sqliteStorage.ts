@@ -1,3 +1,4 @@
+import { parseJson } from "@/utils/json";
 import { createQueue } from "@/utils/queue";
 import { untilItWorks } from "@/utils/retryable";
 
@@ -25,6 +26,7 @@ const SCHEMA = `
   PRAGMA user_version = ${STORAGE_FORMAT};`;
 
 const LISTED = "(SELECT listed.value FROM json_each(?) AS listed)";
+const STARTS_WITH = "key >= ? AND key < ? || char(1114111)";
 
 /** An id may hold NUL or half an emoji, which survive the trip into SQLite only when escaped. */
 const keyOf = (id: string): string => JSON.stringify(id);
@@ -103,10 +105,13 @@ function transactionOn(database: SqliteDatabase, onCleared: () => void): Transac
     flagAll: () => database.execAsync("UPDATE records SET changed = 1 WHERE NOT changed"),
     async readMetadata(prefix) {
       const rows = await database.getAllAsync<{ value: string }>(
-        "SELECT value FROM memos WHERE key >= ? AND key < ? || char(1114111)",
+        `SELECT value FROM memos WHERE ${STARTS_WITH}`,
         [prefix, prefix],
       );
-      return rows.map(({ value }) => JSON.parse(value));
+      return rows.map(({ value }) => parseJson(value));
+    },
+    async dropMetadata(prefix) {
+      await database.runAsync(`DELETE FROM memos WHERE ${STARTS_WITH}`, [prefix, prefix]);
     },
     async writeMetadata(metadata) {
       await run(`DELETE FROM memos WHERE key IN ${LISTED}`, Object.keys(metadata));

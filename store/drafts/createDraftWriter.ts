@@ -1,5 +1,6 @@
 import type { Draft, DraftContent } from "@/domain/drafts/draft";
 import type { Edit, LongEdit } from "@/domain/edits";
+import type { Undo } from "@/domain/undo";
 import type { Transaction } from "@/services/storage/recordStorage";
 import { sameJson } from "@/utils/json";
 import type { Locks, Release } from "@/utils/locks";
@@ -25,7 +26,7 @@ export interface DraftWriter {
   /** Writes at once what is waiting. */
   flush(): Promise<void>;
   /** Like `planner.apply`. The draft is spent from the very moment that the edit is stored. */
-  save(edit: Edit): Promise<Edit>;
+  save(edit: Edit): Promise<Undo>;
   /** Removes the draft for good. */
   discard(): Promise<void>;
   /** What has been neither saved nor discarded is now lost, and so on offer. */

@@ -3,7 +3,10 @@ import { Refusal } from "@/domain/edits";
 import type { Planner } from "../createPlanner";
 import { NEW_FLAGS } from "../deviceFlags";
 import type { Sync, SyncServices } from "./createSync";
+import { giveWayToAccount } from "./joining";
 import { dropToken, readLink, saveToken, startOver, tokenFor, writeLink } from "./link";
+import { migrateEarlierVersions } from "./migrateEarlierVersions";
+import { refetchIfDamaged } from "./repair";
 
 /** What becomes of records that belong to another address. Undefined calls the sign-in off. */
 export type Handover = "merge" | "replace" | undefined;
@@ -63,6 +66,8 @@ export function createAccount(
     async open() {
       // The iOS keychain outlives an uninstall.
       if (!(await storage.transact(readLink))) await dropToken(secrets);
+      await migrateEarlierVersions(planner);
+      await refetchIfDamaged(planner, storage);
       await sync.refresh();
     },
     requestCode: (email) => api.requestCode(email),
@@ -78,11 +83,14 @@ export function createAccount(
       const id = newId();
       await planner.write(async (writing) => {
         if (handover === "replace") await writing.clear();
+        if (previous?.email !== email) await giveWayToAccount(writing);
         await startOver(writing, { id, email });
       });
       await planner.flags.set(
         previous?.email === email ? { syncEnabled: true } : { syncEnabled: true, lastSyncAt: null },
       );
+      // A phone that was restored from another's backup has that one's id.
+      await planner.renewDeviceId();
       await saveToken(secrets, id, token);
       await sync.refresh();
       return true;

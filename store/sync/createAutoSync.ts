@@ -1,7 +1,10 @@
+import { newConflicts } from "@/domain/sync/earlierVersions";
 import { HOUR_IN_MS } from "@/domain/time";
+import { explainError } from "@/services/errors/explainError";
 import { ServerFailure } from "@/services/sync/syncApi";
 import { counted } from "@/utils/text";
 
+import type { ErrorLog } from "../createErrorLog";
 import type { Planner } from "../createPlanner";
 import { purgeDevice } from "../purge";
 import type { Sync } from "./createSync";
@@ -21,18 +24,25 @@ export interface AutoSync {
 }
 
 /** Decides when to sync and purge, and what to tell the user of it. */
-export function createAutoSync(planner: Planner, sync: Sync, tell: Tell): AutoSync {
+export function createAutoSync(planner: Planner, sync: Sync, tell: Tell, log: ErrorLog): AutoSync {
   let complained = false;
   let pause: ReturnType<typeof setTimeout> | undefined;
   let purgedAt = 0;
 
   async function purgeIfDue(): Promise<void> {
-    if (Math.abs(planner.earliestStamp() - purgedAt) < HOUR_IN_MS) return;
-    purgedAt = planner.earliestStamp();
+    const [now] = planner.earliestStamp();
+    if (Math.abs(now - purgedAt) < HOUR_IN_MS) return;
+    purgedAt = now;
     // Nothing is lost by a purge that fails, and the next one makes up for it.
     await purgeDevice(planner)
       .then(sync.refresh)
-      .catch(() => undefined);
+      .catch((error: unknown) => log.record("tidy", error));
+  }
+
+  function tellOfSuccess(): void {
+    const { length } = newConflicts(planner.state.getState().studio);
+    if (length === 0) tell("Everything is synced");
+    else tell(`Synced. ${counted(length, "change was", "changes were")} overruled.`, "Versions");
   }
 
   async function attempt(manner: keyof AutoSync): Promise<void> {
@@ -55,22 +65,14 @@ export function createAutoSync(planner: Planner, sync: Sync, tell: Tell): AutoSy
           `${counted(refusals.length, "change")} could not be synced. ${refusals[0]}`,
         );
       complained = false;
-      if (asked && sync.state.getState().lostEdits === 0) tell("Everything is synced");
+      if (asked) tellOfSuccess();
     } catch (error) {
-      if (!(error instanceof ServerFailure))
-        complain("Sync failed. Check that the device has free space.");
+      void log.record("sync", error);
+      if (!(error instanceof ServerFailure)) complain(explainError("sync", error));
       else if (error.reason !== "unauthorised")
         complain(`Sync failed. ${error.message} Your data is safe on this device.`);
       else if (!sync.state.getState().signedIn)
         tell("Sync failed, as you were signed out. Your data is safe on this device.", "SignIn");
-    } finally {
-      const { lostEdits } = sync.state.getState();
-      sync.state.setState({ lostEdits: 0 });
-      if (lostEdits > 0)
-        tell(
-          `Newer changes from another device replaced ${counted(lostEdits, "edit")} made here.`,
-          "Versions",
-        );
     }
   }
 

@@ -1,16 +1,18 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { Studio } from "@/domain/studio";
 import { type Cursor, PAGE_BYTES, type SyncReply } from "@/domain/sync/protocol";
-import type { EarlierVersion } from "@/domain/sync/versions";
 import type { Row } from "@/services/storage/recordStorage";
 import type { SmallStorage } from "@/services/storage/smallStorage";
 import { type Answer, failedAs, ServerFailure, type SyncApi } from "@/services/sync/syncApi";
 import type { Queue } from "@/utils/queue";
 
 import type { Planner, PlannerServices } from "../createPlanner";
-import { readVersions } from "./keptVersions";
+import { settleSettings } from "./joining";
 import { dropToken, type Link, readLink, tokenFor } from "./link";
-import { outboxOf, unflagGarbled } from "./outbox";
+import { outboxOf } from "./outbox";
+import { hasDamage, holdBackDamaged } from "./repair";
+import { forgetLastCopies, reviveWhatIsNeeded } from "./revive";
 import { cursorAfter, storeReply } from "./storeReply";
 
 /** Enough for a reset and a restamp. Someone who edits all the while gets the next sync. */
@@ -32,9 +34,6 @@ export interface SyncState {
   waiting: number;
   /** Set while a sync runs. */
   progress?: { sent: number; toSend: number; received: number };
-  versions: EarlierVersion[];
-  /** Counts the edits that were replaced before they were ever sent. */
-  lostEdits: number;
 }
 
 export interface Sync {
@@ -52,6 +51,8 @@ interface Round {
   token: string;
   ids: string[];
   refused: Map<string, string>;
+  /** The edits that no server had before this sync. */
+  unsent: Set<string>;
 }
 
 interface Flight {
@@ -65,6 +66,10 @@ interface Flight {
 const onItsWay = (flight: Promise<unknown>): Promise<unknown> =>
   Promise.race([flight.catch(() => undefined), new Promise((resolve) => setTimeout(resolve))]);
 
+/** The smallest correction that puts the server's time between a request's leaving and its answer. */
+const leastOffset = (serverTime: number, leftAt: number, answeredAt: number): number =>
+  serverTime - Math.min(Math.max(serverTime, leftAt), answeredAt);
+
 export function createSync(
   planner: Planner,
   { api, storage, secrets, exclusively, now }: SyncServices,
@@ -72,11 +77,11 @@ export function createSync(
   const state = createStore<SyncState>(() => ({
     signedIn: false,
     waiting: 0,
-    versions: [],
-    lostEdits: 0,
   }));
   const isOn = (): boolean => planner.flags.state.getState().syncEnabled;
   let pageSize = PAGE_BYTES;
+  let unsettled = true;
+  let clockOffset = 0;
 
   async function readStanding(): Promise<Partial<Round> & Pick<Round, "ids">> {
     const [link, ids] = await storage.transact(
@@ -86,9 +91,6 @@ export function createSync(
     state.setState({ email: link?.email, signedIn: token !== undefined, waiting: ids.length });
     return { link, token, ids };
   }
-
-  const showVersions = async (): Promise<void> =>
-    state.setState({ versions: await storage.transact(readVersions) });
 
   async function signOutIfRefused(link: Link, error: unknown): Promise<void> {
     if (!failedAs("unauthorised", error) || !(await tokenFor(secrets, link))) return;
@@ -130,6 +132,7 @@ export function createSync(
     for (;;) {
       const { sent, leftAt, answer } = flight;
       const [{ outline, read }, upcoming] = await Promise.all([answer, nextPage()]);
+      clockOffset = leastOffset(Date.parse(outline.now), leftAt, now());
       const finished = !outline.more && upcoming.length === 0;
       const goesOn = !finished && !outline.reset && isOn();
       // The next page travels while this one is stored, and in a download so does the one after it.
@@ -148,33 +151,51 @@ export function createSync(
       );
 
       outcome.refused.forEach((reason, id) => round.refused.set(id, reason));
-      if (outcome.keptVersions > 0) await showVersions();
+      for (const { id, ownEdit } of sent) if (ownEdit === "unsent") round.unsent.add(id);
+      unsettled ||= sent.length + reply.changes.length > 0;
+      // A backup may hold the stamps that were too late, and must not seem to know what comes now.
+      if (outcome.restamped) await planner.renewDeviceId();
       progress = {
         ...progress,
         sent: progress.sent + sent.length,
         received: progress.received + reply.changes.length,
       };
-      state.setState(({ lostEdits }) => ({ progress, lostEdits: lostEdits + outcome.lostEdits }));
+      state.setState({ progress });
       if (outcome.interrupted) return undefined;
       if (!goesOn) return finished ? reply : undefined;
     }
   }
 
+  /** What can be decided only once the device has all that the account has. */
+  async function settle(before: Studio, unsent: ReadonlySet<string>): Promise<void> {
+    await planner.showUnseen();
+    await reviveWhatIsNeeded(planner, { before, unsent });
+    await planner.write(async (writing) => {
+      await forgetLastCopies(writing);
+      await settleSettings(writing, planner.earliestStamp());
+    });
+    unsettled = false;
+  }
+
   async function runRounds(): Promise<string[] | null> {
     const refused = new Map<string, string>();
+    const [before, unsent] = [planner.state.getState().studio, new Set<string>()];
     let last: SyncReply | undefined;
     for (let count = 0; ; count++) {
       const { link, token, ids: waiting } = await readStanding();
       if (!link || !token || !isOn()) return null;
       const ids = waiting.filter((id) => !refused.has(id));
       if ((last && ids.length === 0) || count === MOST_ROUNDS) break;
-      if (planner.state.getState().garbledRows > 0) await unflagGarbled(storage, ids);
-      last = await exchangePages({ link, token, ids, refused });
+      if (hasDamage(planner)) await holdBackDamaged(storage, ids);
+      last = await exchangePages({ link, token, ids, refused, unsent });
+      // Only a reload can tell which garbled rows the download has replaced.
+      if (last && !link.since && planner.state.getState().garbledRows > 0) await planner.open();
+      if (last && (unsettled || !link.since)) await settle(before, unsent);
     }
     if (!last) throw new ServerFailure("refused", "The sync server keeps starting over.");
     await planner.flags.set({
       lastSyncAt: last.now,
-      clockOffset: Date.parse(last.now) - now(),
+      clockOffset,
       ...(state.getState().waiting === 0 && { onlyHereSince: null }),
     });
     return [...refused.values()];
@@ -183,7 +204,7 @@ export function createSync(
   return {
     state,
     signOutIfRefused,
-    refresh: () => readStanding().then(showVersions),
+    refresh: async () => void (await readStanding()),
     run: () =>
       exclusively(() =>
         runRounds().finally(async () => {

@@ -1,6 +1,8 @@
+import { isInstant } from "@/domain/kinds/fields";
 import type { Cursor } from "@/domain/sync/protocol";
 import type { Transaction } from "@/services/storage/recordStorage";
 import type { SmallStorage } from "@/services/storage/smallStorage";
+import { isText, optional, shaped } from "@/utils/shape";
 
 const TOKEN_KEY = "shutterday.token";
 
@@ -11,8 +13,15 @@ export interface Link extends Cursor {
   email: string;
 }
 
+const isLink = shaped<Link>({
+  id: isText,
+  email: isText,
+  since: optional(isInstant),
+  seen: optional(isInstant),
+});
+
 export async function readLink(transaction: Transaction): Promise<Link | undefined> {
-  return (await transaction.readMetadata<Link>("link"))[0];
+  return (await transaction.readMetadata("link")).find(isLink) as Link | undefined;
 }
 
 export function writeLink(transaction: Transaction, link: Link): Promise<void> {

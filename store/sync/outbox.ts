@@ -1,18 +1,6 @@
-import { isEnvelope } from "@/domain/recordShapes";
 import { SYNC_LIMITS } from "@/domain/sync/protocol";
 import type { RecordStorage, Row } from "@/services/storage/recordStorage";
 import { inBatches } from "@/utils/collections";
-import { parseJson } from "@/utils/json";
-
-/** A row that is not JSON would spoil every request that it was put into. */
-export function unflagGarbled(storage: RecordStorage, ids: string[]): Promise<void> {
-  return storage.transact(async (transaction) => {
-    const garbled = (await transaction.read(ids)).filter(
-      ({ body }) => !isEnvelope(parseJson(body)),
-    );
-    await transaction.write(garbled.map((row) => ({ ...row, changed: false })));
-  });
-}
 
 /** Gives the rows with these ids a page at a time, and then empty pages. It uses up the list. */
 export function outboxOf(

@@ -1,31 +1,31 @@
-import { returnsFromPurge } from "@/domain/sync/deletes";
+import type { Conflict } from "@/domain/records";
+import { conflictsInMerge, conflictsOfUnsent } from "@/domain/sync/conflicts";
+import { isTombstone, returnsFromPurge } from "@/domain/sync/deletes";
 import { merge } from "@/domain/sync/merge";
 import type { Cursor, SyncReply } from "@/domain/sync/protocol";
 import { isFromTheFuture, stampedNoLaterThan } from "@/domain/sync/stamps";
-import { type EarlierVersion, losesContent } from "@/domain/sync/versions";
+import { mended } from "@/domain/sync/versions";
 import type { Row } from "@/services/storage/recordStorage";
 import type { Answer, ReceivedReply } from "@/services/sync/syncApi";
 import { sameJson } from "@/utils/json";
 
-import type { Entry, Writing } from "../writing";
-import { keepVersions } from "./keptVersions";
+import { type Entry, storeNew, type Writing } from "../writing";
 import { type Link, readLink, startOver, writeLink } from "./link";
+import { keepLastCopies } from "./revive";
 
 export interface Outcome {
   /** Whether the cursor in the reply is void, and sync has to begin again from what is stored. */
   interrupted: boolean;
   /** Records that the server will not take as they are, with its reasons. */
   refused: ReadonlyMap<string, string>;
-  keptVersions: number;
-  /** Edits that were replaced before any server had them. */
-  lostEdits: number;
+  /** Whether the clock turned out to have been fast. */
+  restamped: boolean;
 }
 
 const UNEVENTFUL: Outcome = {
   interrupted: false,
   refused: new Map(),
-  keptVersions: 0,
-  lostEdits: 0,
+  restamped: false,
 };
 
 export const cursorAfter = ({ serverTime, head }: Answer["outline"]): Cursor => ({
@@ -70,35 +70,36 @@ async function mendRejected(
   return refused;
 }
 
-async function takeChanges(
-  writing: Writing,
-  { changes, bodies, now }: ReceivedReply,
-): Promise<Omit<Outcome, "refused">> {
+/** Resolves with whether sync has to start over. */
+async function takeChanges(writing: Writing, { changes, bodies }: ReceivedReply): Promise<boolean> {
   const held = await writing.get(changes.map(({ id }) => id));
   const entries: Entry[] = [];
-  const versions: EarlierVersion[] = [];
-  let [lostEdits, interrupted] = [0, false];
+  const conflicts: Conflict[] = [];
+  const purged: Parameters<typeof keepLastCopies>[1] = [];
+  let startsOver = false;
 
   for (const [position, arriving] of changes.entries()) {
-    const own = held.get(arriving.id);
-    const record = merge(own?.record, arriving);
+    const entry = held.get(arriving.id);
+    const own = entry && mended(entry.record, arriving);
+    const record = merge(own, arriving);
     const changed = !sameJson(record, arriving);
-    if (record === own?.record && changed === own.changed) continue;
+    conflicts.push(...conflictsInMerge(own, arriving, record));
+    if (record === entry?.record && changed === entry.changed) continue;
     entries.push(
       record === arriving
         ? { record, body: bodies?.[position], changed, ownEdit: null }
-        : { record, changed, ownEdit: own?.ownEdit ?? null },
+        : { record, changed, ownEdit: entry?.ownEdit ?? null },
     );
-    interrupted ||= returnsFromPurge(own?.record, record);
-    if (own?.ownEdit && losesContent(own.record, record)) {
-      versions.push({ record: own.record, replacedAt: now });
-      if (own.ownEdit === "unsent") lostEdits++;
-    }
+    if (!own) continue;
+    startsOver ||= returnsFromPurge(own, record);
+    if (entry.ownEdit === "unsent") conflicts.push(...conflictsOfUnsent(own, record));
+    if (isTombstone(record)) purged.push({ copy: own, tombstone: record });
   }
 
   await writing.put(entries);
-  if (versions.length > 0) await keepVersions(writing, versions);
-  return { interrupted, lostEdits, keptVersions: versions.length };
+  await storeNew(writing, conflicts);
+  await keepLastCopies(writing, purged);
+  return startsOver;
 }
 
 /** Stores a reply's records and its cursor, which must share one transaction. */
@@ -115,10 +116,10 @@ export async function storeReply(
   // Most replies have little to store, and on a phone each call is a trip to SQLite's thread.
   if (sent.length > 0) await unflagDelivered(writing, sent, reply);
   const refused = reply.rejected?.length ? await mendRejected(writing, reply) : UNEVENTFUL.refused;
-  const taken = reply.changes.length > 0 ? await takeChanges(writing, reply) : UNEVENTFUL;
-  const interrupted = taken.interrupted || reply.reset === true;
+  const startsOver = reply.changes.length > 0 && (await takeChanges(writing, reply));
+  const interrupted = startsOver || reply.reset === true;
   const moved = { ...link, ...cursorAfter(reply) };
   if (interrupted) await startOver(writing, link);
   else if (!sameJson(moved, stored)) await writeLink(writing, moved);
-  return { ...taken, interrupted, refused };
+  return { interrupted, refused, restamped: refused.size < (reply.rejected?.length ?? 0) };
 }

@@ -1,87 +1,135 @@
 import { addItems, changeItem } from "@/domain/checklists/itemEdits";
-import { liveItems, stampedItems } from "@/domain/checklists/items";
-import { saveTemplate, templateToForm } from "@/domain/checklists/templates";
+import { liveItems, stampedItems, withItems } from "@/domain/checklists/items";
+import { deleteClient } from "@/domain/clients/clientEdits";
 import { remove, update } from "@/domain/edits";
+import { fieldsOf, isInternal, KINDS } from "@/domain/kinds/kinds";
+import { isDepending, pointersFrom, sourcesOf } from "@/domain/kinds/pointers";
 import { recordPayment } from "@/domain/payments/paymentEdits";
-import { KINDS } from "@/domain/recordShapes";
 import { setSetting } from "@/domain/settings";
+import { markLookedAt } from "@/domain/sync/earlierVersions";
 import { bringBack } from "@/domain/sync/versions";
+import { recentlyDeleted, restoreDeleted } from "@/domain/trash";
 
 import { sampleStudio } from "../../sampleStudio";
 import { TODAY } from "../records";
 
 const sample = sampleStudio(TODAY);
-const CREATED_KINDS = KINDS.filter((kind) => kind !== "settings");
+const CREATED_KINDS = KINDS.filter((kind) => kind !== "settings" && !isInternal(kind));
 const anyRecord = ({ device, pick }) =>
-  pick(device.studio[pick([...CREATED_KINDS, "shoot", "shoot"])].rows());
+  pick(device.studio[pick([pick(CREATED_KINDS), pick(["shoot", "shoot", "client"])])].rows());
 
-/** Adds a new name to the record's lineage, so that the checks can tell which edits a version knew of. */
-async function edit({ device }, record, makeChanges) {
-  const trace = update(record, ({ lineage = [] }) => ({
-    lineage: [...lineage, device.services.newId()],
-  }));
-  await device.apply((...given) => [...makeChanges(...given), trace]);
+/** Every value is given once, so that the checks can tell whose it is. */
+function noteWrite({ world, facts }, record, part, field, value) {
+  const itemId = part === record ? undefined : part.id;
+  facts.writes.push({
+    id: record.id,
+    itemId,
+    field,
+    value,
+    replaced: part[field],
+    time: world.time,
+  });
 }
 
-export async function add({ device, pick, facts }, kind = pick(CREATED_KINDS)) {
-  const model = pick(sample.filter((record) => record.kind === kind));
+function noteDelete({ device, facts }, record) {
+  const dependents = sourcesOf(device.studio, record, isDepending).map(({ id }) => id);
+  facts.deletes.push({ record, dependents, byOldDevice: device.isOld });
+}
+
+export async function add(turn, kind = turn.pick(CREATED_KINDS)) {
+  const { device, world, pick, facts } = turn;
   const record = {
-    ...model,
-    id: device.services.newId(),
-    shootId: model.shootId && (pick(device.studio.shoot.rows())?.id ?? "none"),
+    ...pick(sample.filter((each) => each.kind === kind)),
+    id: world.newId(),
+    createdAt: undefined,
   };
-  await device.apply(() => [bringBack(record)]);
+  for (const { name, to } of pointersFrom(kind))
+    record[name] &&= pick(device.studio[to].rows())?.id ?? "none";
+  const undo = await device.apply(() => [bringBack(record)]);
   facts.created.push(record);
+  device.lastAdded = undo && { record, undo };
+}
+
+async function changeText(turn) {
+  const record = anyRecord(turn);
+  if (!record) return;
+  const texts = Object.entries(fieldsOf(record.kind)).filter(
+    ([, { label, pointsTo, check }]) => label && !pointsTo && check("text"),
+  );
+  const [[field], value] = [turn.pick(texts), turn.world.newId()];
+  await turn.device.apply(() => [update(record, { [field]: value })]);
+  noteWrite(turn, record, record, field, value);
 }
 
 /** What a photographer does. Each notes, in `facts`, what must hold because of it. */
 export const ACTIONS = [
   add,
-  async function change(turn) {
-    const record = anyRecord(turn);
-    if (record) await edit(turn, record, () => []);
+  (turn) => add(turn, "shoot"),
+  changeText,
+  changeText,
+  async function changePrice(turn) {
+    const shoot = turn.pick(turn.device.studio.shoot.rows());
+    if (!shoot) return;
+    const price = turn.between(0, 5000) + ++turn.world.ids / 10_000;
+    const deposit = turn.pick([price, Math.min(shoot.deposit, price)]);
+    await turn.device.apply(() => [update(shoot, { price, deposit })]);
+    noteWrite(turn, shoot, shoot, "price", price);
   },
   async function erase(turn) {
     const record = anyRecord(turn);
     if (!record) return;
-    await turn.device.apply(() => [remove(record)]);
-    turn.facts.deleted.push(record);
+    const withShoots = record.kind === "client" && turn.oneIn(2);
+    if (withShoots) {
+      for (const shoot of sourcesOf(turn.device.studio, record)) noteDelete(turn, shoot);
+      turn.facts.deletes.push({ record, dependents: [], byOldDevice: turn.device.isOld });
+    } else noteDelete(turn, record);
+    await turn.device.apply(
+      withShoots ? deleteClient(record, { withShoots }) : () => [remove(record)],
+    );
   },
-  async function pay({ device, pick, facts }) {
-    const [shoot, id] = [pick(device.studio.shoot.rows()), device.services.newId()];
+  async function restoreOrUndo(turn) {
+    const { device, facts } = turn;
+    const record = turn.oneIn(2) && turn.pick(recentlyDeleted(device.studio));
+    if (record) {
+      for (const { id } of restoreDeleted(record)(device.studio)) facts.wantedBack.add(id);
+      return device.apply(restoreDeleted(record));
+    }
+    if (!device.lastAdded) return;
+    const { record: added, undo } = device.lastAdded;
+    if (undo(device.studio).length > 0) noteDelete(turn, device.studio[added.kind].get(added.id));
+    await device.apply(undo);
+  },
+  async function pay({ device, world, pick, facts }) {
+    const [shoot, id] = [pick(device.studio.shoot.rows()), world.newId()];
     if (!shoot) return;
     await device.apply(recordPayment(id, shoot.id, 10_010));
     facts.created.push(device.studio.payment.get(id));
   },
-  async function tick(turn) {
+  async function changeAnItem(turn) {
     const list = turn.pick(turn.device.studio.shootChecklist.rows());
     const item = list && turn.pick(liveItems(list).filter(({ done }) => !done));
-    if (!item) return list && edit(turn, list, addItems(list, ["Ladder", "Tape"]));
-    const patch = turn.pick([{ done: true }, { done: true }, { deleted: true }]);
-    await edit(turn, list, changeItem(list, item.id, patch));
-    turn.facts.itemChanges.push({ list, itemId: item.id, patch });
+    if (!item) return list && turn.device.apply(addItems(list, ["Ladder", "Tape"]));
+    const [field, value] = turn.pick([
+      ["done", true],
+      ["deleted", true],
+      ["text", turn.world.newId()],
+    ]);
+    await turn.device.apply(changeItem(list, item.id, { [field]: value }));
+    if (field !== "deleted") noteWrite(turn, list, item, field, value);
   },
-  async function reorderCopy(turn) {
-    const list = turn.pick(turn.device.studio.shootChecklist.rows());
-    const reversed = (current) => ({
-      items: stampedItems(current)
-        .reverse()
-        .map((item, order) => ({ ...item, order })),
-    });
-    if (list) await edit(turn, list, () => [update(list, reversed)]);
+  async function rearrange({ device, pick, facts }) {
+    const list = pick(device.studio[pick(["shootChecklist", "checklistTemplate"])].rows());
+    if (!list) return;
+    facts.wantedBack.add(list.id);
+    await device.apply(() => [
+      update(list, (current) => withItems(current, stampedItems(current).reverse())),
+    ]);
   },
-  async function reorderTemplate(turn) {
-    const template = turn.pick(turn.device.studio.checklistTemplate.rows());
-    if (!template) return;
-    const { title, items } = templateToForm(template);
-    await edit(
-      turn,
-      template,
-      saveTemplate(template, {
-        title,
-        items: [...items.reverse(), { id: turn.device.services.newId(), text: "More" }],
-      }),
-    );
+  async function changeSetting(turn) {
+    if (!turn.device.isOld && turn.oneIn(2)) return turn.device.apply(markLookedAt());
+    const [id, value] = ["settings-studioName", turn.world.newId()];
+    const record = turn.device.studio.settings.get(id) ?? { id };
+    await turn.device.apply(() => [setSetting("studioName", value)]);
+    noteWrite(turn, record, record, "studioName", value);
   },
-  ({ device, pick }) => device.apply(() => [setSetting("currency", pick(["$", "€", "kr"]))]),
 ];

@@ -1,46 +1,45 @@
 import assert from "node:assert/strict";
 
-import { isTombstone, owningShoot } from "@/domain/sync/deletes";
+import { paymentsIn } from "@/domain/statistics/cash";
+import { isTombstone, ownerIdOf } from "@/domain/sync/deletes";
+import { sameContent } from "@/domain/sync/versions";
+import { groupBy } from "@/utils/collections";
 
+/** What the photographer did and saw. The checks go by this alone, and never by a record's stamps. */
 export const noFacts = () => ({
   created: [],
-  deleted: [],
-  itemChanges: [],
+  writes: [],
+  deletes: [],
+  wantedBack: new Set(),
   purged: new Set(),
-  shared: new Set(),
+  reported: new Map(),
+  serverRestoredAt: 0,
 });
 
-/** To be called around each purge: notes what every device has had, and what has been purged. */
+/** Notes what has been purged anywhere, and the conflicts that any device has had to show. */
 export async function observe(facts, world, devices) {
-  for (const { kind, id } of facts.created) {
-    if (devices.every(({ studio }) => studio[kind].get(id))) facts.shared.add(id);
-  }
-  const onServer = [...world.tables.accounts.values()].flatMap(({ records }) => [
-    ...records.values(),
-  ]);
-  for (const { id } of onServer.filter(({ purged }) => purged)) facts.purged.add(id);
-  for (const device of devices) {
-    for (const { id } of (await device.planner.everything()).filter(isTombstone))
-      facts.purged.add(id);
+  for (const { records } of world.tables.accounts.values())
+    for (const { id, purged } of records.values()) if (purged) facts.purged.add(id);
+  for (const { planner, studio } of devices) {
+    const isGone = ({ record: { kind, id } }) =>
+      !studio[kind].get(id) && !studio.trash.get(id) && !facts.purged.has(id);
+    const records = facts.deletes.some(isGone) ? await planner.everything() : [];
+    for (const { id } of records.filter(isTombstone)) facts.purged.add(id);
+    for (const conflict of studio.conflict.rows()) facts.reported.set(conflict.id, conflict);
   }
 }
 
 /** Each device purges by its own count of days, so until all have, only what shows is the same. */
 function whatShows(records) {
   const shows = (record) =>
-    record?.deleted === false && (!owningShoot(record) || shows(records[owningShoot(record)]));
+    record?.deleted === false && (!ownerIdOf(record) || shows(records[ownerIdOf(record)]));
   return Object.fromEntries(Object.entries(records).filter(([, record]) => shows(record)));
 }
 
-export async function check(facts, devices, { allPurged }) {
-  const [final, ...others] = await Promise.all(
-    devices.map(async ({ planner }) =>
-      Object.fromEntries((await planner.everything()).map((record) => [record.id, record])),
-    ),
-  );
+function checkEqual(facts, [final, ...others], allPurged) {
   // Of what a purged shoot owned, a tombstone and nothing at all come to the same.
   const orphans = facts.created
-    .filter((record) => final[owningShoot(record)]?.deleted)
+    .filter((record) => final[ownerIdOf(record)]?.deleted)
     .map(({ id }) => id);
   const whatIsLeft = (records) =>
     Object.fromEntries(
@@ -51,31 +50,92 @@ export async function check(facts, devices, { allPurged }) {
   const compared = allPurged ? whatIsLeft : whatShows;
   for (const other of others)
     assert.deepEqual(compared(other), compared(final), "The devices differ");
-  const isLive = (id) => final[id]?.deleted === false;
+}
 
-  for (const record of facts.created) {
-    if (facts.deleted.some(({ id }) => id === record.id)) continue;
-    // It goes with its purged shoot, unless a device that had it revives the shoot.
-    const shootId = owningShoot(record);
-    if (facts.purged.has(shootId) && !(isLive(shootId) && facts.shared.has(record.id))) continue;
-    for (const { studio } of devices)
-      assert.ok(studio[record.kind].get(record.id), `A ${record.kind} was lost`);
+function checkNothingLost({ created, deletes, purged }, studio, hasOldDevice) {
+  const inCash = new Set(paymentsIn(studio, {}).map(({ id }) => id));
+  for (const record of created) {
+    const ownerId = ownerIdOf(record);
+    const ownersDeletes = deletes.filter((deleted) => deleted.record.id === ownerId);
+    const wasKnowinglyDeleted =
+      deletes.some((deleted) => deleted.record.id === record.id) ||
+      ownersDeletes.some(({ dependents }) => dependents.includes(record.id));
+    if (wasKnowinglyDeleted || ownerId === "none") continue;
+    // Version 1.0 gives up its copy of a shoot for a tombstone, and doesn't say what its deletes saw.
+    if (hasOldDevice && purged.has(ownerId)) continue;
+    assert.ok(studio[record.kind].get(record.id), `The ${record.kind} ${record.id} was lost`);
+    if (record.kind === "payment" && !ownersDeletes.some(({ byOldDevice }) => byOldDevice))
+      assert.ok(inCash.has(record.id), `The payment ${record.id} left Cash`);
   }
+}
 
-  for (const { id, lineage = [] } of facts.deleted) {
-    const editedElsewhere = final[id]?.lineage?.some((edit) => !lineage.includes(edit));
-    if (isLive(id)) assert.ok(editedElsewhere, "A deleted record came back by itself");
-  }
-
-  for (const { list, itemId } of facts.itemChanges) {
-    if (facts.purged.has(list.id) || facts.purged.has(list.shootId)) continue;
-    const item = final[list.id].items.find(({ id }) => id === itemId);
-    const patches = facts.itemChanges.filter(
-      (other) => other.list.id === list.id && other.itemId === itemId,
+function checkNothingRevived({ created, deletes, wantedBack, writes }, final) {
+  function missedSomething({ record, dependents }) {
+    const isNeeded = created.some(
+      (other) =>
+        other.id !== record.id &&
+        Object.values(other).includes(record.id) &&
+        !dependents.includes(other.id),
     );
+    const isEdited =
+      !sameContent(record, final[record.id]) ||
+      ("items" in record && writes.some(({ id }) => id === record.id));
+    return isNeeded || isEdited;
+  }
+  for (const [id, ofRecord] of groupBy(deletes, ({ record }) => record.id)) {
+    if (final[id]?.deleted === false && !wantedBack.has(id))
+      assert.ok(ofRecord.some(missedSomething), `The deleted ${id} came back by itself`);
+  }
+}
+
+const partOf = (record, { itemId }) =>
+  itemId ? record?.items?.find(({ id }) => id === itemId) : record;
+
+function checkField(facts, writes, final) {
+  const [{ id, itemId, field }] = writes;
+  const ownerId = ownerIdOf(facts.created.find((record) => record.id === id) ?? {});
+  if (facts.purged.has(ownerId)) return;
+  const valueIn = (record) => partOf(record, writes[0])?.[field];
+  if (facts.clocksAreRight && !facts.purged.has(id))
+    assert.equal(
+      valueIn(final[id]),
+      writes.at(-1).value,
+      `The ${field} of ${id} is not the newest`,
+    );
+
+  const reports = [...facts.reported.values()].filter(({ recordId }) => recordId === id);
+  for (const { value, time } of writes) {
+    const wasSeenToGo = writes.some(({ replaced }) => replaced === value);
+    const wasReported = reports.some(
+      (report) => report.itemId === itemId && report.values[field] === value,
+    );
+    const wentWithItsRecord =
+      facts.purged.has(id) &&
+      (facts.deletes.some(({ record }) => record.id === id && valueIn(record) === value) ||
+        reports.some(({ values }) => values.deleted === false) ||
+        // The server lost it, and a tombstone can't say whether its delete had seen it.
+        time <= facts.serverRestoredAt);
     assert.ok(
-      patches.some(({ patch }) => (patch.done ? item?.done : item?.deleted)),
-      "A tick or an item's removal was lost",
+      valueIn(final[id]) === value || wasSeenToGo || wasReported || wentWithItsRecord,
+      `The ${field} ${value} of ${id} was overruled and not reported`,
     );
   }
+}
+
+export async function check(facts, devices, { allPurged }) {
+  const held = await Promise.all(
+    devices.map(async ({ planner }) =>
+      Object.fromEntries((await planner.everything()).map((record) => [record.id, record])),
+    ),
+  );
+  const hasOldDevice = devices.some(({ isOld }) => isOld);
+  checkEqual(facts, held, allPurged && !hasOldDevice);
+  checkNothingLost(facts, devices[0].studio, hasOldDevice);
+  for (const { price, deposit } of devices[0].studio.shoot.rows())
+    assert.ok(deposit <= price, "A deposit is above its price");
+  // An edit on version 1.0 counts as a change to every field.
+  if (hasOldDevice) return;
+  checkNothingRevived(facts, held[0]);
+  const byField = groupBy(facts.writes, ({ id, itemId, field }) => [id, itemId, field].join());
+  for (const writes of byField.values()) checkField(facts, writes, held[0]);
 }

@@ -3,6 +3,7 @@ import { ServerFailure } from "@/services/sync/syncApi";
 import { purgeDevice } from "@/store/purge";
 
 import { diceFrom } from "../../random";
+import { installOldServer, OldDevice } from "../oldVersion";
 import { World } from "../world";
 import { ACTIONS, add } from "./actions";
 import { check, noFacts, observe } from "./checks";
@@ -14,16 +15,16 @@ const lost = () => Promise.reject(new ServerFailure("unreachable", "Lost"));
 const act = (turn) => turn.pick(ACTIONS)(turn);
 
 /** Syncs as the app does, signing in again if the server has forgotten the device. */
-async function sync({ device, world, devices, facts }, network = (send) => send()) {
+async function sync({ device, world, facts }, network = (send) => send()) {
   device.network = network;
   try {
     if (!device.status.signedIn) await device.signIn();
     if (await device.sync()) await purgeDevice(device.planner);
   } catch (error) {
-    if (!(error instanceof ServerFailure) && device.stepsToLive >= 0) throw error;
+    if (!(error instanceof ServerFailure) && !(device.stepsToLive < 0)) throw error;
   }
-  if (device.stepsToLive !== Infinity) await device.start();
-  await observe(facts, world, devices);
+  if (!device.isOld && device.stepsToLive !== Infinity) await device.start();
+  await observe(facts, world, [device]);
 }
 
 /** Each with how often it happens. */
@@ -46,9 +47,18 @@ const EVENTS = [
       return sync(turn);
     },
   ],
-  [5, ({ device, pick }) => (device.clockError = pick(CLOCK_ERRORS))],
+  [
+    5,
+    ({ device, pick, facts }) => facts.clocksAreRight || (device.clockError = pick(CLOCK_ERRORS)),
+  ],
   [3, ({ world, backups }) => backups.push(world.backUp())],
-  [2, ({ world, backups, pick }) => world.restore(pick(backups))],
+  [
+    2,
+    function restoreServer({ world, backups, pick, facts }) {
+      world.restore(pick(backups));
+      facts.serverRestoredAt = world.time;
+    },
+  ],
   [
     3,
     async function daysAway({ world, devices, facts, pick }) {
@@ -59,18 +69,25 @@ const EVENTS = [
   ],
 ].flatMap(([weight, event]) => Array(weight).fill(event));
 
-/** Plays one seeded history of three devices and a server, and throws if a promise of sync is broken. */
-export async function playHistory(seed) {
+/**
+ * Plays one seeded history of three devices and a server, and throws if a promise of sync is broken.
+ * In a `mixed` one, a device or the server, or both, still run version 1.0.
+ */
+export async function playHistory(seed, { mixed }) {
   const dice = diceFrom(seed);
   const world = new World();
   world.pageRecords = dice.pick([1, 4, undefined]);
-  const devices = await world.devices(3);
-  const shared = { ...dice, world, devices, facts: noFacts(), backups: [undefined] };
+  const old = mixed ? dice.pick([["device"], ["device"], ["server"], ["device", "server"]]) : [];
+  if (old.includes("server")) installOldServer(world);
+  const devices = await world.devices(old.includes("device") ? 2 : 3);
+  if (old.includes("device")) devices.push(new OldDevice(world));
+  const facts = { ...noFacts(), clocksAreRight: dice.oneIn(2) };
+  const shared = { ...dice, world, devices, facts, backups: [undefined] };
   const syncAll = async () => {
     for (const device of devices) await sync({ ...shared, device });
   };
 
-  for (const kind of ["shoot", "shootChecklist", "payment"])
+  for (const kind of ["client", "shoot", "shootChecklist", "payment"])
     await add({ ...shared, device: devices[0] }, kind);
   await syncAll();
   for (let step = 0; step < STEPS; step++)

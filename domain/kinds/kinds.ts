@@ -1,0 +1,243 @@
+import { isObject } from "@/utils/json";
+import { between, isNumber, isText, listOf, oneOf } from "@/utils/shape";
+
+import {
+  APPEARANCES,
+  type Booking,
+  type ChecklistItem,
+  type Content,
+  type Envelope,
+  type Kind,
+  type RecordOf,
+  SHOOT_STATUSES,
+  type Terms,
+} from "../records";
+import type { Day } from "../time";
+import {
+  checkOf,
+  count,
+  day,
+  field,
+  type FieldDescription,
+  type FieldDescriptions,
+  flag,
+  instant,
+  isSlot,
+  longText,
+  maybe,
+  money,
+  place,
+  pointer,
+  signedMoney,
+  text,
+} from "./fields";
+
+/** All that checks, comparisons, merging, deleting and the launch cache know of a kind. */
+interface KindDescription<R, Fields> {
+  name: string;
+  fields: FieldDescriptions<Fields>;
+  /** Fields that must agree. An edit to one counts as an edit to all, so no merge mixes them. */
+  together?: (keyof Fields)[][];
+  /** Which ones Today needs, beside those that are linked to what it shows. */
+  onToday: "all" | "none" | { days(record: R): { from: Day; to: Day } };
+  /** Kept by the app for its own sake, so it is never counted or listed among the user's. */
+  internal?: true;
+}
+
+export const ITEM_FIELDS: FieldDescriptions<Omit<ChecklistItem, "stamps">> = {
+  id: text(null),
+  text: text("Item"),
+  order: field(isNumber)(null),
+  done: maybe(flag("Done")),
+  updatedAt: maybe(instant(null)),
+  deleted: maybe(flag(null)),
+};
+
+const items = field(listOf(checkOf(ITEM_FIELDS)), "items")("Items");
+const bookkeeping = maybe(text(null));
+const linkedShoot = maybe(pointer("Shoot", "shoot", "mentioned"));
+const owningShoot = pointer("Shoot", "shoot", "owner");
+
+const bookingFields: FieldDescriptions<Booking> = {
+  typeId: pointer("Shoot type", "shootType", "needed"),
+  date: day("Date"),
+  slots: field(listOf(isSlot, 1), "slots")("Time"),
+  location: maybe(text("Location")),
+  coordinates: maybe(place("Coordinates")),
+  travelMinutes: count("Travel minutes"),
+  price: money("Price"),
+  deposit: money("Deposit"),
+};
+
+const bookingGroups: (keyof Booking)[][] = [
+  ["price", "deposit"],
+  ["location", "coordinates"],
+];
+
+const termFields: FieldDescriptions<Terms> = {
+  dueDays: maybe(field(between(-9999, 9999), "dueDays")("Balance due")),
+  turnaroundDays: maybe(field(between(0, 9999))("Turnaround in days")),
+};
+
+const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf<K>>> } = {
+  client: {
+    name: "client",
+    fields: {
+      name: text("Name"),
+      phone: maybe(text("Phone")),
+      phoneNormalized: bookkeeping,
+      email: maybe(text("E-mail")),
+      social: maybe(text("Social handle")),
+      notes: maybe(longText("Notes")),
+      importKey: bookkeeping,
+      createdAt: bookkeeping,
+      mergedInto: bookkeeping,
+    },
+    together: [["phone", "phoneNormalized"]],
+    onToday: "none",
+  },
+  shootType: {
+    name: "shoot type",
+    fields: {
+      name: text("Name"),
+      builtIn: maybe(flag(null)),
+      ...termFields,
+      turnaroundSince: maybe(day(null)),
+    },
+    together: [["turnaroundDays", "turnaroundSince"]],
+    onToday: "all",
+  },
+  shoot: {
+    name: "shoot",
+    fields: {
+      clientId: pointer("Client", "client", "needed"),
+      ...bookingFields,
+      ...termFields,
+      miniDayId: maybe(pointer("Mini-session day", "miniDay", "needed")),
+      status: field(oneOf(SHOOT_STATUSES), "word")("Shoot status"),
+      confirmedOn: maybe(day(null)),
+      deliveredOn: maybe(day("Delivered")),
+      galleryUrl: maybe(text("Gallery link")),
+      notes: maybe(longText("Notes")),
+      createdAt: bookkeeping,
+      deletedWithClient: maybe(flag(null)),
+      importKey: bookkeeping,
+    },
+    together: [...bookingGroups, ["status", "confirmedOn"]],
+    onToday: { days: ({ date }) => ({ from: date, to: date }) },
+  },
+  payment: {
+    name: "payment",
+    fields: {
+      shootId: owningShoot,
+      amount: signedMoney("Amount"),
+      date: day("Date"),
+      method: maybe(text("Method")),
+      note: maybe(text("Note")),
+      createdAt: bookkeeping,
+      number: maybe(count(null)),
+    },
+    onToday: "none",
+  },
+  checklistTemplate: { name: "checklist", fields: { title: text("Title"), items }, onToday: "all" },
+  shootChecklist: {
+    name: "shoot checklist",
+    fields: { shootId: owningShoot, templateId: bookkeeping, title: text("Title"), items },
+    onToday: "none",
+  },
+  note: {
+    name: "note",
+    fields: { title: text("Title"), body: longText("Body"), shootId: linkedShoot },
+    onToday: "none",
+  },
+  reminder: {
+    name: "reminder",
+    fields: {
+      title: text("Title"),
+      dueAt: instant("Due"),
+      shootId: linkedShoot,
+      done: flag("Done"),
+    },
+    onToday: "none",
+  },
+  miniDay: {
+    name: "mini-session day",
+    fields: { title: text("Title"), ...bookingFields, importKey: bookkeeping },
+    together: bookingGroups,
+    onToday: { days: ({ date }) => ({ from: date, to: date }) },
+  },
+  dayOff: {
+    name: "time off",
+    fields: { from: day("From"), to: day("To"), reason: maybe(text("Reason")) },
+    together: [["from", "to"]],
+    onToday: { days: (timeOff) => timeOff },
+  },
+  expense: {
+    name: "expense",
+    fields: {
+      date: day("Date"),
+      amount: money("Amount"),
+      category: text("Category"),
+      shootId: linkedShoot,
+      note: maybe(text("Note")),
+    },
+    onToday: "none",
+  },
+  settings: {
+    name: "setting",
+    fields: {
+      studioName: maybe(text("Studio name")),
+      studioDetails: maybe(text("Contact details")),
+      howToPay: maybe(text("How to pay")),
+      home: maybe(place("Home place")),
+      appearance: maybe(field(oneOf(APPEARANCES), "word")("Appearance")),
+      currency: maybe(text("Currency symbol")),
+      defaultTravelMinutes: maybe(count("Default travel minutes")),
+    },
+    onToday: "all",
+  },
+  conflict: {
+    name: "earlier version",
+    fields: {
+      recordKind: text(null),
+      recordId: text(null),
+      itemId: bookkeeping,
+      values: field(isObject)(null),
+      enteredAt: instant(null),
+      neededBy: bookkeeping,
+    },
+    onToday: "all",
+    internal: true,
+  },
+  deleteReceipt: {
+    name: "delete receipt",
+    fields: { dependentIds: field(listOf(isText))(null) },
+    onToday: "none",
+    internal: true,
+  },
+};
+
+export const KINDS = Object.keys(DESCRIPTIONS) as Kind[];
+
+export const isKnownKind = (kind: string): kind is Kind => Object.hasOwn(DESCRIPTIONS, kind);
+
+type AnyDescription = KindDescription<Envelope, Record<string, unknown>>;
+
+export const descriptionOf = (kind: Kind): AnyDescription => DESCRIPTIONS[kind] as AnyDescription;
+
+export const isInternal = (kind: string): boolean =>
+  isKnownKind(kind) && descriptionOf(kind).internal === true;
+
+/** Empty for a kind that only a newer app knows. */
+export const fieldsOf = (kind: string): Record<string, FieldDescription> =>
+  isKnownKind(kind) ? descriptionOf(kind).fields : {};
+
+/** The field, and those that change together with it. */
+export function groupOf(kind: string, name: string): string[] {
+  const groups = isKnownKind(kind) ? descriptionOf(kind).together : undefined;
+  return groups?.find((group) => group.includes(name)) ?? [name];
+}
+
+/** Two editors' changes to such a field are merged line by line. */
+export const isLongText = (kind: string, name: string): boolean =>
+  fieldsOf(kind)[name]?.style === "longText";
