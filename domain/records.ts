@@ -136,7 +136,7 @@ export interface Payment extends Envelope {
   method?: string;
   note?: string;
   createdAt?: Stamp;
-  /** Counts a shoot's payments. Two with one number were entered without sight of each other. */
+  /** Counts a shoot's payments of one amount. Two with one number were entered unaware of each other. */
   number?: number;
 }
 
@@ -223,14 +223,17 @@ export interface Conflict extends Envelope {
   /** By field. Null for one that was empty. */
   values: Record<string, unknown>;
   enteredAt: Stamp;
-  /** For a delete that did not stand: the kind of record that turned out to need this one. */
+  /** For an edit that met a delete: the whole record, in case it is purged before anyone looks. */
+  version?: Envelope;
+  /** Where a delete is in question: the kind of record that needs this one. */
   neededBy?: string;
 }
 
-/** Lists what depended on a record as it was deleted. It outlasts the purge, and holds only ids. */
+/** Lists what depended on a record as it was deleted. It outlasts the purge, and holds no content. */
 export interface DeleteReceipt extends Envelope {
   kind: "deleteReceipt";
-  dependentIds: string[];
+  /** By id, the time of the last edit that the device knew of. */
+  dependents: Record<string, unknown>;
 }
 
 export type KnownRecord =

@@ -1,13 +1,14 @@
 import { grouping, ordering } from "@/utils/indexes";
 
 import { type Change, type Edit, update } from "./edits";
+import { heirOf } from "./kinds/heirs";
 import { isInternal } from "./kinds/kinds";
-import { idIn, isDepending, ownerPointerOf, pointersFrom } from "./kinds/pointers";
+import { idIn, isDepending, ownerPointerOf, type Pointer, pointersFrom } from "./kinds/pointers";
 import { toHundredths } from "./money";
 import { keepRefundsCovered } from "./payments/paymentEdits";
 import type { KnownRecord } from "./records";
 import type { Studio } from "./studio";
-import { unknownTo } from "./sync/revival";
+import { wasUnknown } from "./sync/revival";
 
 const byAge = ordering<KnownRecord>((record) => record.updatedAt);
 const withClient = grouping<KnownRecord>((record) =>
@@ -32,15 +33,15 @@ export function recentlyDeleted(studio: Studio): KnownRecord[] {
     .filter((record) => standsAlone(studio, record));
 }
 
-/** Deleted while this record was out of sight, as a type is once it seems unused. */
-function deletedMeanwhile(studio: Studio, record: KnownRecord): KnownRecord[] {
-  return pointersFrom(record.kind)
-    .filter(isDepending)
-    .flatMap((pointer) => studio.trash.get(idIn(record, pointer)) ?? [])
-    .filter(
-      (needed) =>
-        needed.updatedAt > record.updatedAt || unknownTo(studio, { record: needed })(record),
-    );
+/** What it needs may have been merged, or deleted while it was out of sight, as an unused type is. */
+function mendPointer(studio: Studio, record: KnownRecord, pointer: Pointer): Change[] {
+  const needed = studio.trash.get(idIn(record, pointer));
+  if (!needed) return [];
+  const heir = heirOf(studio, needed);
+  if (heir) return [update(record, { [pointer.name]: heir.id })];
+  const wasMissed =
+    needed.updatedAt > record.updatedAt || wasUnknown(studio, { record: needed }, record);
+  return wasMissed ? revive(studio, needed) : [];
 }
 
 function revive(studio: Studio, record: KnownRecord): Change[] {
@@ -48,7 +49,9 @@ function revive(studio: Studio, record: KnownRecord): Change[] {
     keepRefundsCovered(studio, record.shootId, toHundredths(record.amount));
   return [
     update(record, { deleted: false }),
-    ...deletedMeanwhile(studio, record).flatMap((needed) => revive(studio, needed)),
+    ...pointersFrom(record.kind)
+      .filter(isDepending)
+      .flatMap((pointer) => mendPointer(studio, record, pointer)),
   ];
 }
 

@@ -36,7 +36,7 @@ for (const first of [0, 1]) {
     await saveShoot(devices[0], { Price: "900" });
     await offline(devices[1], ZOE, async (app) => {
       await app.tap("Mark confirmed");
-      await expect(app.button("Mark confirmed")).toBeHidden();
+      await expect(app.text("Shoot confirmed")).toBeVisible();
     });
     await syncInTurn(devices[first], devices[1 - first], devices[first]);
     for (const app of devices) {

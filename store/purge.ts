@@ -33,7 +33,11 @@ async function readSightings(writing: Writing, now: number): Promise<Map<string,
   return new Map(sightings.map(({ key, time }) => [key, time + leap]));
 }
 
-async function emptyOldTrash(writing: Writing, trash: Envelope[], now: number): Promise<void> {
+async function emptyOldTrash(writing: Writing, planner: Planner): Promise<void> {
+  const [now] = planner.earliestStamp();
+  const trash = planner.state.getState().studio.trash.rows();
+  // A tombstone would overrule, unreported, what other devices have changed meanwhile.
+  const mustBeSentFirst = planner.flags.state.getState().lastSyncAt !== null;
   const sightings = await readSightings(writing, now);
   const firstSeen = (record: Envelope): number => sightings.get(keyOf(record)) ?? now;
   const isDue = (record: Envelope): boolean => record.deleted && now - firstSeen(record) > KEPT_FOR;
@@ -41,7 +45,7 @@ async function emptyOldTrash(writing: Writing, trash: Envelope[], now: number): 
   const stored = await writing.get(trash.filter(isDue).map(({ id }) => id));
   await writing.put(
     [...stored.values()]
-      .filter(({ record }) => isDue(record))
+      .filter(({ record, changed }) => isDue(record) && !(changed && mustBeSentFirst))
       .map((entry) => ({ ...entry, record: tombstoneOf(entry.record) })),
   );
   await writing.writeMetadata({
@@ -65,9 +69,7 @@ async function dropWhatTombstonesOwn(writing: Writing, studio: Studio): Promise<
 
 /** Removes from this device what has been deleted for over thirty days. */
 export async function purgeDevice(planner: Planner): Promise<void> {
-  const [now] = planner.earliestStamp();
-  const studio = (): Studio => planner.state.getState().studio;
   await reviveWhatIsNeeded(planner);
-  await planner.write((writing) => emptyOldTrash(writing, studio().trash.rows(), now));
-  await planner.write((writing) => dropWhatTombstonesOwn(writing, studio()));
+  await planner.write((writing) => emptyOldTrash(writing, planner));
+  await planner.write((writing) => dropWhatTombstonesOwn(writing, planner.state.getState().studio));
 }

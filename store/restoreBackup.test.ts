@@ -7,15 +7,18 @@ import { sampleStudio } from "@/dev/sampleStudio";
 import { anyStudio } from "@/dev/testing/arbitraries";
 import { deviceWith } from "@/dev/testing/device";
 import { fileOf } from "@/dev/testing/importing";
-import { client, NOW, record, SEEDED, shoot, TODAY } from "@/dev/testing/records";
+import { client, NOW, payment, record, SEEDED, shoot, TODAY } from "@/dev/testing/records";
 import { deleteClient } from "@/domain/clients/clientEdits";
 import { remove, update } from "@/domain/edits";
 import { planRestore } from "@/domain/importing/restore";
 import { openSource } from "@/domain/importing/source";
+import { paymentsIn } from "@/domain/statistics/cash";
+import { tombstoneOf } from "@/domain/sync/deletes";
 import { bringBackValue, earlierVersionsOf } from "@/domain/sync/earlierVersions";
 import { writeBackup } from "@/domain/transfer/backup";
 import { recentlyDeleted, restoreDeleted } from "@/domain/trash";
 
+import { purgeDevice } from "./purge";
 import { restoreBackup } from "./restoreBackup";
 
 const names = (device) =>
@@ -110,4 +113,13 @@ test("what a backup with later stamps replaces can be had back", async () => {
   assert.deepEqual(names(device), ["Old name"]);
   await device.apply(bringBackValue(earlierVersionsOf(device.studio())[0]));
   assert.deepEqual(names(device), ["New name"]);
+});
+
+test("a shoot that a backup has purged can be restored with its payments", async () => {
+  const booked = shoot(client("Mara Lind"));
+  const device = await deviceWith([booked, payment(booked, 200)]);
+  await restoreBackup(device, [tombstoneOf({ ...booked, updatedAt: NOW })], []);
+  await purgeDevice(device);
+  await device.apply(restoreDeleted(recentlyDeleted(device.studio())[0]));
+  assert.equal(paymentsIn(device.studio(), {}).length, 1);
 });

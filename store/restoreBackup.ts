@@ -1,5 +1,6 @@
 import type { Conflict, Envelope } from "@/domain/records";
 import { asLookedAt, conflictsInMerge, conflictsInReplacing } from "@/domain/sync/conflicts";
+import { isTombstone } from "@/domain/sync/deletes";
 import { merge } from "@/domain/sync/merge";
 import { bringBack, mended } from "@/domain/sync/versions";
 
@@ -20,7 +21,9 @@ async function mergeIn(writing: Writing, records: Envelope[], now: number): Prom
   const entries = records.flatMap((fromBackup): Entry[] => {
     const held = stored.get(fromBackup.id)?.record;
     const own = held && mended(held, fromBackup);
-    const record = merge(own, fromBackup);
+    const merged = merge(own, fromBackup);
+    // What the backup has purged gets its 30 days here, and so does all that it owns.
+    const record = own && merged !== own && isTombstone(merged) ? { ...own, ...merged } : merged;
     // The backup's clock may have been wrong, so even what it seems to have known of is kept.
     const replaced = own ? conflictsInReplacing(own, record) : [];
     conflicts.push(

@@ -1,10 +1,10 @@
 import { mergeLines } from "@/utils/mergeLines";
 import { fold, unlessBlank } from "@/utils/text";
 
-import { type Change, type Edit, Refusal, update } from "../edits";
+import { type Edit, Refusal, update } from "../edits";
+import { handOver } from "../kinds/heirs";
 import { fieldsOf } from "../kinds/kinds";
-import { idIn, pointersTo } from "../kinds/pointers";
-import type { Client, Content, KnownRecord } from "../records";
+import type { Client, Content } from "../records";
 import type { Studio } from "../studio";
 import { clientsNamed, findClients } from "./clientList";
 import { normalizePhone, phoneWarning } from "./phones";
@@ -33,21 +33,6 @@ export function mergedDetails(kept: Details, other: Details): Details {
     phoneNormalized: unlessBlank(normalizePhone(merged.phone ?? "")),
     notes: unlessBlank(notes),
   };
-}
-
-/** Deleted records too, or restoring one would bring the twin back. */
-function handOver(studio: Studio, from: Client, to: Client): Change[] {
-  return pointersTo("client").flatMap((pointer) => {
-    const deleted = studio.trash
-      .rows()
-      .filter(
-        (record) =>
-          record.kind === pointer.from && idIn(record, pointer) === from.id && !record.undone,
-      );
-    return [...pointer.sources(studio, from.id), ...deleted].map((record: KnownRecord) =>
-      update(record, { [pointer.name]: to.id }),
-    );
-  });
 }
 
 /** Makes one client of two. `unsaved` is what an editor has for the other, who may not be stored yet. */

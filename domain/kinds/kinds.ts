@@ -1,5 +1,5 @@
 import { isObject } from "@/utils/json";
-import { between, isNumber, isText, listOf, oneOf } from "@/utils/shape";
+import { between, isNumber, listOf, oneOf } from "@/utils/shape";
 
 import {
   APPEARANCES,
@@ -137,6 +137,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       createdAt: bookkeeping,
       number: maybe(count(null)),
     },
+    together: [["amount", "number"]],
     onToday: "none",
   },
   checklistTemplate: { name: "checklist", fields: { title: text("Title"), items }, onToday: "all" },
@@ -204,6 +205,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       itemId: bookkeeping,
       values: field(isObject)(null),
       enteredAt: instant(null),
+      version: maybe(field(isObject)(null)),
       neededBy: bookkeeping,
     },
     onToday: "all",
@@ -211,7 +213,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
   },
   deleteReceipt: {
     name: "delete receipt",
-    fields: { dependentIds: field(listOf(isText))(null) },
+    fields: { dependents: field(isObject)(null) },
     onToday: "none",
     internal: true,
   },

@@ -2,13 +2,15 @@ import { groupBy } from "@/utils/collections";
 
 import { type Edit, update } from "../edits";
 import type { Formats } from "../formats";
-import { toHundredths } from "../money";
+import { type Hundredths, toHundredths } from "../money";
 import type { Payment } from "../records";
 import { derivedFrom, type Studio } from "../studio";
 import { paymentsOf } from "./balance";
 
-export const numberAfter = (payments: readonly Payment[]): number =>
-  payments.reduce((last, { number = 0 }) => Math.max(last, number), 0) + 1;
+export function numberAfter(payments: readonly Payment[], value: Hundredths): number {
+  const alike = payments.filter(({ amount }) => toHundredths(amount) === value);
+  return alike.reduce((last, { number = 0 }) => Math.max(last, number), 0) + 1;
+}
 
 /** A payment that was entered on two devices, it seems: the later of two with one number and amount. */
 export function likelyDoubleOf(studio: Studio, shootId: string): Payment | undefined {
@@ -35,7 +37,11 @@ export const likelyDoubles = (studio: Studio): Payment[] =>
 
 /** Says that it is a payment of its own. */
 export function keepBoth(double: Payment): Edit {
-  return (studio) => [update(double, { number: numberAfter(paymentsOf(studio, double.shootId)) })];
+  return (studio) => [
+    update(double, {
+      number: numberAfter(paymentsOf(studio, double.shootId), toHundredths(double.amount)),
+    }),
+  ];
 }
 
 export function doubleInWords({ amount }: Payment, { money }: Formats): string {

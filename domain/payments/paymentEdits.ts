@@ -53,7 +53,7 @@ export function recordPayment(
         date: today,
         ...particulars,
         createdAt: now,
-        number: numberAfter(paymentsOf(studio, shootId)),
+        number: numberAfter(paymentsOf(studio, shootId), value),
       }),
     ];
   };
@@ -63,13 +63,14 @@ export function correctPayment(opened: Payment, value: Hundredths, particulars: 
   return (studio) => {
     const { amount, date, method, note } = opened;
     const held = toHundredths(studio.payment.get(opened.id)?.amount ?? 0);
-    if (value !== toHundredths(amount))
-      keepRefundsCovered(studio, opened.shootId, minus(value, held));
+    const isNewAmount = value !== toHundredths(amount);
+    if (isNewAmount) keepRefundsCovered(studio, opened.shootId, minus(value, held));
+    const number = isNewAmount ? numberAfter(paymentsOf(studio, opened.shootId), value) : undefined;
     return [
       saveFields(
         opened,
         { amount, date, method, note },
-        { amount: toAmount(value), date, ...particulars },
+        { amount: toAmount(value), number, date, ...particulars },
       ),
     ];
   };
@@ -124,7 +125,12 @@ export function adjustPaid(
   }
   if (sumOfAmounts(seen) < 0) throw new Refusal(OVER_REFUNDED);
   const payment = undatedPayment(shoot, minus(wanted, paid), context);
-  return [create("payment", context.newId(), { ...payment, number: numberAfter(seen) })];
+  return [
+    create("payment", context.newId(), {
+      ...payment,
+      number: numberAfter(seen, minus(wanted, paid)),
+    }),
+  ];
 }
 
 /** For a cancellation, whose own edit may hold the very payment that this gives back. */
@@ -135,7 +141,7 @@ export function refundOf(shootId: string, paid: Hundredths): Edit {
       amount: toAmount(negated(paid)),
       date: today,
       createdAt: now,
-      number: numberAfter(paymentsOf(studio, shootId)),
+      number: numberAfter(paymentsOf(studio, shootId), negated(paid)),
     }),
   ];
 }

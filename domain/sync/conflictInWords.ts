@@ -36,10 +36,23 @@ function differencesIn(conflict: Conflict, around: Surroundings): Difference[] {
 
 function fateOf({ values: { deleted }, neededBy }: Conflict): string | undefined {
   if (deleted === undefined) return undefined;
-  if (!deleted) return "Changed in one place, then deleted in another";
-  if (!neededBy) return "Deleted, but back because it was changed elsewhere";
-  const name = kindName(neededBy);
-  return `Deleted, but back because ${/^[aeiou]/.test(name) ? "an" : "a"} ${name} was added on another device`;
+  if (!neededBy)
+    return deleted
+      ? "Deleted, but back because it was changed elsewhere"
+      : "Changed in one place, then deleted in another";
+  const one = `${/^[aeiou]/.test(kindName(neededBy)) ? "an" : "a"} ${kindName(neededBy)}`;
+  return deleted
+    ? `Deleted, but back because of ${one} from another device`
+    : `Deleted along with ${one}, on a device that may not have seen it`;
+}
+
+/** Long texts are shown from the line in which they part. */
+function replacementInWords({ label, earlier, current = "" }: Difference): string {
+  const [before, after] = [earlier.split("\n"), current.split("\n")];
+  const parting = before.findIndex((line, position) => line !== after[position]);
+  const first = Math.min(parting < 0 ? before.length - 1 : parting, after.length - 1);
+  const brief = (lines: string[]): string => excerpt(lines.slice(first).join(", "), 40);
+  return `${label}: ${brief(after)} replaced ${brief(before)}`;
 }
 
 export function conflictInWords(conflict: Conflict, around: Surroundings): ConflictInWords {
@@ -48,10 +61,7 @@ export function conflictInWords(conflict: Conflict, around: Surroundings): Confl
   const title = dotted(record && titleOf(record, around), item && String(fieldOf(item, "text")));
   const differences = differencesIn(conflict, around);
   const fate = fateOf(conflict);
-  const replacements = differences.map(
-    ({ label, earlier, current = "" }) =>
-      `${label}: ${excerpt(current, 40)} replaced ${excerpt(earlier, 40)}`,
-  );
+  const replacements = differences.map(replacementInWords);
   return {
     title,
     fate,

@@ -42,6 +42,7 @@ function conflictOver(
     recordKind: record.kind,
     recordId: record.id,
     ...(itemId !== undefined && { itemId }),
+    ...(itemId === undefined && values.deleted === false && { version: record }),
     values,
     enteredAt,
   };
@@ -111,7 +112,7 @@ export function conflictsInSave(opened: Envelope, stored: Envelope, saved: Envel
 export function conflictsInReplacing(version: Envelope, outcome: Envelope): Conflict[] {
   if (!isTombstone(outcome)) return overruledIn(version, outcome, () => () => true);
   if (version.deleted || isInternal(version.kind)) return [];
-  return [conflictOver(version, version, fieldNames(version, {}), [timeOf(version), ""])];
+  return [conflictOver(version, version, ["deleted"], [timeOf(version), ""])];
 }
 
 /** The same for an edit that no server had, where the stamps alone would take it for seen. */

@@ -8,6 +8,7 @@ import { isKnownKind } from "../kinds/kinds";
 import type { Conflict, Envelope, KnownRecord } from "../records";
 import { isReadable } from "../recordShapes";
 import type { Studio } from "../studio";
+import { isTombstone } from "./deletes";
 
 const lookedAt = grouping<KnownRecord>(({ kind }) => (kind === "conflict" ? kind : undefined));
 
@@ -34,11 +35,12 @@ export function withLostValues(
   current: Envelope | undefined,
   conflict: Conflict,
 ): KnownRecord | undefined {
-  const { recordKind: kind, recordId: id, itemId, enteredAt: updatedAt } = conflict;
+  const { recordKind: kind, recordId: id, itemId, version } = conflict;
   const values = Object.fromEntries(
     Object.entries(conflict.values).map(([name, value]) => [name, value ?? undefined]),
   );
-  const record = current ?? { kind, id, updatedAt, deleted: true };
+  const record = current && !isTombstone(current) ? current : version;
+  if (!record) return undefined;
   if (itemId === undefined)
     return [{ ...record, ...values, kind, id }].find(isReadable) as KnownRecord | undefined;
   if (!isChecklist(record)) return undefined;

@@ -81,6 +81,9 @@ export function stampsIn({ rest, fields }: History): (name: string) => EditStamp
     name === "deleted" || DELETE_REASONS.includes(name) ? last : (fields.get(name) ?? unlisted);
 }
 
+/** Unlike `updatedAt`, no merge moves it. */
+export const lastEditOf = (version: Version): number => stampsIn(historyOf(version))("deleted")[0];
+
 /** Tells whether an edit went into this history. One of no known device is taken to, if it is older. */
 export function knowsOf({ rest, seen }: History): (stamp: EditStamp) => boolean {
   const last = lastOfEachDevice([[rest, ""], ...seen]);

@@ -1,19 +1,15 @@
 import { derivedId } from "@/utils/derivedId";
+import { fieldOf } from "@/utils/json";
 
 import { adopt, type Change, create, update } from "../edits";
-import {
-  hasDependents,
-  idIn,
-  isDepending,
-  pointersFrom,
-  pointersTo,
-  sourcesOf,
-} from "../kinds/pointers";
-import type { Envelope, KnownRecord } from "../records";
+import { handOver, heirOf } from "../kinds/heirs";
+import { hasDependents, idIn, isDepending, pointersFrom, sourcesOf } from "../kinds/pointers";
+import type { Conflict, DeleteReceipt, Envelope, KnownRecord } from "../records";
 import type { Revision } from "../revise";
 import type { Studio } from "../studio";
 import { conflictsInReplacing } from "./conflicts";
-import { historyOf, timeOf, wasEdited } from "./history";
+import { KEPT_FOR, ownerIdOf } from "./deletes";
+import { historyOf, lastEditOf, timeOf, wasEdited } from "./history";
 
 const receiptIdOf = ({ id }: Envelope): string => derivedId("deleteReceipt", id);
 
@@ -28,19 +24,25 @@ export function receiptsFor(revisions: Revision[], studio: Studio): Change[] {
   if (deleted.length === 0) return [];
   const revised = new Map(revisions.map(({ after }) => [after.id, after]));
   return deleted.map(({ after }) => {
-    const dependentIds = sourcesOf(studio, after, isDepending)
+    const known = sourcesOf(studio, after, isDepending)
       .filter((source) => pointsTo(revised.get(source.id) ?? source, after))
-      .map(({ id }) => id);
-    return create("deleteReceipt", receiptIdOf(after), { dependentIds: dependentIds.sort() });
+      .map((source) => [source.id, lastEditOf(source)]);
+    return create("deleteReceipt", receiptIdOf(after), { dependents: Object.fromEntries(known) });
   });
 }
 
-/** A deleted record. If it has been purged, it is this device's last copy under the tombstone's stamp. */
+/** A deleted record, or this device's last copy of one that has been purged. */
 export interface Deletion {
   record: KnownRecord;
   purgedAt?: number;
-  /** Ids that only this device had when it learned of the delete. */
-  unsent?: ReadonlySet<string>;
+  /** Set in the sync that brought the delete: its time, and the ids that only this device had then. */
+  news?: { at: number; unsent: ReadonlySet<string> };
+}
+
+function receiptOf(studio: Studio, record: Envelope): DeleteReceipt | undefined {
+  // An app that writes no stamps writes no receipts, so any receipt is of an earlier delete.
+  const isUnstamped = record.deleted && historyOf(record).fields.size === 0;
+  return isUnstamped ? undefined : studio.deleteReceipt.get(receiptIdOf(record));
 }
 
 function madeAt(record: KnownRecord): number {
@@ -48,41 +50,46 @@ function madeAt(record: KnownRecord): number {
   return Math.min(createdAt || Infinity, historyOf(record).rest);
 }
 
-/** Tells whether a dependent was unknown to whoever deleted. Without a receipt, a later one was. */
-export function unknownTo(
+/** Whether whoever deleted can't have known this dependent or, if it is hidden too, its last edit. */
+export function wasUnknown(
   studio: Studio,
-  { record, purgedAt, unsent }: Deletion,
-): (dependent: KnownRecord) => boolean {
-  // An app that writes no stamps writes no receipts, so any receipt is of an earlier delete.
-  const isUnstamped = record.deleted && historyOf(record).fields.size === 0;
-  const receipt = isUnstamped ? undefined : studio.deleteReceipt.get(receiptIdOf(record));
-  const known = new Set(receipt?.dependentIds);
-  return (dependent) =>
-    receipt
-      ? !known.has(dependent.id)
-      : unsent?.has(dependent.id) === true || madeAt(dependent) > (purgedAt ?? timeOf(record));
+  { record, purgedAt, news }: Deletion,
+  dependent: KnownRecord,
+): boolean {
+  const isOwned = ownerIdOf(dependent) === record.id;
+  const receipt = receiptOf(studio, record);
+  if (receipt) {
+    const knownUntil = fieldOf(receipt.dependents, dependent.id);
+    return typeof knownUntil !== "number" || (isOwned && lastEditOf(dependent) > knownUntil);
+  }
+  if (madeAt(dependent) > (purgedAt ?? timeOf(record))) return true;
+  if (!news) return false;
+  // So young a tombstone is an Undo's, and that would have removed what it knew of.
+  const wasUndone = purgedAt !== undefined && purgedAt > news.at - KEPT_FOR;
+  return wasUndone || (news.unsent.has(dependent.id) && (isOwned || !wasEdited(dependent)));
 }
 
-function revive({ record }: Deletion, neededBy: string | undefined): Change[] {
-  const [deleted, live] = [
-    { ...record, deleted: true },
-    { ...record, deleted: false },
-  ];
-  const notices = conflictsInReplacing(deleted, live).map((notice) => ({ ...notice, neededBy }));
-  return [update(record, { deleted: false }), ...notices.map(adopt)];
+/** Tells the user that the record is, or is not, `deleted` as they may have wanted. */
+function notice(record: Envelope, deleted: boolean, neededBy: string | undefined): Change[] {
+  return conflictsInReplacing({ ...record, deleted }, { ...record, deleted: !deleted }).map(
+    (conflict) => adopt({ ...conflict, neededBy } as Conflict),
+  );
 }
 
 function overturn(studio: Studio, deletion: Deletion): Change[] {
   const { record } = deletion;
-  const heir = record.kind === "client" ? studio.client.get(record.mergedInto) : undefined;
-  if (heir) {
-    return pointersTo(record.kind).flatMap(({ name, sources }) =>
-      sources(studio, record.id).map((source) => update(source, { [name]: heir.id })),
-    );
-  }
+  const heir = heirOf(studio, record);
+  if (heir) return handOver(studio, record, heir);
   const dependents = sourcesOf(studio, record, isDepending);
-  const unknown = dependents.length > 0 ? dependents.find(unknownTo(studio, deletion)) : undefined;
-  return unknown || (record.undone && wasEdited(record)) ? revive(deletion, unknown?.kind) : [];
+  const unknown = dependents.find((dependent) => wasUnknown(studio, deletion, dependent));
+  if (unknown || (record.undone && wasEdited(record)))
+    return [update(record, { deleted: false }), ...notice(record, true, unknown?.kind)];
+  const mayHideMoney =
+    deletion.news &&
+    record.deleted &&
+    !receiptOf(studio, record) &&
+    dependents.some(({ kind }) => kind === "payment");
+  return mayHideMoney ? notice(record, false, "payment") : [];
 }
 
 /** Brings back what was deleted or undone by someone who could not see what had been built on it. */

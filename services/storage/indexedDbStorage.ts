@@ -74,6 +74,14 @@ function transactionOn(stores: Stores, openRows: OpenRows, written: Written): Tr
   };
 }
 
+function rollBack(stores: Stores): void {
+  try {
+    stores.abort();
+  } catch {
+    // The browser has ended it already, and the first error is the one to report.
+  }
+}
+
 export function createIndexedDbStorage(name: string, otherTabs: BroadcastChannel): RecordStorage {
   const connection = (): (() => Promise<IDBPDatabase<Schema>>) =>
     untilItWorks(() => open(name, () => (connect = connection())));
@@ -95,7 +103,7 @@ export function createIndexedDbStorage(name: string, otherTabs: BroadcastChannel
         return opening;
       }
       const working = work(openRows, stores).catch((error: unknown) => {
-        if (!stores.error) stores.abort();
+        rollBack(stores);
         throw error;
       });
       const [result] = await Promise.all([working, stores.done]).catch((error: unknown) =>

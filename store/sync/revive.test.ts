@@ -10,10 +10,10 @@ import { remove, update } from "@/domain/edits";
 import { recordPayment } from "@/domain/payments/paymentEdits";
 import { paymentsIn } from "@/domain/statistics/cash";
 import { conflictInWords } from "@/domain/sync/conflictInWords";
-import { newConflicts } from "@/domain/sync/earlierVersions";
+import { bringBackValue, newConflicts } from "@/domain/sync/earlierVersions";
 import { bringBack } from "@/domain/sync/versions";
 import { DAY_IN_MS } from "@/domain/time";
-import { recentlyDeleted } from "@/domain/trash";
+import { recentlyDeleted, restoreDeleted } from "@/domain/trash";
 
 const [mara, twin] = [client("Mara Lind"), client("Mara")];
 const booked = shoot(mara, { price: 800 });
@@ -51,7 +51,7 @@ for (const paidFirst of [true, false]) {
           newConflicts(studio).map(
             (each) => conflictInWords(each, { studio, formats, today: TODAY }).summary,
           ),
-          ["Deleted, but back because a payment was added on another device"],
+          ["Deleted, but back because of a payment from another device"],
         );
 
         await phone.apply(() => [remove(booked)]);
@@ -158,5 +158,58 @@ inBothOrders(
     await phone.apply(undo);
     await meet();
     assert.deepEqual(bookedNames(tablet), ["Tom"]);
+  },
+);
+
+const paid = payment(booked, 50);
+
+inBothOrders(
+  "a shoot returns with a payment that was corrected meanwhile",
+  [...STUDIO, paid],
+  async ({ phone, tablet, meet }) => {
+    await tablet.apply(() => [update(paid, { amount: 500 })]);
+    await phone.apply(() => [remove(booked)]);
+    await meet();
+    assert.deepEqual(cash(phone), [500]);
+  },
+);
+
+inBothOrders(
+  "a delete by version 1.0 that hides a synced payment is reported",
+  STUDIO,
+  async ({ world, phone, tablet, meet }) => {
+    const old = new OldDevice(world);
+    await old.signIn().then(() => old.sync());
+    await add(tablet, paid).then(meet);
+    await old.apply(() => [remove(booked)]).then(() => old.sync());
+    await meet();
+    await phone.apply(bringBackValue(newConflicts(phone.studio)[0]));
+    assert.deepEqual(cash(phone), [50]);
+  },
+);
+
+inBothOrders(
+  "a client whom version 1.0 deleted stays so when a kept shoot is edited",
+  STUDIO,
+  async ({ world, phone, tablet, meet }) => {
+    const old = new OldDevice(world);
+    await old.signIn().then(() => old.sync());
+    await tablet.apply(() => [update(booked, { notes: "Ferry" })]);
+    await old.apply(deleteClient(mara, { withShoots: false })).then(() => old.sync());
+    await meet();
+    assert.deepEqual(bookedNames(phone), ["Deleted client"]);
+  },
+);
+
+inBothOrders(
+  "a restored shoot follows its client through two merges",
+  [...STUDIO, ida],
+  async ({ phone, tablet, meet }) => {
+    await phone.apply(() => [remove(booked)]).then(meet);
+    await tablet.apply(restoreDeleted(tablet.studio.trash.get(booked.id)));
+    await phone.apply(mergeClients(twin.id, mara.id));
+    await phone.apply(mergeClients(ida.id, twin.id));
+    await meet();
+    assert.deepEqual([bookedNames(phone), phone.studio.client.rows().length], [["Ida"], 1]);
   },
 );

@@ -42,6 +42,7 @@ interface BeforeSync {
 }
 
 export async function reviveWhatIsNeeded(planner: Planner, sync?: BeforeSync): Promise<void> {
+  const [at] = planner.earliestStamp();
   async function reviveSome(writing: Writing): Promise<boolean> {
     const { studio } = planner.state.getState();
     const copies = (await readLastCopies(writing)).filter(
@@ -50,7 +51,7 @@ export async function reviveWhatIsNeeded(planner: Planner, sync?: BeforeSync): P
     const deletions = [...studio.trash.rows().map((record) => ({ record })), ...copies].map(
       (deletion): Deletion => {
         const isNews = sync?.before[deletion.record.kind].get(deletion.record.id);
-        return isNews ? { ...deletion, unsent: sync?.unsent } : deletion;
+        return sync && isNews ? { ...deletion, news: { at, unsent: sync.unsent } } : deletion;
       },
     );
     return (await storeChanges(writing, revivals(studio, deletions), AUTOMATIC)).length > 0;

@@ -20,6 +20,7 @@ const anyRecord = ({ device, pick }) =>
 
 /** Every value is given once, so that the checks can tell whose it is. */
 function noteWrite({ world, facts }, record, part, field, value) {
+  facts.touched.add(record.id);
   const itemId = part === record ? undefined : part.id;
   facts.writes.push({
     id: record.id,
@@ -32,7 +33,7 @@ function noteWrite({ world, facts }, record, part, field, value) {
 }
 
 function noteDelete({ device, facts }, record) {
-  const dependents = sourcesOf(device.studio, record, isDepending).map(({ id }) => id);
+  const dependents = sourcesOf(device.studio, record, isDepending);
   facts.deletes.push({ record, dependents, byOldDevice: device.isOld });
 }
 
@@ -92,6 +93,7 @@ export const ACTIONS = [
     const record = turn.oneIn(2) && turn.pick(recentlyDeleted(device.studio));
     if (record) {
       for (const { id } of restoreDeleted(record)(device.studio)) facts.wantedBack.add(id);
+      facts.touched.add(record.id);
       return device.apply(restoreDeleted(record));
     }
     if (!device.lastAdded) return;
@@ -115,12 +117,13 @@ export const ACTIONS = [
       ["text", turn.world.newId()],
     ]);
     await turn.device.apply(changeItem(list, item.id, { [field]: value }));
+    turn.facts.touched.add(list.id);
     if (field !== "deleted") noteWrite(turn, list, item, field, value);
   },
   async function rearrange({ device, pick, facts }) {
     const list = pick(device.studio[pick(["shootChecklist", "checklistTemplate"])].rows());
     if (!list) return;
-    facts.wantedBack.add(list.id);
+    facts.touched.add(list.id);
     await device.apply(() => [
       update(list, (current) => withItems(current, stampedItems(current).reverse())),
     ]);

@@ -11,6 +11,7 @@ export const noFacts = () => ({
   writes: [],
   deletes: [],
   wantedBack: new Set(),
+  touched: new Set(),
   purged: new Set(),
   reported: new Map(),
   serverRestoredAt: 0,
@@ -59,7 +60,7 @@ function checkNothingLost({ created, deletes, purged }, studio, hasOldDevice) {
     const ownersDeletes = deletes.filter((deleted) => deleted.record.id === ownerId);
     const wasKnowinglyDeleted =
       deletes.some((deleted) => deleted.record.id === record.id) ||
-      ownersDeletes.some(({ dependents }) => dependents.includes(record.id));
+      ownersDeletes.some(({ dependents }) => dependents.some(({ id }) => id === record.id));
     if (wasKnowinglyDeleted || ownerId === "none") continue;
     // Version 1.0 gives up its copy of a shoot for a tombstone, and doesn't say what its deletes saw.
     if (hasOldDevice && purged.has(ownerId)) continue;
@@ -69,17 +70,17 @@ function checkNothingLost({ created, deletes, purged }, studio, hasOldDevice) {
   }
 }
 
-function checkNothingRevived({ created, deletes, wantedBack, writes }, final) {
+function checkNothingRevived({ created, deletes, wantedBack, touched }, final) {
   function missedSomething({ record, dependents }) {
     const isNeeded = created.some(
       (other) =>
         other.id !== record.id &&
         Object.values(other).includes(record.id) &&
-        !dependents.includes(other.id),
+        (!dependents.some(({ id }) => id === other.id) ||
+          (ownerIdOf(other) && touched.has(other.id))),
     );
     const isEdited =
-      !sameContent(record, final[record.id]) ||
-      ("items" in record && writes.some(({ id }) => id === record.id));
+      !sameContent(record, final[record.id]) || ("items" in record && touched.has(record.id));
     return isNeeded || isEdited;
   }
   for (const [id, ofRecord] of groupBy(deletes, ({ record }) => record.id)) {
