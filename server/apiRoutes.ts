@@ -5,11 +5,17 @@ import { SYNC_LIMITS } from "@/domain/sync/protocol";
 import { compressReplies } from "./compressReplies";
 import { exchange } from "./exchange";
 import { createSignIn, type SignInParts } from "./signIn";
+import { waitForChange } from "./waiting";
+
+export interface ApiParts extends SignInParts {
+  /** Aborted when the process is to end. */
+  stopping?: AbortSignal;
+}
 
 const bearerToken = (request: Request): string =>
   /^Bearer (.+)$/i.exec(request.get("authorization") ?? "")?.[1] ?? "";
 
-export function apiRoutes(parts: SignInParts): Router {
+export function apiRoutes(parts: ApiParts): Router {
   const { store, clock } = parts;
   const signIn = createSignIn(parts);
   const smallJson = express.json({ limit: "4kb" });
@@ -31,6 +37,7 @@ export function apiRoutes(parts: SignInParts): Router {
         response.type("json").send(reply);
       },
     )
+    .post("/sync/wait", signedIn, smallJson, waitForChange(store, parts.stopping))
     .post("/auth/request-code", smallJson, async ({ body, ip = "" }, response) => {
       await signIn.requestCode(body?.email, ip);
       response.sendStatus(204);

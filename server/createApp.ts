@@ -3,13 +3,12 @@ import express, { type ErrorRequestHandler, type Express } from "express";
 import helmet from "helmet";
 import type { Logger } from "pino";
 
-import { apiRoutes } from "./apiRoutes";
-import { HttpError } from "./httpError";
+import { type ApiParts, apiRoutes } from "./apiRoutes";
+import { HttpError, TooOften } from "./httpError";
 import { logFailure, logRequests } from "./log";
-import type { SignInParts } from "./signIn";
 import { webApp } from "./webApp";
 
-export interface AppParts extends SignInParts {
+export interface AppParts extends ApiParts {
   log: Logger;
   /** The built web app, if this server is to serve it. */
   webFolder?: string;
@@ -35,6 +34,8 @@ function answerErrors(log: Logger): ErrorRequestHandler {
     if (response.headersSent) return next(error);
     const refusal = refusalFor(error);
     if (!refusal) logFailure(log, "A request failed", error);
+    if (error instanceof TooOften)
+      response.set("Retry-After", String(Math.ceil(error.retryInMs / 1000)));
     response
       .status(refusal?.status ?? 503)
       .json({ error: refusal?.message ?? "The server can't do that right now. Try again later." });

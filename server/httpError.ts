@@ -8,4 +8,13 @@ export class HttpError extends Error {
   }
 }
 
+export class TooOften extends HttpError {
+  constructor(
+    message: string,
+    readonly retryInMs: number,
+  ) {
+    super(429, message);
+  }
+}
+
 export const notSignedIn = (): HttpError => new HttpError(401, "This device is not signed in.");

@@ -19,12 +19,14 @@ async function main(): Promise<void> {
   const settings = readSettings(process.env);
   const log = pino();
   const store = await openPostgresStore(settings.DATABASE_URL, join(__dirname, "migrations"), log);
+  const stopping = new AbortController();
   const app = createApp({
     store,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     clock: Date.now,
     secret: settings.AUTH_SECRET,
     log,
+    stopping: stopping.signal,
     webFolder: join(__dirname, "../web"),
     trustProxy: proxiesToTrust(settings.TRUST_PROXY),
   });
@@ -39,6 +41,7 @@ async function main(): Promise<void> {
   function stop(): void {
     log.info("Finishing open requests");
     clearInterval(schedule);
+    stopping.abort();
     server.close(() => void purging.then(store.close));
     // A kept-alive connection falls idle only when its request is answered.
     setInterval(() => server.closeIdleConnections(), 100).unref();

@@ -1,3 +1,5 @@
+import type { EventEmitter } from "node:events";
+
 /** Times are milliseconds since 1970, by the clock that the server was handed. */
 export interface DeviceSession {
   tokenHash: string;
@@ -89,6 +91,8 @@ export interface AccountStore {
 
 /** Everything that the server keeps. Each call is atomic, also across processes. */
 export interface Store extends SignInStore, AccountStore {
+  /** Emits an account's id when any process may have moved its head or ended one of its tokens. */
+  news: EventEmitter;
   ping(): Promise<void>;
 }
 

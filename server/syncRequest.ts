@@ -30,7 +30,7 @@ export function serialised(record: Envelope, body = JSON.stringify(record)): Ser
 
 export const isTooLarge = ({ bytes }: Serialised): boolean => bytes > SYNC_LIMITS.recordBytes;
 
-function timeIn(value: unknown, name: string): number {
+export function timeIn(value: unknown, name: string): number {
   if (value === undefined || value === null) return 0;
   if (!isInstant(value))
     throw new HttpError(400, `${name} must be null or a time from an earlier reply.`);

@@ -1,3 +1,5 @@
+import { EventEmitter } from "node:events";
+
 import type {
   AccountStore,
   DeviceSession,
@@ -32,7 +34,10 @@ function dropWhere<Value>(map: Map<string, Value>, matches: (value: Value) => bo
   map.forEach((value, key) => matches(value) && map.delete(key));
 }
 
-function signInStore({ accounts, sessions, codes, counters }: Tables): SignInStore {
+function signInStore(
+  { accounts, sessions, codes, counters }: Tables,
+  news: EventEmitter,
+): SignInStore {
   return {
     async count(key, now, endsAt) {
       const running = counters.get(key);
@@ -69,12 +74,17 @@ function signInStore({ accounts, sessions, codes, counters }: Tables): SignInSto
           usedAt,
         });
     },
-    endSession: async ({ tokenHash }) => void sessions.delete(tokenHash),
-    endOtherSessions: async (own) =>
+    async endSession({ accountId, tokenHash }) {
+      sessions.delete(tokenHash);
+      news.emit(accountId);
+    },
+    async endOtherSessions(own) {
       dropWhere(
         sessions,
         ({ accountId, tokenHash }) => accountId === own.accountId && tokenHash !== own.tokenHash,
-      ),
+      );
+      news.emit(own.accountId);
+    },
     async dropExpired(now, sessionsUnusedSince) {
       dropWhere(codes, ({ expiresAt }) => expiresAt <= now);
       dropWhere(counters, ({ endsAt }) => endsAt <= now);
@@ -92,7 +102,7 @@ const ownedByTombstone =
   ({ ownerId }: StoredRecord) =>
     ownerId !== null && records.get(ownerId)?.purged === true;
 
-function accountStore({ accounts, sessions }: Tables): AccountStore {
+function accountStore({ accounts, sessions }: Tables, news: EventEmitter): AccountStore {
   const recordsOf = (accountId: string): StoredRecord[] => [
     ...(accounts.get(accountId)?.records.values() ?? []),
   ];
@@ -138,6 +148,7 @@ function accountStore({ accounts, sessions }: Tables): AccountStore {
         )
           session.issuedCursor = head;
       }
+      news.emit(accountId);
       return true;
     },
     async dropWhatTombstonesOwn(accountId) {
@@ -145,6 +156,7 @@ function accountStore({ accounts, sessions }: Tables): AccountStore {
       if (!account) return;
       account.head++;
       dropWhere(account.records, ownedByTombstone(account));
+      news.emit(accountId);
     },
     readPage,
     endOfPage: async (accountId, request) => (await readPage(accountId, request)).nextCursor,
@@ -159,10 +171,17 @@ function accountStore({ accounts, sessions }: Tables): AccountStore {
     async deleteAccount(id) {
       accounts.delete(id);
       dropWhere(sessions, ({ accountId }) => accountId === id);
+      news.emit(id);
     },
   };
 }
 
 export function createMemoryStore(tables = emptyTables()): Store {
-  return { ...signInStore(tables), ...accountStore(tables), ping: async () => undefined };
+  const news = new EventEmitter().setMaxListeners(0);
+  return {
+    ...signInStore(tables, news),
+    ...accountStore(tables, news),
+    news,
+    ping: async () => undefined,
+  };
 }

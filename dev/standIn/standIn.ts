@@ -33,5 +33,5 @@ export async function createStandIn(given: Omit<AppParts, "secret">): Promise<Ex
   const parts = { ...given, secret: randomUUID() };
   await fillTestAccount(parts);
   // In development the browser gets the app from the bundler, which is another origin.
-  return express().use(cors(), switches(), createApp(parts));
+  return express().use(cors({ exposedHeaders: "Retry-After" }), switches(), createApp(parts));
 }

@@ -1,6 +1,6 @@
 import { setTimeout as wait } from "node:timers/promises";
 
-import express, { type Router } from "express";
+import express, { type Response, type Router } from "express";
 
 const API_PATHS = ["/sync", "/auth", "/account"];
 
@@ -26,6 +26,7 @@ function controlPage({ delay, offline, refuse }: Switches): string {
 /** Makes the API behind it slow, unreachable or refusing. They are flipped at `/switches`. */
 export function switches(): Router {
   let set: Switches = { delay: 0, offline: false, refuse: "" };
+  const waiting = new Set<Response>();
   return express
     .Router()
     .get("/switches", (_request, response) => response.send(controlPage(set)))
@@ -35,7 +36,12 @@ export function switches(): Router {
         offline: body.offline === "true",
         refuse: body.refuse ?? "",
       };
+      if (set.offline || set.refuse) waiting.forEach((held) => held.destroy());
       response.redirect(303, "/switches");
+    })
+    .post("/sync/wait", (_request, response, next) => {
+      waiting.add(response.on("close", () => waiting.delete(response)));
+      next();
     })
     .use(API_PATHS, async (request, response, next) => {
       const { delay, offline, refuse } = set;

@@ -59,8 +59,7 @@ export async function deploy() {
     // The rest of the log is let through unread, so that it costs a benchmark's devices no time.
     log.close();
     child.stdout.resume();
-    const url = `http://127.0.0.1:${port}`;
-    return { url, child, ...clientOf(url, codes) };
+    return { child, ...clientOf(`http://127.0.0.1:${port}`, codes) };
   }
 
   async function remove() {

@@ -28,6 +28,7 @@ export function clientOf(url: string, codes: Map<string, string>) {
   const sync = (token: string, since = null, changes = []) =>
     call("/sync", { since, changes }, token);
   return {
+    url,
     call,
     sync,
     async signIn(email: string) {

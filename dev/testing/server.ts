@@ -3,6 +3,7 @@ import { after, before, beforeEach, describe } from "node:test";
 
 import { pino } from "pino";
 
+import { LONGEST_WAIT } from "@/domain/sync/protocol";
 import { DAY_IN_MS } from "@/domain/time";
 import { createApp } from "@/server/createApp";
 import { openPostgresStore } from "@/server/postgres/postgresStore";
@@ -17,7 +18,8 @@ export const newAddress = () => `${randomUUID()}@example.com`;
 /** Runs the same tests against the real server on each store. They move its clock by `time`. */
 export function onBothStores(defineTests) {
   for (const name of ["memory", "PostgreSQL"]) {
-    describe(`in ${name}`, () => {
+    // Shorter than a wait, so that a waiter that is never woken fails its test.
+    describe(`in ${name}`, { timeout: LONGEST_WAIT - 1000 }, () => {
       const server = { time: Date.parse(NOW), codes: new Map(), logged: [] };
       let database, listener;
       before(async () => {
@@ -36,7 +38,7 @@ export function onBothStores(defineTests) {
             log,
           }),
         );
-        Object.assign(server, clientOf(listener.url, server.codes));
+        Object.assign(server, clientOf(listener.url, server.codes), { databaseUrl: database?.url });
       });
       beforeEach(() => void (server.time += DAY_IN_MS));
       after(async () => {
@@ -44,7 +46,7 @@ export function onBothStores(defineTests) {
         await server.store?.close?.();
         await database?.drop();
       });
-      defineTests(server);
+      defineTests(server, name);
     });
   }
 }

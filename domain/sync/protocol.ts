@@ -13,6 +13,9 @@ export const SYNC_LIMITS = { records: 1000, requestBytes: 8 * MEGABYTE, recordBy
 /** What either side aims for in one message, so that a slow link fits the timeout. */
 export const PAGE_BYTES = MEGABYTE / 2;
 
+/** The milliseconds after which `/sync/wait` answers that nothing has changed. Proxies allow a minute. */
+export const LONGEST_WAIT = 50_000;
+
 /** How far a device has come. */
 export interface Cursor {
   since: Stamp | null;

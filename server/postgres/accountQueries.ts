@@ -4,6 +4,7 @@ import { BETWEEN_RECORDS } from "@/domain/sync/message";
 
 import type { AccountStore, Page, PageRequest, Snapshot } from "../store";
 import { inTransaction, queryOn } from "./database";
+import { announce } from "./news";
 
 const keyOf = (accountId: string, id: string): string => accountId + JSON.stringify(id);
 
@@ -38,7 +39,7 @@ const writeWith = (onConflict: string): string => `
   marked AS (
     UPDATE sessions SET mark = CASE WHEN $10 THEN least(mark, 0) - 1 ELSE head END FROM moved
     WHERE account_id = $1 AND ($10 OR token_hash = $11 AND mark >= $12))
-  SELECT head FROM moved`;
+  SELECT ${announce("$1")} FROM moved`;
 
 const ADD = writeWith("");
 const ADD_OR_REPLACE = writeWith(`
@@ -131,7 +132,10 @@ export function accountQueries(pool: Pool): AccountStore {
 
     dropWhatTombstonesOwn: (accountId) =>
       inTransaction(pool, async (query) => {
-        await query("UPDATE accounts SET head = head + 1 WHERE id = $1", accountId);
+        await query(
+          `UPDATE accounts SET head = head + 1 WHERE id = $1 RETURNING ${announce("id")}`,
+          accountId,
+        );
         await query(
           `DELETE FROM records owned USING records owner WHERE owned.account_id = $1 AND ${OWNED_BY_TOMBSTONE}`,
           accountId,
@@ -140,7 +144,7 @@ export function accountQueries(pool: Pool): AccountStore {
 
     deleteAccount: (accountId) =>
       inTransaction(pool, async (query) => {
-        await query("DELETE FROM accounts WHERE id = $1", accountId);
+        await query(`DELETE FROM accounts WHERE id = $1 RETURNING ${announce("id")}`, accountId);
         await query("DELETE FROM records WHERE account_id = $1", accountId);
       }),
   };

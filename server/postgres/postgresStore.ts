@@ -1,3 +1,5 @@
+import { EventEmitter } from "node:events";
+
 import { runner as migrate } from "node-pg-migrate";
 import { Pool } from "pg";
 import type { Logger } from "pino";
@@ -6,6 +8,7 @@ import { logFailure } from "../log";
 import type { Store } from "../store";
 import { accountQueries } from "./accountQueries";
 import { queryOn } from "./database";
+import { listenForNews } from "./news";
 import { signInQueries } from "./signInQueries";
 
 export interface PostgresStore extends Store {
@@ -40,10 +43,14 @@ export async function openPostgresStore(
     client.on("error", (error) => logFailure(log, "A database connection was lost", error)),
   );
 
+  const news = new EventEmitter().setMaxListeners(0);
+  const stopListening = await listenForNews(connection, news, log);
+
   return {
     ...signInQueries(queryOn(pool)),
     ...accountQueries(pool),
+    news,
     ping: async () => void (await pool.query("SELECT 1")),
-    close: () => pool.end(),
+    close: async () => void (await Promise.all([stopListening(), pool.end()])),
   };
 }

@@ -1,5 +1,9 @@
 import type { DeviceSession, SignInStore } from "../store";
 import type { Query } from "./database";
+import { announce } from "./news";
+
+const endSessions = (which: string): string =>
+  `DELETE FROM sessions WHERE ${which} RETURNING ${announce("account_id")}`;
 
 export function signInQueries(query: Query): SignInStore {
   return {
@@ -79,15 +83,11 @@ export function signInQueries(query: Query): SignInStore {
     },
 
     async endSession({ tokenHash }) {
-      await query("DELETE FROM sessions WHERE token_hash = $1", tokenHash);
+      await query(endSessions("token_hash = $1"), tokenHash);
     },
 
     async endOtherSessions({ accountId, tokenHash }) {
-      await query(
-        "DELETE FROM sessions WHERE account_id = $1 AND token_hash <> $2",
-        accountId,
-        tokenHash,
-      );
+      await query(endSessions("account_id = $1 AND token_hash <> $2"), accountId, tokenHash);
     },
 
     async dropExpired(now, sessionsUnusedSince) {
