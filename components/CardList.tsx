@@ -10,6 +10,7 @@ import { Divider } from "./FlatCard";
 import { LIST_KEYBOARD_DISMISSAL } from "./keyboard";
 import { ListCell } from "./ListCell";
 import { columnStyle } from "./page/PageFrame";
+import { PullToSync } from "./page/PullToSync";
 import { SectionHeading } from "./Section";
 import { Stack } from "./Stack";
 
@@ -79,6 +80,7 @@ export function CardList<Item>({
     <FlashList
       ref={list}
       data={items}
+      refreshControl={<PullToSync />}
       renderItem={renderItem}
       CellRendererComponent={ListCell}
       drawDistance={DRAWN_AHEAD}

@@ -3,6 +3,9 @@ import { ActivityIndicator, type ViewProps } from "react-native";
 
 import { usePalette } from "@/hooks/usePalette";
 
-export function Spinner({ style }: Pick<ViewProps, "style">): ReactElement {
-  return <ActivityIndicator aria-label="Opening" color={usePalette().quiet} style={style} />;
+export function Spinner({
+  style,
+  label = "Opening",
+}: Pick<ViewProps, "style"> & { label?: string }): ReactElement {
+  return <ActivityIndicator aria-label={label} color={usePalette().quiet} style={style} />;
 }

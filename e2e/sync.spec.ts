@@ -3,16 +3,32 @@ import { TEST_LOGIN } from "@/dev/standIn/standIn";
 import { Driver, expect } from "./support/app";
 import { test } from "./support/standIn";
 
+const leaveAndComeBack = {
+  foreground: (page) =>
+    page.evaluate(() => {
+      for (const value of ["hidden", "visible"]) {
+        Object.defineProperty(document, "visibilityState", { value, configurable: true });
+        document.dispatchEvent(new Event("visibilitychange"));
+      }
+    }),
+  async network(page) {
+    for (const offline of [true, false]) {
+      await page.context().setOffline(offline);
+      await page.waitForFunction((wanted) => navigator.onLine !== wanted, offline);
+    }
+  },
+};
+
 const lastSyncOf = (app) =>
   app.page.evaluate(() => JSON.parse(localStorage.getItem("shutterday.device")).lastSyncAt);
 
 for (const [switches, words, comeBack] of [
-  [{ delay: 10_500 }, /took too long/, "visibilitychange"],
-  [{ offline: true }, /can't be reached/, "online"],
-  [{ refuse: 503 }, /refused/, "visibilitychange"],
-  [{ refuse: "portal" }, /may need a login/, "online"],
+  [{ delay: 10_500 }, /took too long/, "foreground"],
+  [{ offline: true }, /can't be reached/, "network"],
+  [{ refuse: 503 }, /refused/, "foreground"],
+  [{ refuse: "portal" }, /may need a login/, "network"],
 ]) {
-  test(`with ${JSON.stringify(switches)} a toast shows, nothing changes, and "${comeBack}" retries`, async ({
+  test(`with ${JSON.stringify(switches)} a toast shows, nothing changes, and a return of the ${comeBack} retries`, async ({
     standIn,
   }) => {
     const app = await standIn.device();
@@ -26,10 +42,7 @@ for (const [switches, words, comeBack] of [
     await app.page.waitForTimeout(2000);
     await standIn.flip();
     await expect(app.text("1 change waiting")).toBeVisible({ timeout: 15_000 });
-    await app.page.evaluate(
-      (name) => document.dispatchEvent(new Event(name, { bubbles: true })),
-      comeBack,
-    );
+    await leaveAndComeBack[comeBack](app.page);
     await expect(app.text("No changes waiting")).toBeVisible();
     await app.goTo("Workspace");
     await expect(app.button("Places to scout")).toBeVisible();

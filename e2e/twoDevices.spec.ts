@@ -36,7 +36,7 @@ for (const first of [0, 1]) {
     await saveShoot(devices[0], { Price: "900" });
     await offline(devices[1], ZOE, async (app) => {
       await app.tap("Mark confirmed");
-      await expect(app.text("Shoot confirmed")).toBeVisible();
+      await expect(app.text("Confirmed")).toBeVisible();
     });
     await syncInTurn(devices[first], devices[1 - first], devices[first]);
     for (const app of devices) {
@@ -94,4 +94,41 @@ test("a device that signs in with another chosen currency asks which one holds",
   await phone.tap("Use kr everywhere");
   await expect(phone.button("Currency symbol")).toContainText("kr");
   await phone.page.close();
+});
+
+test("an edit appears by itself on a device that uses another server process", async ({
+  deployment,
+  signedInDevice,
+}) => {
+  const apps = [];
+  for (const { url } of [await deployment.start(), await deployment.start()])
+    apps.push(await signedInDevice(url, deployment.codes));
+  for (const [writer, reader, Name] of [
+    [...apps, "Ines Duarte"],
+    [apps[1], apps[0], "Eva Berg"],
+  ]) {
+    await Promise.all([reader.page.waitForRequest("**/sync/wait"), reader.open("/clients")]);
+    await writer.open("/clients/new");
+    await writer.type({ Name });
+    await writer.tap("Save");
+    await expect(reader.button(Name)).toBeVisible();
+  }
+});
+
+test("pulling down on a tab syncs, and Today says when the token is gone", async ({ standIn }) => {
+  const app = await standIn.device();
+  await app.open("/clients");
+  const row = app.button("Amara and Tom Okafor");
+  for (const [type, clientY] of [
+    ["touchstart", 200],
+    ["touchend", 400],
+  ]) {
+    const touches = [{ identifier: 0, clientX: 100, clientY }];
+    await row.dispatchEvent(type, { changedTouches: touches });
+  }
+  await expect(app.text("Everything is synced")).toBeVisible();
+  await app.page.evaluate(() => localStorage.removeItem("shutterday.token"));
+  await app.open("/today");
+  await app.tap("Sync has stopped");
+  await expect(app.field("E-mail")).toHaveValue(TEST_LOGIN);
 });

@@ -1,10 +1,12 @@
-import { together } from "@/domain/edits";
+import { createStore } from "zustand/vanilla";
+
+import { Refusal, together } from "@/domain/edits";
 import { cashWarning, paymentsIn } from "@/domain/statistics/cash";
 import { overruledCurrency } from "@/domain/sync/accountSettings";
 import { bringBackValue, markLookedAt } from "@/domain/sync/earlierVersions";
 import { counted } from "@/utils/text";
 
-import { orToast } from "./errors";
+import { logAndExplain, orToast } from "./errors";
 import { currentFormats } from "./formats";
 import { perform } from "./perform";
 import { account, autoSync, currentStudio, planner, sync } from "./planner";
@@ -53,26 +55,41 @@ async function askAboutCurrency(): Promise<void> {
 }
 
 export async function signIn(email: string, code: string): Promise<void> {
-  if (await account.signIn(email, code, (previous) => askHandover(previous, email)))
-    void autoSync.now().then(askAboutCurrency);
+  if (!(await account.signIn(email, code, (previous) => askHandover(previous, email))))
+    throw new Refusal("You are not signed in yet. The code still works.");
+  void autoSync.now().then(askAboutCurrency);
 }
 
 export function switchSync(syncEnabled: boolean): Promise<void> {
-  return orToast("save", () => planner.flags.set({ syncEnabled }).then(autoSync.quietly));
+  return orToast("save", () => planner.flags.set({ syncEnabled }).then(autoSync.onReturn));
 }
 
-async function askThen(
-  question: Confirmation,
-  work: () => Promise<void>,
-  done: string,
-): Promise<void> {
-  if (await askToConfirm(question))
-    await orToast("account", () => work().then(() => showToast(done)));
+export type AccountTask = "signOut" | "signOutOthers" | "deleteAccount";
+
+/** The tasks that are under way. */
+export const accountTasks = createStore<Partial<Record<AccountTask, "working" | "unknown">>>(
+  () => ({}),
+);
+
+async function askThen(question: Confirmation, task: AccountTask, done: string): Promise<void> {
+  if (accountTasks.getState()[task] || !(await askToConfirm(question))) return;
+  function onUnknown(): void {
+    accountTasks.setState({ [task]: "unknown" });
+    showToast("The sync server gave no answer, so the outcome is unknown. Finding out…");
+  }
+  accountTasks.setState({ [task]: "working" });
+  showToast(
+    await account[task](onUnknown).then(
+      () => done,
+      (error: unknown) => logAndExplain("account", error),
+    ),
+  );
+  accountTasks.setState({ [task]: undefined });
 }
 
 export async function askAndSignOut(): Promise<void> {
   const message = `Your data stays on this device.${await unsyncedWarning()}`;
-  await askThen({ title: "Sign out?", message, label: "Sign out" }, account.signOut, "Signed out");
+  await askThen({ title: "Sign out?", message, label: "Sign out" }, "signOut", "Signed out");
 }
 
 export function askAndSignOutOthers(): Promise<void> {
@@ -83,7 +100,7 @@ export function askAndSignOutOthers(): Promise<void> {
       label: "Sign them out",
       destroys: true,
     },
-    account.signOutOthers,
+    "signOutOthers",
     "Your other devices are signed out",
   );
 }
@@ -97,7 +114,7 @@ export function askAndDeleteAccount(): Promise<void> {
       label: "Delete account",
       destroys: true,
     },
-    account.deleteAccount,
+    "deleteAccount",
     "Account deleted",
   );
 }

@@ -39,7 +39,7 @@ export function createDeviceFlags(smallStorage: SmallStorage): DeviceFlags {
   const state = createStore(() => NEW_FLAGS);
   const inTurn = createQueue();
   const read = async (): Promise<Flags> => ({
-    ...NEW_FLAGS,
+    ...state.getState(),
     ...(parseJson((await smallStorage.getItem(KEY)) ?? "{}") as object),
   });
   return {

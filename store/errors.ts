@@ -29,3 +29,8 @@ export function shareLog(entries: LogEntry[]): ReturnType<typeof shareText> {
   const system = Platform.OS === "web" ? navigator.userAgent : `${Platform.OS} ${Platform.Version}`;
   return shareText(logAsText(`${app.expo.name} ${app.expo.version}, ${system}`, entries));
 }
+
+/** For work that nobody waits for, and that a later run makes up for. */
+export function inBackground(work: Promise<unknown>): void {
+  work.catch((error: unknown) => errorLog.record("tidy", error));
+}

@@ -1,12 +1,13 @@
 import { AppState } from "react-native";
 
 import { watchUncaughtErrors } from "@/services/errors/uncaught";
-import { nowAndThenWhileInFront, onChanceToSync } from "@/services/sync/chances";
 import { watchSmallStorage } from "@/services/sync/otherTabs";
+import { presence, watchPresence } from "@/services/sync/presence";
 import { createPostponer } from "@/utils/postponer";
 
-import { errorLog } from "./errors";
-import { account, autoSync, currentStudio, planner, sync } from "./planner";
+import { errorLog, inBackground } from "./errors";
+import { account, autoSync, currentStudio, planner, services, sync } from "./planner";
+import { keepInStep } from "./sync/keepInStep";
 import { warmUp } from "./warmUp";
 
 const inAMoment = createPostponer(1000);
@@ -23,7 +24,7 @@ export async function openApp(drawn?: Promise<void>): Promise<void> {
   void warmUp(currentStudio);
   // If this fails, the sync after it fails too, and says so.
   await account.open().catch((error: unknown) => errorLog.record("sync", error));
-  await autoSync.quietly();
+  await autoSync.onReturn();
 }
 
 function keepLaunchCacheFresh(): void {
@@ -45,10 +46,9 @@ function logErrors(): void {
 /** Called once, at launch. */
 export function startApp(): void {
   logErrors();
-  // A phone reports its network at once, when unloaded flags would pass for sync being off.
-  onChanceToSync(() => isOpen() && autoSync.quietly());
-  nowAndThenWhileInFront(() => isOpen() && autoSync.routinely());
-  watchSmallStorage(() => void planner.flags.load().then(sync.refresh));
+  inBackground(watchPresence());
+  keepInStep({ planner, sync, autoSync, services, presence });
+  watchSmallStorage(() => inBackground(planner.flags.load().then(sync.refresh)));
   keepLaunchCacheFresh();
   void openApp(new Promise((resolve) => (onFirstScreen = resolve)));
 }

@@ -7,6 +7,7 @@ import { newId } from "@/services/ids";
 import { deviceStorage } from "@/services/storage/deviceStorage";
 import { secrets } from "@/services/storage/secrets";
 import { exclusively } from "@/services/sync/otherTabs";
+import { presence } from "@/services/sync/presence";
 import { createSyncApi } from "@/services/sync/syncApi";
 
 import { createPlanner } from "./createPlanner";
@@ -19,7 +20,7 @@ import { prepareToday } from "./warmUp";
 
 const TOAST_LINKS = { SignIn: "Sign in", Versions: "Compare" };
 
-const services: SyncServices = {
+export const services: SyncServices = {
   storage: deviceStorage,
   smallStorage: AsyncStorage,
   secrets,
@@ -34,13 +35,12 @@ export const planner = createPlanner(services);
 export const currentStudio = (): Studio => planner.state.getState().studio;
 export const sync = createSync(planner, services);
 export const account = createAccount(planner, sync, services);
-export const autoSync = createAutoSync(
-  planner,
-  sync,
-  (message, screen) =>
+export const autoSync = createAutoSync(planner, sync, {
+  tell: (message, screen) =>
     showToast(
       message,
       screen && { label: TOAST_LINKS[screen], run: () => appNavigator.navigate(screen) },
     ),
-  errorLog,
-);
+  log: errorLog,
+  isOffline: () => !presence.getState().online,
+});

@@ -9,3 +9,14 @@ export function createQueue(): Queue {
     return result;
   };
 }
+
+/** Calls that come while the job runs share one further run. */
+export function coalesced(job: () => Promise<void>): () => Promise<void> {
+  const inTurn = createQueue();
+  let waiting: Promise<void> | undefined;
+  return () =>
+    (waiting ??= inTurn(() => {
+      waiting = undefined;
+      return job();
+    }));
+}

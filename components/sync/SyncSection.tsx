@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect } from "react";
+import { useStore } from "zustand";
 
 import { SERVER_URL } from "@/constants/server";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -7,21 +8,26 @@ import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import { useFlag, useSync } from "@/hooks/useSync";
 import {
+  accountTasks,
   askAndDeleteAccount,
   askAndSignOut,
   askAndSignOutOthers,
   switchSync,
 } from "@/store/accountActions";
+import { inBackground } from "@/store/errors";
 import { autoSync, sync } from "@/store/planner";
 import type { SyncState } from "@/store/sync/createSync";
 import { counted, dotted, withCommas } from "@/utils/text";
 
+import { Callout } from "../Callout";
 import { RowCard } from "../FlatCard";
 import { IconRow } from "../IconRow";
 import { PillButton } from "../PillButton";
 import { RowSection, Section } from "../Section";
 import { Toggle } from "../Toggle";
 import { EarlierVersionsLink } from "./EarlierVersionsLink";
+
+const UNDER_WAY = { working: "Working…", unknown: "No answer yet. Finding out…" };
 
 function statusLine(progress: SyncState["progress"], waiting: number): string {
   if (!progress)
@@ -41,9 +47,11 @@ function SignedIn(): ReactElement {
   const enabled = useFlag("syncEnabled");
   const lastSyncAt = useFlag("lastSyncAt");
   const email = useSync("email");
+  const tasks = useStore(accountTasks);
+  const refusal = useSync("refusal");
   const status = statusLine(useSync("progress"), useSync("waiting"));
   // What is waiting is counted only while someone looks.
-  useEffect(() => void sync.refresh(), [studio]);
+  useEffect(() => inBackground(sync.refresh()), [studio]);
 
   return (
     <>
@@ -63,6 +71,7 @@ function SignedIn(): ReactElement {
             detail={status}
           />
         </RowCard>
+        {refusal ? <Callout tone="caution">{refusal}</Callout> : null}
         <EarlierVersionsLink />
         {enabled && <PillButton main label="Sync now" onPress={autoSync.now} />}
       </Section>
@@ -71,12 +80,13 @@ function SignedIn(): ReactElement {
         <IconRow
           icon="phone-portrait"
           title="Sign out other devices"
-          detail="If a phone is lost"
+          detail={tasks.signOutOthers ? UNDER_WAY[tasks.signOutOthers] : "If a phone is lost"}
           onPress={askAndSignOutOthers}
         />
         <IconRow
           icon="person-remove"
           title="Delete account"
+          detail={tasks.deleteAccount && UNDER_WAY[tasks.deleteAccount]}
           destroys
           onPress={askAndDeleteAccount}
         />

@@ -38,7 +38,7 @@ export interface SyncReply {
   serverTime: Stamp;
   changes: Envelope[];
   /** The server's clock. */
-  now: Stamp;
+  now?: Stamp;
   /** The account's newest stamp. */
   head?: Stamp;
   more?: boolean;
@@ -53,7 +53,7 @@ export interface SyncReply {
 const replyShape = shaped<SyncReply>({
   serverTime: isInstant,
   changes: listOf(isEnvelope),
-  now: isInstant,
+  now: optional(isInstant),
   head: optional(isInstant),
   more: optional(isFlag),
   ahead: optional(isInstant),

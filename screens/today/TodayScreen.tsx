@@ -17,6 +17,7 @@ import { LeavingTonight } from "@/components/today/LeavingTonight";
 import { NeedsAttention } from "@/components/today/NeedsAttention";
 import { NextUp } from "@/components/today/NextUp";
 import { ShortSection } from "@/components/today/ShortSection";
+import { SignedOutNotice } from "@/components/today/SignedOutNotice";
 import { UnreadableNotice } from "@/components/today/UnreadableNotice";
 import { ReminderRow } from "@/components/workspace/ReminderRow";
 import { nextAppointment, planOf } from "@/domain/shoots/schedule";
@@ -55,6 +56,7 @@ export function TodayScreen(): ReactElement {
           <FigureTile label="Planned earnings" figure={formats.money(plan.earnings)} />
           <FigureTile label="Travel" figure={`${plan.travelMinutes} min`} />
         </TilePair>
+        <SignedOutNotice />
         <ConflictNotice />
         <LostDrafts />
         <DayNotices day={today} />

@@ -24,6 +24,7 @@ const SERVER_REASONS: Record<ServerFailure["reason"], string> = {
   slow: "The server was too slow.",
   unreachable: "The server could not be reached.",
   unauthorised: "The server did not accept the sign-in.",
+  missing: "The sync server does not know that call.",
   refused: "The server turned it down.",
   foreign: "Something other than the server answered.",
 };

@@ -6,6 +6,8 @@ import { isSyncReply, type Pull, type SyncReply } from "@/domain/sync/protocol";
 import { isObject, parseJson } from "@/utils/json";
 
 const TIMEOUT = 10_000;
+/** The server holds a wait for 50 seconds. */
+const WAIT_TIMEOUT = 60_000;
 const NO_CONTENT = 204;
 
 export type ReceivedReply = SyncReply & Pick<SyncMessage, "bodies">;
@@ -21,13 +23,15 @@ export interface SyncApi {
   verify(email: string, code: string): Promise<string>;
   /** `bodies` are records as JSON. */
   sync(token: string, cursor: Pull, bodies: string[]): Promise<Answer>;
+  /** Resolves with true as soon as the account has moved past this cursor, or with false after a while. */
+  waitForChange(token: string, since: Pull["since"], signal: AbortSignal): Promise<boolean>;
   signOut(token: string, others: boolean): Promise<void>;
   deleteAccount(token: string): Promise<void>;
 }
 
 export class ServerFailure extends Refusal {
   constructor(
-    readonly reason: "slow" | "unreachable" | "unauthorised" | "refused" | "foreign",
+    readonly reason: "slow" | "unreachable" | "unauthorised" | "missing" | "refused" | "foreign",
     message: string,
   ) {
     super(message);
@@ -48,6 +52,8 @@ function fieldIn(text: string, name: string): unknown {
   return isObject(content) ? content[name] : undefined;
 }
 
+const REASONS: Record<number, ServerFailure["reason"]> = { 401: "unauthorised", 404: "missing" };
+
 function failureFrom(error: unknown, waited: number): unknown {
   if (!isAxiosError(error)) return error;
   const { response } = error;
@@ -57,7 +63,7 @@ function failureFrom(error: unknown, waited: number): unknown {
   if (!response) return new ServerFailure("unreachable", "The sync server can't be reached.");
   const said = fieldIn(response.data, "error");
   if (typeof said === "string")
-    return new ServerFailure(response.status === 401 ? "unauthorised" : "refused", said);
+    return new ServerFailure(REASONS[response.status] ?? "refused", said);
   return response.status >= 500
     ? new ServerFailure("refused", "The sync server is not working right now.")
     : foreignReply();
@@ -120,6 +126,10 @@ export function createSyncApi(baseURL: string | undefined): SyncApi {
     async sync(token, cursor, bodies) {
       const { data } = await call("/sync", token, { data: syncRequestText(cursor, bodies) });
       return answerIn(data);
+    },
+    async waitForChange(token, since, signal) {
+      const request = { data: JSON.stringify({ since }), timeout: WAIT_TIMEOUT, signal };
+      return fieldIn((await call("/sync/wait", token, request)).data, "changed") === true;
     },
     signOut: (token, others) =>
       command("/auth/sign-out", token, { data: JSON.stringify({ others }) }),

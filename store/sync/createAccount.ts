@@ -1,8 +1,10 @@
 import { Refusal } from "@/domain/edits";
+import { failedAs } from "@/services/sync/syncApi";
 
 import type { Planner } from "../createPlanner";
 import { NEW_FLAGS } from "../deviceFlags";
 import type { Sync, SyncServices } from "./createSync";
+import { callAndFindOut } from "./findOut";
 import { giveWayToAccount } from "./joining";
 import { dropToken, readLink, saveToken, startOver, tokenFor, writeLink } from "./link";
 import { migrateEarlierVersions } from "./migrateEarlierVersions";
@@ -22,8 +24,9 @@ export interface Account {
   ): Promise<boolean>;
   /** Keeps the records, and works offline. */
   signOut(): Promise<void>;
-  signOutOthers(): Promise<void>;
-  deleteAccount(): Promise<void>;
+  /** These two call back after a timeout, and then go on to find out what happened. */
+  signOutOthers(onUnknown: () => void): Promise<void>;
+  deleteAccount(onUnknown: () => void): Promise<void>;
   /** Signs out and empties the device. No delete reaches the server. */
   eraseDevice(): Promise<void>;
 }
@@ -45,6 +48,12 @@ export function createAccount(
       throw error;
     });
   }
+
+  const deleteOnServer = (token: string, isRepeat: boolean): Promise<void> =>
+    api.deleteAccount(token).catch((error: unknown) => {
+      const wentWithTheAccount = isRepeat && failedAs("unauthorised", error);
+      if (!wentWithTheAccount) throw error;
+    });
 
   // Not awaited: with no signal the token is merely forgotten, and lapses on the server.
   const revoke = (token: string): void => void api.signOut(token, false).catch(() => undefined);
@@ -72,14 +81,12 @@ export function createAccount(
     },
     requestCode: (email) => api.requestCode(email),
     async signIn(email, code, askHandover) {
-      const token = await api.verify(email, code);
       const previous = await storage.transact(readLink);
       const handover =
         previous && previous.email !== email ? await askHandover(previous.email) : "merge";
-      if (!handover) {
-        revoke(token);
-        return false;
-      }
+      if (!handover) return false;
+      // Only now, so that backing out doesn't use up the code.
+      const token = await api.verify(email, code);
       const id = newId();
       await planner.write(async (writing) => {
         if (handover === "replace") await writing.clear();
@@ -96,9 +103,15 @@ export function createAccount(
       return true;
     },
     signOut,
-    signOutOthers: () => withToken((token) => api.signOut(token, true)),
-    async deleteAccount() {
-      await withToken(api.deleteAccount);
+    signOutOthers: (onUnknown) =>
+      withToken((token) => callAndFindOut(() => api.signOut(token, true), onUnknown)),
+    async deleteAccount(onUnknown) {
+      const token = await currentToken();
+      await withToken((own) =>
+        callAndFindOut((isRepeat) => deleteOnServer(own, isRepeat), onUnknown),
+      );
+      // The device may have been signed in anew while the answer was awaited.
+      if (((await currentToken()) ?? token) !== token) return;
       await dropToken(secrets);
       await signOut();
       // This device now holds what may be the only copy.

@@ -1,7 +1,8 @@
 import { newConflicts } from "@/domain/sync/earlierVersions";
 import { HOUR_IN_MS } from "@/domain/time";
 import { explainError } from "@/services/errors/explainError";
-import { ServerFailure } from "@/services/sync/syncApi";
+import { failedAs, ServerFailure } from "@/services/sync/syncApi";
+import { coalesced } from "@/utils/queue";
 import { counted } from "@/utils/text";
 
 import type { ErrorLog } from "../createErrorLog";
@@ -9,24 +10,31 @@ import type { Planner } from "../createPlanner";
 import { purgeDevice } from "../purge";
 import type { Sync } from "./createSync";
 
-const PAUSE_AFTER_EDIT = 1500;
+/** Lets the screen show the edit first. */
+const PAUSE_AFTER_EDIT = 100;
 
-/** Shows a toast, which may lead to a screen. */
-export type Tell = (message: string, leadsTo?: "SignIn" | "Versions") => void;
+export interface AutoSyncServices {
+  /** Shows a toast, which may lead to a screen. */
+  tell(message: string, leadsTo?: "SignIn" | "Versions"): void;
+  log: Pick<ErrorLog, "record">;
+  isOffline(): boolean;
+}
 
 export interface AutoSync {
-  /** For "Sync now", which always answers. */
+  /** For "Sync now" and pulling down, which always try and always answer. */
   now(): Promise<void>;
-  /** For a routine look, whose failures would nag wherever the signal comes and goes. */
-  routinely(): Promise<void>;
-  /** For every other trigger. A run of failures is reported once. */
+  /** For a launch, or a return to the foreground or the network. Each failure is reported. */
+  onReturn(): Promise<void>;
+  /** For an edit, news or the clock, whose failures would nag wherever the signal comes and goes. */
   quietly(): Promise<void>;
 }
 
 /** Decides when to sync and purge, and what to tell the user of it. */
-export function createAutoSync(planner: Planner, sync: Sync, tell: Tell, log: ErrorLog): AutoSync {
-  let complained = false;
-  let pause: ReturnType<typeof setTimeout> | undefined;
+export function createAutoSync(
+  planner: Planner,
+  sync: Sync,
+  { tell, log, isOffline }: AutoSyncServices,
+): AutoSync {
   let purgedAt = 0;
 
   async function purgeIfDue(): Promise<void> {
@@ -45,46 +53,43 @@ export function createAutoSync(planner: Planner, sync: Sync, tell: Tell, log: Er
     else tell(`Synced. ${counted(length, "change was", "changes were")} overruled.`, "Versions");
   }
 
-  async function attempt(manner: keyof AutoSync): Promise<void> {
-    const asked = manner === "now";
-    function complain(message: string): void {
-      if (manner === "routinely") return;
-      if (asked || !complained) tell(message);
-      complained = true;
-    }
-
-    clearTimeout(pause);
-    if (!planner.flags.state.getState().syncEnabled) return purgeIfDue();
-    try {
-      const refusals = await sync.run();
-      if (!refusals) return await purgeIfDue();
-      // Only now: the clock is known, and no newer edit is waiting to revive what would go.
-      await purgeIfDue();
-      if (refusals.length > 0)
-        return complain(
-          `${counted(refusals.length, "change")} could not be synced. ${refusals[0]}`,
-        );
-      complained = false;
-      if (asked) tellOfSuccess();
-    } catch (error) {
-      void log.record("sync", error);
-      if (!(error instanceof ServerFailure)) complain(explainError("sync", error));
-      else if (error.reason !== "unauthorised")
-        complain(`Sync failed. ${error.message} Your data is safe on this device.`);
-      else if (!sync.state.getState().signedIn)
+  function tellOfFailure(error: unknown, manner: keyof AutoSync): void {
+    void log.record("sync", error);
+    if (failedAs("unauthorised", error)) {
+      if (!sync.state.getState().signedIn)
         tell("Sync failed, as you were signed out. Your data is safe on this device.", "SignIn");
+    } else if (manner !== "quietly") {
+      tell(
+        error instanceof ServerFailure
+          ? `Sync failed. ${error.message} Your data is safe on this device.`
+          : explainError("sync", error),
+      );
     }
   }
 
+  async function attempt(manner: keyof AutoSync): Promise<void> {
+    if (!planner.flags.state.getState().syncEnabled) return purgeIfDue();
+    if (manner !== "now" && isOffline()) return;
+    const refusals = await sync.run();
+    // Only now: the clock is known, and no newer edit is waiting to revive what would go.
+    await purgeIfDue();
+    if (!refusals) return;
+    const [refusal] = refusals;
+    const isNews = refusal !== sync.state.getState().refusal;
+    sync.state.setState({ refusal });
+    if (refusal === undefined) return manner === "now" ? tellOfSuccess() : undefined;
+    if (isNews || manner !== "quietly")
+      tell(`${counted(refusals.length, "change")} could not be synced. ${refusal}`);
+  }
+
+  const inManner = (manner: keyof AutoSync) => (): Promise<void> =>
+    attempt(manner).catch((error: unknown) => tellOfFailure(error, manner));
+  const quietly = coalesced(inManner("quietly"));
+
   planner.state.subscribe(({ edits }, before) => {
-    if (edits === before.edits || !planner.flags.state.getState().syncEnabled) return;
-    clearTimeout(pause);
-    pause = setTimeout(() => void attempt("quietly"), PAUSE_AFTER_EDIT);
+    if (edits !== before.edits && planner.flags.state.getState().syncEnabled)
+      setTimeout(quietly, PAUSE_AFTER_EDIT);
   });
 
-  return {
-    now: () => attempt("now"),
-    routinely: () => attempt("routinely"),
-    quietly: () => attempt("quietly"),
-  };
+  return { now: coalesced(inManner("now")), onReturn: coalesced(inManner("onReturn")), quietly };
 }

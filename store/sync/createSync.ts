@@ -31,7 +31,11 @@ export interface SyncState {
   /** The account that the records were last tied to. */
   email?: string;
   signedIn: boolean;
+  /** Whether it should be syncing and can't, as after a restore from the system's backup. */
+  hasLostToken: boolean;
   waiting: number;
+  /** Why the server turned down some of what is waiting. */
+  refusal?: string;
   /** Set while a sync runs. */
   progress?: { sent: number; toSend: number; received: number };
 }
@@ -76,6 +80,7 @@ export function createSync(
 ): Sync {
   const state = createStore<SyncState>(() => ({
     signedIn: false,
+    hasLostToken: false,
     waiting: 0,
   }));
   const isOn = (): boolean => planner.flags.state.getState().syncEnabled;
@@ -88,14 +93,19 @@ export function createSync(
       async (transaction) => [await readLink(transaction), await transaction.changedIds()] as const,
     );
     const token = await tokenFor(secrets, link);
-    state.setState({ email: link?.email, signedIn: token !== undefined, waiting: ids.length });
+    state.setState({
+      email: link?.email,
+      signedIn: token !== undefined,
+      hasLostToken: isOn() && token === undefined,
+      waiting: ids.length,
+    });
     return { link, token, ids };
   }
 
   async function signOutIfRefused(link: Link, error: unknown): Promise<void> {
     if (!failedAs("unauthorised", error) || !(await tokenFor(secrets, link))) return;
     await dropToken(secrets);
-    state.setState({ signedIn: false });
+    state.setState({ signedIn: false, hasLostToken: isOn() });
   }
 
   async function send({ link, token }: Round, cursor: Cursor, rows: Row[]): Promise<Answer> {
@@ -132,7 +142,7 @@ export function createSync(
     for (;;) {
       const { sent, leftAt, answer } = flight;
       const [{ outline, read }, upcoming] = await Promise.all([answer, nextPage()]);
-      clockOffset = leastOffset(Date.parse(outline.now), leftAt, now());
+      if (outline.now) clockOffset = leastOffset(Date.parse(outline.now), leftAt, now());
       const finished = !outline.more && upcoming.length === 0;
       const goesOn = !finished && !outline.reset && isOn();
       // The next page travels while this one is stored, and in a download so does the one after it.
@@ -194,7 +204,7 @@ export function createSync(
     }
     if (!last) throw new ServerFailure("refused", "The sync server keeps starting over.");
     await planner.flags.set({
-      lastSyncAt: last.now,
+      lastSyncAt: last.now ?? last.serverTime,
       clockOffset,
       ...(state.getState().waiting === 0 && { onlyHereSince: null }),
     });

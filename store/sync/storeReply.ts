@@ -58,7 +58,7 @@ async function unflagDelivered(
 /** Restamps what a fast clock got rejected, and gives back the rest. */
 async function mendRejected(
   writing: Writing,
-  { rejected = [], now }: SyncReply,
+  { rejected = [], serverTime, now = serverTime }: SyncReply,
 ): Promise<Outcome["refused"]> {
   const refused = new Map(rejected.map(({ id, reason }) => [id ?? "", reason]));
   const entries = [...(await writing.get([...refused.keys()])).values()];

@@ -30,6 +30,15 @@ export async function observe(facts, world, devices) {
   }
 }
 
+/** A report that the server has made is lost with its database if no device has fetched it yet. */
+export function noteServerRestore(facts, world) {
+  facts.serverRestoredAt = world.time;
+  for (const { records } of world.tables.accounts.values())
+    for (const { id, body } of records.values())
+      if (body.startsWith('{"kind":"conflict"') && body.includes('"values"'))
+        facts.reported.set(id, JSON.parse(body));
+}
+
 /** Each device purges by its own count of days, so until all have, only what shows is the same. */
 function whatShows(records) {
   const shows = (record) =>

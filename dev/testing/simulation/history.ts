@@ -6,7 +6,7 @@ import { diceFrom } from "../../random";
 import { installOldServer, OldDevice } from "../oldVersion";
 import { World } from "../world";
 import { ACTIONS, add } from "./actions";
-import { check, noFacts, observe } from "./checks";
+import { check, noFacts, noteServerRestore, observe } from "./checks";
 
 const STEPS = 70;
 const CLOCK_ERRORS = [0, HOUR_IN_MS, -3 * HOUR_IN_MS, 800 * DAY_IN_MS, -800 * DAY_IN_MS];
@@ -55,8 +55,8 @@ const EVENTS = [
   [
     2,
     function restoreServer({ world, backups, pick, facts }) {
+      noteServerRestore(facts, world);
       world.restore(pick(backups));
-      facts.serverRestoredAt = world.time;
     },
   ],
   [
