@@ -90,7 +90,7 @@ export function conflictsInMerge(
       const knows = knowsOf(historyOf((rivals ??= partsOf(rival)).get(itemId) ?? part));
       const isUnseen = (stamp: EditStamp): boolean => stamp[1] !== AUTOMATIC[1] && !knows(stamp);
       // A delete overrules every edit before it, and not only the last.
-      const edits = part.deleted ? [] : [...historyOf(part).fields.values()];
+      const edits = part.deleted ? [] : historyOf(part).seen;
       return (name, stamp) => isUnseen(stamp) || (name === "deleted" && edits.some(isUnseen));
     });
   };

@@ -183,6 +183,27 @@ inBothOrders(
   },
 );
 
+inBothOrders(
+  "a delete reports a tick that it had not seen, also behind a later one that it had",
+  STUDIO,
+  async ({ phone, tablet, meet }) => {
+    await phone.apply((studio, { newId }) =>
+      reattach(studio, booked.id, [], [copyOf(kit, newId())]),
+    );
+    await meet();
+    const [list] = checklistsOf(phone.studio, booked.id);
+    await phone.apply(changeItem(list, list.items[0].id, { done: true }));
+    await tablet.apply(changeItem(list, list.items[1].id, { done: true }));
+    await syncInTurn(tablet, phone);
+    await tablet.apply(() => [remove(list)]);
+    await meet();
+    assert.deepEqual(
+      newConflicts(phone.studio).map(({ recordId, values }) => [recordId, values]),
+      [[list.id, { deleted: false }]],
+    );
+  },
+);
+
 test("two open editors of one note keep both lines, and report a title that is replaced", async () => {
   const note = record("note", { title: "Groups", body: "Parents" });
   const device = await deviceWith([note]);
