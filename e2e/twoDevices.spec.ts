@@ -117,15 +117,15 @@ test("an edit appears by itself on a device that uses another server process", a
 
 test("pulling down on a tab syncs, and Today says when the token is gone", async ({ standIn }) => {
   const app = await standIn.device();
-  await app.open("/clients");
-  const row = app.button("Amara and Tom Okafor");
-  for (const [type, clientY] of [
-    ["touchstart", 200],
-    ["touchend", 400],
-  ]) {
-    const touches = [{ identifier: 0, clientX: 100, clientY }];
-    await row.dispatchEvent(type, { changedTouches: touches });
-  }
+  await Promise.all([app.page.waitForRequest("**/sync/wait"), app.open("/clients")]);
+  await app.button("Amara and Tom Okafor").waitFor();
+  const browser = await app.page.context().newCDPSession(app.page);
+  for (const [type, touchPoints] of [
+    ["touchStart", [{ x: 150, y: 200 }]],
+    ["touchMove", [{ x: 150, y: 400 }]],
+    ["touchEnd", []],
+  ])
+    await browser.send("Input.dispatchTouchEvent", { type, touchPoints });
   await expect(app.text("Everything is synced")).toBeVisible();
   await app.page.evaluate(() => localStorage.removeItem("shutterday.token"));
   await app.open("/today");
