@@ -39,11 +39,12 @@ export function apiRoutes(parts: ApiParts): Router {
     )
     .post("/sync/wait", signedIn, smallJson, waitForChange(store, parts.stopping))
     .post("/auth/request-code", smallJson, async ({ body, ip = "" }, response) => {
-      await signIn.requestCode(body?.email, ip);
+      await signIn.requestCode(body?.email, { ip, attemptId: body?.attemptId });
       response.sendStatus(204);
     })
-    .post("/auth/verify", smallJson, async ({ body }, response) => {
-      response.json({ token: await signIn.verify(body?.email, body?.code) });
+    .post("/auth/verify", smallJson, async ({ body, ip = "" }, response) => {
+      const caller = { ip, attemptId: body?.attemptId };
+      response.json({ token: await signIn.verify(body?.email, body?.code, caller) });
     })
     .post("/auth/sign-out", signedIn, smallJson, async ({ body }, response) => {
       const { session } = response.locals;

@@ -10,7 +10,7 @@ import { createApp } from "./createApp";
 import { logFailure } from "./log";
 import { openPostgresStore } from "./postgres/postgresStore";
 import { purge } from "./purge";
-import { proxiesToTrust, readSettings } from "./settings";
+import { emailsToAllow, proxiesToTrust, readSettings } from "./settings";
 import { createSmtpMailer } from "./smtpMailer";
 
 const TIME_TO_FINISH = 20_000;
@@ -22,9 +22,10 @@ async function main(): Promise<void> {
   const stopping = new AbortController();
   const app = createApp({
     store,
-    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM, log),
     clock: Date.now,
     secret: settings.AUTH_SECRET,
+    allowedEmails: emailsToAllow(settings.ALLOWED_EMAILS),
     log,
     stopping: stopping.signal,
     webFolder: join(__dirname, "../web"),

@@ -1,89 +1,120 @@
 import { createHash, createHmac, randomBytes, randomInt, timingSafeEqual } from "node:crypto";
-import { domainToASCII } from "node:url";
+import { setTimeout as wait } from "node:timers/promises";
 
-import { NOT_AN_ADDRESS, readEmail } from "@/domain/sync/email";
-import { DAY_IN_MS, HOUR_IN_MS, MINUTE_IN_MS } from "@/domain/time";
+import { NOT_AN_ADDRESS } from "@/domain/sync/email";
+import { DAY_IN_MS, MINUTE_IN_MS } from "@/domain/time";
 
+import { storedAddress } from "./emailAddress";
 import { HttpError, notSignedIn } from "./httpError";
-import type { Clock, DeviceSession, Mailer, Store } from "./store";
+import { networkOf } from "./network";
+import { type Applicant, createSignInLimits, WRONG_CODE } from "./signInLimits";
+import type { Clock, DeviceSession, Mailer, Store, StoredCode } from "./store";
 
 export const CODE_MINUTES = 10;
 export const SESSION_LAPSES_AFTER = 365 * DAY_IN_MS;
 
-const TRIES_A_CODE = 5;
-const TOO_MANY_CODES = "Too many codes were asked for. Try again in an hour.";
-
-const LIMITS = {
-  caller: { most: 120, within: HOUR_IN_MS, refusal: TOO_MANY_CODES },
-  address: { most: 10, within: HOUR_IN_MS, refusal: TOO_MANY_CODES },
-  tries: { most: 20, within: DAY_IN_MS, refusal: "Too many codes were tried. Try again tomorrow." },
-};
+/** Within the app's own timeout, so that it hears why no code came. */
+const MAIL_DEADLINE = 8000;
+/** Long enough to hide the work of starting a mail. */
+const UNIFORM_ANSWER_TIME = 500;
 
 export interface SignInParts {
   store: Store;
   mailer: Mailer;
   clock: Clock;
   secret: string;
+  /** In their stored form. Without a list, anyone may sign in. */
+  allowedEmails?: ReadonlySet<string>;
+}
+
+export interface Caller {
+  ip: string;
+  /** A random id that the app sends with both calls, which makes the code its alone. */
+  attemptId?: unknown;
 }
 
 export interface SignIn {
-  requestCode(email: unknown, caller: string): Promise<void>;
+  requestCode(email: unknown, caller: Caller): Promise<void>;
   /** Gives a new token. */
-  verify(email: unknown, code: unknown): Promise<string>;
+  verify(email: unknown, code: unknown, caller: Caller): Promise<string>;
   authenticate(token: string): Promise<DeviceSession>;
 }
 
 const hashToken = (token: string): string => createHash("sha256").update(token).digest("hex");
 
-function addressIn(value: unknown): string {
-  const [mailbox, domain = ""] = readEmail(value)?.split("@") ?? [];
-  // Spellings of a domain that reach the same inbox are one address.
-  if (!domainToASCII(domain)) throw new HttpError(400, NOT_AN_ADDRESS);
-  return `${mailbox}@${domainToASCII(domain)}`;
-}
-
-export function createSignIn({ store, mailer, clock, secret }: SignInParts): SignIn {
+export function createSignIn({ store, mailer, clock, secret, allowedEmails }: SignInParts): SignIn {
   // Keyed, since a million codes are quickly tried against a plain hash.
   const sign = (...parts: string[]): string =>
     createHmac("sha256", secret).update(parts.join("\n")).digest("hex");
+  const limits = createSignInLimits(store, clock, sign);
+  const isAllowed = (email: string): boolean => allowedEmails?.has(email) ?? true;
 
-  async function countAgainst(limit: keyof typeof LIMITS, subject: string): Promise<void> {
-    const { most, within, refusal } = LIMITS[limit];
-    const count = await store.count(sign(limit, subject), clock(), clock() + within);
-    if (count > most) throw new HttpError(429, refusal);
+  function applicantFrom(typedEmail: unknown, { ip, attemptId = "" }: Caller): Applicant {
+    const email = storedAddress(typedEmail);
+    if (!email) throw new HttpError(400, NOT_AN_ADDRESS);
+    if (typeof attemptId !== "string") throw new HttpError(400, "attemptId must be sent as text.");
+    const network = networkOf(ip);
+    const asker = attemptId ? sign("attempt", attemptId) : sign("network", network);
+    return { email, network, asker };
+  }
+
+  /** With no code of their own, they may have asked on another network. */
+  async function codesToTry({ email, asker }: Applicant): Promise<StoredCode[]> {
+    const live = await store.liveCodes(email, clock());
+    const own = live.find((code) => code.asker === asker);
+    return own ? [own] : live.filter(({ askerOnly }) => !askerOnly);
   }
 
   return {
     async requestCode(typedEmail, caller) {
-      const email = addressIn(typedEmail);
-      await countAgainst("caller", caller);
-      await countAgainst("address", email);
+      const deadline = AbortSignal.timeout(MAIL_DEADLINE);
+      const applicant = applicantFrom(typedEmail, caller);
+      const { email, asker } = applicant;
+      const giveBack = await limits.takeMail(applicant);
       const code = String(randomInt(1_000_000)).padStart(6, "0");
-      // A mail that fails costs the address neither its live code nor one of its turns.
-      await mailer.sendCode(email, code).catch(async (error: unknown) => {
-        await store.uncount(sign("address", email));
-        throw error;
+
+      if (allowedEmails) {
+        // Nothing that the relay does may reach the answer, or it would show who is on the list.
+        if (isAllowed(email)) mailer.sendCode(email, code, deadline).catch(() => undefined);
+        await wait(UNIFORM_ANSWER_TIME);
+      } else {
+        // A mail that fails costs the address neither its live code nor one of its turns.
+        await mailer.sendCode(email, code, deadline).catch(async (error: unknown) => {
+          await giveBack();
+          throw error;
+        });
+      }
+      // Also for an address that is not listed, so that its tries meet the same limits.
+      await store.saveCode({
+        email,
+        asker,
+        askerOnly: Boolean(caller.attemptId),
+        codeHash: sign(email, code),
+        expiresAt: clock() + CODE_MINUTES * MINUTE_IN_MS,
       });
-      await store.saveCode(email, sign(email, code), clock() + CODE_MINUTES * MINUTE_IN_MS);
     },
 
-    async verify(typedEmail, code) {
-      const email = addressIn(typedEmail);
-      if (typeof code !== "string") throw new HttpError(400, "The code must be sent as text.");
-      const wrongCode = new HttpError(401, "That code is wrong or has expired.");
-      const expected = await store.takeTry(email, clock(), TRIES_A_CODE);
-      if (!expected) throw wrongCode;
-      await countAgainst("tries", email);
-      if (!timingSafeEqual(Buffer.from(expected), Buffer.from(sign(email, code.trim()))))
-        throw wrongCode;
-      const token = randomBytes(32).toString("base64url");
-      if (!(await store.redeemCode(email, expected, hashToken(token), clock()))) throw wrongCode;
-      return token;
+    async verify(typedEmail, typedCode, caller) {
+      const applicant = applicantFrom(typedEmail, caller);
+      if (typeof typedCode !== "string") throw new HttpError(400, "The code must be sent as text.");
+      const typedHash = Buffer.from(sign(applicant.email, typedCode.trim()));
+      for (const code of await codesToTry(applicant)) {
+        // Each comparison costs a try, so more live codes make no better odds.
+        const giveBack = await limits.takeTry(applicant, code);
+        if (!timingSafeEqual(Buffer.from(code.codeHash), typedHash) || !isAllowed(code.email))
+          continue;
+        await giveBack();
+        await limits.noteSignIn(applicant);
+        const token = randomBytes(32).toString("base64url");
+        if (await store.redeemCode(code, hashToken(token), clock())) return token;
+      }
+      throw WRONG_CODE;
     },
 
     async authenticate(token) {
       const session = await store.findSession(hashToken(token));
-      if (!session || session.usedAt < clock() - SESSION_LAPSES_AFTER) throw notSignedIn();
+      if (!session || session.usedAt < clock() - SESSION_LAPSES_AFTER || !isAllowed(session.email))
+        throw notSignedIn();
       return session;
     },
   };

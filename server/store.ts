@@ -4,6 +4,7 @@ import type { EventEmitter } from "node:events";
 export interface DeviceSession {
   tokenHash: string;
   accountId: string;
+  email: string;
   /** The cursor of the account's newest batch. */
   head: number;
   /** The newest head that this token was told of. */
@@ -55,15 +56,28 @@ export interface Write {
   pushedBy?: DeviceSession;
 }
 
+export interface StoredCode {
+  email: string;
+  /** A hash that stands for whoever asked for it. */
+  asker: string;
+  /** False if the asker is known only by a network, which a phone may leave. */
+  askerOnly: boolean;
+  codeHash: string;
+  expiresAt: number;
+}
+
 export interface SignInStore {
   /** Counts one more under a key and gives the count. A new count runs until `endsAt`. */
   count(key: string, now: number, endsAt: number): Promise<number>;
   uncount(key: string): Promise<void>;
-  saveCode(email: string, codeHash: string, expiresAt: number): Promise<void>;
-  /** Spends a try on the address's live code, and gives its hash if a try was left. */
-  takeTry(email: string, now: number, mostTries: number): Promise<string | undefined>;
+  hasCount(key: string, now: number): Promise<boolean>;
+
+  /** Replaces the code that this asker had for the address. */
+  saveCode(code: StoredCode): Promise<void>;
+  /** The newest first. */
+  liveCodes(email: string, now: number): Promise<StoredCode[]>;
   /** Uses the code up and starts a session, making the account if need be. False if it is gone. */
-  redeemCode(email: string, codeHash: string, tokenHash: string, now: number): Promise<boolean>;
+  redeemCode(code: StoredCode, tokenHash: string, now: number): Promise<boolean>;
 
   findSession(tokenHash: string): Promise<DeviceSession | undefined>;
   /** Raises the issued cursor, unless it was reset since the session was read. */
@@ -97,7 +111,8 @@ export interface Store extends SignInStore, AccountStore {
 }
 
 export interface Mailer {
-  sendCode(email: string, code: string): Promise<void>;
+  /** Logs the cause of a failure itself, and rejects with what the user may be told. */
+  sendCode(email: string, code: string, deadline: AbortSignal): Promise<void>;
 }
 
 export type Clock = () => number;

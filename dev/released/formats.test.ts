@@ -2,7 +2,7 @@
 import "fake-indexeddb/auto";
 
 import assert from "node:assert/strict";
-import { createHash } from "node:crypto";
+import { createHash, createHmac } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
 
@@ -118,6 +118,7 @@ test("a server's database at migration 0001 serves a signed-in device everything
     url,
     `INSERT INTO accounts (email, head) VALUES ('${link.email}', ${time});
      INSERT INTO sessions VALUES ('${createHash("sha256").update("token").digest("hex")}', 1, 0, ${time});
+     INSERT INTO codes VALUES ('${link.email}', '${createHmac("sha256", "secret").update(`${link.email}\n123456`).digest("hex")}', 0, ${time + 1});
      INSERT INTO records (account_id, stamp, purged, key, body) VALUES ${rows}`,
   );
 
@@ -128,8 +129,11 @@ test("a server's database at migration 0001 serves a signed-in device everything
     await store.close();
     await drop();
   });
-  const { changes } = await clientOf(server.url, new Map()).sync("token");
+  const { call, sync } = clientOf(server.url, new Map());
+  const { changes } = await sync("token");
   await assertWhole(await deviceWith(changes));
+  const { token } = await call("/auth/verify", { email: link.email, code: "123456" });
+  assert.deepEqual((await sync(token)).changes, changes);
 });
 
 test("an earlier version that 1.0 kept can still be brought back", async () => {

@@ -6,6 +6,7 @@ import type {
   SignInStore,
   Snapshot,
   Store,
+  StoredCode,
   StoredRecord,
 } from "@/server/store";
 import { sortedBy } from "@/utils/collections";
@@ -18,8 +19,8 @@ interface Account {
 /** Plain data, so that `structuredClone` makes a backup of it. An account's id is its address. */
 export interface Tables {
   accounts: Map<string, Account>;
-  sessions: Map<string, Omit<DeviceSession, "head">>;
-  codes: Map<string, { codeHash: string; expiresAt: number; tries: number }>;
+  sessions: Map<string, Omit<DeviceSession, "email" | "head">>;
+  codes: Map<string, StoredCode>;
   counters: Map<string, { count: number; endsAt: number }>;
 }
 
@@ -33,6 +34,8 @@ export const emptyTables = (): Tables => ({
 function dropWhere<Value>(map: Map<string, Value>, matches: (value: Value) => boolean): void {
   map.forEach((value, key) => matches(value) && map.delete(key));
 }
+
+const keyOfCode = ({ email, asker }: StoredCode): string => `${email} ${asker}`;
 
 function signInStore(
   { accounts, sessions, codes, counters }: Tables,
@@ -49,22 +52,30 @@ function signInStore(
       const counter = counters.get(key);
       if (counter) counter.count--;
     },
-    saveCode: async (email, codeHash, expiresAt) =>
-      void codes.set(email, { codeHash, expiresAt, tries: 0 }),
-    async takeTry(email, now, mostTries) {
-      const code = codes.get(email);
-      return code && code.expiresAt > now && code.tries++ < mostTries ? code.codeHash : undefined;
-    },
-    async redeemCode(email, codeHash, tokenHash, now) {
-      if (codes.get(email)?.codeHash !== codeHash) return false;
-      codes.delete(email);
+    hasCount: async (key, now) => (counters.get(key)?.endsAt ?? now) > now,
+    saveCode: async (code) => void codes.set(keyOfCode(code), code),
+    liveCodes: async (email, now) =>
+      sortedBy(
+        [...codes.values()].filter((code) => code.email === email && code.expiresAt > now),
+        ({ expiresAt }) => -expiresAt,
+      ),
+    async redeemCode(code, tokenHash, now) {
+      const { email, codeHash } = code;
+      if (codes.get(keyOfCode(code))?.codeHash !== codeHash) return false;
+      codes.delete(keyOfCode(code));
       if (!accounts.has(email)) accounts.set(email, { head: 0, records: new Map() });
       sessions.set(tokenHash, { tokenHash, accountId: email, issuedCursor: 0, usedAt: now });
       return true;
     },
     async findSession(tokenHash) {
       const session = sessions.get(tokenHash);
-      return session && { ...session, head: accounts.get(session.accountId)?.head ?? 0 };
+      return (
+        session && {
+          ...session,
+          email: session.accountId,
+          head: accounts.get(session.accountId)?.head ?? 0,
+        }
+      );
     },
     async noteUse(read, issuedCursor, usedAt) {
       const session = sessions.get(read.tokenHash);

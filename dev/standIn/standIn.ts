@@ -20,8 +20,9 @@ async function fillTestAccount(parts: AppParts): Promise<void> {
     ...parts,
     mailer: { sendCode: async (_email, sent) => void (code = sent) },
   });
-  await signIn.requestCode(TEST_LOGIN, "stand-in");
-  const session = await signIn.authenticate(await signIn.verify(TEST_LOGIN, code));
+  const caller = { ip: "stand-in" };
+  await signIn.requestCode(TEST_LOGIN, caller);
+  const session = await signIn.authenticate(await signIn.verify(TEST_LOGIN, code, caller));
   const changes = sampleStudio(dayAt(new Date(parts.clock())));
   if (session.head === 0)
     await exchange(parts.store, session, JSON.stringify({ changes }), parts.clock());

@@ -12,11 +12,12 @@ export async function listen(app: RequestListener) {
 }
 
 /** A plain client of the API. `codes` holds the last code that each address was sent. */
-export function clientOf(url: string, codes: Map<string, string>) {
+export function clientOf(url: string, codes: Map<string, string>, headers = {}) {
   async function call(path: string, body: unknown, token?: string, method = "POST") {
     const response = await fetch(url + path, {
       method,
       headers: {
+        ...headers,
         "content-type": "application/json",
         ...(token && { authorization: `Bearer ${token}` }),
       },

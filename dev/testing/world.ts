@@ -46,8 +46,8 @@ export class World {
       .catch(({ message }) => Promise.reject(new ServerFailure("unauthorised", message)));
 
   api = {
-    requestCode: (email) => this.signIn.requestCode(email, "caller"),
-    verify: (email, code) => this.signIn.verify(email, code),
+    requestCode: (email, attemptId) => this.signIn.requestCode(email, { ip: "", attemptId }),
+    verify: (email, code, attemptId) => this.signIn.verify(email, code, { ip: "", attemptId }),
     sync: async (token, cursor, bodies) => {
       const request = syncRequestText(cursor, bodies);
       const reply = await exchange(this.store, await this.session(token), request, this.time);

@@ -1,4 +1,4 @@
-import type { DeviceSession, SignInStore } from "../store";
+import type { DeviceSession, SignInStore, StoredCode } from "../store";
 import type { Query } from "./database";
 import { announce } from "./news";
 
@@ -25,36 +25,44 @@ export function signInQueries(query: Query): SignInStore {
       await query("UPDATE counters SET count = count - 1 WHERE key = $1", key);
     },
 
-    async saveCode(email, codeHash, expiresAt) {
+    async hasCount(key, now) {
+      const found = await query("SELECT FROM counters WHERE key = $1 AND ends_at > $2", key, now);
+      return found.length > 0;
+    },
+
+    async saveCode({ email, asker, askerOnly, codeHash, expiresAt }) {
       await query(
-        `INSERT INTO codes (email, code_hash, expires_at) VALUES ($1, $2, $3)
-         ON CONFLICT (email) DO UPDATE SET code_hash = $2, expires_at = $3, tries = 0`,
+        `INSERT INTO codes (email, asker, asker_only, code_hash, expires_at)
+         VALUES ($1, $2, $3, $4, $5)
+         ON CONFLICT (email, asker) DO UPDATE SET asker_only = $3, code_hash = $4, expires_at = $5`,
         email,
+        asker,
+        askerOnly,
         codeHash,
         expiresAt,
       );
     },
 
-    async takeTry(email, now, mostTries) {
-      const [code] = await query<{ code_hash: string }>(
-        `UPDATE codes SET tries = tries + 1
-         WHERE email = $1 AND expires_at > $2 AND tries < $3 RETURNING code_hash`,
+    liveCodes: (email, now) =>
+      query<StoredCode>(
+        `SELECT email, asker, asker_only AS "askerOnly", code_hash AS "codeHash",
+           expires_at::float8 AS "expiresAt"
+         FROM codes WHERE email = $1 AND expires_at > $2 ORDER BY expires_at DESC`,
         email,
         now,
-        mostTries,
-      );
-      return code?.code_hash;
-    },
+      ),
 
-    async redeemCode(email, codeHash, tokenHash, now) {
+    async redeemCode({ email, asker, codeHash }, tokenHash, now) {
       const sessions = await query(
-        `WITH used AS (DELETE FROM codes WHERE email = $1 AND code_hash = $2 RETURNING email),
+        `WITH used AS (
+           DELETE FROM codes WHERE email = $1 AND asker = $2 AND code_hash = $3 RETURNING email),
          account AS (
            INSERT INTO accounts (email) SELECT email FROM used
            ON CONFLICT (email) DO UPDATE SET email = excluded.email RETURNING id)
-         INSERT INTO sessions (token_hash, account_id, used_at) SELECT $3, id, $4 FROM account
+         INSERT INTO sessions (token_hash, account_id, used_at) SELECT $4, id, $5 FROM account
          RETURNING account_id`,
         email,
+        asker,
         codeHash,
         tokenHash,
         now,
@@ -64,7 +72,7 @@ export function signInQueries(query: Query): SignInStore {
 
     async findSession(tokenHash) {
       const [session] = await query<DeviceSession>(
-        `SELECT token_hash AS "tokenHash", account_id AS "accountId",
+        `SELECT token_hash AS "tokenHash", account_id AS "accountId", email,
            head::float8, mark::float8 AS "issuedCursor", used_at::float8 AS "usedAt"
          FROM sessions JOIN accounts ON accounts.id = account_id WHERE token_hash = $1`,
         tokenHash,

@@ -19,8 +19,9 @@ export interface Answer {
 }
 
 export interface SyncApi {
-  requestCode(email: string): Promise<void>;
-  verify(email: string, code: string): Promise<string>;
+  /** A code that was asked for with an `attemptId` works only with that id. */
+  requestCode(email: string, attemptId?: string): Promise<void>;
+  verify(email: string, code: string, attemptId?: string): Promise<string>;
   /** `bodies` are records as JSON. */
   sync(token: string, cursor: Pull, bodies: string[]): Promise<Answer>;
   /** Resolves with true as soon as the account has moved past this cursor, or with false after a while. */
@@ -115,10 +116,11 @@ export function createSyncApi(baseURL: string | undefined): SyncApi {
   }
 
   return {
-    requestCode: (email) =>
-      command("/auth/request-code", null, { data: JSON.stringify({ email }) }),
-    async verify(email, code) {
-      const { data } = await call("/auth/verify", null, { data: JSON.stringify({ email, code }) });
+    requestCode: (email, attemptId) =>
+      command("/auth/request-code", null, { data: JSON.stringify({ email, attemptId }) }),
+    async verify(email, code, attemptId) {
+      const request = { data: JSON.stringify({ email, code, attemptId }) };
+      const { data } = await call("/auth/verify", null, request);
       const token = fieldIn(data, "token");
       if (typeof token !== "string") throw foreignReply();
       return token;

@@ -36,6 +36,9 @@ export function createAccount(
   sync: Sync,
   { api, storage, secrets, newId }: SyncServices,
 ): Account {
+  /** Tells the server that this is who asked for the code, on whatever network it is typed. */
+  let attemptId: string | undefined;
+
   const currentToken = async (): Promise<string | undefined> =>
     tokenFor(secrets, await storage.transact(readLink));
 
@@ -79,14 +82,17 @@ export function createAccount(
       await refetchIfDamaged(planner, storage);
       await sync.refresh();
     },
-    requestCode: (email) => api.requestCode(email),
+    requestCode(email) {
+      attemptId ??= newId();
+      return api.requestCode(email, attemptId);
+    },
     async signIn(email, code, askHandover) {
       const previous = await storage.transact(readLink);
       const handover =
         previous && previous.email !== email ? await askHandover(previous.email) : "merge";
       if (!handover) return false;
       // Only now, so that backing out doesn't use up the code.
-      const token = await api.verify(email, code);
+      const token = await api.verify(email, code, attemptId);
       const id = newId();
       await planner.write(async (writing) => {
         if (handover === "replace") await writing.clear();

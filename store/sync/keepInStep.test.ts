@@ -139,6 +139,13 @@ test("backing out of merge-or-replace leaves the code good", async () => {
   assert.deepEqual([await signIn(undefined), await signIn("merge")], [false, true]);
 });
 
+test("a code stays good when another device on the same network asks for one", async () => {
+  await phone.account.requestCode("new@example.com");
+  const code = world.codes.get("new@example.com");
+  await tablet.account.requestCode("new@example.com");
+  assert.ok(await phone.account.signIn("new@example.com", code, async () => "merge"));
+});
+
 test("deleting the account says that a timeout leaves it unknown, then finds out", async () => {
   const answers = ["slow", "unreachable", "unauthorised"].map(fail);
   phone.services.api.deleteAccount = () => answers.shift()();
