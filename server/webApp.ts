@@ -14,7 +14,16 @@ export function webApp(folder: string): Router {
   }
   // A browser asks for the icon again at every link, also when it is offline.
   router.get("/favicon.ico", express.static(folder, { maxAge: "7d" }));
-  router.use(express.static(folder));
-  router.get(/.*/, (_request, response) => response.sendFile("index.html", { root: folder }));
+  const changingFiles = express.static(folder, {
+    // Both go by a file's size and date, which two versions of the service worker can share.
+    etag: false,
+    lastModified: false,
+    setHeaders: (response) => response.setHeader("Cache-Control", "no-cache"),
+  });
+  router.use(changingFiles);
+  router.get(/.*/, (request, response, next) => {
+    request.url = "/index.html";
+    changingFiles(request, response, next);
+  });
   return router;
 }

@@ -1,0 +1,59 @@
+import assert from "node:assert/strict";
+import { mkdirSync, mkdtempSync, rmSync, utimesSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { test } from "node:test";
+
+import express from "express";
+
+import { listen } from "@/dev/testing/http";
+
+import { webApp } from "./webApp";
+
+async function startSite(context) {
+  const folder = mkdtempSync(join(tmpdir(), "shutterday-web-"));
+  mkdirSync(join(folder, "_expo"));
+  const { url, close } = await listen(express().set("env", "test").use(webApp(folder)));
+  context.after(() => {
+    close();
+    rmSync(folder, { recursive: true });
+  });
+  /** As a reproducible build does, it gives every version the same date. */
+  function deploy(name, text) {
+    writeFileSync(join(folder, name), text);
+    utimesSync(join(folder, name), 1, 1);
+  }
+  return { url, deploy };
+}
+
+for (const [path, name] of [
+  ["/service-worker.js", "service-worker.js"],
+  ["/", "index.html"],
+  ["/shoots/new", "index.html"],
+]) {
+  test(`a browser sees a new ${path} that has the size and date of the last`, async (context) => {
+    const { url, deploy } = await startSite(context);
+    deploy(name, "version 1");
+    const { headers } = await fetch(url + path);
+    assert.equal(headers.get("cache-control"), "no-cache");
+
+    deploy(name, "version 2");
+    const again = await fetch(url + path, {
+      cache: "no-cache",
+      headers: {
+        "if-none-match": headers.get("etag") ?? "",
+        "if-modified-since": headers.get("last-modified") ?? "",
+      },
+    });
+    assert.equal(await again.text(), "version 2");
+  });
+}
+
+test("a script is kept for good, and another version's is never answered with the page", async (context) => {
+  const { url, deploy } = await startSite(context);
+  deploy("index.html", "The page");
+  deploy("_expo/ours.js", "The script");
+  assert.match((await fetch(`${url}/_expo/ours.js`)).headers.get("cache-control"), /immutable/);
+  const missing = await fetch(`${url}/_expo/newer.js`);
+  assert.deepEqual([missing.status, missing.headers.get("cache-control")], [404, null]);
+});
