@@ -18,6 +18,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     timezoneId: "Europe/Stockholm",
+    // Also in contexts that a test makes. A worker is slow to fill, and gets past `page.route`.
+    serviceWorkers: "block",
     actionTimeout: 10_000,
     screenshot: "only-on-failure",
   },

@@ -3,6 +3,8 @@ import { cpSync, rmSync, writeFileSync } from "node:fs";
 
 import { buildSync } from "esbuild";
 
+import { addServiceWorker } from "./offlineBuild";
+
 rmSync("dist", { recursive: true, force: true });
 
 execFileSync(
@@ -28,3 +30,5 @@ const __dirname = require("node:url").fileURLToPath(new URL(".", import.meta.url
 });
 writeFileSync("dist/server/package.json", JSON.stringify({ type: "module" }));
 cpSync("server/migrations", "dist/server/migrations", { recursive: true });
+
+void addServiceWorker("dist/web");

@@ -159,10 +159,10 @@ export class Driver {
 function complaintsOf(page: Page) {
   const complaints = [];
   page.on("pageerror", (error) => complaints.push(error.stack));
-  page.on(
-    "console",
-    (message) => ["error", "warning"].includes(message.type()) && complaints.push(message.text()),
-  );
+  page.on("console", (message) => {
+    if (message.text() === "Service Worker registration blocked by Playwright") return;
+    if (["error", "warning"].includes(message.type())) complaints.push(message.text());
+  });
   return complaints;
 }
 
