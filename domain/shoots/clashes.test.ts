@@ -64,14 +64,13 @@ test("across a zone border, gaps and overlaps are in real time, wherever the dev
   }
 });
 
-test("a shoot with no coordinates keeps home's clock, but on a trip that of the trip", () => {
-  const more = [home];
-  assert.match(clashesOf(["10:00-11:00"], ["13:30-14:00", oulu], { more }), /^30 minutes short/);
-  assert.equal(clashesOf(["10:00-11:00"], ["13:30-14:00", oulu]), "");
-  assert.equal(
-    clashesOf(["10:00-11:00"], ["10:30-12:00", newYork], { more }),
-    "Zoë clashes with Mara (Portrait), 10:00–11:00.",
-  );
+test("a shoot with no coordinates keeps the device's clock, wherever home is", () => {
+  for (const more of [[], [home]]) {
+    process.env.TZ = "Europe/Stockholm";
+    assert.match(clashesOf(["10:00-11:00"], ["13:30-14:00", oulu], { more }), /^30 minutes short/);
+    process.env.TZ = "Europe/Helsinki";
+    assert.equal(clashesOf(["10:00-11:00"], ["13:30-14:00", oulu], { more }), "");
+  }
 });
 
 test("a clock change takes an hour from a gap in spring, and adds one in autumn", () => {
