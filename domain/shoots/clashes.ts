@@ -3,3 +3,111 @@ import { capitalised, counted } from "@/utils/text";
 
 import { daysOffOn } from "../daysOff";
 import type { Formats } from "../formats";
+import { type Clock, clockOf, type Period, periodOf } from "../places/clocks";
+import { zoneInWords } from "../places/zones";
+import type { Studio } from "../studio";
+import { clockAtMinute, type Day, daysAfter, MINUTE_IN_MS, MINUTES_IN_DAY } from "../time";
+import { endMinute } from "./slots";
+import { type TimedBooking, type Trip, type TripSlot, tripsOn } from "./trips";
+
+const MOST_WARNINGS = 4;
+
+interface Placed extends TripSlot, Period {
+  date: Day;
+  clock: Clock;
+  trip: Trip;
+}
+
+interface Clash {
+  earlier: Placed;
+  later: Placed;
+  /** Set where they do not overlap, but leave too little time to travel. */
+  minutesShort?: number;
+}
+
+/** Takes in the days on both sides, since a slot or a journey can cross midnight. */
+function clashesAround(studio: Studio, day: Day, draft?: TimedBooking): Clash[] {
+  const placed = [day, daysAfter(day, -1), daysAfter(day, 1)].flatMap((date) =>
+    tripsOn(studio, date, draft).flatMap((trip) => {
+      const clock = clockOf(trip.coordinates, date);
+      return trip.tripSlots.map((tripSlot): Placed => ({
+        ...tripSlot,
+        ...periodOf(tripSlot.span, clock),
+        date,
+        clock,
+        trip,
+      }));
+    }),
+  );
+  const inOrder = sortedBy(
+    placed.filter(({ from, to }) => to > from),
+    ({ from }) => from,
+  );
+
+  return inOrder.flatMap((later, position): Clash[] => {
+    const before = inOrder.slice(0, position);
+    const overlapping = before.filter(({ id, to }) => id !== later.id && to > later.from);
+    if (overlapping.length > 0) return overlapping.map((earlier) => ({ earlier, later }));
+    const earlier = sortedBy(before, ({ to }) => to).at(-1);
+    if (!earlier || earlier.trip === later.trip) return [];
+    const minutesShort = later.trip.travelMinutes - (later.from - earlier.to) / MINUTE_IN_MS;
+    return minutesShort > 0 ? [{ earlier, later, minutesShort }] : [];
+  });
+}
+
+function inWords(
+  { earlier, later, minutesShort }: Clash,
+  formats: Formats,
+  ownId?: string,
+): string {
+  // Without a word on the clocks, the times would seem not to add up.
+  const [first, second] = [earlier, later].map(({ clock }) =>
+    clockAtMinute(clock.minuteAt(later.from)),
+  );
+  const zone = ({ clock }: Placed): string =>
+    clock.zone && first !== second ? ` ${zoneInWords(clock.zone)}` : "";
+  if (minutesShort) {
+    const { minuteAt } = later.clock;
+    const onTheFace = minuteAt(later.from) - minuteAt(earlier.to);
+    const clocksChange = onTheFace * MINUTE_IN_MS !== later.from - earlier.to;
+    const ends = `${earlier.name} ends at ${formats.time(earlier.span.end)}${zone(earlier)}`;
+    const starts = `${later.name} starts at ${formats.time(later.span.start)}${zone(later)}`;
+    const travel = `${later.trip.travelMinutes} min of travel${clocksChange ? " and a clock change" : ""}`;
+    return `${counted(minutesShort, "minute")} short: ${ends}, and ${starts} after ${travel}.`;
+  }
+  const other = earlier.id === ownId ? later : earlier;
+  return capitalised(
+    `${ownId ? "" : `${later.name} `}clashes with ${other.name} (${other.what}), ${formats.timeSpan(other.span)}${zone(other)}.`,
+  );
+}
+
+function theFirstFew(sentences: string[]): string[] {
+  const distinct = [...new Set(sentences)];
+  const further = distinct.splice(MOST_WARNINGS).length;
+  return further > 0 ? [...distinct, `And ${further} more.`] : distinct;
+}
+
+/** What stands in the way of a booking that is being typed. Never a block. */
+export function clashWarnings(studio: Studio, draft: TimedBooking, formats: Formats): string[] {
+  const runsOver = draft.slots.some((slot) => endMinute(slot) > MINUTES_IN_DAY);
+  const daysOff = [draft.date, ...(runsOver ? [daysAfter(draft.date, 1)] : [])].flatMap((day) =>
+    daysOffOn(studio, day),
+  );
+  const own = clashesAround(studio, draft.date, draft).filter(({ earlier, later }) =>
+    [earlier.id, later.id].includes(draft.id),
+  );
+  return theFirstFew([
+    ...daysOff.map(
+      (dayOff) =>
+        `You have time off${dayOff.reason ? ` (${dayOff.reason})` : ""}, ${formats.dayRange(dayOff)}.`,
+    ),
+    ...own.map((clash) => inWords(clash, formats, draft.id)),
+  ]);
+}
+
+export function clashesOn(studio: Studio, day: Day, formats: Formats): string[] {
+  const clashes = clashesAround(studio, day).filter(
+    ({ earlier, later }) => earlier.date === day || later.date === day,
+  );
+  return theFirstFew(clashes.map((clash) => inWords(clash, formats)));
+}
