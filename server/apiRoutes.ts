@@ -2,6 +2,7 @@ import express, { type Request, type RequestHandler, type Router } from "express
 
 import { SYNC_LIMITS } from "@/domain/sync/protocol";
 
+import { limitRate } from "./accountRate";
 import { compressReplies } from "./compressReplies";
 import { exchange } from "./exchange";
 import { createSignIn, type SignInParts } from "./signIn";
@@ -18,6 +19,7 @@ const bearerToken = (request: Request): string =>
 export function apiRoutes(parts: ApiParts): Router {
   const { store, clock } = parts;
   const signIn = createSignIn(parts);
+  const withinRate = limitRate(store);
   const smallJson = express.json({ limit: "4kb" });
   // Comes before the body is read, so that a stranger can't make the server parse megabytes.
   const signedIn: RequestHandler = async (request, response, next) => {
@@ -30,14 +32,16 @@ export function apiRoutes(parts: ApiParts): Router {
     .post(
       "/sync",
       signedIn,
+      withinRate,
       express.text({ type: "application/json", limit: SYNC_LIMITS.requestBytes }),
       compressReplies(),
       async ({ body = "" }, response) => {
-        const reply = await exchange(store, response.locals.session, body, clock());
+        const { session, countBytes } = response.locals;
+        const reply = await exchange(store, session, body, clock(), countBytes);
         response.type("json").send(reply);
       },
     )
-    .post("/sync/wait", signedIn, smallJson, waitForChange(store, parts.stopping))
+    .post("/sync/wait", signedIn, withinRate, smallJson, waitForChange(store, parts.stopping))
     .post("/auth/request-code", smallJson, async ({ body, ip = "" }, response) => {
       await signIn.requestCode(body?.email, { ip, attemptId: body?.attemptId });
       response.sendStatus(204);

@@ -1,17 +1,24 @@
 import { KEPT_FOR, tombstoneOf } from "@/domain/sync/deletes";
 
+import { sizeWith } from "./accountSize";
 import { appending } from "./append";
 import { SESSION_LAPSES_AFTER } from "./signIn";
 import type { Store } from "./store";
-import { serialised } from "./syncRequest";
+import { parsed, type Serialised, serialised } from "./syncRequest";
 
 async function emptyOldDeletes(store: Store, accountId: string, now: number): Promise<void> {
   for (;;) {
     const due = await store.readDeletedBefore(accountId, now - KEPT_FOR);
     if (!due?.records.length) return;
-    const envelopes = due.records.map(({ body }) => serialised(tombstoneOf(JSON.parse(body))));
-    const write = appending(envelopes, due.head, now);
-    if (await store.write(accountId, write)) return;
+    const tombstones: Serialised[] = [];
+    let { size } = due;
+    for (const deleted of due.records.flatMap(({ body }) => (body ? parsed(body) : []))) {
+      const tombstone = serialised(tombstoneOf(deleted.record));
+      tombstones.push(tombstone);
+      size = sizeWith(size, tombstone, deleted);
+    }
+    // What didn't fit the snapshot, or lost to another write, is found by the next read.
+    await store.write(accountId, { ...appending(tombstones, due.head, now), size });
   }
 }
 

@@ -1,5 +1,9 @@
 import type { EventEmitter } from "node:events";
 
+import type { IRateLimiterOptions, RateLimiterAbstract } from "rate-limiter-flexible";
+
+import { MEGABYTE } from "@/domain/sync/protocol";
+
 /** Times are milliseconds since 1970, by the clock that the server was handed. */
 export interface DeviceSession {
   tokenHash: string;
@@ -37,10 +41,21 @@ export interface Page {
   nextCursor: number | null;
 }
 
-/** Some of an account's records, and its head at that same moment. */
+/** An account's bytes. Deleted records and their receipts count only towards the total. */
+export interface Size {
+  live: number;
+  total: number;
+}
+
+/** No further body goes into a snapshot that holds this much. */
+export const SNAPSHOT_BYTES = 2 * MEGABYTE;
+
+/** Some of an account's records, and its head and size at that same moment. */
 export interface Snapshot {
   head: number;
-  records: Pick<StoredRecord, "body" | "cursor">[];
+  size: Size;
+  /** Those that were asked for first have their bodies, and the rest null. */
+  records: { id: string; cursor: number; body: string | null }[];
 }
 
 export interface Write {
@@ -48,6 +63,8 @@ export interface Write {
   headBefore: number;
   head: number;
   records: StoredRecord[];
+  /** The account's size with them. */
+  size: Size;
   /** None of them replaces a stored record, which spares the store looking for one. */
   allNew?: boolean;
   /** Makes every device that has synced start over. */
@@ -107,6 +124,9 @@ export interface AccountStore {
 export interface Store extends SignInStore, AccountStore {
   /** Emits an account's id when any process may have moved its head or ended one of its tokens. */
   news: EventEmitter;
+  /** Makes a limiter whose counts all processes share. */
+  rateLimiter(options: IRateLimiterOptions): RateLimiterAbstract;
+  /** Rejects unless the store can be written to. */
   ping(): Promise<void>;
 }
 

@@ -1,13 +1,17 @@
 import { isInstant } from "@/domain/kinds/fields";
 import type { Envelope } from "@/domain/records";
+import { type Arriving, withKind } from "@/domain/sync/kindless";
 import { readMessage } from "@/domain/sync/message";
 import { envelopeProblem, PAGE_BYTES, type Rejection, SYNC_LIMITS } from "@/domain/sync/protocol";
 import { isFromTheFuture } from "@/domain/sync/stamps";
 import { isObject } from "@/utils/json";
 
 import { HttpError } from "./httpError";
+import { hasMoreValuesThan, occurMoreThan } from "./jsonBulk";
 
 const DEEPEST_NESTING = 32;
+/** 8 MB of a studio's records hold about 330,000. Parsed, a value takes far more than its text. */
+const MOST_VALUES = 500_000;
 
 /** A record with its JSON and the size of that, which are worked out once. */
 export interface Serialised {
@@ -28,6 +32,8 @@ export function serialised(record: Envelope, body = JSON.stringify(record)): Ser
   return { record, body, bytes: Buffer.byteLength(body) };
 }
 
+export const parsed = (body: string): Serialised => serialised(JSON.parse(body), body);
+
 export const isTooLarge = ({ bytes }: Serialised): boolean => bytes > SYNC_LIMITS.recordBytes;
 
 export function timeIn(value: unknown, name: string): number {
@@ -35,12 +41,6 @@ export function timeIn(value: unknown, name: string): number {
   if (!isInstant(value))
     throw new HttpError(400, `${name} must be null or a time from an earlier reply.`);
   return Date.parse(value);
-}
-
-function countOf(character: string, text: string): number {
-  let count = 0;
-  for (let at = text.indexOf(character); at >= 0; at = text.indexOf(character, at + 1)) count++;
-  return count;
 }
 
 function nestsDeeperThan(levels: number, value: unknown): boolean {
@@ -53,18 +53,19 @@ function vet(value: unknown, text: string | undefined, now: number): Serialised 
   const problem = envelopeProblem(value);
   if (problem) return problem;
   // Text with many brackets is serialised anew, since a repeated key can hide nesting from the walk.
-  const isShallow =
-    text !== undefined && countOf("{", text) + countOf("[", text) <= DEEPEST_NESTING;
+  const isShallow = text !== undefined && !occurMoreThan(DEEPEST_NESTING, "{[", text);
   if (!isShallow && nestsDeeperThan(DEEPEST_NESTING, value))
     return "The record is nested too deeply.";
-  const record = value as Envelope;
+  const record = withKind(value as Arriving);
   if (isFromTheFuture(record, now))
     return "updatedAt is more than five minutes ahead of the server's clock.";
-  const sent = serialised(record, isShallow ? text : undefined);
+  const sent = serialised(record, isShallow && record === value ? text : undefined);
   return isTooLarge(sent) ? "A record can be at most 1 MB." : sent;
 }
 
 export function readSyncRequest(text: string, now: number): SyncRequest {
+  if (hasMoreValuesThan(MOST_VALUES, text))
+    throw new HttpError(413, "Send at most 500,000 JSON values at a time.");
   const { content: body, bodies } = readMessage(text);
   if (!isObject(body) || !Array.isArray(body.changes)) {
     throw new HttpError(400, "Send JSON with since and a list of changes.");

@@ -1,18 +1,24 @@
 import { EventEmitter } from "node:events";
 
-import type {
-  AccountStore,
-  DeviceSession,
-  SignInStore,
-  Snapshot,
-  Store,
-  StoredCode,
-  StoredRecord,
+import { RateLimiterMemory } from "rate-limiter-flexible";
+
+import { NO_SIZE } from "@/server/accountSize";
+import {
+  type AccountStore,
+  type DeviceSession,
+  type SignInStore,
+  type Size,
+  type Snapshot,
+  SNAPSHOT_BYTES,
+  type Store,
+  type StoredCode,
+  type StoredRecord,
 } from "@/server/store";
 import { sortedBy } from "@/utils/collections";
 
 interface Account {
   head: number;
+  size?: Size;
   records: Map<string, StoredRecord>;
 }
 
@@ -118,9 +124,15 @@ function accountStore({ accounts, sessions }: Tables, news: EventEmitter): Accou
     ...(accounts.get(accountId)?.records.values() ?? []),
   ];
 
-  function snapshotOf(accountId: string, records: StoredRecord[]): Snapshot | undefined {
+  function snapshotOf(accountId: string, found: StoredRecord[]): Snapshot | undefined {
     const account = accounts.get(accountId);
-    return account && { head: account.head, records };
+    let room = SNAPSHOT_BYTES;
+    const records = found.map(({ id, cursor, body }) => {
+      const fits = room > 0;
+      room -= Buffer.byteLength(body);
+      return { id, cursor, body: fits ? body : null };
+    });
+    return account && { head: account.head, size: account.size ?? NO_SIZE, records };
   }
 
   const readPage: AccountStore["readPage"] = async (accountId, { since, head, records, bytes }) => {
@@ -145,10 +157,10 @@ function accountStore({ accounts, sessions }: Tables, news: EventEmitter): Accou
       ),
     readDeletedBefore: async (accountId, time) =>
       snapshotOf(accountId, recordsOf(accountId).filter(deletedBefore(time))),
-    async write(accountId, { headBefore, head, records, resetsDevices, pushedBy }) {
+    async write(accountId, { headBefore, head, records, size, resetsDevices, pushedBy }) {
       const account = accounts.get(accountId);
       if (account?.head !== headBefore) return false;
-      account.head = head;
+      Object.assign(account, { head, size });
       for (const record of records) account.records.set(record.id, record);
       for (const session of sessions.values()) {
         if (session.accountId !== accountId) continue;
@@ -166,7 +178,11 @@ function accountStore({ accounts, sessions }: Tables, news: EventEmitter): Accou
       const account = accounts.get(accountId);
       if (!account) return;
       account.head++;
-      dropWhere(account.records, ownedByTombstone(account));
+      for (const { id, body } of recordsOf(accountId).filter(ownedByTombstone(account))) {
+        const [{ live, total }, freed] = [account.size ?? NO_SIZE, Buffer.byteLength(body)];
+        account.size = { live: live - freed, total: total - freed };
+        account.records.delete(id);
+      }
       news.emit(accountId);
     },
     readPage,
@@ -193,6 +209,7 @@ export function createMemoryStore(tables = emptyTables()): Store {
     ...signInStore(tables, news),
     ...accountStore(tables, news),
     news,
+    rateLimiter: (options) => new RateLimiterMemory(options),
     ping: async () => undefined,
   };
 }

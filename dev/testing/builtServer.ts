@@ -27,18 +27,22 @@ async function startInbox(codes: Map<string, string>) {
 
 export type Deployment = Awaited<ReturnType<typeof deploy>>;
 
-/** A copy of `dist/` far from any `node_modules`, with a database and a mail server of its own. */
-export async function deploy() {
+/**
+ * A copy of `dist/` far from any `node_modules`, with a database and a mail server of its own.
+ * Tests that run before the build start the server `fromSource`.
+ */
+export async function deploy({ fromSource = false } = {}) {
   const folder = mkdtempSync(join(tmpdir(), "shutterday-"));
-  cpSync("dist", folder, { recursive: true });
+  if (!fromSource) cpSync("dist", folder, { recursive: true });
   const codes = new Map<string, string>();
   const database = await createTestDatabase();
   const inbox = await startInbox(codes);
   const children: ChildProcess[] = [];
 
   async function start(settings = {}) {
-    const child = spawn(process.execPath, ["server/main.js"], {
-      cwd: folder,
+    const program = fromSource ? ["--import", "tsx", "server/main.ts"] : ["server/main.js"];
+    const child = spawn(process.execPath, program, {
+      cwd: fromSource ? undefined : folder,
       env: {
         NODE_ENV: "production",
         DATABASE_URL: database.url,

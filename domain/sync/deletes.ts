@@ -23,6 +23,10 @@ export const tombstoneOf = ({ kind, id, updatedAt }: Envelope): Envelope => ({
 export const isTombstone = (record: { deleted: boolean }): boolean =>
   record.deleted && Object.keys(record).length === ENVELOPE_FIELDS;
 
+/** What deleting writes. A full account still takes these. */
+export const isPartOfDelete = ({ kind, deleted }: Envelope): boolean =>
+  deleted || kind === "deleteReceipt";
+
 export const isPurgedOwner = (record: Envelope): boolean =>
   isTombstone(record) && ownsOthers(record.kind);
 

@@ -2,10 +2,10 @@ import { isObject } from "@/utils/json";
 import { isFlag, isText, listOf, optional, shaped } from "@/utils/shape";
 
 import { isInstant } from "../kinds/fields";
-import type { Envelope, Stamp } from "../records";
-import { isEnvelope } from "../recordShapes";
+import type { Stamp } from "../records";
+import type { Arriving } from "./kindless";
 
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 /** What the server takes. */
 export const SYNC_LIMITS = { records: 1000, requestBytes: 8 * MEGABYTE, recordBytes: MEGABYTE };
@@ -31,12 +31,14 @@ export interface Pull extends Cursor {
 export interface Rejection {
   id: string | null;
   reason: string;
+  /** The record is sound, but the account has no room for it. */
+  full?: boolean;
 }
 
 export interface SyncReply {
   /** The point up to which the device is now complete. */
   serverTime: Stamp;
-  changes: Envelope[];
+  changes: Arriving[];
   /** The server's clock. */
   now?: Stamp;
   /** The account's newest stamp. */
@@ -50,16 +52,28 @@ export interface SyncReply {
   overruled?: string[];
 }
 
+const isArriving = shaped<Pick<Arriving, "kind" | "id" | "updatedAt">>({
+  kind: optional(isText),
+  id: isText,
+  updatedAt: isText,
+});
+
+const isRejection = shaped<Rejection>({
+  id: optional(isText),
+  reason: isText,
+  full: optional(isFlag),
+});
+
 const replyShape = shaped<SyncReply>({
   serverTime: isInstant,
-  changes: listOf(isEnvelope),
+  changes: listOf(isArriving),
   now: optional(isInstant),
   head: optional(isInstant),
   more: optional(isFlag),
   ahead: optional(isInstant),
   reset: optional(isFlag),
   overruled: optional(listOf(isText)),
-  rejected: optional(listOf(shaped<Rejection>({ id: optional(isText), reason: isText }))),
+  rejected: optional(listOf(isRejection)),
 });
 
 export const isSyncReply = (value: unknown): value is SyncReply => replyShape(value);
@@ -71,11 +85,13 @@ const isName = (value: unknown): boolean =>
   value !== "" &&
   (value.length <= LONGEST_ID || [...value].length <= LONGEST_ID);
 
+const isKind = optional(isName);
+
 /** Looks at the envelope alone, so that what a newer app writes passes through. */
 export function envelopeProblem(value: unknown): string | undefined {
   if (!isObject(value)) return "A record must be an object.";
   if (!isName(value.id)) return `The id must be text of 1 to ${LONGEST_ID} characters.`;
-  if (!isName(value.kind)) return `The kind must be text of 1 to ${LONGEST_ID} characters.`;
+  if (!isKind(value.kind)) return `The kind must be text of 1 to ${LONGEST_ID} characters.`;
   if (!isInstant(value.updatedAt)) return "updatedAt must be an ISO 8601 time with a zone.";
   return isFlag(value.deleted) ? undefined : "deleted must be true or false.";
 }

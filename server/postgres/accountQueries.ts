@@ -1,12 +1,21 @@
 import type { Pool } from "pg";
 
 import { BETWEEN_RECORDS } from "@/domain/sync/message";
+import { SYNC_LIMITS } from "@/domain/sync/protocol";
 
-import type { AccountStore, Page, PageRequest, Snapshot } from "../store";
+import {
+  type AccountStore,
+  type Page,
+  type PageRequest,
+  type Size,
+  type Snapshot,
+  SNAPSHOT_BYTES,
+} from "../store";
 import { inTransaction, queryOn } from "./database";
 import { announce } from "./news";
 
 const keyOf = (accountId: string, id: string): string => accountId + JSON.stringify(id);
+const idOf = (accountId: string, key: string): string => JSON.parse(key.slice(accountId.length));
 
 /** JSON holds no raw line break, so a column travels as lines, with nothing to escape. */
 const lines = <Item>(
@@ -18,19 +27,29 @@ const column = (position: number, type: string): string =>
 
 /** One statement, so that the head and the records are of the same moment. */
 const snapshotOf = (records: string): string => `
-  SELECT head::float8, body, stamp::float8 AS cursor
-  FROM accounts LEFT JOIN (${records}) AS held ON true WHERE accounts.id = $1`;
+  SELECT head::float8, live_bytes::float8 AS live, total_bytes::float8 AS total,
+    key, stamp::float8 AS cursor,
+    CASE WHEN sum(octet_length(body)) OVER so_far - octet_length(body) < ${SNAPSHOT_BYTES}
+      THEN body END AS body
+  FROM accounts LEFT JOIN (${records}) AS held ON true WHERE accounts.id = $1
+  WINDOW so_far AS (ORDER BY place ROWS UNBOUNDED PRECEDING)`;
+
+type SnapshotRow = Size & { head: number; key: string; cursor: number; body: string | null };
 
 // One look-up a key, whatever the planner believes of a table that is just filling up.
 const READ = snapshotOf(`
-  SELECT found.* FROM (SELECT ${column(2, "text")}) AS wanted (key),
+  SELECT found.*, place FROM string_to_table($2, E'\\n') WITH ORDINALITY AS wanted (key, place),
   LATERAL (SELECT * FROM records WHERE key = wanted.key LIMIT 1) AS found`);
 
-const READ_DELETED = snapshotOf("SELECT * FROM records WHERE account_id = $1 AND deleted_at < $2");
+const READ_DELETED = snapshotOf(`
+  SELECT *, stamp AS place FROM records WHERE account_id = $1 AND deleted_at < $2
+  LIMIT ${SYNC_LIMITS.records}`);
 
 // Every part hangs on "moved", which takes the lock.
 const writeWith = (onConflict: string): string => `
-  WITH moved AS (UPDATE accounts SET head = $3 WHERE id = $1 AND head = $2 RETURNING head),
+  WITH moved AS (
+    UPDATE accounts SET head = $3, live_bytes = $13, total_bytes = $14
+    WHERE id = $1 AND head = $2 RETURNING head),
   stored AS (
     INSERT INTO records (account_id, key, body, stamp, deleted_at, owning_shoot, purged)
     SELECT $1, ${column(4, "text")}, ${column(5, "text")}, ${column(6, "bigint")},
@@ -71,13 +90,30 @@ const MEASURE_PAGE = pageOf("''");
 
 const OWNED_BY_TOMBSTONE = "owner.key = owned.owning_shoot AND owner.purged";
 
+// Only a live record has an owner.
+const DROP_OWNED = `
+  WITH dropped AS (
+    DELETE FROM records owned USING records owner
+    WHERE owned.account_id = $1 AND ${OWNED_BY_TOMBSTONE} RETURNING octet_length(owned.body) AS bytes)
+  UPDATE accounts SET live_bytes = live_bytes - freed, total_bytes = total_bytes - freed
+  FROM (SELECT coalesce(sum(bytes), 0) AS freed FROM dropped) AS sums WHERE id = $1`;
+
 export function accountQueries(pool: Pool): AccountStore {
-  async function readSnapshot(text: string, ...values: unknown[]): Promise<Snapshot | undefined> {
-    const rows = await queryOn(pool)<{ head: number; body: string; cursor: number }>(
-      text,
-      ...values,
-    );
-    return rows[0] && { head: rows[0].head, records: rows[0].body ? rows : [] };
+  async function readSnapshot(
+    text: string,
+    accountId: string,
+    wanted: string | number,
+  ): Promise<Snapshot | undefined> {
+    const rows = await queryOn(pool)<SnapshotRow>(text, accountId, wanted);
+    if (!rows[0]) return undefined;
+    const { head, live, total } = rows[0];
+    const found = rows[0].key ? rows : [];
+    const records = found.map(({ key, cursor, body }) => ({
+      id: idOf(accountId, key),
+      cursor,
+      body,
+    }));
+    return { head, size: { live, total }, records };
   }
 
   async function readPage(text: string, accountId: string, request: PageRequest): Promise<Page> {
@@ -98,7 +134,10 @@ export function accountQueries(pool: Pool): AccountStore {
       ),
     readDeletedBefore: (accountId, time) => readSnapshot(READ_DELETED, accountId, time),
 
-    async write(accountId, { headBefore, head, records, allNew, resetsDevices = false, pushedBy }) {
+    async write(
+      accountId,
+      { headBefore, head, records, size, allNew, resetsDevices = false, pushedBy },
+    ) {
       const moved = await queryOn(pool)(
         allNew ? ADD : ADD_OR_REPLACE,
         accountId,
@@ -113,6 +152,8 @@ export function accountQueries(pool: Pool): AccountStore {
         resetsDevices,
         pushedBy?.tokenHash,
         pushedBy?.issuedCursor,
+        size.live,
+        size.total,
       );
       return moved.length > 0;
     },
@@ -136,10 +177,7 @@ export function accountQueries(pool: Pool): AccountStore {
           `UPDATE accounts SET head = head + 1 WHERE id = $1 RETURNING ${announce("id")}`,
           accountId,
         );
-        await query(
-          `DELETE FROM records owned USING records owner WHERE owned.account_id = $1 AND ${OWNED_BY_TOMBSTONE}`,
-          accountId,
-        );
+        await query(DROP_OWNED, accountId);
       }),
 
     deleteAccount: (accountId) =>

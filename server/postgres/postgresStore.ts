@@ -3,6 +3,7 @@ import { EventEmitter } from "node:events";
 import { runner as migrate } from "node-pg-migrate";
 import { Pool } from "pg";
 import type { Logger } from "pino";
+import { RateLimiterPostgres } from "rate-limiter-flexible";
 
 import { logFailure } from "../log";
 import type { Store } from "../store";
@@ -50,7 +51,16 @@ export async function openPostgresStore(
     ...signInQueries(queryOn(pool)),
     ...accountQueries(pool),
     news,
-    ping: async () => void (await pool.query("SELECT 1")),
+    rateLimiter: (options) =>
+      new RateLimiterPostgres({
+        ...options,
+        storeClient: pool,
+        storeType: "pool",
+        tableName: "account_rates",
+        tableCreated: true,
+      }),
+    // It changes nothing, yet a read-only database refuses it.
+    ping: async () => void (await pool.query("UPDATE accounts SET head = head WHERE false")),
     close: async () => void (await Promise.all([stopListening(), pool.end()])),
   };
 }

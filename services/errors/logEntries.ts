@@ -25,6 +25,7 @@ const SERVER_REASONS: Record<ServerFailure["reason"], string> = {
   unreachable: "The server could not be reached.",
   unauthorised: "The server did not accept the sign-in.",
   missing: "The sync server does not know that call.",
+  limited: "The server was asked too often.",
   refused: "The server turned it down.",
   foreign: "Something other than the server answered.",
 };

@@ -32,7 +32,8 @@ export interface SyncApi {
 
 export class ServerFailure extends Refusal {
   constructor(
-    readonly reason: "slow" | "unreachable" | "unauthorised" | "missing" | "refused" | "foreign",
+    readonly reason:
+      "slow" | "unreachable" | "unauthorised" | "missing" | "limited" | "refused" | "foreign",
     message: string,
   ) {
     super(message);
@@ -53,7 +54,11 @@ function fieldIn(text: string, name: string): unknown {
   return isObject(content) ? content[name] : undefined;
 }
 
-const REASONS: Record<number, ServerFailure["reason"]> = { 401: "unauthorised", 404: "missing" };
+const REASONS: Record<number, ServerFailure["reason"]> = {
+  401: "unauthorised",
+  404: "missing",
+  429: "limited",
+};
 
 function failureFrom(error: unknown, waited: number): unknown {
   if (!isAxiosError(error)) return error;

@@ -53,12 +53,20 @@ export function createAutoSync(
     else tell(`Synced. ${counted(length, "change was", "changes were")} overruled.`, "Versions");
   }
 
+  /** Keeps it on show in Settings. Gives whether it is news. */
+  function showRefusal(refusal: string | undefined): boolean {
+    const isNews = refusal !== sync.state.getState().refusal;
+    sync.state.setState({ refusal });
+    return isNews;
+  }
+
   function tellOfFailure(error: unknown, manner: keyof AutoSync): void {
     void log.record("sync", error);
+    const isNewLimit = failedAs("limited", error) && showRefusal((error as ServerFailure).message);
     if (failedAs("unauthorised", error)) {
       if (!sync.state.getState().signedIn)
         tell("Sync failed, as you were signed out. Your data is safe on this device.", "SignIn");
-    } else if (manner !== "quietly") {
+    } else if (isNewLimit || manner !== "quietly") {
       tell(
         error instanceof ServerFailure
           ? `Sync failed. ${error.message} Your data is safe on this device.`
@@ -75,8 +83,7 @@ export function createAutoSync(
     await purgeIfDue();
     if (!refusals) return;
     const [refusal] = refusals;
-    const isNews = refusal !== sync.state.getState().refusal;
-    sync.state.setState({ refusal });
+    const isNews = showRefusal(refusal);
     if (refusal === undefined) return manner === "now" ? tellOfSuccess() : undefined;
     if (isNews || manner !== "quietly")
       tell(`${counted(refusals.length, "change")} could not be synced. ${refusal}`);

@@ -3,13 +3,15 @@ import { beforeEach, test } from "node:test";
 import { setImmediate as settle } from "node:timers/promises";
 
 import { client, payment, shoot } from "@/dev/testing/records";
-import { Device, syncInTurn, World } from "@/dev/testing/world";
+import { Device, EMAIL, syncInTurn, World } from "@/dev/testing/world";
 import { create, remove, update } from "@/domain/edits";
 import { balanceOf } from "@/domain/payments/balance";
 import { setSetting } from "@/domain/settings";
+import { messageText } from "@/domain/sync/message";
 import { PAGE_BYTES } from "@/domain/sync/protocol";
 import { bringBack } from "@/domain/sync/versions";
 import { DAY_IN_MS, HOUR_IN_MS } from "@/domain/time";
+import { ACCOUNT_BYTES } from "@/server/accountSize";
 import { answerIn, ServerFailure } from "@/services/sync/syncApi";
 
 import { purgeDevice } from "../purge";
@@ -258,6 +260,28 @@ test("a record that the server refuses keeps waiting and holds up no other", asy
   assert.deepEqual([phone.status.waiting, titles(tablet)], [1, "First,Small"]);
 });
 
+test("a full account's refusals wait on the device, cost little, and go once a delete makes room", async () => {
+  await write(phone, "old", "Old", "x".repeat(900_000));
+  await phone.sync();
+  world.tables.accounts.get(EMAIL).size = { live: ACCOUNT_BYTES, total: ACCOUNT_BYTES };
+  await phone.apply(() =>
+    Array.from({ length: 5000 }, (_, id) => create("note", `n${id}`, { title: "", body: "" })),
+  );
+  let sent = 0;
+  phone.network = (send, [, , bodies]) => {
+    sent += bodies.length;
+    return send();
+  };
+  const refusals = await phone.sync();
+  assert.match(refusals.at(-1), /^Your account is full/);
+  assert.deepEqual([refusals.length, phone.status.waiting, sent], [5000, 5000, 2000]);
+
+  await phone.apply(() => [remove({ id: "old" })]);
+  await phone.start();
+  await syncInTurn(phone, phone, tablet);
+  assert.deepEqual([phone.status.waiting, tablet.studio.note.rows().length], [0, 5001]);
+});
+
 test("a garbled row holds up no other", async () => {
   const garbled = { id: "garbled", body: '{"kind":"sho', changed: true, ownEdit: null };
   await phone.services.storage.transact((transaction) => transaction.write([garbled]));
@@ -277,4 +301,26 @@ test("the spec's bare reply is enough", async () => {
     [titles(phone), phone.status.waiting, phone.planner.flags.state.getState().lastSyncAt],
     ["Other,Second", 0, serverTime],
   );
+});
+
+test("a reply's records need no kind: a new one is kept, and a delete can be undone", async () => {
+  const updatedAt = new Date(world.time).toISOString();
+  const changes = [
+    { id: "note", updatedAt, deleted: true },
+    { id: "strange", updatedAt, deleted: false },
+  ];
+  const bodies = changes.map((change) => JSON.stringify(change));
+  for (const [device, text] of [
+    [phone, JSON.stringify({ serverTime: updatedAt, changes })],
+    [tablet, messageText({ serverTime: updatedAt }, bodies)],
+  ]) {
+    device.network = async () => answerIn(text);
+    await device.sync();
+    await device.start();
+    assert.deepEqual(
+      [titles(device), device.studio.trash.get("note").title, device.status.waiting],
+      ["", "First", 0],
+    );
+    assert.ok((await device.planner.everything()).some(({ id }) => id === "strange"));
+  }
 });

@@ -34,7 +34,7 @@ export interface SyncState {
   /** Whether it should be syncing and can't, as after a restore from the system's backup. */
   hasLostToken: boolean;
   waiting: number;
-  /** Why the server turned down some of what is waiting. */
+  /** Why the server turned down the last sync, or some of what is waiting. */
   refusal?: string;
   /** Set while a sync runs. */
   progress?: { sent: number; toSend: number; received: number };
@@ -135,7 +135,7 @@ export function createSync(
   async function exchangePages(round: Round): Promise<SyncReply | undefined> {
     let progress = { sent: 0, toSend: round.ids.length, received: 0 };
     state.setState({ progress });
-    const nextPage = outboxOf(storage, round.ids, pageSize);
+    const { nextPage, keepToDeletes } = outboxOf(storage, round.ids, pageSize);
 
     let flight = begin(round, round.link, await nextPage());
     let early: Flight | undefined;
@@ -143,6 +143,8 @@ export function createSync(
       const { sent, leftAt, answer } = flight;
       const [{ outline, read }, upcoming] = await Promise.all([answer, nextPage()]);
       if (outline.now) clockOffset = leastOffset(Date.parse(outline.now), leftAt, now());
+      const noRoom = outline.rejected?.find(({ full }) => full);
+      if (noRoom) keepToDeletes((id) => round.refused.set(id, noRoom.reason));
       const finished = !outline.more && upcoming.length === 0;
       const goesOn = !finished && !outline.reset && isOn();
       // The next page travels while this one is stored, and in a download so does the one after it.

@@ -121,6 +121,20 @@ test("a refused record is told of once, and stays on show", async () => {
   assert.deepEqual(told, [`1 change could not be synced. ${phone.status.refusal}`]);
 });
 
+test("being over the rate is told of once, and stays on show until the edit has gone", async () => {
+  openPhone(fail("limited"));
+  phone.network = fail("limited");
+  await write(phone, "ours");
+  await pass(130);
+  assert.deepEqual(
+    [told, phone.status.refusal],
+    [["Sync failed. No. Your data is safe on this device."], "No."],
+  );
+  phone.network = (send) => send();
+  await pass(70).then(() => tablet.sync());
+  assert.deepEqual([phone.status.refusal, tablet.studio.note.rows().length], [undefined, 1]);
+});
+
 test("a device that has lost its token knows it, and one that signed out does not", async () => {
   await phone.services.secrets.removeItem("shutterday.token");
   await phone.start();

@@ -1,6 +1,7 @@
 import type { Conflict } from "@/domain/records";
 import { conflictsInMerge, conflictsOfUnsent } from "@/domain/sync/conflicts";
 import { isTombstone, returnsFromPurge } from "@/domain/sync/deletes";
+import { withKind } from "@/domain/sync/kindless";
 import { merge } from "@/domain/sync/merge";
 import type { Cursor, SyncReply } from "@/domain/sync/protocol";
 import { isFromTheFuture, stampedNoLaterThan } from "@/domain/sync/stamps";
@@ -78,8 +79,10 @@ async function takeChanges(writing: Writing, { changes, bodies }: ReceivedReply)
   const purged: Parameters<typeof keepLastCopies>[1] = [];
   let startsOver = false;
 
-  for (const [position, arriving] of changes.entries()) {
-    const entry = held.get(arriving.id);
+  for (const [position, change] of changes.entries()) {
+    const entry = held.get(change.id);
+    const arriving = withKind(change, entry?.record);
+    const body = arriving === change ? bodies?.[position] : undefined;
     const own = entry && mended(entry.record, arriving);
     const record = merge(own, arriving);
     const changed = !sameJson(record, arriving);
@@ -87,7 +90,7 @@ async function takeChanges(writing: Writing, { changes, bodies }: ReceivedReply)
     if (record === entry?.record && changed === entry.changed) continue;
     entries.push(
       record === arriving
-        ? { record, body: bodies?.[position], changed, ownEdit: null }
+        ? { record, body, changed, ownEdit: null }
         : { record, changed, ownEdit: entry?.ownEdit ?? null },
     );
     if (!own) continue;
