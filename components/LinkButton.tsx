@@ -14,6 +14,8 @@ interface LinkButtonProps extends ButtonAction {
   spokenAs?: string;
   /** In a bar, where large text must leave room for the words beside it. */
   tight?: boolean;
+  /** It opens a page. */
+  leadsOn?: boolean;
 }
 
 export function LinkButton({
@@ -22,6 +24,7 @@ export function LinkButton({
   icon,
   spokenAs,
   tight,
+  leadsOn,
 }: LinkButtonProps): ReactElement {
   return (
     <Tappable label={spokenAs ?? label} onPress={onPress} style={styles.link}>
@@ -34,6 +37,7 @@ export function LinkButton({
       >
         {label}
       </Txt>
+      {leadsOn && <Icon name="chevron-forward" size={17} color="link" />}
     </Tappable>
   );
 }

@@ -95,11 +95,13 @@ test("8. ticking a shoot's checklist leaves the template unticked", async ({ app
     booked,
     template("Wedding kit", "Two bodies", "Flash", "Cards"),
   ]);
+  await app.tap("Add to plan");
   await app.attach("Wedding kit");
   await app.tap("Wedding kit");
   await app.box("Flash").click();
   await app.tap("Back");
   await expect(app.button("Wedding kit")).toContainText("1/3 done");
+  await app.tap("Add to plan");
   await app.attach("Wedding kit");
   await expect(app.button("Wedding kit, 0/3 done")).toBeVisible();
 });

@@ -81,9 +81,9 @@ test("closing and going back ask before they drop edits", async ({ app, page }) 
 test("a duplicate is planned and unpaid, and stored only on Save", async ({ app }) => {
   const done = shoot(mara, { price: 300, status: "completed", slots: slots("14:00-15:30") });
   await app.open(`/shoots/${done.id}`, [mara, done, payment(done, 300)]);
-  await app.tap("Duplicate");
+  await app.tapAll("More actions", "Duplicate");
   await app.tap("Close");
-  await app.tap("Duplicate");
+  await app.tapAll("More actions", "Duplicate");
   await app.setDay("Date", "3 March 2028");
   await app.tap("Save");
   await app.tap("Mara Lind");
@@ -96,11 +96,13 @@ test("a duplicate is planned and unpaid, and stored only on Save", async ({ app 
 test("statuses move as allowed, and a delete can be undone", async ({ app }) => {
   await app.open(`/shoots/${portrait.id}`, [mara, portrait]);
   await app.tap("Mark completed");
-  await expect(app.button("Cancel shoot")).toBeDisabled();
+  await app.tap("More actions");
+  await expect(app.page.getByRole("menuitem")).toHaveText([/Duplicate/, /Delete/]);
+  await app.tap("Close menu");
   await app.tap("Undo");
-  await app.tap("Cancel shoot");
+  await app.tapAll("More actions", "Cancel shoot");
   await app.tap("Restore to planned");
-  await app.tap("Delete");
+  await app.tapAll("More actions", "Delete");
   await app.tap("Delete", app.sheet());
   await expect(app.text("No shoots today")).toBeVisible();
   await app.tap("Undo");
@@ -125,7 +127,7 @@ test("Back neither drops a typed payment nor leaves a question behind", async ({
   await app.tap("Edit");
   await expect(app.button("Undo")).toHaveCount(0);
   await app.tap("Close");
-  await app.tap("Delete");
+  await app.tapAll("More actions", "Delete");
   await page.goBack();
   await expect(app.heading("Shoots")).toBeVisible();
 });

@@ -65,8 +65,9 @@ test("continuing a shoot undoes nothing that came meanwhile", async ({ app }) =>
   await app.tap("Save");
   await untilNoDrafts(app);
   await app.open(`/shoots/${portrait.id}`);
-  for (const text of ["Pier 4", "Price £950", "£500 received", "£200 received"])
-    await expect(app.text(text)).toBeVisible();
+  for (const text of ["Pier 4", "Price £950"]) await expect(app.text(text)).toBeVisible();
+  await app.tap("Details");
+  for (const text of ["£500 received", "£200 received"]) await expect(app.text(text)).toBeVisible();
 });
 
 test("continuing a checklist keeps an item that came meanwhile", async ({ app }) => {

@@ -8,9 +8,6 @@ test("a wedding is booked, moved, overdue, paid and delivered, and each report h
   app,
   page,
 }) => {
-  const tapAll = async (...names) => {
-    for (const name of names) await app.tap(name);
-  };
   const onDay = async (day, path) => {
     await page.clock.setSystemTime(`${day}T09:00:00Z`);
     await app.open(path, [amara]);
@@ -20,17 +17,17 @@ test("a wedding is booked, moved, overdue, paid and delivered, and each report h
   await app.tap("Wedding");
   await app.choice("Before").click();
   await app.type({ "Days before the shoot": "7", "Turnaround in days": "10" });
-  await tapAll("Save", "Back", "New shoot");
+  await app.tapAll("Save", "Back", "New shoot");
   await app.chooseClient("Amara Okafor");
   await app.choice("Wedding").click();
   await app.setDay("Date", "15 May 2027");
   await app.type({ Price: "3000", Deposit: "1000", "Amount paid": "1000" });
-  await tapAll("Save", "Add reminder");
+  await app.tapAll("Save", "Add to plan", "Add reminder");
   await app.type({ Title: "Ask for the timeline" });
   await app.setDay("Due date", "10 May 2027");
-  await tapAll("Save", "Edit");
+  await app.tapAll("Save", "Edit");
   await app.setDay("Date", "12 June 2027");
-  await tapAll("Save", "Move reminders");
+  await app.tapAll("Save", "Move reminders");
   await expect(app.text("Due 5 Jun 2027")).toBeVisible();
   await expect(app.button("Ask for the timeline, 7 Jun 2027")).toBeVisible();
 
@@ -39,7 +36,7 @@ test("a wedding is booked, moved, overdue, paid and delivered, and each report h
   await expect(app.field("Message")).toHaveValue(
     /balance of £2,000 .* due on Saturday 5 June 2027/,
   );
-  await tapAll(
+  await app.tapAll(
     "Close",
     "Amara Okafor, £2,000 overdue since 5 Jun 2027",
     "Share",
@@ -48,18 +45,18 @@ test("a wedding is booked, moved, overdue, paid and delivered, and each report h
   await expect(page.frameLocator("iframe").locator(".balance")).toContainText("£2,000");
   await app.tap("Record payment");
   await app.choice("Full balance £2,000").click();
-  await tapAll("Save", "Add expense");
+  await app.tapAll("Save", "Details", "More actions", "Add expense");
   await app.type({ Amount: "200" });
   await app.choice("Assistant").click();
   await app.tap("Save");
   await expect(app.text("Earned £2,800")).toBeVisible();
 
   await onDay("2027-06-20", "/today");
-  await tapAll("Amara Okafor, 12 Jun 2027 is not marked completed", "Mark completed", "Back");
+  await app.tapAll("Amara Okafor, 12 Jun 2027 is not marked completed", "Mark completed", "Back");
   await app.tab("More");
-  await tapAll("Editing queue", /Deliver by 22 Jun 2027/, "Mark delivered");
+  await app.tapAll("Editing queue", /Deliver by 22 Jun 2027/, "Mark delivered");
   await app.type({ "Gallery link": "gallery.example.com/amara" });
-  await tapAll("Save", "Back");
+  await app.tapAll("Save", "Back");
   await expect(app.text("Nothing to deliver")).toBeVisible();
 
   await app.goTo("Statistics");
@@ -67,7 +64,7 @@ test("a wedding is booked, moved, overdue, paid and delivered, and each report h
   await app.choice("Cash").click();
   await expect(app.group("June 2027")).toContainText("£2,000 in · £200 out");
   expect(await app.download("Export CSV")).toMatch(/06-06,Payment,2000,.*06-06,Expense,-200,/s);
-  await tapAll(...Array(6).fill("Previous period"));
+  await app.tapAll(...Array(6).fill("Previous period"));
   await expect(app.group("December 2026")).toContainText("£1,000 in · £0 out");
 });
 
@@ -80,28 +77,29 @@ test("a payment is corrected and partly refunded; cancelling and deleting ask ab
     booked,
     payment(booked, 200, { date: "2026-11-02" }),
   ]);
-  await app.tap("£200 received");
+  await app.tapAll("Details", "£200 received");
   await app.type({ Amount: "250", Note: "With a tip" });
   await app.choice("Card").click();
   await app.tap("Save");
   await expect(app.button("£250 received, 2 Nov 2026 · Card · With a tip")).toBeVisible();
 
-  await app.tap("Record refund");
+  await app.tapAll("More actions", "Record refund");
   await app.type({ Amount: "300" });
   await app.tap("Save");
   await expect(app.alert()).toHaveText("A refund can't be more than the £250 that was paid.");
   await app.type({ Amount: "50" });
   await app.tap("Save");
 
-  await app.tap("Delete");
+  await app.tapAll("Back", "More actions", "Delete");
   await expect(app.sheet()).toContainText("£250 paid in 2026 and £50 refunded in 2027");
   await app.tap("Cancel");
   await app.tap("Edit");
   await app.choice("Cancelled").click();
   await app.tap("Save");
   await app.tap("Cancel and refund");
-  await expect(app.button("£200 refunded")).toBeVisible();
   await expect(app.text("Paid £0")).toBeVisible();
+  await app.tap("Details");
+  await expect(app.button("£200 refunded")).toBeVisible();
 });
 
 test("lowering the amount paid asks before it deletes a payment", async ({ app }) => {

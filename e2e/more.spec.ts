@@ -16,14 +16,14 @@ test("a note is linked to a shoot, found, and shown with the shoot", async ({ ap
   await expect(app.button("Prices")).toHaveCount(0);
   await app.tap("Poses, Mara Lind, 12 Jun 2027 · By the café");
   await app.tap("Open shoot");
-  await expect(app.group("Workspace")).toContainText("Poses");
+  await expect(app.group("Plan")).toContainText("Poses");
 });
 
 test("a reminder started from a shoot shows on Today, is put off and is ticked off", async ({
   app,
 }) => {
   await app.open(`/shoots/${booked.id}`, [mara, booked]);
-  await app.tap("Add reminder");
+  await app.tapAll("Add to plan", "Add reminder");
   await app.type({ Title: "Charge batteries" });
   await app.tap("Save");
   await app.tap("Back");

@@ -52,8 +52,9 @@ test("with no network: a wedding abroad that runs past midnight", async ({
   await app.attach("Kit");
   await app.tap("Save");
 
+  await app.tap(/^Central Park, 45 min travel · Sunset 20:2/);
   await expect(app.group("Light")).toContainText("Golden hour");
-  await app.tap("Share");
+  await app.tapAll("Close", "Share");
   await app.tap("Confirmation as text");
   const message = await shared(app);
   expect(message).toContain("15:00–17:00, 20:00–01:00 next day\nCentral Park");

@@ -19,6 +19,7 @@ import { RecentlyDeletedScreen } from "@/screens/settings/RecentlyDeletedScreen"
 import { ShootTypesScreen } from "@/screens/settings/ShootTypesScreen";
 import { StudioDetailsScreen } from "@/screens/settings/StudioDetailsScreen";
 import { EditShootScreen } from "@/screens/shoots/EditShootScreen";
+import { MoneyScreen } from "@/screens/shoots/MoneyScreen";
 import { NewShootScreen } from "@/screens/shoots/NewShootScreen";
 import { ShootScreen } from "@/screens/shoots/ShootScreen";
 import { ExpenseEditorScreen } from "@/screens/statistics/ExpenseEditorScreen";
@@ -58,6 +59,7 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
       <Pages.Navigator screenOptions={pageOptions} screenLayout={screenLayout}>
         <Pages.Screen name="Tabs" component={BottomTabs} />
         <Pages.Screen name="Shoot" component={ShootScreen} />
+        <Pages.Screen name="Money" component={MoneyScreen} />
         <Pages.Screen name="Client" component={ClientScreen} />
         <Pages.Screen name="Checklists" component={ChecklistsScreen} />
         <Pages.Screen name="ShootChecklist" component={ShootChecklistScreen} />

@@ -21,6 +21,7 @@ export const links: LinkingOptions<AppRoutes> = {
       NewShoot: "shoots/new",
       Shoot: "shoots/:id",
       EditShoot: "shoots/:id/edit",
+      Money: "shoots/:id/money",
       NewClient: "clients/new",
       Client: "clients/:id",
       EditClient: "clients/:id/edit",

@@ -15,6 +15,7 @@ export type AppRoutes = {
   Shoot: { id: string };
   NewShoot: { date?: string; clientId?: string; copyOf?: string } | undefined;
   EditShoot: { id: string };
+  Money: { id: string };
   Client: { id: string };
   NewClient: undefined;
   EditClient: { id: string };

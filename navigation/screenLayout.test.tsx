@@ -29,6 +29,10 @@ beforeEach(() => planner.renewLaunchCache());
 afterEach(() => jest.useRealTimers());
 
 const tap = async (name) => userEvent.press(await screen.findByRole("button", { name }));
+async function pick(name) {
+  await tap("More actions");
+  await userEvent.press(await screen.findByRole("menuitem", { name }));
+}
 const waits = () => screen.queryByLabelText("Opening") !== null;
 const words = () => screen.queryAllByText(/./).map(({ children }) => children.join(""));
 
@@ -101,7 +105,9 @@ test("a sheet waits, since its date picker shows every month's bookings", async 
 test("a shoot that is cancelled again while the first tap waits is refunded once", async () => {
   const finishLaunch = await beginLaunch("/shoots/sample-shoot-4");
   await render(<Shutterday />);
-  for (const name of ["Cancel shoot", "Cancel and refund", "Cancel shoot"]) await tap(name);
+  await pick("Cancel shoot");
+  await tap("Cancel and refund");
+  await pick("Cancel shoot");
   await act(() => questions.getState().current?.answer("Cancel and refund"));
   await finishLaunch();
   const refunds = paymentsOf(currentStudio(), "sample-shoot-4").filter(({ amount }) => amount < 0);
@@ -111,7 +117,7 @@ test("a shoot that is cancelled again while the first tap waits is refunded once
 test("a delete that had to wait closes no page that was opened since", async () => {
   const finishLaunch = await beginLaunch("/shoots/sample-shoot-0");
   await render(<Shutterday />);
-  await tap("Delete");
+  await pick("Delete");
   await act(() => questions.getState().current.answer("Delete"));
   await tap("Back");
   await tap("New shoot");

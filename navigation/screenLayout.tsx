@@ -16,7 +16,8 @@ interface ScreenProps {
 }
 
 function cacheServes({ name, params }: Route<string>, cache: Studio): boolean {
-  if (name === "Shoot") return cache.shoot.get((params as AppRoutes["Shoot"]).id) !== undefined;
+  if (name === "Shoot" || name === "Money")
+    return cache.shoot.get((params as AppRoutes["Shoot"]).id) !== undefined;
   return name === "Tabs" || name === "Today";
 }
 

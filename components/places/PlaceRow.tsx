@@ -1,29 +1,38 @@
 import type { ReactElement } from "react";
 
 import { degreesInWords } from "@/domain/places/coordinates";
+import { sunsetInWords } from "@/domain/places/lightInWords";
 import type { Booking } from "@/domain/records";
-import { directionsOpener } from "@/store/handOver";
+import { useFormats } from "@/hooks/useFormats";
+import { useLight } from "@/hooks/useLight";
+import { dotted } from "@/utils/text";
 
 import { IconRow } from "../IconRow";
-import { RoundButton } from "../RoundButton";
+import { Sheet } from "../Sheet";
+import { SheetRow } from "../SheetRow";
+import { LightCard } from "./LightCard";
 
 export function PlaceRow({ booking, onAdd }: { booking: Booking; onAdd?(): void }): ReactElement {
-  const directions = directionsOpener(booking);
+  const formats = useFormats();
+  const light = useLight({ day: booking.date, bookings: [booking] })?.light;
+  const place = booking.location || degreesInWords(booking.coordinates);
+  const detail = dotted(
+    `${booking.travelMinutes} min travel`,
+    light && sunsetInWords(light, formats),
+  );
+  if (!place && onAdd)
+    return <IconRow icon="location" title="Add location" detail={detail} onPress={onAdd} />;
+
+  const row = { icon: "location", title: place || "No location yet", detail } as const;
+  if (!light) return <IconRow {...row} />;
   return (
-    <IconRow
-      icon="location"
-      title={
-        booking.location ||
-        degreesInWords(booking.coordinates) ||
-        (onAdd ? "Add location" : "No location yet")
-      }
-      detail={`${booking.travelMinutes} min travel`}
-      onPress={booking.location ? undefined : onAdd}
-      control={
-        directions && (
-          <RoundButton label="Directions" icon="navigate" color="quiet" onPress={directions} />
-        )
-      }
+    <SheetRow
+      {...row}
+      renderSheet={(close) => (
+        <Sheet title="Light" subtitle={place} onClose={close}>
+          <LightCard booking={booking} />
+        </Sheet>
+      )}
     />
   );
 }

@@ -2,15 +2,14 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { space } from "@/constants/theme";
-import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { usePalette } from "@/hooks/usePalette";
 import { useStudio } from "@/hooks/usePlanner";
 import { useTwoPanes } from "@/hooks/useWindowShape";
 
-import { LinkButton } from "../LinkButton";
 import { NothingHere } from "../NothingHere";
 import { ScrollPage } from "../page/ScrollPage";
 import { Row, Stack } from "../Stack";
+import { ShootBarButtons } from "./ShootBarButtons";
 import { ShootDetails } from "./ShootDetails";
 import { ShootHeading } from "./ShootHeading";
 
@@ -19,7 +18,6 @@ interface PaneProps {
 }
 
 function ShootPane({ shootId }: PaneProps): ReactElement {
-  const navigation = useAppNavigation();
   const shoot = useStudio().shoot.get(shootId);
   return (
     <ScrollPage>
@@ -29,10 +27,7 @@ function ShootPane({ shootId }: PaneProps): ReactElement {
             <Stack fill>
               <ShootHeading shoot={shoot} />
             </Stack>
-            <LinkButton
-              label="Edit"
-              onPress={() => navigation.navigate("EditShoot", { id: shoot.id })}
-            />
+            <ShootBarButtons shoot={shoot} />
           </Row>
           <ShootDetails shoot={shoot} />
         </>

@@ -2,35 +2,26 @@ import type { ReactElement } from "react";
 
 import type { Shoot } from "@/domain/records";
 
-import { ChecklistSection } from "../checklists/ChecklistSection";
-import { ExpenseSection } from "../expenses/ExpenseSection";
-import { DeliverySection } from "../followUp/DeliverySection";
+import { DeliveryCard } from "../followUp/DeliveryCard";
 import { NotesSection } from "../NotesSection";
-import { PaymentSection } from "../payments/PaymentSection";
-import { LightSection } from "../places/LightSection";
+import { MoneyCard } from "../payments/MoneyCard";
 import { EarlierVersionsLink } from "../sync/EarlierVersionsLink";
-import { LinkedEntries } from "../workspace/LinkedEntries";
-import { ShootActions } from "./ShootActions";
+import { PlanCard } from "./PlanCard";
+import { ShootTiles } from "./ShootTiles";
+import { StatusButtons } from "./StatusButtons";
 import { WhenAndWhere } from "./WhenAndWhere";
 
-interface ShootDetailsProps {
-  shoot: Shoot;
-  onDeleted?(): void;
-}
-
-export function ShootDetails({ shoot, onDeleted }: ShootDetailsProps): ReactElement {
+export function ShootDetails({ shoot }: { shoot: Shoot }): ReactElement {
   return (
     <>
+      <ShootTiles shoot={shoot} />
       <WhenAndWhere shoot={shoot} />
-      <PaymentSection shoot={shoot} />
-      <DeliverySection shoot={shoot} />
-      <ExpenseSection shoot={shoot} />
-      <ChecklistSection shootId={shoot.id} />
+      <MoneyCard shoot={shoot} />
+      <StatusButtons shoot={shoot} />
+      <DeliveryCard shoot={shoot} />
+      <PlanCard shoot={shoot} />
       <NotesSection notes={shoot.notes} />
-      <LightSection booking={shoot} />
-      <LinkedEntries shootId={shoot.id} />
       <EarlierVersionsLink id={shoot.id} />
-      <ShootActions shoot={shoot} onDeleted={onDeleted} />
     </>
   );
 }

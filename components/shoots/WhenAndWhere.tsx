@@ -13,7 +13,8 @@ import { RowCard } from "../FlatCard";
 import { IconRow } from "../IconRow";
 import { MiniDayRow } from "../miniDays/MiniDayRow";
 import { PlaceRow } from "../places/PlaceRow";
-import { Section } from "../Section";
+import { Stack } from "../Stack";
+import { SlotLines } from "./SlotLines";
 
 export function WhenAndWhere({ shoot }: { shoot: Shoot }): ReactElement {
   const navigation = useAppNavigation();
@@ -22,34 +23,24 @@ export function WhenAndWhere({ shoot }: { shoot: Shoot }): ReactElement {
   const slots = appointmentsOf([shoot]).map(({ slot }) => slot);
   const miniDay = miniDayOf(useStudio(), shoot);
   const onlySlot = slots.length === 1 ? slots[0] : undefined;
+  const times = onlySlot
+    ? dotted(formats.timeSpan(onlySlot), onlySlot.label)
+    : counted(slots.length, "slot");
   return (
-    <>
-      <RowCard>
+    <RowCard>
+      <Stack>
         <IconRow
           icon="calendar"
           title={formats.fullDay(shoot.date)}
-          detail={dotted(onlySlot && formats.timeSpan(onlySlot), onlySlot?.label, typeName)}
+          detail={dotted(times, typeName)}
         />
-        <PlaceRow
-          booking={miniDay ?? shoot}
-          onAdd={miniDay ? undefined : () => navigation.navigate("EditShoot", { id: shoot.id })}
-        />
-        {miniDay && <MiniDayRow day={miniDay} />}
-      </RowCard>
-      {!onlySlot && (
-        <Section title={counted(slots.length, "slot")}>
-          <RowCard>
-            {slots.map((slot) => (
-              <IconRow
-                key={slot.id}
-                icon="time"
-                title={formats.timeSpan(slot)}
-                detail={slot.label}
-              />
-            ))}
-          </RowCard>
-        </Section>
-      )}
-    </>
+        {!onlySlot && <SlotLines slots={slots} />}
+      </Stack>
+      <PlaceRow
+        booking={miniDay ?? shoot}
+        onAdd={miniDay ? undefined : () => navigation.navigate("EditShoot", { id: shoot.id })}
+      />
+      {miniDay && <MiniDayRow day={miniDay} />}
+    </RowCard>
   );
 }

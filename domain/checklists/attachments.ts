@@ -2,7 +2,7 @@ import { sortedBy } from "@/utils/collections";
 import { derivedId } from "@/utils/derivedId";
 import { sortKey } from "@/utils/text";
 
-import { type Change, create, remove } from "../edits";
+import { type Change, create, type Edit, remove, update } from "../edits";
 import { pointingBy } from "../kinds/pointers";
 import { type Checklist, DAWN_OF_TIME, type ShootChecklist } from "../records";
 import type { Studio } from "../studio";
@@ -64,3 +64,12 @@ export function reattach(
     ...before.filter(missingFrom(after)).map(remove),
   ];
 }
+
+/** A list of the shoot's own, from no template. */
+export const startChecklist =
+  (id: string, shootId: string, title: string): Edit =>
+  () => [create("shootChecklist", id, { shootId, title: title.trim(), items: [] })];
+
+export const renameChecklist =
+  (list: ShootChecklist, title: string): Edit =>
+  () => [update(list, { title: title.trim() })];

@@ -26,8 +26,10 @@ const byTitle = ordering<ChecklistTemplate>(({ title }) => sortKey(title));
 export const listTemplates = (studio: Studio): ChecklistTemplate[] =>
   byTitle(studio.checklistTemplate);
 
+export const checklistTitleRule = requiredText(TEXT_LIMITS.name, "Give the checklist a title.");
+
 export const templateFormSchema: ObjectSchema<TemplateForm> = object({
-  title: requiredText(TEXT_LIMITS.name, "Give the checklist a title."),
+  title: checklistTitleRule,
   items: array(object({ id: string().defined(), text: optionalText(TEXT_LIMITS.line) }))
     .defined()
     .max(MOST_ITEMS, TOO_MANY_ITEMS),

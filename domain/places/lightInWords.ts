@@ -39,6 +39,13 @@ export function sunInBrief({ sunUp }: Light, formats: Formats): string {
   return `${risesAndSets ? "Daylight" : "Midnight sun"} ${stretchInWords(sunUp, formats)}`;
 }
 
+export function sunsetInWords(light: Light, formats: Formats): string {
+  const sunset = light.sunUp?.to;
+  return sunset === undefined
+    ? sunInBrief(light, formats)
+    : `Sunset ${timeInWords(sunset, formats)}`;
+}
+
 export function goldenHourInWords(light: Light, formats: Formats): string {
   if (!light.sunUp) return "";
   if (!light.sunHigh) return "Golden light while the sun is up";

@@ -13,4 +13,7 @@ export function statusesAfter(status: ShootStatus | undefined): ShootStatus[] {
   return status ? MOVES[status] : ["planned", "confirmed", "completed"];
 }
 
+export const canMoveTo = ({ status }: Shoot, next: ShootStatus): boolean =>
+  next !== status && MOVES[status].includes(next);
+
 export const isActive = (shoot: Pick<Shoot, "status">): boolean => shoot.status !== "cancelled";

@@ -16,7 +16,9 @@ export class Driver {
   constructor(readonly page: Page) {}
 
   button = (name, within: Page | Locator = this.page) =>
-    within.getByRole("button", { name: named(name) });
+    within
+      .getByRole("button", { name: named(name) })
+      .or(within.getByRole("menuitem", { name: named(name) }));
   choice = (name) => this.page.getByRole("radio", { name: named(name) });
   box = (name) => this.page.getByRole("checkbox", { name: named(name) });
   group = (name) => this.page.getByRole("group", { name, exact: true });
@@ -35,6 +37,10 @@ export class Driver {
   tap = (name, within?) => this.button(name, within).click();
   tab = (name) => this.page.getByRole("tab", { name }).click();
   search = (query) => this.page.getByRole("searchbox").fill(query);
+
+  async tapAll(...names) {
+    for (const name of names) await this.tap(name);
+  }
 
   /** Opens a link, after putting these records on the device. */
   async open(path = "/today", records = []) {

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { MoreActions } from "@/components/ActionsMenu";
 import { FigureTile, TilePair } from "@/components/FigureTile";
 import { RowCard } from "@/components/FlatCard";
 import { IconRow } from "@/components/IconRow";
@@ -10,8 +11,8 @@ import { GonePage } from "@/components/page/GonePage";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TopBar } from "@/components/page/TopBar";
 import { PillButton } from "@/components/PillButton";
-import { LightSection } from "@/components/places/LightSection";
 import { PlaceRow } from "@/components/places/PlaceRow";
+import { Row } from "@/components/Stack";
 import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
 import { Txt } from "@/components/Txt";
 import { remove } from "@/domain/edits";
@@ -46,11 +47,18 @@ export function MiniDayScreen({ navigation, route }: RouteProps<"MiniDay">): Rea
     <ScrollPage
       header={
         <TopBar title="Mini-sessions">
-          <LinkButton
-            tight
-            label="Edit"
-            onPress={() => navigation.navigate("EditMiniDay", { id })}
-          />
+          <Row gap="xs">
+            <LinkButton
+              tight
+              label="Edit"
+              onPress={() => navigation.navigate("EditMiniDay", { id })}
+            />
+            <MoreActions
+              actions={[
+                { label: "Delete day", icon: "trash", destroys: true, onPress: askAndDelete },
+              ]}
+            />
+          </Row>
         </TopBar>
       }
     >
@@ -80,9 +88,7 @@ export function MiniDayScreen({ navigation, route }: RouteProps<"MiniDay">): Rea
         onPress={() => setOpenTimes(openTimesOf(studio, day, Date.now(), formats))}
       />
       <MiniSlots day={day} />
-      <LightSection booking={day} />
       <EarlierVersionsLink id={id} />
-      <PillButton destroys label="Delete day" onPress={askAndDelete} />
       {openTimes && (
         <MessageSheet
           title="Open times"

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { LinkButton } from "@/components/LinkButton";
 import { GonePage } from "@/components/page/GonePage";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TopBar } from "@/components/page/TopBar";
+import { ShootBarButtons } from "@/components/shoots/ShootBarButtons";
 import { ShootDetails } from "@/components/shoots/ShootDetails";
 import { ShootHeading } from "@/components/shoots/ShootHeading";
 import { useStudio } from "@/hooks/usePlanner";
@@ -17,16 +17,15 @@ export function ShootScreen({ navigation, route }: RouteProps<"Shoot">): ReactEl
     <ScrollPage
       header={
         <TopBar title="Shoot">
-          <LinkButton
-            tight
-            label="Edit"
-            onPress={() => navigation.navigate("EditShoot", { id: shoot.id })}
+          <ShootBarButtons
+            shoot={shoot}
+            onDeleted={() => navigation.isFocused() && navigation.goBack()}
           />
         </TopBar>
       }
     >
       <ShootHeading shoot={shoot} />
-      <ShootDetails shoot={shoot} onDeleted={() => navigation.isFocused() && navigation.goBack()} />
+      <ShootDetails shoot={shoot} />
     </ScrollPage>
   );
 }

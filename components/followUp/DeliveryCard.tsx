@@ -17,12 +17,12 @@ import { opener } from "@/store/handOver";
 import { commit } from "@/store/perform";
 import { excerpt } from "@/utils/text";
 
+import { RowCard } from "../FlatCard";
 import { DayField } from "../form/DayField";
 import { FormSheet } from "../form/FormSheet";
 import { TextField } from "../form/TextField";
 import { IconRow } from "../IconRow";
 import { PillButton } from "../PillButton";
-import { RowSection } from "../Section";
 import { SheetRow } from "../SheetRow";
 
 function DeliverySheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }): ReactElement {
@@ -63,13 +63,13 @@ function DeliverySheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }): R
   );
 }
 
-export function DeliverySection({ shoot }: { shoot: Shoot }): ReactElement | null {
+export function DeliveryCard({ shoot }: { shoot: Shoot }): ReactElement | null {
   const { studio, formats, today } = useSurroundings();
   if (shoot.status !== "completed") return null;
   const { deliveredOn, galleryUrl } = shoot;
   const deadline = deadlineOf(studio, shoot);
   return (
-    <RowSection title={deadline && !deliveredOn ? "To deliver" : "Delivery"}>
+    <RowCard>
       <SheetRow
         icon={deliveredOn ? "checkmark-done" : "images"}
         title={deliveredOn ? "Delivered" : "Mark delivered"}
@@ -88,6 +88,6 @@ export function DeliverySection({ shoot }: { shoot: Shoot }): ReactElement | nul
           onPress={opener(webLink(galleryUrl))}
         />
       ) : null}
-    </RowSection>
+    </RowCard>
   );
 }

@@ -11,11 +11,10 @@ import { useLight } from "@/hooks/useLight";
 import { usePalette } from "@/hooks/usePalette";
 
 import { FlatCard } from "../FlatCard";
-import { Section } from "../Section";
 import { Row, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 
-export function LightSection({ booking }: { booking: Booking }): ReactElement | null {
+export function LightCard({ booking }: { booking: Booking }): ReactElement | null {
   const palette = usePalette();
   const formats = useFormats();
   const words = useLight({ day: booking.date, bookings: [booking] });
@@ -33,43 +32,41 @@ export function LightSection({ booking }: { booking: Booking }): ReactElement | 
     ));
 
   return (
-    <Section title="Light">
-      <FlatCard>
-        <Stack gap="sm">
-          <Stack aria-hidden gap="xs">
-            <View style={styles.slots}>
-              {booking.slots.map((slot) => (
-                <View
-                  key={slot.id}
-                  style={[
-                    styles.part,
-                    styles.slot,
-                    placed({ from: startMinute(slot), to: endMinute(slot) }),
-                    { backgroundColor: palette.ink },
-                  ]}
-                />
-              ))}
-            </View>
-            <View style={[styles.band, { backgroundColor: palette.night }]}>
-              {paint("sunUp", palette.gold)}
-              {paint("sunHigh", palette.daylight)}
-            </View>
-            <Row apart>
-              {[0, length / 2, length].map((minute) => (
-                <Txt key={minute} variant="badge" color="quiet" maxFontSizeMultiplier={TIGHT_SCALE}>
-                  {formats.time(clockAtMinute(minute))}
-                </Txt>
-              ))}
-            </Row>
-          </Stack>
-          <Stack>
-            <Txt variant="strong">{words.sun}</Txt>
-            {words.golden ? <Caption>{words.golden}</Caption> : null}
-            <Caption>{words.where}</Caption>
-          </Stack>
+    <FlatCard role="group" aria-label="Light">
+      <Stack gap="sm">
+        <Stack aria-hidden gap="xs">
+          <View style={styles.slots}>
+            {booking.slots.map((slot) => (
+              <View
+                key={slot.id}
+                style={[
+                  styles.part,
+                  styles.slot,
+                  placed({ from: startMinute(slot), to: endMinute(slot) }),
+                  { backgroundColor: palette.ink },
+                ]}
+              />
+            ))}
+          </View>
+          <View style={[styles.band, { backgroundColor: palette.night }]}>
+            {paint("sunUp", palette.gold)}
+            {paint("sunHigh", palette.daylight)}
+          </View>
+          <Row apart>
+            {[0, length / 2, length].map((minute) => (
+              <Txt key={minute} variant="badge" color="quiet" maxFontSizeMultiplier={TIGHT_SCALE}>
+                {formats.time(clockAtMinute(minute))}
+              </Txt>
+            ))}
+          </Row>
         </Stack>
-      </FlatCard>
-    </Section>
+        <Stack>
+          <Txt variant="strong">{words.sun}</Txt>
+          {words.golden ? <Caption>{words.golden}</Caption> : null}
+          <Caption>{words.where}</Caption>
+        </Stack>
+      </Stack>
+    </FlatCard>
   );
 }
 

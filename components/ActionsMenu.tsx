@@ -1,0 +1,85 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Menu } from "react-native-paper";
+
+import { lettering, radius, space } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+
+import { Icon, type IconName } from "./Icon";
+import type { ButtonAction } from "./PillButton";
+import { RoundButton } from "./RoundButton";
+
+export interface MenuAction extends ButtonAction {
+  icon: IconName;
+  destroys?: boolean;
+}
+
+/** Those that don't apply are left out. */
+export type MenuActions = (MenuAction | false | undefined)[];
+
+interface ActionsMenuProps {
+  label: string;
+  actions: MenuActions;
+  renderButton(action: ButtonAction): ReactElement;
+}
+
+export function ActionsMenu({ label, actions, renderButton }: ActionsMenuProps): ReactElement {
+  const palette = usePalette();
+  const [open, setOpen] = useState(false);
+  const item = ({ label, icon, destroys, onPress }: MenuAction): ReactElement => (
+    <Menu.Item
+      key={label}
+      title={label}
+      accessibilityLabel={label}
+      leadingIcon={() => <Icon name={icon} color={destroys ? "error" : "emblem"} />}
+      containerStyle={styles.item}
+      titleStyle={[lettering.body, { color: destroys ? palette.error : palette.ink }]}
+      onPress={() => {
+        setOpen(false);
+        onPress();
+      }}
+    />
+  );
+  return (
+    <View>
+      {renderButton({ label, onPress: () => setOpen(true) })}
+      {/* Only while open: a closed menu of Paper's animates, and takes the focus, as it mounts. */}
+      {open && (
+        <View style={styles.under}>
+          <Menu
+            visible
+            mode="flat"
+            anchor={<View style={styles.anchor} />}
+            contentStyle={[styles.menu, { borderColor: palette.outline }]}
+            onDismiss={() => setOpen(false)}
+          >
+            <View role="menu" aria-label={label}>
+              {actions.map((action) => action && item(action))}
+            </View>
+          </Menu>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** A page's rare actions, for the right end of its top bar. */
+export function MoreActions({ actions }: { actions: MenuActions }): ReactElement {
+  return (
+    <View style={styles.flush}>
+      <ActionsMenu
+        label="More actions"
+        actions={actions}
+        renderButton={(action) => <RoundButton {...action} icon="ellipsis-horizontal" />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flush: { marginRight: -space.sm },
+  under: { position: "absolute", left: 0, right: 0, bottom: 0 },
+  anchor: { height: 1 },
+  menu: { borderRadius: radius.card, borderWidth: 1, paddingHorizontal: space.xs },
+  item: { alignItems: "center" },
+});

@@ -1,0 +1,82 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { space } from "@/constants/theme";
+import { dueDateOf, isOverdue } from "@/domain/followUp/terms";
+import { balanceOf, paymentsOf, sumOfAmounts } from "@/domain/payments/balance";
+import { OVER_REFUNDED } from "@/domain/payments/paymentEdits";
+import type { Shoot } from "@/domain/records";
+import { isActive } from "@/domain/shoots/status";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useSurroundings } from "@/hooks/useSurroundings";
+
+import { Callout } from "../Callout";
+import { FlatCard } from "../FlatCard";
+import { NudgeButton } from "../followUp/NudgeButton";
+import { LinkButton } from "../LinkButton";
+import { Meter } from "../Meter";
+import { Row, Stack } from "../Stack";
+import { Caption, Txt } from "../Txt";
+import { LikelyDouble } from "./LikelyDouble";
+import { RecordPaymentButton } from "./RecordPaymentButton";
+
+export function MoneyCard({ shoot }: { shoot: Shoot }): ReactElement {
+  const navigation = useAppNavigation();
+  const { studio, formats, today } = useSurroundings();
+  const { money, shortDay } = formats;
+  const balance = balanceOf(studio, shoot);
+  const owed = balance.remaining > 0 && isActive(shoot);
+  const waived = balance.remaining > 0 && !owed;
+  const overdue = isOverdue(shoot, balance, today);
+
+  return (
+    <FlatCard role="group" aria-label="Money" style={styles.card}>
+      <Stack gap="sm">
+        <Row wrap apart style={styles.top}>
+          <View role="group" aria-label="Remaining balance">
+            <Caption>Remaining balance</Caption>
+            <Txt variant="hero" struck={waived}>
+              {money(balance.remaining)}
+            </Txt>
+            {owed && (
+              <Caption
+                color={overdue ? "error" : "quiet"}
+              >{`${overdue ? "Overdue since" : "Due"} ${shortDay(dueDateOf(shoot))}`}</Caption>
+            )}
+            {waived && <Caption>Not owed, as it is cancelled</Caption>}
+            {balance.overpaid > 0 && (
+              <Txt variant="control" color="link">{`Overpaid by ${money(balance.overpaid)}`}</Txt>
+            )}
+          </View>
+          <View style={styles.links}>
+            <LinkButton
+              leadsOn
+              label="Details"
+              spokenAs="Details, money"
+              onPress={() => navigation.navigate("Money", { id: shoot.id })}
+            />
+            {overdue && <NudgeButton shoot={shoot} />}
+          </View>
+        </Row>
+        <Meter part={balance.received} whole={balance.price} />
+        <Row wrap apart>
+          <Caption>{`Paid ${money(balance.paidAmount)}`}</Caption>
+          <Caption>{`Deposit ${money(balance.deposit)}`}</Caption>
+          <Caption>{`Price ${money(balance.price)}`}</Caption>
+        </Row>
+      </Stack>
+      {sumOfAmounts(paymentsOf(studio, shoot.id)) < 0 && (
+        <Callout tone="caution">{OVER_REFUNDED}</Callout>
+      )}
+      <LikelyDouble shootId={shoot.id} />
+      <RecordPaymentButton shoot={shoot} />
+    </FlatCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.snug },
+  top: { alignItems: "flex-start" },
+  // Lines the link's words up with the caption, though its target is taller.
+  links: { alignItems: "flex-end", marginTop: -space.snug },
+});

@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from "react";
+
+import { checklistsOf, reattach, startChecklist } from "@/domain/checklists/attachments";
+import { progressInWords, progressOf } from "@/domain/checklists/items";
+import type { Shoot } from "@/domain/records";
+import { notesOf } from "@/domain/workspace/notes";
+import { remindersOf } from "@/domain/workspace/reminders";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useStudio } from "@/hooks/usePlanner";
+import { newId } from "@/services/ids";
+import { commit, perform } from "@/store/perform";
+
+import { ActionsMenu } from "../ActionsMenu";
+import { TemplateSheet } from "../checklists/TemplateSheet";
+import { TitleSheet } from "../checklists/TitleSheet";
+import { IconRow } from "../IconRow";
+import { LinkButton } from "../LinkButton";
+import { RowSection } from "../Section";
+import { Row, Stack } from "../Stack";
+import { NoteRow } from "../workspace/NoteRow";
+import { ReminderRow } from "../workspace/ReminderRow";
+
+/** A shoot's checklists, and its reminders and notes from the Workspace. */
+export function PlanCard({ shoot: { id: shootId } }: { shoot: Shoot }): ReactElement {
+  const navigation = useAppNavigation();
+  const studio = useStudio();
+  const [sheet, setSheet] = useState<"templates" | "title">();
+  const close = (): void => setSheet(undefined);
+  const lists = checklistsOf(studio, shootId);
+
+  async function start(title: string): Promise<void> {
+    const id = newId();
+    await commit(startChecklist(id, shootId, title));
+    navigation.navigate("ShootChecklist", { id });
+  }
+
+  return (
+    <Stack>
+      <RowSection title="Plan">
+        {lists.map((list) => (
+          <IconRow
+            key={list.id}
+            icon="checkbox"
+            title={list.title}
+            detail={progressInWords(progressOf([list]))}
+            onPress={() => navigation.navigate("ShootChecklist", { id: list.id })}
+          />
+        ))}
+        {remindersOf(studio, shootId).map((reminder) => (
+          <ReminderRow key={reminder.id} reminder={reminder} inShoot />
+        ))}
+        {notesOf(studio, shootId).map((note) => (
+          <NoteRow key={note.id} note={note} inShoot />
+        ))}
+      </RowSection>
+      <Row>
+        <ActionsMenu
+          label="Add to plan"
+          renderButton={(action) => <LinkButton {...action} icon="add-circle" />}
+          actions={[
+            { label: "Attach checklist", icon: "checkbox", onPress: () => setSheet("templates") },
+            { label: "New checklist", icon: "list", onPress: () => setSheet("title") },
+            {
+              label: "Add note",
+              icon: "document-text",
+              onPress: () => navigation.navigate("NewNote", { shootId }),
+            },
+            {
+              label: "Add reminder",
+              icon: "alarm",
+              onPress: () => navigation.navigate("NewReminder", { shootId }),
+            },
+          ]}
+        />
+      </Row>
+      {sheet === "templates" && (
+        <TemplateSheet
+          attached={lists}
+          onAttach={(copies) => perform((current) => reattach(current, shootId, [], copies))}
+          onClose={close}
+        />
+      )}
+      {sheet === "title" && <TitleSheet heading="New checklist" store={start} onClose={close} />}
+    </Stack>
+  );
+}

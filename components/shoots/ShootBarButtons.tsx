@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+
+import type { Shoot } from "@/domain/records";
+import { canMoveTo } from "@/domain/shoots/status";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { askAndDeleteShoot, changeStatus } from "@/store/shootActions";
+
+import { MoreActions } from "../ActionsMenu";
+import { LinkButton } from "../LinkButton";
+import { Row } from "../Stack";
+
+interface ShootBarButtonsProps {
+  shoot: Shoot;
+  onDeleted?(): void;
+}
+
+export function ShootBarButtons({ shoot, onDeleted }: ShootBarButtonsProps): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Row gap="xs">
+      <LinkButton
+        tight
+        label="Edit"
+        onPress={() => navigation.navigate("EditShoot", { id: shoot.id })}
+      />
+      <MoreActions
+        actions={[
+          {
+            label: "Duplicate",
+            icon: "copy",
+            onPress: () => navigation.navigate("NewShoot", { copyOf: shoot.id }),
+          },
+          canMoveTo(shoot, "cancelled") && {
+            label: "Cancel shoot",
+            icon: "close-circle",
+            onPress: () => changeStatus(shoot, "cancelled", "Shoot cancelled"),
+          },
+          {
+            label: "Delete",
+            icon: "trash",
+            destroys: true,
+            onPress: async () => (await askAndDeleteShoot(shoot)) && onDeleted?.(),
+          },
+        ]}
+      />
+    </Row>
+  );
+}
