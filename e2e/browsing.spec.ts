@@ -48,14 +48,25 @@ test("swiping a client closes the one that was open", async ({ app }) => {
 
 test("shoots are filtered and searched", async ({ app }) => {
   const emile = client("Émile Roy");
-  await app.open("/shoots", [zoe, emile, today, shoot(emile, { date: "2027-06-11" })]);
+  const past = shoot(emile, { date: "2027-06-11", notes: "Bring the dog" });
+  await app.open("/shoots", [zoe, emile, today, past]);
   const rows = app.button(/Portrait/);
   await expect(rows).toHaveText([/Zoë/]);
   await app.choice("Past").click();
   await expect(rows).toHaveText([/Émile/]);
   await app.search("harbour");
-  await app.tap("Search all shoots");
+  await app.tap("Show 1 upcoming match");
   await expect(rows).toHaveText([/Zoë/]);
+  await app.search("portrait");
+  await expect(rows).toHaveText([/Zoë/]);
+  await app.tap("Show 1 past match");
+  await app.search("dog");
+  await expect(rows).toHaveText([/Émile.*“Bring the dog”/]);
+});
+
+test("a row's date shows its year unless that is this one", async ({ app }) => {
+  await app.open("/shoots", [zoe, today, shoot(zoe, { date: "2028-06-14" })]);
+  await expect(app.button("Zoë Hart")).toHaveText([/^Jun12Zoë/, /^Jun142028Zoë/]);
 });
 
 test("a long list mounts only what is near the screen", async ({ app }) => {

@@ -1,17 +1,20 @@
 import { checklistsOf } from "@/domain/checklists/attachments";
 import { accountOf } from "@/domain/clients/clientHistory";
-import { findClients } from "@/domain/clients/clientList";
+import { clientsMatching, findClients } from "@/domain/clients/clientList";
 import { editingQueue } from "@/domain/followUp/delivery";
 import { paymentsOf } from "@/domain/payments/balance";
 import { unpaidIn } from "@/domain/payments/unpaid";
-import { findShoots, shootsIn } from "@/domain/shoots/shootList";
+import { shootsIn } from "@/domain/shoots/shootList";
+import { shootsMatching } from "@/domain/shoots/shootSearch";
 import { movementsIn } from "@/domain/statistics/cash";
 import type { Studio } from "@/domain/studio";
-import { findNotes } from "@/domain/workspace/notes";
+import { notesMatching } from "@/domain/workspace/notes";
 import { findReminders } from "@/domain/workspace/reminders";
 import { inSlices } from "@/utils/slices";
 
 const PAUSE = 150;
+const ANY_WORD = "a";
+const RECORDS_AT_ONCE = 20;
 
 /** A question whose answer nobody needs. Asking builds the index behind it. */
 type Rehearsal = (studio: Studio) => unknown;
@@ -25,13 +28,17 @@ const FOR_TODAY: Rehearsal[] = [
   (studio) => findReminders(studio, "open"),
 ];
 
+/** Notes can be long, so a search's text is prepared a few records at a time. */
+const readThrough = <Row>(rows: Row[], search: (run: Row[]) => Row[]): Promise<unknown> =>
+  inSlices(rows, search, RECORDS_AT_ONCE);
+
 const FOR_LATER: Rehearsal[] = [
   (studio) => findClients(studio, ""),
   (studio) => accountOf(studio, ""),
-  (studio) => findClients(studio, "?"),
-  (studio) => findShoots(studio, "all", "?", ""),
-  (studio) => findNotes(studio, "?"),
   (studio) => movementsIn(studio, { to: "0" }),
+  (studio) => readThrough(studio.client.rows(), (run) => clientsMatching(run, ANY_WORD)),
+  (studio) => readThrough(studio.shoot.rows(), (run) => shootsMatching(studio, run, ANY_WORD)),
+  (studio) => readThrough(studio.note.rows(), (run) => notesMatching(studio, run, ANY_WORD)),
 ];
 
 /** Otherwise Today would build them all in one go, while it is being scrolled. */
@@ -43,6 +50,6 @@ export async function prepareToday(studio: Studio): Promise<void> {
 export async function warmUp(currentStudio: () => Studio): Promise<void> {
   for (const rehearse of FOR_LATER) {
     await new Promise((resolve) => setTimeout(resolve, PAUSE));
-    rehearse(currentStudio());
+    await rehearse(currentStudio());
   }
 }

@@ -10,11 +10,14 @@ import { ClientSummary, useAccountLine } from "./ClientSummary";
 
 interface ClientRowProps {
   client: Client;
+  /** The words of their notes that a search found. */
+  quote?: string;
   onOpen(clientId: string): void;
 }
 
-export function ClientRow({ client, onOpen }: ClientRowProps): ReactElement {
-  const detail = useAccountLine(client);
+export function ClientRow({ client, quote, onOpen }: ClientRowProps): ReactElement {
+  const account = useAccountLine(client);
+  const detail = quote ? `“${quote}”` : account;
   return (
     <SwipeToDelete
       id={client.id}

@@ -27,7 +27,7 @@ function ShootChooser({ onPick }: { onPick(shootId: string): void }): ReactEleme
     <>
       <SheetSearch
         label="Search shoots"
-        placeholder="Client or location"
+        placeholder="Client, type, location or notes"
         value={typed}
         onChangeText={setTyped}
       />

@@ -1,25 +1,14 @@
-import { type ReactElement, use } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
 
-import { radius, space } from "@/constants/theme";
 import type { Shoot } from "@/domain/records";
 import { firstStart } from "@/domain/shoots/shootList";
 import { isActive } from "@/domain/shoots/status";
 import { useFormats } from "@/hooks/useFormats";
-import { usePalette } from "@/hooks/usePalette";
 import { useShootFacts } from "@/hooks/useShootFacts";
 import { dotted, spoken } from "@/utils/text";
 
-import { rowStyle } from "../IconRow";
-import { LargeText } from "../LargeText";
-import { Stack } from "../Stack";
-import { Tappable } from "../Tappable";
-import { Caption, Txt } from "../Txt";
-import { DayBadge } from "./DayBadge";
+import { DatedRow } from "./DatedRow";
 import { StatusTags } from "./StatusTags";
-
-/** Any larger, and 10,000,000 would break in two on a small phone. */
-const LARGEST_AMOUNT_SCALE = 1.8;
 
 interface ShootRowProps {
   shoot: Shoot;
@@ -29,6 +18,9 @@ interface ShootRowProps {
   selected?: boolean;
   /** On a client's own page, where the name would only repeat. */
   titledByType?: boolean;
+  /** Two lines, without chips or an amount of 0. */
+  brief?: boolean;
+  quote?: string;
 }
 
 export function ShootRow({
@@ -37,60 +29,29 @@ export function ShootRow({
   figure = "price",
   selected,
   titledByType,
+  brief,
+  quote,
 }: ShootRowProps): ReactElement {
-  const palette = usePalette();
   const formats = useFormats();
-  const large = use(LargeText);
   const { clientName, typeName, balance } = useShootFacts(shoot);
-  const about = dotted(titledByType ? formats.time(firstStart(shoot)) : typeName, shoot.location);
-  const title = titledByType ? typeName : clientName;
-  const amount = formats.money(balance[figure]);
+  const cancelled = !isActive(shoot);
   return (
-    <Tappable
-      label={spoken(
-        title,
-        formats.fullDay(shoot.date),
-        about,
-        amount,
-        shoot.status,
-        balance.status,
+    <DatedRow
+      day={shoot.date}
+      title={titledByType ? typeName : clientName}
+      about={dotted(
+        brief && cancelled && "Cancelled",
+        titledByType ? formats.time(firstStart(shoot)) : typeName,
+        shoot.location,
       )}
+      quote={quote}
+      amount={brief && balance[figure] === 0 ? undefined : formats.money(balance[figure])}
+      struck={cancelled}
+      selected={selected}
       onPress={() => onOpen(shoot.id)}
-      style={rowStyle}
+      spokenEnd={spoken(shoot.status, balance.status)}
     >
-      {selected && (
-        <View
-          style={[
-            styles.selection,
-            { backgroundColor: palette.highlight, borderColor: palette.highlightEdge },
-          ]}
-        />
-      )}
-      <DayBadge day={shoot.date} />
-      <Stack fill gap="sm">
-        <View>
-          <View style={!large && styles.top}>
-            <Txt variant="strong" numberOfLines={2} style={styles.name}>
-              {title}
-            </Txt>
-            <Txt
-              variant="strong"
-              struck={!isActive(shoot)}
-              maxFontSizeMultiplier={LARGEST_AMOUNT_SCALE}
-            >
-              {amount}
-            </Txt>
-          </View>
-          <Caption numberOfLines={1}>{about}</Caption>
-        </View>
-        <StatusTags status={shoot.status} payment={balance.status} />
-      </Stack>
-    </Tappable>
+      {!brief && <StatusTags status={shoot.status} payment={balance.status} />}
+    </DatedRow>
   );
 }
-
-const styles = StyleSheet.create({
-  selection: { ...StyleSheet.absoluteFill, borderRadius: radius.card, borderWidth: 1 },
-  top: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
-  name: { flexGrow: 1, flexBasis: "55%" },
-});

@@ -1,5 +1,6 @@
 import { oncePer } from "@/utils/collections";
 import { grouping, ordering } from "@/utils/indexes";
+import { matches, passageFound, searchable, termsOf } from "@/utils/search";
 import { fold, searchWords, sortKey } from "@/utils/text";
 
 import type { Client } from "../records";
@@ -21,9 +22,8 @@ const alphabetically = ordering<Client>(({ name }) => {
   return /^\p{L}/u.test(key) ? `a${key}` : `z${key}`;
 });
 
-const searchText = oncePer(({ name, email, social }: Client) =>
-  fold(`${name}\n${email ?? ""}\n${social ?? ""}`),
-);
+const detailsText = oncePer(({ name, email, social }: Client) => searchable([name, email, social]));
+const notesText = oncePer(({ notes }: Client) => searchable([], notes));
 
 /** Finds `+46 70 111` from `070-111`, and the other way round once the number is whole. */
 function phoneMatches(phone: string, typedDigits: string, typedSignificant: string): boolean {
@@ -33,18 +33,25 @@ function phoneMatches(phone: string, typedDigits: string, typedSignificant: stri
   return own.length >= WHOLE_NUMBER_DIGITS && typedSignificant.endsWith(own);
 }
 
-/** Clients in alphabetical order; all of them for an empty query. */
-export function findClients(studio: Studio, query: string): Client[] {
-  const clients = alphabetically(studio.client);
-  const words = searchWords(query);
-  if (words.length === 0) return clients;
+export function clientsMatching(clients: Client[], query: string): Client[] {
+  const terms = termsOf(query);
+  if (terms.length === 0) return clients;
   const digits = PHONE_LIKE.test(query) ? query.replace(/\D/g, "") : "";
   const significant = significantDigits(query);
   return clients.filter(
     (client) =>
-      words.every((word) => searchText(client).includes(word)) ||
+      matches(terms, detailsText(client), notesText(client)) ||
       (digits && client.phone && phoneMatches(client.phone, digits, significant)),
   );
+}
+
+/** Clients in alphabetical order; all of them for an empty query. */
+export function findClients(studio: Studio, query: string): Client[] {
+  return clientsMatching(alphabetically(studio.client), query);
+}
+
+export function foundInClientNotes(client: Client, query: string): string | undefined {
+  return passageFound(termsOf(query), client.notes, detailsText(client));
 }
 
 /** What two spellings of one name have in common. */

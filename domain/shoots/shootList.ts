@@ -1,13 +1,12 @@
-import { oncePer } from "@/utils/collections";
 import { ordering } from "@/utils/indexes";
-import { fold, searchWords } from "@/utils/text";
 
 import { clientNameOf } from "../clients/clientList";
 import type { Formats } from "../formats";
 import { pointingBy } from "../kinds/pointers";
-import type { Client, Shoot } from "../records";
+import type { Shoot } from "../records";
 import type { Studio } from "../studio";
 import { type ClockTime, type Day, daysAfter } from "../time";
+import { shootsMatching } from "./shootSearch";
 import { isActive } from "./status";
 
 export type ShootFilter = "upcoming" | "past" | "all";
@@ -60,15 +59,6 @@ export function shootInWords(
     : "Deleted shoot";
 }
 
-const foldedName = oncePer((client: Client) => fold(client.name));
-export const foldedLocation = oncePer((shoot: Shoot) => fold(shoot.location ?? ""));
-
-/** The name of a linked shoot's client, folded for searching. */
-export function linkedClientText(studio: Studio, { shootId }: { shootId?: string }): string {
-  const client = studio.client.get(studio.shoot.get(shootId)?.clientId);
-  return client ? foldedName(client) : "";
-}
-
 /** Upcoming shoots, today's included, run forwards; the other two lists start with the newest. */
 export function findShoots(
   studio: Studio,
@@ -80,11 +70,5 @@ export function findShoots(
     filter === "upcoming"
       ? shootsIn(studio, { from: today })
       : shootsIn(studio, filter === "past" ? { to: daysAfter(today, -1) } : {}).reverse();
-  const words = searchWords(query);
-  if (words.length === 0) return shoots;
-  return shoots.filter((shoot) => {
-    const client = studio.client.get(shoot.clientId);
-    const name = client ? foldedName(client) : fold(clientNameOf(studio, shoot));
-    return words.every((word) => name.includes(word) || foldedLocation(shoot).includes(word));
-  });
+  return shootsMatching(studio, shoots, query);
 }

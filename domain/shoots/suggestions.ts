@@ -1,20 +1,25 @@
-import { fold, searchWords } from "@/utils/text";
+import { oncePer } from "@/utils/collections";
+import { matches, termsOf } from "@/utils/search";
+import { fold } from "@/utils/text";
 
 import type { Shoot } from "../records";
 import type { Studio } from "../studio";
-import { foldedLocation, shootsIn } from "./shootList";
+import { shootsIn } from "./shootList";
+import { locationText } from "./shootSearch";
 import { shootsOfType } from "./shootTypes";
 import { isActive } from "./status";
 
 const MOST_PLACES = 3;
 
+const foldedLocation = oncePer((shoot: Shoot) => fold(shoot.location ?? ""));
+
 /** For each earlier place that matches what is typed, the last shoot there. */
 export function placesLike(studio: Studio, typed: string): Shoot[] {
-  const words = searchWords(typed);
+  const terms = termsOf(typed);
   const places = new Map<string, Shoot>();
-  for (const shoot of words.length > 0 ? shootsIn(studio).reverse() : []) {
+  for (const shoot of terms.length > 0 ? shootsIn(studio).reverse() : []) {
+    if (!matches(terms, locationText(shoot))) continue;
     const name = foldedLocation(shoot);
-    if (!words.every((word) => name.includes(word))) continue;
     const later = places.get(name);
     if (!later) places.set(name, shoot);
     else if (!later.coordinates && shoot.coordinates)

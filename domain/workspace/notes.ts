@@ -2,13 +2,14 @@ import { object, type ObjectSchema, string } from "yup";
 
 import { oncePer, sortedBy } from "@/utils/collections";
 import { ordering } from "@/utils/indexes";
-import { fold, searchWords, unlessBlank } from "@/utils/text";
+import { matches, searchable, termsOf } from "@/utils/search";
+import { unlessBlank } from "@/utils/text";
 
 import { create, type Edit, saveFields } from "../edits";
 import { optionalText, requiredText, TEXT_LIMITS } from "../inputRules";
 import { pointingBy } from "../kinds/pointers";
 import type { Note, Saved } from "../records";
-import { linkedClientText } from "../shoots/shootList";
+import { linkedClientText } from "../shoots/shootSearch";
 import type { Studio } from "../studio";
 
 export interface NoteForm {
@@ -19,18 +20,17 @@ export interface NoteForm {
 
 const byAge = ordering<Note>((note) => note.updatedAt);
 const forShoot = pointingBy("note", "shootId");
-const searchText = oncePer((note: Note) => fold(`${note.title} ${note.body}`));
+const searchText = oncePer((note: Note) => searchable([note.title], note.body));
+
+export function notesMatching(studio: Studio, notes: Note[], query: string): Note[] {
+  const terms = termsOf(query);
+  if (terms.length === 0) return notes;
+  return notes.filter((note) => matches(terms, linkedClientText(studio, note), searchText(note)));
+}
 
 /** Last changed first. */
 export function findNotes(studio: Studio, query: string): Note[] {
-  const words = searchWords(query);
-  return byAge(studio.note)
-    .reverse()
-    .filter((note) =>
-      words.every(
-        (word) => searchText(note).includes(word) || linkedClientText(studio, note).includes(word),
-      ),
-    );
+  return notesMatching(studio, byAge(studio.note).reverse(), query);
 }
 
 export function notesOf(studio: Studio, shootId: string): Note[] {

@@ -2,15 +2,16 @@ import { addHours } from "date-fns/addHours";
 import { startOfHour } from "date-fns/startOfHour";
 import { object, type ObjectSchema, string } from "yup";
 
-import { sortedBy } from "@/utils/collections";
+import { oncePer, sortedBy } from "@/utils/collections";
 import { ordering } from "@/utils/indexes";
-import { fold, searchWords, unlessBlank } from "@/utils/text";
+import { matches, searchable, termsOf } from "@/utils/search";
+import { unlessBlank } from "@/utils/text";
 
 import { type Change, create, type Edit, saveFields, update } from "../edits";
 import { dayRule, requiredText, TEXT_LIMITS } from "../inputRules";
 import { pointingBy } from "../kinds/pointers";
 import type { Reminder, Saved } from "../records";
-import { linkedClientText } from "../shoots/shootList";
+import { linkedClientText } from "../shoots/shootSearch";
 import type { Studio } from "../studio";
 import { clockAt, type ClockTime, type Day, dayAt, daysAfter, instantOf } from "../time";
 
@@ -25,15 +26,15 @@ const dueKey = ({ done, dueAt }: Reminder): string =>
   (done ? "done" : "open") + new Date(dueAt).toISOString();
 const byDue = ordering(dueKey);
 const forShoot = pointingBy("reminder", "shootId");
+const searchText = oncePer(({ title }: Reminder) => searchable([title]));
 
 /** Open ones soonest first, done ones latest first. */
 export function findReminders(studio: Studio, state: "open" | "done", query = ""): Reminder[] {
-  const words = searchWords(query);
-  const found = byDue(studio.reminder, { from: state, to: state }).filter((reminder) =>
-    words.every(
-      (word) =>
-        fold(reminder.title).includes(word) || linkedClientText(studio, reminder).includes(word),
-    ),
+  const terms = termsOf(query);
+  const found = byDue(studio.reminder, { from: state, to: state }).filter(
+    (reminder) =>
+      terms.length === 0 ||
+      matches(terms, searchText(reminder), linkedClientText(studio, reminder)),
   );
   return state === "open" ? found : found.reverse();
 }

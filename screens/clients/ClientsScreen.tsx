@@ -7,7 +7,7 @@ import { ListPage } from "@/components/page/ListPage";
 import { TabHeader } from "@/components/page/TabHeader";
 import { AddButton } from "@/components/RoundButton";
 import { SearchBox } from "@/components/SearchBox";
-import { findClients, letterOf } from "@/domain/clients/clientList";
+import { findClients, foundInClientNotes, letterOf } from "@/domain/clients/clientList";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useStudio } from "@/hooks/usePlanner";
 
@@ -28,7 +28,7 @@ export function ClientsScreen(): ReactElement {
           </TabHeader>
           <SearchBox
             label="Search clients"
-            placeholder="Name, phone or e-mail"
+            placeholder="Name, phone, e-mail or notes"
             value={typed}
             onChangeText={setTyped}
           />
@@ -37,13 +37,15 @@ export function ClientsScreen(): ReactElement {
       items={clients}
       resetKey={query}
       headingOf={(client) => letterOf(client.name)}
-      renderRow={(client) => <ClientRow client={client} onOpen={open} />}
+      renderRow={(client) => (
+        <ClientRow client={client} quote={foundInClientNotes(client, query)} onOpen={open} />
+      )}
       empty={
         query ? (
           <NothingHere
             icon="search"
             title="No clients found"
-            sentence="Try a name, a phone number or an e-mail address."
+            sentence="Try a name, a phone number or a word from your notes."
           />
         ) : (
           <NothingHere

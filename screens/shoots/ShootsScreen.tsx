@@ -9,10 +9,12 @@ import { SearchBox } from "@/components/SearchBox";
 import { Segments } from "@/components/Segments";
 import { ShootRow } from "@/components/shoots/ShootRow";
 import { findShoots, type ShootFilter } from "@/domain/shoots/shootList";
+import { foundInShootNotes } from "@/domain/shoots/shootSearch";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useToday } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
+import { counted } from "@/utils/text";
 
 const FILTERS = { upcoming: "Upcoming", past: "Past", all: "All" };
 const EMPTY_TITLES = {
@@ -27,7 +29,17 @@ export function ShootsScreen(): ReactElement {
   const [filter, setFilter] = useState<ShootFilter>("upcoming");
   const [typed, setTyped] = useState("");
   const query = typed.trim();
-  const shoots = findShoots(useStudio(), filter, query, useToday());
+  const [studio, today] = [useStudio(), useToday()];
+  const shoots = findShoots(studio, filter, query, today);
+  const other = filter === "past" ? "upcoming" : "past";
+  const hidden = query && filter !== "all" ? findShoots(studio, other, query, today).length : 0;
+  const showHidden =
+    hidden > 0
+      ? {
+          label: `Show ${counted(hidden, `${other} match`, `${other} matches`)}`,
+          onPress: () => setFilter(other),
+        }
+      : undefined;
   const add = (): void => navigation.navigate("NewShoot");
   const open = (id: string): void => navigation.navigate("Shoot", { id });
 
@@ -40,28 +52,27 @@ export function ShootsScreen(): ReactElement {
           </TabHeader>
           <SearchBox
             label="Search shoots"
-            placeholder="Client or location"
+            placeholder="Client, type, location or notes"
             value={typed}
             onChangeText={setTyped}
           />
           <Segments label="Show" options={FILTERS} value={filter} onChange={setFilter} />
         </>
       }
+      intro={shoots.length > 0 && showHidden && <LinkButton icon="time" {...showHidden} />}
       items={shoots}
       resetKey={filter + query}
       headingOf={(shoot) => formats.month(shoot.date)}
-      renderRow={(shoot) => <ShootRow shoot={shoot} onOpen={open} />}
+      renderRow={(shoot) => (
+        <ShootRow shoot={shoot} quote={foundInShootNotes(studio, shoot, query)} onOpen={open} />
+      )}
       empty={
         query ? (
           <NothingHere
             icon="search"
-            title="No shoots found"
-            sentence="Try a client's name or a location."
-            action={
-              filter === "all"
-                ? undefined
-                : { label: "Search all shoots", onPress: () => setFilter("all") }
-            }
+            title={showHidden ? `No ${filter} shoots found` : "No shoots found"}
+            sentence="Try a client, a type, a location or a word from your notes."
+            action={showHidden}
           />
         ) : (
           <NothingHere
