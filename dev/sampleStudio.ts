@@ -201,6 +201,7 @@ export function sampleStudio(today: Day): Envelope[] {
         enteredAt: at(-3, "09:00"),
       },
     ]).map((lookedAt) => ({ ...lookedAt, deleted: true })),
+    ...all("snooze", [{ shootId: idOf("shoot", 12), about: "balance", until: day(-1) }]),
     ...all("reminder", [
       { title: "Charge spare batteries", dueAt: at(0, "08:30"), done: false },
       {

@@ -4,6 +4,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 
 import {
+  at,
   client,
   formats,
   payment,
@@ -16,17 +17,18 @@ import {
 } from "@/dev/testing/records";
 
 import { daysOffOn } from "./daysOff";
-import { attentionItemsOn } from "./followUp/attention";
+import { attentionItems } from "./followUp/attention";
 import { launchRecordsOf } from "./launchRecords";
 import { bookedInWords, miniDayOf, miniDaysOn } from "./miniDays/miniDays";
 import { balanceOf } from "./payments/balance";
 import { SHOOT_STATUSES } from "./records";
 import { clashesOn } from "./shoots/clashes";
 import { leaveBy, leavingTonight } from "./shoots/departures";
-import { planOf, runningInto } from "./shoots/schedule";
+import { planOf } from "./shoots/schedule";
 import { nextShoots, shootInWords, shootsIn } from "./shoots/shootList";
 import { studioOfOnly } from "./studio";
 import { daysAfter } from "./time";
+import { todayPlanOf } from "./today/todayPlan";
 import { dueReminders } from "./workspace/reminders";
 
 const LAST_DAY = 5;
@@ -64,6 +66,7 @@ const anyShoot = fc
       owner,
       booked,
       payment(booked, paid),
+      record("snooze", { shootId: booked.id, about: "balance", until: remindOn }),
       record("reminder", { ...reminder, done: paid > 0 }),
     ];
   });
@@ -82,7 +85,7 @@ const todayFrom = (studio, today) => [
   shootsIn(studio).length > 0,
   planOf(studio, today),
   planOf(studio, today).appointments.map((appointment) => leaveBy(studio, appointment)),
-  runningInto(studio, today),
+  todayPlanOf(studio, at("00:30", today)),
   leavingTonight(studio, today),
   clashesOn(studio, today, formats),
   daysOffOn(studio, today),
@@ -91,7 +94,7 @@ const todayFrom = (studio, today) => [
     id,
     shootInWords(studio, shootId, formats),
   ]),
-  attentionItemsOn(studio, today),
+  attentionItems(studio, at("00:30", today)),
   nextShoots(studio, today),
 ];
 

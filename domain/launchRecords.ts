@@ -1,4 +1,4 @@
-import { attentionItemsOn } from "./followUp/attention";
+import { attentionItems } from "./followUp/attention";
 import { descriptionOf, KINDS } from "./kinds/kinds";
 import { sourcesOf, targetsOf } from "./kinds/pointers";
 import { miniDayOf, shootsOfMiniDay } from "./miniDays/miniDays";
@@ -6,11 +6,11 @@ import type { Envelope, Kind, KnownRecord } from "./records";
 import { nextShoots, shootsIn } from "./shoots/shootList";
 import type { Studio } from "./studio";
 import { subjectOf } from "./sync/earlierVersions";
-import { type Day, daysAfter } from "./time";
+import { type Day, daysAfter, noonOf, nowAt } from "./time";
 import { dueReminders } from "./workspace/reminders";
 
 /** Raise it when the launch cache has to hold more, so that none from an older version is shown. */
-export const LAUNCH_CACHE_EDITION = 2;
+export const LAUNCH_CACHE_EDITION = 3;
 
 function shownBetween(studio: Studio, kind: Kind, from: Day, to: Day): KnownRecord[] {
   const { onToday } = descriptionOf(kind);
@@ -44,7 +44,7 @@ export function launchRecordsOf(studio: Studio, from: Day, to: Day): Envelope[] 
     ...dueReminders(studio, daysAfter(to, 2)),
     ...nextShoots(studio, to),
     // Time alone settles nothing that needs attention, so the last day has it all.
-    ...attentionItemsOn(studio, to).map(({ shoot }) => shoot),
+    ...attentionItems(studio, nowAt(noonOf(to))).map(({ shoot }) => shoot),
   ]);
   // An empty Today is laid out differently for someone who has never booked.
   const [anyShoot] = shootsIn(studio);

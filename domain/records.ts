@@ -193,6 +193,16 @@ export interface Reminder extends Envelope {
   done: boolean;
 }
 
+/** Keeps one of a shoot's items out of Needs attention for a while. */
+export interface Snooze extends Envelope {
+  kind: "snooze";
+  shootId: string;
+  /** The kind of attention. */
+  about: string;
+  /** The day on which it returns. */
+  until: Day;
+}
+
 export const APPEARANCES = ["system", "light", "dark"] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
@@ -245,6 +255,7 @@ export type KnownRecord =
   | ShootChecklist
   | Note
   | Reminder
+  | Snooze
   | Expense
   | MiniDay
   | DayOff

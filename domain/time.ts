@@ -45,6 +45,18 @@ export function instantOf(day: Day, time: ClockTime): Date {
   return instant;
 }
 
+/** The present, for rules that go by the hour. The days are the device's. */
+export interface Now {
+  instant: number;
+  today: Day;
+  yesterday: Day;
+}
+
+export function nowAt(instant: Date): Now {
+  const today = dayAt(instant);
+  return { instant: instant.getTime(), today, yesterday: daysAfter(today, -1) };
+}
+
 export function isDay(value: unknown): value is Day {
   if (typeof value !== "string" || !DAY_PATTERN.test(value)) return false;
   return value.slice(8) <= "28" || dayAt(noonOf(value)) === value;

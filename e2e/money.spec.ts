@@ -32,7 +32,7 @@ test("a wedding is booked, moved, overdue, paid and delivered, and each report h
   await expect(app.button("Ask for the timeline, 7 Jun 2027")).toBeVisible();
 
   await onDay("2027-06-06", "/today");
-  await app.tap("Remind");
+  await tapAll("£2,000 overdue, Amara Okafor", "Remind");
   await expect(app.field("Message")).toHaveValue(
     /balance of £2,000 .* due on Saturday 5 June 2027/,
   );
@@ -52,7 +52,13 @@ test("a wedding is booked, moved, overdue, paid and delivered, and each report h
   await expect(app.text("Earned £2,800")).toBeVisible();
 
   await onDay("2027-06-20", "/today");
-  await app.tapAll("Amara Okafor, 12 Jun 2027 is not marked completed", "Mark completed", "Back");
+  await app.tapAll(
+    "1 shoot to mark completed",
+    "Amara Okafor, 12 Jun 2027 is not marked completed",
+    "Mark completed",
+    "Back",
+    "Back",
+  );
   await app.tab("More");
   await app.tapAll("Editing queue", /Deliver by 22 Jun 2027/, "Mark delivered");
   await app.type({ "Gallery link": "gallery.example.com/amara" });

@@ -64,6 +64,7 @@ test("Today reports two prices and a doubled payment until each has been looked 
   await expect(tablet.text("Earlier: £900")).toBeHidden();
   await tablet.tap("Back");
   await expect(tablet.button("Changed in two places")).toBeHidden();
+  await tablet.tap("1 payment recorded twice?");
   await tablet.tap(/A payment of £200 may be recorded twice/);
   await tablet.tap("Delete one");
   await expect(tablet.button("Delete one")).toBeHidden();

@@ -1,7 +1,15 @@
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
-import { clockAt, type ClockTime, type Day, dayAt, MINUTE_IN_MS } from "@/domain/time";
+import {
+  clockAt,
+  type ClockTime,
+  type Day,
+  dayAt,
+  MINUTE_IN_MS,
+  type Now,
+  nowAt,
+} from "@/domain/time";
 
 /** Calls back as each minute turns, and on return to the foreground, where timers were frozen. */
 function watchClock(onTick: () => void): () => void {
@@ -21,6 +29,13 @@ function watchClock(onTick: () => void): () => void {
 
 export function useToday(): Day {
   return useSyncExternalStore(watchClock, () => dayAt(new Date()));
+}
+
+const thisMinute = (): number => Math.floor(Date.now() / MINUTE_IN_MS) * MINUTE_IN_MS;
+
+/** Changes every minute, so a long list asks for it once, and not in each row. */
+export function useNow(): Now {
+  return nowAt(new Date(useSyncExternalStore(watchClock, thisMinute)));
 }
 
 export function useTimeOfDay(): ClockTime {

@@ -26,7 +26,7 @@ interface LightInWords {
 /** Undefined until a booking has coordinates, or Settings a home place. */
 export function useLight({ day, bookings }: LightQuery): LightInWords | undefined {
   const formats = useFormats();
-  const place = placeOf(bookings, useSetting("home"));
+  const place = placeOf(bookings, useSetting("home"), day);
   const light = place && lightAt(place, day);
   return (
     light && {

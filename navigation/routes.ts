@@ -23,7 +23,7 @@ export type AppRoutes = {
   NewTemplate: undefined;
   EditTemplate: { id: string };
   ShootChecklist: { id: string };
-  Workspace: { show?: "reminders" } | undefined;
+  Workspace: undefined;
   NewNote: { shootId?: string } | undefined;
   EditNote: { id: string };
   NewReminder: { shootId?: string } | undefined;
@@ -42,7 +42,7 @@ export type AppRoutes = {
   MiniDay: { id: string };
   NewMiniDay: { date?: string } | undefined;
   EditMiniDay: { id: string };
-  Attention: undefined;
+  Attention: { about?: string } | undefined;
   EditingQueue: undefined;
   StudioDetails: undefined;
   NewExpense: { shootId?: string } | undefined;

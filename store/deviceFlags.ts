@@ -17,6 +17,8 @@ export interface Flags {
   clockOffset: number;
   /** The day of the oldest change that neither a sync nor a backup has taken off the device. */
   onlyHereSince: Day | null;
+  /** The day on which the advice to export a backup returns, if it was put off. */
+  backupPutOffUntil: Day | null;
   /** Stands for this device in the stamps of its edits. */
   deviceId: string | null;
 }
@@ -26,6 +28,7 @@ export const NEW_FLAGS: Flags = {
   lastSyncAt: null,
   clockOffset: 0,
   onlyHereSince: null,
+  backupPutOffUntil: null,
   deviceId: null,
 };
 

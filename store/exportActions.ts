@@ -1,7 +1,7 @@
 import type { Shoot } from "@/domain/records";
 import type { Period } from "@/domain/statistics/period";
 import type { Studio } from "@/domain/studio";
-import { dayAt } from "@/domain/time";
+import { type Day, dayAt, nowAt } from "@/domain/time";
 import { writeBackup } from "@/domain/transfer/backup";
 import { clientCalendar, ownCalendar, wholeCalendar } from "@/domain/transfer/calendarFile";
 import type { OutgoingFile } from "@/services/files/outgoingFile";
@@ -11,6 +11,7 @@ import { sharePdf } from "@/services/files/sharePdf";
 import { errorLog, orToast } from "./errors";
 import { currentFormats } from "./formats";
 import { currentStudio, planner } from "./planner";
+import { showToast } from "./toasts";
 
 async function send(
   subject: string,
@@ -35,6 +36,16 @@ export function exportBackup(): Promise<void> {
     await planner.flags
       .set({ onlyHereSince: null })
       .catch((error: unknown) => errorLog.record("tidy", error));
+  });
+}
+
+/** On this device only, like the changes that the backup would save. */
+export function putOffBackup(until: Day, confirmation: string): Promise<void> {
+  const undo = (): void =>
+    void orToast("save", () => planner.flags.set({ backupPutOffUntil: null }));
+  return orToast("save", async () => {
+    await planner.flags.set({ backupPutOffUntil: until });
+    showToast(confirmation, { label: "Undo", run: undo });
   });
 }
 
@@ -69,7 +80,7 @@ export function exportStatement(shoot: Shoot): Promise<void> {
     const { title, page } = statementOf(
       currentStudio(),
       shoot,
-      dayAt(new Date()),
+      nowAt(new Date()),
       currentFormats(),
     );
     await sharePdf(`${title}-${shoot.date}`, page);

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 
 import { clientNameOf } from "@/domain/clients/clientList";
 import { daysOffOn } from "@/domain/daysOff";
@@ -25,13 +25,12 @@ export function DayNotices({ day }: { day: Day }): ReactElement {
   const navigation = useAppNavigation();
   const studio = useStudio();
   const formats = useFormats();
-  const [editing, setEditing] = useState<DayOff>();
   const miniDays = miniDaysOn(studio, day);
   return (
     <>
       <LightLine day={day} bookings={[...shootsOn(studio, day).filter(isActive), ...miniDays]} />
       <Warnings sentences={clashesOn(studio, day, formats)} />
-      <RowCard>
+      <DayRows day={day}>
         {runningInto(studio, day).map(({ shoot, slot }) => (
           <IconRow
             key={shoot.id}
@@ -41,6 +40,20 @@ export function DayNotices({ day }: { day: Day }): ReactElement {
             onPress={() => navigation.navigate("Shoot", { id: shoot.id })}
           />
         ))}
+      </DayRows>
+    </>
+  );
+}
+
+/** A card of the day's time off and mini-sessions, after any rows that it is given. */
+export function DayRows({ day, children }: { day: Day; children?: ReactNode }): ReactElement {
+  const studio = useStudio();
+  const formats = useFormats();
+  const [editing, setEditing] = useState<DayOff>();
+  return (
+    <>
+      <RowCard>
+        {children}
         {daysOffOn(studio, day).map((dayOff) => (
           <IconRow
             key={dayOff.id}
@@ -50,7 +63,7 @@ export function DayNotices({ day }: { day: Day }): ReactElement {
             onPress={() => setEditing(dayOff)}
           />
         ))}
-        {miniDays.map((miniDay) => (
+        {miniDaysOn(studio, day).map((miniDay) => (
           <MiniDayRow key={miniDay.id} day={miniDay} />
         ))}
       </RowCard>

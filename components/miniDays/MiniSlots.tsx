@@ -6,7 +6,7 @@ import { miniSlotsOf, shootsOfMiniDay } from "@/domain/miniDays/miniDays";
 import type { MiniDay, Slot } from "@/domain/records";
 import { appointmentsOf, nextAppointment } from "@/domain/shoots/schedule";
 import { isActive } from "@/domain/shoots/status";
-import { useTimeOfDay } from "@/hooks/useClock";
+import { useNow } from "@/hooks/useClock";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { perform } from "@/store/perform";
 
@@ -18,11 +18,11 @@ import { BookedSlotRow, OpenSlotRow } from "./MiniSlotRows";
 
 export function MiniSlots({ day }: { day: MiniDay }): ReactElement {
   const { studio, formats, today } = useSurroundings();
-  const now = useTimeOfDay();
+  const now = useNow();
   const [booking, setBooking] = useState<Slot>();
   const miniSlots = miniSlotsOf(studio, day);
   const appointments = appointmentsOf(shootsOfMiniDay(studio, day));
-  const next = day.date === today ? nextAppointment({ appointments }, now)?.shoot : undefined;
+  const next = day.date <= today ? nextAppointment(appointments, now)?.shoot : undefined;
   const elsewhere = appointments.filter(
     ({ shoot }) => !miniSlots.some(({ shoots }) => shoots.includes(shoot)),
   );

@@ -8,6 +8,7 @@ import { OVER_REFUNDED } from "@/domain/payments/paymentEdits";
 import type { Shoot } from "@/domain/records";
 import { isActive } from "@/domain/shoots/status";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useNow } from "@/hooks/useClock";
 import { useSurroundings } from "@/hooks/useSurroundings";
 
 import { Callout } from "../Callout";
@@ -22,12 +23,12 @@ import { RecordPaymentButton } from "./RecordPaymentButton";
 
 export function MoneyCard({ shoot }: { shoot: Shoot }): ReactElement {
   const navigation = useAppNavigation();
-  const { studio, formats, today } = useSurroundings();
+  const { studio, formats } = useSurroundings();
   const { money, shortDay } = formats;
   const balance = balanceOf(studio, shoot);
   const owed = balance.remaining > 0 && isActive(shoot);
   const waived = balance.remaining > 0 && !owed;
-  const overdue = isOverdue(shoot, balance, today);
+  const overdue = isOverdue(shoot, balance, useNow());
 
   return (
     <FlatCard role="group" aria-label="Money" style={styles.card}>

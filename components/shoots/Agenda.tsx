@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 
 import type { Appointment, DayPlan } from "@/domain/shoots/schedule";
 
@@ -8,12 +8,11 @@ import { SlotCard } from "./SlotCard";
 interface AgendaProps {
   plan: DayPlan;
   isHighlighted?(appointment: Appointment): boolean;
-  footOf?(appointment: Appointment): ReactNode;
   onOpen(shootId: string): void;
 }
 
 /** A day's slots in time order. */
-export function Agenda({ plan, isHighlighted, footOf, onOpen }: AgendaProps): ReactElement {
+export function Agenda({ plan, isHighlighted, onOpen }: AgendaProps): ReactElement {
   return (
     <Stack gap="sm">
       {plan.appointments.map((appointment) => (
@@ -22,9 +21,7 @@ export function Agenda({ plan, isHighlighted, footOf, onOpen }: AgendaProps): Re
           {...appointment}
           highlighted={isHighlighted?.(appointment) ?? false}
           onOpen={onOpen}
-        >
-          {footOf?.(appointment)}
-        </SlotCard>
+        />
       ))}
     </Stack>
   );

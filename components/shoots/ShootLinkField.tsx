@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 
+import { isPast } from "@/domain/shoots/running";
 import { findShoots, shootInWords } from "@/domain/shoots/shootList";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useToday } from "@/hooks/useClock";
+import { useNow } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 
@@ -20,7 +21,7 @@ import { ShootRow } from "./ShootRow";
 function ShootChooser({ onPick }: { onPick(shootId: string): void }): ReactElement {
   const studio = useStudio();
   const formats = useFormats();
-  const today = useToday();
+  const now = useNow();
   const [typed, setTyped] = useState("");
   const query = typed.trim();
   return (
@@ -33,11 +34,11 @@ function ShootChooser({ onPick }: { onPick(shootId: string): void }): ReactEleme
       />
       <CardList
         items={[
-          ...findShoots(studio, "upcoming", query, today),
-          ...findShoots(studio, "past", query, today),
+          ...findShoots(studio, "upcoming", query, now),
+          ...findShoots(studio, "past", query, now),
         ]}
         resetKey={query}
-        headingOf={({ date }) => (date >= today ? "Upcoming" : formats.month(date))}
+        headingOf={(shoot) => (isPast(shoot, now) ? formats.month(shoot.date) : "Upcoming")}
         renderRow={(shoot) => <ShootRow shoot={shoot} onOpen={onPick} />}
         empty={
           <NothingHere

@@ -22,6 +22,8 @@ import { StatusTags } from "./StatusTags";
 
 interface SlotCardProps extends Appointment {
   highlighted: boolean;
+  /** Cuts a long name and place to a line each. */
+  brief?: boolean;
   onOpen(shootId: string): void;
   /** The card's foot. */
   children?: ReactNode;
@@ -31,6 +33,7 @@ export function SlotCard({
   shoot,
   slot,
   highlighted,
+  brief,
   onOpen,
   children,
 }: SlotCardProps): ReactElement {
@@ -45,6 +48,7 @@ export function SlotCard({
     shoot.travelMinutes > 0 &&
     `${shoot.travelMinutes} min`;
   const about = dotted(slot.label, typeName, shoot.location);
+  const lines = brief ? 1 : 2;
   const journey = travel && (
     <Row gap="xs">
       <Icon name="car" size={15} color="quiet" />
@@ -89,12 +93,12 @@ export function SlotCard({
               </Row>
             )}
             <Row style={styles.top}>
-              <Txt variant="strong" fill numberOfLines={2} struck={!isActive(shoot)}>
+              <Txt variant="strong" fill numberOfLines={lines} struck={!isActive(shoot)}>
                 {clientName}
               </Txt>
               {!cramped && journey}
             </Row>
-            <Caption numberOfLines={2}>{about}</Caption>
+            <Caption numberOfLines={lines}>{about}</Caption>
           </View>
           <StatusTags status={shoot.status} payment={balance.status} />
         </Stack>

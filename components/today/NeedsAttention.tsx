@@ -1,28 +1,36 @@
 import { type ReactElement, useDeferredValue } from "react";
 
-import { attentionItemsOn } from "@/domain/followUp/attention";
+import { attentionSummaries } from "@/domain/followUp/attention";
+import { ATTENTION_KINDS } from "@/domain/followUp/attentionKinds";
 import { NEW_STUDIO } from "@/domain/studio";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useToday } from "@/hooks/useClock";
+import { useBackupIsDue } from "@/hooks/useBackupIsDue";
+import { useNow } from "@/hooks/useClock";
+import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 
-import { AttentionRow } from "../followUp/AttentionRow";
-import { ShortSection } from "./ShortSection";
+import { IconRow } from "../IconRow";
+import { RowSection } from "../Section";
+import { BackupNudge } from "./BackupNudge";
 
-export function NeedsAttention({ onOpen }: { onOpen(shootId: string): void }): ReactElement {
+export function NeedsAttention(): ReactElement {
   const navigation = useAppNavigation();
-  const today = useToday();
+  const formats = useFormats();
+  const now = useNow();
+  const backupIsDue = useBackupIsDue();
   // This looks at every shoot there has been, so the schedule is drawn first.
   const studio = useDeferredValue(useStudio(), NEW_STUDIO);
   return (
-    <ShortSection
-      title="Needs attention"
-      items={attentionItemsOn(studio, today)}
-      most={3}
-      renderRow={(item) => (
-        <AttentionRow key={item.about + item.shoot.id} item={item} onOpen={onOpen} />
-      )}
-      onShowAll={() => navigation.navigate("Attention")}
-    />
+    <RowSection title="Needs attention">
+      {attentionSummaries({ studio, formats, today: now.today }, now).map(({ about, ...words }) => (
+        <IconRow
+          key={about}
+          icon={ATTENTION_KINDS[about].icon}
+          {...words}
+          onPress={() => navigation.navigate("Attention", { about })}
+        />
+      ))}
+      {backupIsDue && <BackupNudge />}
+    </RowSection>
   );
 }

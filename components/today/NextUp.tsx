@@ -1,29 +1,27 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { space } from "@/constants/theme";
+import { size, space } from "@/constants/theme";
 import { checklistsOf } from "@/domain/checklists/attachments";
 import { liveItems, progressInWords, progressOf } from "@/domain/checklists/items";
 import { dialLink } from "@/domain/clients/contactLinks";
-import { departureInWords, leaveBy } from "@/domain/shoots/departures";
-import type { Appointment } from "@/domain/shoots/schedule";
+import type { Shoot } from "@/domain/records";
+import type { Briefing } from "@/domain/today/briefing";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { usePalette } from "@/hooks/usePalette";
-import { useSurroundings } from "@/hooks/useSurroundings";
+import { useStudio } from "@/hooks/usePlanner";
 import { directionsOpener, opener } from "@/store/handOver";
 
 import { LinkButton } from "../LinkButton";
 import { Row } from "../Stack";
 import { Caption, Txt } from "../Txt";
 
-/** The foot of the next slot's card. */
-export function NextUp(appointment: Appointment): ReactElement | null {
-  const { shoot } = appointment;
+/** The foot of the card of the slot that is running or next. */
+export function NextUp({ shoot, briefing }: { shoot: Shoot; briefing: Briefing }): ReactElement {
+  const { headline, onDevice, next, light } = briefing;
   const navigation = useAppNavigation();
   const palette = usePalette();
-  const { studio, formats, today } = useSurroundings();
-  const leave = leaveBy(studio, appointment);
-  const departure = leave !== undefined && departureInWords(leave, shoot, today, formats);
+  const studio = useStudio();
   const lists = checklistsOf(studio, shoot.id);
   const progress = progressOf(lists);
   const nextList = lists.find((list) => liveItems(list).some(({ done }) => !done)) ?? lists[0];
@@ -33,17 +31,11 @@ export function NextUp(appointment: Appointment): ReactElement | null {
     opener(dialLink("sms", phone)),
     directionsOpener(shoot),
   ];
-  if (!departure && !nextList && !call && !directions) return null;
 
   return (
     <View style={[styles.foot, { borderColor: palette.highlightEdge }]}>
-      <Row wrap apart gap="xs">
-        {departure && (
-          <View style={styles.departure}>
-            <Txt variant="strong">{departure.headline}</Txt>
-            {departure.onDevice && <Caption>{departure.onDevice}</Caption>}
-          </View>
-        )}
+      <Row wrap apart gap="xs" style={styles.headline}>
+        <Txt variant="strong">{headline}</Txt>
         {nextList && (
           <LinkButton
             icon="checkbox"
@@ -53,7 +45,12 @@ export function NextUp(appointment: Appointment): ReactElement | null {
           />
         )}
       </Row>
-      <Row wrap apart>
+      <View style={styles.details}>
+        {onDevice && <Caption>{onDevice}</Caption>}
+        {next && <Caption numberOfLines={1}>{next}</Caption>}
+        {light && <Caption numberOfLines={2}>{light}</Caption>}
+      </View>
+      <Row wrap apart style={styles.buttons}>
         {call && <LinkButton icon="call" label="Call" onPress={call} />}
         {text && <LinkButton icon="chatbubble" label="Text" onPress={text} />}
         {directions && <LinkButton icon="navigate" label="Directions" onPress={directions} />}
@@ -65,8 +62,11 @@ export function NextUp(appointment: Appointment): ReactElement | null {
 const styles = StyleSheet.create({
   foot: {
     marginHorizontal: space.md - 1,
-    paddingVertical: 2,
+    paddingBottom: 2,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  departure: { flexShrink: 1, paddingVertical: 11 },
+  headline: { minHeight: size.target, alignContent: "center" },
+  // Up into the room that the checklist's button leaves around the headline.
+  details: { marginTop: -space.sm, pointerEvents: "none" },
+  buttons: { minHeight: space.snug },
 });

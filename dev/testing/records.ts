@@ -1,9 +1,13 @@
 import { createFormats } from "@/domain/formats";
 import { NEW_STUDIO, withRecords } from "@/domain/studio";
+import { instantOf, nowAt } from "@/domain/time";
 
 export const TODAY = "2027-06-12";
 export const NOW = "2027-06-12T06:00:00.000Z";
 export const EARLIER = "2027-01-07T10:00:00.000Z";
+
+/** The present, when the device's clock shows this. */
+export const at = (time, day = TODAY) => nowAt(instantOf(day, time));
 
 let serial = 0;
 

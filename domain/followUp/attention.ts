@@ -1,62 +1,81 @@
-import { sortedBy } from "@/utils/collections";
+import { derivedId } from "@/utils/derivedId";
+import { counted } from "@/utils/text";
 
-import type { Hundredths } from "../money";
-import { balanceOf } from "../payments/balance";
-import { likelyDoubles } from "../payments/doubles";
-import { unpaidIn } from "../payments/unpaid";
-import type { Payment, Shoot } from "../records";
-import { isStillToDo } from "../shoots/schedule";
-import { shootsIn } from "../shoots/shootList";
-import { derivedFrom, type Studio } from "../studio";
-import { type Day, dayAt, daysAfter } from "../time";
-import { editingQueue, urgencyOf } from "./delivery";
-import { dueDateOf, isOverdue } from "./terms";
+import { clientNameOf } from "../clients/clientList";
+import type { Surroundings } from "../describe";
+import { create, type Edit } from "../edits";
+import { pointingBy } from "../kinds/pointers";
+import type { Studio } from "../studio";
+import type { Day, Now } from "../time";
+import { ATTENTION_KINDS, type AttentionKind, type Findings } from "./attentionKinds";
 
-const DAYS_FOR_DEPOSIT = 7;
+export type AttentionItem<Kind extends AttentionKind = AttentionKind> = Findings[Kind] & {
+  about: Kind;
+  /** Set while it is put off. */
+  returnsOn?: Day;
+};
 
-export type AttentionItem = { shoot: Shoot } & (
-  | { about: "balance" | "deposit"; amount: Hundredths }
-  | { about: "delivery"; deadline: Day }
-  | { about: "completion" }
-  | { about: "double"; payment: Payment }
-);
+export interface AttentionSummary {
+  about: AttentionKind;
+  title: string;
+  detail: string;
+}
 
-const confirmedOn = (shoot: Shoot): Day =>
-  shoot.confirmedOn ?? dayAt(new Date(shoot.createdAt ?? shoot.updatedAt));
+const KINDS_IN_ORDER = Object.keys(ATTENTION_KINDS) as AttentionKind[];
 
-const stillOpen = derivedFrom(["shoot"], (studio) => shootsIn(studio).filter(isStillToDo));
+const snoozesOf = pointingBy("snooze", "shootId");
 
-/** What is owed, either way. Money comes first, then pictures, deposits and loose ends. */
-export function attentionItemsOn(studio: Studio, today: Day): AttentionItem[] {
-  const [balances, deposits]: [AttentionItem[], AttentionItem[]] = [[], []];
-  const aWeekAgo = daysAfter(today, -DAYS_FOR_DEPOSIT);
-  for (const shoot of unpaidIn(studio)) {
-    const balance = balanceOf(studio, shoot);
-    if (isOverdue(shoot, balance, today))
-      balances.push({ shoot, about: "balance", amount: balance.remaining });
-    else if (
-      shoot.status === "confirmed" &&
-      balance.depositMissing > 0 &&
-      confirmedOn(shoot) <= aWeekAgo
-    ) {
-      deposits.push({ shoot, about: "deposit", amount: balance.depositMissing });
-    }
-  }
-  const unfinished = stillOpen(studio)
-    .filter(({ date }) => date < today)
-    .map((shoot): AttentionItem => ({ shoot, about: "completion" }));
-  const deliveries = editingQueue(studio)
-    .filter(({ deadline }) => urgencyOf(deadline, today) !== "later")
-    .map((delivery): AttentionItem => ({ ...delivery, about: "delivery" }));
-  const doubles = likelyDoubles(studio).flatMap((payment): AttentionItem[] => {
-    const shoot = studio.shoot.get(payment.shootId);
-    return shoot ? [{ shoot, about: "double", payment }] : [];
+export const attentionKindNamed = (name: unknown): AttentionKind | undefined =>
+  KINDS_IN_ORDER.find((kind) => kind === name);
+
+function itemsAbout<Kind extends AttentionKind>(
+  about: Kind,
+  studio: Studio,
+  now: Now,
+): AttentionItem<Kind>[] {
+  return ATTENTION_KINDS[about].find(studio, now).map((finding) => {
+    const snooze = snoozesOf(studio, finding.shoot.id).find(
+      (each) => each.about === about && each.until > now.today,
+    );
+    return { ...finding, about, returnsOn: snooze?.until };
   });
-  return [
-    ...doubles,
-    ...sortedBy(balances, ({ shoot }) => dueDateOf(shoot)),
-    ...deliveries,
-    ...deposits,
-    ...unfinished,
+}
+
+/** Of one kind, or of all. Those that are put off are among them. */
+export function attentionItems(studio: Studio, now: Now, only?: AttentionKind): AttentionItem[] {
+  return (only ? [only] : KINDS_IN_ORDER).flatMap((about) => itemsAbout(about, studio, now));
+}
+
+export function attentionInWords<Kind extends AttentionKind>(
+  item: AttentionItem<Kind>,
+  around: Surroundings,
+): string {
+  const about: Kind = item.about;
+  return ATTENTION_KINDS[about].oneInWords(item, around);
+}
+
+function summaryOf<Kind extends AttentionKind>(
+  about: Kind,
+  around: Surroundings,
+  now: Now,
+): AttentionSummary | undefined {
+  const items = itemsAbout(about, around.studio, now).filter(({ returnsOn }) => !returnsOn);
+  if (!items[0]) return undefined;
+  const clients = new Set(items.map(({ shoot }) => shoot.clientId)).size;
+  return {
+    about,
+    title: ATTENTION_KINDS[about].allInWords(items, around),
+    detail: clients > 1 ? counted(clients, "client") : clientNameOf(around.studio, items[0].shoot),
+  };
+}
+
+/** One for each kind that has anything which is not put off. */
+export const attentionSummaries = (around: Surroundings, now: Now): AttentionSummary[] =>
+  KINDS_IN_ORDER.flatMap((about) => summaryOf(about, around, now) ?? []);
+
+/** Until today brings it back. Every device writes the same record, so the last word holds. */
+export function putOff({ about, shoot }: AttentionItem, until: Day): Edit {
+  return () => [
+    create("snooze", derivedId("snooze", shoot.id, about), { shootId: shoot.id, about, until }),
   ];
 }

@@ -2,9 +2,10 @@ import { object, type ObjectSchema } from "yup";
 
 import { sortedBy } from "@/utils/collections";
 import { grouping } from "@/utils/indexes";
-import { counted } from "@/utils/text";
+import { counted, dotted } from "@/utils/text";
 
 import { webLink } from "../clients/contactLinks";
+import type { Surroundings } from "../describe";
 import { type Edit, saveFields, update } from "../edits";
 import type { Formats } from "../formats";
 import { dayRule, lengthProblem, textRule } from "../inputRules";
@@ -71,6 +72,13 @@ export function urgencyOf(deadline: Day, today: Day): "late" | "thisWeek" | "lat
 export function deadlineInWords(deadline: Day, today: Day, formats: Formats): string {
   if (deadline < today) return `Delivery is ${counted(daysBetween(deadline, today), "day")} late`;
   return deadline === today ? "Deliver today" : `Deliver by ${formats.shortDay(deadline)}`;
+}
+
+export function deliveryInWords(
+  { shoot, deadline }: Delivery,
+  { studio, formats, today }: Surroundings,
+): string {
+  return dotted(deadlineInWords(deadline, today, formats), typeOf(studio, shoot).name);
 }
 
 export const deliveryFormSchema: ObjectSchema<DeliveryForm> = object({

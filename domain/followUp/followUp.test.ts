@@ -3,12 +3,12 @@ import { test } from "node:test";
 
 import { deviceWith } from "@/dev/testing/device";
 import { importInto } from "@/dev/testing/importing";
-import { client, formats, payment, shoot, studioOf, TODAY } from "@/dev/testing/records";
+import { at, client, formats, payment, shoot, studioOf, TODAY } from "@/dev/testing/records";
 
 import { bookShoot, changeShoot, moveToStatus, openShoot } from "../shoots/shootEdits";
 import { shootToForm } from "../shoots/shootForm";
 import { saveType, typeToForm } from "../shoots/typeEdits";
-import { attentionItemsOn } from "./attention";
+import { attentionItems, attentionSummaries, putOff } from "./attention";
 import { editingQueue } from "./delivery";
 import { dueDateOf } from "./terms";
 
@@ -45,7 +45,7 @@ for (const [what, fields, paid, expected] of [
   test(`a shoot that is ${what} raises ${expected || "nothing"}`, () => {
     const booked = shoot(mara, { price: 100, ...fields });
     assert.equal(
-      attentionItemsOn(studioOf(booked, payment(booked, paid)), TODAY)
+      attentionItems(studioOf(booked, payment(booked, paid)), at("12:00"))
         .map(({ about }) => about)
         .join(),
       expected,
@@ -53,12 +53,51 @@ for (const [what, fields, paid, expected] of [
   });
 }
 
+const rowsOn = (studio, today) =>
+  attentionSummaries({ studio, formats, today }, at("12:00", today)).map(
+    ({ title, detail }) => `${title}: ${detail}`,
+  );
+
+test("each kind of attention is one row, with its sum or its count", () => {
+  const zoe = client("Zoë");
+  const done = { date: "2027-06-01", status: "completed" };
+  const studio = studioOf(
+    mara,
+    zoe,
+    shoot(mara, { ...done, price: 1000, turnaroundDays: 3 }),
+    shoot(zoe, { ...done, price: 450, turnaroundDays: 14 }),
+    shoot(zoe, { status: "confirmed", price: 300, deposit: 75 }),
+    shoot(mara, { date: "2027-06-02" }),
+    shoot(mara, { date: "2027-06-03" }),
+  );
+  assert.deepEqual(rowsOn(studio, TODAY), [
+    "£1,450 overdue: 2 clients",
+    "2 to deliver, 1 late: 2 clients",
+    "£75 missing in deposits: Zoë",
+    "2 shoots to mark completed: Mara",
+  ]);
+});
+
+test("an item that is put off returns on its day or by Undo, and its shoot is left alone", async () => {
+  const booked = shoot(mara, { date: "2027-06-01", status: "confirmed", price: 100 });
+  const device = await deviceWith([mara, booked]);
+  const all = ["£100 overdue: Mara", "1 shoot to mark completed: Mara"];
+  const forAWeek = putOff({ about: "balance", shoot: booked }, "2027-06-19");
+  const before = device.studio().shoot;
+  await device.apply(await device.apply(forAWeek));
+  assert.deepEqual(rowsOn(device.studio(), TODAY), all);
+  await device.apply(forAWeek);
+  assert.deepEqual(rowsOn(device.studio(), "2027-06-18"), all.slice(1));
+  assert.deepEqual(rowsOn(device.studio(), "2027-06-19"), all);
+  assert.equal(device.studio().shoot, before);
+});
+
 test("the week for a deposit runs from the confirmation, not the booking", async () => {
   const booked = shoot(mara, { price: 100, deposit: 50, date: "2027-09-01" });
   const device = await deviceWith([booked]);
   await device.apply(moveToStatus(booked, "confirmed"));
   assert.deepEqual(
-    [TODAY, "2027-06-19"].map((day) => attentionItemsOn(device.studio(), day).length),
+    [TODAY, "2027-06-19"].map((day) => attentionItems(device.studio(), at("00:30", day)).length),
     [0, 1],
   );
 });

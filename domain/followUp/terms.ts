@@ -6,10 +6,11 @@ import { type Edit, saveFields } from "../edits";
 import { textRule } from "../inputRules";
 import type { Balance } from "../payments/balance";
 import type { Shoot, Terms } from "../records";
+import { todayFor } from "../shoots/running";
 import { twinsOf } from "../shoots/shootTypes";
 import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
-import { type Day, daysAfter, daysBetween } from "../time";
+import { type Day, daysAfter, daysBetween, type Now } from "../time";
 
 export const DUE_MOMENTS = ["sameDay", "before", "after"] as const;
 
@@ -73,7 +74,9 @@ export function dueDaysAtBooking(
 export const dueDateOf = ({ date, dueDays }: Shoot): Day =>
   dueDays ? daysAfter(date, dueDays) : date;
 
-export function isOverdue(shoot: Shoot, { paidAmount, remaining }: Balance, today: Day): boolean {
+export function isOverdue(shoot: Shoot, { paidAmount, remaining }: Balance, now: Now): boolean {
   const pencilledIn = shoot.status === "planned" && paidAmount === 0;
-  return remaining > 0 && isActive(shoot) && !pencilledIn && dueDateOf(shoot) < today;
+  return (
+    remaining > 0 && isActive(shoot) && !pencilledIn && dueDateOf(shoot) < todayFor(shoot, now)
+  );
 }

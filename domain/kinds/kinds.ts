@@ -161,6 +161,13 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
     },
     onToday: "none",
   },
+  snooze: {
+    name: "put-off item",
+    // Only mentioned, since putting something off is no reason to bring a deleted shoot back.
+    fields: { shootId: pointer(null, "shoot", "mentioned"), about: text(null), until: day(null) },
+    onToday: "none",
+    internal: true,
+  },
   miniDay: {
     name: "mini-session day",
     fields: { title: text("Title"), ...bookingFields, importKey: bookkeeping },

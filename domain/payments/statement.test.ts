@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import {
+  at,
   client,
   formats,
   payment,
@@ -9,7 +10,6 @@ import {
   shoot,
   slots,
   studioOf,
-  TODAY,
 } from "@/dev/testing/records";
 
 import { statementOf } from "./statement";
@@ -28,7 +28,7 @@ function statement(status, paid) {
   return statementOf(
     studioOf(mara, howToPay, booked, payment(booked, paid, { note: "Secret", method: "<b>" })),
     booked,
-    TODAY,
+    at("12:00"),
     formats,
   );
 }

@@ -10,7 +10,7 @@ import { shootTitle } from "../shoots/shootTypes";
 import { isActive } from "../shoots/status";
 import { natureInWords } from "../statistics/cash";
 import type { Studio } from "../studio";
-import type { Day } from "../time";
+import type { Day, Now } from "../time";
 import { type Balance, balanceOf, paymentsOf } from "./balance";
 import { statementStyle } from "./statementStyle";
 
@@ -21,12 +21,7 @@ interface Verdict {
   amount: Hundredths;
 }
 
-function verdictOn(
-  shoot: Shoot,
-  balance: Balance,
-  today: Day,
-  { money, fullDay }: Formats,
-): Verdict {
+function verdictOn(shoot: Shoot, balance: Balance, now: Now, { money, fullDay }: Formats): Verdict {
   const { paidAmount, remaining, overpaid } = balance;
   if (!isActive(shoot))
     return {
@@ -45,7 +40,7 @@ function verdictOn(
       amount: paidAmount,
     };
   }
-  const detail = `${isOverdue(shoot, balance, today) ? "Was due" : "Due"} on ${fullDay(dueDateOf(shoot))}`;
+  const detail = `${isOverdue(shoot, balance, now) ? "Was due" : "Due"} on ${fullDay(dueDateOf(shoot))}`;
   return { title: "Statement", label: "Balance to pay", detail, amount: remaining };
 }
 
@@ -53,14 +48,14 @@ function verdictOn(
 export function statementOf(
   studio: Studio,
   shoot: Shoot,
-  today: Day,
+  now: Now,
   formats: Formats,
 ): { title: string; page: string } {
   const { money, shortDay } = formats;
   const { studioName, studioDetails, howToPay } = settingsOf(studio);
   const client = studio.client.get(shoot.clientId);
   const balance = balanceOf(studio, shoot);
-  const verdict = verdictOn(shoot, balance, today, formats);
+  const verdict = verdictOn(shoot, balance, now, formats);
   const asksForMoney = isActive(shoot) && balance.remaining > 0;
   const line = (day: Day, what: string, amount: Hundredths): Markup =>
     html`<tr>
@@ -84,7 +79,7 @@ export function statementOf(
           </div>
           <div class="right">
             <h1>${verdict.title}</h1>
-            <p class="quiet">${shortDay(today)}</p>
+            <p class="quiet">${shortDay(now.today)}</p>
           </div>
         </header>
         <section class="columns">

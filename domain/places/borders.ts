@@ -20,12 +20,6 @@ function zoneAway({ latitude, longitude }: Coordinates, km: number, bearing: num
   return zoneAt(Math.max(-90, Math.min(90, north)), (((east % 360) + 540) % 360) - 180);
 }
 
-/** Near enough over the distance of a day's drive. */
-export function kmBetween(a: Coordinates, b: Coordinates): number {
-  const east = (a.longitude - b.longitude) * Math.cos((a.latitude * Math.PI) / 180);
-  return Math.hypot(a.latitude - b.latitude, east) * KM_IN_DEGREE;
-}
-
 /** The nearest first. A boat off a coast keeps the time of the land. */
 function landZonesAround(place: Coordinates, ringsKm: number[]): string[] {
   const around = ringsKm.flatMap((km) => BEARINGS.map((bearing) => zoneAway(place, km, bearing)));

@@ -36,15 +36,25 @@ export interface Light extends Round {
   zoneToName?: string;
 }
 
-/** The first of these bookings that has coordinates, or else home. */
+function keepsDeviceClock(place: Coordinates, day: Day): boolean {
+  const { zone, instantOf } = clockOf(place, day);
+  return zone !== undefined && agreesWithDevice(zone, instantOf(MINUTES_IN_DAY / 2));
+}
+
+/**
+ * The first of these bookings that has coordinates, or else home. A booking without any keeps the
+ * device's clock, so a home on another clock can't stand in for its place.
+ */
 export function placeOf(
   bookings: readonly Pick<Booking, "coordinates" | "location">[],
   home: Settings["home"],
+  day: Day,
 ): Place | undefined {
   const located = bookings.find(({ coordinates }) => coordinates);
   if (located?.coordinates)
     return { ...located.coordinates, label: located.location?.trim() || "the shoot's place" };
-  return home && { ...home, label: home.name ? `home, ${home.name}` : "home" };
+  if (!home || (bookings.length > 0 && !keepsDeviceClock(home, day))) return undefined;
+  return { ...home, label: home.name ? `home, ${home.name}` : "home" };
 }
 
 /** Undefined if the device does not know the place's zone: no times are better than wrong ones. */

@@ -54,6 +54,13 @@ export function goldenHourInWords(light: Light, formats: Formats): string {
   return `Golden hour ${hours.map((hour) => stretchInWords(hour, formats)).join(", ")}`;
 }
 
+/** The golden hour that is on or comes next, at a minute of the place's clock. */
+export function lightAheadInWords(light: Light, minute: number, formats: Formats): string {
+  if (light.sunUp && !light.sunHigh) return goldenHourInWords(light, formats);
+  const ahead = goldenHoursOf(light).find(({ to = Infinity }) => to > minute);
+  return ahead ? `Golden hour ${stretchInWords(ahead, formats)}` : sunInBrief(light, formats);
+}
+
 export function placeInWords({ label }: Place, { zoneToName }: Light): string {
   return `At ${excerpt(label, LONGEST_LABEL)}${zoneToName ? `, in ${zoneInWords(zoneToName)}` : ""}`;
 }

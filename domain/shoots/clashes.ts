@@ -105,9 +105,10 @@ export function clashWarnings(studio: Studio, draft: TimedBooking, formats: Form
   ]);
 }
 
-export function clashesOn(studio: Studio, day: Day, formats: Formats): string[] {
+/** Given an instant, it leaves out those that are over by then. */
+export function clashesOn(studio: Studio, day: Day, formats: Formats, after = -Infinity): string[] {
   const clashes = clashesAround(studio, day).filter(
-    ({ earlier, later }) => earlier.date === day || later.date === day,
+    ({ earlier, later }) => [earlier.date, later.date].includes(day) && later.to > after,
   );
   return theFirstFew(clashes.map((clash) => inWords(clash, formats)));
 }

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { client, formats, shoot, slots, studioOf, TODAY } from "@/dev/testing/records";
+import { at, client, formats, shoot, slots, studioOf, TODAY } from "@/dev/testing/records";
 
 import { clashWarnings } from "./clashes";
 import { activeSlotsByDay, firstFreeHour, nextAppointment, planOf } from "./schedule";
@@ -33,7 +33,8 @@ test("a day counts each shoot once, and a cancelled one not at all", () => {
 });
 
 test("the next slot is the one under way, or the next that takes place", () => {
-  const nextAt = (time) => nextAppointment(planOf(studio, TODAY), time)?.slot.start;
+  const nextAt = (time) =>
+    nextAppointment(planOf(studio, TODAY).appointments, at(time))?.slot.start;
   assert.deepEqual(["07:00", "10:59", "13:00", "16:00"].map(nextAt), [
     "10:00",
     "10:00",
@@ -53,7 +54,9 @@ test("across a zone border, the next slot goes by real time", () => {
     TODAY,
   );
   assert.deepEqual(
-    ["09:00", "10:45", "11:30"].map((time) => nextAppointment(plan, time)?.slot.start),
+    ["09:00", "10:45", "11:30"].map(
+      (time) => nextAppointment(plan.appointments, at(time))?.slot.start,
+    ),
     ["10:15", "10:00", undefined],
   );
 });
@@ -77,8 +80,8 @@ test("Today's upcoming shoots are the next five after today; the list's include 
   const days = (shoots) => shoots.map(({ date }) => date.slice(8)).join(" ");
   assert.equal(days(nextShoots(studioOf(...week), TODAY)), "13 15 16 17 18");
   assert.equal(
-    days(findShoots(studioOf(...week), "upcoming", "", TODAY)),
+    days(findShoots(studioOf(...week), "upcoming", "", at("12:00"))),
     "12 13 14 15 16 17 18 19",
   );
-  assert.equal(days(findShoots(studioOf(...week), "past", "deleted client", TODAY)), "11");
+  assert.equal(days(findShoots(studioOf(...week), "past", "deleted client", at("12:00"))), "11");
 });

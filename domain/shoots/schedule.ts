@@ -2,7 +2,6 @@ import { sortedBy } from "@/utils/collections";
 
 import type { Hundredths } from "../money";
 import { totalsOf } from "../payments/balance";
-import { clockOf, periodOf } from "../places/clocks";
 import type { Shoot, Slot } from "../records";
 import type { Studio } from "../studio";
 import {
@@ -10,11 +9,12 @@ import {
   type ClockTime,
   type Day,
   daysAfter,
-  instantOf,
   minuteOfDay,
   MINUTES_IN_DAY,
   type Month,
+  type Now,
 } from "../time";
+import { periodOfSlot } from "./running";
 import { shootsIn, shootsOn } from "./shootList";
 import { endMinute, overlap, type Span, spanFrom, USUAL_SLOT_MINUTES } from "./slots";
 import { isActive } from "./status";
@@ -64,18 +64,12 @@ export function runningInto(studio: Studio, day: Day): Appointment[] {
 export const isStillToDo = (shoot: Shoot): boolean =>
   isActive(shoot) && shoot.status !== "completed";
 
-/** Of today's slots, the one that is under way, or else the next. `now` is on the device's clock. */
-export function nextAppointment(
-  { appointments }: Pick<DayPlan, "appointments">,
-  now: ClockTime,
-): Appointment | undefined {
-  const unfinished = appointments.flatMap((appointment) => {
-    const { shoot, slot } = appointment;
-    const { from, to } = periodOf(slot, clockOf(shoot.coordinates, shoot.date));
-    const isOver = to <= instantOf(shoot.date, now).getTime();
-    return isStillToDo(shoot) && !isOver ? { appointment, from } : [];
-  });
-  return sortedBy(unfinished, ({ from }) => from)[0]?.appointment;
+/** The slot that is under way, or else the next. */
+export function nextAppointment(appointments: Appointment[], now: Now): Appointment | undefined {
+  const ahead = appointments.filter(
+    ({ shoot, slot }) => isStillToDo(shoot) && periodOfSlot(shoot, slot).to > now.instant,
+  );
+  return sortedBy(ahead, ({ shoot, slot }) => periodOfSlot(shoot, slot).from)[0];
 }
 
 export function activeSlotsByDay(studio: Studio, month: Month): Map<Day, number> {

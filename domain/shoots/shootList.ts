@@ -5,7 +5,8 @@ import type { Formats } from "../formats";
 import { pointingBy } from "../kinds/pointers";
 import type { Shoot } from "../records";
 import type { Studio } from "../studio";
-import { type ClockTime, type Day, daysAfter } from "../time";
+import { type ClockTime, type Day, daysAfter, type Now } from "../time";
+import { isStillRunning } from "./running";
 import { shootsMatching } from "./shootSearch";
 import { isActive } from "./status";
 
@@ -36,6 +37,9 @@ export function shootsIn(studio: Studio, range: DayRange = {}): Shoot[] {
 export const shootsOn = (studio: Studio, day: Day): Shoot[] =>
   shootsIn(studio, { from: day, to: day });
 
+export const shootsStillRunning = (studio: Studio, now: Now): Shoot[] =>
+  shootsOn(studio, now.yesterday).filter((shoot) => isStillRunning(shoot, now));
+
 export function shootsOfClient(studio: Studio, clientId: string): readonly Shoot[] {
   return forClient(studio, clientId);
 }
@@ -59,16 +63,17 @@ export function shootInWords(
     : "Deleted shoot";
 }
 
+function shootsUnder(studio: Studio, filter: ShootFilter, now: Now): Shoot[] {
+  if (filter === "all") return shootsIn(studio).reverse();
+  const running = shootsStillRunning(studio, now);
+  if (filter === "upcoming") return [...running, ...shootsIn(studio, { from: now.today })];
+  return shootsIn(studio, { to: now.yesterday })
+    .filter((shoot) => !running.includes(shoot))
+    .reverse();
+}
+
 /** Upcoming shoots, today's included, run forwards; the other two lists start with the newest. */
-export function findShoots(
-  studio: Studio,
-  filter: ShootFilter,
-  query: string,
-  today: Day,
-): Shoot[] {
-  const shoots =
-    filter === "upcoming"
-      ? shootsIn(studio, { from: today })
-      : shootsIn(studio, filter === "past" ? { to: daysAfter(today, -1) } : {}).reverse();
+export function findShoots(studio: Studio, filter: ShootFilter, query: string, now: Now): Shoot[] {
+  const shoots = shootsUnder(studio, filter, now);
   return shootsMatching(studio, shoots, query);
 }

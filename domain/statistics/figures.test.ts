@@ -6,6 +6,7 @@ import { parse } from "papaparse";
 
 import { anyStudio } from "@/dev/testing/arbitraries";
 import {
+  at,
   client,
   formats,
   payment,
@@ -17,7 +18,7 @@ import {
 } from "@/dev/testing/records";
 
 import { accountOf } from "../clients/clientHistory";
-import { attentionItemsOn } from "../followUp/attention";
+import { attentionItems } from "../followUp/attention";
 import { readMoney } from "../money";
 import { statementOf } from "../payments/statement";
 import { planOf } from "../shoots/schedule";
@@ -43,7 +44,7 @@ test("Today, clients, Statistics, statements and spreadsheets agree on every fig
       const askedFor = (each) =>
         readMoney(
           /Balance to pay.*?"right">(.*?)</s.exec(
-            statementOf(studio, each, TODAY, formats).page,
+            statementOf(studio, each, at("12:00"), formats).page,
           )?.[1] ?? "0",
         );
 
@@ -62,7 +63,7 @@ test("Today, clients, Statistics, statements and spreadsheets agree on every fig
       ]) {
         assert.equal(owed, remaining);
       }
-      for (const item of attentionItemsOn(studio, TODAY).filter(
+      for (const item of attentionItems(studio, at("12:00")).filter(
         ({ about }) => about === "balance",
       )) {
         assert.equal(item.amount, askedFor(item.shoot));

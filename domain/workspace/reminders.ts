@@ -39,9 +39,14 @@ export function findReminders(studio: Studio, state: "open" | "done", query = ""
   return state === "open" ? found : found.reverse();
 }
 
-/** Every open reminder that is due today or earlier, the overdue ones first. */
+/** Today's open reminders in time order, then older ones from the newest, so that none hides today's. */
 export function dueReminders(studio: Studio, today: Day): Reminder[] {
-  return findReminders(studio, "open").filter(({ dueAt }) => dayAt(new Date(dueAt)) <= today);
+  const open = findReminders(studio, "open");
+  const dayOf = ({ dueAt }: Reminder): Day => dayAt(new Date(dueAt));
+  return [
+    ...open.filter((reminder) => dayOf(reminder) === today),
+    ...open.filter((reminder) => dayOf(reminder) < today).reverse(),
+  ];
 }
 
 export function remindersOf(studio: Studio, shootId: string): Reminder[] {

@@ -11,7 +11,7 @@ process.env.TZ = "Europe/Stockholm";
 
 const reminder = (title, dueAt, done = false) => record("reminder", { title, dueAt, done });
 
-test("the strip holds open reminders up to the end of the device's day, overdue ones first", () => {
+test("the strip holds open reminders up to the end of the device's day, today's first", () => {
   const studio = studioOf(
     reminder("Tonight", "2027-06-12T21:59:00.000Z"),
     reminder("Just past midnight", "2027-06-12T22:00:00.000Z"),
@@ -20,7 +20,7 @@ test("the strip holds open reminders up to the end of the device's day, overdue 
   );
   assert.deepEqual(
     dueReminders(studio, TODAY).map(({ title }) => title),
-    ["Last winter", "Tonight"],
+    ["Tonight", "Last winter"],
   );
 });
 

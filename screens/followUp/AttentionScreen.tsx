@@ -1,36 +1,35 @@
 import type { ReactElement } from "react";
 
+import { AttentionButtons } from "@/components/followUp/AttentionButtons";
 import { AttentionRow } from "@/components/followUp/AttentionRow";
 import { NothingHere } from "@/components/NothingHere";
 import { ListPage } from "@/components/page/ListPage";
 import { TopBar } from "@/components/page/TopBar";
-import { attentionItemsOn } from "@/domain/followUp/attention";
-import { useSurroundings } from "@/hooks/useSurroundings";
+import { attentionItems, attentionKindNamed } from "@/domain/followUp/attention";
+import { ATTENTION_KINDS } from "@/domain/followUp/attentionKinds";
+import { useNow } from "@/hooks/useClock";
+import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
+import { sortedBy } from "@/utils/collections";
 
-const HEADINGS = {
-  double: "Recorded twice?",
-  balance: "Overdue",
-  delivery: "To deliver",
-  deposit: "Deposit missing",
-  completion: "Not marked completed",
-};
-
-export function AttentionScreen({ navigation }: RouteProps<"Attention">): ReactElement {
-  const { studio, today } = useSurroundings();
+export function AttentionScreen({ navigation, route }: RouteProps<"Attention">): ReactElement {
+  const items = attentionItems(useStudio(), useNow(), attentionKindNamed(route.params?.about));
   return (
     <ListPage
       header={<TopBar title="Needs attention" />}
-      items={attentionItemsOn(studio, today)}
-      headingOf={({ about }) => HEADINGS[about]}
+      items={sortedBy(items, ({ returnsOn }) => returnsOn ?? "")}
+      headingOf={({ about, returnsOn }) => (returnsOn ? "Put off" : ATTENTION_KINDS[about].heading)}
       renderRow={(item) => (
-        <AttentionRow item={item} onOpen={(id) => navigation.navigate("Shoot", { id })} />
+        <AttentionRow item={item} onOpen={(id) => navigation.navigate("Shoot", { id })}>
+          {/* Rows are reused, and an open sheet must not pass to another item. */}
+          <AttentionButtons key={item.about + item.shoot.id} item={item} />
+        </AttentionRow>
       )}
       empty={
         <NothingHere
           icon="checkmark-circle"
           title="All caught up"
-          sentence="Nothing is overdue, and no pictures are late."
+          sentence="Nothing is left to do here."
         />
       }
     />

@@ -11,7 +11,7 @@ import { ShootRow } from "@/components/shoots/ShootRow";
 import { findShoots, type ShootFilter } from "@/domain/shoots/shootList";
 import { foundInShootNotes } from "@/domain/shoots/shootSearch";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useToday } from "@/hooks/useClock";
+import { useNow } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import { counted } from "@/utils/text";
@@ -29,10 +29,10 @@ export function ShootsScreen(): ReactElement {
   const [filter, setFilter] = useState<ShootFilter>("upcoming");
   const [typed, setTyped] = useState("");
   const query = typed.trim();
-  const [studio, today] = [useStudio(), useToday()];
-  const shoots = findShoots(studio, filter, query, today);
+  const [studio, now] = [useStudio(), useNow()];
+  const shoots = findShoots(studio, filter, query, now);
   const other = filter === "past" ? "upcoming" : "past";
-  const hidden = query && filter !== "all" ? findShoots(studio, other, query, today).length : 0;
+  const hidden = query && filter !== "all" ? findShoots(studio, other, query, now).length : 0;
   const showHidden =
     hidden > 0
       ? {

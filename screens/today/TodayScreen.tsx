@@ -1,30 +1,24 @@
 import type { ReactElement } from "react";
 
-import { DayNotices } from "@/components/calendar/DayNotices";
-import { LostDrafts } from "@/components/drafts/DraftOffers";
+import { DayRows } from "@/components/calendar/DayNotices";
 import { FigureTile, TilePair } from "@/components/FigureTile";
 import { NothingHere } from "@/components/NothingHere";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TabHeader } from "@/components/page/TabHeader";
+import { LightLine } from "@/components/places/LightLine";
 import { AddButton } from "@/components/RoundButton";
-import { RowSection, Section } from "@/components/Section";
-import { Agenda } from "@/components/shoots/Agenda";
+import { RowSection } from "@/components/Section";
 import { BesideShoot } from "@/components/shoots/BesideShoot";
 import { ShootRow } from "@/components/shoots/ShootRow";
-import { BackupNudge } from "@/components/today/BackupNudge";
-import { ConflictNotice } from "@/components/today/ConflictNotice";
 import { LeavingTonight } from "@/components/today/LeavingTonight";
 import { NeedsAttention } from "@/components/today/NeedsAttention";
-import { NextUp } from "@/components/today/NextUp";
-import { ShortSection } from "@/components/today/ShortSection";
-import { SignedOutNotice } from "@/components/today/SignedOutNotice";
-import { UnreadableNotice } from "@/components/today/UnreadableNotice";
-import { ReminderRow } from "@/components/workspace/ReminderRow";
-import { nextAppointment, planOf } from "@/domain/shoots/schedule";
+import { Notices } from "@/components/today/Notices";
+import { ReminderStrip } from "@/components/today/ReminderStrip";
+import { Schedule } from "@/components/today/Schedule";
 import { nextShoots, shootsIn } from "@/domain/shoots/shootList";
-import { dueReminders } from "@/domain/workspace/reminders";
+import { todayPlanOf } from "@/domain/today/todayPlan";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useTimeOfDay, useToday } from "@/hooks/useClock";
+import { useNow } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import { useShootSelection } from "@/hooks/useShootSelection";
@@ -33,13 +27,13 @@ export function TodayScreen(): ReactElement {
   const navigation = useAppNavigation();
   const studio = useStudio();
   const formats = useFormats();
-  const today = useToday();
-  const plan = planOf(studio, today);
-  const next = nextAppointment(plan, useTimeOfDay());
+  const now = useNow();
+  const { today } = now;
+  const plan = todayPlanOf(studio, now);
+  const first = plan.current ?? plan.rest[0];
   const upcoming = nextShoots(studio, today);
-  const { paneId, selectedId, open } = useShootSelection(
-    ((next ?? plan.appointments[0])?.shoot ?? upcoming[0])?.id,
-  );
+  const selection = useShootSelection((first?.shoot ?? upcoming[0])?.id);
+  const { paneId, selectedId, open } = selection;
   const add = (): void => navigation.navigate("NewShoot");
 
   return (
@@ -51,45 +45,29 @@ export function TodayScreen(): ReactElement {
           </TabHeader>
         }
       >
-        <UnreadableNotice />
         <TilePair>
           <FigureTile label="Planned earnings" figure={formats.money(plan.earnings)} />
           <FigureTile label="Travel" figure={`${plan.travelMinutes} min`} />
         </TilePair>
-        <SignedOutNotice />
-        <ConflictNotice />
-        <LostDrafts />
-        <DayNotices day={today} />
-        <BackupNudge />
-        <ShortSection
-          title="Reminders"
-          items={dueReminders(studio, today)}
-          renderRow={(reminder) => <ReminderRow key={reminder.id} reminder={reminder} />}
-          onShowAll={() => navigation.navigate("Workspace", { show: "reminders" })}
-          most={6}
-        />
-        {plan.appointments.length > 0 ? (
-          <Section title="Schedule">
-            <Agenda
-              plan={plan}
-              isHighlighted={({ shoot, slot }) =>
-                selectedId ? shoot.id === selectedId : slot === next?.slot
-              }
-              footOf={(appointment) => appointment === next && <NextUp {...appointment} />}
-              onOpen={open}
-            />
-          </Section>
+        <ReminderStrip />
+        {first ? (
+          <Schedule plan={plan} now={now} selection={selection} notices={<Notices now={now} />} />
         ) : (
-          <NothingHere
-            icon="camera"
-            title="No shoots today"
-            sentence="Book one and your day appears here."
-            action={{ label: "Add shoot", onPress: add }}
-            compact={shootsIn(studio).length > 0}
-          />
+          <>
+            <Notices now={now} />
+            <NothingHere
+              icon="camera"
+              title="No shoots today"
+              sentence="Book one and your day appears here."
+              action={{ label: "Add shoot", onPress: add }}
+              compact={shootsIn(studio).length > 0}
+            />
+          </>
         )}
+        {!plan.current && <LightLine day={today} bookings={plan.whereabouts} />}
+        <DayRows day={today} />
         <LeavingTonight onOpen={open} />
-        <NeedsAttention onOpen={open} />
+        <NeedsAttention />
         <RowSection title="Upcoming">
           {upcoming.map((shoot) => (
             <ShootRow

@@ -35,11 +35,9 @@ const WHEN_EMPTY = {
   },
 } as const;
 
-export function WorkspaceScreen({ navigation, route }: RouteProps<"Workspace">): ReactElement {
+export function WorkspaceScreen({ navigation }: RouteProps<"Workspace">): ReactElement {
   const studio = useStudio();
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>(
-    route.params?.show ? "open" : "notes",
-  );
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>("notes");
   const [typed, setTyped] = useState("");
   const query = typed.trim();
   const showsNotes = filter === "notes";

@@ -2,14 +2,14 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { deviceWith } from "@/dev/testing/device";
-import { client, formats, record, shoot, slots, template, TODAY } from "@/dev/testing/records";
+import { at, client, formats, record, shoot, slots, template, TODAY } from "@/dev/testing/records";
 import { inBothOrders, syncInTurn } from "@/dev/testing/world";
 import { checklistsOf, copyOf, reattach } from "@/domain/checklists/attachments";
 import { changeItem } from "@/domain/checklists/itemEdits";
 import { liveItems } from "@/domain/checklists/items";
 import { saveTemplate, templateToForm } from "@/domain/checklists/templates";
 import { remove, update } from "@/domain/edits";
-import { attentionItemsOn } from "@/domain/followUp/attention";
+import { attentionItems } from "@/domain/followUp/attention";
 import { keepBoth, likelyDoubleOf } from "@/domain/payments/doubles";
 import { recordPayment } from "@/domain/payments/paymentEdits";
 import { changeShoot, moveToStatus, openShoot } from "@/domain/shoots/shootEdits";
@@ -150,7 +150,7 @@ inBothOrders(
   STUDIO,
   async ({ phone, tablet, meet }) => {
     const doubles = () =>
-      attentionItemsOn(phone.studio, TODAY).filter(({ about }) => about === "double");
+      attentionItems(phone.studio, at("12:00")).filter(({ about }) => about === "double");
     for (const device of [phone, tablet]) await edit(device, { paidAmount: "200" });
     await meet();
     assert.deepEqual(

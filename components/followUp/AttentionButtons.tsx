@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+
+import { clientNameOf } from "@/domain/clients/clientList";
+import { type AttentionItem, putOff } from "@/domain/followUp/attention";
+import { useSurroundings } from "@/hooks/useSurroundings";
+import { perform } from "@/store/perform";
+import { spoken } from "@/utils/text";
+
+import { RoundButton } from "../RoundButton";
+import { NudgeButton } from "./NudgeButton";
+import { PutOffButton } from "./PutOffButton";
+
+export function AttentionButtons({ item }: { item: AttentionItem }): ReactElement {
+  const { studio, today } = useSurroundings();
+  const name = clientNameOf(studio, item.shoot);
+  if (item.returnsOn) {
+    return (
+      <RoundButton
+        label={spoken("Bring back", name)}
+        icon="arrow-undo"
+        color="quiet"
+        onPress={() => perform(putOff(item, today), "Back on Today")}
+      />
+    );
+  }
+  return (
+    <>
+      {item.about === "balance" && <NudgeButton shoot={item.shoot} />}
+      <PutOffButton
+        subject={name}
+        onChoose={(until, confirmation) => perform(putOff(item, until), confirmation)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import { sortedBy } from "@/utils/collections";
+import { counted, withCommas } from "@/utils/text";
+
+import type { Surroundings } from "../describe";
+import { type Hundredths, total } from "../money";
+import { balanceOf } from "../payments/balance";
+import { doubleInWords, likelyDoubles } from "../payments/doubles";
+import { unpaidIn } from "../payments/unpaid";
+import type { Payment, Shoot } from "../records";
+import { isPast, isStillRunning, todayFor } from "../shoots/running";
+import { isStillToDo } from "../shoots/schedule";
+import { shootsIn } from "../shoots/shootList";
+import { derivedFrom, type Studio } from "../studio";
+import { type Day, dayAt, daysAfter, type Now } from "../time";
+import { deliveryInWords, editingQueue, urgencyOf } from "./delivery";
+import { dueDateOf, isOverdue } from "./terms";
+
+const DAYS_FOR_DEPOSIT = 7;
+
+/** What each kind of attention knows of an item. */
+export interface Findings {
+  double: { shoot: Shoot; payment: Payment };
+  balance: { shoot: Shoot; amount: Hundredths };
+  delivery: { shoot: Shoot; deadline: Day };
+  deposit: { shoot: Shoot; amount: Hundredths };
+  completion: { shoot: Shoot };
+}
+
+export type AttentionKind = keyof Findings;
+
+interface Description<Finding> {
+  heading: string;
+  icon: "copy" | "wallet" | "images" | "cash" | "checkmark-circle";
+  /** The most pressing first. */
+  find(studio: Studio, now: Now): Finding[];
+  oneInWords(finding: Finding, around: Surroundings): string;
+  /** Their count or sum. */
+  allInWords(findings: Finding[], around: Surroundings): string;
+}
+
+const confirmedOn = (shoot: Shoot): Day =>
+  shoot.confirmedOn ?? dayAt(new Date(shoot.createdAt ?? shoot.updatedAt));
+
+const stillOpen = derivedFrom(["shoot"], (studio) => shootsIn(studio).filter(isStillToDo));
+
+const sumOf = (findings: { amount: Hundredths }[]): Hundredths =>
+  total(findings, ({ amount }) => amount);
+
+/** In the order in which they are shown. */
+export const ATTENTION_KINDS: { [Kind in AttentionKind]: Description<Findings[Kind]> } = {
+  double: {
+    heading: "Recorded twice?",
+    icon: "copy",
+    find: (studio) =>
+      likelyDoubles(studio).flatMap((payment) => {
+        const shoot = studio.shoot.get(payment.shootId);
+        return shoot ? { shoot, payment } : [];
+      }),
+    oneInWords: ({ payment }, { formats }) => doubleInWords(payment, formats),
+    allInWords: ({ length }) => `${counted(length, "payment")} recorded twice?`,
+  },
+  balance: {
+    heading: "Overdue",
+    icon: "wallet",
+    find(studio, now) {
+      const overdue = unpaidIn(studio).flatMap((shoot) => {
+        const balance = balanceOf(studio, shoot);
+        return isOverdue(shoot, balance, now) ? { shoot, amount: balance.remaining } : [];
+      });
+      return sortedBy(overdue, ({ shoot }) => dueDateOf(shoot));
+    },
+    oneInWords: ({ shoot, amount }, { formats }) =>
+      `${formats.money(amount)} overdue since ${formats.shortDay(dueDateOf(shoot))}`,
+    allInWords: (findings, { formats }) => `${formats.money(sumOf(findings))} overdue`,
+  },
+  delivery: {
+    heading: "To deliver",
+    icon: "images",
+    find: (studio, now) =>
+      editingQueue(studio).filter(
+        ({ shoot, deadline }) =>
+          urgencyOf(deadline, now.today) !== "later" && !isStillRunning(shoot, now),
+      ),
+    oneInWords: deliveryInWords,
+    allInWords(findings, { today }) {
+      const late = findings.filter(({ deadline }) => urgencyOf(deadline, today) === "late").length;
+      if (late === findings.length) return counted(late, "late delivery", "late deliveries");
+      return `${withCommas(findings.length)} to deliver${late > 0 ? `, ${withCommas(late)} late` : " this week"}`;
+    },
+  },
+  deposit: {
+    heading: "Deposit missing",
+    icon: "cash",
+    find: (studio, now) =>
+      unpaidIn(studio).flatMap((shoot) => {
+        if (shoot.status !== "confirmed") return [];
+        const balance = balanceOf(studio, shoot);
+        const isMissing =
+          balance.depositMissing > 0 &&
+          !isOverdue(shoot, balance, now) &&
+          daysAfter(confirmedOn(shoot), DAYS_FOR_DEPOSIT) <= todayFor(shoot, now);
+        return isMissing ? { shoot, amount: balance.depositMissing } : [];
+      }),
+    oneInWords: ({ amount }, { formats }) => `${formats.money(amount)} of the deposit is missing`,
+    allInWords: (findings, { formats }) => `${formats.money(sumOf(findings))} missing in deposits`,
+  },
+  completion: {
+    heading: "Not marked completed",
+    icon: "checkmark-circle",
+    find: (studio, now) =>
+      stillOpen(studio).flatMap((shoot) => (isPast(shoot, now) ? { shoot } : [])),
+    oneInWords: ({ shoot }, { formats }) =>
+      `${formats.shortDay(shoot.date)} is not marked completed`,
+    allInWords: ({ length }) => `${counted(length, "shoot")} to mark completed`,
+  },
+};

@@ -1,0 +1,93 @@
+import { dotted, excerpt, spoken } from "@/utils/text";
+
+import { clientNameOf } from "../clients/clientList";
+import type { Formats } from "../formats";
+import { clockOf } from "../places/clocks";
+import { lightAt, placeOf } from "../places/light";
+import { lightAheadInWords, placeInWords } from "../places/lightInWords";
+import { settingsOf } from "../settings";
+import { departureInWords, leaveBy } from "../shoots/departures";
+import { periodOfSlot } from "../shoots/running";
+import { type Appointment, isStillToDo } from "../shoots/schedule";
+import type { Studio } from "../studio";
+import { durationInWords, HOUR_IN_MS, MINUTE_IN_MS, type Now } from "../time";
+import type { TodayPlan } from "./todayPlan";
+
+/** A later journey than this after a slot's end can wait to be told until the slot is over. */
+const STRAIGHT_ON_WITHIN = HOUR_IN_MS;
+
+/** What the current slot's card says of this minute. */
+export interface Briefing {
+  headline: string;
+  /** The time to leave on the device's clock, where the shoot keeps another. */
+  onDevice?: string;
+  next?: string;
+  light?: string;
+}
+
+function nextInWords(
+  studio: Studio,
+  current: Appointment,
+  { shoot, slot }: Appointment,
+  formats: Formats,
+): string {
+  const what =
+    shoot === current.shoot ? slot.label : spoken(clientNameOf(studio, shoot), shoot.location);
+  return `Next: ${formats.time(slot.start)} ${excerpt(what ?? "")}`.trim();
+}
+
+function timing(
+  studio: Studio,
+  current: Appointment,
+  rest: Appointment[],
+  now: Now,
+  formats: Formats,
+): Briefing {
+  const { from, to } = periodOfSlot(current.shoot, current.slot);
+  if (now.instant < from) {
+    const leave = leaveBy(studio, current);
+    return leave === undefined
+      ? { headline: `Starts in ${durationInWords(Math.ceil((from - now.instant) / MINUTE_IN_MS))}` }
+      : departureInWords(leave, current.shoot, now.today, formats);
+  }
+  const headline = `Now, until ${formats.time(current.slot.end)}`;
+  const following = rest.find(
+    ({ shoot, slot }) => isStillToDo(shoot) && periodOfSlot(shoot, slot).from > now.instant,
+  );
+  if (!following) return { headline };
+  const next = nextInWords(studio, current, following, formats);
+  const leave = leaveBy(studio, following) ?? Infinity;
+  return leave <= to + STRAIGHT_ON_WITHIN
+    ? { ...departureInWords(leave, following.shoot, now.today, formats), next }
+    : { headline, next };
+}
+
+function lightAhead(
+  studio: Studio,
+  { current, whereabouts }: TodayPlan,
+  now: Now,
+  formats: Formats,
+): string | undefined {
+  const place = placeOf(whereabouts, settingsOf(studio).home, now.today);
+  const light = place && lightAt(place, now.today);
+  if (!light) return undefined;
+  const goesWithoutSaying = current?.shoot.coordinates && !light.zoneToName;
+  return dotted(
+    lightAheadInWords(light, clockOf(place, now.today).minuteAt(now.instant), formats),
+    !goesWithoutSaying && placeInWords(place, light),
+  );
+}
+
+export function briefingOf(
+  studio: Studio,
+  plan: TodayPlan,
+  now: Now,
+  formats: Formats,
+): Briefing | undefined {
+  return (
+    plan.current && {
+      ...timing(studio, plan.current, plan.rest, now, formats),
+      light: lightAhead(studio, plan, now, formats),
+    }
+  );
+}
