@@ -1,3 +1,4 @@
+import { withoutInvisibleMarks } from "@/utils/invisibleMarks";
 import { withPlainDigits } from "@/utils/text";
 
 /** Money as records hold it: a decimal with at most two places. Never do sums on it. */
@@ -52,7 +53,7 @@ function isCurrency(text: string, ownSymbol: string): boolean {
  * mark before three digits groups thousands, and the locale is never needed.
  */
 export function readMoney(typed: string, ownSymbol = ""): Hundredths | null {
-  const text = withPlainDigits(typed)
+  const text = withPlainDigits(withoutInvisibleMarks(typed))
     .trim()
     .replace(/\s/g, " ")
     .replace(/[.,:][-–]$/, "");

@@ -3,6 +3,7 @@ import { Platform, StyleSheet, TextInput } from "react-native";
 
 import { lettering, size, space } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
+import { withoutStrayMarks } from "@/utils/invisibleMarks";
 
 export type InputHandle = ComponentRef<typeof TextInput>;
 
@@ -11,7 +12,7 @@ export interface PlainInputProps extends ComponentProps<typeof TextInput> {
 }
 
 /** Typed text in our lettering, to be put inside a box of some kind. */
-export function PlainInput({ label, style, ...rest }: PlainInputProps): ReactElement {
+export function PlainInput({ label, style, onChangeText, ...rest }: PlainInputProps): ReactElement {
   const palette = usePalette();
   return (
     <TextInput
@@ -23,6 +24,7 @@ export function PlainInput({ label, style, ...rest }: PlainInputProps): ReactEle
       // iOS draws the caret in this colour and thins it for a selection; Android paints it as it is.
       selectionColor={Platform.OS === "ios" ? palette.link : palette.highlightEdge}
       {...rest}
+      onChangeText={(text) => onChangeText?.(withoutStrayMarks(text))}
       style={[styles.input, { color: palette.ink }, style]}
     />
   );
