@@ -47,7 +47,10 @@ export function TextField<Form extends FieldValues>({
             input.onChangeText?.(text);
           }}
           onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
           style={[input.multiline && styles.long, input.style]}
         />
         {after}

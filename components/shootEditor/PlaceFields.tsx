@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 
+import { coordinatesUnder } from "@/domain/places/coordinates";
 import type { Shoot } from "@/domain/records";
 import { bookingToForm } from "@/domain/shoots/bookingForm";
 import { placesLike } from "@/domain/shoots/suggestions";
@@ -8,7 +9,7 @@ import { AS_EDIT } from "@/hooks/useEditor";
 import { useFormats } from "@/hooks/useFormats";
 import { useInitialValue } from "@/hooks/useInitialValue";
 import { currentStudio } from "@/store/planner";
-import { dotted, fold } from "@/utils/text";
+import { dotted } from "@/utils/text";
 
 import { RowCard } from "../FlatCard";
 import { FieldRow } from "../form/Labelled";
@@ -25,18 +26,23 @@ export function PlaceFields({ form: { control, setValue } }: BookingFormPart): R
   const places = placesLike(useInitialValue(currentStudio), typed);
   const [showsCoordinates, setShowsCoordinates] = useState(false);
   const [location, coordinates] = useWatch({ control, name: ["location", "coordinates"] });
-  // Directions go by the coordinates, so they must not outlive the place that they were given for.
-  const [given, setGiven] = useState({ location, coordinates });
-  if (given.coordinates !== coordinates) setGiven({ location, coordinates });
-  const wereGivenFor = (name: string): boolean => fold(name).includes(fold(given.location.trim()));
-  const outlived = coordinates !== "" && !wereGivenFor(location);
+  const [remembered, remember] = useState({ location, coordinates });
+  // Coordinates that were set or cleared since then belong to the present name.
+  const given =
+    coordinates === coordinatesUnder(location, remembered) ? remembered : { location, coordinates };
+
+  function rename(name: string): void {
+    remember(given);
+    setValue("coordinates", coordinatesUnder(name, given), AS_EDIT);
+    setTyped(name);
+  }
 
   function take(earlier: Shoot): void {
     const values = bookingToForm(earlier, formats);
     setValue("location", values.location, AS_EDIT);
     setValue("travelMinutes", values.travelMinutes, AS_EDIT);
-    if (values.coordinates || !wereGivenFor(values.location))
-      setValue("coordinates", values.coordinates, AS_EDIT);
+    rename(values.location);
+    if (values.coordinates) setValue("coordinates", values.coordinates, AS_EDIT);
     setTyped("");
   }
 
@@ -49,7 +55,8 @@ export function PlaceFields({ form: { control, setValue } }: BookingFormPart): R
           label="Location"
           width={200}
           autoCapitalize="words"
-          onChangeText={setTyped}
+          onChangeText={rename}
+          onBlur={() => coordinates && remember({ location, coordinates })}
           button={
             !showsCoordinates && (
               <RoundButton
@@ -84,13 +91,13 @@ export function PlaceFields({ form: { control, setValue } }: BookingFormPart): R
           />
         ))}
       </RowCard>
-      {outlived && (
+      {given.coordinates !== coordinates && (
         <RowCard>
           <IconRow
-            icon="warning"
-            title="Clear the coordinates"
-            detail={`They were given for ${given.location}.`}
-            onPress={() => setValue("coordinates", "", AS_EDIT)}
+            icon="locate"
+            title="Keep the coordinates"
+            detail={`If this is the same place as ${given.location}`}
+            onPress={() => setValue("coordinates", given.coordinates, AS_EDIT)}
           />
         </RowCard>
       )}

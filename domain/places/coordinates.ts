@@ -1,21 +1,13 @@
+import { fold } from "@/utils/text";
+
 import { textRule } from "../inputRules";
 import type { Coordinates } from "../records";
+import { pairInLink } from "./mapLinks";
 import { isKnownZone } from "./zones";
 
 /** A map's Share can put the place's name before the link. */
 const LINK = /\b(?:https?|geo):.*/i;
 const LONGEST_LINK = 2000;
-const DECIMAL = String.raw`(-?\d+(?:\.\d+)?)`;
-
-/** A map link's pin comes before the centre of its view. */
-const IN_LINKS = [
-  `!3d${DECIMAL}!4d${DECIMAL}`,
-  `mlat=${DECIMAL}&mlon=${DECIMAL}`,
-  `=${DECIMAL}(?:,|%2C)\\+?${DECIMAL}`,
-  `/dir/[^@]*/${DECIMAL},\\+?${DECIMAL}`,
-  `[@:/](?!0,0\\?)${DECIMAL},\\+?${DECIMAL}`,
-  `#map=\\d+/${DECIMAL}/${DECIMAL}`,
-].map((pattern) => new RegExp(pattern, "i"));
 
 const NUMBER = String.raw`\d+(?:\.\d+)?`;
 const ANGLE = String.raw`([-+]?${NUMBER})(?: ?[°º](?: ?(${NUMBER}) ?['′’](?: ?(${NUMBER}) ?(?:["″”]|''))?)?)?`;
@@ -34,9 +26,7 @@ function angleOf(
 
 function pairIn(typed: string): number[] {
   const link = LINK.exec(typed)?.[0];
-  if (link) {
-    return IN_LINKS.map((pattern) => pattern.exec(link)?.slice(1).map(Number)).find(Boolean) ?? [];
-  }
+  if (link) return pairInLink(link) ?? [];
   // Where no point is used, a comma between digits is the decimal mark.
   const text = typed.includes(".") ? typed : typed.replace(/(\d),(\d)/g, "$1.$2");
   const match = LETTERS_AFTER.exec(text) ?? LETTERS_BEFORE.exec(text);
@@ -74,6 +64,19 @@ export function degreesInWords(place: Coordinates | undefined): string {
 /** All that `readCoordinates` reads: `65.85, 24.15 (Europe/Helsinki)`. */
 export function coordinatesInWords(place: Coordinates | undefined): string {
   return degreesInWords(place) + (place?.zone ? ` (${place.zone})` : "");
+}
+
+/** Coordinates as they were typed, and what the place was called then. */
+export interface NamedPlace {
+  location: string;
+  coordinates: string;
+}
+
+const placeKey = (name: string): string => fold(name).replace(/[\s\p{P}]/gu, "");
+
+/** Directions go by the coordinates, so they must not outlive the name that they were given for. */
+export function coordinatesUnder(name: string, given: NamedPlace): string {
+  return ["", placeKey(name)].includes(placeKey(given.location)) ? given.coordinates : "";
 }
 
 export const coordinatesRule = textRule((text) => {
