@@ -1,4 +1,4 @@
-import { client, payment, shoot, slots } from "@/dev/testing/records";
+import { client, NOW, payment, shoot, slots } from "@/dev/testing/records";
 
 import { expect, test } from "./support/app";
 
@@ -145,7 +145,7 @@ test("a booking can be made by keyboard alone", async ({ app, page }) => {
   for (const [control, keys] of [
     [app.button("New shoot"), "\n"],
     [app.button("Client"), "\n"],
-    [page.getByRole("searchbox"), "mara\n"],
+    [page.getByRole("searchbox"), "mara lind\n"],
     [app.choice("Wedding"), " "],
     [app.button("Start"), "\n"],
     [app.field("Type a time"), "2330\n"],
@@ -174,4 +174,88 @@ test("the largest amount is shown whole in its field", async ({ app }) => {
   expect(await app.field("Price").evaluate((field) => field.scrollWidth - field.clientWidth)).toBe(
     0,
   );
+});
+
+test("a new client is not taken for a longer name, and gets a phone on the spot", async ({
+  app,
+  page,
+}) => {
+  const kathleen = client("Kathleen Moss", { phone: "+46 70 111 22 33" });
+  await app.open("/shoots/new", [kathleen]);
+  await app.tap("Client");
+  await app.search("Lee");
+  await page.keyboard.press("Enter");
+  await app.tap("Add “Lee”");
+  await app.field("Phone").fill("\u202d+46701112233\u202c");
+  await expect(app.field("Phone")).toHaveValue("+46701112233");
+  await expect(app.text("Another client uses this number: Kathleen Moss")).toBeVisible();
+  await app.tap("Save");
+  await app.tap("Lee");
+  await expect(app.text("+46701112233")).toBeVisible();
+});
+
+test("the type follows the client until one is chosen", async ({ app }) => {
+  const ines = client("Ines Duarte");
+  const event = shoot(ines, { typeId: "type-corporate-event" });
+  await app.open("/shoots/new", [mara, portrait, ines, event]);
+  await app.chooseClient("Ines Duarte");
+  await expect(app.choice("Corporate event")).toBeChecked();
+  await app.choice("Corporate event").click();
+  await app.chooseClient("Mara Lind");
+  await expect(app.choice("Corporate event")).toBeChecked();
+});
+
+test("pasted names fill a slot each, and a clash far down the page is in view", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 500 });
+  await app.open("/shoots/new", [mara, shoot(mara, { slots: slots("21:00-22:00") })]);
+  await app.field("Participant").fill([..."ABCDEFGHIJ"].join("\n"));
+  await expect(app.field("Participant").last()).toHaveValue("J");
+  await app.setTime("Start", "21:00", app.group("Slot 10"));
+  await app.type({ Notes: "East gate" });
+  await expect(app.text(/^Clashes with Mara Lind/)).toBeInViewport({ ratio: 1 });
+});
+
+test("a slot after midnight is asked about, and can end the evening's", async ({ app }) => {
+  const wedding = shoot(mara, { slots: slots("14:00-15:00", "19:00-23:30") });
+  await app.open(`/shoots/${wedding.id}`, [mara, wedding]);
+  await app.tap("Edit");
+  await app.tap("Add slot");
+  await app.setSlot(3, "00:00", "00:30");
+  for (const name of ["Save", "Keep editing", "Join to the slot above"]) await app.tap(name);
+  await app.setTime("Start", "21:00", app.group("Slot 2"));
+  await app.tap("Save");
+  await expect(app.text(/21:00–02:30 next day/)).toBeVisible();
+});
+
+test("completing a future shoot in the editor asks first, and can be undone", async ({ app }) => {
+  await app.open(`/shoots/${portrait.id}`, [mara, { ...portrait, date: "2027-06-13" }]);
+  await app.tap("Edit");
+  await app.choice("Completed").click();
+  await app.tap("Save");
+  await app.tap("Mark completed", app.sheet());
+  await app.tap("Undo");
+  await expect(app.button("Mark completed")).toBeVisible();
+  await expect(app.text("Planned")).toBeVisible();
+});
+
+test("a shoot whose time was taken warns as it is restored", async ({ app }) => {
+  const ines = client("Ines Duarte");
+  const cancelled = shoot(ines, { status: "cancelled" });
+  await app.open(`/shoots/${cancelled.id}`, [
+    mara,
+    portrait,
+    ines,
+    cancelled,
+    shoot(ines, { deleted: true, updatedAt: NOW }),
+  ]);
+  await app.tap("Restore to planned");
+  await expect(app.sheet()).toContainText("Clashes with Mara Lind (Portrait), 10:00–11:00.");
+  await app.tap("Not now");
+  await expect(app.text("Cancelled")).toBeVisible();
+  await app.open("/settings");
+  for (const name of ["Recently deleted", "Restore", "Restore anyway"]) await app.tap(name);
+  await expect(app.text("Nothing deleted")).toBeVisible();
 });

@@ -183,10 +183,11 @@ test("a home place gives the light, time off warns, and the editor remembers", a
   await app.tap("Tromsø Cathedral");
   await expect(app.field("Travel minutes")).toHaveValue("55");
   await expect(app.group("Light")).toContainText("Midnight sun");
-  await expect(app.button("Clear the coordinates")).toHaveCount(0);
-  await app.type({ Location: "Rome" });
-  await app.tap("Clear the coordinates");
+  await expect(app.button("Keep the coordinates")).toHaveCount(0);
+  await app.type({ Location: "Tromsø Cathedral Café, Rome" });
   await expect(app.group("Light")).toContainText("At home");
+  await app.tap("Keep the coordinates");
+  await expect(app.group("Light")).toContainText("Midnight sun");
 });
 
 test("a border town's clock can be chosen, and is remembered with the place", async ({ app }) => {

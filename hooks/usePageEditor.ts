@@ -21,7 +21,7 @@ interface PageEditorOptions<Form extends FieldValues>
   /** If it throws, the editor stays open with its text and says why. */
   toEdit(form: Form): Edit | Promise<Edit>;
   /** Shown with Undo after Save. */
-  confirmation?: string;
+  confirmation?: string | ((form: Form) => string | undefined);
 }
 
 export interface PageEditor<Form extends FieldValues> extends Editor<Form>, EditedThing {
@@ -42,7 +42,8 @@ export function usePageEditor<Form extends FieldValues>(
     initial,
     async store(form) {
       const undo = await draft.save(await toEdit(form));
-      if (confirmation) offerUndo(confirmation, undo);
+      const message = typeof confirmation === "function" ? confirmation(form) : confirmation;
+      if (message) offerUndo(message, undo);
     },
     onStored() {
       void draft.discard();

@@ -1,60 +1,50 @@
 import { clientNameOf } from "@/domain/clients/clientList";
 import { type Edit, Refusal, remove, together } from "@/domain/edits";
-import type { Hundredths } from "@/domain/money";
+import { bookMiniSlot } from "@/domain/miniDays/miniDayEdits";
 import { paymentsOf } from "@/domain/payments/balance";
-import type { Shoot, ShootStatus } from "@/domain/records";
+import type { KnownRecord, MiniDay, Shoot, ShootStatus, Slot } from "@/domain/records";
+import { clashWarnings } from "@/domain/shoots/clashes";
 import {
-  completesEarly,
+  miniSlotWarnings,
   paymentsDeletedByForm,
   refundableByForm,
   refundableByStatus,
-  remindersToMove,
-  settleCancellation,
+  restoreWarnings,
 } from "@/domain/shoots/consequences";
-import { changeShoot, moveToStatus, type OpenedShoot } from "@/domain/shoots/shootEdits";
-import type { ShootForm } from "@/domain/shoots/shootForm";
+import { bookShoot, changeShoot, moveToStatus, type OpenedShoot } from "@/domain/shoots/shootEdits";
+import type { ClientChoice, ShootForm } from "@/domain/shoots/shootForm";
+import { isActive } from "@/domain/shoots/status";
 import { cashWarning } from "@/domain/statistics/cash";
-import { dayAt, daysBetween } from "@/domain/time";
-import { shiftReminders } from "@/domain/workspace/reminders";
+import { daysBetween } from "@/domain/time";
+import { restoreDeleted } from "@/domain/trash";
 import { counted } from "@/utils/text";
 
 import { currentFormats } from "./formats";
 import { perform } from "./perform";
 import { currentStudio } from "./planner";
-import { ask, askToConfirm, confirmDelete } from "./questions";
+import { confirmDelete } from "./questions";
+import {
+  askAboutPayments,
+  askAboutReminders,
+  confirmDespite,
+  confirmStatus,
+  insistOnRightDay,
+} from "./shootQuestions";
 
-const NOTHING_MORE = together();
-
-/** What has to go with cancelling a shoot. Undefined if the user backs out. */
-async function askAboutPayments(
-  shootId: string,
-  refundable: Hundredths,
-): Promise<Edit | undefined> {
-  if (refundable === 0) return NOTHING_MORE;
-  const choice = await ask({
-    title: `What happens to the ${currentFormats().money(refundable)} paid?`,
-    message:
-      "What you keep still counts as money in. To give back a part, keep it and then record a refund.",
-    answers: [
-      { value: "keep", label: "Cancel, keep the money" },
-      { value: "refund", label: "Cancel and refund" },
-    ],
-    decline: "Don't cancel",
-  });
-  return choice && settleCancellation(shootId, refundable, choice);
+/** Asks about what looks like a slip in the editor, and refuses the save if it was one. */
+async function ruleOutSlips(form: ShootForm, statusBefore?: ShootStatus): Promise<void> {
+  await insistOnRightDay(form);
+  if (form.status !== statusBefore && !(await confirmStatus(form, form.status)))
+    throw new Refusal("Nothing was saved. Choose another status or date.");
 }
 
-/** What has to go with moving these shoots by some days. */
-export async function askAboutReminders(shoots: Shoot[], days: number): Promise<Edit> {
-  const reminders = remindersToMove(currentStudio(), shoots, days);
-  if (reminders.length === 0) return NOTHING_MORE;
-  const agreed = await askToConfirm({
-    title: `Move ${counted(reminders.length, "reminder")} too?`,
-    message: `The new date is ${counted(Math.abs(days), "day")} ${days > 0 ? "later" : "earlier"}.`,
-    label: "Move reminders",
-    decline: "Leave them",
-  });
-  return agreed ? shiftReminders(reminders, days) : NOTHING_MORE;
+export async function askAndBookShoot(
+  id: string,
+  form: ShootForm,
+  currency: string,
+): Promise<Edit> {
+  await ruleOutSlips(form);
+  return bookShoot(id, form, currency);
 }
 
 /** The editor's edit, with whatever the user wants done about payments and reminders. */
@@ -64,6 +54,7 @@ export async function askAndChangeShoot(
   currency: string,
 ): Promise<Edit> {
   const { shoot } = opened;
+  await ruleOutSlips(form, shoot.status);
   const deleted = paymentsDeletedByForm(opened, form, currency);
   if (
     deleted.length > 0 &&
@@ -84,15 +75,6 @@ export async function askAndChangeShoot(
   return together(changeShoot(opened, form, currency), refund, reminders);
 }
 
-function confirmEarlyCompletion({ date }: Shoot): Promise<boolean> {
-  return askToConfirm({
-    title: "Complete this shoot already?",
-    message: `It is not until ${currentFormats().fullDay(date)}, and a completed shoot can't be cancelled.`,
-    label: "Mark completed",
-    decline: "Not yet",
-  });
-}
-
 const underWay = new Set<string>();
 
 /** A write can wait for the launch or a sync, and a second tap meanwhile must not refund twice. */
@@ -108,7 +90,9 @@ export async function changeStatus(
   confirmation: string,
 ): Promise<void> {
   await unlessUnderWay(`${status} ${shoot.id}`, async () => {
-    if (completesEarly(shoot, status, dayAt(new Date())) && !(await confirmEarlyCompletion(shoot)))
+    const restores = !isActive(shoot) && isActive({ status });
+    const warnings = restores ? clashWarnings(currentStudio(), shoot, currentFormats()) : [];
+    if (!(await confirmDespite(warnings, "Restore")) || !(await confirmStatus(shoot, status)))
       return false;
     const along = await askAboutPayments(
       shoot.id,
@@ -129,4 +113,23 @@ export function askAndDeleteShoot(shoot: Shoot): Promise<boolean> {
     );
     return agreed && perform(() => [remove(shoot)], "Shoot deleted");
   });
+}
+
+export async function askAndRestore(record: KnownRecord, confirmation: string): Promise<void> {
+  const warnings = restoreWarnings(currentStudio(), record, currentFormats());
+  if (await confirmDespite(warnings, "Restore"))
+    await perform(restoreDeleted(record), confirmation);
+}
+
+export async function askAndBookMiniSlot(
+  day: MiniDay,
+  slot: Slot,
+  client: ClientChoice,
+): Promise<void> {
+  const formats = currentFormats();
+  if (await confirmDespite(miniSlotWarnings(currentStudio(), day, slot, formats), "Book"))
+    await perform(
+      bookMiniSlot(day, slot, client, formats),
+      `${formats.time(slot.start)} is booked`,
+    );
 }

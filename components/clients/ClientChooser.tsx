@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from "react";
+import { Keyboard } from "react-native";
 
 import { clientsNamed, findClients } from "@/domain/clients/clientList";
 import type { Client } from "@/domain/records";
 import type { ClientChoice } from "@/domain/shoots/shootForm";
 import { useStudio } from "@/hooks/usePlanner";
 import { newId } from "@/services/ids";
+import { withoutStrayMarks } from "@/utils/invisibleMarks";
 import { spoken } from "@/utils/text";
 
 import { CardList } from "../CardList";
@@ -43,27 +45,28 @@ export function ClientChoiceRow({
 export function ClientChooser({ onPick }: ClientChooserProps): ReactElement {
   const studio = useStudio();
   const [typed, setTyped] = useState("");
-  const name = typed.trim();
+  const name = withoutStrayMarks(typed).trim();
   const clients = findClients(studio, name);
-  const known = clientsNamed(studio, name).length > 0;
+  const [namesake, another] = clientsNamed(studio, name);
   const addNew = (): void => onPick({ clientId: newId(), newClientName: name });
   const addRow = name !== "" && (
     <RowCard>
       <IconRow
         icon="person-add"
-        title={known ? `Add another “${name}”` : `Add “${name}”`}
+        title={namesake ? `Add another “${name}”` : `Add “${name}”`}
         detail="As a new client"
         onPress={addNew}
       />
     </RowCard>
   );
   // Matches come first, so that nobody is added twice, unless they would bury the row.
-  const addFirst = clients.length > FEW_MATCHES && !known;
+  const addFirst = clients.length > FEW_MATCHES && !namesake;
 
+  /** "Lee" is in "Kathleen", so anything short of one whole name leaves the choice to a tap. */
   function takeTheObvious(): void {
-    const [match, another] = findClients(studio, typed);
-    if (match && !another) onPick({ clientId: match.id, newClientName: "" });
-    else if (!match && name) addNew();
+    if (namesake && !another) onPick({ clientId: namesake.id, newClientName: "" });
+    else if (name && clients.length === 0) addNew();
+    else Keyboard.dismiss();
   }
 
   return (

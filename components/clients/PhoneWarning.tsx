@@ -1,34 +1,32 @@
 import type { ReactElement } from "react";
-import { type Control, useWatch } from "react-hook-form";
+import { type FieldValues, useWatch } from "react-hook-form";
 
-import type { ClientForm } from "@/domain/clients/clientForm";
 import { phoneWarning } from "@/domain/clients/phones";
 import type { Client } from "@/domain/records";
 import { useStudio } from "@/hooks/usePlanner";
 
 import { Callout } from "../Callout";
-import { LinkButton } from "../LinkButton";
+import type { FieldProps } from "../form/Labelled";
 import { Row, Stack } from "../Stack";
 
-interface PhoneWarningProps {
-  control: Control<ClientForm>;
+interface PhoneWarningProps<Form extends FieldValues> extends Omit<FieldProps<Form>, "label"> {
   clientId: string;
-  onMerge(other: Client): void;
+  /** A button for when the two are one person. */
+  renderRemedy(other: Client): ReactElement;
 }
 
-export function PhoneWarning({
+export function PhoneWarning<Form extends FieldValues>({
   control,
+  name,
   clientId,
-  onMerge,
-}: PhoneWarningProps): ReactElement | null {
-  const warning = phoneWarning(useStudio(), useWatch({ control, name: "phone" }), clientId);
+  renderRemedy,
+}: PhoneWarningProps<Form>): ReactElement | null {
+  const warning = phoneWarning(useStudio(), useWatch({ control, name }), clientId);
   if (!warning) return null;
   return (
     <Stack>
       <Callout tone="caution">{warning.sentence}</Callout>
-      <Row>
-        <LinkButton icon="git-merge" label="Merge the two" onPress={() => onMerge(warning.other)} />
-      </Row>
+      <Row>{renderRemedy(warning.other)}</Row>
     </Stack>
   );
 }

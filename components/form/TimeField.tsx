@@ -4,10 +4,9 @@ import { type FieldValues, useController } from "react-hook-form";
 import type { ClockTime } from "@/domain/time";
 import { useFormats } from "@/hooks/useFormats";
 
-import { Sheet } from "../Sheet";
 import type { FieldProps } from "./Labelled";
 import { PickerButton } from "./PickerButton";
-import { TimeChooser } from "./TimeChooser";
+import { TimeSheet } from "./TimeSheet";
 
 interface TimeFieldProps<Form extends FieldValues> extends FieldProps<Form> {
   /** Called just before the form takes the new time. */
@@ -29,16 +28,15 @@ export function TimeField<Form extends FieldValues>({
       shown={formats.time(field.value)}
       problem={fieldState.error?.message}
       renderSheet={(close) => (
-        <Sheet title={rest.label} tall onClose={close}>
-          <TimeChooser
-            chosen={field.value}
-            onPick={(time) => {
-              close();
-              onPick?.(time);
-              field.onChange(time);
-            }}
-          />
-        </Sheet>
+        <TimeSheet
+          title={rest.label}
+          chosen={field.value}
+          onPick={(time) => {
+            onPick?.(time);
+            field.onChange(time);
+          }}
+          onClose={close}
+        />
       )}
     />
   );

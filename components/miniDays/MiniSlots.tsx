@@ -1,14 +1,13 @@
 import { type ReactElement, useState } from "react";
 
 import { clientNameOf } from "@/domain/clients/clientList";
-import { bookMiniSlot } from "@/domain/miniDays/miniDayEdits";
 import { miniSlotsOf, shootsOfMiniDay } from "@/domain/miniDays/miniDays";
 import type { MiniDay, Slot } from "@/domain/records";
 import { appointmentsOf, nextAppointment } from "@/domain/shoots/schedule";
 import { isActive } from "@/domain/shoots/status";
 import { useNow } from "@/hooks/useClock";
 import { useSurroundings } from "@/hooks/useSurroundings";
-import { perform } from "@/store/perform";
+import { askAndBookMiniSlot } from "@/store/shootActions";
 
 import { Warnings } from "../Callout";
 import { ClientChooser } from "../clients/ClientChooser";
@@ -74,10 +73,7 @@ export function MiniSlots({ day }: { day: MiniDay }): ReactElement {
           <ClientChooser
             onPick={(client) => {
               setBooking(undefined);
-              void perform(
-                bookMiniSlot(day, booking, client, formats),
-                `${formats.time(booking.start)} is booked`,
-              );
+              void askAndBookMiniSlot(day, booking, client);
             }}
           />
         </Sheet>

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import { kindName, titleOf } from "@/domain/describe";
 import type { KnownRecord } from "@/domain/records";
-import { restoreDeleted, shootsDeletedWith } from "@/domain/trash";
+import { shootsDeletedWith } from "@/domain/trash";
 import { useSurroundings } from "@/hooks/useSurroundings";
-import { perform } from "@/store/perform";
+import { askAndRestore } from "@/store/shootActions";
 import { isSecondTap } from "@/utils/doubleTap";
 import { capitalised, counted } from "@/utils/text";
 
@@ -25,7 +25,7 @@ export function DeletedRow({ record }: { record: KnownRecord }): ReactElement {
         <LinkButton
           label="Restore"
           spokenAs={`Restore, ${title}`}
-          onPress={() => isSecondTap() || perform(restoreDeleted(record), `${kind} restored`)}
+          onPress={() => isSecondTap() || askAndRestore(record, `${kind} restored`)}
         />
       }
     />

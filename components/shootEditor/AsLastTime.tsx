@@ -35,7 +35,7 @@ export function AsLastTime({
     setValue("deposit", deposit, AS_EDIT);
     const [slot, another] = getValues("slots");
     if (slot && !another) {
-      const { end, endsNextDay = false } = movedTo(slot.start, minutes, true);
+      const { end, endsNextDay = false } = movedTo(slot.start, minutes);
       setValue("slots.0.end", end, AS_EDIT);
       setValue("slots.0.endsNextDay", endsNextDay, AS_EDIT);
     }

@@ -2,36 +2,81 @@ import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 
 import { clientNameOf } from "@/domain/clients/clientList";
+import type { ClientChoice } from "@/domain/shoots/shootForm";
+import { AS_EDIT } from "@/hooks/useEditor";
 import { useStudio } from "@/hooks/usePlanner";
 
 import { ClientChooser } from "../clients/ClientChooser";
+import { PhoneWarning } from "../clients/PhoneWarning";
 import { PickerButton } from "../form/PickerButton";
+import { TextField } from "../form/TextField";
+import { LinkButton } from "../LinkButton";
 import { Sheet } from "../Sheet";
 import type { ShootFormPart } from "./formParts";
 
-export function ClientField({ form: { control } }: ShootFormPart): ReactElement {
+interface ClientFieldProps extends ShootFormPart {
+  /** Called just before the form takes the new client. */
+  onPick(clientId: string): void;
+}
+
+export function ClientField({
+  form: { control, setValue },
+  onPick,
+}: ClientFieldProps): ReactElement {
   const studio = useStudio();
   const id = useController({ control, name: "clientId" });
   const newName = useController({ control, name: "newClientName" });
   const clientId = id.field.value;
+
+  function pick(choice: ClientChoice): void {
+    onPick(choice.clientId);
+    id.field.onChange(choice.clientId);
+    newName.field.onChange(choice.newClientName);
+    if (!choice.newClientName) setValue("newClientPhone", "", AS_EDIT);
+  }
+
   return (
-    <PickerButton
-      label="Client"
-      placeholder="Choose or add a client"
-      icon="chevron-down"
-      shown={clientId ? newName.field.value || clientNameOf(studio, { clientId }) : undefined}
-      problem={(id.fieldState.error ?? newName.fieldState.error)?.message}
-      renderSheet={(close) => (
-        <Sheet title="Client" tall onClose={close}>
-          <ClientChooser
-            onPick={(choice) => {
-              close();
-              id.field.onChange(choice.clientId);
-              newName.field.onChange(choice.newClientName);
-            }}
+    <>
+      <PickerButton
+        label="Client"
+        placeholder="Choose or add a client"
+        icon="chevron-down"
+        shown={clientId ? newName.field.value || clientNameOf(studio, { clientId }) : undefined}
+        problem={(id.fieldState.error ?? newName.fieldState.error)?.message}
+        renderSheet={(close) => (
+          <Sheet title="Client" tall onClose={close}>
+            <ClientChooser
+              onPick={(choice) => {
+                close();
+                pick(choice);
+              }}
+            />
+          </Sheet>
+        )}
+      />
+      {newName.field.value !== "" && (
+        <>
+          <TextField
+            control={control}
+            name="newClientPhone"
+            label="Phone"
+            placeholder="Optional"
+            inputMode="tel"
           />
-        </Sheet>
+          <PhoneWarning
+            control={control}
+            name="newClientPhone"
+            clientId={clientId}
+            renderRemedy={(other) => (
+              <LinkButton
+                icon="person"
+                label={`Book ${other.name} instead`}
+                onPress={() => pick({ clientId: other.id, newClientName: "" })}
+              />
+            )}
+          />
+        </>
       )}
-    />
+    </>
   );
 }

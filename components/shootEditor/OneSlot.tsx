@@ -1,88 +1,125 @@
-import { type ReactElement, useRef } from "react";
-import { useWatch } from "react-hook-form";
+import { type ReactElement, type ReactNode, use } from "react";
+import { useController, useWatch } from "react-hook-form";
+import { Keyboard, StyleSheet } from "react-native";
 
+import { space } from "@/constants/theme";
+import { itemsInText } from "@/domain/checklists/items";
 import { lengthOf, movedTo } from "@/domain/shoots/slots";
 import type { ClockTime } from "@/domain/time";
 import { AS_EDIT } from "@/hooks/useEditor";
 
-import { RowCard } from "../FlatCard";
-import { FieldRow } from "../form/Labelled";
-import { TextField } from "../form/TextField";
-import { TimeField } from "../form/TimeField";
+import { FieldProblem } from "../form/FieldProblem";
+import { GROWS_FROM_ONE_LINE, PlainInput } from "../form/PlainInput";
+import { LargeText } from "../LargeText";
 import { RoundButton } from "../RoundButton";
 import { Row, Stack } from "../Stack";
 import { TickRow } from "../TickRow";
 import { Txt } from "../Txt";
 import type { BookingFormPart } from "./formParts";
+import { SlotTime } from "./SlotTime";
 
 interface OneSlotProps extends BookingFormPart {
   position: number;
-  withLabel: boolean;
+  /** Given where slots have participants. Called when several lines are pasted as one's name. */
+  onNames?(names: string[]): void;
   onRemove?(): void;
+  /** Stands under the line. */
+  advice?: ReactNode;
 }
 
 export function OneSlot({
   form: { control, getValues, setValue },
   position,
-  withLabel,
+  onNames,
   onRemove,
+  advice,
 }: OneSlotProps): ReactElement {
+  const large = use(LargeText);
   const path = `slots.${position}` as const;
-  const title = `Slot ${position + 1}`;
-  const [start, end, endsNextDay] = useWatch({
-    control,
-    name: [`${path}.start`, `${path}.end`, `${path}.endsNextDay`],
-  });
+  const start = useController({ control, name: `${path}.start` }).field;
+  const end = useController({ control, name: `${path}.end` });
+  const label = useController({ control, name: `${path}.label` });
+  const endsNextDay = useWatch({ control, name: `${path}.endsNextDay` }) === true;
+  const problem = (end.fieldState.error ?? label.fieldState.error)?.message;
   const mark = (marked = false): void => setValue(`${path}.endsNextDay`, marked, AS_EDIT);
-  // The length that was meant, in case a start near midnight had to cut it short.
-  const meant = useRef({ end: "", minutes: 0 });
 
-  function keepLength(newStart: ClockTime): void {
-    const minutes = end === meant.current.end ? meant.current.minutes : lengthOf(getValues(path));
-    const moved = movedTo(newStart, minutes, endsNextDay);
-    meant.current = { end: moved.end, minutes };
-    setValue(`${path}.end`, moved.end, AS_EDIT);
+  function move(time: ClockTime): void {
+    const moved = movedTo(time, lengthOf(getValues(path)));
+    start.onChange(time);
+    end.field.onChange(moved.end);
     mark(moved.endsNextDay);
   }
 
+  function endAt(time: ClockTime): void {
+    end.field.onChange(time);
+    if (time > start.value) mark(false);
+  }
+
+  function name(typed: string): void {
+    const names = typed.includes("\n") ? itemsInText(typed) : [typed];
+    if (names.length > 1) onNames?.(names);
+    else label.field.onChange(names[0] ?? "");
+  }
+
   return (
-    <Stack role="group" aria-label={title}>
-      {onRemove && (
-        <Row apart>
-          <Txt variant="strong">{title}</Txt>
+    <Stack role="group" aria-label={`Slot ${position + 1}`}>
+      <Row style={styles.line}>
+        <Row wrap fill style={styles.fields}>
+          <Row wrap gap="xs" style={styles.times}>
+            <SlotTime label="Start" time={start.value} onPick={move} />
+            <Txt aria-hidden color="quiet">
+              –
+            </Txt>
+            <SlotTime
+              label="End"
+              time={end.field.value}
+              invalid={end.fieldState.invalid}
+              onPick={endAt}
+            />
+          </Row>
+          {onNames && (
+            <PlainInput
+              label="Participant"
+              placeholder="Participant"
+              autoCapitalize="words"
+              autoCorrect={false}
+              enterKeyHint="done"
+              blurOnSubmit
+              onSubmitEditing={() => Keyboard.dismiss()}
+              {...GROWS_FROM_ONE_LINE}
+              style={[GROWS_FROM_ONE_LINE.style, styles.name, large && styles.wholeLine]}
+              value={label.field.value}
+              onChangeText={name}
+            />
+          )}
+        </Row>
+        {onRemove && (
           <RoundButton
             label={`Remove slot ${position + 1}`}
-            icon="trash"
+            icon="close"
             color="quiet"
             onPress={onRemove}
           />
-        </Row>
+        )}
+      </Row>
+      {problem || advice ? (
+        <Stack style={styles.under}>
+          <FieldProblem message={problem} />
+          {advice}
+        </Stack>
+      ) : null}
+      {(end.field.value < start.value || endsNextDay) && (
+        <TickRow title="Ends next day" ticked={endsNextDay} onChange={mark} />
       )}
-      <Stack gap="sm">
-        <FieldRow control={control} names={[`${path}.end`]}>
-          <TimeField control={control} name={`${path}.start`} label="Start" onPick={keepLength} />
-          <TimeField
-            control={control}
-            name={`${path}.end`}
-            label="End"
-            onPick={(newEnd) => newEnd > start && mark(false)}
-          />
-        </FieldRow>
-        {(end < start || endsNextDay) && (
-          <RowCard>
-            <TickRow title="Ends next day" ticked={endsNextDay === true} onChange={mark} />
-          </RowCard>
-        )}
-        {withLabel && (
-          <TextField
-            control={control}
-            name={`${path}.label`}
-            label="Participant"
-            placeholder="Optional"
-            autoCapitalize="words"
-          />
-        )}
-      </Stack>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { gap: 0, paddingLeft: space.snug, paddingRight: space.xs },
+  fields: { rowGap: 0, columnGap: space.snug },
+  times: { maxWidth: "100%" },
+  name: { minWidth: 88, alignSelf: "center" },
+  wholeLine: { minWidth: "100%" },
+  under: { paddingHorizontal: space.md, paddingBottom: space.sm },
+});

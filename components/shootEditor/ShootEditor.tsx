@@ -1,10 +1,13 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import type { Edit } from "@/domain/edits";
 import { miniDayOf } from "@/domain/miniDays/miniDays";
 import type { ShootStatus } from "@/domain/records";
+import { startingTypeId } from "@/domain/shoots/proposals";
 import { type ShootForm, shootFormSchema } from "@/domain/shoots/shootForm";
+import { isActive } from "@/domain/shoots/status";
+import { AS_EDIT } from "@/hooks/useEditor";
 import { useFormats } from "@/hooks/useFormats";
 import { usePageEditor } from "@/hooks/usePageEditor";
 import { useStudio } from "@/hooks/usePlanner";
@@ -21,11 +24,13 @@ import { ClientField } from "./ClientField";
 import { bookingPartOf } from "./formParts";
 import { PlaceFields } from "./PlaceFields";
 import { SlotFields } from "./SlotFields";
-import { TimeAdvice } from "./TimeAdvice";
+import { BookingLight, ClashWarning } from "./TimeAdvice";
 import { TypeField } from "./TypeField";
 
 interface ShootEditorProps {
   isNew: boolean;
+  /** Whether the type follows the client, until the user chooses one. */
+  proposesType?: boolean;
   shootId: string;
   initial: ShootForm;
   statuses: ShootStatus[];
@@ -35,6 +40,7 @@ interface ShootEditorProps {
 
 export function ShootEditor({
   isNew,
+  proposesType = false,
   shootId,
   initial,
   statuses,
@@ -48,21 +54,34 @@ export function ShootEditor({
     schema: shootFormSchema(currency),
     initial,
     toEdit: (values) => toEdit(values, currency),
+    confirmation: ({ status }) =>
+      isNew || status === initial.status ? undefined : `Shoot saved as ${status}`,
     onStored,
   });
   const { form } = editor;
   const { control } = form;
   const booking = bookingPartOf(form);
   const { miniDayId } = initial;
-  const miniDay = miniDayOf(useStudio(), { miniDayId, date: useWatch({ control, name: "date" }) });
+  const studio = useStudio();
+  const [date, status] = useWatch({ control, name: ["date", "status"] });
+  const miniDay = miniDayOf(studio, { miniDayId, date });
+  const [typeFollows, setTypeFollows] = useState(proposesType);
+
+  function proposeType(clientId: string): void {
+    const before = form.getValues();
+    // A draft that is continued may hold a type that was chosen last time.
+    if (typeFollows && before.typeId === startingTypeId(studio, before.clientId))
+      form.setValue("typeId", startingTypeId(studio, clientId), AS_EDIT);
+  }
 
   return (
     <FormPage title={isNew ? "New shoot" : "Edit shoot"} editor={editor}>
-      <ClientField form={form} />
-      <TypeField form={booking} />
+      <ClientField form={form} onPick={proposeType} />
+      <TypeField form={booking} onChoose={() => setTypeFollows(false)} />
       <DayField control={control} name="date" label="Date" />
+      {isActive({ status }) && <ClashWarning form={booking} id={shootId} miniDayId={miniDayId} />}
       <SlotFields form={booking} withParticipants />
-      <TimeAdvice form={booking} id={shootId} miniDayId={miniDayId} />
+      <BookingLight form={booking} />
       {miniDay ? (
         <Caption>{`The place and the travel are those of ${miniDay.title}.`}</Caption>
       ) : (

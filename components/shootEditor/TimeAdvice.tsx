@@ -1,40 +1,52 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
+import { TIGHT_SCALE } from "@/constants/theme";
 import { readMinutes } from "@/domain/inputRules";
 import { readCoordinates } from "@/domain/places/coordinates";
 import { clashWarnings } from "@/domain/shoots/clashes";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 
-import { Warnings } from "../Callout";
+import { FieldWarning } from "../form/FieldWarning";
+import { KeptInView } from "../form/KeptInView";
 import { LightLine } from "../places/LightLine";
 import type { BookingFormPart } from "./formParts";
 
-interface TimeAdviceProps extends BookingFormPart {
+interface ClashWarningProps extends BookingFormPart {
   id: string;
   miniDayId: string;
 }
 
-/** What to know while choosing times: the light, and whatever is in the way. */
-export function TimeAdvice({ form: { control }, id, miniDayId }: TimeAdviceProps): ReactElement {
-  const [date, slots, travel, location, typed] = useWatch({
+/** Whatever is in the way. Fields far below can bring it on, so it stays in view, as Save does. */
+export function ClashWarning({
+  form: { control },
+  id,
+  miniDayId,
+}: ClashWarningProps): ReactElement {
+  const [date, slots, travel, coordinates] = useWatch({
     control,
-    name: ["date", "slots", "travelMinutes", "location", "coordinates"],
+    name: ["date", "slots", "travelMinutes", "coordinates"],
   });
-  const coordinates = readCoordinates(typed);
   const draft = {
     id,
     miniDayId,
     date,
     slots,
-    coordinates,
+    coordinates: readCoordinates(coordinates),
     travelMinutes: readMinutes(travel) ?? 0,
   };
+  const sentences = clashWarnings(useStudio(), draft, useFormats());
   return (
-    <>
-      <Warnings sentences={clashWarnings(useStudio(), draft, useFormats())} />
-      <LightLine day={date} bookings={[{ location, coordinates }]} />
-    </>
+    <KeptInView>
+      {sentences.length > 0 && (
+        <FieldWarning maxFontSizeMultiplier={TIGHT_SCALE}>{sentences.join("\n")}</FieldWarning>
+      )}
+    </KeptInView>
   );
+}
+
+export function BookingLight({ form: { control } }: BookingFormPart): ReactElement {
+  const [date, location, typed] = useWatch({ control, name: ["date", "location", "coordinates"] });
+  return <LightLine day={date} bookings={[{ location, coordinates: readCoordinates(typed) }]} />;
 }

@@ -13,7 +13,10 @@ import { LinkButton } from "../LinkButton";
 import { AsLastTime } from "./AsLastTime";
 import type { BookingFormPart } from "./formParts";
 
-export function TypeField({ form }: BookingFormPart): ReactElement {
+export function TypeField({
+  form,
+  onChoose,
+}: BookingFormPart & { onChoose?(): void }): ReactElement {
   const { control, setValue } = form;
   const studio = useStudio();
   const [typeId, typedName] = useWatch({ control, name: ["typeId", "newTypeName"] });
@@ -27,6 +30,7 @@ export function TypeField({ form }: BookingFormPart): ReactElement {
     setValue("newTypeName", "", AS_EDIT);
     setNaming(false);
     setJustChosen(true);
+    onChoose?.();
   }
 
   // A name that is too long keeps its field, where the problem is shown.

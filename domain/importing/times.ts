@@ -33,7 +33,7 @@ export function readSpan(startText: string, endText: string, minutes?: number): 
   const [from = "", to = endText] = startText.split(RANGE_MARK);
   let start = timeIn(from);
   if (!to || timeIn(to) === start)
-    return minutes ? movedTo(start, minutes, true) : spanFrom(start, USUAL_SLOT_MINUTES);
+    return minutes ? movedTo(start, minutes) : spanFrom(start, USUAL_SLOT_MINUTES);
   const end = timeIn(to);
   // In "02:00-02:30 PM", the leading zero is no sign of a 24-hour clock.
   const bare = from === startText ? from : from.replace(/^0(?=[1-9]\b)/, "");

@@ -3,7 +3,6 @@ import { array, boolean, object, type ObjectSchema, string, ValidationError } fr
 import { sortedBy } from "@/utils/collections";
 import { unlessBlank } from "@/utils/text";
 
-import { PORTRAIT_TYPE } from "../builtIns";
 import { type Change, create, type EditContext } from "../edits";
 import type { Formats } from "../formats";
 import {
@@ -19,7 +18,7 @@ import {
 import { type Hundredths, toAmount, toHundredths } from "../money";
 import { coordinatesInWords, coordinatesRule, readCoordinates } from "../places/coordinates";
 import type { Booking, Saved, Slot } from "../records";
-import { pinCurrency, settingsOf } from "../settings";
+import { pinCurrency } from "../settings";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
 import { typeNamed } from "./shootTypes";
@@ -101,18 +100,6 @@ export function bookingToForm(booking: Booking, formats: Formats): BookingForm {
     travelMinutes: String(booking.travelMinutes || ""),
     price: moneyToField(toHundredths(booking.price), formats),
     deposit: moneyToField(toHundredths(booking.deposit), formats),
-  };
-}
-
-export function blankBooking(studio: Studio, date: Day, slot: Omit<Slot, "order">): Booking {
-  const travelMinutes = settingsOf(studio).defaultTravelMinutes;
-  return {
-    typeId: PORTRAIT_TYPE.id,
-    date,
-    slots: [{ ...slot, order: 0 }],
-    travelMinutes,
-    price: 0,
-    deposit: 0,
   };
 }
 

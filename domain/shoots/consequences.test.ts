@@ -9,6 +9,7 @@ import {
   payment,
   record,
   shoot,
+  slots,
   studioOf,
   TODAY,
 } from "@/dev/testing/records";
@@ -18,10 +19,12 @@ import { paymentsOf } from "../payments/balance";
 import { paymentsOfClient } from "../statistics/cash";
 import {
   completesEarly,
+  miniSlotWarnings,
   paymentsDeletedByForm,
   refundableByForm,
   refundableByStatus,
   remindersToMove,
+  restoreWarnings,
   settleCancellation,
 } from "./consequences";
 import { changeShoot, openShoot } from "./shootEdits";
@@ -96,4 +99,38 @@ test("deleting a client's shoots would take along their payments and no one else
   const other = shoot(client("Ines Duarte"));
   const studio = studioOf(...records, other, payment(other, 70));
   assert.deepEqual(paymentsOfClient(studio, mara.id), [first, second]);
+});
+
+const CLASH = "Clashes with Mara Lind (Portrait), 10:00–11:00.";
+const minis = {
+  ...shoot(mara, { slots: slots("10:30-11:00", "11:00-11:30") }),
+  kind: "miniDay",
+  title: "Minis",
+};
+
+test("whatever is restored gets the warnings of its editor", () => {
+  const warnings = (...gone) => {
+    const deleted = gone.map((each) => ({ ...each, deleted: true }));
+    const studio = studioOf({ ...mara, phone: "070 111 22 33" }, booked, ...deleted);
+    return restoreWarnings(studio, deleted[0], formats);
+  };
+  const ines = client("Ines", { phone: "0701112233" });
+  assert.deepEqual(warnings(shoot(ines)), [CLASH]);
+  assert.deepEqual(warnings(shoot(ines, { status: "cancelled" })), []);
+  assert.deepEqual(warnings(minis), [CLASH]);
+  assert.deepEqual(warnings(record("dayOff", { from: TODAY, to: TODAY })), [
+    "You have 1 shoot in this time.",
+  ]);
+  assert.deepEqual(warnings(ines, shoot(ines, { deletedWithClient: true })), [
+    "Another client uses this number: Mara Lind",
+    `${formats.shortDay(TODAY)}: ${CLASH}`,
+  ]);
+});
+
+test("booking a mini slot warns of what is in the way of that slot alone", () => {
+  const studio = studioOf(mara, booked, minis);
+  assert.deepEqual(
+    minis.slots.map((slot) => miniSlotWarnings(studio, minis, slot, formats)),
+    [[CLASH], []],
+  );
 });

@@ -1,15 +1,21 @@
 // What a change to a shoot brings with it, and that the user is asked about first.
+import { phoneWarning } from "../clients/phones";
+import { dayOffWarnings } from "../daysOff";
 import { type Edit, together } from "../edits";
+import type { Formats } from "../formats";
 import { typedMoney } from "../inputRules";
 import { excess, type Hundredths, minus, NO_MONEY, plus } from "../money";
 import { balanceOf, netPaid } from "../payments/balance";
 import { loweredTo, refundOf } from "../payments/paymentEdits";
-import type { Payment, Reminder, Shoot, ShootStatus } from "../records";
+import type { KnownRecord, MiniDay, Payment, Reminder, Shoot, ShootStatus, Slot } from "../records";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
+import { shootsDeletedWith } from "../trash";
 import { remindersOf } from "../workspace/reminders";
+import { clashWarnings } from "./clashes";
 import type { OpenedShoot } from "./shootEdits";
 import type { ShootForm } from "./shootForm";
+import { isActive } from "./status";
 
 /** What has to be kept or refunded if the shoot takes this status. Nothing, unless that cancels it. */
 export function refundableByStatus(
@@ -60,5 +66,41 @@ export function remindersToMove(studio: Studio, shoots: Shoot[], days: number): 
 }
 
 /** Completed is final, so a slip on a shoot that is still to come must not go through. */
-export const completesEarly = ({ date }: Shoot, status: ShootStatus, today: Day): boolean =>
-  status === "completed" && date > today;
+export const completesEarly = (
+  { date }: Pick<Shoot, "date">,
+  status: ShootStatus,
+  today: Day,
+): boolean => status === "completed" && date > today;
+
+/** What its editor would warn of, were this deleted record entered anew. */
+export function restoreWarnings(studio: Studio, record: KnownRecord, formats: Formats): string[] {
+  switch (record.kind) {
+    case "shoot":
+      return isActive(record) ? clashWarnings(studio, record, formats) : [];
+    case "miniDay":
+      return clashWarnings(studio, { ...record, miniDayId: record.id }, formats);
+    case "dayOff":
+      return dayOffWarnings(studio, record);
+    case "client": {
+      const clashes = shootsDeletedWith(studio, record.id).flatMap((shoot) =>
+        restoreWarnings(studio, shoot, formats).map(
+          (sentence) => `${formats.shortDay((shoot as Shoot).date)}: ${sentence}`,
+        ),
+      );
+      const shared = phoneWarning(studio, record.phone ?? "", record.id);
+      return shared ? [shared.sentence, ...clashes] : clashes;
+    }
+    default:
+      return [];
+  }
+}
+
+/** What the editor would warn of for a shoot in this open slot. */
+export function miniSlotWarnings(
+  studio: Studio,
+  day: MiniDay,
+  slot: Slot,
+  formats: Formats,
+): string[] {
+  return clashWarnings(studio, { ...day, id: slot.id, miniDayId: day.id, slots: [slot] }, formats);
+}

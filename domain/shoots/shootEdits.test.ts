@@ -69,6 +69,11 @@ const ENTRIES = {
     "Zoë Hart",
     (studio, { clientId }) => studio.client.get(clientId).name,
   ],
+  newClientPhone: [
+    "+46 70 111",
+    "+4670111",
+    (studio, { clientId }) => studio.client.get(clientId).phoneNormalized,
+  ],
   typeId: ["type-wedding", "type-wedding"],
   newTypeName: ["Newborn", "Newborn", (studio, saved) => typeOf(studio, saved).name],
   date: ["2027-09-01", "2027-09-01"],
@@ -96,7 +101,8 @@ for (const field of Object.keys(shootFormSchema("£").fields)) {
   test(`what is entered as ${field} is saved, on a new shoot and on an edited one`, async () => {
     assert.ok(ENTRIES[field], `Add ${field} to ENTRIES.`);
     const [entered, expected, read = (_studio, saved) => saved[field]] = ENTRIES[field];
-    const fields = { [field]: entered, ...(field === "newClientName" && { clientId: "zoe" }) };
+    const newClient = field.startsWith("newClient") && { clientId: "zoe", newClientName: "Zoë" };
+    const fields = { ...newClient, [field]: entered };
     const saves = {
       new: (device) => device.apply(bookShoot("new", form(fields), "£")),
       [booked.id]: (device) => openEditor(device)(fields),

@@ -1,6 +1,8 @@
 import { differences, sameJson } from "@/utils/json";
 
 import { reattach } from "../checklists/attachments";
+import { addClient } from "../clients/clientEdits";
+import { clientToForm } from "../clients/clientForm";
 import {
   type Change,
   create,
@@ -44,8 +46,8 @@ function readForm(
   context: EditContext,
 ): { fields: Content<Shoot>; companions: Change[] } {
   const { typeId, changes } = companionsOf(studio, form, currency, context);
-  const name = form.newClientName.trim();
-  if (name) changes.push(create("client", form.clientId, { name, createdAt: context.now }));
+  const client = clientToForm({ name: form.newClientName.trim(), phone: form.newClientPhone });
+  if (client.name) changes.push(...addClient(form.clientId, client)(studio, context));
   return { fields: { ...shootFromForm(form, currency), typeId }, companions: changes };
 }
 

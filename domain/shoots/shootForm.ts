@@ -30,6 +30,7 @@ export interface ClientChoice {
 }
 
 export interface ShootForm extends BookingForm, ClientChoice {
+  newClientPhone: string;
   miniDayId: string;
   paidAmount: string;
   status: ShootStatus;
@@ -41,6 +42,7 @@ export function shootFormSchema(currency: string): ObjectSchema<ShootForm> {
   return bookingFormSchema(currency).shape({
     clientId: string().required("Choose a client."),
     newClientName: optionalText(TEXT_LIMITS.name),
+    newClientPhone: optionalText(TEXT_LIMITS.name),
     miniDayId: string().defined(),
     paidAmount: moneyRule(currency),
     status: string().oneOf(SHOOT_STATUSES).defined(),
@@ -55,6 +57,7 @@ export function newShootForm(booking: Booking, clientId: string, formats: Format
     ...bookingToForm(booking, formats),
     clientId,
     newClientName: "",
+    newClientPhone: "",
     miniDayId: "",
     paidAmount: "",
     status: "planned",
@@ -90,7 +93,8 @@ export function copyToForm(
 }
 
 /** The fields that become records of their own. */
-type OtherRecords = "newClientName" | "newTypeName" | "paidAmount" | "checklists";
+type OtherRecords =
+  "newClientName" | "newClientPhone" | "newTypeName" | "paidAmount" | "checklists";
 
 export function shootFromForm(
   form: ShootForm,

@@ -3,7 +3,7 @@ import { object, type ObjectSchema, string } from "yup";
 import { minutesProblem, minutesRule, readMinutes, textRule } from "../inputRules";
 import { clockAtMinute, type ClockTime, minuteOfDay, MINUTES_IN_DAY } from "../time";
 import { type SlotForm, slotToForm } from "./bookingForm";
-import { MOST_SLOTS, type Span } from "./slots";
+import { endMinute, MOST_SLOTS, seemsAfterMidnight, type Span, spanAfter } from "./slots";
 
 export interface SeriesForm {
   start: ClockTime;
@@ -48,4 +48,38 @@ export function inPlaceOf(old: SlotForm[], spans: Span[], newId: () => string): 
     const heir = old.find(({ start }) => start === span.start) ?? unmatched.shift();
     return slotToForm({ id: heir?.id ?? newId(), label: heir?.label, ...span });
   });
+}
+
+/**
+ * Gives the slot at `position` the first name, and each unnamed slot after it the next. Slots are
+ * added for as long as the day and the shoot have room.
+ */
+export function withNames(
+  old: SlotForm[],
+  position: number,
+  names: string[],
+  newId: () => string,
+): { slots: SlotForm[]; leftOver: string[] } {
+  const leftOver = [...names];
+  const slots = old.map((slot, at) =>
+    at === position || (at > position && !slot.label.trim())
+      ? { ...slot, label: leftOver.shift() ?? "" }
+      : slot,
+  );
+  let last = slots.at(-1);
+  while (last && !last.endsNextDay && leftOver.length > 0 && slots.length < MOST_SLOTS) {
+    last = slotToForm({ id: newId(), label: leftOver.shift(), ...spanAfter(last) });
+    slots.push(last);
+  }
+  return { slots, leftOver };
+}
+
+/** For a slot that was meant for after midnight: the evening's slot above it runs on to its end. */
+export function joinedToEvening(slots: SlotForm[], position: number): SlotForm[] | undefined {
+  const [evening, night] = [slots[position - 1], slots[position]];
+  if (!evening || !night || !seemsAfterMidnight(night, 1, [evening])) return undefined;
+  const label = [evening.label, night.label].filter(Boolean).join(", ");
+  const joined = { ...evening, end: night.end, endsNextDay: true, label };
+  if (endMinute(joined) < endMinute(evening)) return undefined;
+  return slots.filter((slot) => slot !== night).map((slot) => (slot === evening ? joined : slot));
 }

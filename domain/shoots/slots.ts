@@ -4,6 +4,8 @@ export const MOST_SLOTS = 20;
 export const USUAL_SLOT_MINUTES = 60;
 
 const LAST_MINUTE = MINUTES_IN_DAY - 1;
+const NOON = MINUTES_IN_DAY / 2;
+const MORNING_FROM: ClockTime = "08:00";
 
 export interface Span {
   start: ClockTime;
@@ -23,16 +25,13 @@ export function overlap(a: Span, b: Span): boolean {
 
 /** Stops at the end of the day. */
 export function spanFrom(start: ClockTime, minutes: number): Span {
-  const length = minutes > 0 ? minutes : USUAL_SLOT_MINUTES;
-  return { start, end: clockAtMinute(Math.min(minuteOfDay(start) + length, LAST_MINUTE)) };
+  return { start, end: clockAtMinute(Math.min(minuteOfDay(start) + minutes, LAST_MINUTE)) };
 }
 
-/** A span goes past midnight only if it was marked to. */
-export function movedTo(start: ClockTime, minutes: number, mayEndNextDay = false): Span {
-  const end = minuteOfDay(start) + minutes;
-  return mayEndNextDay && end >= MINUTES_IN_DAY
-    ? { start, end: clockAtMinute(end), endsNextDay: true }
-    : spanFrom(start, minutes);
+/** Runs on past midnight where its length asks for that. */
+export function movedTo(start: ClockTime, minutes: number): Span {
+  const end = minuteOfDay(start) + (minutes > 0 ? minutes : USUAL_SLOT_MINUTES);
+  return { start, end: clockAtMinute(end), ...(end >= MINUTES_IN_DAY && { endsNextDay: true }) };
 }
 
 /** What "Add slot" offers: it starts where the last one ends, and is as long. */
@@ -43,7 +42,18 @@ export function spanAfter(last: Span): Span {
       clockAtMinute(Math.max(startMinute(last) - USUAL_SLOT_MINUTES, 0)),
       USUAL_SLOT_MINUTES,
     );
-  return spanFrom(last.end, lengthOf(last));
+  return movedTo(last.end, lengthOf(last));
+}
+
+/**
+ * Whether a slot is early in the morning but listed after the day's later ones. It was probably
+ * meant for the night after, yet every slot starts on its shoot's date.
+ */
+export function seemsAfterMidnight(span: Span, position: number, spans: readonly Span[]): boolean {
+  return (
+    span.start < MORNING_FROM &&
+    spans.slice(0, position).some((above) => above.start > span.start && endMinute(above) > NOON)
+  );
 }
 
 /** For each slot of a shoot, what is wrong with it, if anything. */

@@ -3,6 +3,7 @@ import { type ReactElement, useRef } from "react";
 import { FromContactsButton } from "@/components/clients/FromContactsButton";
 import { PhoneWarning } from "@/components/clients/PhoneWarning";
 import { TextField } from "@/components/form/TextField";
+import { LinkButton } from "@/components/LinkButton";
 import { FormPage } from "@/components/page/FormPage";
 import { GonePage } from "@/components/page/GonePage";
 import { addClient, changeClient } from "@/domain/clients/clientEdits";
@@ -74,9 +75,16 @@ export function ClientEditorScreen({
       <PhoneWarning
         control={control}
         clientId={id}
-        onMerge={(other) =>
-          editor.form.handleSubmit((form) => mergeInto(other, form), editor.save)()
-        }
+        name="phone"
+        renderRemedy={(other) => (
+          <LinkButton
+            icon="git-merge"
+            label="Merge the two"
+            onPress={() =>
+              editor.form.handleSubmit((form) => mergeInto(other, form), editor.save)()
+            }
+          />
+        )}
       />
       <TextField control={control} name="email" label="E-mail" inputMode="email" {...AS_TYPED} />
       <TextField

@@ -9,21 +9,20 @@ import { GonePage } from "@/components/page/GonePage";
 import { bookingPartOf } from "@/components/shootEditor/formParts";
 import { PlaceFields } from "@/components/shootEditor/PlaceFields";
 import { SlotFields } from "@/components/shootEditor/SlotFields";
-import { TimeAdvice } from "@/components/shootEditor/TimeAdvice";
+import { BookingLight, ClashWarning } from "@/components/shootEditor/TimeAdvice";
 import { TypeField } from "@/components/shootEditor/TypeField";
 import { Caption } from "@/components/Txt";
 import { together } from "@/domain/edits";
 import { miniDayFormSchema, miniDayToForm, saveMiniDay } from "@/domain/miniDays/miniDayEdits";
 import { shootsOfMiniDay } from "@/domain/miniDays/miniDays";
-import { blankBooking } from "@/domain/shoots/bookingForm";
-import { firstFreeHour } from "@/domain/shoots/schedule";
+import { proposedBooking } from "@/domain/shoots/proposals";
 import { daysBetween, isDay } from "@/domain/time";
 import { useInitialValue } from "@/hooks/useInitialValue";
 import { usePageEditor } from "@/hooks/usePageEditor";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import type { RouteProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
-import { askAboutReminders } from "@/store/shootActions";
+import { askAboutReminders, insistOnRightDay } from "@/store/shootQuestions";
 
 export function MiniDayEditorScreen({
   navigation,
@@ -38,7 +37,7 @@ export function MiniDayEditorScreen({
     return miniDayToForm(
       opened ?? {
         title: "",
-        ...blankBooking(studio, date, { id: newId(), ...firstFreeHour(studio, date) }),
+        ...proposedBooking({ studio, formats, now: new Date() }, { date, slotId: newId() }),
       },
       formats,
     );
@@ -49,6 +48,7 @@ export function MiniDayEditorScreen({
     schema: miniDayFormSchema(formats.currency),
     initial,
     async toEdit(form) {
+      await insistOnRightDay(form);
       const reminders = await askAboutReminders(
         opened ? shootsOfMiniDay(studio, opened) : [],
         daysBetween(initial.date, form.date),
@@ -77,13 +77,14 @@ export function MiniDayEditorScreen({
       />
       <TypeField form={booking} />
       <DayField control={control} name="date" label="Date" />
+      <ClashWarning form={booking} id={id} miniDayId={id} />
       <PlaceFields form={booking} />
       <FieldRow control={control} names={["price", "deposit"]}>
         <MoneyField control={control} name="price" label="Price a slot" />
         <MoneyField control={control} name="deposit" label="Deposit" />
       </FieldRow>
       <SlotFields form={booking} />
-      <TimeAdvice form={booking} id={id} miniDayId={id} />
+      <BookingLight form={booking} />
     </FormPage>
   );
 }

@@ -1,17 +1,16 @@
 import type { ReactElement } from "react";
 
 import { ShootEditor } from "@/components/shootEditor/ShootEditor";
-import { blankBooking } from "@/domain/shoots/bookingForm";
-import { firstFreeHour } from "@/domain/shoots/schedule";
-import { bookShoot } from "@/domain/shoots/shootEdits";
+import { dayForCopy, proposedBooking } from "@/domain/shoots/proposals";
 import { copyToForm, newShootForm } from "@/domain/shoots/shootForm";
 import { statusesAfter } from "@/domain/shoots/status";
-import { clockAt, dayAt, isDay } from "@/domain/time";
+import { dayAt, isDay } from "@/domain/time";
 import { useFormats } from "@/hooks/useFormats";
 import { useInitialValue } from "@/hooks/useInitialValue";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
+import { askAndBookShoot } from "@/store/shootActions";
 
 export function NewShootScreen({
   navigation,
@@ -22,24 +21,26 @@ export function NewShootScreen({
   const id = useInitialValue(newId);
   const initial = useInitialValue(() => {
     const original = studio.shoot.get(params?.copyOf);
-    const now = new Date();
-    if (original) {
-      const copy = copyToForm(studio, original, formats, newId);
-      return copy.date < dayAt(now) ? { ...copy, date: dayAt(now) } : copy;
-    }
-    const date = isDay(params?.date) ? params.date : dayAt(now);
-    const hour = firstFreeHour(studio, date, date === dayAt(now) ? clockAt(now) : undefined);
-    const booking = blankBooking(studio, date, { id: newId(), ...hour });
-    return newShootForm(booking, studio.client.get(params?.clientId)?.id ?? "", formats);
+    const occasion = { studio, formats, now: new Date() };
+    if (original)
+      return {
+        ...copyToForm(studio, original, formats, newId),
+        date: dayForCopy(occasion, original),
+      };
+    const date = isDay(params?.date) ? params.date : dayAt(occasion.now);
+    const clientId = studio.client.get(params?.clientId)?.id ?? "";
+    const booking = proposedBooking(occasion, { date, clientId, slotId: newId() });
+    return newShootForm(booking, clientId, formats);
   });
 
   return (
     <ShootEditor
       isNew
+      proposesType={!params?.copyOf}
       shootId={id}
       initial={initial}
       statuses={statusesAfter(undefined)}
-      toEdit={(form, currency) => bookShoot(id, form, currency)}
+      toEdit={(form, currency) => askAndBookShoot(id, form, currency)}
       onStored={() => navigation.replace("Shoot", { id })}
     />
   );

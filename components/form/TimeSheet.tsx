@@ -8,6 +8,7 @@ import { usePalette } from "@/hooks/usePalette";
 
 import { LargeText } from "../LargeText";
 import { PillButton } from "../PillButton";
+import { Sheet } from "../Sheet";
 import { Row, Stack } from "../Stack";
 import { Tappable } from "../Tappable";
 import { Txt } from "../Txt";
@@ -20,7 +21,7 @@ const QUARTERS = [0, 15, 30, 45];
 const ROW_HEIGHT = size.target + space.sm;
 const HALF_A_DAY = 12 * 60;
 
-interface TimeChooserProps {
+interface TimeChoice {
   chosen: ClockTime;
   onPick(time: ClockTime): void;
 }
@@ -34,7 +35,7 @@ function readingsOf(typed: string, uses24Hours: boolean): ClockTime[] {
   return [clockAtMinute(morning), clockAtMinute(morning + HALF_A_DAY)];
 }
 
-function TypedTime({ onPick }: Pick<TimeChooserProps, "onPick">): ReactElement {
+function TypedTime({ onPick }: Pick<TimeChoice, "onPick">): ReactElement {
   const palette = usePalette();
   const formats = useFormats();
   const [typed, setTyped] = useState("");
@@ -88,7 +89,7 @@ function TypedTime({ onPick }: Pick<TimeChooserProps, "onPick">): ReactElement {
   );
 }
 
-function HourRow({ hour, chosen, onPick }: TimeChooserProps & { hour: number }): ReactElement {
+function HourRow({ hour, chosen, onPick }: TimeChoice & { hour: number }): ReactElement {
   const palette = usePalette();
   const formats = useFormats();
   return (
@@ -114,20 +115,29 @@ function HourRow({ hour, chosen, onPick }: TimeChooserProps & { hour: number }):
   );
 }
 
+interface TimeSheetProps extends TimeChoice {
+  title: string;
+  onClose(): void;
+}
+
 /** The day in quarters of an hour, and a field for any other minute. */
-export function TimeChooser({ chosen, onPick }: TimeChooserProps): ReactElement {
+export function TimeSheet({ title, chosen, onPick, onClose }: TimeSheetProps): ReactElement {
   const hour = Math.floor(minuteOfDay(chosen) / 60);
+  function pick(time: ClockTime): void {
+    onClose();
+    onPick(time);
+  }
   return (
-    <>
-      <TypedTime onPick={onPick} />
+    <Sheet title={title} tall onClose={onClose}>
+      <TypedTime onPick={pick} />
       <FlatList
         data={HOURS}
         initialScrollIndex={Math.min(Math.max(hour - 3, 0), 15)}
         getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: ROW_HEIGHT * index })}
         keyboardShouldPersistTaps="handled"
-        renderItem={({ item }) => <HourRow hour={item} chosen={chosen} onPick={onPick} />}
+        renderItem={({ item }) => <HourRow hour={item} chosen={chosen} onPick={pick} />}
       />
-    </>
+    </Sheet>
   );
 }
 

@@ -1,0 +1,89 @@
+// The questions that every way of booking or changing a shoot shares.
+import { type Edit, Refusal, together } from "@/domain/edits";
+import type { Hundredths } from "@/domain/money";
+import type { Shoot, ShootStatus } from "@/domain/records";
+import type { BookingForm } from "@/domain/shoots/bookingForm";
+import { completesEarly, remindersToMove, settleCancellation } from "@/domain/shoots/consequences";
+import { seemsAfterMidnight } from "@/domain/shoots/slots";
+import { dayAt } from "@/domain/time";
+import { shiftReminders } from "@/domain/workspace/reminders";
+import { counted } from "@/utils/text";
+
+import { currentFormats } from "./formats";
+import { currentStudio } from "./planner";
+import { ask, askToConfirm } from "./questions";
+
+const NOTHING_MORE = together();
+
+/** What has to go with cancelling a shoot. Undefined if the user backs out. */
+export async function askAboutPayments(
+  shootId: string,
+  refundable: Hundredths,
+): Promise<Edit | undefined> {
+  if (refundable === 0) return NOTHING_MORE;
+  const choice = await ask({
+    title: `What happens to the ${currentFormats().money(refundable)} paid?`,
+    message:
+      "What you keep still counts as money in. To give back a part, keep it and then record a refund.",
+    answers: [
+      { value: "keep", label: "Cancel, keep the money" },
+      { value: "refund", label: "Cancel and refund" },
+    ],
+    decline: "Don't cancel",
+  });
+  return choice && settleCancellation(shootId, refundable, choice);
+}
+
+/** What has to go with moving these shoots by some days. */
+export async function askAboutReminders(shoots: Shoot[], days: number): Promise<Edit> {
+  const reminders = remindersToMove(currentStudio(), shoots, days);
+  if (reminders.length === 0) return NOTHING_MORE;
+  const agreed = await askToConfirm({
+    title: `Move ${counted(reminders.length, "reminder")} too?`,
+    message: `The new date is ${counted(Math.abs(days), "day")} ${days > 0 ? "later" : "earlier"}.`,
+    label: "Move reminders",
+    decline: "Leave them",
+  });
+  return agreed ? shiftReminders(reminders, days) : NOTHING_MORE;
+}
+
+/** Asks only before a shoot that is still to come is completed. */
+export async function confirmStatus(
+  shoot: Pick<Shoot, "date">,
+  status: ShootStatus,
+): Promise<boolean> {
+  if (!completesEarly(shoot, status, dayAt(new Date()))) return true;
+  return askToConfirm({
+    title: "Complete this shoot already?",
+    message: `It is not until ${currentFormats().fullDay(shoot.date)}, and a completed shoot can't be cancelled.`,
+    label: "Mark completed",
+    decline: "Not yet",
+  });
+}
+
+/** The editor's warnings, if there are any, for a step that opens no editor. */
+export async function confirmDespite(warnings: string[], verb: string): Promise<boolean> {
+  if (warnings.length === 0) return true;
+  return askToConfirm({
+    title: `${verb} all the same?`,
+    message: warnings.join("\n"),
+    label: `${verb} anyway`,
+    decline: "Not now",
+  });
+}
+
+/** Refuses a slot that seems meant for the night after, unless the user says that it isn't. */
+export async function insistOnRightDay({ date, slots }: BookingForm): Promise<void> {
+  const doubted = slots.find(seemsAfterMidnight);
+  if (!doubted) return;
+  const formats = currentFormats();
+  const meant = await askToConfirm({
+    title: `Is ${formats.time(doubted.start)} on the morning of ${formats.shortDay(date)}?`,
+    message:
+      "That puts it before the slots above it. For the night after, let the evening's slot end the next day.",
+    label: "Yes, that morning",
+    decline: "Keep editing",
+  });
+  if (!meant)
+    throw new Refusal(`Nothing was saved. Check the slot at ${formats.time(doubted.start)}.`);
+}
