@@ -82,6 +82,7 @@ test("a duplicate is planned and unpaid, and stored only on Save", async ({ app 
   const done = shoot(mara, { price: 300, status: "completed", slots: slots("14:00-15:30") });
   await app.open(`/shoots/${done.id}`, [mara, done, payment(done, 300)]);
   await app.tapAll("More actions", "Duplicate");
+  await expect(app.button("Date")).toContainText("13 June");
   await app.tap("Close");
   await app.tapAll("More actions", "Duplicate");
   await app.setDay("Date", "3 March 2028");
