@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, use } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { Keyboard, StyleSheet } from "react-native";
 
-import { space } from "@/constants/theme";
+import { lettering, space } from "@/constants/theme";
 import { itemsInText } from "@/domain/checklists/items";
 import { lengthOf, movedTo } from "@/domain/shoots/slots";
 import type { ClockTime } from "@/domain/time";
@@ -80,7 +80,7 @@ export function OneSlot({
           {onNames && (
             <PlainInput
               label="Participant"
-              placeholder="Participant"
+              placeholder="Name"
               autoCapitalize="words"
               autoCorrect={false}
               enterKeyHint="done"
@@ -117,9 +117,9 @@ export function OneSlot({
 
 const styles = StyleSheet.create({
   line: { gap: 0, paddingLeft: space.snug, paddingRight: space.xs },
-  fields: { rowGap: 0, columnGap: space.snug },
+  fields: { rowGap: 0 },
   times: { maxWidth: "100%" },
-  name: { minWidth: 88, alignSelf: "center" },
+  name: { minWidth: 64, fontSize: lettering.caption.fontSize, alignSelf: "center" },
   wholeLine: { minWidth: "100%" },
   under: { paddingHorizontal: space.md, paddingBottom: space.sm },
 });

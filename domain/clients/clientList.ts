@@ -1,5 +1,6 @@
 import { oncePer } from "@/utils/collections";
 import { grouping, ordering } from "@/utils/indexes";
+import { withoutInvisibleMarks } from "@/utils/invisibleMarks";
 import { matches, passageFound, searchable, termsOf } from "@/utils/search";
 import { fold, searchWords, sortKey } from "@/utils/text";
 
@@ -36,7 +37,7 @@ function phoneMatches(phone: string, typedDigits: string, typedSignificant: stri
 export function clientsMatching(clients: Client[], query: string): Client[] {
   const terms = termsOf(query);
   if (terms.length === 0) return clients;
-  const digits = PHONE_LIKE.test(query) ? query.replace(/\D/g, "") : "";
+  const digits = PHONE_LIKE.test(withoutInvisibleMarks(query)) ? query.replace(/\D/g, "") : "";
   const significant = significantDigits(query);
   return clients.filter(
     (client) =>

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { at, client, formats, shoot, slots, studioOf, TODAY } from "@/dev/testing/records";
 
 import { clashWarnings } from "./clashes";
-import { activeSlotsByDay, firstFreeHour, nextAppointment, planOf } from "./schedule";
+import { activeSlotsByDay, nextAppointment, planOf } from "./schedule";
 import { findShoots, nextShoots } from "./shootList";
 
 const mara = client("Mara Lind");
@@ -59,11 +59,6 @@ test("across a zone border, the next slot goes by real time", () => {
     ),
     ["10:15", "10:00", undefined],
   );
-});
-
-test("a new shoot is offered the first free hour that has not passed", () => {
-  assert.equal(firstFreeHour(studio, TODAY).start, "11:00");
-  assert.equal(firstFreeHour(studio, TODAY, "14:20").start, "16:00");
 });
 
 test("a booking clashes with others, but not with itself or a cancelled one", () => {

@@ -4,24 +4,14 @@ import type { Hundredths } from "../money";
 import { totalsOf } from "../payments/balance";
 import type { Shoot, Slot } from "../records";
 import type { Studio } from "../studio";
-import {
-  clockAtMinute,
-  type ClockTime,
-  type Day,
-  daysAfter,
-  minuteOfDay,
-  MINUTES_IN_DAY,
-  type Month,
-  type Now,
-} from "../time";
+import { type Day, daysAfter, MINUTES_IN_DAY, type Month, type Now } from "../time";
 import { periodOfSlot } from "./running";
 import { shootsIn, shootsOn } from "./shootList";
-import { endMinute, overlap, type Span, spanFrom, USUAL_SLOT_MINUTES } from "./slots";
+import { endMinute } from "./slots";
 import { isActive } from "./status";
 import { tripsOn } from "./trips";
 
 const BUSY_FROM_SLOTS = 3;
-const USUAL_START = minuteOfDay("10:00");
 
 export interface Appointment {
   shoot: Shoot;
@@ -78,16 +68,4 @@ export function activeSlotsByDay(studio: Studio, month: Month): Map<Day, number>
     counts.set(date, (counts.get(date) ?? 0) + slots.length);
   }
   return counts;
-}
-
-/** The first free hour from ten o'clock, or from `notBefore` if that is later. */
-export function firstFreeHour(studio: Studio, day: Day, notBefore: ClockTime = "00:00"): Span {
-  const taken = tripsOn(studio, day).flatMap(({ tripSlots }) => tripSlots.map(({ span }) => span));
-  const lastStart = MINUTES_IN_DAY - 2 * USUAL_SLOT_MINUTES;
-  const earliest = Math.max(USUAL_START, Math.ceil(minuteOfDay(notBefore) / 60) * 60);
-  for (let start = earliest; start <= lastStart; start += 30) {
-    const span = spanFrom(clockAtMinute(start), USUAL_SLOT_MINUTES);
-    if (!taken.some((slot) => overlap(slot, span))) return span;
-  }
-  return spanFrom(clockAtMinute(USUAL_START), USUAL_SLOT_MINUTES);
 }
