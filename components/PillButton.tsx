@@ -4,6 +4,7 @@ import { Button } from "react-native-paper";
 
 import { lettering, radius, size, space } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
+import { guardedPress } from "@/utils/doubleTap";
 
 import type { IconName } from "./Icon";
 import { LargeText } from "./LargeText";
@@ -14,6 +15,7 @@ const NARROWEST = 150;
 
 export interface ButtonAction {
   label: string;
+  /** One that stores or asks returns its promise, and a double tap then runs it once. */
   onPress(): void;
 }
 
@@ -68,7 +70,7 @@ export function PillButton({
       accessibilityLabel={label}
       icon={icon}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={guardedPress(label, onPress)}
       style={[styles.pill, grow && [styles.grow, { minWidth: NARROWEST * fontScale }]]}
       contentStyle={height}
       labelStyle={main ? styles.mainLabel : [styles.label, !icon && styles.plainLabel]}

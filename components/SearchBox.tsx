@@ -1,50 +1,57 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ComponentProps, type ReactElement, useRef } from "react";
+import { Platform, StyleSheet } from "react-native";
+import { Searchbar } from "react-native-paper";
 
-import { radius, size, space, TIGHT_SCALE } from "@/constants/theme";
+import { radius, size, TIGHT_SCALE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
-import { PlainInput, type PlainInputProps } from "./form/PlainInput";
-import { Icon } from "./Icon";
+import type { InputHandle } from "./form/PlainInput";
 import { RoundButton } from "./RoundButton";
 
-interface SearchBoxProps extends PlainInputProps {
-  value: string;
+interface SearchBoxProps extends Omit<ComponentProps<typeof Searchbar>, "ref"> {
+  label: string;
   onChangeText(text: string): void;
 }
 
-export function SearchBox(props: SearchBoxProps): ReactElement {
+export function SearchBox({ label, ...input }: SearchBoxProps): ReactElement {
   const palette = usePalette();
+  const field = useRef<InputHandle>(null);
   return (
-    <View style={[styles.box, { backgroundColor: palette.well }]}>
-      <Icon name="search" size={19} color="quiet" />
-      <PlainInput
-        role="searchbox"
-        autoCorrect={false}
-        autoCapitalize="none"
-        enterKeyHint="search"
-        maxFontSizeMultiplier={TIGHT_SCALE}
-        {...props}
-      />
-      {props.value !== "" && (
-        <RoundButton
-          label="Clear search"
-          icon="close-circle"
-          color="quiet"
-          onPress={() => props.onChangeText("")}
-        />
-      )}
-    </View>
+    <Searchbar
+      ref={field}
+      role="searchbox"
+      aria-label={label}
+      icon="search"
+      // Paper makes the magnifier a button in any case, so it is given something to do.
+      searchAccessibilityLabel="Start typing"
+      onIconPress={() => field.current?.focus()}
+      // `right` hides Paper's own Clear, which is small, and is read aloud with nothing to clear.
+      clearIcon="close-circle"
+      right={() =>
+        input.value !== "" && (
+          <RoundButton
+            label="Clear search"
+            icon="close-circle"
+            color="quiet"
+            onPress={() => input.onChangeText("")}
+          />
+        )
+      }
+      autoComplete="off"
+      autoCorrect={false}
+      autoCapitalize="none"
+      maxFontSizeMultiplier={TIGHT_SCALE}
+      placeholderTextColor={palette.quiet}
+      cursorColor={palette.link}
+      {...(Platform.OS === "android" && { selectionColor: palette.highlightEdge })}
+      inputStyle={[styles.input, { color: palette.ink }]}
+      style={[styles.bar, { backgroundColor: palette.well }]}
+      {...input}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  box: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.sm,
-    minHeight: size.target,
-    paddingLeft: space.md,
-    borderRadius: radius.pill,
-  },
+  bar: { height: size.target, borderRadius: radius.pill },
+  input: { minHeight: size.target, paddingVertical: 0 },
 });

@@ -21,6 +21,7 @@ import { useFadeIn } from "@/hooks/useFadeIn";
 import { usePalette } from "@/hooks/usePalette";
 import { usePlanner } from "@/hooks/usePlanner";
 
+import { SheetToast } from "./app/ToastBar";
 import { AboveKeyboard } from "./keyboard";
 import { Overlay } from "./Overlay";
 import { RoundButton } from "./RoundButton";
@@ -153,13 +154,20 @@ function Panel({
             <View style={[styles.content, styles.pinned, { paddingBottom }]}>{pinned}</View>
           ) : null}
         </Animated.View>
+        <SheetToast />
       </AboveKeyboard>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, justifyContent: "flex-end", alignItems: "center", pointerEvents: "box-none" },
+  // From the bottom up, so that a sheet takes the focus before the toast above it.
+  stage: {
+    flex: 1,
+    flexDirection: "column-reverse",
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
   panel: {
     width: "100%",
     maxWidth: size.sheetWidth,

@@ -1,6 +1,8 @@
 import type { ComponentProps, ReactElement } from "react";
 import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
+import { guardedPress } from "@/utils/doubleTap";
+
 import { pressedBySpace } from "./keyboard";
 
 interface TappableProps extends Omit<ComponentProps<typeof Pressable>, "style" | "aria-label"> {
@@ -23,7 +25,7 @@ export function Tappable({
       {...(role !== "button" && pressedBySpace(onPress))}
       role={role}
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={guardedPress(label, onPress)}
       style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
     />
   );

@@ -1,12 +1,12 @@
 import { useEffect, useId } from "react";
 import { useStore } from "zustand";
 
-import { overlays, raiseOverlay } from "@/store/overlays";
+import { overlays, raiseLayer } from "@/store/overlays";
 
 /** Counts the caller as an open overlay, and tells it whether another has opened over it. */
 export function useOverlay(): { covered: boolean } {
   const id = useId();
-  useEffect(() => raiseOverlay(id), [id]);
+  useEffect(() => raiseLayer(overlays, id), [id]);
   return { covered: useStore(overlays, ({ ids }) => ids.slice(0, -1).includes(id)) };
 }
 

@@ -1,10 +1,18 @@
-import { createStore } from "zustand/vanilla";
+import { createStore, type StoreApi } from "zustand/vanilla";
 
-/** The open sheets and dialogs, the top one last. Screen readers skip whatever lies behind it. */
-export const overlays = createStore<{ ids: string[] }>(() => ({ ids: [] }));
+/** What lies over the page, the top one last. */
+export type Layers = StoreApi<{ ids: string[] }>;
+
+const createLayers = (): Layers => createStore<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** The open sheets and dialogs. Screen readers skip whatever lies behind the top one. */
+export const overlays = createLayers();
+
+/** The sheets alone. The top one shows the toast. */
+export const sheets = createLayers();
 
 /** Puts one on top until the returned function is called. */
-export function raiseOverlay(id: string): () => void {
-  overlays.setState(({ ids }) => ({ ids: [...ids, id] }));
-  return () => overlays.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+export function raiseLayer(layers: Layers, id: string): () => void {
+  layers.setState(({ ids }) => ({ ids: [...ids, id] }));
+  return () => layers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
 }

@@ -7,9 +7,10 @@ import { ACTIVITIES } from "@/services/errors/explainError";
 import { openApp } from "@/store/launch";
 
 import { Stack } from "../Stack";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { ErrorPage } from "./ErrorPage";
 import { QuestionDialog } from "./QuestionDialog";
-import { ToastBar } from "./ToastBar";
+import { PageToast } from "./ToastBar";
 
 /** The screens with what floats over them, or the reason why the data could not be opened. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
@@ -28,14 +29,16 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
     );
   }
   return (
-    // A host of its own, so that a crash inside a sheet reaches the crash guard.
-    <Portal.Host>
-      {/* Never flattened, or hiding it would make a phone detach every screen inside. */}
-      <Stack fill collapsable={false} role="main" aria-hidden={covered}>
-        {children}
-      </Stack>
-      <ToastBar />
-      <QuestionDialog />
-    </Portal.Host>
+    <DoubleTapGuard>
+      {/* A host of its own, so that a crash inside a sheet reaches the crash guard. */}
+      <Portal.Host>
+        {/* Never flattened, or hiding it would make a phone detach every screen inside. */}
+        <Stack fill collapsable={false} role="main" aria-hidden={covered}>
+          {children}
+        </Stack>
+        <PageToast />
+        <QuestionDialog />
+      </Portal.Host>
+    </DoubleTapGuard>
   );
 }

@@ -1,8 +1,11 @@
+import "./animationDriver";
+
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { StatusBar } from "expo-status-bar";
 import { type ComponentProps, type ReactElement, type ReactNode, useEffect } from "react";
 import { useColorScheme } from "react-native";
-import { PaperProvider } from "react-native-paper";
+import { PaperProvider, ThemeProvider } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { palettes } from "@/constants/theme";
 import { PaletteContext } from "@/hooks/usePalette";
@@ -24,14 +27,16 @@ export function Look({ children }: { children: ReactNode }): ReactElement {
   const appearance = useSetting("appearance");
   const system = useColorScheme() === "dark" ? "dark" : "light";
   const palette = palettes[appearance === "system" ? system : appearance];
+  const theme = paperThemeFor(palette, useReducedMotion());
   useEffect(() => applyAppearance(appearance, palette), [appearance, palette]);
 
   return (
     <PaletteContext value={palette}>
       <LargeTextProvider>
-        <PaperProvider theme={paperThemeFor(palette)} settings={paperSettings}>
+        <PaperProvider theme={theme} settings={paperSettings}>
           <StatusBar style={palette.scheme === "dark" ? "light" : "dark"} />
-          {children}
+          {/* Given again, since PaperProvider puts a theme's animations back to full length. */}
+          <ThemeProvider theme={theme}>{children}</ThemeProvider>
         </PaperProvider>
       </LargeTextProvider>
     </PaletteContext>

@@ -1,40 +1,46 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { Dialog } from "react-native-paper";
 import Animated from "react-native-reanimated";
 import { useStore } from "zustand";
 
-import { space } from "@/constants/theme";
+import { largestScale, lettering, radius, space } from "@/constants/theme";
 import { useFadeIn } from "@/hooks/useFadeIn";
 import { type OpenQuestion, questions } from "@/store/questions";
 
-import { FlatCard } from "../FlatCard";
 import { Overlay } from "../Overlay";
 import { PillButton } from "../PillButton";
-import { Scrim } from "../Scrim";
 import { Txt } from "../Txt";
 
+const WIDEST = 400;
+
 function Box({ title, message, answers, decline = "Cancel", answer }: OpenQuestion): ReactElement {
+  // In points, since on iOS Paper shares these out between two views.
+  const { width, height } = useWindowDimensions();
+  const bounds = { width: Math.min(width - 2 * space.lg, WIDEST), maxHeight: 0.85 * height };
   return (
-    <Animated.View style={[styles.stage, useFadeIn()]}>
-      <Scrim onTap={() => answer(undefined)} />
-      <FlatCard style={styles.box}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <Txt role="heading" variant="heading">
+    <Animated.View style={[StyleSheet.absoluteFill, useFadeIn()]}>
+      <Dialog visible onDismiss={() => answer(undefined)} style={[styles.box, bounds]}>
+        <ScrollView style={styles.scroller}>
+          <Dialog.Title maxFontSizeMultiplier={largestScale.heading} style={styles.title}>
             {title}
-          </Txt>
-          <Txt color="quiet" style={styles.message}>
-            {message}
-          </Txt>
-          {answers.map(({ value, ...button }) => (
-            <PillButton key={button.label} {...button} onPress={() => answer(value)} />
-          ))}
-          <PillButton label={decline} onPress={() => answer(undefined)} />
+          </Dialog.Title>
+          <Dialog.Content style={styles.message}>
+            <Txt color="quiet">{message}</Txt>
+          </Dialog.Content>
+          <Dialog.Actions style={styles.answers}>
+            {answers.map(({ value, ...button }) => (
+              <PillButton key={button.label} {...button} onPress={() => answer(value)} />
+            ))}
+            <PillButton label={decline} onPress={() => answer(undefined)} />
+          </Dialog.Actions>
         </ScrollView>
-      </FlatCard>
+      </Dialog>
     </Animated.View>
   );
 }
 
+/** Paper's dialog has no role or name, and holds no focus, so it stands in the sheets' overlay. */
 export function QuestionDialog(): ReactElement | null {
   const question = useStore(questions, ({ current }) => current);
   if (!question) return null;
@@ -46,8 +52,14 @@ export function QuestionDialog(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: "center", justifyContent: "center" },
-  box: { width: "88%", maxWidth: 400, maxHeight: "85%", padding: 0 },
-  message: { marginBottom: space.sm },
-  content: { gap: space.sm, padding: space.lg },
+  box: {
+    alignSelf: "center",
+    marginHorizontal: 0,
+    borderRadius: radius.card,
+    shadowColor: "transparent",
+  },
+  scroller: { marginTop: 0 },
+  title: { ...lettering.heading, marginTop: space.lg, marginBottom: space.sm },
+  message: { paddingBottom: space.md },
+  answers: { flexDirection: "column", alignItems: "stretch", gap: space.sm },
 });

@@ -1,73 +1,82 @@
-import { type ReactElement, useEffect, useState } from "react";
-import { StyleSheet } from "react-native";
-import Animated from "react-native-reanimated";
+import { type ReactElement, useEffect, useId, useLayoutEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
-import { oppositeOf, radius, size, space } from "@/constants/theme";
+import { lettering, radius, size, space, TIGHT_SCALE } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useFadeIn } from "@/hooks/useFadeIn";
-import { PaletteContext, usePalette } from "@/hooks/usePalette";
+import { raiseLayer, sheets } from "@/store/overlays";
 import { dismissToast, type Toast, toasts } from "@/store/toasts";
 
 import { AboveKeyboard } from "../keyboard";
-import { LinkButton } from "../LinkButton";
-import { Txt } from "../Txt";
 
-const ARMED_AFTER = 400;
 const SHOWN_FOR = 7000;
 
-function Message({ toast }: { toast: Toast }): ReactElement {
-  const { message, action } = toast;
-  const palette = oppositeOf(usePalette());
-  const marginBottom = useSafeAreaInsets().bottom + size.tabBar + space.sm;
-  useAnnouncement(message);
-  // It may appear under the finger, where the second half of a double tap would undo the first.
-  const [armed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), ARMED_AFTER);
-    return () => clearTimeout(timer);
-  }, []);
+function ToastBar(): ReactElement {
+  const { current: toast, serial } = useStore(toasts);
+  const action = toast?.action;
+  const pointerEvents = action ? "box-none" : "none";
+  return (
+    <View role="status" pointerEvents={pointerEvents} style={styles.place}>
+      {toast && (
+        <Snackbar
+          key={serial}
+          visible
+          elevation={0}
+          // `Lifetime` times and announces it, once, however often it moves between page and sheet.
+          duration={Infinity}
+          accessibilityLiveRegion={undefined}
+          pointerEvents={pointerEvents}
+          action={
+            action && {
+              label: action.label,
+              accessibilityLabel: action.label,
+              onPress: () => action.run(),
+              maxFontSizeMultiplier: TIGHT_SCALE,
+              contentStyle: styles.action,
+              labelStyle: lettering.strong,
+            }
+          }
+          onDismiss={() => dismissToast(toast)}
+          wrapperStyle={styles.inFlow}
+          style={styles.bar}
+        >
+          {toast.message}
+        </Snackbar>
+      )}
+    </View>
+  );
+}
+
+function Lifetime({ toast }: { toast: Toast }): null {
+  useAnnouncement(toast.message);
   useEffect(() => {
     const timer = setTimeout(() => dismissToast(toast), SHOWN_FOR);
     return () => clearTimeout(timer);
   }, [toast]);
+  return null;
+}
 
+/** The toast's place above the tab bar, while no sheet is open. */
+export function PageToast(): ReactElement {
+  const { current, serial } = useStore(toasts);
+  const inFront = useStore(sheets, ({ ids }) => ids.length === 0);
+  const height = useSafeAreaInsets().bottom + size.tabBar;
   return (
-    <Animated.View
-      style={[
-        styles.toast,
-        { backgroundColor: palette.card, marginBottom },
-        !(armed && action) && styles.untouchable,
-        useFadeIn(),
-      ]}
-    >
-      <PaletteContext value={palette}>
-        <Txt variant="caption" fill style={styles.message}>
-          {message}
-        </Txt>
-        {action && (
-          <LinkButton
-            tight
-            label={action.label}
-            onPress={() => {
-              dismissToast(toast);
-              action.run();
-            }}
-          />
-        )}
-      </PaletteContext>
-    </Animated.View>
+    <AboveKeyboard style={styles.stage}>
+      {current && <Lifetime key={serial} toast={current} />}
+      {inFront && <ToastBar />}
+      <View style={[styles.clearance, { height }]} />
+    </AboveKeyboard>
   );
 }
 
-export function ToastBar(): ReactElement {
-  const { current, serial } = useStore(toasts);
-  return (
-    <AboveKeyboard role="status" style={styles.stage}>
-      {current && <Message key={serial} toast={current} />}
-    </AboveKeyboard>
-  );
+/** Its place on the top sheet's upper edge, where it hides nothing and the focus can reach it. */
+export function SheetToast(): ReactElement | null {
+  const id = useId();
+  useLayoutEffect(() => raiseLayer(sheets, id), [id]);
+  return useStore(sheets, ({ ids }) => ids.at(-1) === id) ? <ToastBar /> : null;
 }
 
 const styles = StyleSheet.create({
@@ -75,18 +84,11 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     justifyContent: "flex-end",
     alignItems: "center",
-    paddingHorizontal: space.gutter,
     pointerEvents: "box-none",
   },
-  toast: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
-    width: "100%",
-    maxWidth: size.sheetWidth,
-    paddingHorizontal: space.md,
-    borderRadius: radius.input,
-  },
-  untouchable: { pointerEvents: "none" },
-  message: { paddingVertical: 14 },
+  clearance: { pointerEvents: "none" },
+  place: { width: "100%", maxWidth: size.sheetWidth },
+  inFlow: { position: "relative", paddingBottom: space.sm, paddingHorizontal: space.gutter },
+  bar: { margin: 0, borderRadius: radius.input },
+  action: { minHeight: size.target },
 });

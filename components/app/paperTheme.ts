@@ -7,7 +7,7 @@ const fonts = configureFonts({
 });
 
 /** Every Material role is set, so that none of Paper's purple can show. */
-export function paperThemeFor(palette: Palette): MD3Theme {
+export function paperThemeFor(palette: Palette, lessMotion: boolean): MD3Theme {
   const isDark = palette.scheme === "dark";
   const opposite = oppositeOf(palette);
   const { card, ink, link, quiet, well } = palette;
@@ -16,6 +16,7 @@ export function paperThemeFor(palette: Palette): MD3Theme {
     ...DefaultTheme,
     dark: isDark,
     mode: "adaptive",
+    animation: { scale: lessMotion ? 0 : 1 },
     fonts: { ...fonts, labelLarge: { ...fonts.labelLarge, fontFamily: inter.semibold } },
     colors: {
       primary: link,

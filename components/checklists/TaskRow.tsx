@@ -4,7 +4,6 @@ import { changeItem } from "@/domain/checklists/itemEdits";
 import type { ChecklistItem, ShootChecklist } from "@/domain/records";
 import { feelTick } from "@/services/haptics";
 import { perform } from "@/store/perform";
-import { isSecondTap } from "@/utils/doubleTap";
 
 import { RoundButton } from "../RoundButton";
 import { TickRow } from "../TickRow";
@@ -21,8 +20,8 @@ export function TaskRow({
     void perform(changeItem(list, item.id, { done }));
   }
 
-  function removeItem(): void {
-    if (!isSecondTap()) void perform(changeItem(list, item.id, { deleted: true }), "Item removed");
+  function removeItem(): Promise<boolean> {
+    return perform(changeItem(list, item.id, { deleted: true }), "Item removed");
   }
 
   return (

@@ -5,7 +5,6 @@ import type { KnownRecord } from "@/domain/records";
 import { shootsDeletedWith } from "@/domain/trash";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { askAndRestore } from "@/store/shootActions";
-import { isSecondTap } from "@/utils/doubleTap";
 import { capitalised, counted } from "@/utils/text";
 
 import { IconRow } from "../IconRow";
@@ -25,7 +24,7 @@ export function DeletedRow({ record }: { record: KnownRecord }): ReactElement {
         <LinkButton
           label="Restore"
           spokenAs={`Restore, ${title}`}
-          onPress={() => isSecondTap() || askAndRestore(record, `${kind} restored`)}
+          onPress={() => askAndRestore(record, `${kind} restored`)}
         />
       }
     />

@@ -8,7 +8,6 @@ import { conflictInWords } from "@/domain/sync/conflictInWords";
 import { bringBackValue } from "@/domain/sync/earlierVersions";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { perform } from "@/store/perform";
-import { isSecondTap } from "@/utils/doubleTap";
 import { capitalised, dotted } from "@/utils/text";
 
 import { PillButton } from "../PillButton";
@@ -43,9 +42,7 @@ export function VersionRow({ conflict }: { conflict: Conflict }): ReactElement {
       {conflict.values.deleted !== true && (
         <PillButton
           label="Bring back"
-          onPress={() =>
-            isSecondTap() || perform(bringBackValue(conflict), "Earlier version brought back")
-          }
+          onPress={() => perform(bringBackValue(conflict), "Earlier version brought back")}
         />
       )}
     </Stack>

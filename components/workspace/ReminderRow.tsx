@@ -12,7 +12,6 @@ import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import { feelTick } from "@/services/haptics";
 import { perform } from "@/store/perform";
-import { isSecondTap } from "@/utils/doubleTap";
 import { dotted, spoken } from "@/utils/text";
 
 import { Tappable } from "../Tappable";
@@ -44,10 +43,9 @@ export function ReminderRow({
   const when = dotted(formats.moment(dueAt, today), overdue && "Overdue");
   const whenInBrief = dayAt(due) < today ? "Overdue" : formats.time(clockAt(due));
 
-  function tick(): void {
-    if (isSecondTap()) return;
+  function tick(): Promise<boolean> {
     feelTick();
-    void perform(markReminder(reminder, !done), done ? "Reminder reopened" : "Reminder done");
+    return perform(markReminder(reminder, !done), done ? "Reminder reopened" : "Reminder done");
   }
 
   return (
@@ -86,9 +84,7 @@ export function ReminderRow({
       {!control && !done && dayAt(due) <= today && (
         <Tappable
           label={`Snooze, ${title}, until tomorrow`}
-          onPress={() =>
-            isSecondTap() || perform(putOffUntilTomorrow(reminder), "Put off until tomorrow")
-          }
+          onPress={() => perform(putOffUntilTomorrow(reminder), "Put off until tomorrow")}
           style={styles.later}
         >
           <Txt variant="control" color="link" maxFontSizeMultiplier={TIGHT_SCALE}>
