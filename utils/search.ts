@@ -14,8 +14,11 @@ export interface Searchable {
   words: string;
 }
 
-/** What one typed word has to be found as, in either part. */
-type Term = Searchable;
+interface Term {
+  typed: string;
+  /** With the spaces that it needs around it among `words`. */
+  bounded: string;
+}
 
 const withoutPunctuation = (text: string): string => text.replace(PUNCTUATION, "");
 
@@ -46,13 +49,17 @@ export function termsOf(query: string): Term[] {
   // A letter or two start a word in nearly any note, so they have to be all of it, as `dj` is.
   const wordEnd = typed.join("").length < SHORTEST_WORD_START ? " " : "";
   return typed.map((word) => ({
-    names: word,
-    words: UNSPACED_SCRIPT.test(word) ? word : ` ${word}${wordEnd}`,
+    typed: word,
+    bounded: UNSPACED_SCRIPT.test(word) ? word : ` ${word}${wordEnd}`,
   }));
 }
 
-const holds = (text: Searchable, term: Term): boolean =>
-  text.names.includes(term.names) || text.words.includes(term.words);
+function holds({ names, words }: Searchable, { typed, bounded }: Term): boolean {
+  if (names.includes(typed)) return true;
+  // Looking for the space first would stop at every word.
+  const first = words.indexOf(typed);
+  return first >= 0 && words.includes(bounded, first - 1);
+}
 
 /** Whether each term is in one of the texts. */
 export function matches(terms: Term[], ...texts: Searchable[]): boolean {
