@@ -7,6 +7,7 @@ import { useToday } from "@/hooks/useClock";
 import { usePlanner } from "@/hooks/usePlanner";
 import { holdsOn } from "@/store/launchCache";
 
+import { CloseWhenDeleted } from "./CloseWhenDeleted";
 import { HiddenWhenCovered } from "./HiddenWhenCovered";
 import type { AppRoutes } from "./routes";
 
@@ -32,7 +33,10 @@ function OnceLoaded({ route, children }: ScreenProps): ReactElement {
 }
 
 export const screenLayout = ({ route, children }: ScreenProps): ReactElement => (
-  <HiddenWhenCovered>
-    <OnceLoaded route={route}>{children}</OnceLoaded>
-  </HiddenWhenCovered>
+  <>
+    <CloseWhenDeleted route={route} />
+    <HiddenWhenCovered>
+      <OnceLoaded route={route}>{children}</OnceLoaded>
+    </HiddenWhenCovered>
+  </>
 );
