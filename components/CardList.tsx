@@ -27,6 +27,8 @@ export interface CardListProps<Item> {
   empty?: ReactNode;
   /** The list returns to its top when this changes, as a search or a filter does. */
   resetKey?: string;
+  /** Brought into view when it changes. */
+  scrollTo?: Item;
 }
 
 /** FlashList's default on phones. In a browser it would be double. */
@@ -47,6 +49,7 @@ export function CardList<Item>({
   outro,
   empty,
   resetKey,
+  scrollTo,
 }: CardListProps<Item>): ReactElement {
   const palette = usePalette();
   const paddingBottom = useBottomClearance();
@@ -54,6 +57,10 @@ export function CardList<Item>({
   useEffect(() => {
     list.current?.scrollToTop({ animated: false });
   }, [resetKey]);
+  useEffect(() => {
+    if (scrollTo)
+      list.current?.scrollToItem({ item: scrollTo, viewPosition: 0.5, animated: false });
+  }, [scrollTo]);
 
   function startsCard(position: number): boolean {
     const [before, item] = [items[position - 1], items[position]];

@@ -37,6 +37,31 @@ test("a reminder started from a shoot shows on Today, is put off and is ticked o
   await expect(app.button("Charge batteries, Today, 09:00, Mara Lind")).toBeVisible();
 });
 
+test("a reminder is shown once saved, whatever the filter, the search or the list's length", async ({
+  app,
+}) => {
+  const overdue = Array.from({ length: 40 }, () =>
+    record("reminder", { title: "Call back", dueAt: "2027-06-01T08:00:00Z", done: false }),
+  );
+  await app.open("/workspace", overdue);
+  await app.choice("Done").click();
+  await app.search("call");
+  await app.tap("New reminder");
+  await app.type({ Title: "Order prints" });
+  await app.tap("Save");
+  await expect(app.button("Order prints")).toBeInViewport();
+});
+
+test("an expense added under last year is shown, in its own year", async ({ app }) => {
+  await app.open("/statistics");
+  for (const name of ["Cash", "Year"]) await app.choice(name).click();
+  await app.tap("Previous period");
+  await app.tap("Add expense");
+  await app.type({ Amount: "40", Category: "Props" });
+  await app.tap("Save");
+  await expect(app.button("Props, Saturday 12 June 2027, Expense, −£40")).toBeInViewport();
+});
+
 test("Statistics steps, takes a range, and leads to what is unpaid from earlier", async ({
   app,
 }) => {

@@ -1,9 +1,10 @@
 import type { FieldValues } from "react-hook-form";
 import type { AnyObjectSchema } from "yup";
 
-import type { Edit } from "@/domain/edits";
+import type { Change, Edit } from "@/domain/edits";
 import type { DraftWriter } from "@/store/drafts/createDraftWriter";
 import { drafts } from "@/store/drafts/drafts";
+import { lastSave } from "@/store/lastSave";
 import { offerUndo } from "@/store/perform";
 
 import { type Editor, type EditorOptions, useEditor } from "./useEditor";
@@ -41,7 +42,10 @@ export function usePageEditor<Form extends FieldValues>(
     schema,
     initial,
     async store(form) {
-      const undo = await draft.save(await toEdit(form));
+      const edit = await toEdit(form);
+      let changes: Change[] = [];
+      const undo = await draft.save((studio, context) => (changes = edit(studio, context)));
+      lastSave.setState({ ids: changes.map(({ id }) => id) });
       const message = typeof confirmation === "function" ? confirmation(form) : confirmation;
       if (message) offerUndo(message, undo);
     },

@@ -47,11 +47,10 @@ function ShootPane({ shootId }: PaneProps): ReactElement {
 /** Both panes keep their place in the tree when the device turns, so neither loses its state. */
 export function BesideShoot({
   shootId,
-  listsNoShoots,
   children,
-}: PaneProps & { listsNoShoots?: boolean; children: ReactNode }): ReactElement {
+}: PaneProps & { children: ReactNode }): ReactElement {
   const palette = usePalette();
-  const twoPanes = useTwoPanes() && !listsNoShoots;
+  const twoPanes = useTwoPanes();
   return (
     <View style={styles.panes}>
       <View style={twoPanes ? styles.list : styles.whole}>{children}</View>

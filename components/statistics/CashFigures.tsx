@@ -54,10 +54,6 @@ export function CashFigures({ period }: { period: Period }): ReactElement {
   const compares = Object.values(lastYear).some((figure) => figure !== 0);
   return (
     <>
-      <Caption>
-        Cash counts money on the day it was paid, where booked revenue counts prices on the day of
-        the shoot.
-      </Caption>
       <TilePair>
         {TILES.map(([figure, label]) => (
           <FigureTile

@@ -32,6 +32,12 @@ export function asKind(period: Period, kind: PeriodKind, today: Day): Period {
   return periodAround(kind, period.from <= today && today <= period.to ? today : period.from);
 }
 
+/** The period itself if it holds the day, else that day's year or month. */
+export function periodHolding(period: Period, day: Day): Period {
+  if (period.from <= day && day <= period.to) return period;
+  return periodAround(period.kind === "year" ? "year" : "month", day);
+}
+
 function monthCount({ from, to }: Period): number {
   const index = (day: Day): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
   return index(to) - index(from) + 1;

@@ -1,18 +1,24 @@
 import { type ReactElement, useState } from "react";
 
 import { ChipGroup, ChoiceChip } from "@/components/ChoiceChip";
-import { ExpenseRow } from "@/components/expenses/ExpenseRow";
 import { ListPage } from "@/components/page/ListPage";
 import { TopBar } from "@/components/page/TopBar";
 import { BesideShoot } from "@/components/shoots/BesideShoot";
 import { ShootRow } from "@/components/shoots/ShootRow";
 import { BookingFigures } from "@/components/statistics/BookingFigures";
 import { CashFigures } from "@/components/statistics/CashFigures";
+import { CashRow } from "@/components/statistics/CashRow";
 import { PeriodPicker } from "@/components/statistics/PeriodPicker";
-import { expensesIn } from "@/domain/expenses";
 import { unpaidIn } from "@/domain/payments/unpaid";
-import type { Expense, Shoot } from "@/domain/records";
-import { type Period, periodAround, periodProblem } from "@/domain/statistics/period";
+import type { Shoot } from "@/domain/records";
+import { type Movement, movementsIn } from "@/domain/statistics/cash";
+import {
+  type Period,
+  periodAround,
+  periodHolding,
+  periodProblem,
+} from "@/domain/statistics/period";
+import { useJustSaved } from "@/hooks/useJustSaved";
 import { useShootSelection } from "@/hooks/useShootSelection";
 import { useSurroundings } from "@/hooks/useSurroundings";
 
@@ -21,19 +27,31 @@ export function StatisticsScreen(): ReactElement {
   const [period, setPeriod] = useState(periodAround("month", today));
   const [showsCash, setShowsCash] = useState(false);
   const unpaid = showsCash ? [] : unpaidIn(studio, period);
-  const { paneId, selectedId, open, clear } = useShootSelection(unpaid[0]?.id);
+  const movements = showsCash ? movementsIn(studio, period).reverse() : [];
+  const selection = useShootSelection(
+    unpaid[0]?.id ?? movements.find(({ kind }) => kind === "payment")?.shootId,
+  );
+  const saved = useJustSaved(
+    (id) => (showsCash ? studio.expense.get(id) : undefined),
+    ({ date }) => setPeriod(periodHolding(period, date)),
+  );
   const Figures = showsCash ? CashFigures : BookingFigures;
-  const listTitle = showsCash ? "Each expense" : "Unpaid shoots";
+  const listTitle = showsCash ? "Payments and expenses" : "Unpaid shoots";
   const withinOneYear = period.to.startsWith(period.from.slice(0, 4));
 
   function changePeriod(next: Period): void {
     setPeriod(next);
-    clear();
+    selection.clear();
+  }
+
+  function changeView(toCash: boolean): void {
+    setShowsCash(toCash);
+    selection.clear();
   }
 
   return (
-    <BesideShoot shootId={paneId} listsNoShoots={showsCash}>
-      <ListPage<Shoot | Expense>
+    <BesideShoot shootId={selection.paneId}>
+      <ListPage<Shoot | Movement>
         header={<TopBar title="Statistics" />}
         intro={
           <>
@@ -42,32 +60,28 @@ export function StatisticsScreen(): ReactElement {
                 filter
                 label="Bookings"
                 chosen={!showsCash}
-                onPress={() => setShowsCash(false)}
+                onPress={() => changeView(false)}
               />
-              <ChoiceChip
-                filter
-                label="Cash"
-                chosen={showsCash}
-                onPress={() => setShowsCash(true)}
-              />
+              <ChoiceChip filter label="Cash" chosen={showsCash} onPress={() => changeView(true)} />
             </ChipGroup>
             <PeriodPicker period={period} onChange={changePeriod} />
             {!periodProblem(period) && <Figures period={period} />}
           </>
         }
-        items={showsCash ? expensesIn(studio, period) : unpaid}
+        items={showsCash ? movements : unpaid}
+        scrollTo={saved}
         headingOf={({ date }) =>
           withinOneYear ? listTitle : `${listTitle} in ${date.slice(0, 4)}`
         }
         renderRow={(item) =>
-          item.kind === "expense" ? (
-            <ExpenseRow expense={item} />
+          item.kind !== "shoot" ? (
+            <CashRow movement={item} selection={selection} />
           ) : (
             <ShootRow
               shoot={item}
               figure="remaining"
-              selected={item.id === selectedId}
-              onOpen={open}
+              selected={item.id === selection.selectedId}
+              onOpen={selection.open}
             />
           )
         }

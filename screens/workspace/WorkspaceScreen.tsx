@@ -11,6 +11,7 @@ import { ReminderRow } from "@/components/workspace/ReminderRow";
 import type { Note, Reminder } from "@/domain/records";
 import { findNotes } from "@/domain/workspace/notes";
 import { findReminders } from "@/domain/workspace/reminders";
+import { useJustSaved } from "@/hooks/useJustSaved";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 
@@ -35,15 +36,29 @@ const WHEN_EMPTY = {
   },
 } as const;
 
+type Filter = (typeof FILTERS)[number];
+type Entry = Note | Reminder;
+
+function filterOf(entry: Entry): Filter {
+  if (entry.kind === "note") return "notes";
+  return entry.done ? "done" : "open";
+}
+
 export function WorkspaceScreen({ navigation }: RouteProps<"Workspace">): ReactElement {
   const studio = useStudio();
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>("notes");
+  const [filter, setFilter] = useState<Filter>("notes");
   const [typed, setTyped] = useState("");
   const query = typed.trim();
   const showsNotes = filter === "notes";
-  const entries: (Note | Reminder)[] = showsNotes
-    ? findNotes(studio, query)
-    : findReminders(studio, filter, query);
+  const entriesUnder = (name: Filter): Entry[] =>
+    name === "notes" ? findNotes(studio, query) : findReminders(studio, name, query);
+  const saved = useJustSaved<Entry>(
+    (id) => studio.note.get(id) ?? studio.reminder.get(id),
+    (entry) => {
+      setFilter(filterOf(entry));
+      if (!entriesUnder(filterOf(entry)).includes(entry)) setTyped("");
+    },
+  );
   const add = (): void =>
     showsNotes ? navigation.navigate("NewNote") : navigation.navigate("NewReminder");
   const thing = showsNotes ? "note" : "reminder";
@@ -74,7 +89,8 @@ export function WorkspaceScreen({ navigation }: RouteProps<"Workspace">): ReactE
           </ChipGroup>
         </>
       }
-      items={entries}
+      items={entriesUnder(filter)}
+      scrollTo={saved}
       resetKey={filter + query}
       renderRow={(entry) =>
         entry.kind === "note" ? <NoteRow note={entry} /> : <ReminderRow reminder={entry} />
