@@ -3,6 +3,7 @@ import { capitalised, dotted } from "@/utils/text";
 
 import { liveItems } from "./checklists/items";
 import { clientNameOf } from "./clients/clientList";
+import { whenOff } from "./daysOff";
 import { dueDaysInWords } from "./followUp/terms";
 import type { Formats } from "./formats";
 import type { FieldDescription, ValueStyle } from "./kinds/fields";
@@ -11,6 +12,7 @@ import { toHundredths } from "./money";
 import { coordinatesInWords } from "./places/coordinates";
 import type { ChecklistItem, KnownRecord, Settings, Slot } from "./records";
 import { shootInWords } from "./shoots/shootList";
+import type { Span } from "./shoots/slots";
 import type { Studio } from "./studio";
 import type { Day } from "./time";
 
@@ -33,7 +35,7 @@ export function titleOf(record: KnownRecord, { studio, formats }: Surroundings):
       "category" in record ? record.category : shootInWords(studio, record.shootId, formats),
     );
   }
-  if (record.kind === "dayOff") return dotted(record.reason, formats.dayRange(record));
+  if (record.kind === "dayOff") return dotted(record.reason, whenOff(record, formats));
   if (record.kind !== "shoot") return `${capitalised(kindName(record.kind))}s`;
   const deletedClient = studio.trash.get(record.clientId);
   const name = deletedClient?.kind === "client" ? deletedClient.name : clientNameOf(studio, record);
@@ -48,6 +50,7 @@ const STYLES: Record<ValueStyle, (value: never, around: Surroundings) => string>
   instant: (instant: string, { formats, today }) => formats.moment(instant, today),
   yesOrNo: (yes: boolean) => (yes ? "Yes" : "No"),
   dueDays: dueDaysInWords,
+  hours: (hours: Span, { formats }) => formats.timeSpan(hours),
   slots: (slots: Slot[], { formats }) =>
     slots.map((slot) => dotted(formats.timeSpan(slot), slot.label)).join("\n"),
   items: (items: ChecklistItem[]) =>

@@ -35,6 +35,8 @@ export interface Formats {
   dayRange(range: { from: Day; to: Day }): string;
   /** `June 2027`. */
   month(month: Month): string;
+  /** `June`. */
+  monthName(dayOrMonth: Day | Month): string;
   /** `Jun`. */
   shortMonth(dayOrMonth: Day | Month): string;
   /** `09:30`, `9:30 AM`. */
@@ -120,6 +122,7 @@ export function createFormats(conventions: Conventions, chosenCurrency?: string)
     mediumDay: (day) => `${weekdayName(day).slice(0, 3)}${comma} ${withYear(day)}`,
     shortDay: (day) => withYear(day, shortMonth(day)),
     month: (month) => `${monthName(month)} ${month.slice(0, 4)}`,
+    monthName,
     shortMonth,
     time,
     moment(instant, today) {

@@ -108,6 +108,8 @@ export interface DayOff extends Envelope {
   kind: "dayOff";
   from: Day;
   to: Day;
+  /** For part of one day. Read it with `hoursOf`. */
+  hours?: { start: ClockTime; end: ClockTime };
   reason?: string;
 }
 

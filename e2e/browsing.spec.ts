@@ -17,10 +17,33 @@ test("the calendar turns by swipe and arrow, jumps, and returns to today", async
   await app.tap("Add shoot");
   await expect(app.button("Date")).toContainText("Tue 29 February 2028");
   await app.tap("Close");
-  await app.drag(app.heading("Tuesday 29 February"), { down: 130 });
+  await app.drag(app.heading("Tuesday 29 February 2028"), { down: 130 });
   await app.tap("Back to today");
   await app.tap("Saturday 12 June 2027");
   await expect(app.sheet()).toContainText("Portrait · Old Harbour");
+});
+
+test("the month's shoots are listed under it", async ({ app }) => {
+  const [earlier, july] = ["2027-06-02", "2027-07-03"].map((date) => shoot(zoe, { date }));
+  await app.open("/calendar", [zoe, today, earlier, july]);
+  await expect(app.heading("Rest of June")).toBeInViewport();
+  await expect(app.button("Zoë Hart")).toHaveText([/^Jun12/, /^Jun2/]);
+  await app.tap("Next month");
+  await app.tap("Zoë Hart, Saturday 3 July 2027");
+  await expect(app.heading("Shoot")).toBeVisible();
+});
+
+test("deleting a client with their shoots leaves none of their pages to go back to", async ({
+  app,
+  page,
+}) => {
+  await app.open("/clients", [zoe, today]);
+  for (const name of ["Zoë Hart", "Portrait", "Zoë Hart", "Delete client", "Delete shoots too"])
+    await app.tap(name);
+  await expect(app.text("No clients yet")).toBeVisible();
+  await expect(page).toHaveURL(/clients$/);
+  await app.tap("Undo");
+  await expect(app.button("Zoë Hart, 1 shoot")).toBeVisible();
 });
 
 test("a swiped client closes at a tap, and hands its Delete to no other", async ({ app }) => {

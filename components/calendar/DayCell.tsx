@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radius } from "@/constants/theme";
+import type { DayMarks } from "@/domain/shoots/month";
 import { isBusy } from "@/domain/shoots/schedule";
 import type { Day } from "@/domain/time";
 import { usePalette } from "@/hooks/usePalette";
@@ -10,6 +11,7 @@ import { counted, spoken } from "@/utils/text";
 import { Icon } from "../Icon";
 import { Tappable } from "../Tappable";
 import { Txt } from "../Txt";
+import { CellNames, NAME_HEIGHT } from "./CellNames";
 
 const MOST_DOTS = 4;
 
@@ -18,15 +20,15 @@ export const CELL_HEIGHT = 48;
 interface DayCellProps {
   day: Day;
   name: string;
-  slots: number;
-  isOff: boolean;
-  hasMinis: boolean;
+  marks: DayMarks;
+  /** Whatever there is beyond `CELL_HEIGHT` is filled with names. */
+  height: number;
   isToday: boolean;
   chosen: boolean;
   onPick(day: Day): void;
 }
 
-export function SlotDot(): ReactElement {
+function SlotDot(): ReactElement {
   const palette = usePalette();
   return <View style={[styles.dot, { backgroundColor: palette.emblem }]} />;
 }
@@ -34,15 +36,16 @@ export function SlotDot(): ReactElement {
 export function DayCell({
   day,
   name,
-  slots,
-  isOff,
-  hasMinis,
+  marks: { slots, hasMinis, off, names },
+  height,
   isToday,
   chosen,
   onPick,
 }: DayCellProps): ReactElement {
   const palette = usePalette();
   const busy = isBusy(slots);
+  const isOff = off === "all day";
+  const lines = Math.floor((height - CELL_HEIGHT) / NAME_HEIGHT);
   return (
     <Tappable
       label={spoken(
@@ -52,6 +55,7 @@ export function DayCell({
         busy && "busy",
         hasMinis && "mini-sessions",
         isOff && "time off",
+        off === "some hours" && "some hours off",
         chosen && "selected",
       )}
       onPress={() => onPick(day)}
@@ -74,6 +78,7 @@ export function DayCell({
       </View>
       <View style={styles.marks}>
         {hasMinis && <Icon name="people" size={11} color="emblem" />}
+        {off === "some hours" && <Icon name="cafe" size={11} color="quiet" />}
         {slots > MOST_DOTS ? (
           <Txt variant="badge" color="emblem" allowFontScaling={false} style={styles.count}>
             {slots}
@@ -82,6 +87,7 @@ export function DayCell({
           Array.from({ length: slots }, (_, position) => <SlotDot key={position} />)
         )}
       </View>
+      {lines > 0 && <CellNames names={names} lines={lines} />}
     </Tappable>
   );
 }
@@ -90,7 +96,7 @@ const styles = StyleSheet.create({
   cell: {
     flex: 1,
     alignItems: "center",
-    justifyContent: "center",
+    paddingTop: 1,
     borderRadius: radius.cell,
     borderWidth: 2,
     borderColor: "transparent",

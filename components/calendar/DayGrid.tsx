@@ -2,9 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { space } from "@/constants/theme";
-import { daysOffOn } from "@/domain/daysOff";
-import { miniDaysOn } from "@/domain/miniDays/miniDays";
-import { activeSlotsByDay } from "@/domain/shoots/schedule";
+import { marksOfMonth } from "@/domain/shoots/month";
 import { type Day, type Month, weeksOfMonth } from "@/domain/time";
 import { useToday } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
@@ -21,14 +19,17 @@ export const SIX_WEEKS_HEIGHT = WEEKDAYS_HEIGHT + 6 * (CELL_HEIGHT + GAP);
 export interface DayGridProps {
   month: Month;
   chosen?: Day;
+  /** Room for the weeks to fill, where there is more than they need. */
+  weeksHeight?: number;
   onPick(day: Day): void;
 }
 
-export function DayGrid({ month, chosen, onPick }: DayGridProps): ReactElement {
+export function DayGrid({ month, chosen, weeksHeight = 0, onPick }: DayGridProps): ReactElement {
   const formats = useFormats();
   const today = useToday();
-  const studio = useStudio();
-  const slots = activeSlotsByDay(studio, month);
+  const marksOf = marksOfMonth(useStudio(), month);
+  const weeks = weeksOfMonth(month, formats.firstWeekday);
+  const cellHeight = Math.max(CELL_HEIGHT, Math.floor(weeksHeight / weeks.length) - GAP);
   return (
     <View style={styles.grid}>
       <View aria-hidden style={[styles.week, styles.weekdays]}>
@@ -38,17 +39,16 @@ export function DayGrid({ month, chosen, onPick }: DayGridProps): ReactElement {
           </Caption>
         ))}
       </View>
-      {weeksOfMonth(month, formats.firstWeekday).map((week, row) => (
-        <View key={row} style={styles.week}>
+      {weeks.map((week, row) => (
+        <View key={row} style={[styles.week, { height: cellHeight }]}>
           {week.map((day, column) => (
             <View key={column} style={styles.place}>
               {day !== null && (
                 <DayCell
                   day={day}
                   name={formats.fullDay(day)}
-                  slots={slots.get(day) ?? 0}
-                  isOff={daysOffOn(studio, day).length > 0}
-                  hasMinis={miniDaysOn(studio, day).length > 0}
+                  marks={marksOf(day)}
+                  height={cellHeight}
                   isToday={day === today}
                   chosen={day === chosen}
                   onPick={onPick}
@@ -64,7 +64,7 @@ export function DayGrid({ month, chosen, onPick }: DayGridProps): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { gap: GAP },
-  week: { flexDirection: "row", gap: GAP, height: CELL_HEIGHT },
+  week: { flexDirection: "row", gap: GAP },
   weekdays: { height: WEEKDAYS_HEIGHT },
   place: { flex: 1 },
 });

@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 
 import { clientNameOf } from "@/domain/clients/clientList";
-import { daysOffOn } from "@/domain/daysOff";
+import { daysOffOn, hoursOf } from "@/domain/daysOff";
+import type { Formats } from "@/domain/formats";
 import { miniDaysOn } from "@/domain/miniDays/miniDays";
 import type { DayOff } from "@/domain/records";
 import { clashesOn } from "@/domain/shoots/clashes";
@@ -19,6 +20,11 @@ import { IconRow } from "../IconRow";
 import { MiniDayRow } from "../miniDays/MiniDayRow";
 import { LightLine } from "../places/LightLine";
 import { DayOffSheet } from "./DayOffSheet";
+
+function dayOffDetail(dayOff: DayOff, formats: Formats): string {
+  const hours = hoursOf(dayOff);
+  return hours ? formats.timeSpan(hours) : formats.dayRange(dayOff);
+}
 
 /** What holds for a day as a whole: its light, its clashes, time off and mini-sessions. */
 export function DayNotices({ day }: { day: Day }): ReactElement {
@@ -59,7 +65,7 @@ export function DayRows({ day, children }: { day: Day; children?: ReactNode }): 
             key={dayOff.id}
             icon="cafe"
             title={dayOff.reason ? `Time off: ${dayOff.reason}` : "Time off"}
-            detail={formats.dayRange(dayOff)}
+            detail={dayOffDetail(dayOff, formats)}
             onPress={() => setEditing(dayOff)}
           />
         ))}

@@ -1,32 +1,36 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
+import { size, space } from "@/constants/theme";
 import { isBusy, planOf } from "@/domain/shoots/schedule";
 import type { Day } from "@/domain/time";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useToday } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
-import type { ShootSelection } from "@/hooks/useShootSelection";
 import { counted, dotted } from "@/utils/text";
 
 import { NothingHere } from "../NothingHere";
+import { ScrollPage } from "../page/ScrollPage";
 import { AddButton } from "../RoundButton";
-import { Section } from "../Section";
 import { Sheet } from "../Sheet";
 import { Agenda } from "../shoots/Agenda";
+import { Stack } from "../Stack";
+import { Caption, Txt } from "../Txt";
 import { DayActions } from "./DayActions";
 import { DayNotices } from "./DayNotices";
 
 interface DayViewProps {
   day: Day;
-  inPage: boolean;
-  selection: ShootSelection;
-  onClose(): void;
+  /** Given for a sheet. The pane is never closed. */
+  onClose?(): void;
 }
 
-/** A day's slots: in a sheet, or under the month on a tablet. */
-export function DayView({ day, inPage, selection, onClose }: DayViewProps): ReactElement {
+/** A day's slots: in a sheet, or in the pane beside the month. */
+export function DayView({ day, onClose }: DayViewProps): ReactElement {
   const navigation = useAppNavigation();
-  const title = useFormats().weekdayAndDay(day);
+  const { weekdayAndDay, fullDay } = useFormats();
+  const title = useToday().startsWith(day.slice(0, 4)) ? weekdayAndDay(day) : fullDay(day);
   const plan = planOf(useStudio(), day);
   const { activeSlots } = plan;
   const load =
@@ -38,11 +42,7 @@ export function DayView({ day, inPage, selection, onClose }: DayViewProps): Reac
     <>
       <DayNotices day={day} />
       {plan.appointments.length > 0 ? (
-        <Agenda
-          plan={plan}
-          isHighlighted={({ shoot }) => shoot.id === selection.selectedId}
-          onOpen={selection.open}
-        />
+        <Agenda plan={plan} onOpen={(id) => navigation.navigate("Shoot", { id })} />
       ) : (
         <NothingHere
           compact
@@ -55,7 +55,17 @@ export function DayView({ day, inPage, selection, onClose }: DayViewProps): Reac
     </>
   );
 
-  if (inPage) return <Section title={dotted(title, load)}>{content}</Section>;
+  if (!onClose) {
+    const heading = (
+      <Stack style={styles.heading}>
+        <Txt role="heading" aria-level={2} variant="heading">
+          {title}
+        </Txt>
+        <Caption>{load}</Caption>
+      </Stack>
+    );
+    return <ScrollPage header={heading}>{content}</ScrollPage>;
+  }
   return (
     <Sheet
       title={title}
@@ -72,3 +82,7 @@ export function DayView({ day, inPage, selection, onClose }: DayViewProps): Reac
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { minHeight: size.bar, marginTop: space.snug, justifyContent: "center" },
+});

@@ -22,7 +22,13 @@ interface MonthCardProps extends DayGridProps {
   inSheet?: boolean;
 }
 
-function SwipedGrid({ month, onMonthChange, chosen, onPick }: MonthCardProps): ReactElement {
+function SwipedGrid({
+  month,
+  onMonthChange,
+  chosen,
+  weeksHeight,
+  onPick,
+}: MonthCardProps): ReactElement {
   const shift = useSharedValue(0);
   const swipe = useSidewaysSwipe({
     onMove: (distance) => shift.set(distance / 3),
@@ -42,6 +48,7 @@ function SwipedGrid({ month, onMonthChange, chosen, onPick }: MonthCardProps): R
         <DayGrid
           month={month}
           chosen={chosen}
+          weeksHeight={weeksHeight}
           onPick={(day) => swipe.isUnderWay() || onPick(day)}
         />
       </Animated.View>

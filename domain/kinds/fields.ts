@@ -26,6 +26,7 @@ export type ValueStyle =
   | "instant"
   | "yesOrNo"
   | "dueDays"
+  | "hours"
   | "slots"
   | "items"
   | "place";
@@ -75,6 +76,7 @@ export const count = field(isNotNegative);
 export const money = field(isNotNegative, "money");
 export const signedMoney = field(isNumber, "money");
 export const day = field(isDay, "day");
+export const hours = field(shaped({ start: isClockTime, end: isClockTime }), "hours");
 export const instant = field(isInstant, "instant");
 export const flag = field(isFlag, "yesOrNo");
 export const place = field(isPlace, "place");

@@ -21,6 +21,7 @@ import {
   type FieldDescription,
   type FieldDescriptions,
   flag,
+  hours,
   instant,
   isSlot,
   longText,
@@ -176,8 +177,13 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
   },
   dayOff: {
     name: "time off",
-    fields: { from: day("From"), to: day("To"), reason: maybe(text("Reason")) },
-    together: [["from", "to"]],
+    fields: {
+      from: day("From"),
+      to: day("To"),
+      hours: maybe(hours("Hours")),
+      reason: maybe(text("Reason")),
+    },
+    together: [["from", "to", "hours"]],
     onToday: { days: (timeOff) => timeOff },
   },
   expense: {

@@ -1,13 +1,12 @@
 import { sortedBy } from "@/utils/collections";
 import { capitalised, counted } from "@/utils/text";
 
-import { daysOffOn } from "../daysOff";
+import { daysOffMetBy, whenOff } from "../daysOff";
 import type { Formats } from "../formats";
 import { type Clock, clockOf, type Period, periodOf } from "../places/clocks";
 import { zoneInWords } from "../places/zones";
 import type { Studio } from "../studio";
-import { clockAtMinute, type Day, daysAfter, MINUTE_IN_MS, MINUTES_IN_DAY } from "../time";
-import { endMinute } from "./slots";
+import { clockAtMinute, type Day, daysAfter, MINUTE_IN_MS } from "../time";
 import { type TimedBooking, type Trip, type TripSlot, tripsOn } from "./trips";
 
 const MOST_WARNINGS = 4;
@@ -89,17 +88,13 @@ function theFirstFew(sentences: string[]): string[] {
 
 /** What stands in the way of a booking that is being typed. Never a block. */
 export function clashWarnings(studio: Studio, draft: TimedBooking, formats: Formats): string[] {
-  const runsOver = draft.slots.some((slot) => endMinute(slot) > MINUTES_IN_DAY);
-  const daysOff = [draft.date, ...(runsOver ? [daysAfter(draft.date, 1)] : [])].flatMap((day) =>
-    daysOffOn(studio, day),
-  );
   const own = clashesAround(studio, draft.date, draft).filter(({ earlier, later }) =>
     [earlier.id, later.id].includes(draft.id),
   );
   return theFirstFew([
-    ...daysOff.map(
+    ...daysOffMetBy(studio, draft).map(
       (dayOff) =>
-        `You have time off${dayOff.reason ? ` (${dayOff.reason})` : ""}, ${formats.dayRange(dayOff)}.`,
+        `You have time off${dayOff.reason ? ` (${dayOff.reason})` : ""}, ${whenOff(dayOff, formats)}.`,
     ),
     ...own.map((clash) => inWords(clash, formats, draft.id)),
   ]);

@@ -3,6 +3,7 @@ import ICAL from "ical.js";
 import { inSlices } from "@/utils/slices";
 
 import { clientNameOf } from "../clients/clientList";
+import { hoursOf } from "../daysOff";
 import { clockOf, periodOf } from "../places/clocks";
 import type { Booking, DayOff, Envelope, MiniDay, Shoot, ShootStatus, Slot } from "../records";
 import { firstStart, shootsIn } from "../shoots/shootList";
@@ -40,7 +41,10 @@ function eventFor(record: Envelope, part: string, properties: Property[]): strin
 }
 
 /** With no coordinates the zone is unknown, so the times stay the same on any clock. */
-function timesOf({ date, coordinates }: Booking, span: Span): Property[] {
+function timesOf(
+  { date, coordinates }: Pick<Booking, "date" | "coordinates">,
+  span: Span,
+): Property[] {
   const clock = coordinates && clockOf(coordinates, date);
   const period = clock?.zone && periodOf(span, clock);
   const [start, end] = period
@@ -81,9 +85,13 @@ function miniDayEvent(day: MiniDay): string {
 }
 
 function dayOffEvent(dayOff: DayOff): string {
-  return eventFor(dayOff, NO_SHOOT, [
+  const hours = hoursOf(dayOff);
+  const wholeDays: Property[] = [
     ["dtstart", {}, "date", dayOff.from],
     ["dtend", {}, "date", daysAfter(dayOff.to, 1)],
+  ];
+  return eventFor(dayOff, NO_SHOOT, [
+    ...(hours ? timesOf({ date: dayOff.from }, hours) : wholeDays),
     ...text("summary", dayOff.reason ? `Time off: ${dayOff.reason}` : "Time off"),
   ]);
 }

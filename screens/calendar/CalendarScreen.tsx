@@ -1,81 +1,114 @@
 import { type ReactElement, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { DayView } from "@/components/calendar/DayView";
-import { Legend } from "@/components/calendar/Legend";
 import { MonthCard } from "@/components/calendar/MonthCard";
+import { MonthRow } from "@/components/calendar/MonthRow";
 import { LinkButton } from "@/components/LinkButton";
-import { ScrollPage } from "@/components/page/ScrollPage";
+import { NothingHere } from "@/components/NothingHere";
+import { ListPage } from "@/components/page/ListPage";
 import { TabHeader } from "@/components/page/TabHeader";
 import { AddButton } from "@/components/RoundButton";
-import { BesideShoot } from "@/components/shoots/BesideShoot";
-import { shootsOn } from "@/domain/shoots/shootList";
+import type { MiniDay, Shoot } from "@/domain/records";
+import { agendaOfMonth } from "@/domain/shoots/month";
 import { type Day, type Month, monthContaining } from "@/domain/time";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useToday } from "@/hooks/useClock";
 import { useCovered } from "@/hooks/useOverlay";
-import { useStudio } from "@/hooks/usePlanner";
-import { useShootSelection } from "@/hooks/useShootSelection";
-import { useTablet } from "@/hooks/useWindowShape";
+import { usePalette } from "@/hooks/usePalette";
+import { useSurroundings } from "@/hooks/useSurroundings";
+import { useTablet, useTwoPanes } from "@/hooks/useWindowShape";
+
+/** The page's header, the month's title and weekdays, and the tab bar. */
+const AROUND_THE_WEEKS = 228;
+const TALLEST_WEEKS = 660;
+
+/** On a tablet the month grows to the window's height, which leaves its cells room for names. */
+function useWeeksHeight(): number | undefined {
+  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  return useTablet()
+    ? Math.min(height - top - bottom - AROUND_THE_WEEKS, TALLEST_WEEKS)
+    : undefined;
+}
 
 export function CalendarScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const [tabletNow, covered] = [useTablet(), useCovered()];
+  const palette = usePalette();
+  const { studio, formats, today } = useSurroundings();
+  const weeksHeight = useWeeksHeight();
+  const [twoPanesNow, covered] = [useTwoPanes(), useCovered()];
   // A resized window waits for open sheets, which would be lost with what was typed in them.
-  const [tablet, setTablet] = useState(tabletNow);
-  if (tablet !== tabletNow && !covered) setTablet(tabletNow);
-  const today = useToday();
+  const [twoPanes, setTwoPanes] = useState(twoPanesNow);
+  if (twoPanes !== twoPanesNow && !covered) setTwoPanes(twoPanesNow);
   const [turnedTo, setTurnedTo] = useState<Month>();
   const [picked, setPicked] = useState<Day>();
   const [sheetOpen, setSheetOpen] = useState(false);
   const month = turnedTo ?? monthContaining(today);
-  const day = picked ?? today;
-  const showsDay = tablet || sheetOpen;
-  const selection = useShootSelection(shootsOn(useStudio(), day)[0]?.id);
-  const likelyDay = showsDay ? day : today;
-  const date = likelyDay.startsWith(month) ? likelyDay : `${month}-01`;
+  const isThisMonth = today.startsWith(month);
+  const monthName = formats.monthName(month);
+  const showsDay = twoPanes || sheetOpen;
+  const likelyDays = showsDay && picked ? [picked, today] : [today];
+  const day = likelyDays.find((likely) => likely.startsWith(month)) ?? `${month}-01`;
+  const add = (): void => navigation.navigate("NewShoot", { date: day });
 
   function pick(next: Day | undefined): void {
     setPicked(next);
-    setSheetOpen(next !== undefined && !tablet);
-    selection.clear();
+    setTurnedTo(next && monthContaining(next));
+    setSheetOpen(next !== undefined && !twoPanes);
   }
 
-  function backToToday(): void {
-    setTurnedTo(undefined);
-    pick(undefined);
+  function headingOf(booking: { date: Day }): string {
+    if (!isThisMonth) return `Shoots in ${monthName}`;
+    return booking.date < today ? `Earlier in ${monthName}` : `Rest of ${monthName}`;
   }
 
   return (
-    <BesideShoot shootId={selection.paneId}>
-      <ScrollPage
+    <View style={styles.panes}>
+      <ListPage<Shoot | MiniDay>
         header={
           <TabHeader title="Calendar">
-            {!today.startsWith(month) && (
-              <LinkButton label="Today" spokenAs="Back to today" onPress={backToToday} />
+            {!isThisMonth && (
+              <LinkButton label="Today" spokenAs="Back to today" onPress={() => pick(undefined)} />
             )}
-            <AddButton
-              label="New shoot"
-              onPress={() => navigation.navigate("NewShoot", { date })}
-            />
+            <AddButton label="New shoot" onPress={add} />
           </TabHeader>
         }
-      >
-        <MonthCard
-          month={month}
-          onMonthChange={setTurnedTo}
-          chosen={showsDay ? day : undefined}
-          onPick={pick}
-        />
-        <Legend />
-        {showsDay && (
-          <DayView
-            day={day}
-            inPage={tablet}
-            selection={selection}
-            onClose={() => setSheetOpen(false)}
+        intro={
+          <MonthCard
+            month={month}
+            onMonthChange={setTurnedTo}
+            chosen={showsDay ? day : undefined}
+            weeksHeight={weeksHeight}
+            onPick={pick}
           />
-        )}
-      </ScrollPage>
-    </BesideShoot>
+        }
+        items={agendaOfMonth(studio, month, today)}
+        resetKey={month}
+        headingOf={headingOf}
+        renderRow={(booking) => <MonthRow booking={booking} />}
+        empty={
+          <NothingHere
+            compact
+            icon="calendar"
+            title={`No shoots in ${monthName}`}
+            sentence="Those that you book are listed here."
+            action={{ label: "Book a shoot", onPress: add }}
+          />
+        }
+      />
+      {twoPanes ? (
+        <View role="group" aria-label="Day" style={[styles.day, { borderColor: palette.well }]}>
+          <DayView day={day} />
+        </View>
+      ) : (
+        sheetOpen && <DayView day={day} onClose={() => setSheetOpen(false)} />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: "row" },
+  day: { width: "42%", borderLeftWidth: 1 },
+});
