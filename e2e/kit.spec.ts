@@ -74,7 +74,9 @@ for (const [name, tapTwice] of Object.entries(HANDS)) {
       await expect(app.field("Item")).toHaveCount(3);
     });
 
-    test("on Delete neither answers its question nor undoes it", async ({ app }) => {
+    test("on Delete neither answers its question nor undoes it", async ({ app, page }) => {
+      // So tall that the shade, which backs out, comes to lie where Delete was.
+      await page.setViewportSize({ width: 390, height: 1600 });
       await app.open("/clients", [mara, client("Ines Duarte")]);
       await app.tap("Mara Lind");
       await doubleTap(app.button(/^Delete/), app.sheet());
