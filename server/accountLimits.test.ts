@@ -6,8 +6,8 @@ import { newAddress, onBothStores } from "@/dev/testing/server";
 import { isPartOfDelete, tombstoneOf } from "@/domain/sync/deletes";
 import { DAY_IN_MS } from "@/domain/time";
 
-import { MOST_OPEN_CALLS } from "./accountRate";
 import { ACCOUNT_BYTES } from "./accountSize";
+import { MOST_OPEN_CALLS } from "./openCalls";
 import { purge } from "./purge";
 import { createSignIn } from "./signIn";
 

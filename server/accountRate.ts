@@ -29,9 +29,6 @@ export const RATES = {
   },
 } satisfies Record<string, Rate>;
 
-/** For one account, in one process. */
-export const MOST_OPEN_CALLS = 100;
-
 /** A call that moves this much counts only by its bytes, so a first sync may go as fast as it can. */
 const BULK_BYTES = PAGE_BYTES / 8;
 
@@ -66,14 +63,6 @@ function createMeter(store: Store, name: keyof typeof RATES): Meter {
 /** Holds a signed-in account to its rates. What follows reports its work to `locals.countBytes`. */
 export function limitRate(store: Store): RequestHandler {
   const [calls, bytes] = [createMeter(store, "calls"), createMeter(store, "bytes")];
-  const openCalls = new Map<string, number>();
-
-  function countOpen(accountId: string, change: number): number {
-    const open = (openCalls.get(accountId) ?? 0) + change;
-    if (open > 0) openCalls.set(accountId, open);
-    else openCalls.delete(accountId);
-    return open;
-  }
 
   return async (_request, response, next) => {
     const { accountId }: DeviceSession = response.locals.session;
@@ -87,10 +76,8 @@ export function limitRate(store: Store): RequestHandler {
       void bytes.add(accountId, count);
     };
     response.on("close", () => {
-      countOpen(accountId, -1);
       if (moved < BULK_BYTES) void calls.add(accountId, 1);
     });
-    if (countOpen(accountId, 1) > MOST_OPEN_CALLS) throw new TooOften(RATES.calls.refusal, 1000);
     next();
   };
 }

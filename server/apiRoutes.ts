@@ -5,6 +5,7 @@ import { SYNC_LIMITS } from "@/domain/sync/protocol";
 import { limitRate } from "./accountRate";
 import { compressReplies } from "./compressReplies";
 import { exchange } from "./exchange";
+import { limitOpenCalls } from "./openCalls";
 import { createSignIn, type SignInParts } from "./signIn";
 import { waitForChange } from "./waiting";
 
@@ -13,6 +14,8 @@ export interface ApiParts extends SignInParts {
   stopping?: AbortSignal;
 }
 
+const SMALL_BODY_BYTES = 4096;
+
 const bearerToken = (request: Request): string =>
   /^Bearer (.+)$/i.exec(request.get("authorization") ?? "")?.[1] ?? "";
 
@@ -20,7 +23,8 @@ export function apiRoutes(parts: ApiParts): Router {
   const { store, clock } = parts;
   const signIn = createSignIn(parts);
   const withinRate = limitRate(store);
-  const smallJson = express.json({ limit: "4kb" });
+  const withRoomFor = limitOpenCalls();
+  const smallJson = express.json({ limit: SMALL_BODY_BYTES });
   // Comes before the body is read, so that a stranger can't make the server parse megabytes.
   const signedIn: RequestHandler = async (request, response, next) => {
     response.locals.session = await signIn.authenticate(bearerToken(request));
@@ -33,15 +37,23 @@ export function apiRoutes(parts: ApiParts): Router {
       "/sync",
       signedIn,
       withinRate,
+      withRoomFor(SYNC_LIMITS.requestBytes),
       express.text({ type: "application/json", limit: SYNC_LIMITS.requestBytes }),
       compressReplies(),
       async ({ body = "" }, response) => {
-        const { session, countBytes } = response.locals;
-        const reply = await exchange(store, session, body, clock(), countBytes);
+        const { session, countBytes, inTurn } = response.locals;
+        const reply = await inTurn(() => exchange(store, session, body, clock(), countBytes));
         response.type("json").send(reply);
       },
     )
-    .post("/sync/wait", signedIn, withinRate, smallJson, waitForChange(store, parts.stopping))
+    .post(
+      "/sync/wait",
+      signedIn,
+      withinRate,
+      withRoomFor(SMALL_BODY_BYTES),
+      smallJson,
+      waitForChange(store, parts.stopping),
+    )
     .post("/auth/request-code", smallJson, async ({ body, ip = "" }, response) => {
       await signIn.requestCode(body?.email, { ip, attemptId: body?.attemptId });
       response.sendStatus(204);
