@@ -39,7 +39,7 @@ for (const [switches, words, comeBack] of [
     await expect(app.text(words)).toBeVisible({ timeout: 15_000 });
     expect(await lastSyncOf(app)).toBe(before);
     // Past the sync that follows the edit, so that only the event can bring the retry.
-    await app.page.waitForTimeout(2000);
+    await app.page.waitForTimeout(1000);
     await standIn.flip();
     await expect(app.text("1 change waiting")).toBeVisible({ timeout: 15_000 });
     await leaveAndComeBack[comeBack](app.page);
@@ -54,7 +54,8 @@ test("a 401 keeps the data and offers sign-in, where a wrong code is an inline e
 }) => {
   const app = await standIn.device();
   await standIn.flip({ refuse: 401 });
-  await app.tap("Sync now");
+  // Not by "Sync now", which is gone if the device's open wait is refused first.
+  await leaveAndComeBack.foreground(app.page);
   await expect(app.button("Sign in again")).toBeVisible();
   await standIn.flip();
   await app.tap("Sign in");
@@ -81,7 +82,6 @@ test("a lost phone is signed out, and deleting the account signs out every tab",
   await kept.tap("Sign out other devices");
   await kept.tap("Sign them out");
   await expect(kept.text("Your other devices are signed out")).toBeVisible();
-  await lost.tap("Sync now");
   await expect(lost.button("Sign in again")).toBeVisible();
 
   const secondTab = new Driver(await kept.page.context().newPage());
@@ -91,6 +91,35 @@ test("a lost phone is signed out, and deleting the account signs out every tab",
   await expect(kept.button("Sign in")).toBeVisible();
   await kept.goTo("Workspace");
   await expect(kept.button("Places to scout")).toBeVisible();
+});
+
+test("account tasks show that they are working, and find out what a timeout left unknown", async ({
+  standIn,
+}) => {
+  const app = await standIn.device();
+  const held = [];
+  await app.page.route(/\/(sign-out|account)$/, (route) => held.push(route));
+  async function nextCall() {
+    await expect.poll(() => held.length).toBe(1);
+    return held.pop();
+  }
+  await app.page.clock.install();
+  for (const [task, answer, outcome] of [
+    ["Sign out other devices", "Sign them out", "Your other devices are signed out"],
+    ["Delete account", "Delete account", "Account deleted"],
+  ]) {
+    await app.tap(task);
+    await app.tap(answer, app.sheet());
+    const unanswered = await nextCall();
+    await expect(app.button(`${task}, Working…`)).toBeVisible();
+    await app.page.clock.fastForward(10_000);
+    await unanswered.abort("timedout");
+    await expect(app.text(/the outcome is unknown/)).toBeVisible();
+    await expect(app.button(task)).toContainText("No answer yet");
+    await (await nextCall()).continue();
+    await expect(app.text(outcome)).toBeVisible();
+  }
+  await expect(app.button("Sign in")).toBeVisible();
 });
 
 test("a device left open gets another's edit within a minute, unless it is hidden", async ({

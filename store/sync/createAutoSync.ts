@@ -64,7 +64,8 @@ export function createAutoSync(
     void log.record("sync", error);
     const isNewLimit = failedAs("limited", error) && showRefusal((error as ServerFailure).message);
     if (failedAs("unauthorised", error)) {
-      if (!sync.state.getState().signedIn)
+      // Not when the user has just signed out, or deleted the account, under a running sync.
+      if (sync.state.getState().hasLostToken)
         tell("Sync failed, as you were signed out. Your data is safe on this device.", "SignIn");
     } else if (isNewLimit || manner !== "quietly") {
       tell(

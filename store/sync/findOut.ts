@@ -1,11 +1,12 @@
 import { Refusal } from "@/domain/edits";
-import { failedAs } from "@/services/sync/syncApi";
+import { failedAs, ServerFailure } from "@/services/sync/syncApi";
 import { pause } from "@/utils/pause";
 
 const SECONDS_BETWEEN_TRIES = [1, 2, 5, 10, 15, 30, 60];
 
-const gaveNoAnswer = (error: unknown): boolean =>
-  failedAs("slow", error) || failedAs("unreachable", error) || failedAs("foreign", error);
+/** A server that is down or busy now says nothing of what it did before. */
+const leavesItUnknown = (error: unknown): boolean =>
+  error instanceof ServerFailure && error.reason !== "unauthorised";
 
 /** Makes a call that is safe to repeat. After a timeout it may have worked, so it is made until it is known. */
 export async function callAndFindOut(
@@ -23,7 +24,7 @@ export async function callAndFindOut(
     try {
       return await call(true);
     } catch (error) {
-      if (!gaveNoAnswer(error)) throw error;
+      if (!leavesItUnknown(error)) throw error;
     }
   }
   throw new Refusal(

@@ -142,6 +142,23 @@ test("a device that has lost its token knows it, and one that signed out does no
   assert.deepEqual([phone.status.hasLostToken, tablet.status.hasLostToken], [true, false]);
 });
 
+test("being signed out from elsewhere is told at once", async () => {
+  phone.network = fail("unauthorised");
+  openPhone(fail("unauthorised"));
+  await pass(1);
+  assert.match(told.join(), /^Sync failed, as you were signed out/);
+});
+
+test("a sync that crosses the user's own deleting of the account is no failure", async () => {
+  phone.network = () => pause(3000).then(fail("unauthorised"));
+  phone.services.api.deleteAccount = async () => undefined;
+  openPhone(fail("unauthorised"));
+  await pass(1);
+  await phone.account.deleteAccount(assert.fail);
+  await pass(5);
+  assert.deepEqual([requests.length, told], [2, []]);
+});
+
 test("backing out of merge-or-replace leaves the code good", async () => {
   const signIn = (handover) =>
     phone.account.signIn(
@@ -161,10 +178,10 @@ test("a code stays good when another device on the same network asks for one", a
 });
 
 test("deleting the account says that a timeout leaves it unknown, then finds out", async () => {
-  const answers = ["slow", "unreachable", "unauthorised"].map(fail);
+  const answers = ["slow", "unreachable", "refused", "unauthorised"].map(fail);
   phone.services.api.deleteAccount = () => answers.shift()();
   const onUnknown = mock.fn();
-  await Promise.all([phone.account.deleteAccount(onUnknown), pass(5)]);
+  await Promise.all([phone.account.deleteAccount(onUnknown), pass(10)]);
   assert.deepEqual(
     [onUnknown.mock.callCount(), phone.status.signedIn, phone.status.hasLostToken],
     [1, false, false],
