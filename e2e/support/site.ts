@@ -9,6 +9,9 @@ import { NOW } from "@/dev/testing/records";
 import { Driver, expect, test as base } from "./app";
 import { standInServing } from "./standIn";
 
+/** By itself Playwright soon looks only once a second. */
+export const PATIENTLY = { timeout: 30_000, intervals: [200] };
+
 const HASHED_NAME = /(-[0-9a-f]{32})(?:-v\d+)?(\.js|\.html)/g;
 
 /** As after a new build, every script has a new name and the old ones are gone. */
@@ -46,7 +49,7 @@ export async function untilKept(app, version = 1) {
     expect(await app.page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe(
       "activated",
     );
-  }).toPass({ timeout: 30_000 });
+  }).toPass(PATIENTLY);
   await (await app.page.context().newCDPSession(app.page)).send("Network.clearBrowserCache");
 }
 
