@@ -10,7 +10,15 @@ import type { FieldDescription, ValueStyle } from "./kinds/fields";
 import { descriptionOf, isKnownKind } from "./kinds/kinds";
 import { toHundredths } from "./money";
 import { coordinatesInWords } from "./places/coordinates";
-import type { ChecklistItem, KnownRecord, Settings, Slot } from "./records";
+import type {
+  BookedPackage,
+  ChecklistItem,
+  Instalment,
+  KnownRecord,
+  Settings,
+  Slot,
+  Tax,
+} from "./records";
 import { shootInWords } from "./shoots/shootList";
 import type { Span } from "./shoots/slots";
 import type { Studio } from "./studio";
@@ -56,6 +64,14 @@ const STYLES: Record<ValueStyle, (value: never, around: Surroundings) => string>
   items: (items: ChecklistItem[]) =>
     liveItems({ items })
       .map(({ text, done }) => (done ? `✓ ${text}` : text))
+      .join("\n"),
+  package: ({ name }: BookedPackage) => name,
+  tax: ({ name, rate, added }: Tax) => `${name} ${rate}%, ${added ? "added" : "included"}`,
+  instalments: (instalments: Instalment[], { formats }) =>
+    instalments
+      .map(({ amount, dueOn }) =>
+        dotted(formats.money(toHundredths(amount)), formats.shortDay(dueOn)),
+      )
       .join("\n"),
   place: (place: Settings["home"]) => dotted(place?.name, coordinatesInWords(place)),
 };

@@ -1,8 +1,8 @@
-import { dueDateOf } from "./followUp/terms";
 import type { Formats } from "./formats";
 import { openSlotsOf } from "./miniDays/miniDays";
 import { toHundredths } from "./money";
 import { balanceOf } from "./payments/balance";
+import { balanceDueOn } from "./payments/due";
 import { clockOf, periodOf } from "./places/clocks";
 import type { MiniDay, Shoot } from "./records";
 import { settingsOf } from "./settings";
@@ -25,7 +25,7 @@ export function confirmationOf(
   shoot: Shoot,
   { fullDay, timeSpan, money }: Formats,
 ): string {
-  const { price, paidAmount, remaining, depositMissing } = balanceOf(studio, shoot);
+  const { total: price, paidAmount, remaining, depositMissing } = balanceOf(studio, shoot);
   const when = lines(
     shootTitle(studio, shoot),
     fullDay(shoot.date),
@@ -56,7 +56,7 @@ export function paymentNudgeOf(studio: Studio, shoot: Shoot, { fullDay, money }:
   const owed = `${money(balanceOf(studio, shoot).remaining)} for your shoot on ${fullDay(shoot.date)}`;
   return [
     greeting(studio, shoot),
-    `A friendly reminder that the balance of ${owed} was due ${shoot.dueDays ? `on ${fullDay(dueDateOf(shoot))}` : "that day"}. If you have just paid, thank you, and please ignore this.`,
+    `A friendly reminder that the balance of ${owed} was due ${shoot.dueDays ? `on ${fullDay(balanceDueOn(shoot))}` : "that day"}. If you have just paid, thank you, and please ignore this.`,
     howToPay && `How to pay:\n${howToPay}`,
     lines("Kind regards", studioName),
   ]

@@ -28,6 +28,16 @@ export function total<Item>(items: Iterable<Item>, of: (item: Item) => Hundredth
   return sum;
 }
 
+/** Quantities and rates count to four decimals. */
+const exactly = (factor: number): bigint => BigInt(Math.round(factor * 10_000));
+
+/** `value × times ÷ per`, with no error of floating point. Halves round away from zero. */
+export function scaled(value: Hundredths, times: number, per = 1): Hundredths {
+  const [product, divisor] = [BigInt(Math.abs(value)) * exactly(times), exactly(per)];
+  const size = Number((2n * product + divisor) / (2n * divisor)) as Hundredths;
+  return value < 0 ? negated(size) : size;
+}
+
 // Letters count as a currency only when known to be one, or `12abc` and `5k` would pass.
 const CURRENCY_WORDS = new Set(
   (

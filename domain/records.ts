@@ -65,6 +65,33 @@ export interface ShootType extends Envelope, Terms {
   turnaroundSince?: Day;
 }
 
+export interface Package extends Envelope {
+  kind: "package";
+  typeId: string;
+  name: string;
+  price: Amount;
+  deposit: Amount;
+  minutes?: number;
+  includes?: string;
+}
+
+/** A booking's copy, which later changes to the price list leave alone. */
+export type BookedPackage = Pick<Package, "name" | "includes">;
+
+export interface Tax {
+  name: string;
+  /** In percent. */
+  rate: number;
+  /** Whether it comes on top of prices. Otherwise they include it. */
+  added: boolean;
+}
+
+export interface Instalment {
+  id: string;
+  amount: Amount;
+  dueOn: Day;
+}
+
 export interface Slot {
   id: string;
   start: ClockTime;
@@ -92,6 +119,7 @@ export interface Booking {
   location?: string;
   coordinates?: Coordinates;
   travelMinutes: number;
+  package?: BookedPackage;
   price: Amount;
   deposit: Amount;
 }
@@ -120,6 +148,12 @@ export interface Shoot extends Envelope, Booking, Terms {
   status: ShootStatus;
   /** Set if it was confirmed after it was booked. */
   confirmedOn?: Day;
+  tax?: Tax;
+  instalments?: Instalment[];
+  /** In place of a week after confirming. */
+  depositDueOn?: Day;
+  /** Set by a move, so that the balance is not overdue from before it. */
+  dueNotBefore?: Day;
   deliveredOn?: Day;
   galleryUrl?: string;
   notes?: string;
@@ -129,12 +163,27 @@ export interface Shoot extends Envelope, Booking, Terms {
   importKey?: string;
 }
 
+/** Something sold beside a shoot's price, or a discount on it. */
+export interface Extra extends Envelope {
+  kind: "extra";
+  shootId: string;
+  title: string;
+  /** For one. Negative for a discount. */
+  amount: Amount;
+  quantity?: number;
+  /** Otherwise it is part of the balance. */
+  dueOn?: Day;
+  createdAt?: Stamp;
+}
+
 export interface Payment extends Envelope {
   kind: "payment";
   shootId: string;
   /** Negative for a refund. */
   amount: Amount;
   date: Day;
+  /** How much of a refund comes off the shoot's total, tax included. */
+  takesOff?: Amount;
   method?: string;
   note?: string;
   createdAt?: Stamp;
@@ -217,6 +266,8 @@ export interface Settings {
   studioName: string;
   studioDetails: string;
   howToPay: string;
+  /** What a new booking copies. */
+  tax?: Tax;
   /** Where the light is worked out for a shoot that has no coordinates. */
   home?: Coordinates & { name?: string };
 }
@@ -252,6 +303,8 @@ export type KnownRecord =
   | Client
   | ShootType
   | Shoot
+  | Package
+  | Extra
   | Payment
   | ChecklistTemplate
   | ShootChecklist

@@ -10,6 +10,7 @@ export const DEFAULT_SETTINGS: Settings = {
   appearance: "system" as const,
   currency: undefined,
   home: undefined,
+  tax: undefined,
   studioName: "",
   studioDetails: "",
   howToPay: "",

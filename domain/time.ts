@@ -127,3 +127,6 @@ export function readClockTime(typed: string): ClockTime | null {
 export function endAfterNewStart({ from, to }: { from: Day; to: Day }, start: Day): Day {
   return start > to ? daysAfter(start, Math.max(daysBetween(from, to), 0)) : to;
 }
+
+export const earlierDay = (a: Day, b: Day): Day => (a < b ? a : b);
+export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b);

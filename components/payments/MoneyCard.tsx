@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { space } from "@/constants/theme";
-import { dueDateOf, isOverdue } from "@/domain/followUp/terms";
 import { balanceOf, paymentsOf, sumOfAmounts } from "@/domain/payments/balance";
+import { balanceDueOn, standingOf } from "@/domain/payments/due";
 import { OVER_REFUNDED } from "@/domain/payments/paymentEdits";
 import type { Shoot } from "@/domain/records";
 import { isActive } from "@/domain/shoots/status";
@@ -28,7 +28,7 @@ export function MoneyCard({ shoot }: { shoot: Shoot }): ReactElement {
   const balance = balanceOf(studio, shoot);
   const owed = balance.remaining > 0 && isActive(shoot);
   const waived = balance.remaining > 0 && !owed;
-  const overdue = isOverdue(shoot, balance, useNow());
+  const overdue = standingOf(studio, shoot, useNow()).overdue > 0;
 
   return (
     <FlatCard role="group" aria-label="Money" style={styles.card}>
@@ -42,7 +42,7 @@ export function MoneyCard({ shoot }: { shoot: Shoot }): ReactElement {
             {owed && (
               <Caption
                 color={overdue ? "error" : "quiet"}
-              >{`${overdue ? "Overdue since" : "Due"} ${shortDay(dueDateOf(shoot))}`}</Caption>
+              >{`${overdue ? "Overdue since" : "Due"} ${shortDay(balanceDueOn(shoot))}`}</Caption>
             )}
             {waived && <Caption>Not owed, as it is cancelled</Caption>}
             {balance.overpaid > 0 && (
@@ -59,11 +59,11 @@ export function MoneyCard({ shoot }: { shoot: Shoot }): ReactElement {
             {overdue && <NudgeButton shoot={shoot} />}
           </View>
         </Row>
-        <Meter part={balance.received} whole={balance.price} />
+        <Meter part={balance.received} whole={balance.total} />
         <Row wrap apart>
           <Caption>{`Paid ${money(balance.paidAmount)}`}</Caption>
           <Caption>{`Deposit ${money(balance.deposit)}`}</Caption>
-          <Caption>{`Price ${money(balance.price)}`}</Caption>
+          <Caption>{`Price ${money(balance.total)}`}</Caption>
         </Row>
       </Stack>
       {sumOfAmounts(paymentsOf(studio, shoot.id)) < 0 && (

@@ -14,7 +14,7 @@ interface ShootRowProps {
   shoot: Shoot;
   onOpen(shootId: string): void;
   /** Which amount stands at the right. */
-  figure?: "price" | "remaining";
+  figure?: "total" | "remaining";
   selected?: boolean;
   /** On a client's own page, where the name would only repeat. */
   titledByType?: boolean;
@@ -26,7 +26,7 @@ interface ShootRowProps {
 export function ShootRow({
   shoot,
   onOpen,
-  figure = "price",
+  figure = "total",
   selected,
   titledByType,
   brief,

@@ -3,24 +3,21 @@ import { counted, withCommas } from "@/utils/text";
 
 import type { Surroundings } from "../describe";
 import { type Hundredths, total } from "../money";
-import { balanceOf } from "../payments/balance";
 import { doubleInWords, likelyDoubles } from "../payments/doubles";
+import { standingOf } from "../payments/due";
 import { unpaidIn } from "../payments/unpaid";
 import type { Payment, Shoot } from "../records";
-import { isPast, isStillRunning, todayFor } from "../shoots/running";
+import { isPast, isStillRunning } from "../shoots/running";
 import { isStillToDo } from "../shoots/schedule";
 import { shootsIn } from "../shoots/shootList";
 import { derivedFrom, type Studio } from "../studio";
-import { type Day, dayAt, daysAfter, type Now } from "../time";
+import { type Day, type Now } from "../time";
 import { deliveryInWords, editingQueue, urgencyOf } from "./delivery";
-import { dueDateOf, isOverdue } from "./terms";
-
-const DAYS_FOR_DEPOSIT = 7;
 
 /** What each kind of attention knows of an item. */
 export interface Findings {
   double: { shoot: Shoot; payment: Payment };
-  balance: { shoot: Shoot; amount: Hundredths };
+  balance: { shoot: Shoot; amount: Hundredths; since: Day };
   delivery: { shoot: Shoot; deadline: Day };
   deposit: { shoot: Shoot; amount: Hundredths };
   completion: { shoot: Shoot };
@@ -37,9 +34,6 @@ interface Description<Finding> {
   /** Their count or sum. */
   allInWords(findings: Finding[], around: Surroundings): string;
 }
-
-const confirmedOn = (shoot: Shoot): Day =>
-  shoot.confirmedOn ?? dayAt(new Date(shoot.createdAt ?? shoot.updatedAt));
 
 const stillOpen = derivedFrom(["shoot"], (studio) => shootsIn(studio).filter(isStillToDo));
 
@@ -64,13 +58,13 @@ export const ATTENTION_KINDS: { [Kind in AttentionKind]: Description<Findings[Ki
     icon: "wallet",
     find(studio, now) {
       const overdue = unpaidIn(studio).flatMap((shoot) => {
-        const balance = balanceOf(studio, shoot);
-        return isOverdue(shoot, balance, now) ? { shoot, amount: balance.remaining } : [];
+        const { overdue: amount, next } = standingOf(studio, shoot, now);
+        return amount > 0 && next ? { shoot, amount, since: next.dueOn } : [];
       });
-      return sortedBy(overdue, ({ shoot }) => dueDateOf(shoot));
+      return sortedBy(overdue, ({ since }) => since);
     },
-    oneInWords: ({ shoot, amount }, { formats }) =>
-      `${formats.money(amount)} overdue since ${formats.shortDay(dueDateOf(shoot))}`,
+    oneInWords: ({ since, amount }, { formats }) =>
+      `${formats.money(amount)} overdue since ${formats.shortDay(since)}`,
     allInWords: (findings, { formats }) => `${formats.money(sumOf(findings))} overdue`,
   },
   delivery: {
@@ -93,13 +87,8 @@ export const ATTENTION_KINDS: { [Kind in AttentionKind]: Description<Findings[Ki
     icon: "cash",
     find: (studio, now) =>
       unpaidIn(studio).flatMap((shoot) => {
-        if (shoot.status !== "confirmed") return [];
-        const balance = balanceOf(studio, shoot);
-        const isMissing =
-          balance.depositMissing > 0 &&
-          !isOverdue(shoot, balance, now) &&
-          daysAfter(confirmedOn(shoot), DAYS_FOR_DEPOSIT) <= todayFor(shoot, now);
-        return isMissing ? { shoot, amount: balance.depositMissing } : [];
+        const amount = standingOf(studio, shoot, now).lateDeposit;
+        return amount > 0 ? { shoot, amount } : [];
       }),
     oneInWords: ({ amount }, { formats }) => `${formats.money(amount)} of the deposit is missing`,
     allInWords: (findings, { formats }) => `${formats.money(sumOf(findings))} missing in deposits`,

@@ -5,12 +5,12 @@ import { deviceWith } from "@/dev/testing/device";
 import { importInto } from "@/dev/testing/importing";
 import { at, client, formats, payment, shoot, studioOf, TODAY } from "@/dev/testing/records";
 
+import { balanceDueOn } from "../payments/due";
 import { bookShoot, changeShoot, moveToStatus, openShoot } from "../shoots/shootEdits";
 import { shootToForm } from "../shoots/shootForm";
 import { saveType, typeToForm } from "../shoots/typeEdits";
 import { attentionItems, attentionSummaries, putOff } from "./attention";
 import { editingQueue } from "./delivery";
-import { dueDateOf } from "./terms";
 
 const mara = client("Mara");
 
@@ -26,15 +26,10 @@ for (const [what, fields, paid, expected] of [
   ["planned, with something paid", { dueDays: -1 }, 1, "balance"],
   ["cancelled", { status: "cancelled", date: "2027-01-01" }, 1, ""],
   ["over, and never completed", { date: "2027-06-11" }, 0, "completion"],
+  ["confirmed a week ago", { status: "confirmed", deposit: 50, confirmedOn: "2027-06-05" }, 0, ""],
   [
-    "confirmed six days ago",
-    { status: "confirmed", deposit: 50, confirmedOn: "2027-06-06" },
-    0,
-    "",
-  ],
-  [
-    "confirmed a week ago",
-    { status: "confirmed", deposit: 50, confirmedOn: "2027-06-05" },
+    "confirmed eight days ago",
+    { status: "confirmed", deposit: 50, confirmedOn: "2027-06-04" },
     49,
     "deposit",
   ],
@@ -97,7 +92,9 @@ test("the week for a deposit runs from the confirmation, not the booking", async
   const device = await deviceWith([booked]);
   await device.apply(moveToStatus(booked, "confirmed"));
   assert.deepEqual(
-    [TODAY, "2027-06-19"].map((day) => attentionItems(device.studio(), at("00:30", day)).length),
+    ["2027-06-19", "2027-06-20"].map(
+      (day) => attentionItems(device.studio(), at("00:30", day)).length,
+    ),
     [0, 1],
   );
 });
@@ -119,12 +116,12 @@ test("a type's due date is copied at booking, and a later change leaves the shoo
       "£",
     ),
   );
-  assert.equal(dueDateOf(device.studio().shoot.get("late")), TODAY);
+  assert.equal(balanceDueOn(device.studio().shoot.get("late")), TODAY);
   const opened = openShoot(device.studio(), "late", formats);
   await device.apply(changeShoot(opened, { ...opened.form, typeId: "type-other" }, "£"));
-  assert.equal(dueDateOf(device.studio().shoot.get("late")), "2027-06-15");
+  assert.equal(balanceDueOn(device.studio().shoot.get("late")), "2027-06-15");
   await setPortraitTerms(device, { due: "after", dueDays: "30" });
-  assert.equal(dueDateOf(device.studio().shoot.get("new")), "2027-06-28");
+  assert.equal(balanceDueOn(device.studio().shoot.get("new")), "2027-06-28");
 });
 
 test("neither setting a turnaround nor importing makes finished work late", async () => {

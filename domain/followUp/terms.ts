@@ -4,13 +4,9 @@ import { counted } from "@/utils/text";
 
 import { type Edit, saveFields } from "../edits";
 import { textRule } from "../inputRules";
-import type { Balance } from "../payments/balance";
 import type { Shoot, Terms } from "../records";
-import { todayFor } from "../shoots/running";
 import { twinsOf } from "../shoots/shootTypes";
-import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
-import { type Day, daysAfter, daysBetween, type Now } from "../time";
 
 export const DUE_MOMENTS = ["sameDay", "before", "after"] as const;
 
@@ -60,23 +56,6 @@ export function dueDaysInWords(days: number): string {
   return days ? `${counted(Math.abs(days), "day")} ${days < 0 ? "before" : "after"}` : "on the day";
 }
 
-/** The type's default, except that a late booking is not overdue from before it was made. */
-export function dueDaysAtBooking(
-  studio: Studio,
-  { typeId, date }: Pick<Shoot, "typeId" | "date">,
-  today: Day,
-): number | undefined {
-  const usual = twinsOf(studio, typeId)[0]?.dueDays;
-  return (usual && Math.max(usual, Math.min(daysBetween(date, today), 0))) || undefined;
-}
-
-/** Kept as a distance, so that it moves with the shoot. */
-export const dueDateOf = ({ date, dueDays }: Shoot): Day =>
-  dueDays ? daysAfter(date, dueDays) : date;
-
-export function isOverdue(shoot: Shoot, { paidAmount, remaining }: Balance, now: Now): boolean {
-  const pencilledIn = shoot.status === "planned" && paidAmount === 0;
-  return (
-    remaining > 0 && isActive(shoot) && !pencilledIn && dueDateOf(shoot) < todayFor(shoot, now)
-  );
-}
+/** What a booking of this type copies. */
+export const usualDueDays = (studio: Studio, typeId: string): number | undefined =>
+  twinsOf(studio, typeId)[0]?.dueDays || undefined;

@@ -4,7 +4,7 @@ import { counted } from "@/utils/text";
 import { OTHER_TYPE } from "../builtIns";
 import { clientFromForm } from "../clients/clientForm";
 import { type Change, create, type EditContext } from "../edits";
-import { dueDaysAtBooking } from "../followUp/terms";
+import { usualDueDays } from "../followUp/terms";
 import { excess, type Hundredths, NO_MONEY, toHundredths } from "../money";
 import { sumOfAmounts } from "../payments/balance";
 import { undatedPayment } from "../payments/paymentEdits";
@@ -136,7 +136,7 @@ export async function planImport(
       ...booking,
       clientId: clientIds.get(entry) as string,
       miniDayId: miniDayIds.get(entry),
-      dueDays: (fields.dueDays ?? dueDaysAtBooking(studio, booking, today)) || undefined,
+      dueDays: (fields.dueDays ?? usualDueDays(studio, booking.typeId)) || undefined,
       status: fields.status ?? (date < today ? "completed" : "planned"),
       importKey: importKeyOf(entry),
       createdAt,

@@ -5,11 +5,12 @@ import {
   isFlag,
   isNumber,
   isText,
+  listOf,
   optional,
   shaped,
 } from "@/utils/shape";
 
-import type { Coordinates, Kind, Slot } from "../records";
+import type { BookedPackage, Coordinates, Instalment, Kind, Slot, Tax } from "../records";
 import { isClockTime, isDay } from "../time";
 
 /**
@@ -29,7 +30,10 @@ export type ValueStyle =
   | "hours"
   | "slots"
   | "items"
-  | "place";
+  | "place"
+  | "package"
+  | "tax"
+  | "instalments";
 
 export interface FieldDescription {
   // Plain checks, not yup: they run on every record at every launch.
@@ -66,6 +70,10 @@ const isPlace = shaped<Coordinates & { name?: string }>({
   name: optional(isText),
 });
 
+const isBookedPackage = shaped<BookedPackage>({ name: isText, includes: optional(isText) });
+const isTax = shaped<Tax>({ name: isText, rate: between(0, 100), added: isFlag });
+const isInstalment = shaped<Instalment>({ id: isText, amount: isNotNegative, dueOn: isDay });
+
 export const field =
   (check: Check, style?: ValueStyle) =>
   (label: string | null): FieldDescription => ({ check, label, style });
@@ -80,6 +88,9 @@ export const hours = field(shaped({ start: isClockTime, end: isClockTime }), "ho
 export const instant = field(isInstant, "instant");
 export const flag = field(isFlag, "yesOrNo");
 export const place = field(isPlace, "place");
+export const bookedPackage = field(isBookedPackage, "package");
+export const tax = field(isTax, "tax");
+export const instalments = field(listOf(isInstalment), "instalments");
 
 export function pointer(label: string | null, kind: Kind, as: Dependence): FieldDescription {
   return { ...text(label), pointsTo: { kind, as } };

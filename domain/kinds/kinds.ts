@@ -14,6 +14,7 @@ import {
 } from "../records";
 import type { Day } from "../time";
 import {
+  bookedPackage,
   checkOf,
   count,
   day,
@@ -22,6 +23,7 @@ import {
   type FieldDescriptions,
   flag,
   hours,
+  instalments,
   instant,
   isSlot,
   longText,
@@ -30,6 +32,7 @@ import {
   place,
   pointer,
   signedMoney,
+  tax,
   text,
 } from "./fields";
 
@@ -66,12 +69,13 @@ const bookingFields: FieldDescriptions<Booking> = {
   location: maybe(text("Location")),
   coordinates: maybe(place("Coordinates")),
   travelMinutes: count("Travel minutes"),
+  package: maybe(bookedPackage("Package")),
   price: money("Price"),
   deposit: money("Deposit"),
 };
 
 const bookingGroups: (keyof Booking)[][] = [
-  ["price", "deposit"],
+  ["package", "price", "deposit"],
   ["location", "coordinates"],
 ];
 
@@ -117,6 +121,10 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       miniDayId: maybe(pointer("Mini-session day", "miniDay", "needed")),
       status: field(oneOf(SHOOT_STATUSES), "word")("Shoot status"),
       confirmedOn: maybe(day(null)),
+      tax: maybe(tax("Tax")),
+      instalments: maybe(instalments("Instalments")),
+      depositDueOn: maybe(day("Deposit due")),
+      dueNotBefore: maybe(day(null)),
       deliveredOn: maybe(day("Delivered")),
       galleryUrl: maybe(text("Gallery link")),
       notes: maybe(longText("Notes")),
@@ -124,8 +132,33 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       deletedWithClient: maybe(flag(null)),
       importKey: bookkeeping,
     },
-    together: [...bookingGroups, ["status", "confirmedOn"]],
+    together: [...bookingGroups, ["status", "confirmedOn"], ["date", "dueNotBefore"]],
     onToday: { days: ({ date }) => ({ from: date, to: date }) },
+  },
+  package: {
+    name: "package",
+    fields: {
+      typeId: bookingFields.typeId,
+      name: text("Name"),
+      price: money("Price"),
+      deposit: money("Deposit"),
+      minutes: maybe(count("Length in minutes")),
+      includes: maybe(longText("Includes")),
+    },
+    together: [["price", "deposit"]],
+    onToday: "none",
+  },
+  extra: {
+    name: "extra",
+    fields: {
+      shootId: owningShoot,
+      title: text("Title"),
+      amount: signedMoney("Amount"),
+      quantity: maybe(count("Quantity")),
+      dueOn: maybe(day("Due")),
+      createdAt: bookkeeping,
+    },
+    onToday: "none",
   },
   payment: {
     name: "payment",
@@ -133,12 +166,13 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       shootId: owningShoot,
       amount: signedMoney("Amount"),
       date: day("Date"),
+      takesOff: maybe(money("Taken off the total")),
       method: maybe(text("Method")),
       note: maybe(text("Note")),
       createdAt: bookkeeping,
       number: maybe(count(null)),
     },
-    together: [["amount", "number"]],
+    together: [["amount", "takesOff", "number"]],
     onToday: "none",
   },
   checklistTemplate: { name: "checklist", fields: { title: text("Title"), items }, onToday: "all" },
@@ -203,6 +237,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       studioName: maybe(text("Studio name")),
       studioDetails: maybe(text("Contact details")),
       howToPay: maybe(text("How to pay")),
+      tax: maybe(tax("Tax")),
       home: maybe(place("Home place")),
       appearance: maybe(field(oneOf(APPEARANCES), "word")("Appearance")),
       currency: maybe(text("Currency symbol")),

@@ -5,6 +5,7 @@ import { differences } from "@/utils/json";
 import { type Change, create, type Edit, Refusal, saveFields, update } from "../edits";
 import type { Formats } from "../formats";
 import { lengthProblem, requiredText, TEXT_LIMITS } from "../inputRules";
+import { withDate } from "../payments/due";
 import type { Booking, Content, MiniDay, Saved, Shoot, Slot } from "../records";
 import {
   type BookingForm,
@@ -16,6 +17,7 @@ import {
 import { bookShoot } from "../shoots/shootEdits";
 import { type ClientChoice, newShootForm } from "../shoots/shootForm";
 import type { Studio } from "../studio";
+import type { Day } from "../time";
 import { openSlotsOf, shootsOfMiniDay } from "./miniDays";
 
 export interface MiniDayForm extends BookingForm {
@@ -40,7 +42,7 @@ const dayAndPlace = ({ date, location, coordinates, travelMinutes }: Booking): P
 });
 
 /** Shoots still to come follow the day's date, place and slot times. Their prices were agreed, and stay. */
-function carryShootsAlong(studio: Studio, before: MiniDay, after: MiniDay): Change[] {
+function carryShootsAlong(studio: Studio, before: MiniDay, after: MiniDay, today: Day): Change[] {
   function followed(own: Slot): Slot {
     const was = before.slots.find(({ start, end }) => start === own.start && end === own.end);
     const { start, end, endsNextDay } = after.slots.find(({ id }) => id === was?.id) ?? own;
@@ -52,6 +54,7 @@ function carryShootsAlong(studio: Studio, before: MiniDay, after: MiniDay): Chan
     .map((shoot) =>
       update(shoot, ({ slots }) => ({
         ...moved,
+        ...withDate(shoot, after.date, today),
         slots: slots.length === 1 ? slots.map(followed) : slots,
       })),
     );
@@ -76,7 +79,12 @@ export function saveMiniDay(
     return [
       ...changes,
       saveFields(opened, before, after),
-      ...carryShootsAlong(studio, current, { ...current, ...differences(before, after) }),
+      ...carryShootsAlong(
+        studio,
+        current,
+        { ...current, ...differences(before, after) },
+        context.today,
+      ),
     ];
   };
 }

@@ -5,15 +5,15 @@ import { excess, type Hundredths, lesser, NO_MONEY, toHundredths, total } from "
 import type { Payment, Shoot } from "../records";
 import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
+import { type Bill, billOf, extrasFor } from "./bill";
 
 export type PaymentStatus = "unpaid" | "partly paid" | "deposit paid" | "paid";
 
 /** Every figure about one shoot's money. Screens, totals and documents all start from here. */
-export interface Balance {
-  price: Hundredths;
+export interface Balance extends Bill {
   deposit: Hundredths;
   paidAmount: Hundredths;
-  /** What was paid, up to the price. */
+  /** What was paid, up to the total. */
   received: Hundredths;
   remaining: Hundredths;
   overpaid: Hundredths;
@@ -46,30 +46,26 @@ export function paymentsOf(studio: Studio, shootId: string): Payment[] {
   );
 }
 
-function paymentStatus(
-  price: Hundredths,
-  deposit: Hundredths,
-  paidAmount: Hundredths,
-): PaymentStatus {
-  if (paidAmount >= price) return "paid";
+function paymentStatus(bill: Bill, deposit: Hundredths, paidAmount: Hundredths): PaymentStatus {
+  if (paidAmount >= bill.total) return "paid";
   if (paidAmount === 0) return "unpaid";
   return paidAmount >= deposit ? "deposit paid" : "partly paid";
 }
 
 export function balanceOf(studio: Studio, shoot: Shoot): Balance {
-  const price = toHundredths(shoot.price);
-  const deposit = toHundredths(shoot.deposit);
-  const paidAmount = netPaid(forShoot(studio, shoot.id));
-  return {
-    price,
+  const payments = forShoot(studio, shoot.id);
+  const bill = billOf(shoot, extrasFor(studio, shoot.id), payments);
+  const deposit = lesser(toHundredths(shoot.deposit), bill.total);
+  const paidAmount = netPaid(payments);
+  return Object.assign(bill, {
     deposit,
     paidAmount,
-    received: lesser(paidAmount, price),
-    remaining: excess(price, paidAmount),
-    overpaid: excess(paidAmount, price),
+    received: lesser(paidAmount, bill.total),
+    remaining: excess(bill.total, paidAmount),
+    overpaid: excess(paidAmount, bill.total),
     depositMissing: excess(deposit, paidAmount),
-    status: paymentStatus(price, deposit, paidAmount),
-  };
+    status: paymentStatus(bill, deposit, paidAmount),
+  });
 }
 
 /** Cancelled shoots count in no total. */
@@ -77,7 +73,7 @@ export function totalsOf(studio: Studio, shoots: readonly Shoot[]): Totals {
   const balances = shoots.filter(isActive).map((shoot) => balanceOf(studio, shoot));
   return {
     count: balances.length,
-    booked: total(balances, ({ price }) => price),
+    booked: total(balances, (balance) => balance.total),
     deposits: total(balances, ({ deposit }) => deposit),
     received: total(balances, ({ received }) => received),
     remaining: total(balances, ({ remaining }) => remaining),

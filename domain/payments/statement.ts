@@ -1,7 +1,6 @@
 import { html, type Markup } from "@/utils/html";
 import { dotted } from "@/utils/text";
 
-import { dueDateOf, isOverdue } from "../followUp/terms";
 import type { Formats } from "../formats";
 import { type Hundredths, negated, toHundredths } from "../money";
 import type { Shoot } from "../records";
@@ -12,6 +11,7 @@ import { natureInWords } from "../statistics/cash";
 import type { Studio } from "../studio";
 import type { Day, Now } from "../time";
 import { type Balance, balanceOf, paymentsOf } from "./balance";
+import { balanceDueOn, standingOf } from "./due";
 import { statementStyle } from "./statementStyle";
 
 interface Verdict {
@@ -21,7 +21,13 @@ interface Verdict {
   amount: Hundredths;
 }
 
-function verdictOn(shoot: Shoot, balance: Balance, now: Now, { money, fullDay }: Formats): Verdict {
+function verdictOn(
+  studio: Studio,
+  shoot: Shoot,
+  balance: Balance,
+  now: Now,
+  { money, fullDay }: Formats,
+): Verdict {
   const { paidAmount, remaining, overpaid } = balance;
   if (!isActive(shoot))
     return {
@@ -40,7 +46,7 @@ function verdictOn(shoot: Shoot, balance: Balance, now: Now, { money, fullDay }:
       amount: paidAmount,
     };
   }
-  const detail = `${isOverdue(shoot, balance, now) ? "Was due" : "Due"} on ${fullDay(dueDateOf(shoot))}`;
+  const detail = `${standingOf(studio, shoot, now).overdue > 0 ? "Was due" : "Due"} on ${fullDay(balanceDueOn(shoot))}`;
   return { title: "Statement", label: "Balance to pay", detail, amount: remaining };
 }
 
@@ -55,7 +61,7 @@ export function statementOf(
   const { studioName, studioDetails, howToPay } = settingsOf(studio);
   const client = studio.client.get(shoot.clientId);
   const balance = balanceOf(studio, shoot);
-  const verdict = verdictOn(shoot, balance, now, formats);
+  const verdict = verdictOn(studio, shoot, balance, now, formats);
   const asksForMoney = isActive(shoot) && balance.remaining > 0;
   const line = (day: Day, what: string, amount: Hundredths): Markup =>
     html`<tr>
@@ -108,7 +114,7 @@ export function statementOf(
             </tr>
           </thead>
           <tbody>
-            ${line(shoot.date, dotted(shootTitle(studio, shoot), !isActive(shoot) && "cancelled"), balance.price)}
+            ${line(shoot.date, dotted(shootTitle(studio, shoot), !isActive(shoot) && "cancelled"), balance.total)}
             ${paymentsOf(studio, shoot.id).map((payment) => line(payment.date, dotted(natureInWords(payment), payment.method), negated(toHundredths(payment.amount))))}
           </tbody>
         </table>

@@ -5,7 +5,7 @@ import { derivedFrom, type Studio } from "../studio";
 import { type Day, daysAfter } from "../time";
 import { balanceOf } from "./balance";
 
-const allUnpaid = derivedFrom(["shoot", "payment"], (studio) =>
+const allUnpaid = derivedFrom(["shoot", "extra", "payment"], (studio) =>
   shootsIn(studio).filter((shoot) => isActive(shoot) && balanceOf(studio, shoot).remaining > 0),
 );
 

@@ -12,14 +12,16 @@ import {
   saveChanges,
   update,
 } from "../edits";
-import { dueDaysAtBooking } from "../followUp/terms";
+import { usualDueDays } from "../followUp/terms";
 import type { Formats } from "../formats";
 import { typedMoney } from "../inputRules";
 import { paymentsOf } from "../payments/balance";
+import { withDate } from "../payments/due";
 import { adjustPaid } from "../payments/paymentEdits";
 import type { Content, Payment, Shoot, ShootStatus } from "../records";
+import { settingsOf } from "../settings";
 import type { Studio } from "../studio";
-import { type Day, dayAt } from "../time";
+import type { Day } from "../time";
 import { companionsOf } from "./bookingForm";
 import { type ShootForm, shootFromForm, shootToForm } from "./shootForm";
 import { statusesAfter } from "./status";
@@ -68,7 +70,7 @@ function checked(change: Change, today: Day): Change {
       }
       const confirmedOn =
         status === "planned" && next.status === "confirmed" ? today : next.confirmedOn;
-      return { ...next, confirmedOn };
+      return { ...next, ...(status && withDate(stored as Shoot, next.date, today)), confirmedOn };
     },
   };
 }
@@ -80,7 +82,8 @@ export function bookShoot(id: string, form: ShootForm, currency: string): Edit {
       ...companions,
       create("shoot", id, {
         ...fields,
-        dueDays: dueDaysAtBooking(studio, fields, context.today),
+        dueDays: usualDueDays(studio, fields.typeId),
+        tax: settingsOf(studio).tax,
         createdAt: context.now,
       }),
       ...reattach(studio, id, [], form.checklists),
@@ -96,11 +99,8 @@ export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: stri
     const { fields, companions } = readForm(studio, form, currency, context);
     const changed = differences(shootFromForm(opened.form, currency), fields);
     // A due date that came from the old type goes with it.
-    if (
-      changed.typeId &&
-      shoot.dueDays === dueDaysAtBooking(studio, shoot, dayAt(new Date(shoot.createdAt ?? 0)))
-    ) {
-      changed.dueDays = dueDaysAtBooking(studio, fields, context.today);
+    if (changed.typeId && shoot.dueDays === usualDueDays(studio, shoot.typeId)) {
+      changed.dueDays = usualDueDays(studio, fields.typeId);
     }
     return [
       ...companions,

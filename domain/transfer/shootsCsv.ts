@@ -1,11 +1,11 @@
 import { capitalised } from "@/utils/text";
 
 import { DELETED_CLIENT } from "../clients/clientList";
-import { dueDateOf } from "../followUp/terms";
 import type { Formats } from "../formats";
 import { miniDayOf, miniDaysIn } from "../miniDays/miniDays";
 import { toHundredths } from "../money";
 import { type Balance, balanceOf, paymentsOf } from "../payments/balance";
+import { balanceDueOn } from "../payments/due";
 import { coordinatesInWords } from "../places/coordinates";
 import type { Booking, Client, MiniDay, Shoot } from "../records";
 import { shootsIn } from "../shoots/shootList";
@@ -68,12 +68,12 @@ export function shootsCsv(studio: Studio, formats: Formats): Promise<string[]> {
       Location: ({ booking }) => asText(booking.location),
       "Travel minutes": ({ booking }) => booking.travelMinutes,
       Currency: () => currency,
-      Price: ({ balance }) => balance && money(balance.price),
+      Price: ({ balance }) => balance && money(balance.total),
       Deposit: ({ balance }) => balance && money(balance.deposit),
       Paid: ({ balance }) => balance && money(balance.paidAmount),
       Remaining: ({ shoot, balance }) =>
         shoot && balance && (isActive(shoot) ? money(balance.remaining) : 0),
-      "Balance due on": ({ shoot }) => shoot && dueDateOf(shoot),
+      "Balance due on": ({ shoot }) => shoot && balanceDueOn(shoot),
       "Payment history": ({ shoot }) =>
         shoot && writePaymentLines(paymentsOf(studio, shoot.id), formats),
       "Turnaround days": ({ shoot }) => shoot?.turnaroundDays,

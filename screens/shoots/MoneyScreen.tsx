@@ -12,8 +12,8 @@ import { PaymentRow } from "@/components/payments/PaymentRow";
 import { PaymentSheet } from "@/components/payments/PaymentSheet";
 import { RecordPaymentButton } from "@/components/payments/RecordPaymentButton";
 import { RowSection } from "@/components/Section";
-import { dueDateOf } from "@/domain/followUp/terms";
 import { balanceOf, paymentsOf } from "@/domain/payments/balance";
+import { balanceDueOn } from "@/domain/payments/due";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import type { RouteProps } from "@/navigation/routes";
 
@@ -48,11 +48,11 @@ export function MoneyScreen({ navigation, route }: RouteProps<"Money">): ReactEl
       }
     >
       <RowCard>
-        <AmountRow title="Price" figure={formats.money(balance.price)} />
+        <AmountRow title="Price" figure={formats.money(balance.total)} />
         <AmountRow
           isSum
           title="Remaining balance"
-          detail={`Due ${formats.shortDay(dueDateOf(shoot))}`}
+          detail={`Due ${formats.shortDay(balanceDueOn(shoot))}`}
           figure={formats.money(balance.remaining)}
           onPress={() => setSheet("terms")}
         />

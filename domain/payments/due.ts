@@ -1,0 +1,135 @@
+import { sortedBy } from "@/utils/collections";
+
+import { excess, type Hundredths, lesser, minus, NO_MONEY, toHundredths, total } from "../money";
+import type { Extra, Shoot, Stamp } from "../records";
+import { todayFor } from "../shoots/running";
+import { isActive } from "../shoots/status";
+import type { Studio } from "../studio";
+import { type Day, dayAt, daysAfter, earlierDay, laterDay, type Now } from "../time";
+import { type Balance, balanceOf } from "./balance";
+import { extrasOf, lineTotal, withTax } from "./bill";
+
+const DAYS_FOR_DEPOSIT = 7;
+
+/** A share of a shoot's total that falls due on one day. */
+export interface Part {
+  what: "deposit" | "instalment" | "extra" | "balance";
+  /** The instalment's or the extra's, and otherwise the same as `what`. */
+  id: string;
+  title: string;
+  dueOn: Day;
+  amount: Hundredths;
+  unpaid: Hundredths;
+}
+
+type AgreedPart = Omit<Part, "unpaid">;
+
+/** How a shoot's payments stand against its plan. */
+export interface Standing {
+  /** The earliest that is not paid. None for a cancelled shoot. */
+  next?: Part;
+  overdue: Hundredths;
+  /** A late deposit, while nothing after it is late. */
+  lateDeposit: Hundredths;
+  /** What may be asked for: all that is unpaid of the parts due today or before. */
+  dueByNow: Hundredths;
+}
+
+const madeOn = ({ createdAt }: { createdAt?: Stamp }): Day | undefined =>
+  createdAt && Date.parse(createdAt) ? dayAt(new Date(createdAt)) : undefined;
+
+/** Kept as a distance, so that it moves with the shoot. Past work was agreed by its own day. */
+export function balanceDueOn(shoot: Shoot): Day {
+  const { date, dueDays } = shoot;
+  if (!dueDays) return date;
+  const agreedOn = earlierDay(shoot.dueNotBefore ?? madeOn(shoot) ?? "", date);
+  return laterDay(daysAfter(date, dueDays), agreedOn);
+}
+
+/** A move makes nothing overdue that was not, and leaves overdue what was. */
+export const withDate = (shoot: Shoot, date: Day, today: Day): Partial<Shoot> =>
+  date === shoot.date ? {} : { date, dueNotBefore: earlierDay(balanceDueOn(shoot), today) };
+
+/** A shoot that is only planned has not begun its week. */
+function depositDueOn(shoot: Shoot): Day | undefined {
+  if (shoot.depositDueOn || shoot.status === "planned") return shoot.depositDueOn;
+  const confirmedOn = shoot.confirmedOn ?? madeOn(shoot) ?? dayAt(new Date(shoot.updatedAt));
+  return daysAfter(confirmedOn, DAYS_FOR_DEPOSIT);
+}
+
+/** Undefined where it is part of the balance, which one sold after that fell due can't be. */
+function extraDueOn(extra: Extra, balanceDay: Day): Day | undefined {
+  if (extra.amount <= 0) return undefined;
+  const soldOn = madeOn(extra) ?? dayAt(new Date(extra.updatedAt));
+  return extra.dueOn ?? (soldOn > balanceDay ? soldOn : undefined);
+}
+
+/** In date order. The balance is among them even if the others leave nothing for it. */
+function agreedParts(studio: Studio, shoot: Shoot, balance: Balance): AgreedPart[] {
+  const balanceDay = balanceDueOn(shoot);
+  const instalments = (shoot.instalments ?? []).map(({ id, amount, dueOn }): AgreedPart => ({
+    what: "instalment",
+    id,
+    title: "Instalment",
+    dueOn,
+    amount: toHundredths(amount),
+  }));
+  const extras = extrasOf(studio, shoot.id).flatMap((extra): AgreedPart[] => {
+    const [dueOn, amount] = [extraDueOn(extra, balanceDay), withTax(lineTotal(extra), shoot.tax)];
+    return dueOn ? [{ what: "extra", id: extra.id, title: extra.title, dueOn, amount }] : [];
+  });
+  const dated = [...instalments, ...extras];
+  const rest = excess(
+    minus(balance.total, balance.deposit),
+    total(dated, ({ amount }) => amount),
+  );
+  const later = sortedBy<AgreedPart>(
+    [
+      ...dated,
+      { what: "balance", id: "balance", title: "Balance", dueOn: balanceDay, amount: rest },
+    ],
+    ({ dueOn }) => dueOn,
+  );
+  const latest = later[0]?.dueOn ?? balanceDay;
+  const dueOn = earlierDay(depositDueOn(shoot) ?? latest, latest);
+  return [
+    { what: "deposit", id: "deposit", title: "Deposit", dueOn, amount: balance.deposit },
+    ...later,
+  ];
+}
+
+/** Payments fill the parts in date order. If they come to more than the total, the last ones shrink. */
+function filled(parts: AgreedPart[], balance: Balance): Part[] {
+  let [unshared, unspent] = [balance.total, balance.paidAmount];
+  return parts.flatMap((part) => {
+    const amount = lesser(part.amount, unshared);
+    const unpaid = excess(amount, unspent);
+    [unshared, unspent] = [minus(unshared, amount), excess(unspent, amount)];
+    return amount > 0 ? { ...part, amount, unpaid } : [];
+  });
+}
+
+/** The shoot's payment plan, in date order. Its amounts come to the total. */
+export function partsOf(studio: Studio, shoot: Shoot): Part[] {
+  const balance = balanceOf(studio, shoot);
+  return filled(agreedParts(studio, shoot, balance), balance);
+}
+
+export const isPencilledIn = (shoot: Shoot, { paidAmount }: Balance): boolean =>
+  shoot.status === "planned" && paidAmount === 0;
+
+export function standingOf(studio: Studio, shoot: Shoot, now: Now): Standing {
+  const [balance, today] = [balanceOf(studio, shoot), todayFor(shoot, now)];
+  const agreed = isActive(shoot) ? agreedParts(studio, shoot, balance) : [];
+  const open = filled(agreed, balance).filter(({ unpaid }) => unpaid > 0);
+  const unpaidOf = (isDue: (part: Part) => boolean): Hundredths =>
+    isPencilledIn(shoot, balance) ? NO_MONEY : total(open.filter(isDue), ({ unpaid }) => unpaid);
+  const late = unpaidOf(({ dueOn }) => dueOn < today);
+  const isBeyondDeposit = agreed.some(({ what, dueOn }) => what !== "deposit" && dueOn < today);
+  return {
+    next: open[0],
+    overdue: isBeyondDeposit ? late : NO_MONEY,
+    lateDeposit: isBeyondDeposit ? NO_MONEY : late,
+    dueByNow: unpaidOf(({ dueOn }) => dueOn <= today),
+  };
+}
