@@ -32,7 +32,7 @@ test("a wedding is booked, moved, overdue, paid and delivered, and each report h
   await expect(app.button("Ask for the timeline, 7 Jun 2027")).toBeVisible();
 
   await onDay("2027-06-06", "/today");
-  await tapAll("£2,000 overdue, Amara Okafor", "Remind");
+  await app.tapAll("£2,000 overdue, Amara Okafor", "Remind");
   await expect(app.field("Message")).toHaveValue(
     /balance of £2,000 .* due on Saturday 5 June 2027/,
   );

@@ -25,7 +25,12 @@ test("with no network: a wedding abroad that runs past midnight", async ({
     amara,
     zoe,
     template("Kit", "Flash", "Cards"),
-    shoot(zoe, { date: "2027-06-13", slots: slots("01:15-02:00"), travelMinutes: 30 }),
+    shoot(zoe, {
+      date: "2027-06-13",
+      slots: slots("01:15-02:00"),
+      travelMinutes: 30,
+      coordinates: { latitude: 40.7, longitude: -73.99 },
+    }),
   ]);
   await context.setOffline(true);
   await app.tap("New shoot");

@@ -125,6 +125,12 @@ test("the light is that of where one is, goes next, or was last", () => {
   );
 });
 
+test("the morning's place lends no light to a later shoot that has no coordinates", () => {
+  const studio = studioOf(margate, shoot(mara, { slots: slots("19:00-20:00") }));
+  for (const time of ["19:30", "20:00"])
+    assert.equal(placeOf(todayPlanOf(studio, at(time)).whereabouts, undefined, TODAY), undefined);
+});
+
 test("a shoot without coordinates gets home's light only while home keeps the device's clock", () => {
   const lightWith = (home) =>
     briefingAt(

@@ -57,6 +57,6 @@ export function todayPlanOf(studio: Studio, now: Now): TodayPlan {
     rest: current ? appointments.slice(earlier.length + 1) : appointments,
     whereabouts: current
       ? shoots.filter(isStillToDo)
-      : [...shoots.filter(isActive).reverse(), ...miniDaysOn(studio, now.today)],
+      : [...shoots.filter(isActive).slice(-1), ...miniDaysOn(studio, now.today)],
   };
 }
