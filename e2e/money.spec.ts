@@ -57,8 +57,9 @@ test("a wedding is booked, moved, overdue, paid and delivered, and each report h
     "Amara Okafor, 12 Jun 2027 is not marked completed",
     "Mark completed",
     "Back",
-    "Back",
   );
+  await expect(app.text("All caught up")).toBeVisible();
+  await app.tap("Back");
   await app.tab("More");
   await app.tapAll("Editing queue", /Deliver by 22 Jun 2027/, "Mark delivered");
   await app.type({ "Gallery link": "gallery.example.com/amara" });
