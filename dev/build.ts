@@ -1,9 +1,8 @@
 import { execFileSync } from "node:child_process";
-import { cpSync, rmSync, writeFileSync } from "node:fs";
-
-import { buildSync } from "esbuild";
+import { rmSync } from "node:fs";
 
 import { addServiceWorker } from "./offlineBuild";
+import { buildServer } from "./serverBuild";
 
 rmSync("dist", { recursive: true, force: true });
 
@@ -13,22 +12,6 @@ execFileSync(
   { stdio: "inherit" },
 );
 
-buildSync({
-  entryPoints: ["server/main.ts"],
-  outfile: "dist/server/main.js",
-  bundle: true,
-  platform: "node",
-  target: "node20",
-  format: "esm",
-  // Bundled CommonJS libraries expect these.
-  banner: {
-    js: `import { createRequire as requireFrom } from "node:module";
-const require = requireFrom(import.meta.url);
-const __dirname = require("node:url").fileURLToPath(new URL(".", import.meta.url));`,
-  },
-  logLevel: "info",
-});
-writeFileSync("dist/server/package.json", JSON.stringify({ type: "module" }));
-cpSync("server/migrations", "dist/server/migrations", { recursive: true });
+buildServer("dist/server");
 
 void addServiceWorker("dist/web");

@@ -9,6 +9,7 @@ import { text } from "node:stream/consumers";
 
 import { SMTPServer } from "smtp-server";
 
+import { buildServer } from "../serverBuild";
 import { clientOf } from "./http";
 import { createTestDatabase } from "./postgres";
 
@@ -29,20 +30,20 @@ export type Deployment = Awaited<ReturnType<typeof deploy>>;
 
 /**
  * A copy of `dist/` far from any `node_modules`, with a database and a mail server of its own.
- * Tests that run before the build start the server `fromSource`.
+ * Tests that run before the build have the server alone built `fromSource`.
  */
 export async function deploy({ fromSource = false } = {}) {
   const folder = mkdtempSync(join(tmpdir(), "shutterday-"));
-  if (!fromSource) cpSync("dist", folder, { recursive: true });
+  if (fromSource) buildServer(join(folder, "server"));
+  else cpSync("dist", folder, { recursive: true });
   const codes = new Map<string, string>();
   const database = await createTestDatabase();
   const inbox = await startInbox(codes);
   const children: ChildProcess[] = [];
 
   async function start(settings = {}) {
-    const program = fromSource ? ["--import", "tsx", "server/main.ts"] : ["server/main.js"];
-    const child = spawn(process.execPath, program, {
-      cwd: fromSource ? undefined : folder,
+    const child = spawn(process.execPath, ["server/main.js"], {
+      cwd: folder,
       env: {
         NODE_ENV: "production",
         DATABASE_URL: database.url,
