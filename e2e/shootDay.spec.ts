@@ -9,19 +9,24 @@ test.use({
 
 const amara = client("Amara Okafor", { phone: "+44 7700 900123" });
 
+/** Cuts the network once the app has fetched the parts that it loads after launch. */
+async function openThenGoOffline(app, path, records = []) {
+  const fetched = ["ImportFlow", "spreadsheets", "statement"].map((part) =>
+    app.page.waitForEvent("requestfinished", (request) => request.url().includes(part)),
+  );
+  await Promise.all([app.open(path, records), ...fetched]);
+  await app.page.context().setOffline(true);
+}
+
 async function shared(app) {
   await app.tap("Share");
   await expect(app.text("Copied, ready to paste")).toBeVisible();
   return app.page.evaluate(() => navigator.clipboard.readText());
 }
 
-test("with no network: a wedding abroad that runs past midnight", async ({
-  app,
-  page,
-  context,
-}) => {
+test("with no network: a wedding abroad that runs past midnight", async ({ app, page }) => {
   const zoe = client("Zoë Hart");
-  await app.open("/today", [
+  await openThenGoOffline(app, "/today", [
     amara,
     zoe,
     template("Kit", "Flash", "Cards"),
@@ -32,7 +37,6 @@ test("with no network: a wedding abroad that runs past midnight", async ({
       coordinates: { latitude: 40.7, longitude: -73.99 },
     }),
   ]);
-  await context.setOffline(true);
   await app.tap("New shoot");
   await app.chooseClient("Amara Okafor");
   await app.choice("Wedding").click();
@@ -87,12 +91,10 @@ test("with no network: a wedding abroad that runs past midnight", async ({
 
 test("with no network: a twelve-family mini-session day, from its slots to the last payment", async ({
   app,
-  context,
 }) => {
   test.slow();
   const families = [..."ABCDEFGHIJKL"].map((letter) => `Family ${letter}x`);
-  await app.open("/calendar");
-  await context.setOffline(true);
+  await openThenGoOffline(app, "/calendar");
   await app.tap("Saturday 12 June 2027");
   await app.tap("Plan minis");
   await app.type({ Title: "Meadow minis", "Travel minutes": "25", "Price a slot": "150" });
