@@ -1,8 +1,16 @@
 import { string, type StringSchema } from "yup";
 
-import { withCommas } from "@/utils/text";
+import { withoutInvisibleMarks } from "@/utils/invisibleMarks";
+import { withCommas, withPlainDigits } from "@/utils/text";
 
-import { type Hundredths, LARGEST_AMOUNT, NO_MONEY, readMoney, toHundredths } from "./money";
+import {
+  type Hundredths,
+  LARGEST_AMOUNT,
+  NO_MONEY,
+  readMoney,
+  scaled,
+  toHundredths,
+} from "./money";
 import { isDay, MINUTES_IN_DAY } from "./time";
 
 /** In characters. The longest keeps a record far below the 1 MB that sync takes. */
@@ -60,6 +68,21 @@ export const positiveMoneyRule = (currency: string): TextRule =>
     (text) =>
       moneyProblem(text, currency) ?? (!typedMoney(text, currency) && "Enter an amount above 0."),
   );
+
+const PERCENTAGE = /^%?\s*(\d+(?:[.,]\d{0,4})?|[.,]\d{1,4})\s*%?$/;
+
+/** Reads `25`, `8.875` or `12,5 %`, from 0 to 100. */
+export function readPercent(text: string): number | null {
+  const digits = PERCENTAGE.exec(withPlainDigits(withoutInvisibleMarks(text)).trim())?.[1];
+  const percent = Number(digits?.replace(",", "."));
+  return percent <= 100 ? percent : null;
+}
+
+/** What `25%` comes to. Null for text that does not end in the sign. */
+export function readShare(text: string, whole: Hundredths): Hundredths | null {
+  const percent = /%\D*$/.test(text) ? readPercent(text) : null;
+  return percent === null ? null : scaled(whole, percent, 100);
+}
 
 const HOURS_AND_MINUTES =
   /^(?:(\d+)\s*(?::|h(?:ours?|rs?)?))?\s*(?:(\d+)\s*(?:m(?:in(?:ute)?s?)?\.?)?)?$/i;

@@ -1,6 +1,8 @@
 // The questions that every way of booking or changing a shoot shares.
 import { type Edit, Refusal, together } from "@/domain/edits";
 import type { Hundredths } from "@/domain/money";
+import { balanceOf } from "@/domain/payments/balance";
+import { countOnce, perhapsRefunded } from "@/domain/payments/sameMoney";
 import type { Shoot, ShootStatus } from "@/domain/records";
 import type { BookingForm } from "@/domain/shoots/bookingForm";
 import { completesEarly, remindersToMove, settleCancellation } from "@/domain/shoots/consequences";
@@ -32,6 +34,25 @@ export async function askAboutPayments(
     decline: "Don't cancel",
   });
   return choice && settleCancellation(shootId, refundable, choice);
+}
+
+/**
+ * What has to go with cutting a shoot's price or extras by this much, before any added tax.
+ * Undefined if the user backs out.
+ */
+export async function askIfSameMoney(shoot: Shoot, cut: Hundredths): Promise<Edit | undefined> {
+  const studio = currentStudio();
+  const same = perhapsRefunded(studio, shoot, cut);
+  if (same === 0) return NOTHING_MORE;
+  const { takenOff } = balanceOf(studio, shoot);
+  return ask({
+    title: "Is this the money that you refunded?",
+    message: `Refunds have already taken ${currentFormats().money(takenOff)} off the total.`,
+    answers: [
+      { value: countOnce(shoot.id, same), label: "Yes, count it once" },
+      { value: NOTHING_MORE, label: "No, take this off too" },
+    ],
+  });
 }
 
 /** What has to go with moving these shoots by some days. */
