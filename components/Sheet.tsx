@@ -4,7 +4,14 @@ import {
   PreventRemoveContext,
   useIsFocused,
 } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, use, useEffect } from "react";
+import {
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+  useEffect,
+} from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import Animated, {
@@ -34,6 +41,8 @@ const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
 const CLOSING_DISTANCE = 90;
 const CLOSING_SPEED = 800;
 
+export type SheetScroller = ComponentRef<typeof ScrollView>;
+
 interface SheetProps {
   title: string;
   subtitle?: string;
@@ -43,6 +52,7 @@ interface SheetProps {
   tall?: boolean;
   /** Stays in sight under the content, and so above the keyboard. */
   pinned?: ReactNode;
+  scrollerRef?: Ref<SheetScroller>;
   onClose(): void;
   children: ReactNode;
 }
@@ -74,6 +84,7 @@ function Panel({
   accessory,
   tall,
   pinned,
+  scrollerRef,
   onClose,
   children,
 }: SheetProps): ReactElement {
@@ -144,6 +155,7 @@ function Panel({
             </Stack>
           ) : (
             <ScrollView
+              ref={scrollerRef}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, !pinned && { paddingBottom }]}
             >

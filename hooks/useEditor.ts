@@ -26,8 +26,8 @@ export interface EditorStatus {
   dirty: boolean;
   busy: boolean;
   failure: string | undefined;
-  /** Counts the saves that were turned down for bad input. */
-  rejections: number;
+  /** A new one for each save that is turned down for bad input. */
+  rejection: { reason: string | undefined } | undefined;
   save(): void;
   /** Ends the editor with other work than saving, whose failure is shown in the same way. */
   finishWith(work: () => Promise<unknown>): Promise<void>;
@@ -39,6 +39,13 @@ export interface EditorStatus {
 
 export interface Editor<Form extends FieldValues> extends EditorStatus {
   form: UseFormReturn<Form>;
+}
+
+/** A form's errors are nested as its values are. */
+function messagesIn(errors: unknown): string[] {
+  if (typeof errors !== "object" || errors === null) return [];
+  if ("message" in errors && typeof errors.message === "string") return [errors.message];
+  return Object.values(errors).flatMap(messagesIn);
 }
 
 export function useEditor<Form extends FieldValues>({
@@ -54,7 +61,7 @@ export function useEditor<Form extends FieldValues>({
   });
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [failure, setFailure] = useState<string>();
-  const [rejections, setRejections] = useState(0);
+  const [rejection, setRejection] = useState<EditorStatus["rejection"]>();
   // A ref, since a second tap can come before the next render.
   const progress = useRef<"editing" | "storing" | "settled">("editing");
   // An Undo tapped now would change what the form has already read.
@@ -63,9 +70,9 @@ export function useEditor<Form extends FieldValues>({
 
   // Mending one field can mend another, as a higher price does a deposit, so all are checked anew.
   useEffect(() => {
-    if (rejections === 0) return undefined;
+    if (!rejection) return undefined;
     return form.subscribe({ formState: { values: true }, callback: () => void form.trigger() });
-  }, [form, rejections]);
+  }, [form, rejection]);
 
   function leave(): void {
     progress.current = "settled";
@@ -91,11 +98,14 @@ export function useEditor<Form extends FieldValues>({
     dirty: isDirty,
     busy: isSubmitting,
     failure,
-    rejections,
+    rejection,
     save: () =>
       void form.handleSubmit(
         (values) => finishWith(() => store(values)),
-        () => setRejections((count) => count + 1),
+        (errors) => {
+          setFailure(undefined);
+          setRejection({ reason: messagesIn(errors)[0] });
+        },
       )(),
     isSettled: () => progress.current === "settled",
     finishWith,

@@ -62,14 +62,14 @@ export function DayOffSheet({ day, opened, onClose }: DayOffSheetProps): ReactEl
         onChange={(chosen) => setValue("length", chosen, AS_EDIT)}
       />
       {length === "days" ? (
-        <FieldRow control={control} names={["from", "to"]}>
+        <FieldRow>
           <DayField control={control} name="from" label="From" width={150} onPick={moveLastDay} />
           <DayField control={control} name="to" label="To" width={150} />
         </FieldRow>
       ) : (
         <>
           <DayField control={control} name="from" label="Date" onPick={moveLastDay} />
-          <FieldRow control={control} names={["start", "end"]}>
+          <FieldRow>
             <TimeField
               control={control}
               name="start"

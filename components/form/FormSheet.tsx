@@ -1,12 +1,16 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
+import { View } from "react-native";
 
+import { space } from "@/constants/theme";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import type { EditorStatus } from "@/hooks/useEditor";
 import { confirmDiscard } from "@/store/questions";
 
 import { Callout } from "../Callout";
 import { PillButton } from "../PillButton";
-import { Sheet } from "../Sheet";
+import { Sheet, type SheetScroller } from "../Sheet";
+import { ShownProblems } from "./FieldProblem";
+import { useProblemsInView } from "./useProblemsInView";
 
 interface FormSheetProps {
   title: string;
@@ -29,6 +33,8 @@ export function FormSheet({
   onClose,
   children,
 }: FormSheetProps): ReactElement {
+  const scroller = useRef<SheetScroller>(null);
+  const { content, problems, failure } = useProblemsInView(editor, scroller);
   useDiscardGuard(editor);
   async function close(): Promise<void> {
     if (!editor.dirty || (await confirmDiscard())) onClose();
@@ -37,15 +43,18 @@ export function FormSheet({
     <Sheet
       title={title}
       subtitle={subtitle}
+      scrollerRef={scroller}
       onClose={close}
       pinned={
         <>
-          {editor.failure ? <Callout tone="bad">{editor.failure}</Callout> : null}
+          {failure ? <Callout tone="bad">{failure}</Callout> : null}
           <PillButton main label={saveLabel} onPress={editor.save} />
         </>
       }
     >
-      {children}
+      <View ref={content} collapsable={false} style={{ gap: space.snug }}>
+        <ShownProblems value={problems}>{children}</ShownProblems>
+      </View>
       {footer}
     </Sheet>
   );

@@ -1,18 +1,20 @@
-import { createContext, type ReactElement, type ReactNode, use } from "react";
 import {
-  type Control,
-  type FieldError,
-  type FieldPath,
-  type FieldPathByValue,
-  type FieldValues,
-  get,
-  useFormState,
-} from "react-hook-form";
+  createContext,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useId,
+  useLayoutEffect,
+  useState,
+} from "react";
+import type { Control, FieldPathByValue, FieldValues } from "react-hook-form";
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
 
 import { type Palette, radius, size, space } from "@/constants/theme";
 
-import { Txt } from "../Txt";
+import { Caption, Txt } from "../Txt";
 import { FieldProblem } from "./FieldProblem";
 
 export interface FieldProps<Form extends FieldValues, Value = string> {
@@ -25,7 +27,10 @@ export interface FieldProps<Form extends FieldValues, Value = string> {
 
 export const NARROWEST_FIELD = 104;
 
-const InRow = createContext(false);
+type ProblemsByField = Record<string, string | undefined>;
+
+/** How a field hands its problem to the row that it stands in. */
+const RowProblems = createContext<Dispatch<SetStateAction<ProblemsByField>> | undefined>(undefined);
 
 interface LabelledProps {
   label: string;
@@ -40,8 +45,14 @@ export function Labelled({
   width = NARROWEST_FIELD,
   children,
 }: LabelledProps): ReactElement {
-  const inRow = use(InRow);
+  const [id, tellRow] = [useId(), use(RowProblems)];
+  const inRow = tellRow !== undefined;
   const { fontScale } = useWindowDimensions();
+  useLayoutEffect(() => {
+    if (!problem) return undefined;
+    tellRow?.((others) => ({ ...others, [id]: problem }));
+    return () => tellRow?.((others) => ({ ...others, [id]: undefined }));
+  }, [id, problem, tellRow]);
   return (
     <View
       style={[
@@ -52,37 +63,31 @@ export function Labelled({
       <Txt aria-hidden variant="inputLabel" color="quiet">
         {label}
       </Txt>
-      {children}
+      {/* A sheet that the field opens is not in the row. */}
+      <RowProblems value={undefined}>{children}</RowProblems>
       {!inRow && <FieldProblem message={problem} />}
     </View>
   );
 }
 
-interface FieldRowProps<Form extends FieldValues> {
-  control: Control<Form>;
-  names: FieldPath<Form>[];
+interface FieldRowProps {
+  /** A quiet line under the fields, such as who gets to see them. */
+  hint?: string;
   children: ReactNode;
 }
 
 /** Narrow fields side by side. Their problems stand under the row, where a sentence has room. */
-export function FieldRow<Form extends FieldValues>({
-  control,
-  names,
-  children,
-}: FieldRowProps<Form>): ReactElement {
-  "use no memo"; // The form changes its errors in place.
-  const { errors } = useFormState({ control });
-  const messages = new Set(
-    names.map((name) => (get(errors, name) as FieldError | undefined)?.message),
-  );
+export function FieldRow({ hint, children }: FieldRowProps): ReactElement {
+  const [problems, setProblems] = useState<ProblemsByField>({});
   return (
     <View style={styles.field}>
       <View style={styles.row}>
-        <InRow value>{children}</InRow>
+        <RowProblems value={setProblems}>{children}</RowProblems>
       </View>
-      {[...messages].map((message) => (
+      {[...new Set(Object.values(problems))].map((message) => (
         <FieldProblem key={message ?? ""} message={message} />
       ))}
+      {hint ? <Caption>{hint}</Caption> : null}
     </View>
   );
 }

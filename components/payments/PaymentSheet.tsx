@@ -89,7 +89,7 @@ export function PaymentSheet({ shoot, task, onClose }: PaymentSheetProps): React
         label="Usual amounts"
         suggestions={usualAmounts}
       />
-      <FieldRow control={control} names={["amount"]}>
+      <FieldRow>
         <MoneyField
           control={control}
           name="amount"
@@ -99,7 +99,7 @@ export function PaymentSheet({ shoot, task, onClose }: PaymentSheetProps): React
         />
         <DayField control={control} name="date" label="Date" width={150} />
       </FieldRow>
-      <FieldRow control={control} names={["note", "method"]}>
+      <FieldRow>
         <TextField control={control} name="note" label="Note" width={140} placeholder="Optional" />
         <TextField
           control={control}

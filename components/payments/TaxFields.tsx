@@ -15,7 +15,7 @@ export function TaxFields<Form extends TaxForm>(props: { control: Control<Form> 
   const begun = useWatch({ control, name: ["taxName", "taxRate"] }).some((text) => text.trim());
   return (
     <>
-      <FieldRow control={control} names={["taxName", "taxRate"]}>
+      <FieldRow>
         <TextField
           control={control}
           name="taxName"

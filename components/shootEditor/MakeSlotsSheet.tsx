@@ -32,11 +32,11 @@ export function MakeSlotsSheet({ start, onMake, onClose }: MakeSlotsSheetProps):
       editor={editor}
       onClose={onClose}
     >
-      <FieldRow control={control} names={["count"]}>
+      <FieldRow>
         <TimeField control={control} name="start" label="First start" />
         <TextField control={control} name="count" label="How many" inputMode="numeric" />
       </FieldRow>
-      <FieldRow control={control} names={["minutes", "pause"]}>
+      <FieldRow>
         <TextField control={control} name="minutes" label="Minutes each" inputMode="numeric" />
         <TextField
           control={control}

@@ -48,7 +48,7 @@ export function PlaceFields({ form: { control, setValue } }: BookingFormPart): R
 
   return (
     <>
-      <FieldRow control={control} names={["location", "travelMinutes"]}>
+      <FieldRow>
         <TextField
           control={control}
           name="location"

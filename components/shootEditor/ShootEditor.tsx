@@ -87,7 +87,7 @@ export function ShootEditor({
       ) : (
         <PlaceFields form={booking} />
       )}
-      <FieldRow control={control} names={["price", "deposit", "paidAmount"]}>
+      <FieldRow>
         <MoneyField control={control} name="price" label="Price" />
         <MoneyField control={control} name="deposit" label="Deposit" />
         <MoneyField control={control} name="paidAmount" label="Amount paid" />

@@ -79,7 +79,7 @@ export function MiniDayEditorScreen({
       <DayField control={control} name="date" label="Date" />
       <ClashWarning form={booking} id={id} miniDayId={id} />
       <PlaceFields form={booking} />
-      <FieldRow control={control} names={["price", "deposit"]}>
+      <FieldRow>
         <MoneyField control={control} name="price" label="Price a slot" />
         <MoneyField control={control} name="deposit" label="Deposit" />
       </FieldRow>

@@ -38,7 +38,7 @@ export function ExpenseEditorScreen({
 
   return (
     <FormPage title={opened ? "Edit expense" : "New expense"} editor={editor}>
-      <FieldRow control={control} names={["amount"]}>
+      <FieldRow>
         <MoneyField
           control={control}
           name="amount"

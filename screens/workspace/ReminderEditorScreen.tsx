@@ -43,7 +43,7 @@ export function ReminderEditorScreen({
   return (
     <FormPage title={opened ? "Edit reminder" : "New reminder"} editor={editor}>
       <TextField control={control} name="title" label="Title" autoFocus={!opened} />
-      <FieldRow control={control} names={["date", "time"]}>
+      <FieldRow>
         <DayField control={control} name="date" label="Due date" width={150} />
         <TimeField control={control} name="time" label="Time" width={120} />
       </FieldRow>
