@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import {
   asKind,
+  customPeriod,
   type Period,
   periodInWords,
   periodProblem,
@@ -50,7 +51,7 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
               label="From"
               width={END_WIDTH}
               chosen={period.from}
-              onPick={(from) => onChange({ ...period, from, to: endAfterNewStart(period, from) })}
+              onPick={(from) => onChange(customPeriod(from, endAfterNewStart(period, from)))}
             />
           </View>
           <View style={styles.end}>
@@ -58,7 +59,7 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
               label="To"
               width={END_WIDTH}
               chosen={period.to}
-              onPick={(to) => onChange({ ...period, to })}
+              onPick={(to) => onChange(customPeriod(period.from, to))}
             />
           </View>
         </Row>

@@ -52,14 +52,23 @@ test("a period includes both of its ends, and what is unpaid before it is apart"
   assert.deepEqual(dates(unpaidBefore(studio, "2027-06-01")), ["2027-05-31"]);
 });
 
-for (const [from, to, step, expected] of [
+for (const [from, to, steps, expected] of [
   ["2028-01-01", "2028-01-31", 1, "2028-02-01 2028-02-29"],
   ["2028-01-01", "2028-12-31", -1, "2027-01-01 2027-12-31"],
   ["2027-01-01", "2027-03-31", 1, "2027-04-01 2027-06-30"],
+  ["2026-04-06", "2027-04-05", 1, "2027-04-06 2028-04-05"],
+  ["2027-04-06", "2028-04-05", 1, "2028-04-06 2029-04-05"],
+  ["2028-04-06", "2029-04-05", -1, "2027-04-06 2028-04-05"],
+  ["2027-04-06", "2027-07-05", 3, "2028-01-06 2028-04-05"],
+  ["2027-12-31", "2028-01-30", 3, "2028-03-31 2028-04-29"],
+  ["2027-01-09", "2027-02-05", 2, "2027-03-06 2027-04-02"],
   ["2027-06-07", "2027-06-13", -1, "2027-05-31 2027-06-06"],
 ]) {
-  test(`${from} to ${to} steps to ${expected}`, () => {
-    const next = stepped({ kind: "custom", from, to }, step);
+  test(`${from} to ${to} steps to ${expected}, and back`, () => {
+    const walk = (start, step) => Array(Math.abs(steps)).fill(step).reduce(stepped, start);
+    const next = walk({ kind: "custom", from, to }, Math.sign(steps));
+    const back = walk(next, -Math.sign(steps));
     assert.equal(`${next.from} ${next.to}`, expected);
+    assert.deepEqual([back.from, back.to], [from, to]);
   });
 }

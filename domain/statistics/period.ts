@@ -1,5 +1,15 @@
+import { addMonths } from "date-fns/addMonths";
+
 import type { Formats } from "../formats";
-import { type Day, daysAfter, daysBetween, monthContaining, monthsAfter } from "../time";
+import {
+  type Day,
+  dayAt,
+  daysAfter,
+  daysBetween,
+  monthContaining,
+  monthsAfter,
+  noonOf,
+} from "../time";
 
 export type PeriodKind = "month" | "year" | "custom";
 
@@ -8,6 +18,8 @@ export interface Period {
   kind: PeriodKind;
   from: Day;
   to: Day;
+  /** The range that it was stepped from, so that four weeks don't turn into a month in February. */
+  origin?: { from: Day; to: Day; steps: number };
 }
 
 export interface Division {
@@ -19,6 +31,8 @@ export interface Division {
 const MOST_DAY_COLUMNS = 45;
 const MOST_MONTH_COLUMNS = 24;
 
+export const customPeriod = (from: Day, to: Day): Period => ({ kind: "custom", from, to });
+
 export function periodAround(kind: "month" | "year", day: Day): Period {
   if (kind === "year")
     return { kind, from: `${day.slice(0, 4)}-01-01`, to: `${day.slice(0, 4)}-12-31` };
@@ -28,7 +42,7 @@ export function periodAround(kind: "month" | "year", day: Day): Period {
 
 /** Stays near what was on show: at today if the period holds it, else at the period's start. */
 export function asKind(period: Period, kind: PeriodKind, today: Day): Period {
-  if (kind === "custom") return { ...period, kind };
+  if (kind === "custom") return customPeriod(period.from, period.to);
   return periodAround(kind, period.from <= today && today <= period.to ? today : period.from);
 }
 
@@ -38,22 +52,26 @@ export function periodHolding(period: Period, day: Day): Period {
   return periodAround(period.kind === "year" ? "year" : "month", day);
 }
 
-function monthCount({ from, to }: Period): number {
+function monthCount({ from, to }: Pick<Period, "from" | "to">): number {
   const index = (day: Day): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
   return index(to) - index(from) + 1;
 }
 
-/** Whole months, such as a quarter, step by months. Any other range steps by its length. */
+/** Whole months, such as a quarter or a tax year, step by months. Any other range steps by its length. */
 export function stepped(period: Period, step: number): Period {
-  const { from, to } = period;
   if (periodProblem(period)) return period;
-  if (from.endsWith("-01") && daysAfter(to, 1).endsWith("-01")) {
-    const moved = (day: Day): Day =>
-      `${monthsAfter(monthContaining(day), step * monthCount(period))}-01`;
-    return { ...period, from: moved(from), to: daysAfter(moved(daysAfter(to, 1)), -1) };
-  }
-  const days = step * (daysBetween(from, to) + 1);
-  return { ...period, from: daysAfter(from, days), to: daysAfter(to, days) };
+  const { from, to } = period.origin ?? period;
+  const [steps, dayAfter] = [(period.origin?.steps ?? 0) + step, daysAfter(to, 1)];
+  const moved = (day: Day): Day =>
+    from.slice(8) === dayAfter.slice(8)
+      ? dayAt(addMonths(noonOf(day), steps * (monthCount({ from, to: dayAfter }) - 1)))
+      : daysAfter(day, steps * daysBetween(from, dayAfter));
+  return {
+    kind: period.kind,
+    from: moved(from),
+    to: daysAfter(moved(dayAfter), -1),
+    origin: { from, to, steps },
+  };
 }
 
 export function periodProblem({ from, to }: Pick<Period, "from" | "to">): string | undefined {
@@ -91,7 +109,7 @@ export function yearBefore(period: Period): Period {
   const earlier = (day: Day): Day =>
     `${monthsAfter(monthContaining(day), -12)}${day.slice(7)}`.replace("02-29", "03-01");
   return {
-    ...period,
+    kind: period.kind,
     from: earlier(period.from),
     to: daysAfter(earlier(daysAfter(period.to, 1)), -1),
   };
