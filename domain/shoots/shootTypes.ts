@@ -48,8 +48,12 @@ export function shootsOfType(studio: Studio, typeId: string): Shoot[] {
   return twinsOf(studio, typeId).flatMap(({ id }) => withType(studio, id));
 }
 
+const NAMES_THE_WORK =
+  /photo|foto|video|(shoot|session|sitting|film)s?\b|\b(pictures|portraits|portraiture|(head)?shots|minis)\b/i;
+
 /** What a shoot is called to its client. */
 export function shootTitle(studio: Studio, shoot: Shoot): string {
   const { id, name } = typeOf(studio, shoot);
-  return id === OTHER_TYPE.id ? "Photography" : `${name} photography`;
+  if (id === OTHER_TYPE.id) return "Photography";
+  return NAMES_THE_WORK.test(name) ? name : `${name} photography`;
 }
