@@ -57,12 +57,21 @@ export interface Terms {
   turnaroundDays?: number;
 }
 
+/** A type's turnaround, with the days on which it held. */
+export interface Turnaround {
+  days: number;
+  from?: Day;
+  to?: Day;
+}
+
 export interface ShootType extends Envelope, Terms {
   kind: "shootType";
   name: string;
   builtIn?: boolean;
   /** A deadline before this day had passed when the turnaround was set, and does not count. */
   turnaroundSince?: Day;
+  /** Work that came into the editing queue under one of these stays there. */
+  earlierTurnarounds?: Turnaround[];
 }
 
 export interface Package extends Envelope {

@@ -29,6 +29,10 @@ export function dayAt(instant: Date): Day {
   return `${instant.getFullYear()}-${month}-${twoDigits(instant.getDate())}`;
 }
 
+/** The device's day on which a record was made, where that is known. */
+export const madeOn = ({ createdAt }: { createdAt?: string }): Day | undefined =>
+  createdAt && Date.parse(createdAt) ? dayAt(new Date(createdAt)) : undefined;
+
 export function clockAt(instant: Date): ClockTime {
   return clockAtMinute(instant.getHours() * 60 + instant.getMinutes());
 }

@@ -9,7 +9,6 @@ import {
   markUndelivered,
 } from "@/domain/followUp/delivery";
 import type { Shoot } from "@/domain/records";
-import { useToday } from "@/hooks/useClock";
 import { useEditor } from "@/hooks/useEditor";
 import { useInitialValue } from "@/hooks/useInitialValue";
 import { useSurroundings } from "@/hooks/useSurroundings";
@@ -26,10 +25,10 @@ import { PillButton } from "../PillButton";
 import { SheetRow } from "../SheetRow";
 
 function DeliverySheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }): ReactElement {
-  const today = useToday();
+  const { formats, today } = useSurroundings();
   const opened = useInitialValue(() => shoot);
   const editor = useEditor({
-    schema: deliveryFormSchema,
+    schema: deliveryFormSchema(shoot, today, formats),
     initial: { deliveredOn: opened.deliveredOn ?? today, galleryUrl: opened.galleryUrl ?? "" },
     store: (form) => commit(markDelivered(opened, form), "Marked delivered"),
     onStored: onClose,

@@ -9,10 +9,10 @@ import type { Surroundings } from "../describe";
 import { type Edit, saveFields, update } from "../edits";
 import type { Formats } from "../formats";
 import { dayRule, lengthProblem, textRule } from "../inputRules";
-import type { Shoot, ShootType } from "../records";
+import type { Shoot, ShootType, Turnaround } from "../records";
 import { typeOf } from "../shoots/shootTypes";
 import { derivedFrom, type Studio } from "../studio";
-import { type Day, daysAfter, daysBetween } from "../time";
+import { type Day, daysAfter, daysBetween, laterDay, madeOn } from "../time";
 
 const LONGEST_LINK = 2000;
 
@@ -30,29 +30,37 @@ const undelivered = grouping<Shoot>(({ status, deliveredOn }) =>
   deliveredOn ? undefined : status,
 );
 
+/** Whether, while this turnaround held, the shoot was here with its deadline still to come. */
+function cameUnder({ days, from, to }: Turnaround, shoot: Shoot): boolean {
+  const firstDay = laterDay(from ?? "", madeOn(shoot) ?? "");
+  return firstDay <= daysAfter(shoot.date, days) && firstDay <= (to ?? firstDay);
+}
+
 /**
  * A type's turnaround passes over work that was already done with when the turnaround was set, or
  * when the shoot was entered or imported. A shoot's own always holds.
  */
 export function deadlineOf(studio: Studio, shoot: Shoot): Day | undefined {
   if (typeof shoot.turnaroundDays === "number") return daysAfter(shoot.date, shoot.turnaroundDays);
-  const { turnaroundDays, turnaroundSince } = typeOf(studio, shoot);
-  if (typeof turnaroundDays !== "number") return undefined;
-  const deadline = daysAfter(shoot.date, turnaroundDays);
-  return [turnaroundSince, shoot.createdAt].some((start) => start && deadline < start.slice(0, 10))
-    ? undefined
-    : deadline;
+  const { turnaroundDays: days, turnaroundSince: from, earlierTurnarounds } = typeOf(studio, shoot);
+  if (typeof days !== "number") return undefined;
+  return [{ days, from }, ...(earlierTurnarounds ?? [])].some((each) => cameUnder(each, shoot))
+    ? daysAfter(shoot.date, days)
+    : undefined;
 }
 
-/** A longer turnaround moves its start along, or work that was passed over would return as late. */
-export function turnaroundStart(
-  { turnaroundDays, turnaroundSince }: Partial<ShootType>,
-  newDays: number,
+/** What to store with a new turnaround, so that no work leaves the queue and none returns late. */
+export function turnaroundHistory(
+  { turnaroundDays: days, turnaroundSince: from, earlierTurnarounds }: Partial<ShootType>,
+  newDays: number | undefined,
   today: Day,
-): Day {
-  if (typeof turnaroundDays !== "number" || !turnaroundSince) return today;
-  const moved = daysAfter(turnaroundSince, Math.max(newDays - turnaroundDays, 0));
-  return moved < today ? moved : today;
+): Partial<ShootType> {
+  if (newDays === undefined || newDays === days) return {};
+  return {
+    turnaroundSince: today,
+    earlierTurnarounds:
+      typeof days === "number" ? [...(earlierTurnarounds ?? []), { days, from, to: today }] : [],
+  };
 }
 
 /** Nearest deadline first. */
@@ -81,14 +89,25 @@ export function deliveryInWords(
   return dotted(deadlineInWords(deadline, today, formats), typeOf(studio, shoot).name);
 }
 
-export const deliveryFormSchema: ObjectSchema<DeliveryForm> = object({
-  deliveredOn: dayRule,
-  galleryUrl: textRule(
-    (text) =>
-      lengthProblem(text, LONGEST_LINK) ??
-      (text !== "" && !webLink(text) && "Enter a web address, such as gallery.example.com/mara."),
-  ),
-});
+export function deliveryFormSchema(
+  { date }: Shoot,
+  today: Day,
+  { shortDay }: Formats,
+): ObjectSchema<DeliveryForm> {
+  return object({
+    deliveredOn: dayRule.concat(
+      textRule((day) => {
+        if (day < date) return `A delivery can't be before its shoot, on ${shortDay(date)}.`;
+        return day > today && "A delivery can't be in the future.";
+      }),
+    ),
+    galleryUrl: textRule(
+      (text) =>
+        lengthProblem(text, LONGEST_LINK) ??
+        (text !== "" && !webLink(text) && "Enter a web address, such as gallery.example.com/mara."),
+    ),
+  });
+}
 
 export function markDelivered(opened: Shoot, form: DeliveryForm): Edit {
   const { deliveredOn, galleryUrl } = opened;

@@ -131,7 +131,7 @@ test("neither setting a turnaround nor importing makes finished work late", asyn
     ),
   );
   const deadlines = (from) => editingQueue(from.studio()).map(({ deadline }) => deadline);
-  for (const turnaroundDays of ["300", "3", "14"])
+  for (const turnaroundDays of ["300", "", "3", "14"])
     await setPortraitTerms(device, { turnaroundDays });
   assert.deepEqual(deadlines(device), ["2027-06-15"]);
 

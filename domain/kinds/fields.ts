@@ -10,7 +10,15 @@ import {
   shaped,
 } from "@/utils/shape";
 
-import type { BookedPackage, Coordinates, Instalment, Kind, Slot, Tax } from "../records";
+import type {
+  BookedPackage,
+  Coordinates,
+  Instalment,
+  Kind,
+  Slot,
+  Tax,
+  Turnaround,
+} from "../records";
 import { isClockTime, isDay } from "../time";
 
 /**
@@ -71,6 +79,11 @@ const isPlace = shaped<Coordinates & { name?: string }>({
 });
 
 const isBookedPackage = shaped<BookedPackage>({ name: isText, includes: optional(isText) });
+const isTurnaround = shaped<Turnaround>({
+  days: between(0, 9999),
+  from: optional(isDay),
+  to: optional(isDay),
+});
 const isTax = shaped<Tax>({ name: isText, rate: between(0, 100), added: isFlag });
 const isInstalment = shaped<Instalment>({ id: isText, amount: isNotNegative, dueOn: isDay });
 
@@ -89,6 +102,7 @@ export const instant = field(isInstant, "instant");
 export const flag = field(isFlag, "yesOrNo");
 export const place = field(isPlace, "place");
 export const bookedPackage = field(isBookedPackage, "package");
+export const turnarounds = field(listOf(isTurnaround));
 export const tax = field(isTax, "tax");
 export const instalments = field(listOf(isInstalment), "instalments");
 

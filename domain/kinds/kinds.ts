@@ -34,6 +34,7 @@ import {
   signedMoney,
   tax,
   text,
+  turnarounds,
 } from "./fields";
 
 /** All that checks, comparisons, merging, deleting and the launch cache know of a kind. */
@@ -108,8 +109,9 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       builtIn: maybe(flag(null)),
       ...termFields,
       turnaroundSince: maybe(day(null)),
+      earlierTurnarounds: maybe(turnarounds(null)),
     },
-    together: [["turnaroundDays", "turnaroundSince"]],
+    together: [["turnaroundDays", "turnaroundSince", "earlierTurnarounds"]],
     onToday: "all",
   },
   shoot: {

@@ -1,11 +1,11 @@
 import { sortedBy } from "@/utils/collections";
 
 import { excess, type Hundredths, lesser, minus, NO_MONEY, toHundredths, total } from "../money";
-import type { Extra, Shoot, Stamp } from "../records";
+import type { Extra, Shoot } from "../records";
 import { todayFor } from "../shoots/running";
 import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
-import { type Day, dayAt, daysAfter, earlierDay, laterDay, type Now } from "../time";
+import { type Day, dayAt, daysAfter, earlierDay, laterDay, madeOn, type Now } from "../time";
 import { type Balance, balanceOf } from "./balance";
 import { extrasOf, lineTotal, withTax } from "./bill";
 
@@ -34,9 +34,6 @@ export interface Standing {
   /** What may be asked for: all that is unpaid of the parts due today or before. */
   dueByNow: Hundredths;
 }
-
-const madeOn = ({ createdAt }: { createdAt?: Stamp }): Day | undefined =>
-  createdAt && Date.parse(createdAt) ? dayAt(new Date(createdAt)) : undefined;
 
 /** Kept as a distance, so that it moves with the shoot. Past work was agreed by its own day. */
 export function balanceDueOn(shoot: Shoot): Day {

@@ -1,7 +1,7 @@
 import type { ObjectSchema } from "yup";
 
 import { create, type Edit, Refusal, remove, saveFields } from "../edits";
-import { turnaroundStart } from "../followUp/delivery";
+import { turnaroundHistory } from "../followUp/delivery";
 import { type TermsForm, termsFormSchema, termsFromForm, termsToForm } from "../followUp/terms";
 import { lengthProblem, TEXT_LIMITS, textRule } from "../inputRules";
 import type { Content, ShootType } from "../records";
@@ -35,8 +35,7 @@ function typeFromForm(form: TypeForm): Content<ShootType> {
 export function saveType(opened: ShootType | undefined, form: TypeForm): Edit {
   return (studio, { newId, today }) => {
     const fields = typeFromForm(form);
-    if (fields.turnaroundDays !== undefined)
-      fields.turnaroundSince = turnaroundStart(opened ?? {}, fields.turnaroundDays, today);
+    Object.assign(fields, turnaroundHistory(opened ?? {}, fields.turnaroundDays, today));
     if (!opened) return [create("shootType", newId(), { ...fields, builtIn: false })];
     const others = twinsOf(studio, opened.id).filter(({ id }) => id !== opened.id);
     return [opened, ...others].map((twin) =>
