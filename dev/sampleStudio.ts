@@ -113,6 +113,14 @@ export function sampleStudio(today: Day): Envelope[] {
       status,
       turnaroundDays: status === "completed" && daysAway > -30 ? 21 : undefined,
       notes: number === 0 ? "Wants a few with the dog. Meet at the east gate." : undefined,
+      instalments:
+        number === 6
+          ? [4, 34].map((offset) => ({
+              id: `instalment-${offset}`,
+              amount: 300,
+              dueOn: day(offset),
+            }))
+          : undefined,
       createdAt: at(Math.min(daysAway, 0) - 20, "12:00"),
     }),
   );
@@ -158,6 +166,21 @@ export function sampleStudio(today: Day): Envelope[] {
     ...all("shoot", [...shoots, ...miniSlots]),
     ...all("miniDay", [{ title: "Meadow minis", ...minis }]),
     ...all("dayOff", [{ from: day(9), to: day(11), reason: "Editing" }]),
+    ...all("extra", [
+      {
+        shootId: idOf("shoot", 6),
+        title: "Class prints",
+        amount: 12,
+        quantity: 30,
+        createdAt: at(-20, "12:05"),
+      },
+      {
+        shootId: idOf("shoot", 6),
+        title: "Booked early",
+        amount: -60,
+        createdAt: at(-20, "12:10"),
+      },
+    ]),
     ...all("payment", payments),
     ...all("expense", [
       {

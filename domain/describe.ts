@@ -50,6 +50,9 @@ export function titleOf(record: KnownRecord, { studio, formats }: Surroundings):
   return `${name}, ${formats.shortDay(record.date)}`;
 }
 
+export const taxInWords = ({ name, rate, added }: Tax): string =>
+  `${name} ${rate}%, ${added ? "added" : "included"}`;
+
 const STYLES: Record<ValueStyle, (value: never, around: Surroundings) => string> = {
   longText: String,
   word: capitalised,
@@ -66,7 +69,7 @@ const STYLES: Record<ValueStyle, (value: never, around: Surroundings) => string>
       .map(({ text, done }) => (done ? `✓ ${text}` : text))
       .join("\n"),
   package: ({ name }: BookedPackage) => name,
-  tax: ({ name, rate, added }: Tax) => `${name} ${rate}%, ${added ? "added" : "included"}`,
+  tax: taxInWords,
   instalments: (instalments: Instalment[], { formats }) =>
     instalments
       .map(({ amount, dueOn }) =>

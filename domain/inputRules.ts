@@ -1,4 +1,4 @@
-import { string, type StringSchema } from "yup";
+import { string, type StringSchema, type TestFunction } from "yup";
 
 import { withoutInvisibleMarks } from "@/utils/invisibleMarks";
 import { withCommas, withPlainDigits } from "@/utils/text";
@@ -27,6 +27,16 @@ export function textRule(problemWith: (text: string) => string | false | undefin
       // As a function, or yup would fill in anything of the user's that looks like ${this}.
       return problem ? createError({ message: () => problem }) : true;
     });
+}
+
+/** The same for a field whose problem depends on the rest of its form. */
+export function formTest<Form>(
+  problemWith: (form: Form) => string | false | undefined,
+): TestFunction {
+  return (_value, { parent, createError }) => {
+    const problem = problemWith(parent);
+    return problem ? createError({ message: () => problem }) : true;
+  };
 }
 
 export function lengthProblem(text: string, limit: number): string | undefined {

@@ -2,13 +2,15 @@ import type { Formats } from "./formats";
 import { openSlotsOf } from "./miniDays/miniDays";
 import { toHundredths } from "./money";
 import { balanceOf } from "./payments/balance";
-import { balanceDueOn } from "./payments/due";
+import { nameOfTotal } from "./payments/bill";
+import { type Part, type Standing, standingOf } from "./payments/due";
 import { clockOf, periodOf } from "./places/clocks";
 import type { MiniDay, Shoot } from "./records";
 import { settingsOf } from "./settings";
 import { shootTitle } from "./shoots/shootTypes";
 import { isActive } from "./shoots/status";
 import type { Studio } from "./studio";
+import type { Now } from "./time";
 
 // These go to clients, so they hold no notes, and no slot labels, which can name other people.
 
@@ -20,12 +22,20 @@ function greeting(studio: Studio, shoot: Shoot): string {
   return client ? `Hello ${client.name},` : "Hello,";
 }
 
-export function confirmationOf(
-  studio: Studio,
-  shoot: Shoot,
-  { fullDay, timeSpan, money }: Formats,
-): string {
-  const { total: price, paidAmount, remaining, depositMissing } = balanceOf(studio, shoot);
+/** What is due by now, or else the next part. Later ones are left for their time. */
+function whatToPay(
+  { next, partsDue, dueByNow }: Standing,
+  { fullDay, money }: Formats,
+): string | undefined {
+  if (partsDue.length > 1) return `To pay now: ${money(dueByNow)}`;
+  if (!next) return undefined;
+  const hasTime = partsDue.length === 0 && !next.awaitsConfirming;
+  return `${next.title} to pay: ${money(next.unpaid)}${hasTime ? `, by ${fullDay(next.dueOn)}` : ""}`;
+}
+
+export function confirmationOf(studio: Studio, shoot: Shoot, now: Now, formats: Formats): string {
+  const { fullDay, timeSpan, money } = formats;
+  const { total, paidAmount, remaining } = balanceOf(studio, shoot);
   const when = lines(
     shootTitle(studio, shoot),
     fullDay(shoot.date),
@@ -35,10 +45,10 @@ export function confirmationOf(
   if (!isActive(shoot))
     return [greeting(studio, shoot), "This booking is cancelled:", when].join("\n\n");
   const cost = lines(
-    price > 0 && `Price: ${money(price)}`,
-    depositMissing > 0 && `Deposit to pay: ${money(depositMissing)}`,
+    total > 0 && `${nameOfTotal(shoot, total)}: ${money(total)}`,
     paidAmount > 0 && `Paid: ${money(paidAmount)}`,
     paidAmount > 0 && remaining > 0 && `Remaining: ${money(remaining)}`,
+    whatToPay(standingOf(studio, shoot, now), formats),
   );
   return [
     greeting(studio, shoot),
@@ -51,12 +61,35 @@ export function confirmationOf(
     .join("\n\n");
 }
 
-export function paymentNudgeOf(studio: Studio, shoot: Shoot, { fullDay, money }: Formats): string {
+function partInSentence({ what, title, amount, unpaid }: Part, { money }: Formats): string {
+  if (what === "extra") return `${money(unpaid)} (${title})`;
+  return unpaid < amount ? `${money(unpaid)} of the ${what}` : `the ${what} of ${money(unpaid)}`;
+}
+
+function whatIsDue(studio: Studio, shoot: Shoot, now: Now, formats: Formats): string {
+  const { fullDay, money } = formats;
+  const { partsDue, dueByNow } = standingOf(studio, shoot, now);
+  const [only, another] = partsDue;
+  const occasion = `for your shoot on ${fullDay(shoot.date)}`;
+  if (!only || another) {
+    return lines(
+      `${money(dueByNow)} is now due ${occasion}:`,
+      ...partsDue.map(
+        ({ title, unpaid, dueOn }) => `${title}: ${money(unpaid)}, due on ${fullDay(dueOn)}`,
+      ),
+    );
+  }
+  const day = only.dueOn === shoot.date ? "that day" : `on ${fullDay(only.dueOn)}`;
+  return `${partInSentence(only, formats)} ${occasion} ${only.dueOn === now.today ? "is due today" : `was due ${day}`}.`;
+}
+
+/** Names only what is due by now. */
+export function paymentNudgeOf(studio: Studio, shoot: Shoot, now: Now, formats: Formats): string {
   const { howToPay, studioName } = settingsOf(studio);
-  const owed = `${money(balanceOf(studio, shoot).remaining)} for your shoot on ${fullDay(shoot.date)}`;
   return [
     greeting(studio, shoot),
-    `A friendly reminder that the balance of ${owed} was due ${shoot.dueDays ? `on ${fullDay(balanceDueOn(shoot))}` : "that day"}. If you have just paid, thank you, and please ignore this.`,
+    `A friendly reminder that ${whatIsDue(studio, shoot, now, formats)}`,
+    "If you have just paid, thank you, and please ignore this.",
     howToPay && `How to pay:\n${howToPay}`,
     lines("Kind regards", studioName),
   ]

@@ -38,6 +38,12 @@ export function scaled(value: Hundredths, times: number, per = 1): Hundredths {
   return value < 0 ? negated(size) : size;
 }
 
+/** Equal shares that come to the whole. The first ones take the odd hundredths. */
+export function sharesOf(value: Hundredths, count: number): Hundredths[] {
+  const [even, odd] = [Math.floor(value / count), value % count];
+  return Array.from({ length: count }, (_, place) => (even + (place < odd ? 1 : 0)) as Hundredths);
+}
+
 // Letters count as a currency only when known to be one, or `12abc` and `5k` would pass.
 const CURRENCY_WORDS = new Set(
   (

@@ -82,8 +82,13 @@ export function monthContaining(day: Day): Month {
   return day.slice(0, 7);
 }
 
+/** The same day of another month, or the last day of one that is too short. */
+export function dayMonthsAfter(day: Day, count: number): Day {
+  return dayAt(addMonths(noonOf(day), count));
+}
+
 export function monthsAfter(month: Month, count: number): Month {
-  return monthContaining(dayAt(addMonths(noonOf(`${month}-01`), count)));
+  return monthContaining(dayMonthsAfter(`${month}-01`, count));
 }
 
 export function daysOfMonth(month: Month): Day[] {

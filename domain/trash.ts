@@ -4,7 +4,6 @@ import { type Change, type Edit, update } from "./edits";
 import { heirOf } from "./kinds/heirs";
 import { isInternal } from "./kinds/kinds";
 import { idIn, isDepending, ownerPointerOf, type Pointer, pointersFrom } from "./kinds/pointers";
-import { toHundredths } from "./money";
 import { keepRefundsCovered } from "./payments/paymentEdits";
 import type { KnownRecord } from "./records";
 import type { Studio } from "./studio";
@@ -45,8 +44,7 @@ function mendPointer(studio: Studio, record: KnownRecord, pointer: Pointer): Cha
 }
 
 function revive(studio: Studio, record: KnownRecord): Change[] {
-  if (record.kind === "payment")
-    keepRefundsCovered(studio, record.shootId, toHundredths(record.amount));
+  if (record.kind === "payment") keepRefundsCovered(studio, record);
   return [
     update(record, { deleted: false }),
     ...pointersFrom(record.kind)

@@ -25,7 +25,7 @@ export function AttentionButtons({ item }: { item: AttentionItem }): ReactElemen
   }
   return (
     <>
-      {item.about === "balance" && <NudgeButton shoot={item.shoot} />}
+      {(item.about === "balance" || item.about === "deposit") && <NudgeButton shoot={item.shoot} />}
       <PutOffButton
         subject={name}
         onChoose={(until, confirmation) => perform(putOff(item, until), confirmation)}

@@ -17,7 +17,7 @@ export function PaymentRow({ shoot, payment }: { shoot: Shoot; payment: Payment 
       title={`${money(toHundredths(Math.abs(payment.amount)))} ${isRefund ? "refunded" : "received"}`}
       detail={dotted(shortDay(payment.date), payment.method, payment.note)}
       renderSheet={(close) => (
-        <PaymentSheet shoot={shoot} task={{ opened: payment, isRefund }} onClose={close} />
+        <PaymentSheet task={{ shoot, opened: payment, isRefund }} onClose={close} />
       )}
     />
   );

@@ -1,16 +1,22 @@
 import type { ReactElement } from "react";
 
+import type { Surroundings } from "@/domain/describe";
 import { typedMoney } from "@/domain/inputRules";
-import { balanceOf, netPaid, paymentsOf } from "@/domain/payments/balance";
+import { toHundredths } from "@/domain/money";
+import { balanceOf } from "@/domain/payments/balance";
 import { removePayment } from "@/domain/payments/paymentEdits";
 import {
   paymentFormSchema,
   type PaymentTask,
   paymentToForm,
+  refundable,
   savePayment,
+  usualAmounts,
 } from "@/domain/payments/paymentForm";
-import type { Payment, Shoot } from "@/domain/records";
+import type { Payment } from "@/domain/records";
+import { isActive } from "@/domain/shoots/status";
 import { cashWarning } from "@/domain/statistics/cash";
+import { useNow } from "@/hooks/useClock";
 import { useEditor } from "@/hooks/useEditor";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { feelSuccess } from "@/services/haptics";
@@ -25,56 +31,55 @@ import { MoneyField } from "../form/MoneyField";
 import { Suggestions } from "../form/Suggestions";
 import { TextField } from "../form/TextField";
 import { PillButton } from "../PillButton";
+import { SaleField } from "./SaleField";
+import { StillOwedField } from "./StillOwedField";
 
 const METHODS = ["Bank transfer", "Card", "Cash"].map((text) => ({ text }));
 
+function subtitleOf({ studio, formats: { money } }: Surroundings, task: PaymentTask): string {
+  if (task.isRefund) return `${money(refundable(studio, task))} paid`;
+  if (!isActive(task.shoot)) return "Nothing remaining, as it is cancelled";
+  const { remaining } = balanceOf(studio, task.shoot);
+  return `${remaining > 0 ? money(remaining) : "Nothing"} remaining`;
+}
+
 interface PaymentSheetProps {
-  shoot: Shoot;
   task: PaymentTask;
   onClose(): void;
 }
 
-export function PaymentSheet({ shoot, task, onClose }: PaymentSheetProps): ReactElement {
+export function PaymentSheet({ task, onClose }: PaymentSheetProps): ReactElement {
   const { opened, isRefund } = task;
-  const { studio, formats, today } = useSurroundings();
-  const { currency, money } = formats;
-  const { remaining, depositMissing } = balanceOf(studio, shoot);
-  const others = paymentsOf(studio, shoot.id).filter(({ id }) => id !== opened?.id);
-  const refundable = netPaid(others);
+  const [around, now] = [useSurroundings(), useNow()];
+  const { currency, money, editableMoney } = around.formats;
   const thing = isRefund ? "refund" : "payment";
   const editor = useEditor({
-    schema: paymentFormSchema(formats, isRefund ? others : undefined),
-    initial: paymentToForm(opened ?? { date: today }, formats),
+    schema: paymentFormSchema(around, task),
+    initial: paymentToForm(around, task),
     async store(form) {
       const done = `${capitalised(thing)} of ${money(typedMoney(form.amount, currency))} ${opened ? "saved" : "recorded"}`;
-      await commit(savePayment(shoot.id, task, form, currency), done);
+      await commit(savePayment(task, form, currency), done);
       feelSuccess();
     },
     onStored: onClose,
   });
   const { control } = editor.form;
 
-  const usualAmounts = [
-    { name: "Deposit", value: depositMissing, offered: !isRefund && depositMissing < remaining },
-    { name: "Full balance", value: remaining, offered: !isRefund },
-    { name: "All that was paid,", value: refundable, offered: isRefund },
-  ]
-    .filter(({ value, offered }) => offered && value > 0 && !opened)
-    .map(({ name, value }) => ({
-      label: `${name} ${money(value)}`,
-      text: formats.editableMoney(value),
-    }));
-
   async function askAndRemove(payment: Payment): Promise<void> {
-    if (!(await confirmDelete(`Delete this ${thing}?`, cashWarning([payment], formats).trim())))
-      return;
-    await editor.finishWith(() => commit(removePayment(payment), `${capitalised(thing)} deleted`));
+    const rise = payment.takesOff
+      ? `The total goes back up by ${money(toHundredths(payment.takesOff))}.`
+      : "";
+    const warning = (rise + cashWarning([payment], around.formats)).trim();
+    if (await confirmDelete(`Delete this ${thing}?`, warning))
+      await editor.finishWith(() =>
+        commit(removePayment(payment), `${capitalised(thing)} deleted`),
+      );
   }
 
   return (
     <FormSheet
       title={`${opened ? "Correct" : "Record"} ${thing}`}
-      subtitle={isRefund ? `${money(refundable)} paid` : `${money(remaining)} remaining`}
+      subtitle={subtitleOf(around, task)}
       editor={editor}
       footer={
         opened && (
@@ -87,7 +92,10 @@ export function PaymentSheet({ shoot, task, onClose }: PaymentSheetProps): React
         control={control}
         name="amount"
         label="Usual amounts"
-        suggestions={usualAmounts}
+        suggestions={usualAmounts(around.studio, task, now).map(({ name, value }) => ({
+          label: `${name} ${money(value)}`,
+          text: editableMoney(value),
+        }))}
       />
       <FieldRow>
         <MoneyField
@@ -99,15 +107,20 @@ export function PaymentSheet({ shoot, task, onClose }: PaymentSheetProps): React
         />
         <DayField control={control} name="date" label="Date" width={150} />
       </FieldRow>
-      <FieldRow>
-        <TextField control={control} name="note" label="Note" width={140} placeholder="Optional" />
+      {isRefund ? (
+        <StillOwedField control={control} task={task} />
+      ) : (
+        <SaleField control={control} task={task} />
+      )}
+      <FieldRow hint="The client sees the method on the statement. The note is only for you.">
         <TextField
           control={control}
           name="method"
           label="Method"
-          width={150}
+          width={140}
           placeholder="Optional"
         />
+        <TextField control={control} name="note" label="Note" width={150} placeholder="Optional" />
       </FieldRow>
       <Suggestions control={control} name="method" label="Usual methods" suggestions={METHODS} />
     </FormSheet>

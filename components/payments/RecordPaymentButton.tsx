@@ -14,9 +14,7 @@ export function RecordPaymentButton({ shoot }: { shoot: Shoot }): ReactElement {
   return (
     <>
       <PillButton main={owed} label="Record payment" onPress={() => setOpen(true)} />
-      {open && (
-        <PaymentSheet shoot={shoot} task={{ isRefund: false }} onClose={() => setOpen(false)} />
-      )}
+      {open && <PaymentSheet task={{ shoot, isRefund: false }} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { balanceOf } from "@/domain/payments/balance";
 import type { Shoot } from "@/domain/records";
 import { isActive } from "@/domain/shoots/status";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useNow } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
 import { useSetting, useStudio } from "@/hooks/usePlanner";
 import { exportCalendar, exportClientCalendar, exportStatement } from "@/store/exportActions";
@@ -19,6 +20,7 @@ export function ShareSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }
   const studioName = useSetting("studioName");
   const studio = useStudio();
   const formats = useFormats();
+  const now = useNow();
   const { paidAmount, remaining } = balanceOf(studio, shoot);
   const notice = isActive(shoot) ? "Confirmation" : "Cancellation";
   const [writing, setWriting] = useState(false);
@@ -31,7 +33,7 @@ export function ShareSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }
     return (
       <MessageSheet
         title={notice}
-        message={confirmationOf(studio, shoot, formats)}
+        message={confirmationOf(studio, shoot, now, formats)}
         onClose={onClose}
       />
     );

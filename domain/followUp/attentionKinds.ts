@@ -14,12 +14,18 @@ import { derivedFrom, type Studio } from "../studio";
 import { type Day, type Now } from "../time";
 import { deliveryInWords, editingQueue, urgencyOf } from "./delivery";
 
+interface LateMoney {
+  shoot: Shoot;
+  amount: Hundredths;
+  since: Day;
+}
+
 /** What each kind of attention knows of an item. */
 export interface Findings {
   double: { shoot: Shoot; payment: Payment };
-  balance: { shoot: Shoot; amount: Hundredths; since: Day };
+  balance: LateMoney;
   delivery: { shoot: Shoot; deadline: Day };
-  deposit: { shoot: Shoot; amount: Hundredths };
+  deposit: LateMoney;
   completion: { shoot: Shoot };
 }
 
@@ -40,6 +46,14 @@ const stillOpen = derivedFrom(["shoot"], (studio) => shootsIn(studio).filter(isS
 const sumOf = (findings: { amount: Hundredths }[]): Hundredths =>
   total(findings, ({ amount }) => amount);
 
+function lateMoney(studio: Studio, now: Now, which: "overdue" | "lateDeposit"): LateMoney[] {
+  const late = unpaidIn(studio).flatMap((shoot) => {
+    const { [which]: amount, next } = standingOf(studio, shoot, now);
+    return amount > 0 && next ? { shoot, amount, since: next.dueOn } : [];
+  });
+  return sortedBy(late, ({ since }) => since);
+}
+
 /** In the order in which they are shown. */
 export const ATTENTION_KINDS: { [Kind in AttentionKind]: Description<Findings[Kind]> } = {
   double: {
@@ -56,13 +70,7 @@ export const ATTENTION_KINDS: { [Kind in AttentionKind]: Description<Findings[Ki
   balance: {
     heading: "Overdue",
     icon: "wallet",
-    find(studio, now) {
-      const overdue = unpaidIn(studio).flatMap((shoot) => {
-        const { overdue: amount, next } = standingOf(studio, shoot, now);
-        return amount > 0 && next ? { shoot, amount, since: next.dueOn } : [];
-      });
-      return sortedBy(overdue, ({ since }) => since);
-    },
+    find: (studio, now) => lateMoney(studio, now, "overdue"),
     oneInWords: ({ since, amount }, { formats }) =>
       `${formats.money(amount)} overdue since ${formats.shortDay(since)}`,
     allInWords: (findings, { formats }) => `${formats.money(sumOf(findings))} overdue`,
@@ -85,12 +93,9 @@ export const ATTENTION_KINDS: { [Kind in AttentionKind]: Description<Findings[Ki
   deposit: {
     heading: "Deposit missing",
     icon: "cash",
-    find: (studio, now) =>
-      unpaidIn(studio).flatMap((shoot) => {
-        const amount = standingOf(studio, shoot, now).lateDeposit;
-        return amount > 0 ? { shoot, amount } : [];
-      }),
-    oneInWords: ({ amount }, { formats }) => `${formats.money(amount)} of the deposit is missing`,
+    find: (studio, now) => lateMoney(studio, now, "lateDeposit"),
+    oneInWords: ({ amount, since }, { formats }) =>
+      `${formats.money(amount)} missing since ${formats.shortDay(since)}`,
     allInWords: (findings, { formats }) => `${formats.money(sumOf(findings))} missing in deposits`,
   },
   completion: {

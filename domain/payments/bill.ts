@@ -44,6 +44,10 @@ export const withTax = (value: Hundredths, tax: Tax | undefined): Hundredths =>
 export const taxIn = (value: Hundredths, tax: Tax | undefined): Hundredths =>
   tax ? scaled(value, tax.rate, 100 + tax.rate) : NO_MONEY;
 
+/** A total is just the price until something makes the two differ. */
+export const nameOfTotal = ({ price }: Pick<Shoot, "price">, value: Hundredths): string =>
+  value === toHundredths(price) ? "Price" : "Total";
+
 export function billOf(
   { price, tax }: Pick<Shoot, "price" | "tax">,
   extras: readonly Pick<Extra, "amount" | "quantity">[],

@@ -18,6 +18,10 @@ export interface Part {
   id: string;
   title: string;
   dueOn: Day;
+  /** An extra's. */
+  soldOn?: Day;
+  /** A deposit that has no day of its own yet, so `dueOn` is only the latest that it can be. */
+  awaitsConfirming?: boolean;
   amount: Hundredths;
   unpaid: Hundredths;
 }
@@ -28,10 +32,13 @@ type AgreedPart = Omit<Part, "unpaid">;
 export interface Standing {
   /** The earliest that is not paid. None for a cancelled shoot. */
   next?: Part;
+  /** All that is unpaid of the parts due on its day. */
+  dueNext: Hundredths;
   overdue: Hundredths;
   /** A late deposit, while nothing after it is late. */
   lateDeposit: Hundredths;
-  /** What may be asked for: all that is unpaid of the parts due today or before. */
+  /** What may be asked for: the unpaid parts that are due today or before, and their sum. */
+  partsDue: Part[];
   dueByNow: Hundredths;
 }
 
@@ -54,11 +61,12 @@ function depositDueOn(shoot: Shoot): Day | undefined {
   return daysAfter(confirmedOn, DAYS_FOR_DEPOSIT);
 }
 
+export const soldOn = (extra: Extra): Day => madeOn(extra) ?? dayAt(new Date(extra.updatedAt));
+
 /** Undefined where it is part of the balance, which one sold after that fell due can't be. */
-function extraDueOn(extra: Extra, balanceDay: Day): Day | undefined {
+export function extraDueOn(extra: Extra, balanceDay: Day): Day | undefined {
   if (extra.amount <= 0) return undefined;
-  const soldOn = madeOn(extra) ?? dayAt(new Date(extra.updatedAt));
-  return extra.dueOn ?? (soldOn > balanceDay ? soldOn : undefined);
+  return extra.dueOn ?? (soldOn(extra) > balanceDay ? soldOn(extra) : undefined);
 }
 
 /** In date order. The balance is among them even if the others leave nothing for it. */
@@ -73,7 +81,8 @@ function agreedParts(studio: Studio, shoot: Shoot, balance: Balance): AgreedPart
   }));
   const extras = extrasOf(studio, shoot.id).flatMap((extra): AgreedPart[] => {
     const [dueOn, amount] = [extraDueOn(extra, balanceDay), withTax(lineTotal(extra), shoot.tax)];
-    return dueOn ? [{ what: "extra", id: extra.id, title: extra.title, dueOn, amount }] : [];
+    const { id, title } = extra;
+    return dueOn ? [{ what: "extra", id, title, dueOn, soldOn: soldOn(extra), amount }] : [];
   });
   const dated = [...instalments, ...extras];
   const rest = excess(
@@ -88,18 +97,31 @@ function agreedParts(studio: Studio, shoot: Shoot, balance: Balance): AgreedPart
     ({ dueOn }) => dueOn,
   );
   const latest = later[0]?.dueOn ?? balanceDay;
-  const dueOn = earlierDay(depositDueOn(shoot) ?? latest, latest);
+  const depositDay = depositDueOn(shoot);
   return [
-    { what: "deposit", id: "deposit", title: "Deposit", dueOn, amount: balance.deposit },
+    {
+      what: "deposit",
+      id: "deposit",
+      title: "Deposit",
+      dueOn: earlierDay(depositDay ?? latest, latest),
+      awaitsConfirming: !depositDay,
+      amount: balance.deposit,
+    },
     ...later,
   ];
 }
 
-/** Payments fill the parts in date order. If they come to more than the total, the last ones shrink. */
+/**
+ * Payments fill the parts in date order. If they come to more than the total, the last ones shrink,
+ * and an extra that is sold after their day does not make them grow back.
+ */
 function filled(parts: AgreedPart[], balance: Balance): Part[] {
   let [unshared, unspent] = [balance.total, balance.paidAmount];
   return parts.flatMap((part) => {
-    const amount = lesser(part.amount, unshared);
+    const soldLater = total(parts, (other) =>
+      other.dueOn > part.dueOn && (other.soldOn ?? "") > part.dueOn ? other.amount : NO_MONEY,
+    );
+    const amount = lesser(part.amount, excess(unshared, soldLater));
     const unpaid = excess(amount, unspent);
     [unshared, unspent] = [minus(unshared, amount), excess(unspent, amount)];
     return amount > 0 ? { ...part, amount, unpaid } : [];
@@ -112,21 +134,30 @@ export function partsOf(studio: Studio, shoot: Shoot): Part[] {
   return filled(agreedParts(studio, shoot, balance), balance);
 }
 
+/** The day of the part that follows the deposit. */
+export function latestDepositDay(studio: Studio, shoot: Shoot): Day {
+  const [, following] = agreedParts(studio, shoot, balanceOf(studio, shoot));
+  return following?.dueOn ?? balanceDueOn(shoot);
+}
+
 export const isPencilledIn = (shoot: Shoot, { paidAmount }: Balance): boolean =>
   shoot.status === "planned" && paidAmount === 0;
+
+const unpaidOf = (parts: Part[]): Hundredths => total(parts, ({ unpaid }) => unpaid);
 
 export function standingOf(studio: Studio, shoot: Shoot, now: Now): Standing {
   const [balance, today] = [balanceOf(studio, shoot), todayFor(shoot, now)];
   const agreed = isActive(shoot) ? agreedParts(studio, shoot, balance) : [];
   const open = filled(agreed, balance).filter(({ unpaid }) => unpaid > 0);
-  const unpaidOf = (isDue: (part: Part) => boolean): Hundredths =>
-    isPencilledIn(shoot, balance) ? NO_MONEY : total(open.filter(isDue), ({ unpaid }) => unpaid);
-  const late = unpaidOf(({ dueOn }) => dueOn < today);
+  const partsDue = isPencilledIn(shoot, balance) ? [] : open.filter(({ dueOn }) => dueOn <= today);
+  const late = unpaidOf(partsDue.filter(({ dueOn }) => dueOn < today));
   const isBeyondDeposit = agreed.some(({ what, dueOn }) => what !== "deposit" && dueOn < today);
   return {
     next: open[0],
+    dueNext: unpaidOf(open.filter(({ dueOn }) => dueOn === open[0]?.dueOn)),
     overdue: isBeyondDeposit ? late : NO_MONEY,
     lateDeposit: isBeyondDeposit ? NO_MONEY : late,
-    dueByNow: unpaidOf(({ dueOn }) => dueOn <= today),
+    partsDue,
+    dueByNow: unpaidOf(partsDue),
   };
 }

@@ -1,7 +1,8 @@
 import { object, type ObjectSchema, string } from "yup";
 
+import { type Edit, saveFields } from "../edits";
 import { optionalText, readPercent, TEXT_LIMITS, textRule } from "../inputRules";
-import type { Tax } from "../records";
+import type { Shoot, Tax } from "../records";
 
 export const TAX_BASES = ["included", "added"] as const;
 
@@ -39,4 +40,8 @@ export function taxToForm(tax: Tax | undefined): TaxForm {
 export function taxFromForm({ taxName, taxRate, taxBasis }: TaxForm): Tax | undefined {
   const [name, rate] = [taxName.trim(), readPercent(taxRate)];
   return name && rate !== null ? { name, rate, added: taxBasis === "added" } : undefined;
+}
+
+export function changeTax(opened: Shoot, tax: Tax | undefined): Edit {
+  return () => [saveFields(opened, { tax: opened.tax }, { tax })];
 }

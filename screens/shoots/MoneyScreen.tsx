@@ -2,24 +2,27 @@ import { type ReactElement, useState } from "react";
 
 import { MoreActions } from "@/components/ActionsMenu";
 import { ExpenseSection } from "@/components/expenses/ExpenseSection";
-import { RowCard } from "@/components/FlatCard";
 import { TermsSheet } from "@/components/followUp/TermsSheet";
 import { GonePage } from "@/components/page/GonePage";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TopBar } from "@/components/page/TopBar";
-import { AmountRow } from "@/components/payments/AmountRow";
+import { BillSection } from "@/components/payments/BillSection";
+import { DueSection } from "@/components/payments/DueSection";
 import { PaymentRow } from "@/components/payments/PaymentRow";
 import { PaymentSheet } from "@/components/payments/PaymentSheet";
 import { RecordPaymentButton } from "@/components/payments/RecordPaymentButton";
+import { TaxSheet } from "@/components/payments/TaxSheet";
 import { RowSection } from "@/components/Section";
 import { balanceOf, paymentsOf } from "@/domain/payments/balance";
-import { balanceDueOn } from "@/domain/payments/due";
-import { useSurroundings } from "@/hooks/useSurroundings";
+import { removeAllInstalments } from "@/domain/payments/instalments";
+import { useSetting, useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
+import { perform } from "@/store/perform";
 
 export function MoneyScreen({ navigation, route }: RouteProps<"Money">): ReactElement {
-  const { studio, formats } = useSurroundings();
-  const [sheet, setSheet] = useState<"refund" | "terms">();
+  const studio = useStudio();
+  const usualTax = useSetting("tax");
+  const [sheet, setSheet] = useState<"refund" | "terms" | "tax">();
   const close = (): void => setSheet(undefined);
   const shoot = studio.shoot.get(route.params.id);
   if (!shoot) return <GonePage thing="shoot" />;
@@ -42,21 +45,24 @@ export function MoneyScreen({ navigation, route }: RouteProps<"Money">): ReactEl
                 onPress: () => navigation.navigate("NewExpense", { shootId: shoot.id }),
               },
               { label: "Due dates", icon: "calendar", onPress: () => setSheet("terms") },
+              (shoot.tax ?? usualTax) && {
+                label: "Tax",
+                icon: "calculator",
+                onPress: () => setSheet("tax"),
+              },
+              (shoot.instalments?.length ?? 0) > 1 && {
+                label: "Delete instalments",
+                icon: "trash",
+                destroys: true,
+                onPress: () => perform(removeAllInstalments(shoot), "Instalments deleted"),
+              },
             ]}
           />
         </TopBar>
       }
     >
-      <RowCard>
-        <AmountRow title="Price" figure={formats.money(balance.total)} />
-        <AmountRow
-          isSum
-          title="Remaining balance"
-          detail={`Due ${formats.shortDay(balanceDueOn(shoot))}`}
-          figure={formats.money(balance.remaining)}
-          onPress={() => setSheet("terms")}
-        />
-      </RowCard>
+      <BillSection shoot={shoot} onOpenTax={() => setSheet("tax")} />
+      <DueSection shoot={shoot} onOpenTerms={() => setSheet("terms")} />
       <RowSection title="Payments">
         {paymentsOf(studio, shoot.id).map((payment) => (
           <PaymentRow key={payment.id} shoot={shoot} payment={payment} />
@@ -64,10 +70,9 @@ export function MoneyScreen({ navigation, route }: RouteProps<"Money">): ReactEl
       </RowSection>
       <RecordPaymentButton shoot={shoot} />
       <ExpenseSection shoot={shoot} />
-      {sheet === "refund" && (
-        <PaymentSheet shoot={shoot} task={{ isRefund: true }} onClose={close} />
-      )}
+      {sheet === "refund" && <PaymentSheet task={{ shoot, isRefund: true }} onClose={close} />}
       {sheet === "terms" && <TermsSheet shoot={shoot} onClose={close} />}
+      {sheet === "tax" && <TaxSheet shoot={shoot} onClose={close} />}
     </ScrollPage>
   );
 }
