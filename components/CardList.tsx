@@ -20,6 +20,8 @@ export interface CardListProps<Item> {
   renderRow(item: Item): ReactElement;
   /** Neighbours with the same heading share a card. */
   headingOf?(item: Item): string;
+  /** The same for cards that have no heading. */
+  cardOf?(item: Item): string;
   /** Scrolls away above the rows. */
   intro?: ReactNode;
   /** Follows the last row. */
@@ -45,6 +47,7 @@ export function CardList<Item>({
   items,
   renderRow,
   headingOf,
+  cardOf = headingOf,
   intro,
   outro,
   empty,
@@ -64,7 +67,7 @@ export function CardList<Item>({
 
   function startsCard(position: number): boolean {
     const [before, item] = [items[position - 1], items[position]];
-    return !before || !item || headingOf?.(before) !== headingOf?.(item);
+    return !before || !item || cardOf?.(before) !== cardOf?.(item);
   }
 
   function renderItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {

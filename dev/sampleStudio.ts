@@ -1,4 +1,5 @@
 import type {
+  BookedPackage,
   ChecklistItem,
   Content,
   Envelope,
@@ -64,6 +65,27 @@ const BOOKINGS: Booking[] = [
   [-130, 0, PORTRAIT, "12:00-13:00", "Studio", 0, 400, 100, 400, "completed"],
 ];
 
+const PACKAGES = (
+  [
+    [PORTRAIT, "Mini", 150, 0, 20, "5 edited pictures"],
+    [PORTRAIT, "Classic", 800, 200, 60, "30 edited pictures\nOnline gallery"],
+    [WEDDING, "Half day", 2400, 600, 300, "250 edited pictures\nOnline gallery"],
+    [WEDDING, "Full day", 3200, 800, 540, "Two photographers\n500 edited pictures"],
+  ] as const
+).map(([typeId, name, price, deposit, minutes, includes]) => ({
+  typeId,
+  name,
+  price,
+  deposit,
+  minutes,
+  includes,
+}));
+
+function packageAt(typeId: string, price: number): BookedPackage | undefined {
+  const listed = PACKAGES.find((each) => each.typeId === typeId && each.price === price);
+  return listed && { name: listed.name, includes: listed.includes };
+}
+
 const PORTRAIT_KIT = ["85 mm lens", "Reflector", "Spare batteries"];
 const WEDDING_KIT = [
   "Two camera bodies",
@@ -108,6 +130,7 @@ export function sampleStudio(today: Day): Envelope[] {
       coordinates:
         location === "Rosendal Garden" ? { latitude: 59.327, longitude: 18.114 } : undefined,
       travelMinutes,
+      package: packageAt(typeId, price),
       price,
       deposit,
       status,
@@ -133,6 +156,7 @@ export function sampleStudio(today: Day): Envelope[] {
     ),
     location: "North Meadow",
     travelMinutes: 25,
+    package: packageAt(PORTRAIT, 150),
     price: 150,
     deposit: 0,
   };
@@ -163,6 +187,7 @@ export function sampleStudio(today: Day): Envelope[] {
       })),
     ),
     ...all("shootType", [{ name: "Newborn", builtIn: false }]),
+    ...all("package", PACKAGES),
     ...all("shoot", [...shoots, ...miniSlots]),
     ...all("miniDay", [{ title: "Meadow minis", ...minis }]),
     ...all("dayOff", [{ from: day(9), to: day(11), reason: "Editing" }]),

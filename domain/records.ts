@@ -68,6 +68,8 @@ export interface ShootType extends Envelope, Terms {
   kind: "shootType";
   name: string;
   builtIn?: boolean;
+  /** The editors don't offer it. Its shoots keep it. */
+  hidden?: boolean;
   /** A deadline before this day had passed when the turnaround was set, and does not count. */
   turnaroundSince?: Day;
   /** Work that came into the editing queue under one of these stays there. */

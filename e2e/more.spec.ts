@@ -78,7 +78,7 @@ test("Statistics steps, takes a range, and leads to what is unpaid from earlier"
   await expect(app.group("Booked revenue")).toContainText("£950");
 });
 
-test("the currency, travel minutes and types in Settings reach the editor", async ({ app }) => {
+test("the currency, the travel minutes and a renamed type reach the editor", async ({ app }) => {
   await app.open("/settings", [mara, booked, record("shootType", { name: "Nweborn" })]);
   await app.tap("Currency symbol");
   await app.type({ "Currency symbol": "€" });
@@ -89,10 +89,11 @@ test("the currency, travel minutes and types in Settings reach the editor", asyn
   await expect(app.alert()).toHaveText("Enter whole minutes, 0 or more.");
   await app.type({ "Default travel minutes": "25" });
   await app.tap("Save");
-  await app.tap("Shoot types");
+  await app.goTo("Price list");
   await app.tap("Nweborn");
   await app.type({ "Type name": "Newborn" });
-  for (const name of ["Save", "Back", "Back"]) await app.tap(name);
+  await app.tapAll("Save", "Back");
+  await app.tab("Today");
   await expect(app.group("Planned earnings")).toContainText("€800");
   await app.tap("New shoot");
   await expect(app.field("Travel minutes")).toHaveValue("25");

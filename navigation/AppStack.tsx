@@ -13,10 +13,11 @@ import { EditingQueueScreen } from "@/screens/followUp/EditingQueueScreen";
 import { MiniDayEditorScreen } from "@/screens/miniDays/MiniDayEditorScreen";
 import { MiniDayScreen } from "@/screens/miniDays/MiniDayScreen";
 import { MiniDaysScreen } from "@/screens/miniDays/MiniDaysScreen";
+import { PackageEditorScreen } from "@/screens/priceList/PackageEditorScreen";
+import { PriceListScreen } from "@/screens/priceList/PriceListScreen";
 import { AppSettingsScreen } from "@/screens/settings/AppSettingsScreen";
 import { ErrorLogScreen } from "@/screens/settings/ErrorLogScreen";
 import { RecentlyDeletedScreen } from "@/screens/settings/RecentlyDeletedScreen";
-import { ShootTypesScreen } from "@/screens/settings/ShootTypesScreen";
 import { StudioDetailsScreen } from "@/screens/settings/StudioDetailsScreen";
 import { EditShootScreen } from "@/screens/shoots/EditShootScreen";
 import { MoneyScreen } from "@/screens/shoots/MoneyScreen";
@@ -67,7 +68,7 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
         <Pages.Screen name="Statistics" component={StatisticsScreen} />
         <Pages.Screen name="Unpaid" component={UnpaidScreen} />
         <Pages.Screen name="Settings" component={AppSettingsScreen} />
-        <Pages.Screen name="ShootTypes" component={ShootTypesScreen} />
+        <Pages.Screen name="PriceList" component={PriceListScreen} />
         <Pages.Screen name="Versions" component={VersionsScreen} />
         <Pages.Screen name="Export" component={ExportScreen} />
         <Pages.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
@@ -91,6 +92,8 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
           <Pages.Screen name="Import" component={ImportScreen} />
           <Pages.Screen name="NewMiniDay" component={MiniDayEditorScreen} />
           <Pages.Screen name="EditMiniDay" component={MiniDayEditorScreen} />
+          <Pages.Screen name="NewPackage" component={PackageEditorScreen} />
+          <Pages.Screen name="EditPackage" component={PackageEditorScreen} />
           <Pages.Screen name="StudioDetails" component={StudioDetailsScreen} />
           <Pages.Screen name="NewExpense" component={ExpenseEditorScreen} />
           <Pages.Screen name="EditExpense" component={ExpenseEditorScreen} />

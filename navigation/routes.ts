@@ -31,7 +31,9 @@ export type AppRoutes = {
   Statistics: undefined;
   Unpaid: { before?: string } | undefined;
   Settings: undefined;
-  ShootTypes: undefined;
+  PriceList: undefined;
+  NewPackage: { typeId?: string } | undefined;
+  EditPackage: { id: string };
   SignIn: undefined;
   Versions: { id?: string } | undefined;
   Import: undefined;

@@ -6,7 +6,8 @@ import type { KnownRecord, MiniDay, Shoot, ShootStatus, Slot } from "@/domain/re
 import { clashWarnings } from "@/domain/shoots/clashes";
 import {
   miniSlotWarnings,
-  paymentsDeletedByForm,
+  paymentsLoweredByForm,
+  priceCutByForm,
   refundableByForm,
   refundableByStatus,
   restoreWarnings,
@@ -17,16 +18,17 @@ import { isActive } from "@/domain/shoots/status";
 import { cashWarning } from "@/domain/statistics/cash";
 import { daysBetween } from "@/domain/time";
 import { restoreDeleted } from "@/domain/trash";
-import { counted } from "@/utils/text";
 
 import { currentFormats } from "./formats";
 import { perform } from "./perform";
 import { currentStudio } from "./planner";
 import { confirmDelete } from "./questions";
 import {
+  askAboutMove,
   askAboutPayments,
-  askAboutReminders,
+  askIfSameMoney,
   confirmDespite,
+  confirmLowering,
   confirmStatus,
   insistOnRightDay,
 } from "./shootQuestions";
@@ -47,7 +49,7 @@ export async function askAndBookShoot(
   return bookShoot(id, form, currency);
 }
 
-/** The editor's edit, with whatever the user wants done about payments and reminders. */
+/** The editor's edit, with whatever the user wants done about money and reminders. */
 export async function askAndChangeShoot(
   opened: OpenedShoot,
   form: ShootForm,
@@ -55,24 +57,22 @@ export async function askAndChangeShoot(
 ): Promise<Edit> {
   const { shoot } = opened;
   await ruleOutSlips(form, shoot.status);
-  const deleted = paymentsDeletedByForm(opened, form, currency);
-  if (
-    deleted.length > 0 &&
-    !(await confirmDelete(
-      `Delete ${counted(deleted.length, "payment")}?`,
-      `You lowered the amount paid.${cashWarning(deleted, currentFormats())}`,
-    ))
-  ) {
+  if (!(await confirmLowering(paymentsLoweredByForm(opened, form, currency))))
     throw new Refusal("Nothing was saved. Check the amount paid.");
-  }
+  const current = currentStudio().shoot.get(shoot.id) ?? shoot;
+  const cut = await askIfSameMoney(
+    current,
+    priceCutByForm(currentStudio(), opened, form, currency),
+  );
+  if (!cut) throw new Refusal("Nothing was saved. Check the price.");
   const refundable = refundableByForm(currentStudio(), opened, form, currency);
   const refund = await askAboutPayments(shoot.id, refundable);
   if (!refund)
     throw new Refusal(
       "Nothing was saved. Choose another status, or save again to cancel the shoot.",
     );
-  const reminders = await askAboutReminders([shoot], daysBetween(shoot.date, form.date));
-  return together(changeShoot(opened, form, currency), refund, reminders);
+  const moved = await askAboutMove([current], daysBetween(shoot.date, form.date));
+  return together(changeShoot(opened, form, currency), cut, refund, moved);
 }
 
 const underWay = new Set<string>();

@@ -1,12 +1,15 @@
 // The questions that every way of booking or changing a shoot shares.
 import { type Edit, Refusal, together } from "@/domain/edits";
-import type { Hundredths } from "@/domain/money";
+import { type Hundredths, toHundredths } from "@/domain/money";
 import { balanceOf } from "@/domain/payments/balance";
 import { countOnce, perhapsRefunded } from "@/domain/payments/sameMoney";
 import type { Shoot, ShootStatus } from "@/domain/records";
+import type { LoweredPayment } from "@/domain/shoots/amountPaid";
 import type { BookingForm } from "@/domain/shoots/bookingForm";
 import { completesEarly, remindersToMove, settleCancellation } from "@/domain/shoots/consequences";
+import { openInstalmentsOf, shiftInstalments } from "@/domain/shoots/movedInstalments";
 import { seemsAfterMidnight } from "@/domain/shoots/slots";
+import { cashWarning } from "@/domain/statistics/cash";
 import { dayAt } from "@/domain/time";
 import { shiftReminders } from "@/domain/workspace/reminders";
 import { counted } from "@/utils/text";
@@ -55,17 +58,44 @@ export async function askIfSameMoney(shoot: Shoot, cut: Hundredths): Promise<Edi
   });
 }
 
-/** What has to go with moving these shoots by some days. */
-export async function askAboutReminders(shoots: Shoot[], days: number): Promise<Edit> {
-  const reminders = remindersToMove(currentStudio(), shoots, days);
-  if (reminders.length === 0) return NOTHING_MORE;
-  const agreed = await askToConfirm({
-    title: `Move ${counted(reminders.length, "reminder")} too?`,
-    message: `The new date is ${counted(Math.abs(days), "day")} ${days > 0 ? "later" : "earlier"}.`,
-    label: "Move reminders",
-    decline: "Leave them",
+/** Says which payments a lower "Amount paid" changes. */
+export async function confirmLowering(lowered: LoweredPayment[]): Promise<boolean> {
+  if (lowered.length === 0) return true;
+  const formats = currentFormats();
+  const deleted = lowered.flatMap(({ payment, rest }) => (rest === 0 ? payment : []));
+  const verb = deleted.length === lowered.length ? "Delete" : "Change";
+  const sentences = lowered.map(({ payment: { amount, date }, rest }) => {
+    const fate = rest > 0 ? `becomes ${formats.money(rest)}` : "is deleted";
+    return `The ${formats.money(toHundredths(amount))} of ${formats.shortDay(date)} ${fate}.`;
   });
-  return agreed ? shiftReminders(reminders, days) : NOTHING_MORE;
+  return askToConfirm({
+    title: `${verb} ${counted(lowered.length, "payment")}?`,
+    message: `You lowered the amount paid. ${sentences.join(" ")}${cashWarning(deleted, formats)}`,
+    label: verb,
+    destroys: deleted.length > 0,
+  });
+}
+
+/** What has to go with moving these shoots by some days. */
+export async function askAboutMove(shoots: Shoot[], days: number): Promise<Edit> {
+  if (days === 0) return NOTHING_MORE;
+  async function offer(thing: string, count: number, move: Edit): Promise<Edit> {
+    if (count === 0) return NOTHING_MORE;
+    const agreed = await askToConfirm({
+      title: `Move ${counted(count, thing)} too?`,
+      message: `The new date is ${counted(Math.abs(days), "day")} ${days > 0 ? "later" : "earlier"}.`,
+      label: `Move ${thing}s`,
+      decline: "Leave them",
+    });
+    return agreed ? move : NOTHING_MORE;
+  }
+  const studio = currentStudio();
+  const instalments = shoots.flatMap((shoot) => openInstalmentsOf(studio, shoot));
+  const reminders = remindersToMove(studio, shoots, days);
+  return together(
+    await offer("instalment", instalments.length, shiftInstalments(shoots, days)),
+    await offer("reminder", reminders.length, shiftReminders(reminders, days)),
+  );
 }
 
 /** Asks only before a shoot that is still to come is completed. */

@@ -39,12 +39,6 @@ export function BookingSettings(): ReactElement {
         input={{ inputMode: "numeric", placeholder: "0" }}
         toChange={(text) => setSetting("defaultTravelMinutes", readMinutes(text) ?? 0)}
       />
-      <IconRow
-        icon="pricetags"
-        title="Shoot types"
-        detail="With due dates and turnaround"
-        onPress={() => navigation.navigate("ShootTypes")}
-      />
       <SheetRow
         icon="sunny"
         title="Home place"
@@ -55,7 +49,7 @@ export function BookingSettings(): ReactElement {
       <IconRow
         icon="storefront"
         title="Studio details"
-        detail="For statements and receipts"
+        detail="Your name, how to pay and tax"
         onPress={() => navigation.navigate("StudioDetails")}
       />
     </RowSection>

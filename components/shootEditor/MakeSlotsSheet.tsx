@@ -12,14 +12,20 @@ import { TimeField } from "../form/TimeField";
 
 interface MakeSlotsSheetProps {
   start: ClockTime;
+  minutes?: number;
   onMake(spans: Span[]): void;
   onClose(): void;
 }
 
-export function MakeSlotsSheet({ start, onMake, onClose }: MakeSlotsSheetProps): ReactElement {
+export function MakeSlotsSheet({
+  start,
+  minutes = 20,
+  onMake,
+  onClose,
+}: MakeSlotsSheetProps): ReactElement {
   const editor = useEditor({
     schema: seriesFormSchema,
-    initial: { start, minutes: "20", pause: "10", count: "6" },
+    initial: { start, minutes: String(minutes), pause: "10", count: "6" },
     store: async (form) => onMake(seriesOf(form)),
     onStored: onClose,
   });

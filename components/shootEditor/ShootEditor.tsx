@@ -7,21 +7,23 @@ import type { ShootStatus } from "@/domain/records";
 import { startingTypeId } from "@/domain/shoots/proposals";
 import { type ShootForm, shootFormSchema } from "@/domain/shoots/shootForm";
 import { isActive } from "@/domain/shoots/status";
+import { useToday } from "@/hooks/useClock";
 import { AS_EDIT } from "@/hooks/useEditor";
 import { useFormats } from "@/hooks/useFormats";
 import { usePageEditor } from "@/hooks/usePageEditor";
-import { useStudio } from "@/hooks/usePlanner";
+import { useSetting, useStudio } from "@/hooks/usePlanner";
 
 import { ChoiceField } from "../form/ChoiceField";
 import { DayField } from "../form/DayField";
-import { FieldRow } from "../form/Labelled";
 import { MoneyField } from "../form/MoneyField";
 import { TextField } from "../form/TextField";
 import { FormPage } from "../page/FormPage";
+import { PriceFields } from "../priceList/PriceFields";
 import { Caption } from "../Txt";
 import { ChecklistField } from "./ChecklistField";
 import { ClientField } from "./ClientField";
 import { bookingPartOf } from "./formParts";
+import { PaidOnField } from "./PaidOnField";
 import { PlaceFields } from "./PlaceFields";
 import { SlotFields } from "./SlotFields";
 import { BookingLight, ClashWarning } from "./TimeAdvice";
@@ -48,10 +50,11 @@ export function ShootEditor({
   onStored,
 }: ShootEditorProps): ReactElement {
   const { currency } = useFormats();
+  const today = useToday();
   const editor = usePageEditor({
     thing: "shoot",
     isNew,
-    schema: shootFormSchema(currency),
+    schema: shootFormSchema(currency, today),
     initial,
     toEdit: (values) => toEdit(values, currency),
     confirmation: ({ status }) =>
@@ -65,12 +68,18 @@ export function ShootEditor({
   const studio = useStudio();
   const [date, status] = useWatch({ control, name: ["date", "status"] });
   const miniDay = miniDayOf(studio, { miniDayId, date });
+  const studioTax = useSetting("tax");
+  const tax = isNew ? studioTax : studio.shoot.get(shootId)?.tax;
   const [typeFollows, setTypeFollows] = useState(proposesType);
 
   function proposeType(clientId: string): void {
     const before = form.getValues();
-    // A draft that is continued may hold a type that was chosen last time.
-    if (typeFollows && before.typeId === startingTypeId(studio, before.clientId))
+    // A draft that is continued may hold a type or a package that was chosen last time.
+    if (
+      typeFollows &&
+      !before.package.name &&
+      before.typeId === startingTypeId(studio, before.clientId)
+    )
       form.setValue("typeId", startingTypeId(studio, clientId), AS_EDIT);
   }
 
@@ -87,11 +96,10 @@ export function ShootEditor({
       ) : (
         <PlaceFields form={booking} />
       )}
-      <FieldRow>
-        <MoneyField control={control} name="price" label="Price" />
-        <MoneyField control={control} name="deposit" label="Deposit" />
+      <PriceFields control={control} tax={tax}>
         <MoneyField control={control} name="paidAmount" label="Amount paid" />
-      </FieldRow>
+      </PriceFields>
+      <PaidOnField form={form} isNew={isNew} paidBefore={initial.paidAmount} />
       <ChoiceField control={control} name="status" label="Shoot status" choices={statuses} />
       <TextField control={control} name="notes" label="Notes" multiline />
       <ChecklistField form={form} />

@@ -19,10 +19,17 @@ import type { BookingFormPart } from "./formParts";
 import { MakeSlotsSheet } from "./MakeSlotsSheet";
 import { OneSlot } from "./OneSlot";
 
+interface SlotFieldsProps extends BookingFormPart {
+  withParticipants?: boolean;
+  /** The length that "Make slots" starts with. */
+  seriesMinutes?: number;
+}
+
 export function SlotFields({
   form,
   withParticipants,
-}: BookingFormPart & { withParticipants?: boolean }): ReactElement {
+  seriesMinutes,
+}: SlotFieldsProps): ReactElement {
   const { control, getValues } = form;
   const { fields, append, remove, replace } = useFieldArray({
     control,
@@ -79,6 +86,7 @@ export function SlotFields({
       {seriesStart !== undefined && (
         <MakeSlotsSheet
           start={seriesStart}
+          minutes={seriesMinutes}
           onMake={(spans) => replace(inPlaceOf(getValues("slots"), spans, newId))}
           onClose={() => setSeriesStart(undefined)}
         />

@@ -32,7 +32,7 @@ export function WhenAndWhere({ shoot }: { shoot: Shoot }): ReactElement {
         <IconRow
           icon="calendar"
           title={formats.fullDay(shoot.date)}
-          detail={dotted(times, typeName)}
+          detail={dotted(times, typeName, shoot.package?.name)}
         />
         {!onlySlot && <SlotLines slots={slots} />}
       </Stack>

@@ -8,7 +8,7 @@ import type { Formats } from "../formats";
 import { typedMoney } from "../inputRules";
 import { isLongText, KINDS } from "../kinds/kinds";
 import { excess, type Hundredths, plus } from "../money";
-import { moneyToField } from "../shoots/bookingForm";
+import { moneyToField } from "../shoots/priceForm";
 import { type FormChange, typedText } from "./draft";
 import { fittingFields } from "./fittingFields";
 

@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { client, formats, SEEDED, shoot, studioOf } from "@/dev/testing/records";
+import { client, formats, SEEDED, shoot, studioOf, TODAY } from "@/dev/testing/records";
 
 import { templateFormSchema } from "../checklists/templates";
 import { shootFormSchema, shootToForm } from "../shoots/shootForm";
@@ -17,7 +17,7 @@ const form = shootToForm(studio, portrait, formats);
 
 function continueShoot({ opened = {}, typed, since = {}, isNew = false }) {
   const before = { ...form, ...opened };
-  const editor = { schema: shootFormSchema("£"), initial: { ...before, ...since }, isNew };
+  const editor = { schema: shootFormSchema("£", TODAY), initial: { ...before, ...since }, isNew };
   return continueDraft({ before, after: { ...before, ...typed } }, editor, formats);
 }
 
@@ -110,7 +110,7 @@ test("whatever a draft holds, the form keeps its fields and their types", () => 
     Object.entries(values).map(([name, value]) => [name, value.constructor]);
   fc.assert(
     fc.property(fields, fields, fc.boolean(), (before, after, isNew) => {
-      const editor = { schema: shootFormSchema("£"), initial: form, isNew };
+      const editor = { schema: shootFormSchema("£", TODAY), initial: form, isNew };
       assert.deepEqual(types(continueDraft({ before, after }, editor, formats).form), types(form));
     }),
     SEEDED,

@@ -25,6 +25,7 @@ const isAttachment = shaped<Attachment>({
 /** These are picked and never typed, so their inputs count on more than the right type. */
 const PICKED_FIELDS: Record<string, Check> = {
   date: isDay,
+  paidOn: (day) => day === "" || isDay(day),
   time: isClockTime,
   slots: listOf(isSlot, 1),
   checklists: listOf(isAttachment),

@@ -107,6 +107,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
     fields: {
       name: text("Name"),
       builtIn: maybe(flag(null)),
+      hidden: maybe(flag("Hidden")),
       ...termFields,
       turnaroundSince: maybe(day(null)),
       earlierTurnarounds: maybe(turnarounds(null)),
@@ -140,7 +141,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
   package: {
     name: "package",
     fields: {
-      typeId: bookingFields.typeId,
+      typeId: pointer("Shoot type", "shootType", "owner"),
       name: text("Name"),
       price: money("Price"),
       deposit: money("Deposit"),

@@ -41,6 +41,9 @@ const dayAndPlace = ({ date, location, coordinates, travelMinutes }: Booking): P
   travelMinutes,
 });
 
+export const shootsToCome = (studio: Studio, day: MiniDay): Shoot[] =>
+  shootsOfMiniDay(studio, day).filter(({ status }) => status !== "completed");
+
 /** Shoots still to come follow the day's date, place and slot times. Their prices were agreed, and stay. */
 function carryShootsAlong(studio: Studio, before: MiniDay, after: MiniDay, today: Day): Change[] {
   function followed(own: Slot): Slot {
@@ -49,15 +52,13 @@ function carryShootsAlong(studio: Studio, before: MiniDay, after: MiniDay, today
     return { ...own, start, end, endsNextDay };
   }
   const moved = differences(dayAndPlace(before), dayAndPlace(after));
-  return shootsOfMiniDay(studio, before)
-    .filter(({ status }) => status !== "completed")
-    .map((shoot) =>
-      update(shoot, ({ slots }) => ({
-        ...moved,
-        ...withDate(shoot, after.date, today),
-        slots: slots.length === 1 ? slots.map(followed) : slots,
-      })),
-    );
+  return shootsToCome(studio, before).map((shoot) =>
+    update(shoot, ({ slots }) => ({
+      ...moved,
+      ...withDate(shoot, after.date, today),
+      slots: slots.length === 1 ? slots.map(followed) : slots,
+    })),
+  );
 }
 
 export function saveMiniDay(

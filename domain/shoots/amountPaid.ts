@@ -5,24 +5,34 @@ import { netPaid, sumOfAmounts } from "../payments/balance";
 import { numberAfter } from "../payments/doubles";
 import { OVER_REFUNDED } from "../payments/paymentEdits";
 import type { Content, Payment, Shoot } from "../records";
+import { type Day, earlierDay } from "../time";
+import type { ShootForm } from "./shootForm";
 
-type Dated = Pick<Shoot, "id" | "date">;
+export interface LoweredPayment {
+  payment: Payment;
+  rest: Hundredths;
+}
+
+/** A new shoot may be past work that was paid then. What is added later has only just come in. */
+export function dayPaid(
+  { paidOn, date }: Pick<ShootForm, "paidOn" | "date">,
+  { isNew, today }: { isNew: boolean; today: Day },
+): Day {
+  return paidOn || (isNew ? earlierDay(date, today) : today);
+}
 
 /** A payment that came with no date was made by now, and by the shoot's day. */
 export function undatedPayment(
-  shoot: Dated,
+  shoot: Pick<Shoot, "id" | "date">,
   value: Hundredths,
   { today, now }: EditContext,
 ): Content<Payment> {
-  const date = shoot.date < today ? shoot.date : today;
+  const date = earlierDay(shoot.date, today);
   return { shootId: shoot.id, amount: toAmount(value), date, createdAt: now };
 }
 
 /** The newest payments, each with what is left of it once the sum is brought down to `wanted`. */
-export function loweredTo(
-  payments: Payment[],
-  wanted: Hundredths,
-): { payment: Payment; rest: Hundredths }[] {
+export function loweredTo(payments: Payment[], wanted: Hundredths): LoweredPayment[] {
   let left = excess(netPaid(payments), wanted);
   return [...payments].reverse().flatMap((payment) => {
     const taken = lesser(left, toHundredths(payment.amount));
@@ -37,7 +47,7 @@ export function loweredTo(
  * one that arrived from another device while it was open is kept.
  */
 export function adjustPaid(
-  shoot: Dated,
+  added: Pick<Payment, "shootId" | "date">,
   seen: Payment[],
   wanted: Hundredths,
   context: EditContext,
@@ -49,11 +59,13 @@ export function adjustPaid(
     );
   }
   if (sumOfAmounts(seen) < 0) throw new Refusal(OVER_REFUNDED);
-  const payment = undatedPayment(shoot, minus(wanted, paid), context);
+  const rise = minus(wanted, paid);
   return [
     create("payment", context.newId(), {
-      ...payment,
-      number: numberAfter(seen, minus(wanted, paid)),
+      ...added,
+      amount: toAmount(rise),
+      createdAt: context.now,
+      number: numberAfter(seen, rise),
     }),
   ];
 }

@@ -8,19 +8,17 @@ import type { Formats } from "../formats";
 import {
   dayRule,
   minutesRule,
-  moneyProblem,
-  moneyRule,
   optionalText,
   readMinutes,
   TEXT_LIMITS,
   typedMoney,
 } from "../inputRules";
-import { type Hundredths, toAmount, toHundredths } from "../money";
 import { coordinatesInWords, coordinatesRule, readCoordinates } from "../places/coordinates";
-import type { Booking, Saved, Slot } from "../records";
+import type { BookedPackage, Booking, Saved, Slot } from "../records";
 import { pinCurrency } from "../settings";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
+import { type PriceForm, priceFormSchema, priceFromForm, priceToForm } from "./priceForm";
 import { typeNamed } from "./shootTypes";
 import { MOST_SLOTS, slotProblems, type Span } from "./slots";
 
@@ -30,7 +28,7 @@ export interface SlotForm extends Span {
 }
 
 /** The fields that the editors of a shoot and of a mini-session day share. */
-export interface BookingForm {
+export interface BookingForm extends PriceForm {
   typeId: string;
   /** When set, it stands in place of `typeId`. */
   newTypeName: string;
@@ -39,8 +37,8 @@ export interface BookingForm {
   location: string;
   coordinates: string;
   travelMinutes: string;
-  price: string;
-  deposit: string;
+  /** With no name, there is none. */
+  package: Required<BookedPackage>;
 }
 
 const slotSchema: ObjectSchema<SlotForm> = object({
@@ -63,7 +61,7 @@ const slotsRule = array(slotSchema)
   });
 
 export function bookingFormSchema(currency: string): ObjectSchema<BookingForm> {
-  return object({
+  return priceFormSchema(currency).shape({
     typeId: string().defined(),
     newTypeName: optionalText(TEXT_LIMITS.name),
     date: dayRule,
@@ -71,19 +69,13 @@ export function bookingFormSchema(currency: string): ObjectSchema<BookingForm> {
     location: optionalText(TEXT_LIMITS.line),
     coordinates: coordinatesRule,
     travelMinutes: minutesRule,
-    price: moneyRule(currency),
-    deposit: moneyRule(currency).test(
-      "within-price",
-      "The deposit can't be more than the price.",
-      (deposit, { parent }) =>
-        Boolean(moneyProblem(parent.price, currency)) ||
-        typedMoney(deposit, currency) <= typedMoney(parent.price, currency),
-    ),
+    package: object({ name: string().defined(), includes: string().defined() }),
   });
 }
 
-export const moneyToField = (value: Hundredths, formats: Formats): string =>
-  value ? formats.editableMoney(value) : "";
+export function bookedPackageToForm(booked?: BookedPackage): BookingForm["package"] {
+  return { name: booked?.name ?? "", includes: booked?.includes ?? "" };
+}
 
 export function slotToForm(slot: Omit<Slot, "order">): SlotForm {
   return { ...slot, endsNextDay: slot.endsNextDay ?? false, label: slot.label ?? "" };
@@ -98,8 +90,8 @@ export function bookingToForm(booking: Booking, formats: Formats): BookingForm {
     location: booking.location ?? "",
     coordinates: coordinatesInWords(booking.coordinates),
     travelMinutes: String(booking.travelMinutes || ""),
-    price: moneyToField(toHundredths(booking.price), formats),
-    deposit: moneyToField(toHundredths(booking.deposit), formats),
+    package: bookedPackageToForm(booking.package),
+    ...priceToForm(booking, formats),
   };
 }
 
@@ -107,6 +99,7 @@ export function bookingFromForm(
   form: BookingForm,
   currency: string,
 ): Saved<Booking, BookingForm, "newTypeName"> {
+  const { name, includes } = form.package;
   return {
     typeId: form.typeId,
     date: form.date,
@@ -119,8 +112,8 @@ export function bookingFromForm(
     location: unlessBlank(form.location),
     coordinates: readCoordinates(form.coordinates),
     travelMinutes: readMinutes(form.travelMinutes) ?? 0,
-    price: toAmount(typedMoney(form.price, currency)),
-    deposit: toAmount(typedMoney(form.deposit, currency)),
+    package: name ? { name, includes: unlessBlank(includes) } : undefined,
+    ...priceFromForm(form, currency),
   };
 }
 

@@ -20,13 +20,15 @@ import { paymentsOfClient } from "../statistics/cash";
 import {
   completesEarly,
   miniSlotWarnings,
-  paymentsDeletedByForm,
+  paymentsLoweredByForm,
+  priceCutByForm,
   refundableByForm,
   refundableByStatus,
   remindersToMove,
   restoreWarnings,
   settleCancellation,
 } from "./consequences";
+import { shiftInstalments } from "./movedInstalments";
 import { changeShoot, openShoot } from "./shootEdits";
 
 const mara = client("Mara Lind");
@@ -74,11 +76,51 @@ for (const [choice, amounts] of [
   });
 }
 
-test("a lower amount paid deletes only the payments of which nothing is left", () => {
-  const deletedBy = (paidAmount) =>
-    paymentsDeletedByForm(opened, { ...opened.form, paidAmount }, "£");
-  assert.deepEqual(["400", "201", "200", ""].map(deletedBy), [[], [], [second], [second, first]]);
+test("a lower amount paid names each payment that it changes, newest first", () => {
+  const loweredBy = (paidAmount) =>
+    paymentsLoweredByForm(opened, { ...opened.form, paidAmount }, "£").map(
+      ({ payment: { amount }, rest }) => `${amount} to ${rest / 100}`,
+    );
+  assert.deepEqual(["400", "201", "200", "50"].map(loweredBy), [
+    [],
+    ["100 to 1"],
+    ["100 to 0"],
+    ["100 to 0", "200 to 50"],
+  ]);
 });
+
+test("a price is cut only by what the editor itself takes off it", () => {
+  const cut = (stored, price) =>
+    priceCutByForm(studioOf({ ...booked, price: stored }), opened, { ...opened.form, price }, "£");
+  assert.deepEqual(
+    [cut(800, "700"), cut(800, "900"), cut(700, "700"), cut(950, "800")],
+    [100_00, 0, 0, 0],
+  );
+});
+
+for (const [date, days, dueDays] of [
+  ["2027-11-01", 31, ["2027-04-01", "2027-07-02", "2027-08-01", "2027-10-02"]],
+  ["2027-08-02", -60, ["2027-04-01", "2027-06-01", TODAY, "2027-07-03"]],
+]) {
+  test(`moved by ${days} days, unpaid instalments follow, and none becomes overdue`, async () => {
+    const instalments = ["04", "06", "07", "09"].map((id) => ({
+      id,
+      amount: 100,
+      dueOn: `2027-${id}-01`,
+    }));
+    const wedding = shoot(mara, { date: "2027-10-01", price: 800, instalments });
+    const device = await deviceWith([wedding, payment(wedding, 100)]);
+    const editing = openShoot(device.studio(), wedding.id, formats);
+    await device.apply(
+      together(
+        changeShoot(editing, { ...editing.form, date }, "£"),
+        shiftInstalments([wedding], days),
+      ),
+    );
+    const moved = device.studio().shoot.get(wedding.id);
+    assert.deepEqual([moved.date, moved.instalments.map(({ dueOn }) => dueOn)], [date, dueDays]);
+  });
+}
 
 test("a shoot that moves can take its own open reminders along", () => {
   const reminder = (fields) =>

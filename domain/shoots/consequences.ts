@@ -4,15 +4,15 @@ import { dayOffWarnings } from "../daysOff";
 import { type Edit, together } from "../edits";
 import type { Formats } from "../formats";
 import { typedMoney } from "../inputRules";
-import { excess, type Hundredths, minus, NO_MONEY, plus } from "../money";
+import { excess, type Hundredths, minus, NO_MONEY, plus, toHundredths } from "../money";
 import { balanceOf, netPaid } from "../payments/balance";
 import { refundOf } from "../payments/paymentEdits";
-import type { KnownRecord, MiniDay, Payment, Reminder, Shoot, ShootStatus, Slot } from "../records";
+import type { KnownRecord, MiniDay, Reminder, Shoot, ShootStatus, Slot } from "../records";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
 import { shootsDeletedWith } from "../trash";
 import { remindersOf } from "../workspace/reminders";
-import { loweredTo } from "./amountPaid";
+import { type LoweredPayment, loweredTo } from "./amountPaid";
 import { clashWarnings } from "./clashes";
 import type { OpenedShoot } from "./shootEdits";
 import type { ShootForm } from "./shootForm";
@@ -49,15 +49,25 @@ export function settleCancellation(
   return choice === "refund" ? refundOf(shootId, refundable) : together();
 }
 
-/** Those of which a lower "Amount paid" leaves nothing. */
-export function paymentsDeletedByForm(
+/** Those that a lower "Amount paid" cuts, or leaves nothing of. */
+export function paymentsLoweredByForm(
   { payments }: OpenedShoot,
   form: ShootForm,
   currency: string,
-): Payment[] {
-  return loweredTo(payments, typedMoney(form.paidAmount, currency)).flatMap(({ payment, rest }) =>
-    rest === 0 ? payment : [],
-  );
+): LoweredPayment[] {
+  return loweredTo(payments, typedMoney(form.paidAmount, currency));
+}
+
+/** From the price as it is now, which may have been lowered elsewhere while the editor was open. */
+export function priceCutByForm(
+  studio: Studio,
+  { shoot }: OpenedShoot,
+  form: ShootForm,
+  currency: string,
+): Hundredths {
+  const typed = typedMoney(form.price, currency);
+  if (typed === toHundredths(shoot.price)) return NO_MONEY;
+  return excess(toHundredths((studio.shoot.get(shoot.id) ?? shoot).price), typed);
 }
 
 /** Those that could go along when these shoots move by some days. */

@@ -10,7 +10,7 @@ import type { Studio } from "../studio";
 import { clockAt, clockAtMinute, type Day, dayAt, daysAfter } from "../time";
 import { clashWarnings } from "./clashes";
 import { firstStart } from "./shootList";
-import { listTypes, shootsOfType, typeOf } from "./shootTypes";
+import { offeredTypes, shootsOfType, typeOf } from "./shootTypes";
 import { movedTo, USUAL_SLOT_MINUTES } from "./slots";
 import { isActive } from "./status";
 
@@ -24,14 +24,15 @@ interface Occasion {
   now: Date;
 }
 
-/** The type of this client's last shoot, or else the one used most outside mini-session days. */
+/** The type of this client's last shoot, or else the one used most outside mini-session days. Never a hidden one. */
 export function startingTypeId(studio: Studio, clientId = ""): string {
   const last = historyOf(studio, clientId).find(isActive);
-  if (last) return typeOf(studio, last).id;
+  if (last && !typeOf(studio, last).hidden) return typeOf(studio, last).id;
   const uses = (id: string): number =>
     shootsOfType(studio, id).filter((shoot) => isActive(shoot) && !shoot.miniDayId).length;
-  const [most] = sortedBy(listTypes(studio), ({ id }) => -uses(id));
-  return most && uses(most.id) > 0 ? most.id : PORTRAIT_TYPE.id;
+  const portraitFirst = sortedBy(offeredTypes(studio), ({ id }) => Number(id !== PORTRAIT_TYPE.id));
+  const [most = PORTRAIT_TYPE] = sortedBy(portraitFirst, ({ id }) => -uses(id));
+  return most.id;
 }
 
 /** The first that the editor would not warn of, or else the one that it warns of least. */

@@ -36,13 +36,15 @@ function openEditor(device) {
 for (const [fields, message] of [
   [{ clientId: "" }, /Choose a client/],
   [{ deposit: "800.01" }, /more than the price/],
+  [{ deposit: "101%" }, /0% to 100%/],
+  [{ paidAmount: "50", paidOn: "2027-06-13" }, /future/],
   [{ price: "10,000,001" }, /at most 10,000,000/],
   [{ travelMinutes: "-5" }, /whole minutes/],
   [{ slots: [] }, /at least one/],
   [{ slots: [{ id: "a", start: "11:00", end: "11:00", label: "" }] }, /after the start/],
 ]) {
   test(`${JSON.stringify(fields)} is turned down`, () =>
-    assert.rejects(shootFormSchema("£").validate(form(fields)), message));
+    assert.rejects(shootFormSchema("£", TODAY).validate(form(fields)), message));
 }
 
 test("a shoot takes 20 slots and no more", () => {
@@ -54,7 +56,9 @@ test("a shoot takes 20 slots and no more", () => {
       label: "",
     }));
   assert.deepEqual(
-    [20, 21].map((count) => shootFormSchema("£").isValidSync(form({ slots: minutes(count) }))),
+    [20, 21].map((count) =>
+      shootFormSchema("£", TODAY).isValidSync(form({ slots: minutes(count) })),
+    ),
     [true, false],
   );
 });
@@ -84,6 +88,11 @@ const ENTRIES = {
   location: ["Pier 4", "Pier 4"],
   coordinates: ["59.327, 18.114", { latitude: 59.327, longitude: 18.114 }],
   travelMinutes: ["45", 45],
+  package: [
+    { name: "Classic", includes: "30 pictures" },
+    { name: "Classic", includes: "30 pictures" },
+  ],
+  paidOn: ["2027-02-03", "2027-02-03", (studio, { id }) => paymentsOf(studio, id)[0].date],
   price: ["950.50", 950.5],
   deposit: ["300", 300],
   paidAmount: ["120", 120, (studio, { id }) => paymentsOf(studio, id)[0].amount],
@@ -97,12 +106,16 @@ const ENTRIES = {
   ],
 };
 
-for (const field of Object.keys(shootFormSchema("£").fields)) {
+for (const field of Object.keys(shootFormSchema("£", TODAY).fields)) {
   test(`what is entered as ${field} is saved, on a new shoot and on an edited one`, async () => {
     assert.ok(ENTRIES[field], `Add ${field} to ENTRIES.`);
     const [entered, expected, read = (_studio, saved) => saved[field]] = ENTRIES[field];
     const newClient = field.startsWith("newClient") && { clientId: "zoe", newClientName: "Zoë" };
-    const fields = { ...newClient, [field]: entered };
+    const fields = {
+      ...newClient,
+      ...(field === "paidOn" && { paidAmount: "120" }),
+      [field]: entered,
+    };
     const saves = {
       new: (device) => device.apply(bookShoot("new", form(fields), "£")),
       [booked.id]: (device) => openEditor(device)(fields),
@@ -124,6 +137,24 @@ test("an amount paid is dated the earlier of today and the shoot's day", async (
     [paid(device, "past"), paid(device, "future")],
     [["50 2027-03-01"], [`60 ${TODAY}`]],
   );
+});
+
+test("raising the amount paid on last December's shoot is money of today", async () => {
+  const device = await deviceWith([
+    { ...booked, date: "2026-12-05" },
+    payment(booked, 200, { date: "2026-11-01" }),
+  ]);
+  await openEditor(device)({ paidAmount: "800" });
+  assert.deepEqual(paid(device), ["200 2026-11-01", `600 ${TODAY}`]);
+});
+
+test("a deposit that was typed as a percentage before its price is stored as an amount", async () => {
+  const device = await deviceWith([mara]);
+  const typed = await shootFormSchema("£", TODAY).validate(
+    form({ price: "999", deposit: "12,5 %" }),
+  );
+  await device.apply(bookShoot("new", typed, "£"));
+  assert.equal(device.studio().shoot.get("new").deposit, 124.88);
 });
 
 test("lowering the amount paid corrects the newest payments, and spares one that came meanwhile", async () => {

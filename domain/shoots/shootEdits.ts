@@ -21,7 +21,7 @@ import type { Content, Payment, Shoot, ShootStatus } from "../records";
 import { settingsOf } from "../settings";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
-import { adjustPaid } from "./amountPaid";
+import { adjustPaid, dayPaid } from "./amountPaid";
 import { companionsOf } from "./bookingForm";
 import { type ShootForm, shootFromForm, shootToForm } from "./shootForm";
 import { statusesAfter } from "./status";
@@ -87,7 +87,12 @@ export function bookShoot(id: string, form: ShootForm, currency: string): Edit {
         createdAt: context.now,
       }),
       ...reattach(studio, id, [], form.checklists),
-      ...adjustPaid({ id, date: form.date }, [], typedMoney(form.paidAmount, currency), context),
+      ...adjustPaid(
+        { shootId: id, date: dayPaid(form, { isNew: true, today: context.today }) },
+        [],
+        typedMoney(form.paidAmount, currency),
+        context,
+      ),
     ];
   };
 }
@@ -111,7 +116,7 @@ export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: stri
       ),
       ...reattach(studio, shoot.id, opened.form.checklists, form.checklists),
       ...adjustPaid(
-        { id: shoot.id, date: form.date },
+        { shootId: shoot.id, date: dayPaid(form, { isNew: false, today: context.today }) },
         payments,
         typedMoney(form.paidAmount, currency),
         context,

@@ -4,7 +4,7 @@ import { unlessBlank } from "@/utils/text";
 
 import { type Attachment, checklistsOf, copyOf } from "../checklists/attachments";
 import type { Formats } from "../formats";
-import { moneyRule, optionalText, TEXT_LIMITS } from "../inputRules";
+import { moneyRule, optionalText, TEXT_LIMITS, textRule } from "../inputRules";
 import { balanceOf } from "../payments/balance";
 import {
   type Booking,
@@ -15,13 +15,9 @@ import {
   type ShootStatus,
 } from "../records";
 import type { Studio } from "../studio";
-import {
-  type BookingForm,
-  bookingFormSchema,
-  bookingFromForm,
-  bookingToForm,
-  moneyToField,
-} from "./bookingForm";
+import type { Day } from "../time";
+import { type BookingForm, bookingFormSchema, bookingFromForm, bookingToForm } from "./bookingForm";
+import { moneyToField } from "./priceForm";
 
 export interface ClientChoice {
   clientId: string;
@@ -33,18 +29,21 @@ export interface ShootForm extends BookingForm, ClientChoice {
   newClientPhone: string;
   miniDayId: string;
   paidAmount: string;
+  /** The day of what is added to the amount paid. Empty unless the user chose one. */
+  paidOn: Day;
   status: ShootStatus;
   notes: string;
   checklists: Attachment[];
 }
 
-export function shootFormSchema(currency: string): ObjectSchema<ShootForm> {
+export function shootFormSchema(currency: string, today: Day): ObjectSchema<ShootForm> {
   return bookingFormSchema(currency).shape({
     clientId: string().required("Choose a client."),
     newClientName: optionalText(TEXT_LIMITS.name),
     newClientPhone: optionalText(TEXT_LIMITS.name),
     miniDayId: string().defined(),
     paidAmount: moneyRule(currency),
+    paidOn: textRule((day) => day > today && "A payment can't be dated in the future."),
     status: string().oneOf(SHOOT_STATUSES).defined(),
     notes: optionalText(TEXT_LIMITS.notes),
     checklists: mixed<Attachment[]>().defined(),
@@ -60,6 +59,7 @@ export function newShootForm(booking: Booking, clientId: string, formats: Format
     newClientPhone: "",
     miniDayId: "",
     paidAmount: "",
+    paidOn: "",
     status: "planned",
     notes: "",
     checklists: [],
@@ -94,7 +94,7 @@ export function copyToForm(
 
 /** The fields that become records of their own. */
 type OtherRecords =
-  "newClientName" | "newClientPhone" | "newTypeName" | "paidAmount" | "checklists";
+  "newClientName" | "newClientPhone" | "newTypeName" | "paidAmount" | "paidOn" | "checklists";
 
 export function shootFromForm(
   form: ShootForm,

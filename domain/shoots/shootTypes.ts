@@ -28,6 +28,11 @@ export function listTypes(studio: Studio): ShootType[] {
   return [...catalogue(studio.shootType).byName.values()].flatMap(([first]) => first ?? []);
 }
 
+/** What an editor offers. A hidden type is there only for a record that has it. */
+export function offeredTypes(studio: Studio, ...held: (ShootType | undefined)[]): ShootType[] {
+  return listTypes(studio).filter((type) => !type.hidden || held.includes(type));
+}
+
 export function typeNamed(studio: Studio, name: string): ShootType | undefined {
   return catalogue(studio.shootType).byName.get(typeKey(name))?.[0];
 }

@@ -1,19 +1,22 @@
-import type { ObjectSchema } from "yup";
+import { boolean, type ObjectSchema } from "yup";
 
 import { create, type Edit, Refusal, remove, saveFields } from "../edits";
 import { turnaroundHistory } from "../followUp/delivery";
 import { type TermsForm, termsFormSchema, termsFromForm, termsToForm } from "../followUp/terms";
 import { lengthProblem, TEXT_LIMITS, textRule } from "../inputRules";
+import { isOwning, sourcesOf } from "../kinds/pointers";
 import type { Content, ShootType } from "../records";
 import type { Studio } from "../studio";
-import { shootsOfType, twinsOf, typeKey, typeNamed } from "./shootTypes";
+import { twinsOf, typeKey, typeNamed } from "./shootTypes";
 
 export interface TypeForm extends TermsForm {
   name: string;
+  hidden: boolean;
 }
 
 export function typeFormSchema(studio: Studio, opened?: ShootType): ObjectSchema<TypeForm> {
   return termsFormSchema.shape({
+    hidden: boolean().defined(),
     name: textRule((name) => {
       if (!name) return "Enter a name for the type.";
       const taken = typeKey(name) !== typeKey(opened?.name ?? "") && typeNamed(studio, name);
@@ -25,11 +28,11 @@ export function typeFormSchema(studio: Studio, opened?: ShootType): ObjectSchema
 }
 
 export function typeToForm(type?: ShootType): TypeForm {
-  return { name: type?.name ?? "", ...termsToForm(type ?? {}) };
+  return { name: type?.name ?? "", hidden: type?.hidden ?? false, ...termsToForm(type ?? {}) };
 }
 
 function typeFromForm(form: TypeForm): Content<ShootType> {
-  return { name: form.name.trim(), ...termsFromForm(form) };
+  return { name: form.name.trim(), hidden: form.hidden || undefined, ...termsFromForm(form) };
 }
 
 export function saveType(opened: ShootType | undefined, form: TypeForm): Edit {
@@ -44,8 +47,12 @@ export function saveType(opened: ShootType | undefined, form: TypeForm): Edit {
   };
 }
 
+/** Its own packages don't count as a use: they go with it, and return with it. */
 export const isRemovable = (studio: Studio, type: ShootType): boolean =>
-  !type.builtIn && shootsOfType(studio, type.id).length === 0;
+  !type.builtIn &&
+  twinsOf(studio, type.id).every(
+    (twin) => sourcesOf(studio, twin, (pointer) => !isOwning(pointer)).length === 0,
+  );
 
 export function removeType(type: ShootType): Edit {
   return (studio) => {

@@ -28,7 +28,7 @@ export function EditingQueueScreen({ navigation }: RouteProps<"EditingQueue">): 
           icon="images"
           title="Nothing to deliver"
           sentence="A completed shoot waits here if it, or its type, has a turnaround."
-          action={{ label: "Set turnarounds", onPress: () => navigation.navigate("ShootTypes") }}
+          action={{ label: "Set turnarounds", onPress: () => navigation.navigate("PriceList") }}
         />
       }
     />

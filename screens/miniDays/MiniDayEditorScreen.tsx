@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 
 import { DayField } from "@/components/form/DayField";
-import { FieldRow } from "@/components/form/Labelled";
-import { MoneyField } from "@/components/form/MoneyField";
 import { TextField } from "@/components/form/TextField";
 import { FormPage } from "@/components/page/FormPage";
 import { GonePage } from "@/components/page/GonePage";
+import { PriceFields } from "@/components/priceList/PriceFields";
 import { bookingPartOf } from "@/components/shootEditor/formParts";
 import { PlaceFields } from "@/components/shootEditor/PlaceFields";
 import { SlotFields } from "@/components/shootEditor/SlotFields";
@@ -13,16 +13,23 @@ import { BookingLight, ClashWarning } from "@/components/shootEditor/TimeAdvice"
 import { TypeField } from "@/components/shootEditor/TypeField";
 import { Caption } from "@/components/Txt";
 import { together } from "@/domain/edits";
-import { miniDayFormSchema, miniDayToForm, saveMiniDay } from "@/domain/miniDays/miniDayEdits";
-import { shootsOfMiniDay } from "@/domain/miniDays/miniDays";
+import {
+  miniDayFormSchema,
+  miniDayToForm,
+  saveMiniDay,
+  shootsToCome,
+} from "@/domain/miniDays/miniDayEdits";
+import { packageNamed } from "@/domain/priceList/packages";
 import { proposedBooking } from "@/domain/shoots/proposals";
+import { typeOf } from "@/domain/shoots/shootTypes";
 import { daysBetween, isDay } from "@/domain/time";
 import { useInitialValue } from "@/hooks/useInitialValue";
 import { usePageEditor } from "@/hooks/usePageEditor";
+import { useSetting } from "@/hooks/usePlanner";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import type { RouteProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
-import { askAboutReminders, insistOnRightDay } from "@/store/shootQuestions";
+import { askAboutMove, insistOnRightDay } from "@/store/shootQuestions";
 
 export function MiniDayEditorScreen({
   navigation,
@@ -49,23 +56,26 @@ export function MiniDayEditorScreen({
     initial,
     async toEdit(form) {
       await insistOnRightDay(form);
-      const reminders = await askAboutReminders(
-        opened ? shootsOfMiniDay(studio, opened) : [],
+      const moved = await askAboutMove(
+        opened ? shootsToCome(studio, opened) : [],
         daysBetween(initial.date, form.date),
       );
-      return together(saveMiniDay(id, opened, form, formats), reminders);
+      return together(saveMiniDay(id, opened, form, formats), moved);
     },
     onStored: () => (opened ? navigation.goBack() : navigation.replace("MiniDay", { id })),
   });
   const { control } = editor.form;
   const booking = bookingPartOf(editor.form);
+  const tax = useSetting("tax");
+  const [typeId, { name }] = useWatch({ control, name: ["typeId", "package"] });
+  const listed = packageNamed(studio, typeOf(studio, { typeId }), name);
   if (params.id && !opened) return <GonePage thing="mini-session day" />;
 
   return (
     <FormPage title="Mini-session day" editor={editor}>
       {opened && (
         <Caption>
-          Booked shoots follow a new date, place or slot time, and keep their price.
+          Booked shoots follow a new date, place or slot time, and keep their package and price.
         </Caption>
       )}
       <TextField
@@ -79,11 +89,8 @@ export function MiniDayEditorScreen({
       <DayField control={control} name="date" label="Date" />
       <ClashWarning form={booking} id={id} miniDayId={id} />
       <PlaceFields form={booking} />
-      <FieldRow>
-        <MoneyField control={control} name="price" label="Price a slot" />
-        <MoneyField control={control} name="deposit" label="Deposit" />
-      </FieldRow>
-      <SlotFields form={booking} />
+      <PriceFields control={control} label="Price a slot" tax={tax} />
+      <SlotFields form={booking} seriesMinutes={listed?.minutes} />
       <BookingLight form={booking} />
     </FormPage>
   );

@@ -69,6 +69,7 @@ export function MiniDayScreen({ navigation, route }: RouteProps<"MiniDay">): Rea
           title={formats.fullDay(day.date)}
           detail={dotted(
             typeOf(studio, day).name,
+            day.package?.name,
             `${formats.money(toHundredths(day.price))} a slot`,
           )}
         />

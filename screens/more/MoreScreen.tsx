@@ -32,6 +32,12 @@ export function MoreScreen(): ReactElement {
       </RowSection>
       <RowSection title="Studio">
         <IconRow
+          icon="pricetags"
+          title="Price list"
+          detail="Shoot types and packages"
+          onPress={() => navigation.navigate("PriceList")}
+        />
+        <IconRow
           icon="images"
           title="Editing queue"
           detail="Pictures to deliver, by deadline"

@@ -1,31 +1,44 @@
 import type { ReactElement } from "react";
-import { object } from "yup";
+import type { InferType } from "yup";
 
 import { TextField } from "@/components/form/TextField";
 import { FormPage } from "@/components/page/FormPage";
+import { TaxFields } from "@/components/payments/TaxFields";
 import { Caption } from "@/components/Txt";
 import { optionalText, TEXT_LIMITS } from "@/domain/inputRules";
+import { taxFormSchema, taxFromForm, taxToForm } from "@/domain/payments/taxForm";
+import type { Settings } from "@/domain/records";
 import { changeSettings } from "@/domain/settings";
 import { useInitialValue } from "@/hooks/useInitialValue";
 import { usePageEditor } from "@/hooks/usePageEditor";
 import { usePlanner } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 
-const schema = object({
+const schema = taxFormSchema.shape({
   studioName: optionalText(TEXT_LIMITS.name),
   studioDetails: optionalText(TEXT_LIMITS.paragraph),
   howToPay: optionalText(TEXT_LIMITS.paragraph),
 });
 
+function settingsIn(form: InferType<typeof schema>): Partial<Settings> {
+  const { studioName, studioDetails, howToPay } = form;
+  return { studioName, studioDetails, howToPay, tax: taxFromForm(form) };
+}
+
 export function StudioDetailsScreen({ navigation }: RouteProps<"StudioDetails">): ReactElement {
-  const { studioName, studioDetails, howToPay } = usePlanner(({ settings }) => settings);
-  const initial = useInitialValue(() => ({ studioName, studioDetails, howToPay }));
+  const { studioName, studioDetails, howToPay, tax } = usePlanner(({ settings }) => settings);
+  const initial = useInitialValue(() => ({
+    studioName,
+    studioDetails,
+    howToPay,
+    ...taxToForm(tax),
+  }));
   const editor = usePageEditor({
     thing: "studio details",
     isNew: false,
     schema,
     initial,
-    toEdit: (form) => changeSettings(initial, form),
+    toEdit: (form) => changeSettings(settingsIn(initial), settingsIn(form)),
     onStored: navigation.goBack,
   });
   const { control } = editor.form;
@@ -47,6 +60,8 @@ export function StudioDetailsScreen({ navigation }: RouteProps<"StudioDetails">)
         placeholder="Bank account or payment link"
         multiline
       />
+      <TaxFields control={control} />
+      <Caption>A change of tax applies to the shoots that you book from now on.</Caption>
     </FormPage>
   );
 }

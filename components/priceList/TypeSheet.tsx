@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useController } from "react-hook-form";
 
 import type { ShootType } from "@/domain/records";
 import {
@@ -12,10 +13,12 @@ import { useEditor } from "@/hooks/useEditor";
 import { useStudio } from "@/hooks/usePlanner";
 import { commit, perform } from "@/store/perform";
 
+import { RowCard } from "../FlatCard";
 import { TermsFields } from "../followUp/TermsFields";
 import { FormSheet } from "../form/FormSheet";
 import { TextField } from "../form/TextField";
 import { PillButton } from "../PillButton";
+import { TickRow } from "../TickRow";
 
 export function TypeSheet({ type, onClose }: { type?: ShootType; onClose(): void }): ReactElement {
   const studio = useStudio();
@@ -26,6 +29,7 @@ export function TypeSheet({ type, onClose }: { type?: ShootType; onClose(): void
     onStored: onClose,
   });
   const { control } = editor.form;
+  const hidden = useController({ control, name: "hidden" }).field;
   return (
     <FormSheet
       title={type?.name ?? "New type"}
@@ -52,6 +56,16 @@ export function TypeSheet({ type, onClose }: { type?: ShootType; onClose(): void
         />
       )}
       <TermsFields control={control} />
+      {type && (
+        <RowCard>
+          <TickRow
+            title="Hide when booking"
+            detail="Its shoots and packages are kept"
+            ticked={hidden.value}
+            onChange={hidden.onChange}
+          />
+        </RowCard>
+      )}
     </FormSheet>
   );
 }
