@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Menu } from "react-native-paper";
 
 import { lettering, radius, space } from "@/constants/theme";
+import { useDismissKey } from "@/hooks/useDismissKey";
 import { usePalette } from "@/hooks/usePalette";
 
 import { Icon, type IconName } from "./Icon";
@@ -23,9 +24,14 @@ interface ActionsMenuProps {
   renderButton(action: ButtonAction): ReactElement;
 }
 
-export function ActionsMenu({ label, actions, renderButton }: ActionsMenuProps): ReactElement {
+interface OpenMenuProps extends Omit<ActionsMenuProps, "renderButton"> {
+  onClose(): void;
+}
+
+function OpenMenu({ label, actions, onClose }: OpenMenuProps): ReactElement {
   const palette = usePalette();
-  const [open, setOpen] = useState(false);
+  // Paper lets Back leave the page as well, and can stop listening once it is drawn again.
+  useDismissKey(onClose);
   const item = ({ label, icon, destroys, onPress }: MenuAction): ReactElement => (
     <Menu.Item
       key={label}
@@ -35,30 +41,36 @@ export function ActionsMenu({ label, actions, renderButton }: ActionsMenuProps):
       containerStyle={styles.item}
       titleStyle={[lettering.body, { color: destroys ? palette.error : palette.ink }]}
       onPress={() => {
-        setOpen(false);
+        onClose();
         onPress();
       }}
     />
   );
   return (
+    <View style={styles.under}>
+      <Menu
+        visible
+        mode="flat"
+        anchor={<View style={styles.anchor} />}
+        contentStyle={[styles.menu, { borderColor: palette.outline }]}
+        onDismiss={onClose}
+      >
+        <View role="menu" aria-label={label}>
+          {actions.map((action) => action && item(action))}
+        </View>
+      </Menu>
+    </View>
+  );
+}
+
+export function ActionsMenu({ label, actions, renderButton }: ActionsMenuProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
     <View>
       {renderButton({ label, onPress: () => setOpen(true) })}
       {/* Only while open: a closed menu of Paper's animates, and takes the focus, as it mounts. */}
-      {open && (
-        <View style={styles.under}>
-          <Menu
-            visible
-            mode="flat"
-            anchor={<View style={styles.anchor} />}
-            contentStyle={[styles.menu, { borderColor: palette.outline }]}
-            onDismiss={() => setOpen(false)}
-          >
-            <View role="menu" aria-label={label}>
-              {actions.map((action) => action && item(action))}
-            </View>
-          </Menu>
-        </View>
-      )}
+      {open && <OpenMenu label={label} actions={actions} onClose={close} />}
     </View>
   );
 }

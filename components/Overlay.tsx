@@ -1,14 +1,9 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-} from "react";
-import { BackHandler, Keyboard, StyleSheet } from "react-native";
+import { type ReactElement, type ReactNode, useLayoutEffect } from "react";
+import { Keyboard, StyleSheet } from "react-native";
 import { Portal } from "react-native-paper";
 import Animated, { FadeOut } from "react-native-reanimated";
 
+import { useDismissKey } from "@/hooks/useDismissKey";
 import { useOverlay } from "@/hooks/useOverlay";
 
 export interface OverlayProps {
@@ -22,17 +17,10 @@ export interface OverlayProps {
  * another closes, and toasts would lie beneath it. Its children are outside their screen's contexts.
  */
 export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElement {
-  const onBack = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
   const { covered } = useOverlay();
   // Before the portal mounts its children, one of which may want the keyboard.
   useLayoutEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => {
-    const back = BackHandler.addEventListener("hardwareBackPress", () => onBack());
-    return () => back.remove();
-  }, []);
+  useDismissKey(onDismiss);
 
   return (
     <Portal>

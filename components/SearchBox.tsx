@@ -23,7 +23,7 @@ export function SearchBox({ label, ...input }: SearchBoxProps): ReactElement {
       aria-label={label}
       icon="search"
       // Paper makes the magnifier a button in any case, so it is given something to do.
-      searchAccessibilityLabel="Start typing"
+      searchAccessibilityLabel="Search"
       onIconPress={() => field.current?.focus()}
       // `right` hides Paper's own Clear, which is small, and is read aloud with nothing to clear.
       clearIcon="close-circle"

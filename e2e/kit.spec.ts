@@ -87,6 +87,15 @@ for (const [name, tapTwice] of Object.entries(HANDS)) {
       await expect(app.button("Mara Lind")).toBeVisible();
     });
 
+    test("on More actions leaves it open, and on its item acts once", async ({ app }) => {
+      await app.open(`/shoots/${portrait.id}`, [mara, portrait]);
+      await doubleTap(app.button("More actions"), app.button("Cancel shoot"));
+      await doubleTap(app.button("Cancel shoot"), app.button("Restore to planned"));
+      await expect(app.sheet()).toHaveCount(0);
+      await app.tap("Undo");
+      await expect(app.text("Planned")).toBeVisible();
+    });
+
     test("on a month's arrow moves two months", async ({ app }) => {
       await app.open("/calendar");
       const month = app.button(/choose a month/);
@@ -109,6 +118,20 @@ test("a touch on the shade closes a sheet, and presses nothing behind it", async
   await page.touchscreen.tap(x + 22, y + 22);
   await app.tap("Next month");
   await expect(app.button(/^July 2027/)).toBeVisible();
+});
+
+test("Escape closes a menu that was drawn again, and gives the focus back", async ({
+  app,
+  page,
+}) => {
+  await app.open(`/shoots/${portrait.id}`, [mara, portrait]);
+  await app.button("More actions").press("Enter");
+  await expect(app.button("Duplicate")).toBeFocused();
+  await page.emulateMedia({ colorScheme: "dark" });
+  await expect(app.text("Duplicate")).toHaveCSS("color", "rgb(255, 255, 255)");
+  await page.keyboard.press("Escape");
+  await expect(page.getByRole("menu")).toHaveCount(0);
+  await expect(app.button("More actions")).toBeFocused();
 });
 
 test("Undo is reached above an open sheet, by finger and by keyboard", async ({ app, page }) => {
@@ -137,7 +160,7 @@ test("a word in the search bar is selected by a double click, and cleared", asyn
 }) => {
   await app.open("/clients", [mara, client("Ines Duarte")]);
   await expect(app.button(/clear/i)).toHaveCount(0);
-  await app.tap("Start typing");
+  await app.tap("Search");
   await page.keyboard.type("mara");
   await page.getByRole("searchbox").dblclick({ position: { x: 12, y: 22 } });
   await page.keyboard.type("ines");

@@ -1,10 +1,12 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { act, render, screen, userEvent, within } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { confirmDelete } from "@/store/questions";
 import { showToast } from "@/store/toasts";
 
+import { MoreActions } from "../ActionsMenu";
 import { Sheet } from "../Sheet";
 import { AppFrame } from "./AppFrame";
 import { DoubleTapGuard } from "./DoubleTapGuard";
@@ -34,6 +36,21 @@ test("over a sheet, a question is answered and then undone", async () => {
   await user.press(within(screen.getByLabelText("Monday")).getByRole("button", { name: "Undo" }));
   expect(run).toHaveBeenCalledTimes(1);
   expect(screen.queryByText("Time off deleted")).toBeNull();
+});
+
+test("Android's Back closes a menu, and goes no further", async () => {
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  await render(
+    <Look>
+      <MoreActions actions={[{ label: "Duplicate", icon: "copy", onPress() {} }]} />
+    </Look>,
+  );
+  listen.mockClear();
+  await user.press(screen.getByRole("button", { name: "More actions" }));
+  await screen.findByText("Duplicate");
+  const handled = await act(() => listen.mock.calls.some(([, onBack]) => onBack()));
+  expect(handled).toBe(true);
+  expect(screen.queryByText("Duplicate")).toBeNull();
 });
 
 test("the guard takes a quick second touch for itself only when it lands on another view", async () => {
