@@ -18,7 +18,7 @@ import { Caption, Txt } from "../Txt";
 
 /** The foot of the card of the slot that is running or next. */
 export function NextUp({ shoot, briefing }: { shoot: Shoot; briefing: Briefing }): ReactElement {
-  const { headline, onDevice, next, light } = briefing;
+  const { headline, pastDeparture, onDevice, next, light } = briefing;
   const navigation = useAppNavigation();
   const palette = usePalette();
   const studio = useStudio();
@@ -46,6 +46,7 @@ export function NextUp({ shoot, briefing }: { shoot: Shoot; briefing: Briefing }
         )}
       </Row>
       <View style={styles.details}>
+        {pastDeparture && <Caption>{pastDeparture}</Caption>}
         {onDevice && <Caption>{onDevice}</Caption>}
         {next && <Caption numberOfLines={1}>{next}</Caption>}
         {light && <Caption numberOfLines={2}>{light}</Caption>}

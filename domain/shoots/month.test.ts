@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { client, record, shoot, slots, studioOf, TODAY } from "@/dev/testing/records";
+import { at, client, record, shoot, slots, studioOf, TODAY } from "@/dev/testing/records";
 
 import { agendaOfMonth, marksOfMonth } from "./month";
 
@@ -20,8 +20,15 @@ const studio = studioOf(
 
 test("a month lists what is to come first, and a mini-session day once", () => {
   const rest = [morning, evening, cancelled, minis];
-  assert.deepEqual(agendaOfMonth(studio, "2027-06", TODAY), [...rest, earlier]);
-  assert.deepEqual(agendaOfMonth(studio, "2027-06", "2027-08-01"), [earlier, ...rest]);
+  assert.deepEqual(agendaOfMonth(studio, "2027-06", at("23:00")), [...rest, earlier]);
+  assert.deepEqual(agendaOfMonth(studio, "2027-06", at("08:00", "2027-08-01")), [earlier, ...rest]);
+});
+
+test("a shoot that runs past midnight is still to come until it ends", () => {
+  const party = shoot(mara, { slots: [{ ...slots("19:00-02:00")[0], endsNextDay: true }] });
+  const firstAt = (time) =>
+    agendaOfMonth(studioOf(earlier, party), "2027-06", at(time, "2027-06-13"))[0];
+  assert.deepEqual([firstAt("00:05"), firstAt("02:00")], [party, earlier]);
 });
 
 test("a day's cell names what takes place, and tells hours off from a day off", () => {

@@ -5,7 +5,8 @@ import { daysOffOn, hoursOf } from "../daysOff";
 import { miniDayOf, miniDaysIn } from "../miniDays/miniDays";
 import type { MiniDay, Shoot } from "../records";
 import type { Studio } from "../studio";
-import type { Day, Month } from "../time";
+import type { Day, Month, Now } from "../time";
+import { isPast } from "./running";
 import { activeSlotsByDay } from "./schedule";
 import { firstStart, shootsIn } from "./shootList";
 import { isActive } from "./status";
@@ -29,9 +30,13 @@ function bookingsOfMonth(studio: Studio, month: Month): (Shoot | MiniDay)[] {
   );
 }
 
-/** The same, with what is still to come first. */
-export function agendaOfMonth(studio: Studio, month: Month, today: Day): (Shoot | MiniDay)[] {
-  return sortedBy(bookingsOfMonth(studio, month), ({ date }) => Number(date < today));
+/** A shoot that runs past midnight is not earlier until it ends. */
+export const isEarlier = (booking: Shoot | MiniDay, now: Now): boolean =>
+  booking.kind === "shoot" ? isPast(booking, now) : booking.date < now.today;
+
+/** The month's bookings, with what is still to come first. */
+export function agendaOfMonth(studio: Studio, month: Month, now: Now): (Shoot | MiniDay)[] {
+  return sortedBy(bookingsOfMonth(studio, month), (booking) => Number(isEarlier(booking, now)));
 }
 
 export function marksOfMonth(studio: Studio, month: Month): (day: Day) => DayMarks {

@@ -19,6 +19,8 @@ const STRAIGHT_ON_WITHIN = HOUR_IN_MS;
 /** What the current slot's card says of this minute. */
 export interface Briefing {
   headline: string;
+  /** When to leave, once that has passed and is no longer the headline. */
+  pastDeparture?: string;
   /** The time to leave on the device's clock, where the shoot keeps another. */
   onDevice?: string;
   next?: string;
@@ -46,9 +48,12 @@ function timing(
   const { from, to } = periodOfSlot(current.shoot, current.slot);
   if (now.instant < from) {
     const leave = leaveBy(studio, current);
-    return leave === undefined
-      ? { headline: `Starts in ${durationInWords(Math.ceil((from - now.instant) / MINUTE_IN_MS))}` }
-      : departureInWords(leave, current.shoot, now.today, formats);
+    const startsIn = `Starts in ${durationInWords(Math.ceil((from - now.instant) / MINUTE_IN_MS))}`;
+    if (leave === undefined) return { headline: startsIn };
+    const departure = departureInWords(leave, current.shoot, now.today, formats);
+    return now.instant < leave + MINUTE_IN_MS
+      ? departure
+      : { ...departure, headline: startsIn, pastDeparture: departure.headline };
   }
   const headline = `Now, until ${formats.time(current.slot.end)}`;
   const following = rest.find(

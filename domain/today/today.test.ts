@@ -51,10 +51,13 @@ function outline({ earlier, foldsEarlier, current, rest }) {
 /** Each holds until the next: the cards, the headline, whose light, earnings and travel. */
 const FROM = {
   "06:00": ["[Margate] Dover Cardiff", "Leave by 09:40", "Margate", "£3,300", 305],
+  "09:45": ["[Margate] Dover Cardiff", "Starts in", "Margate", "£3,300", 305],
   "10:00": ["[Margate] Dover Cardiff", "Leave by 12:00", "Margate", "£3,300", 305],
   "12:00": ["Margate [Dover] Cardiff", "Leave by 12:00", "Dover", "£3,300", 305],
+  "12:15": ["Margate [Dover] Cardiff", "Starts in", "Dover", "£3,300", 305],
   "12:45": ["Margate [Dover] Cardiff", "Now, until 13:30", "Dover", "£3,300", 305],
   "13:30": ["(2) [Cardiff]", "Leave by 15:00", "Cardiff", "£3,300", 305],
+  "15:15": ["(2) [Cardiff]", "Starts in", "Cardiff", "£3,300", 305],
   "19:00": ["(2) [Cardiff]", "Now, until 02:00", "Cardiff", "£3,300", 305],
   "00:00": ["[Cardiff]", "Now, until 02:00", "Cardiff", "£3,000", 240],
   "02:00": ["", undefined, undefined, "£0", 0],
@@ -71,7 +74,7 @@ test("Today is right at every quarter of an hour from 06:00 to 03:00", () => {
       [
         time,
         outline(plan),
-        briefingAt(threeShoots, now)?.headline,
+        briefingAt(threeShoots, now)?.headline.replace(/(?<=^Starts in).*/, ""),
         placeOf(plan.whereabouts, undefined, now.today)?.label,
         formats.money(plan.earnings),
         plan.travelMinutes,
@@ -91,6 +94,12 @@ test("Today is right at every quarter of an hour from 06:00 to 03:00", () => {
       time,
     );
   }
+});
+
+test("on the way, the start is counted down and the time to leave steps back", () => {
+  const { headline, pastDeparture } = briefingAt(threeShoots, at("18:35"));
+  assert.deepEqual([headline, pastDeparture], ["Starts in 25 min", "Leave by 15:00"]);
+  assert.equal(briefingAt(threeShoots, at("12:01")).headline, "Starts in 44 min");
 });
 
 test("a running slot tells what comes next", () => {

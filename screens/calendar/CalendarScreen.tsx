@@ -11,9 +11,10 @@ import { ListPage } from "@/components/page/ListPage";
 import { TabHeader } from "@/components/page/TabHeader";
 import { AddButton } from "@/components/RoundButton";
 import type { MiniDay, Shoot } from "@/domain/records";
-import { agendaOfMonth } from "@/domain/shoots/month";
+import { agendaOfMonth, isEarlier } from "@/domain/shoots/month";
 import { type Day, type Month, monthContaining } from "@/domain/time";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useNow } from "@/hooks/useClock";
 import { useCovered } from "@/hooks/useOverlay";
 import { usePalette } from "@/hooks/usePalette";
 import { useSurroundings } from "@/hooks/useSurroundings";
@@ -36,6 +37,7 @@ export function CalendarScreen(): ReactElement {
   const navigation = useAppNavigation();
   const palette = usePalette();
   const { studio, formats, today } = useSurroundings();
+  const now = useNow();
   const weeksHeight = useWeeksHeight();
   const [twoPanesNow, covered] = [useTwoPanes(), useCovered()];
   // A resized window waits for open sheets, which would be lost with what was typed in them.
@@ -58,9 +60,9 @@ export function CalendarScreen(): ReactElement {
     setSheetOpen(next !== undefined && !twoPanes);
   }
 
-  function headingOf(booking: { date: Day }): string {
+  function headingOf(booking: Shoot | MiniDay): string {
     if (!isThisMonth) return `Shoots in ${monthName}`;
-    return booking.date < today ? `Earlier in ${monthName}` : `Rest of ${monthName}`;
+    return isEarlier(booking, now) ? `Earlier in ${monthName}` : `Rest of ${monthName}`;
   }
 
   return (
@@ -83,7 +85,7 @@ export function CalendarScreen(): ReactElement {
             onPick={pick}
           />
         }
-        items={agendaOfMonth(studio, month, today)}
+        items={agendaOfMonth(studio, month, now)}
         resetKey={month}
         headingOf={headingOf}
         renderRow={(booking) => <MonthRow booking={booking} />}
