@@ -242,6 +242,34 @@ test("completing a future shoot in the editor asks first, and can be undone", as
   await expect(app.text("Planned")).toBeVisible();
 });
 
+test("Undo on a shoot that was booked as completed keeps the booking", async ({ app }) => {
+  await app.open("/shoots/new", [mara]);
+  await app.chooseClient("Mara Lind");
+  await app.choice("Completed").click();
+  await app.tapAll("Save", "Undo");
+  await expect(app.button("Mark confirmed")).toBeVisible();
+});
+
+test("a new client gets a phone in a mini-session's slot too", async ({ app }) => {
+  const kathleen = client("Kathleen Moss", { phone: "+46 70 111 22 33" });
+  const minis = { ...shoot(kathleen), kind: "miniDay", title: "Meadow minis" };
+  await app.open("/today", [kathleen, minis, shoot(kathleen)]);
+  await app.tapAll("Meadow minis", /, open$/);
+  await app.search("Ola");
+  await app.type({ Phone: "+46701112233" });
+  await expect(app.text("Another client uses this number: Kathleen Moss")).toBeVisible();
+  await app.tapAll("Add “Ola”", "Not now", "Add “Ola”", "Book anyway", /Ola, confirmed/, "Ola");
+  await expect(app.text("+46701112233")).toBeVisible();
+});
+
+test("a slot is one line, until its name needs the width", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.open("/shoots/new");
+  await app.field("Participant").fill("Mara\nThe Featherstonehaugh grandparents");
+  expect((await app.group("Slot 1").boundingBox()).height).toBeLessThan(60);
+  expect((await app.field("Participant").last().boundingBox()).width).toBeGreaterThan(200);
+});
+
 test("a shoot whose time was taken warns as it is restored", async ({ app }) => {
   const ines = client("Ines Duarte");
   const cancelled = shoot(ines, { status: "cancelled" });

@@ -1,5 +1,5 @@
 import { clientNameOf } from "@/domain/clients/clientList";
-import { type Edit, Refusal, remove, together } from "@/domain/edits";
+import { type Edit, Refusal, remove, together, update } from "@/domain/edits";
 import { bookMiniSlot } from "@/domain/miniDays/miniDayEdits";
 import { paymentsOf } from "@/domain/payments/balance";
 import type { KnownRecord, MiniDay, Shoot, ShootStatus, Slot } from "@/domain/records";
@@ -32,6 +32,7 @@ import {
   confirmStatus,
   insistOnRightDay,
 } from "./shootQuestions";
+import { showToast } from "./toasts";
 
 /** Asks about what looks like a slip in the editor, and refuses the save if it was one. */
 async function ruleOutSlips(form: ShootForm, statusBefore?: ShootStatus): Promise<void> {
@@ -47,6 +48,17 @@ export async function askAndBookShoot(
 ): Promise<Edit> {
   await ruleOutSlips(form);
   return bookShoot(id, form, currency);
+}
+
+/** For a shoot that was just booked as completed. Undo takes back the status and keeps the booking. */
+export function offerToUndoCompletion(id: string): void {
+  const shoot = currentStudio().shoot.get(id);
+  if (shoot?.status !== "completed") return;
+  showToast("Shoot saved as completed", {
+    label: "Undo",
+    run: () => void perform(() => [update(shoot, { status: "planned" })]),
+    undoes: true,
+  });
 }
 
 /** The editor's edit, with whatever the user wants done about money and reminders. */
@@ -121,15 +133,21 @@ export async function askAndRestore(record: KnownRecord, confirmation: string): 
     await perform(restoreDeleted(record), confirmation);
 }
 
-export async function askAndBookMiniSlot(
+/** Resolves with whether this call booked it. */
+export function askAndBookMiniSlot(
   day: MiniDay,
   slot: Slot,
   client: ClientChoice,
-): Promise<void> {
-  const formats = currentFormats();
-  if (await confirmDespite(miniSlotWarnings(currentStudio(), day, slot, formats), "Book"))
-    await perform(
-      bookMiniSlot(day, slot, client, formats),
-      `${formats.time(slot.start)} is booked`,
+): Promise<boolean> {
+  return unlessUnderWay(`book ${day.id} ${slot.id}`, async () => {
+    const formats = currentFormats();
+    const agreed = await confirmDespite(
+      miniSlotWarnings(currentStudio(), day, slot, formats),
+      "Book",
     );
+    return (
+      agreed &&
+      perform(bookMiniSlot(day, slot, client, formats), `${formats.time(slot.start)} is booked`)
+    );
+  });
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { clientsNamed, findClients } from "@/domain/clients/clientList";
@@ -14,6 +14,7 @@ import { RowCard } from "../FlatCard";
 import { IconRow, rowStyle } from "../IconRow";
 import { NothingHere } from "../NothingHere";
 import { SheetSearch } from "../SheetSearch";
+import { Stack } from "../Stack";
 import { Tappable } from "../Tappable";
 import { ClientSummary, useAccountLine } from "./ClientSummary";
 
@@ -42,7 +43,10 @@ export function ClientChoiceRow({
 }
 
 /** Searches the clients, and offers to make one from what was typed. For a tall sheet. */
-export function ClientChooser({ onPick }: ClientChooserProps): ReactElement {
+export function ClientChooser({
+  onPick,
+  newClientFields,
+}: ClientChooserProps & { newClientFields?: ReactNode }): ReactElement {
   const studio = useStudio();
   const [typed, setTyped] = useState("");
   const name = withoutStrayMarks(typed).trim();
@@ -50,14 +54,17 @@ export function ClientChooser({ onPick }: ClientChooserProps): ReactElement {
   const [namesake, another] = clientsNamed(studio, name);
   const addNew = (): void => onPick({ clientId: newId(), newClientName: name });
   const addRow = name !== "" && (
-    <RowCard>
-      <IconRow
-        icon="person-add"
-        title={namesake ? `Add another “${name}”` : `Add “${name}”`}
-        detail="As a new client"
-        onPress={addNew}
-      />
-    </RowCard>
+    <Stack gap="snug">
+      {newClientFields}
+      <RowCard>
+        <IconRow
+          icon="person-add"
+          title={namesake ? `Add another “${name}”` : `Add “${name}”`}
+          detail="As a new client"
+          onPress={addNew}
+        />
+      </RowCard>
+    </Stack>
   );
   // Matches come first, so that nobody is added twice, unless they would bury the row.
   const addFirst = clients.length > FEW_MATCHES && !namesake;

@@ -7,12 +7,10 @@ import { appointmentsOf, nextAppointment } from "@/domain/shoots/schedule";
 import { isActive } from "@/domain/shoots/status";
 import { useNow } from "@/hooks/useClock";
 import { useSurroundings } from "@/hooks/useSurroundings";
-import { askAndBookMiniSlot } from "@/store/shootActions";
 
 import { Warnings } from "../Callout";
-import { ClientChooser } from "../clients/ClientChooser";
 import { RowSection } from "../Section";
-import { Sheet } from "../Sheet";
+import { BookSlotSheet } from "./BookSlotSheet";
 import { BookedSlotRow, OpenSlotRow } from "./MiniSlotRows";
 
 export function MiniSlots({ day }: { day: MiniDay }): ReactElement {
@@ -64,20 +62,7 @@ export function MiniSlots({ day }: { day: MiniDay }): ReactElement {
           />
         ))}
       </RowSection>
-      {booking && (
-        <Sheet
-          title={`Book ${formats.timeSpan(booking)}`}
-          tall
-          onClose={() => setBooking(undefined)}
-        >
-          <ClientChooser
-            onPick={(client) => {
-              setBooking(undefined);
-              void askAndBookMiniSlot(day, booking, client);
-            }}
-          />
-        </Sheet>
-      )}
+      {booking && <BookSlotSheet day={day} slot={booking} onClose={() => setBooking(undefined)} />}
     </>
   );
 }

@@ -7,10 +7,8 @@ import { AS_EDIT } from "@/hooks/useEditor";
 import { useStudio } from "@/hooks/usePlanner";
 
 import { ClientChooser } from "../clients/ClientChooser";
-import { PhoneWarning } from "../clients/PhoneWarning";
+import { NewClientPhone } from "../clients/NewClientPhone";
 import { PickerButton } from "../form/PickerButton";
-import { TextField } from "../form/TextField";
-import { LinkButton } from "../LinkButton";
 import { Sheet } from "../Sheet";
 import type { ShootFormPart } from "./formParts";
 
@@ -55,27 +53,7 @@ export function ClientField({
         )}
       />
       {newName.field.value !== "" && (
-        <>
-          <TextField
-            control={control}
-            name="newClientPhone"
-            label="Phone"
-            placeholder="Optional"
-            inputMode="tel"
-          />
-          <PhoneWarning
-            control={control}
-            name="newClientPhone"
-            clientId={clientId}
-            renderRemedy={(other) => (
-              <LinkButton
-                icon="person"
-                label={`Book ${other.name} instead`}
-                onPress={() => pick({ clientId: other.id, newClientName: "" })}
-              />
-            )}
-          />
-        </>
+        <NewClientPhone control={control} name="newClientPhone" onPick={pick} />
       )}
     </>
   );

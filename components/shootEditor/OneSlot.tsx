@@ -18,6 +18,12 @@ import { Txt } from "../Txt";
 import type { BookingFormPart } from "./formParts";
 import { SlotTime } from "./SlotTime";
 
+const LETTER_WIDTH = 8;
+
+/** About what a name needs for two lines of whole words. With less, it moves under the times. */
+const roomFor = (name: string): number =>
+  LETTER_WIDTH * Math.max(name.length / 2, ...name.split(" ").map((word) => word.length));
+
 interface OneSlotProps extends BookingFormPart {
   position: number;
   /** Given where slots have participants. Called when several lines are pasted as one's name. */
@@ -87,7 +93,12 @@ export function OneSlot({
               blurOnSubmit
               onSubmitEditing={() => Keyboard.dismiss()}
               {...GROWS_FROM_ONE_LINE}
-              style={[GROWS_FROM_ONE_LINE.style, styles.name, large && styles.wholeLine]}
+              style={[
+                GROWS_FROM_ONE_LINE.style,
+                styles.name,
+                { flexBasis: roomFor(label.field.value) },
+                large && styles.wholeLine,
+              ]}
               value={label.field.value}
               onChangeText={name}
             />

@@ -18,7 +18,7 @@ export function ShootHeading({ shoot }: { shoot: Shoot }): ReactElement {
   const client = useStudio().client.get(shoot.clientId);
   const { clientName, balance } = useShootFacts(shoot);
   const name = (
-    <Txt variant="heading" style={styles.name}>
+    <Txt variant="heading" numberOfLines={2} style={styles.name}>
       {clientName}
     </Txt>
   );

@@ -98,7 +98,8 @@ export function bookMiniSlot(
 ): Edit {
   return (studio, context) => {
     const problem = openSlotsOf(studio, day).some(({ id }) => id === slot.id)
-      ? lengthProblem(client.newClientName, TEXT_LIMITS.name)
+      ? lengthProblem(client.newClientName, TEXT_LIMITS.name) ||
+        lengthProblem(client.newClientPhone ?? "", TEXT_LIMITS.name)
       : "That slot has just been booked.";
     if (problem) throw new Refusal(problem);
     const form = newShootForm(

@@ -22,6 +22,12 @@ test("a gap that is shorter than the travel warns on the day, and in the editor 
   assert.deepEqual(clashWarnings(studio, { ...next, travelMinutes: 15 }, formats), []);
 });
 
+test("a warning cuts a long name short", () => {
+  const studio = studioOf({ ...mara, name: "M".repeat(100) }, reception);
+  const [warning] = clashWarnings(studio, shoot(zoe, { slots: slots("20:00-21:00") }), formats);
+  assert.match(warning, /^Clashes with M{30}… \(/);
+});
+
 test("the way back to a later slot takes the travel too", () => {
   const studio = studioOf(
     mara,

@@ -1,5 +1,5 @@
 import { sortedBy } from "@/utils/collections";
-import { capitalised, counted } from "@/utils/text";
+import { capitalised, counted, excerpt } from "@/utils/text";
 
 import { daysOffMetBy, whenOff } from "../daysOff";
 import type { Formats } from "../formats";
@@ -10,6 +10,8 @@ import { clockAtMinute, type Day, daysAfter, MINUTE_IN_MS } from "../time";
 import { type TimedBooking, type Trip, type TripSlot, tripsOn } from "./trips";
 
 const MOST_WARNINGS = 4;
+/** The editor keeps its warnings over the form, so they have to be short. */
+const LONGEST_NAME = 30;
 
 interface Placed extends TripSlot, Period {
   date: Day;
@@ -31,6 +33,7 @@ function clashesAround(studio: Studio, day: Day, draft?: TimedBooking): Clash[] 
       const clock = clockOf(trip.coordinates, date);
       return trip.tripSlots.map((tripSlot): Placed => ({
         ...tripSlot,
+        name: excerpt(tripSlot.name, LONGEST_NAME),
         ...periodOf(tripSlot.span, clock),
         date,
         clock,

@@ -23,6 +23,7 @@ export interface ClientChoice {
   clientId: string;
   /** Set when the client is to be made, under `clientId`, as the shoot is saved. */
   newClientName: string;
+  newClientPhone?: string;
 }
 
 export interface ShootForm extends BookingForm, ClientChoice {

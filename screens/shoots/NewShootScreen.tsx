@@ -10,7 +10,7 @@ import { useInitialValue } from "@/hooks/useInitialValue";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
-import { askAndBookShoot } from "@/store/shootActions";
+import { askAndBookShoot, offerToUndoCompletion } from "@/store/shootActions";
 
 export function NewShootScreen({
   navigation,
@@ -41,7 +41,10 @@ export function NewShootScreen({
       initial={initial}
       statuses={statusesAfter(undefined)}
       toEdit={(form, currency) => askAndBookShoot(id, form, currency)}
-      onStored={() => navigation.replace("Shoot", { id })}
+      onStored={() => {
+        navigation.replace("Shoot", { id });
+        offerToUndoCompletion(id);
+      }}
     />
   );
 }
