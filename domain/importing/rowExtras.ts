@@ -1,7 +1,7 @@
 import { webLink } from "../clients/contactLinks";
 import { daysProblem } from "../followUp/terms";
 import { readCoordinates } from "../places/coordinates";
-import { type Day, daysBetween } from "../time";
+import { type Day, daysAfter, daysBetween } from "../time";
 import type { Column } from "./columns";
 import { type DateOrder, readDate } from "./dates";
 import type { ParsedShoot } from "./parsedFile";
@@ -27,9 +27,12 @@ export function extrasIn(
     const days = daysBetween(date, readDate(cell, dateOrder) ?? "");
     return daysProblem(String(Math.abs(days))) ? undefined : days;
   }
+  const dueDays = read("dueDate", daysUntil);
   const fields = {
     coordinates: read("coordinates", readCoordinates),
-    dueDays: read("dueDate", daysUntil),
+    dueDays,
+    // A day that the file gives was agreed before the import, so it may have passed.
+    dueNotBefore: dueDays && dueDays < 0 ? daysAfter(date, dueDays) : undefined,
     turnaroundDays: read("turnaround", (cell) => (daysProblem(cell) ? undefined : Number(cell))),
     deliveredOn: read("delivered", (cell) => readDate(cell, dateOrder)),
     galleryUrl: read("gallery", webLink),
