@@ -21,8 +21,12 @@ export interface Formats {
   currencyLeads: boolean;
   /** `$1,200`, `1 200,50 kr`. */
   money(value: Hundredths): string;
+  /** `$1,200.00`. */
+  exactMoney(value: Hundredths): string;
   /** What an amount field starts with: `1200`, `1200,50`. */
   editableMoney(value: Hundredths): string;
+  /** A quantity or a rate: `2.25`, `8,875`. */
+  decimal(value: number): string;
   /** `Saturday 12 June`. */
   weekdayAndDay(day: Day): string;
   /** `Saturday 12 June 2027`. */
@@ -60,7 +64,10 @@ const weekdayName = (day: Day): string => WEEKDAYS[noonOf(day).getDay()] ?? "";
 const monthName = (day: Day | Month): string => MONTHS[Number(day.slice(5, 7)) - 1] ?? "";
 const shortMonth = (day: Day | Month): string => monthName(day).slice(0, 3);
 
-type MoneyFormats = Pick<Formats, "currency" | "currencyLeads" | "money" | "editableMoney">;
+type MoneyFormats = Pick<
+  Formats,
+  "currency" | "currencyLeads" | "money" | "exactMoney" | "editableMoney" | "decimal"
+>;
 
 function moneyFormats(locale: string, currency: string): MoneyFormats {
   const whole = new Intl.NumberFormat(locale);
@@ -73,20 +80,21 @@ function moneyFormats(locale: string, currency: string): MoneyFormats {
   const currencyLeads = /\d$/.test(sample);
   const decimalMark = withPlainDigits(exact.format(1)).charAt(1);
   const gap = /[\p{L}.]$/u.test(currency) ? UNBREAKABLE_SPACE : "";
+  function written(value: Hundredths, numbers: Intl.NumberFormat): string {
+    const digits = numbers.format(Math.abs(toAmount(value)));
+    const sign = value < 0 ? "−" : "";
+    return sign + (currencyLeads ? currency + gap + digits : digits + UNBREAKABLE_SPACE + currency);
+  }
   return {
     currency,
     currencyLeads,
-    money(value) {
-      const digits = (value % 100 === 0 ? whole : exact).format(Math.abs(toAmount(value)));
-      const sign = value < 0 ? "−" : "";
-      return (
-        sign + (currencyLeads ? currency + gap + digits : digits + UNBREAKABLE_SPACE + currency)
-      );
-    },
+    money: (value) => written(value, value % 100 === 0 ? whole : exact),
+    exactMoney: (value) => written(value, exact),
     editableMoney: (value) =>
       toAmount(value)
         .toFixed(value % 100 === 0 ? 0 : 2)
         .replace(".", decimalMark),
+    decimal: (value) => String(value).replace(".", decimalMark),
   };
 }
 

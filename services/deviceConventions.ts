@@ -4,6 +4,9 @@ import type { Conventions } from "@/domain/formats";
 
 const EXPO_MONDAY = 2;
 
+/** `US`, `SE`. */
+export const deviceRegion = (): string | undefined => getLocales()[0].regionCode ?? undefined;
+
 export function deviceConventions(): Conventions {
   const [locale] = getLocales();
   const [calendar] = getCalendars();

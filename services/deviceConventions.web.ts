@@ -10,7 +10,7 @@ const MONDAY = 1;
 /** Browsers name no currency, so it comes from the language's region. */
 function currencySymbolOf(locale: Intl.Locale): string {
   const currencies: Record<string, string> = currencyByCountry;
-  const currency = currencies[locale.maximize().region ?? ""] ?? "USD";
+  const currency = currencies[deviceRegion() ?? ""] ?? "USD";
   const parts = new Intl.NumberFormat(locale.baseName, {
     style: "currency",
     currency,
@@ -18,6 +18,9 @@ function currencySymbolOf(locale: Intl.Locale): string {
   }).formatToParts(0);
   return parts.find((part) => part.type === "currency")?.value ?? currency;
 }
+
+export const deviceRegion = (): string | undefined =>
+  new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale).maximize().region;
 
 export function deviceConventions(): Conventions {
   const clock = new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions();

@@ -1,9 +1,12 @@
+import type { ClientDocument } from "@/domain/documents/document";
+import { paperFor } from "@/domain/documents/paper";
 import type { Shoot } from "@/domain/records";
 import type { Period } from "@/domain/statistics/period";
 import type { Studio } from "@/domain/studio";
 import { type Day, dayAt, nowAt } from "@/domain/time";
 import { writeBackup } from "@/domain/transfer/backup";
 import { clientCalendar, ownCalendar, wholeCalendar } from "@/domain/transfer/calendarFile";
+import { deviceRegion } from "@/services/deviceConventions";
 import type { OutgoingFile } from "@/services/files/outgoingFile";
 import { shareFile } from "@/services/files/shareFile";
 import { sharePdf } from "@/services/files/sharePdf";
@@ -74,15 +77,16 @@ export function exportCash(period: Period): Promise<void> {
   });
 }
 
+async function shareDocument(name: string, content: ClientDocument): Promise<void> {
+  const { layOut } = await import("@/domain/documents/layOut");
+  const paper = paperFor(deviceRegion());
+  await sharePdf(name, layOut(content, currentFormats(), paper), paper);
+}
+
 export function exportStatement(shoot: Shoot): Promise<void> {
   return orToast("export", async () => {
-    const { statementOf } = await import("@/domain/payments/statement");
-    const { title, page } = statementOf(
-      currentStudio(),
-      shoot,
-      nowAt(new Date()),
-      currentFormats(),
-    );
-    await sharePdf(`${title}-${shoot.date}`, page);
+    const { statementOf } = await import("@/domain/documents/statement");
+    const statement = statementOf(currentStudio(), shoot, nowAt(new Date()), currentFormats());
+    await shareDocument(`${statement.title}-${shoot.date}`, statement);
   });
 }

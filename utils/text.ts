@@ -65,6 +65,9 @@ export const dotted = (...parts: Part[]): string => parts.filter(Boolean).join("
 /** The same for a screen reader, which pauses at commas. */
 export const spoken = (...parts: Part[]): string => parts.filter(Boolean).join(", ");
 
+/** The same with a line each. */
+export const onLines = (...parts: Part[]): string => parts.filter(Boolean).join("\n");
+
 export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -23,6 +23,13 @@ export function overlap(a: Span, b: Span): boolean {
   return startMinute(a) < endMinute(b) && startMinute(b) < endMinute(a);
 }
 
+/** From the first start to the last end. */
+export const wholeSpan = (spans: readonly Span[]): Span =>
+  spans.reduce((whole, span) => {
+    const { end, endsNextDay } = endMinute(span) > endMinute(whole) ? span : whole;
+    return { start: span.start < whole.start ? span.start : whole.start, end, endsNextDay };
+  });
+
 /** Stops at the end of the day. */
 export function spanFrom(start: ClockTime, minutes: number): Span {
   return { start, end: clockAtMinute(Math.min(minuteOfDay(start) + minutes, LAST_MINUTE)) };

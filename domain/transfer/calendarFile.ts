@@ -6,9 +6,10 @@ import { clientNameOf } from "../clients/clientList";
 import { hoursOf } from "../daysOff";
 import { clockOf, periodOf } from "../places/clocks";
 import type { Booking, DayOff, Envelope, MiniDay, Shoot, ShootStatus, Slot } from "../records";
-import { firstStart, shootsIn } from "../shoots/shootList";
+import { shootsIn } from "../shoots/shootList";
 import { shootTitle, typeOf } from "../shoots/shootTypes";
 import type { Span } from "../shoots/slots";
+import { wholeSpan } from "../shoots/slots";
 import type { Studio } from "../studio";
 import { daysAfter } from "../time";
 import { eventUid, NO_SHOOT } from "./eventIds";
@@ -76,7 +77,7 @@ function ownEvents(studio: Studio, shoot: Shoot): string[] {
 }
 
 function miniDayEvent(day: MiniDay): string {
-  const times = timesOf(day, { ...(day.slots.at(-1) as Slot), start: firstStart(day) });
+  const times = timesOf(day, wholeSpan(day.slots));
   return eventFor(day, NO_SHOOT, [
     ...times,
     ...text("summary", day.title),

@@ -1,0 +1,126 @@
+import { html, type Markup } from "@/utils/html";
+import { dotted } from "@/utils/text";
+
+import type { Formats } from "../formats";
+import type { ClientDocument, Ledger, Line, Passage, Sum } from "./document";
+import type { Paper } from "./paper";
+import { styleFor } from "./style";
+
+function passage({ heading, lead, text }: Passage): Markup {
+  return html`<section>
+    <h2>${heading}</h2>
+    <p><b>${lead}</b></p>
+    <p class="prose">${text}</p>
+  </section>`;
+}
+
+function lineTable(lines: Line[], { money, decimal }: Formats): Markup {
+  const hasUnits = lines.some(({ units }) => units);
+  const row = ({ label, description, units, amount }: Line): Markup =>
+    html`<tr>
+      <td>
+        <p>${label}</p>
+        <p class="quiet prose small">${description}</p>
+      </td>
+      ${
+        hasUnits &&
+        html`<td class="figure">${decimal(units?.quantity ?? 1)}</td>
+          <td class="figure">${money(units?.price ?? amount)}</td>`
+      }
+      <td class="figure">${money(amount)}</td>
+    </tr>`;
+  return html`<table class="lines">
+    <thead>
+      <tr>
+        <th>Item</th>
+        ${
+          hasUnits &&
+          html`<th class="figure">Quantity</th>
+            <th class="figure">Each</th>`
+        }
+        <th class="figure">Amount</th>
+      </tr>
+    </thead>
+    <tbody>
+      ${lines.map(row)}
+    </tbody>
+  </table>`;
+}
+
+function sumTable(sums: Sum[], { money }: Formats): Markup {
+  const row = ({ label, amount, isTotal }: Sum): Markup =>
+    html`<tr class="${isTotal ? "total" : "quiet"}">
+      <td>${label}</td>
+      <td class="figure">${money(amount)}</td>
+    </tr>`;
+  return html`<table class="sums">
+    ${sums.map(row)}
+  </table>`;
+}
+
+function ledger({ heading, entries, sum }: Ledger, { money }: Formats): Markup {
+  const row = ({ when, label, remark, amount }: Ledger["entries"][number]): Markup =>
+    html`<tr>
+      <td>
+        <p>${label}</p>
+        <p class="quiet small">${dotted(when, remark)}</p>
+      </td>
+      <td class="figure">${money(amount)}</td>
+    </tr>`;
+  return html`<section>
+    <h2>${heading}</h2>
+    <table>
+      ${entries.map(row)}
+      ${
+        sum &&
+        entries.length > 1 &&
+        html`<tr class="sum">
+          <td>${sum.label}</td>
+          <td class="figure">${money(sum.amount)}</td>
+        </tr>`
+      }
+    </table>
+  </section>`;
+}
+
+/** The document as a page to print. Whatever it says stays text. */
+export function layOut(content: ClientDocument, appFormats: Formats, paper: Paper): string {
+  const { title, references, sender, recipient, subject, balance } = content;
+  // Every amount has its decimals, so that columns line up.
+  const formats = { ...appFormats, money: appFormats.exactMoney };
+  const ledgers = content.ledgers.filter(({ entries }) => entries.length > 0);
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <title>${dotted(title, recipient?.lead)}</title>
+        ${styleFor(paper)}
+      </head>
+      <body>
+        <header>
+          <div>
+            <p class="sender">${sender.name}</p>
+            <p class="quiet prose small">${sender.details}</p>
+          </div>
+          <div class="figure">
+            <h1>${title}</h1>
+            ${references.map((reference) => html`<p class="quiet">${reference}</p>`)}
+          </div>
+        </header>
+        <div class="columns">${recipient && passage(recipient)} ${subject && passage(subject)}</div>
+        ${
+          balance &&
+          html`<section class="balance">
+            <div>
+              <p><b>${balance.label}</b></p>
+              <p>${balance.detail}</p>
+            </div>
+            <p class="figure">${formats.money(balance.amount)}</p>
+          </section>`
+        }
+        ${lineTable(content.lines, formats)} ${sumTable(content.sums, formats)}
+        <div class="columns">${ledgers.map((each) => ledger(each, formats))}</div>
+        ${content.closing.filter(({ lead, text }) => lead || text).map(passage)}
+      </body>
+    </html>`.text;
+}
