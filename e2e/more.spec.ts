@@ -1,4 +1,4 @@
-import { client, record, shoot } from "@/dev/testing/records";
+import { client, payment, record, shoot } from "@/dev/testing/records";
 
 import { expect, test } from "./support/app";
 
@@ -60,6 +60,24 @@ test("an expense added under last year is shown, in its own year", async ({ app 
   await app.type({ Amount: "40", Category: "Props" });
   await app.tap("Save");
   await expect(app.button("Props, Saturday 12 June 2027, Expense, −£40")).toBeInViewport();
+});
+
+test("an expense takes three taps from More, and Cash tells the tax apart", async ({ app }) => {
+  const taxed = shoot(mara, { price: 600, tax: { name: "VAT", rate: 20, added: false } });
+  await app.open("/more", [mara, taxed, payment(taxed, 300)]);
+  await app.tap("Add expense");
+  await expect(app.field("Amount")).toBeFocused();
+  await app.type({ Amount: "40" });
+  await app.choice("Travel").click();
+  await app.tapAll("Save", "Statistics");
+  await app.choice("Cash").click();
+  await expect(app.group("VAT received")).toContainText("£50");
+  await expect(app.group("Net less VAT")).toContainText("£210");
+  await expect(app.group("June 2027")).toContainText("£300 in · £40 out · £50 VAT");
+  await expect(app.text("Includes VAT")).toBeVisible();
+  expect(await app.download("Export CSV")).toContain("Portrait,VAT,20,50,250");
+  await app.tap("Previous period");
+  await expect(app.group("VAT received")).toBeHidden();
 });
 
 test("Statistics steps, takes a range, and leads to what is unpaid from earlier", async ({

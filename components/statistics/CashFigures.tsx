@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 
-import { plus } from "@/domain/money";
-import { type CashReport, cashReport } from "@/domain/statistics/cash";
+import { type Hundredths, minus, plus } from "@/domain/money";
+import { type CashReport, cashReport, type Flow } from "@/domain/statistics/cash";
 import type { Period } from "@/domain/statistics/period";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import { exportCash } from "@/store/exportActions";
+import { capitalised, dotted, onLines } from "@/utils/text";
 
 import { FigureTile, TilePair } from "../FigureTile";
 import { rowStyle } from "../IconRow";
@@ -16,19 +17,12 @@ import { Row, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 import { Breakdown } from "./Breakdown";
 
-const TILES = [
-  ["moneyIn", "Money in"],
-  ["refunds", "Refunds"],
-  ["expenses", "Expenses"],
-  ["net", "Net"],
-] as const;
+type MonthRowProps = CashReport["months"][number] & {
+  compares: boolean;
+  taxName: string | undefined;
+};
 
-function MonthRow({
-  month,
-  flow,
-  lastYear,
-  compares,
-}: CashReport["months"][number] & { compares: boolean }): ReactElement {
+function MonthRow({ month, flow, lastYear, compares, taxName }: MonthRowProps): ReactElement {
   const formats = useFormats();
   const { money } = formats;
   return (
@@ -39,7 +33,13 @@ function MonthRow({
           <Txt variant="strong">{money(flow.net)}</Txt>
         </Row>
         <Row wrap apart gap="xs">
-          <Caption>{`${money(flow.moneyIn)} in · ${money(plus(flow.refunds, flow.expenses))} out`}</Caption>
+          <Caption>
+            {dotted(
+              `${money(flow.moneyIn)} in`,
+              `${money(plus(flow.refunds, flow.expenses))} out`,
+              flow.tax !== 0 && `${money(flow.tax)} ${taxName}`,
+            )}
+          </Caption>
           {compares && <Caption>{`Last year ${money(lastYear.net)}`}</Caption>}
         </Row>
       </Stack>
@@ -50,19 +50,28 @@ function MonthRow({
 export function CashFigures({ period }: { period: Period }): ReactElement {
   const navigation = useAppNavigation();
   const { money } = useFormats();
-  const { flow, lastYear, months, byCategory } = cashReport(useStudio(), period);
+  const { flow, lastYear, months, byCategory, taxName } = cashReport(useStudio(), period);
   const compares = Object.values(lastYear).some((figure) => figure !== 0);
+  const tile = (
+    label: string,
+    figureIn: (flow: Flow) => Hundredths,
+    note?: string,
+  ): ReactElement => (
+    <FigureTile
+      label={label}
+      figure={money(figureIn(flow))}
+      note={onLines(note, compares && `Last year ${money(figureIn(lastYear))}`)}
+    />
+  );
   return (
     <>
       <TilePair>
-        {TILES.map(([figure, label]) => (
-          <FigureTile
-            key={figure}
-            label={label}
-            figure={money(flow[figure])}
-            note={compares ? `Last year ${money(lastYear[figure])}` : undefined}
-          />
-        ))}
+        {tile("Money in", ({ moneyIn }) => moneyIn)}
+        {tile("Refunds", ({ refunds }) => refunds)}
+        {tile("Expenses", ({ expenses }) => expenses)}
+        {tile("Net", ({ net }) => net, taxName && `Includes ${taxName}`)}
+        {taxName ? tile(`${capitalised(taxName)} received`, ({ tax }) => tax) : null}
+        {taxName ? tile(`Net less ${taxName}`, ({ net, tax }) => minus(net, tax)) : null}
       </TilePair>
       <Row wrap>
         <PillButton grow label="Add expense" onPress={() => navigation.navigate("NewExpense")} />
@@ -70,7 +79,7 @@ export function CashFigures({ period }: { period: Period }): ReactElement {
       </Row>
       <RowSection title="By month">
         {months.map((month) => (
-          <MonthRow key={month.month} {...month} compares={compares} />
+          <MonthRow key={month.month} {...month} compares={compares} taxName={taxName} />
         ))}
       </RowSection>
       <Breakdown title="Expenses by category" shares={byCategory} thing="expense" />

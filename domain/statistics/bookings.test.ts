@@ -4,6 +4,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 
 import { anyDay, anyStudio } from "@/dev/testing/arbitraries";
+import { reckon } from "@/dev/testing/reckon";
 import { client, SEEDED, shoot, studioOf } from "@/dev/testing/records";
 
 import { totalsOf } from "../payments/balance";
@@ -27,7 +28,13 @@ test("received and remaining make up what is booked, and so does every breakdown
         ({ kind, deleted, status, date }) =>
           kind === "shoot" && !deleted && status !== "cancelled" && date >= from && date <= to,
       );
-      assert.equal(totals.booked, Math.round(sum(counted, "price") * 100));
+      assert.equal(
+        totals.booked,
+        sum(
+          counted.map((each) => reckon(records, each)),
+          "total",
+        ),
+      );
       assert.equal(totals.received + totals.remaining, totals.booked);
       for (const parts of [chart.columns, byType, byStatus])
         assert.equal(sum(parts), totals.booked);

@@ -1,8 +1,8 @@
-import { sortedBy } from "@/utils/collections";
+import { oncePer, sortedBy } from "@/utils/collections";
 import { capitalised } from "@/utils/text";
 
-import { type Hundredths, toHundredths } from "../money";
-import { type Totals, totalsOf } from "../payments/balance";
+import type { Hundredths } from "../money";
+import { balanceOf, type Totals, totalsOf } from "../payments/balance";
 import { type Shoot, SHOOT_STATUSES } from "../records";
 import { shootsIn } from "../shoots/shootList";
 import { typeOf } from "../shoots/shootTypes";
@@ -18,15 +18,14 @@ export interface BookingReport {
   byStatus: Share[];
 }
 
-const priceOf = ({ price }: Shoot): Hundredths => toHundredths(price);
-
 export function bookingReport(studio: Studio, period: Period): BookingReport {
   const shoots = shootsIn(studio, period).filter(isActive);
   const inStatusOrder = sortedBy(shoots, ({ status }) => SHOOT_STATUSES.indexOf(status));
+  const totalOf = oncePer((shoot: Shoot): Hundredths => balanceOf(studio, shoot).total);
   return {
     totals: totalsOf(studio, shoots),
-    chart: chartOf(shoots, period, priceOf),
-    byType: largestFirst(sharesOf(shoots, (shoot) => typeOf(studio, shoot).name, priceOf)),
-    byStatus: sharesOf(inStatusOrder, ({ status }) => capitalised(status), priceOf),
+    chart: chartOf(shoots, period, totalOf),
+    byType: largestFirst(sharesOf(shoots, (shoot) => typeOf(studio, shoot).name, totalOf)),
+    byStatus: sharesOf(inStatusOrder, ({ status }) => capitalised(status), totalOf),
   };
 }

@@ -11,6 +11,7 @@ import type { Studio } from "../studio";
 import { type Month, monthContaining, monthsAfter } from "../time";
 import { largestFirst, type Share, sharesOf } from "./breakdowns";
 import { type Period, yearBefore } from "./period";
+import { taxNameFor, taxShareOf } from "./taxReceived";
 
 /** Money that moved, on the day that it did. */
 export type Movement = Payment | Expense;
@@ -19,11 +20,14 @@ const NATURE_NAMES = { payment: "Payment", refund: "Refund", expense: "Expense" 
 
 type Nature = keyof typeof NATURE_NAMES;
 
-interface Flow {
+export interface Flow {
   moneyIn: Hundredths;
   refunds: Hundredths;
   expenses: Hundredths;
+  /** With the tax in it. */
   net: Hundredths;
+  /** In the payments, less that in the refunds. */
+  tax: Hundredths;
 }
 
 export interface CashReport {
@@ -32,6 +36,8 @@ export interface CashReport {
   /** Those in which money moved, this year or last. */
   months: { month: Month; flow: Flow; lastYear: Flow }[];
   byCategory: Share[];
+  /** Undefined while no payment in the period is taxed. */
+  taxName?: string;
 }
 
 const byDate = ordering<Payment>(({ date }) => date);
@@ -56,7 +62,7 @@ export function movementsIn(studio: Studio, range: DayRange): Movement[] {
   return sortedBy([...paymentsIn(studio, range), ...expensesIn(studio, range)], ({ date }) => date);
 }
 
-function flowOf(movements: Movement[] = []): Flow {
+function flowOf(studio: Studio, movements: Movement[] = []): Flow {
   const byNature = groupBy(movements, natureOf);
   const sum = (nature: Nature): Hundredths => total(byNature.get(nature) ?? [], effectOf);
   return {
@@ -64,6 +70,7 @@ function flowOf(movements: Movement[] = []): Flow {
     refunds: negated(sum("refund")),
     expenses: negated(sum("expense")),
     net: total(movements, effectOf),
+    tax: total(movements, (movement) => taxShareOf(studio, movement)),
   };
 }
 
@@ -76,13 +83,14 @@ export function cashReport(studio: Studio, period: Period): CashReport {
     ...Array.from(earlierByMonth.keys(), (month) => monthsAfter(month, 12)),
   ]);
   return {
-    flow: flowOf(current),
-    lastYear: flowOf(earlier),
+    flow: flowOf(studio, current),
+    lastYear: flowOf(studio, earlier),
     months: [...months].sort().map((month) => ({
       month,
-      flow: flowOf(byMonth.get(month)),
-      lastYear: flowOf(earlierByMonth.get(monthsAfter(month, -12))),
+      flow: flowOf(studio, byMonth.get(month)),
+      lastYear: flowOf(studio, earlierByMonth.get(monthsAfter(month, -12))),
     })),
+    taxName: taxNameFor(studio, current),
     byCategory: largestFirst(
       sharesOf(
         expensesIn(studio, period),

@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { anyDay } from "@/dev/testing/arbitraries";
+import { anyDay, anyStudio } from "@/dev/testing/arbitraries";
 import { deviceWith } from "@/dev/testing/device";
 import { importAnew, importInto } from "@/dev/testing/importing";
 import { client, formats, payment, record, SEEDED, shoot, studioOf } from "@/dev/testing/records";
@@ -11,11 +11,13 @@ import { client, formats, payment, record, SEEDED, shoot, studioOf } from "@/dev
 import { remove, update } from "../edits";
 import { createFormats } from "../formats";
 import { miniDayOf } from "../miniDays/miniDays";
-import { paymentsOf } from "../payments/balance";
+import { balanceOf, paymentsOf } from "../payments/balance";
+import { balanceDueOn } from "../payments/due";
 import { SHOOT_STATUSES } from "../records";
 import { shootsOfClient } from "../shoots/shootList";
 import { typeOf } from "../shoots/shootTypes";
 import { clockAtMinute } from "../time";
+import { bookingKeyOf } from "./rowKeys";
 import { clientsCsv, shootsCsv } from "./spreadsheets";
 
 const AWKWARD = [...`"',;:|=+-@()\t 　é٣`, "Eva", "0701", "Total", " by ", "paid", "1,5", "📷"];
@@ -115,7 +117,7 @@ const anyRecords = fc
     return [newborn, ...clients, ...days, ...booked];
   });
 
-const BOOKKEEPING = /^(id|\w+Id|updatedAt|createdAt|importKey|phoneNormalized)$/;
+const BOOKKEEPING = /^(id|\w+Id|updatedAt|createdAt|dueNotBefore|importKey|phoneNormalized)$/;
 const fieldsOf = (item) =>
   Object.entries(item)
     .filter(([name, value]) => value !== undefined && !BOOKKEEPING.test(name))
@@ -128,6 +130,7 @@ function contentOf(studio) {
     each && fieldsOf({ ...each, type: typeOf(studio, each).name, slots: each.slots.map(fieldsOf) });
   const ofShoot = (each) => [
     ofBooking(each),
+    balanceDueOn(each),
     ofBooking(miniDayOf(studio, each)),
     paymentsOf(studio, each.id).map(fieldsOf),
   ];
@@ -173,6 +176,32 @@ test("any studio's clients and shoots import back unchanged, in either order, an
       }
     }),
     { ...SEEDED, numRuns: 40 },
+  );
+});
+
+test("shoots with tax, extras and refunds come back with their totals, and add nothing at home", async () => {
+  // A total has its tax in it already, whatever the importing studio charges.
+  const tax = record("settings", {
+    id: "settings-tax",
+    tax: { name: "GST", rate: 10, added: true },
+  });
+  const figuresOf = (studio) =>
+    studio.shoot
+      .rows()
+      .map((each) => {
+        const { total, deposit, paidAmount, status } = balanceOf(studio, each);
+        return [bookingKeyOf(each), total, deposit, paidAmount, status].join();
+      })
+      .sort();
+  await fc.assert(
+    fc.asyncProperty(anyStudio, async (records) => {
+      const [home, other] = [await deviceWith(records), await deviceWith([tax])];
+      const [file, before] = [await shootsCsv(home.studio(), formats), await home.everything()];
+      assert.deepEqual(figuresOf((await importInto(other, file)).studio), figuresOf(home.studio()));
+      await importInto(home, file);
+      assert.deepEqual(await home.everything(), before);
+    }),
+    { ...SEEDED, numRuns: 10 },
   );
 });
 

@@ -68,7 +68,7 @@ export function shootsCsv(studio: Studio, formats: Formats): Promise<string[]> {
       Location: ({ booking }) => asText(booking.location),
       "Travel minutes": ({ booking }) => booking.travelMinutes,
       Currency: () => currency,
-      Price: ({ balance }) => balance && money(balance.total),
+      Total: ({ balance }) => balance && money(balance.total),
       Deposit: ({ balance }) => balance && money(balance.deposit),
       Paid: ({ balance }) => balance && money(balance.paidAmount),
       Remaining: ({ shoot, balance }) =>

@@ -1,5 +1,7 @@
 import { clientNameOf, findClients } from "../clients/clientList";
 import type { Formats } from "../formats";
+import { minus } from "../money";
+import type { Tax } from "../records";
 import type { DayRange } from "../shoots/shootList";
 import { typeOf } from "../shoots/shootTypes";
 import {
@@ -9,8 +11,9 @@ import {
   natureInWords,
   paymentsIn,
 } from "../statistics/cash";
+import { taxNameFor, taxOn, taxShareOf } from "../statistics/taxReceived";
 import type { Studio } from "../studio";
-import { writeCsv } from "./csv";
+import { type CsvColumns, writeCsv } from "./csv";
 import { clientKeyOf } from "./rowKeys";
 import { asText } from "./spreadsheetText";
 
@@ -32,11 +35,31 @@ export function clientsCsv(studio: Studio, formats: Formats): Promise<string[]> 
   );
 }
 
+/** None unless a row is taxed. They come last, so that the others always keep their places. */
+function taxColumns(
+  studio: Studio,
+  movements: Movement[],
+  { editableMoney, decimal }: Formats,
+): CsvColumns<{ movement: Movement; tax?: Tax }> {
+  if (!taxNameFor(studio, movements)) return {};
+  return {
+    "Tax name": ({ tax }) => asText(tax?.name),
+    "Tax rate": ({ tax }) => tax && decimal(tax.rate),
+    "Tax in amount": ({ movement, tax }) => tax && editableMoney(taxShareOf(studio, movement)),
+    "Amount less tax": ({ movement }) =>
+      editableMoney(minus(effectOf(movement), taxShareOf(studio, movement))),
+  };
+}
+
 /** Money that went out is negative, so the Amount column adds up to the net. */
 function movementsCsv(studio: Studio, movements: Movement[], formats: Formats): Promise<string[]> {
   return writeCsv(
     movements,
-    (movement) => ({ movement, shoot: studio.shoot.get(movement.shootId) }),
+    (movement) => ({
+      movement,
+      shoot: studio.shoot.get(movement.shootId),
+      tax: taxOn(studio, movement),
+    }),
     {
       "Payment date": ({ movement }) => movement.date,
       Kind: ({ movement }) => natureInWords(movement),
@@ -49,6 +72,7 @@ function movementsCsv(studio: Studio, movements: Movement[], formats: Formats): 
         asText(
           movement.kind === "expense" ? movement.category : shoot && typeOf(studio, shoot).name,
         ),
+      ...taxColumns(studio, movements, formats),
     },
     formats,
   );

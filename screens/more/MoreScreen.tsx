@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { IconRow } from "@/components/IconRow";
+import { LinkButton } from "@/components/LinkButton";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TabHeader } from "@/components/page/TabHeader";
 import { RowSection } from "@/components/Section";
@@ -9,7 +10,18 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 export function MoreScreen(): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <ScrollPage header={<TabHeader title="More" />}>
+    <ScrollPage
+      header={
+        <TabHeader title="More">
+          <LinkButton
+            tight
+            icon="add-circle"
+            label="Add expense"
+            onPress={() => navigation.navigate("NewExpense")}
+          />
+        </TabHeader>
+      }
+    >
       <RowSection title="Plan">
         <IconRow
           icon="checkbox"
