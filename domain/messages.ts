@@ -1,3 +1,5 @@
+import { onLines } from "@/utils/text";
+
 import type { Formats } from "./formats";
 import { openSlotsOf } from "./miniDays/miniDays";
 import { toHundredths } from "./money";
@@ -13,9 +15,6 @@ import type { Studio } from "./studio";
 import type { Now } from "./time";
 
 // These go to clients, so they hold no notes, and no slot labels, which can name other people.
-
-const lines = (...parts: (string | false | undefined)[]): string =>
-  parts.filter(Boolean).join("\n");
 
 function greeting(studio: Studio, shoot: Shoot): string {
   const client = studio.client.get(shoot.clientId);
@@ -36,7 +35,7 @@ function whatToPay(
 export function confirmationOf(studio: Studio, shoot: Shoot, now: Now, formats: Formats): string {
   const { fullDay, timeSpan, money } = formats;
   const { total, paidAmount, remaining } = balanceOf(studio, shoot);
-  const when = lines(
+  const when = onLines(
     shootTitle(studio, shoot),
     fullDay(shoot.date),
     shoot.slots.map(timeSpan).join(", "),
@@ -44,7 +43,7 @@ export function confirmationOf(studio: Studio, shoot: Shoot, now: Now, formats: 
   );
   if (!isActive(shoot))
     return [greeting(studio, shoot), "This booking is cancelled:", when].join("\n\n");
-  const cost = lines(
+  const cost = onLines(
     total > 0 && `${nameOfTotal(shoot, total)}: ${money(total)}`,
     paidAmount > 0 && `Paid: ${money(paidAmount)}`,
     paidAmount > 0 && remaining > 0 && `Remaining: ${money(remaining)}`,
@@ -72,7 +71,7 @@ function whatIsDue(studio: Studio, shoot: Shoot, now: Now, formats: Formats): st
   const [only, another] = partsDue;
   const occasion = `for your shoot on ${fullDay(shoot.date)}`;
   if (!only || another) {
-    return lines(
+    return onLines(
       `${money(dueByNow)} is now due ${occasion}:`,
       ...partsDue.map(
         ({ title, unpaid, dueOn }) => `${title}: ${money(unpaid)}, due on ${fullDay(dueOn)}`,
@@ -91,7 +90,7 @@ export function paymentNudgeOf(studio: Studio, shoot: Shoot, now: Now, formats: 
     `A friendly reminder that ${whatIsDue(studio, shoot, now, formats)}`,
     "If you have just paid, thank you, and please ignore this.",
     howToPay && `How to pay:\n${howToPay}`,
-    lines("Kind regards", studioName),
+    onLines("Kind regards", studioName),
   ]
     .filter(Boolean)
     .join("\n\n");
@@ -108,11 +107,11 @@ export function openTimesOf(
   const unbooked = openSlotsOf(studio, day);
   const open = unbooked.filter((slot) => periodOf(slot, clock).from >= now).map(timeSpan);
   const none = unbooked.length > 0 ? "No times are left." : "Fully booked.";
-  const about = lines(
+  const about = onLines(
     day.title,
     fullDay(day.date),
     day.location,
     day.price > 0 && `${money(toHundredths(day.price))} a session`,
   );
-  return `${about}\n\n${open.length > 0 ? lines("Open times:", ...open) : none}`;
+  return `${about}\n\n${open.length > 0 ? onLines("Open times:", ...open) : none}`;
 }

@@ -88,7 +88,7 @@ test("added tax and refunds are steps to the total, and the tax falls with a ref
 for (const [fields, expected] of [
   [{ confirmedOn: "2027-06-10" }, "£200.00 for the deposit is due on Thursday 17 June 2027."],
   [{ confirmedOn: "2027-06-01" }, "£200.00 for the deposit was due on Tuesday 8 June 2027."],
-  [{ status: "planned" }, "£200.00 for the deposit is due on confirmation."],
+  [{ status: "planned" }, "£200.00 for the deposit is due once the booking is confirmed."],
   [{ status: "planned", depositDueOn: "2027-07-01" }, "is due on Thursday 1 July 2027."],
   [{ date: "2027-06-01" }, "£800.00 is overdue."],
 ]) {

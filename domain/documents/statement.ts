@@ -11,11 +11,9 @@ import type { Now } from "../time";
 import type { ClientDocument, Ledger } from "./document";
 import { aboutBooking, aboutClient, linesOf, senderOf, sumsOf } from "./parts";
 
-type Verdict = Pick<ClientDocument, "title" | "balance">;
+const ONCE_CONFIRMED = "once the booking is confirmed";
 
-/** Such a deposit has no day of its own yet, and only borrows the next part's. */
-const awaitsConfirming = (shoot: Shoot, { what, dueOn }: Part, { today }: Now): boolean =>
-  what === "deposit" && shoot.status === "planned" && !shoot.depositDueOn && dueOn > today;
+type Verdict = Pick<ClientDocument, "title" | "balance">;
 
 function dueInWords(studio: Studio, shoot: Shoot, now: Now, formats: Formats): string | undefined {
   const { next, overdue, lateDeposit } = standingOf(studio, shoot, now);
@@ -24,8 +22,9 @@ function dueInWords(studio: Studio, shoot: Shoot, now: Now, formats: Formats): s
   if (late > next.unpaid) return `${formats.exactMoney(late)} is overdue.`;
   const amount = formats.exactMoney(next.unpaid);
   const what = next.what === "deposit" ? `${amount} for the deposit` : amount;
-  const when = awaitsConfirming(shoot, next, now) ? "confirmation" : formats.fullDay(next.dueOn);
-  return `${what} ${late > 0 ? "was" : "is"} due on ${when}.`;
+  const day = `on ${formats.fullDay(next.dueOn)}`;
+  if (late > 0) return `${what} was due ${day}.`;
+  return `${what} is due ${next.awaitsConfirming ? ONCE_CONFIRMED : day}.`;
 }
 
 function verdictOn(
@@ -55,7 +54,7 @@ function planLedger(studio: Studio, shoot: Shoot, now: Now, formats: Formats): L
     const progress = unpaid > 0 ? `${formats.exactMoney(unpaid)} left` : "Paid";
     return {
       label: title,
-      when: `Due ${awaitsConfirming(shoot, part, now) ? "on confirmation" : formats.shortDay(dueOn)}`,
+      when: `Due ${part.awaitsConfirming ? ONCE_CONFIRMED : formats.shortDay(dueOn)}`,
       remark: unpaid < amount ? progress : undefined,
       amount,
     };
