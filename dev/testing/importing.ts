@@ -19,7 +19,7 @@ export function fileOf(content, name = "file.csv") {
 
 /** Imports all of a file. `answer` is given each question's labels, and picks one by its position. */
 export async function importInto(device, content, answer = () => 0, currency = "£") {
-  const source = await openSource(fileOf(content), device.studio());
+  const [source] = (await openSource(fileOf(content), device.studio())).parts;
   const answers = {};
   const read = () =>
     source.parsed ??

@@ -47,6 +47,9 @@ export interface ParsedMiniDay extends ParsedBooking {
   title: string;
 }
 
+/** What a row has a cell for that could not be read, such as "TBC". The cell is in its notes. */
+export type Unread = "price" | "paid" | "time";
+
 export interface ParsedShoot extends ParsedBooking, Mention {
   kind: "shoot";
   fields: Partial<Content<Shoot>>;
@@ -56,6 +59,8 @@ export interface ParsedShoot extends ParsedBooking, Mention {
   depositPaid?: Hundredths;
   /** Those that the file lists one by one. `paid` includes them. */
   payments?: PaymentLine[];
+  /** An unread price is 0, an unread payment counts for nothing, and an unread time is a default. */
+  unread?: Unread[];
   /** A calendar's own id for it. */
   uid?: string;
 }

@@ -10,10 +10,21 @@ import { readTable, type Table } from "./table";
 
 const MOST_MEGABYTES = { backup: 400, other: 100 };
 
+type PartContent =
+  { format: "contacts" | "calendar"; parsed: ParsedFile } | { format: "spreadsheet"; table: Table };
+
+/** A sheet of a workbook, a file in a zip, or all of a plain file. */
+export type Part = PartContent & {
+  /** No two parts of a file share it. */
+  name: string;
+  /** Whether it starts ticked. Not so a sheet that seems to hold neither shoots nor clients. */
+  suggested: boolean;
+};
+
 export type Source =
   | { format: "backup"; records: unknown[] }
-  | { format: "contacts" | "calendar"; parsed: ParsedFile }
-  | { format: "spreadsheet"; table: Table };
+  /** It has at least one part. `remarks` name what else was in the file, and could not be read. */
+  | { format: "parts"; parts: Part[]; remarks: string[] };
 
 export interface ChosenFile {
   name: string;
@@ -50,7 +61,7 @@ async function readBackup(text: string): Promise<Source> {
   return { format: "backup", records: backup.records };
 }
 
-function readSheet(name: string, text: string): Source {
+function readSheet(name: string, text: string): PartContent {
   const table = readTable(text);
   const headings = table.header.filter(Boolean);
   if (headings.length === 0 && !/\.[ct]sv$/i.test(name)) throw wrongFile();
@@ -72,8 +83,12 @@ export async function openSource(
   const raw = decode(await bytes());
   if (!/\S/.test(raw)) throw new Refusal("This file is empty.");
   if (/^\s*(\{|\[\s*[{[\]])/.test(raw)) return readBackup(raw);
-  if (/^\s*(<|%PDF)|\0/.test(raw)) throw wrongFile();
+  const part = { ...(await readText(name, raw, studio)), name, suggested: true };
+  return { format: "parts", parts: [part], remarks: [] };
+}
 
+async function readText(name: string, raw: string, studio: Studio): Promise<PartContent> {
+  if (/^\s*(<|%PDF)|\0/.test(raw)) throw wrongFile();
   const text = raw.replace(/\r+\n?/g, "\n");
   if (/^\s*BEGIN:VCARD/i.test(text))
     return { format: "contacts", parsed: await readContacts(text.trim()) };
