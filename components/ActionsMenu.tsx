@@ -55,8 +55,10 @@ function OpenMenu({ label, actions, onClose }: OpenMenuProps): ReactElement {
         contentStyle={[styles.menu, { borderColor: palette.outline }]}
         onDismiss={onClose}
       >
-        <View role="menu" aria-label={label}>
-          {actions.map((action) => action && item(action))}
+        <View role="region" aria-label="Menu">
+          <View role="menu" aria-label={label}>
+            {actions.map((action) => action && item(action))}
+          </View>
         </View>
       </Menu>
     </View>
