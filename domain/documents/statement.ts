@@ -1,7 +1,7 @@
 import type { Formats } from "../formats";
 import { plus, toHundredths } from "../money";
 import { type Balance, balanceOf, paymentsOf } from "../payments/balance";
-import { type Part, partsOf, standingOf } from "../payments/due";
+import { partsOf, standingOf } from "../payments/due";
 import type { Shoot } from "../records";
 import { settingsOf } from "../settings";
 import { isActive } from "../shoots/status";
