@@ -18,6 +18,7 @@ const OVERLAYS = [
   ["/shoots/sample-shoot-0", "Rosendal Garden"],
   ["/shoots/sample-shoot-0", "Share", "Confirmation as text"],
   ["/shoots/sample-shoot-0/money", "More actions", "Due dates"],
+  ["/shoots/sample-shoot-6/money", "Add extra or discount"],
   ["/shoots/sample-shoot-0", "More actions", "Cancel shoot", "Cancel, keep the money"],
   ["/shoots/sample-shoot-9", "Mark delivered"],
   ["/notes/new", "Linked shoot"],

@@ -112,7 +112,7 @@ export function PaymentSheet({ task, onClose }: PaymentSheetProps): ReactElement
       ) : (
         <SaleField control={control} task={task} />
       )}
-      <FieldRow hint="The client sees the method on the statement. The note is only for you.">
+      <FieldRow hint="The client sees the method, but never the note.">
         <TextField
           control={control}
           name="method"
