@@ -2,6 +2,7 @@ import { fieldOf } from "@/utils/json";
 import { capitalised, dotted } from "@/utils/text";
 
 import { liveItems } from "./checklists/items";
+import { birthdayInWords } from "./clients/birthdays";
 import { clientNameOf } from "./clients/clientList";
 import { whenOff } from "./daysOff";
 import { dueDaysInWords } from "./followUp/terms";
@@ -22,7 +23,7 @@ import type {
 import { shootInWords } from "./shoots/shootList";
 import type { Span } from "./shoots/slots";
 import type { Studio } from "./studio";
-import type { Day } from "./time";
+import type { Birthday, Day } from "./time";
 
 export interface Surroundings {
   studio: Studio;
@@ -58,6 +59,7 @@ const STYLES: Record<ValueStyle, (value: never, around: Surroundings) => string>
   word: capitalised,
   money: (amount: number, { formats }) => formats.money(toHundredths(amount)),
   day: (day: Day, { formats }) => formats.mediumDay(day),
+  birthday: (birthday: Birthday, { formats }) => birthdayInWords(birthday, formats),
   instant: (instant: string, { formats, today }) => formats.moment(instant, today),
   yesOrNo: (yes: boolean) => (yes ? "Yes" : "No"),
   dueDays: dueDaysInWords,

@@ -33,6 +33,10 @@ export interface Formats {
   fullDay(day: Day): string;
   /** `Sat 12 June 2027`. */
   mediumDay(day: Day): string;
+  /** `12 June`. */
+  dayAndMonth(day: Day): string;
+  /** `12 June 2027`. */
+  dayWithYear(day: Day): string;
   /** `12 Jun 2027`. */
   shortDay(day: Day): string;
   /** `12 Jun 2027 – 19 Jun 2027`, or the one day. */
@@ -128,6 +132,8 @@ export function createFormats(conventions: Conventions, chosenCurrency?: string)
     weekdayAndDay: (day) => `${weekdayName(day)}${comma} ${dayAndMonth(day)}`,
     fullDay: (day) => `${weekdayName(day)}${comma} ${withYear(day)}`,
     mediumDay: (day) => `${weekdayName(day).slice(0, 3)}${comma} ${withYear(day)}`,
+    dayAndMonth: (day) => dayAndMonth(day),
+    dayWithYear: (day) => withYear(day),
     shortDay: (day) => withYear(day, shortMonth(day)),
     month: (month) => `${monthName(month)} ${month.slice(0, 4)}`,
     monthName,

@@ -1,5 +1,5 @@
 import type { Amount } from "./money";
-import type { ClockTime, Day } from "./time";
+import type { Birthday, ClockTime, Day } from "./time";
 
 /** An instant as `toISOString` writes it, so that stamps compare as text. */
 export type Stamp = string;
@@ -42,6 +42,7 @@ export interface Client extends Envelope {
   phoneNormalized?: string;
   email?: string;
   social?: string;
+  birthday?: Birthday;
   /** What an import knew it by, so that the same file adds nothing even after edits. */
   importKey?: string;
   notes?: string;

@@ -6,6 +6,8 @@ import { endOfMonth } from "date-fns/endOfMonth";
 
 /** A wall-clock date, `2027-06-12`. It does not move with the time zone, and sorts as text. */
 export type Day = string;
+/** A day, or `--12-20` where the year is not known. */
+export type Birthday = string;
 /** `2027-06`. */
 export type Month = string;
 /** A wall-clock time, `09:30`. */
@@ -64,6 +66,16 @@ export function nowAt(instant: Date): Now {
 export function isDay(value: unknown): value is Day {
   if (typeof value !== "string" || !DAY_PATTERN.test(value)) return false;
   return value.slice(8) <= "28" || dayAt(noonOf(value)) === value;
+}
+
+/** Stands in for a missing year, since it has every day. */
+export const LEAP_YEAR = 2000;
+
+/** One that has a year keeps it. */
+export const inLeapYear = (birthday: Birthday): Day => birthday.replace(/^--/, `${LEAP_YEAR}-`);
+
+export function isBirthday(value: unknown): value is Birthday {
+  return typeof value === "string" && isDay(inLeapYear(value));
 }
 
 export function isClockTime(value: unknown): value is ClockTime {

@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 
+import { birthdayInWords } from "@/domain/clients/birthdays";
 import { dialLink, mailLink, socialLink } from "@/domain/clients/contactLinks";
 import type { Client } from "@/domain/records";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useFormats } from "@/hooks/useFormats";
 import { opener } from "@/store/handOver";
 
 import { RowCard } from "../FlatCard";
@@ -12,6 +14,7 @@ import { RoundButton } from "../RoundButton";
 export function ContactCard({ client }: { client: Client }): ReactElement {
   const navigation = useAppNavigation();
   const { id, phone, email, social } = client;
+  const birthday = birthdayInWords(client.birthday, useFormats());
   const text = opener(dialLink("sms", phone));
   return (
     <RowCard>
@@ -37,6 +40,7 @@ export function ContactCard({ client }: { client: Client }): ReactElement {
           onPress={opener(socialLink(social))}
         />
       ) : null}
+      {birthday ? <IconRow icon="gift" title={birthday} detail="Birthday" /> : null}
       {!phone && !email && !social && (
         <IconRow
           icon="person-add"

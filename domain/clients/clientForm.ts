@@ -4,6 +4,7 @@ import { unlessBlank } from "@/utils/text";
 
 import { lengthProblem, optionalText, requiredText, TEXT_LIMITS, textRule } from "../inputRules";
 import type { Client, Saved } from "../records";
+import { birthdayRule, readBirthday } from "./birthdays";
 import { normalizePhone } from "./phones";
 
 export interface ClientForm {
@@ -11,6 +12,7 @@ export interface ClientForm {
   phone: string;
   email: string;
   social: string;
+  birthday: string;
   notes: string;
 }
 
@@ -25,6 +27,7 @@ export const clientFormSchema: ObjectSchema<ClientForm> = object({
       : lengthProblem(text, TEXT_LIMITS.line),
   ),
   social: optionalText(TEXT_LIMITS.line),
+  birthday: birthdayRule,
   notes: optionalText(TEXT_LIMITS.notes),
 });
 
@@ -34,6 +37,7 @@ export function clientToForm(client: Partial<Client> = {}): ClientForm {
     phone: client.phone ?? "",
     email: client.email ?? "",
     social: client.social ?? "",
+    birthday: client.birthday ?? "",
     notes: client.notes ?? "",
   };
 }
@@ -45,6 +49,7 @@ export function clientFromForm(form: ClientForm): Saved<Client, ClientForm> {
     phoneNormalized: unlessBlank(normalizePhone(form.phone)),
     email: unlessBlank(form.email),
     social: unlessBlank(form.social),
+    birthday: readBirthday(form.birthday),
     notes: unlessBlank(form.notes),
   };
 }

@@ -58,10 +58,16 @@ export function foundInClientNotes(client: Client, query: string): string | unde
 /** What two spellings of one name have in common. */
 export const nameKey = (name: string): string => searchWords(name).join(" ");
 
-const withName = grouping<Client>(({ name }) => nameKey(name));
+/** The same, where "Lind, Mara" is also Mara Lind. Stored import keys are made with `nameKey`. */
+export function spokenNameKey(name: string): string {
+  const parts = name.split(",");
+  return nameKey(parts.length === 2 ? parts.reverse().join(" ") : name);
+}
+
+const withName = grouping<Client>(({ name }) => spokenNameKey(name));
 
 export function clientsNamed(studio: Studio, name: string): readonly Client[] {
-  return name ? withName(studio.client, nameKey(name)) : [];
+  return name ? withName(studio.client, spokenNameKey(name)) : [];
 }
 
 export function clientNameOf(studio: Studio, { clientId }: { clientId: string }): string {

@@ -6,10 +6,18 @@ import { handOver } from "../kinds/heirs";
 import { fieldsOf } from "../kinds/kinds";
 import type { Client, Content } from "../records";
 import type { Studio } from "../studio";
-import { clientsNamed, findClients } from "./clientList";
+import { clientsNamed, findClients, spokenNameKey } from "./clientList";
 import { normalizePhone, phoneWarning } from "./phones";
 
 type Details = Content<Client>;
+
+const ESSENCES: Partial<Record<keyof Details, (text: string) => string>> = {
+  name: spokenNameKey,
+  phone: normalizePhone,
+};
+
+const addsYear = (name: keyof Details, bare: string, full: string): boolean =>
+  name === "birthday" && bare === `-${full.slice(4)}`;
 
 /** What `kept` lacks comes from `other`. Where both have a value, the other's goes into the notes. */
 export function mergedDetails(kept: Details, other: Details): Details {
@@ -19,9 +27,10 @@ export function mergedDetails(kept: Details, other: Details): Details {
     const name = field as keyof Details;
     if (label === null || name === "notes") continue;
     const [ours, theirs] = [kept[name], other[name]];
-    const essence = name === "phone" ? normalizePhone : fold;
-    Object.assign(merged, { [name]: ours || theirs || undefined });
-    if (ours && theirs && essence(ours) !== essence(theirs))
+    const value = ours && !(theirs && addsYear(name, ours, theirs)) ? ours : theirs;
+    const essence = ESSENCES[name] ?? fold;
+    Object.assign(merged, { [name]: value || undefined });
+    if (value && theirs && essence(value) !== essence(theirs) && !addsYear(name, theirs, value))
       remarks.push(`Other ${label.toLowerCase()}: ${theirs}`);
   }
   const notes = [other.notes ?? "", remarks.join("\n")].reduce(

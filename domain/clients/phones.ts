@@ -6,6 +6,7 @@ import type { Studio } from "../studio";
 /** Fewer shared digits than this are a coincidence. */
 const SHORTEST_NATIONAL_NUMBER = 7;
 const LONGEST_COUNTRY_CODE = 3;
+const TELLING_DIGITS = 8;
 
 /** Digits, and a "+" that comes before them. */
 export function normalizePhone(phone: string): string {
@@ -20,6 +21,9 @@ export function significantDigits(phone: string): string {
     .replace(/\D/g, "")
     .replace(/^(011(?=\d{10})|0+)/, "");
 }
+
+/** What all forms of one number have in common. */
+export const phoneKey = (phone = ""): string => significantDigits(phone).slice(-TELLING_DIGITS);
 
 const ending = (phone: string): string => phone.replace(/\D/g, "").slice(-SHORTEST_NATIONAL_NUMBER);
 

@@ -5,7 +5,7 @@ import { mapInSlices } from "@/utils/slices";
 import { clientToForm } from "../clients/clientForm";
 import { TEXT_LIMITS } from "../inputRules";
 import type { Studio } from "../studio";
-import { isNoShoot } from "../transfer/eventIds";
+import { isNoShoot, shootIdInUid } from "../transfer/eventIds";
 import { blocksIn, cutOff } from "./blocks";
 import {
   firstMoment,
@@ -52,7 +52,7 @@ function readEvent(
     throw new Unreadable("A backup brings back time off and mini-session days. A calendar can't.");
   if (!title) throw new Unreadable("It has no title to name a client by.");
   const { date, span, severalDays } = timingOf(event, first, zones);
-  const { clientName, typeName } = readTitle(title, studio);
+  const { clientName, typeName } = readTitle(title, studio, Boolean(shootIdInUid(text("uid"))));
   const remarks = [
     span === WHOLE_DAY && "It lasts all day, and gets 09:00–17:00.",
     severalDays && "It runs several days, and is booked on the first.",

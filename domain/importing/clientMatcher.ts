@@ -1,9 +1,11 @@
+import { oncePer } from "@/utils/collections";
+import { grouping } from "@/utils/indexes";
 import { mapInSlices } from "@/utils/slices";
-import { counted, dotted } from "@/utils/text";
+import { counted, dotted, searchWords } from "@/utils/text";
 
 import type { ClientForm } from "../clients/clientForm";
-import { clientsNamed, DELETED_CLIENT, nameKey } from "../clients/clientList";
-import { significantDigits } from "../clients/phones";
+import { clientsNamed, DELETED_CLIENT, spokenNameKey } from "../clients/clientList";
+import { phoneKey } from "../clients/phones";
 import type { Client } from "../records";
 import { shootsOfClient } from "../shoots/shootList";
 import type { Studio } from "../studio";
@@ -11,18 +13,32 @@ import { clientWithKey, idInKey, inheritedKey } from "../transfer/rowKeys";
 import type { GivenAnswers, Identity, ImportQuestion, Mention } from "./parsedFile";
 
 const SOMEONE_NEW = "new";
-const TELLING_DIGITS = 8;
+/** A row whose details find nobody is compared with this many of its name. */
+const MOST_NAMESAKES = 50;
 
 type Contact = Pick<Client, "phone" | "email">;
+type Person = Contact & Pick<Client, "name">;
 
 interface Newcomer extends Mention {
   mentions: Mention[];
 }
 
-const marksOf = ({ phone, email }: Contact): string[] => [
-  significantDigits(phone ?? "").slice(-TELLING_DIGITS),
+const marksOf = oncePer(({ phone, email }: Contact) => [
+  phoneKey(phone),
   email?.toLowerCase() ?? "",
-];
+]);
+
+/** A name's words, whatever their order and punctuation. */
+const wordsKey = (name: string): string =>
+  searchWords(name.replace(/[,.;-]/g, " "))
+    .sort()
+    .join(" ");
+
+/** The name with the phone, and with the e-mail address, for looking a person up. */
+export function personKeys(person: Person): string[] {
+  const words = wordsKey(person.name);
+  return marksOf(person).flatMap((mark) => (mark ? `${words}\n${mark}` : []));
+}
 
 /** Above 0 if the details agree, below if they differ, and 0 if they say nothing. */
 function agreement(a: Contact, b: Contact): number {
@@ -33,11 +49,20 @@ function agreement(a: Contact, b: Contact): number {
   );
 }
 
-/** Whether a phone or an e-mail address agrees, and neither differs. */
+/** Whether the phones agree or, where one is missing, the e-mail addresses. */
 export function haveSameDetails(a: Contact, b: Contact): boolean {
-  const theirs = marksOf(b);
-  const differs = marksOf(a).some((mark, at) => mark && theirs[at] && mark !== theirs[at]);
-  return !differs && agreement(a, b) > 0;
+  const [[ours], [theirs]] = [marksOf(a), marksOf(b)];
+  return ours && theirs ? ours === theirs : agreement(a, b) > 0;
+}
+
+const withWords = grouping<Client>(({ name }) => wordsKey(name));
+
+/** The clients of this name. Its words in another order count only along with the same details. */
+export function clientsLike(studio: Studio, person: Person): Client[] {
+  const reworded = withWords(studio.client, wordsKey(person.name)).filter((other) =>
+    haveSameDetails(other, person),
+  );
+  return [...new Set([...clientsNamed(studio, person.name), ...reworded])];
 }
 
 /** False where keys show that this client is someone else. */
@@ -55,11 +80,9 @@ function whoIs(
 ): { id?: string; asked?: Omit<ImportQuestion, "answers">; offered?: readonly Client[] } {
   const holder = identity && clientWithKey(studio, identity.key);
   if (holder) return { id: holder.id };
-  const offered = clientsNamed(studio, client.name).filter((other) =>
-    mayBe(other, identity, studio),
-  );
+  const offered = clientsLike(studio, client).filter((other) => mayBe(other, identity, studio));
   if (offered.length === 0) return {};
-  const name = nameKey(client.name);
+  const name = spokenNameKey(client.name);
   if (offered.every((other) => agreement(other, client) < 0)) {
     const details = client.phone || client.email;
     const question = `The file's ${offered[0]?.name} (${details}) has other details than your client. Whose shoots are these?`;
@@ -112,12 +135,9 @@ const withGapsFilled = (client: ClientForm, other: ClientForm): ClientForm => ({
   phone: client.phone || other.phone,
   email: client.email || other.email,
   social: client.social || other.social,
+  birthday: client.birthday || other.birthday,
   notes: client.notes || other.notes,
 });
-
-const likeliestOf = (namesakes: Newcomer[], details: Contact): Newcomer | undefined =>
-  namesakes.find(({ client }) => agreement(client, details) > 0) ??
-  namesakes.find(({ client }) => agreement(client, details) === 0);
 
 /** The id of each shoot's client. `add` is called once for each who is not here yet. */
 export async function matchClients(
@@ -129,6 +149,12 @@ export async function matchClients(
   const ids = new Map<Mention, string>();
   const byName = new Map<string, Newcomer[]>();
   const byKey = new Map<Identity | undefined, Newcomer>();
+  const byDetails = new Map<string, Newcomer>();
+  const likeliest = (person: Person, namesakes: Newcomer[]): Newcomer | undefined =>
+    personKeys(person)
+      .map((key) => byDetails.get(key))
+      .find(Boolean) ??
+    namesakes.slice(0, MOST_NAMESAKES).find(({ client }) => agreement(client, person) === 0);
   // Those with keys come first, so that a row that was added by hand can join one of them.
   const inOrder = [
     ...mentions.filter(({ identity }) => identity),
@@ -141,17 +167,19 @@ export async function matchClients(
       return;
     }
     const { client, identity } = mention;
-    const name = nameKey(client.name);
+    const name = spokenNameKey(client.name);
     const namesakes = byName.get(name) ?? [];
-    const same = identity ? byKey.get(identity) : likeliestOf(namesakes, client);
-    if (same) {
-      same.client = withGapsFilled(same.client, client);
-      same.mentions.push(mention);
-      return;
+    const same = identity ? byKey.get(identity) : likeliest(client, namesakes);
+    const newcomer = same ?? { client, identity, mentions: [] };
+    newcomer.mentions.push(mention);
+    if (same) same.client = withGapsFilled(same.client, client);
+    else {
+      namesakes.push(newcomer);
+      byName.set(name, namesakes);
+      byKey.set(identity, newcomer);
     }
-    const newcomer = { client, identity, mentions: [mention] };
-    byKey.set(identity, newcomer);
-    byName.set(name, [...namesakes, newcomer]);
+    for (const key of personKeys(newcomer.client))
+      if (!byDetails.has(key)) byDetails.set(key, newcomer);
   });
   await mapInSlices([...byName.values()].flat(), (newcomer) => {
     const id = add(newcomer);

@@ -75,3 +75,55 @@ test("a fax number is not the phone while there is another", async () => {
   const { clients } = await importAnew(card("2.1", "FN:Eva", "TEL;WORK;FAX:08 1", "TEL;HOME:08 2"));
   assert.deepEqual(clients, ["Eva | 08 2 | Other phone: 08 1"]);
 });
+
+test("two cards of one name and number are one client, with the details of both", async () => {
+  const file =
+    card("3.0", "FN:Eva Ek", "TEL:070-111 22 33", "EMAIL:eva@example.com", "NOTE:Has a dog") +
+    card("3.0", "FN:Ek\\, Eva", "TEL:+46701112233", "EMAIL:ek@example.org", "BDAY:--0304");
+  const device = await deviceWith();
+  await importInto(device, file);
+  const { clients, studio } = await importInto(device, file);
+  assert.deepEqual(clients, [
+    "Eva Ek | 070-111 22 33 | eva@example.com | Has a dog\nOther e-mail: ek@example.org",
+  ]);
+  assert.equal(studio.client.rows()[0].birthday, "--03-04");
+});
+
+test("a group is no client, and an address is no name for someone who has one", async () => {
+  const { clients, said } = await importAnew(
+    card("3.0", "FN:Family", "X-ADDRESSBOOKSERVER-KIND:group") +
+      card("4.0", "KIND:group", "FN:Vendors") +
+      card("3.0", "N:Ek;Eva", "FN:e@example.com", "EMAIL:e@example.com", "TEL:\u202d0701\u202c"),
+  );
+  assert.deepEqual(clients, ["Eva Ek | 0701 | e@example.com"]);
+  assert.match(said.join(), /2 cards that name a group/);
+});
+
+for (const [lines, expected] of [
+  ["BDAY;X-APPLE-OMIT-YEAR=1604:1604-05-09", { birthday: "--05-09" }],
+  ["BDAY;value=date:19880509", { birthday: "1988-05-09" }],
+  ["BDAY;VALUE=text:in spring", { notes: "Birthday: in spring" }],
+  ["X-SOCIALPROFILE;type=instagram;x-user=eva.ek:", { social: "@eva.ek" }],
+  [
+    "URL:https\\://instagram.com/eva\nURL:https://example.com",
+    { social: "https://instagram.com/eva" },
+  ],
+  [
+    "SOCIALPROFILE:https://example.com/eva\nX-SOCIALPROFILE;type=Instagram:x-apple:eva",
+    { social: "@eva", notes: "Other handle: https://example.com/eva" },
+  ],
+]) {
+  test(`${lines.split("\n")[0]} is kept`, async () => {
+    const { studio } = await importAnew(card("3.0", "FN:Eva", lines));
+    const [{ social, birthday, notes }] = studio.client.rows();
+    assert.deepEqual(JSON.parse(JSON.stringify({ social, birthday, notes })), expected);
+  });
+}
+
+test("a card with thousands of numbers and a huge logo is still a client", async () => {
+  const numbers = Array.from({ length: 30_000 }, (_, at) => `TEL:${1000 + at}`).join("\n");
+  const logo = `LOGO:${"AAAA\n ".repeat(200_000)}`;
+  const { clients, said } = await importAnew(card("3.0", "FN:Eva", logo, numbers));
+  assert.match(clients.join(), /^Eva \| 1000 \| Other phone: 1001\n.*1049$/s);
+  assert.match(said.join(), /first 50 numbers/);
+});

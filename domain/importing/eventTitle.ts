@@ -19,7 +19,11 @@ function knownNameIn(words: string[], studio: Studio): string | undefined {
 }
 
 /** Finds a known client and a type in an event's title. Otherwise the title is the client's name. */
-export function readTitle(title: string, studio: Studio): { clientName: string; typeName: string } {
+export function readTitle(
+  title: string,
+  studio: Studio,
+  isOwnExport: boolean,
+): { clientName: string; typeName: string } {
   const [, lead = "", rest = ""] = /^(.*?)(?::| [-–—|]) (.+)$/s.exec(title) ?? [];
   const [statedType, name] = typeNamed(studio, lead)
     ? [lead, rest]
@@ -27,15 +31,18 @@ export function readTitle(title: string, studio: Studio): { clientName: string; 
       ? [rest, lead]
       : ["", title];
   // The app's own export has the client's whole name after the colon.
-  if (title === `${statedType}: ${name}`) return { clientName: name, typeName: statedType };
+  if (isOwnExport && title === `${statedType}: ${name}`)
+    return { clientName: name, typeName: statedType };
 
   const words = searchWords(excerpt(name, TEXT_LIMITS.line).replace(/['’]s\b|[,:;()/|!]/g, " "));
   const type = listTypes(studio).find(({ name }) =>
     ` ${words.join(" ")} `.includes(` ${searchWords(name).join(" ")} `),
   );
   const known = clientsNamed(studio, name)[0]?.name ?? knownNameIn(words, studio);
+  // Beside a type stands a name, and perhaps a place. Any other title may be no name at all.
+  const [withoutPlace = name] = statedType ? name.split(/ (?:at|@) /, 1) : [];
   return {
-    clientName: known ?? excerpt(name, TEXT_LIMITS.name - 1),
+    clientName: known ?? excerpt(withoutPlace.trim() || name, TEXT_LIMITS.name - 1),
     typeName: statedType || (type?.name ?? ""),
   };
 }

@@ -15,7 +15,9 @@ for (const [row, people] of [
   ["eva berg,701112233,", 1],
   ["Eva Berg,,eva@example.com", 1],
   ["Eva Berg,,", 2],
-  ["Eva Berg,0701112233,mum@example.com", 2],
+  ["Eva Berg,0701112233,work@example.com", 1],
+  ['"Berg, Eva",0701112233,', 1],
+  ["Eva Berg,0739998877,eva@example.com", 2],
   ["Jon Berg,0701112233,eva@example.com", 2],
 ]) {
   test(`${row} is ${people === 1 ? "the client who is here" : "someone else"}`, async () => {
@@ -34,6 +36,14 @@ test("exact copies in a file are one person, unless a name is all they have", as
     assert.deepEqual(clients, ["Eva | 0701", "Jon", "Jon"]);
     assert.match(said[0], /1 repeat/);
   }
+});
+
+test("a shoot finds its client by a name that is turned round", async () => {
+  const file =
+    'Client,Phone,Date,Time\n"Berg, Eva",,2027-08-01,9\nBERG Eva,+46701112233,2027-08-02,9\nBerg Eva,,2027-08-03,9\n';
+  const { studio } = await importInto(await deviceWith([eva]), file);
+  const hers = studio.shoot.rows().filter(({ clientId }) => clientId === eva.id);
+  assert.deepEqual(hers.map(({ date }) => date).sort(), ["2027-08-01", "2027-08-02"]);
 });
 
 test("a shoot whose details are not those of the one client of that name is asked about", async () => {

@@ -1,3 +1,7 @@
+import { groupBy, sortedBy } from "@/utils/collections";
+import { withoutStrayMarks } from "@/utils/invisibleMarks";
+
+import { readBirthday } from "../clients/birthdays";
 import { type ClientForm, isRoughlyAnAddress } from "../clients/clientForm";
 import { normalizePhone } from "../clients/phones";
 import { lengthProblem, TEXT_LIMITS } from "../inputRules";
@@ -11,6 +15,8 @@ export interface PersonDetails {
   phones: string[];
   emails: string[];
   socials: string[];
+  /** As it is written. One that can't be read goes to the notes. */
+  birthday?: string;
   notes: string[];
 }
 
@@ -24,10 +30,8 @@ export const joinNotes = (notes: string[]): string =>
   within(TEXT_LIMITS.notes, "note", notes.filter(Boolean).join("\n"));
 
 function distinct(texts: string[], keyOf: (text: string) => string): string[] {
-  return texts.filter(
-    (text, position) =>
-      text && texts.findIndex((other) => other && keyOf(other) === keyOf(text)) === position,
-  );
+  const present = texts.map((text) => withoutStrayMarks(text).trim()).filter(Boolean);
+  return Array.from(groupBy(present, keyOf).values(), ([first = ""]) => first);
 }
 
 /** A client has one phone, address and handle. Any others go to the notes. */
@@ -36,7 +40,9 @@ export function clientFrom({ names, company, notes, ...details }: PersonDetails)
   const [social = "", ...otherSocials] = distinct(details.socials, String);
   const emails = distinct(details.emails, (address) => address.toLowerCase());
   const email = emails.find(isRoughlyAnAddress) ?? "";
-  const name = [...names, company, email, phone]
+  const birthday = readBirthday(details.birthday ?? "") ?? "";
+  // Some address books show an address in place of a name that they have.
+  const name = [...sortedBy(names, (text) => Number(emails.includes(text))), company, email, phone]
     .find((text) => text.trim())
     ?.replace(/\s+/g, " ")
     .trim();
@@ -46,8 +52,10 @@ export function clientFrom({ names, company, notes, ...details }: PersonDetails)
     phone: within(TEXT_LIMITS.name, "phone number", phone),
     email: within(TEXT_LIMITS.line, "e-mail address", email),
     social: within(TEXT_LIMITS.line, "social handle", social),
+    birthday,
     notes: joinNotes([
       ...notes,
+      details.birthday && !birthday ? `Birthday: ${details.birthday}` : "",
       company && company !== name ? `Company: ${company}` : "",
       ...otherPhones.map((other) => `Other phone: ${other}`),
       ...emails.filter((other) => other !== email).map((other) => `Other e-mail: ${other}`),

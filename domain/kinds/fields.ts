@@ -19,7 +19,7 @@ import type {
   Tax,
   Turnaround,
 } from "../records";
-import { isClockTime, isDay } from "../time";
+import { isBirthday, isClockTime, isDay } from "../time";
 
 /**
  * How a record depends on the one that it points to. An owner hides it, restores it and purges it
@@ -32,6 +32,7 @@ export type ValueStyle =
   | "word"
   | "money"
   | "day"
+  | "birthday"
   | "instant"
   | "yesOrNo"
   | "dueDays"
@@ -97,6 +98,7 @@ export const count = field(isNotNegative);
 export const money = field(isNotNegative, "money");
 export const signedMoney = field(isNumber, "money");
 export const day = field(isDay, "day");
+export const birthday = field(isBirthday, "birthday");
 export const hours = field(shaped({ start: isClockTime, end: isClockTime }), "hours");
 export const instant = field(isInstant, "instant");
 export const flag = field(isFlag, "yesOrNo");

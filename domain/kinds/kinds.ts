@@ -14,6 +14,7 @@ import {
 } from "../records";
 import type { Day } from "../time";
 import {
+  birthday,
   bookedPackage,
   checkOf,
   count,
@@ -94,6 +95,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       phoneNormalized: bookkeeping,
       email: maybe(text("E-mail")),
       social: maybe(text("Social handle")),
+      birthday: maybe(birthday("Birthday")),
       notes: maybe(longText("Notes")),
       importKey: bookkeeping,
       createdAt: bookkeeping,

@@ -2,10 +2,13 @@ import { type ReactElement, useRef } from "react";
 
 import { FromContactsButton } from "@/components/clients/FromContactsButton";
 import { PhoneWarning } from "@/components/clients/PhoneWarning";
+import { BirthdayField } from "@/components/form/BirthdayField";
+import { FieldRow } from "@/components/form/Labelled";
 import { TextField } from "@/components/form/TextField";
 import { LinkButton } from "@/components/LinkButton";
 import { FormPage } from "@/components/page/FormPage";
 import { GonePage } from "@/components/page/GonePage";
+import { birthdayInWords } from "@/domain/clients/birthdays";
 import { addClient, changeClient } from "@/domain/clients/clientEdits";
 import {
   type ClientForm,
@@ -15,6 +18,7 @@ import {
 } from "@/domain/clients/clientForm";
 import { mergeClients } from "@/domain/clients/mergeClients";
 import type { Client } from "@/domain/records";
+import { useFormats } from "@/hooks/useFormats";
 import { useInitialValue } from "@/hooks/useInitialValue";
 import { usePageEditor } from "@/hooks/usePageEditor";
 import { useStudio } from "@/hooks/usePlanner";
@@ -31,6 +35,7 @@ export function ClientEditorScreen({
   route,
 }: RouteProps<"NewClient" | "EditClient">): ReactElement {
   const studio = useStudio();
+  const formats = useFormats();
   const id = useInitialValue(() => route.params?.id ?? newId());
   const opened = useInitialValue(() => studio.client.get(id));
   const mergedInto = useRef<string>(undefined);
@@ -38,7 +43,7 @@ export function ClientEditorScreen({
     thing: "client",
     isNew: !opened,
     schema: clientFormSchema,
-    initial: clientToForm(opened),
+    initial: { ...clientToForm(opened), birthday: birthdayInWords(opened?.birthday, formats) },
     toEdit: (form) => (opened ? changeClient(opened, form) : addClient(id, form)),
     onStored() {
       if (mergedInto.current !== undefined) navigation.popTo("Client", { id: mergedInto.current });
@@ -87,13 +92,17 @@ export function ClientEditorScreen({
         )}
       />
       <TextField control={control} name="email" label="E-mail" inputMode="email" {...AS_TYPED} />
-      <TextField
-        control={control}
-        name="social"
-        label="Social handle"
-        placeholder="@name"
-        {...AS_TYPED}
-      />
+      <FieldRow>
+        <TextField
+          control={control}
+          name="social"
+          label="Social handle"
+          placeholder="@name"
+          width={140}
+          {...AS_TYPED}
+        />
+        <BirthdayField control={control} name="birthday" />
+      </FieldRow>
       <TextField control={control} name="notes" label="Notes" multiline />
     </FormPage>
   );
