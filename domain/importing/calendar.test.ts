@@ -3,7 +3,9 @@ import { test } from "node:test";
 
 import { deviceWith } from "@/dev/testing/device";
 import { importAnew, importInto } from "@/dev/testing/importing";
-import { client } from "@/dev/testing/records";
+import { client, studioOf } from "@/dev/testing/records";
+
+import { readCalendar } from "./calendar";
 
 process.env.TZ = "Europe/London";
 
@@ -32,7 +34,6 @@ for (const [lines, when, remark = /^$/] of [
     "2027-06-19 09:00-17:00",
     /all day[^.]*\.$/,
   ],
-  ["DTSTART:20270619\nDTEND:20270621", "2027-06-19 09:00-17:00", /several days/],
   ["DTSTART:20270619T100000\nRRULE:FREQ=DAILY", "2027-06-19 10:00-11:00", /repeats/],
   ["DTSTART;TZID=Nowhere:20270619T100000", undefined, /Nowhere, is unknown/],
   ["DTSTART:20270231T100000", undefined, /no date/],
@@ -126,4 +127,182 @@ test("a time in UTC is the same in small letters", async () => {
   const file =
     "BEGIN:VCALENDAR\nBEGIN:VEVENT\nSUMMARY:eva\nDTSTART:20270801T100000Z\nDTEND;TZID=Asia/Tokyo:20270801T220000\nEND:VEVENT\nEND:VCALENDAR";
   assert.deepEqual((await importAnew(file.toLowerCase())).shoots, (await importAnew(file)).shoots);
+});
+
+const entriesIn = async (file, ...records) =>
+  (await readCalendar(file, studioOf(...records))).entries;
+const when = ({ date, slots, remark }) =>
+  date ? `${date} ${slots[0].start}-${slots[0].end}` : remark;
+const ALSO = "END:VEVENT\nBEGIN:VEVENT\nUID:1";
+
+test("a place after a name is no part of it, but in the app's own export", async () => {
+  const file = calendar("DTSTART:20270619T100000", "Portrait: Noor Aziz at the pier");
+  for (const known of [[], [client("Noor Aziz")]]) {
+    const [{ client, typeName, fields }] = await entriesIn(file, ...known);
+    assert.deepEqual(
+      [client.name, typeName, fields.notes],
+      ["Noor Aziz", "Portrait", "Portrait: Noor Aziz at the pier"],
+    );
+  }
+  const [own] = await entriesIn(file.replace("UID:1", "UID:a/b@shutterday"), client("Noor Aziz"));
+  assert.equal(own.client.name, "Noor Aziz at the pier");
+});
+
+for (const [lines, ...expected] of [
+  [
+    "DTSTART:20270131T100000\nRRULE:FREQ=MONTHLY;COUNT=3",
+    "2027-01-31 10",
+    "2027-03-31 10",
+    "2027-05-31 10",
+  ],
+  ["DTSTART:20280229T100000\nRRULE:FREQ=YEARLY;COUNT=2", "2028-02-29 10", "2032-02-29 10"],
+  [
+    "DTSTART:20270625T100000\nRRULE:FREQ=MONTHLY;COUNT=2;BYDAY=FR;BYSETPOS=-1",
+    "2027-06-25 10",
+    "2027-07-30 10",
+  ],
+  ["DTSTART:20270619T100000\nrrule:freq=weekly;byday=mo;count=2", "2027-06-19 10", "2027-06-21 10"],
+  [
+    "DTSTART;VALUE=DATE:20270619\nRRULE:FREQ=DAILY;UNTIL=20270620",
+    "2027-06-19 09",
+    "2027-06-20 09",
+  ],
+  [
+    "DTSTART:20270619T100000\nRDATE:20270619T100000,20270701T150000",
+    "2027-06-19 10",
+    "2027-07-01 15",
+  ],
+  // New York's clocks change two weeks before London's.
+  [
+    "DTSTART;TZID=America/New_York:20270308T100000\nRRULE:FREQ=WEEKLY;UNTIL=20270315T140000Z",
+    "2027-03-08 15",
+    "2027-03-15 14",
+  ],
+  [
+    "DTSTART;TZID=Asia/Tokyo:20270619T080000\nRRULE:FREQ=DAILY;UNTIL=20270619T230000Z",
+    "2027-06-19 00",
+    "2027-06-20 00",
+  ],
+  ["DTSTART:20270619T100000\nRRULE:FREQ=DAILY;UNTIL=99991231", "2027-06-19 10"],
+]) {
+  test(`${lines.replace("\n", " ")} brings each of its dates`, async () => {
+    assert.deepEqual(
+      (await entriesIn(calendar(lines))).map((entry) => when(entry).slice(0, 13)),
+      expected,
+    );
+  });
+}
+
+test("a date of a series keeps its uid when it is moved, and one that was removed is gone", async () => {
+  const series = `${WEEKLY};COUNT=4`;
+  const changes = [
+    "EXDATE:20270703T090000Z",
+    `${ALSO}\nRECURRENCE-ID:20270626T090000Z\nDTSTART:20270627T140000`,
+    `${ALSO}\nRECURRENCE-ID;TZID=Asia/Tokyo:20270619T180000\nDTSTART:20270618T080000`,
+  ];
+  const byUid = async (...lines) =>
+    Object.fromEntries(
+      (await entriesIn(calendar(lines.join("\n")))).map((entry) => [entry.uid, when(entry)]),
+    );
+  const [first, second, , fourth] = Object.keys(await byUid(series));
+  // These two are also what version 1.0 knew them by.
+  assert.deepEqual([first, second], ["1", "12027-06-26T18:00:00"]);
+  assert.deepEqual(await byUid(series, ...changes), {
+    [first]: "2027-06-18 08:00-09:00",
+    [second]: "2027-06-27 14:00-15:00",
+    [fourth]: "2027-07-10 10:00-12:00",
+  });
+});
+
+test("a very long series or event stops at its limit, and says so", async () => {
+  for (const [lines, most] of [
+    ["RRULE:FREQ=DAILY;COUNT=999999999", 200],
+    ["DURATION:P99999999999W", 31],
+  ]) {
+    const entries = await entriesIn(calendar(`DTSTART:20270619T100000\n${lines}`));
+    for (const name of ["date", "uid", "place"])
+      assert.equal(new Set(entries.map((entry) => entry[name])).size, most);
+    assert.match(entries[0].remark, new RegExp(`first ${most}`));
+  }
+});
+
+for (const [lines, ...expected] of [
+  ["DTSTART:20270619\nDTEND:20270621", "2027-06-19 09:00-17:00", "2027-06-20 09:00-17:00"],
+  [
+    "DTSTART:20270619T150000\nDTEND:20270621T120000",
+    "2027-06-19 15:00-00:00",
+    "2027-06-20 09:00-17:00",
+    "2027-06-21 09:00-12:00",
+  ],
+  [
+    "DTSTART:20270619T150000\nDTEND:20270621T010000",
+    "2027-06-19 15:00-00:00",
+    "2027-06-20 09:00-17:00",
+  ],
+]) {
+  test(`${lines.replace("\n", " ")} offers each of its days`, async () => {
+    const [first, ...later] = await entriesIn(calendar(lines));
+    assert.deepEqual([first, ...later].map(when), expected);
+    assert.match(first.remark, /several days/);
+    assert.ok(!first.laterDay && later.every(({ laterDay }) => laterDay));
+  });
+}
+
+const IMPOSSIBLE_RULES = [
+  "FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30",
+  "FREQ=DAILY;INTERVAL=7;BYDAY=TU",
+  "FREQ=DAILY;INTERVAL=99999999999",
+  "FREQ=SECONDLY",
+  "FREQ=MONTHLY;INTERVAL=48;BYDAY=5MO",
+  "FREQ=MONTHLY;BYDAY=MO;BYSETPOS=9",
+  "FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30",
+  "FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30;BYDAY=MO",
+  "FREQ=SOMETIMES",
+];
+
+for (const rule of IMPOSSIBLE_RULES) {
+  test(`an event that repeats by ${rule} keeps its first date`, async () => {
+    const entries = await entriesIn(calendar(`DTSTART:20270201T100000\nRRULE:${rule};COUNT=3`));
+    assert.deepEqual(entries.map(when), ["2027-02-01 10:00-11:00"]);
+  });
+}
+
+for (const damage of [
+  ...IMPOSSIBLE_RULES.map((rule) => `TZOFFSETTO:+0400\nRRULE:${rule}`),
+  "TZOFFSETTO:soon",
+  "a stray line",
+  "",
+]) {
+  test(`a zone with “${damage.split("\n").at(-1)}” goes by its name, or costs only its events`, async () => {
+    const file = calendar(
+      `DTSTART;TZID=Gulf Time:20270619T100000\n${ALSO}0\nSUMMARY:Eva\nDTSTART:20270620T100000`,
+    ).replace("TZOFFSETTO:+0400", damage);
+    assert.deepEqual((await entriesIn(file)).map(when), [
+      "Its time zone, Gulf Time, is unknown or damaged.",
+      "2027-06-20 10:00-11:00",
+    ]);
+    const [named] = await entriesIn(file.replaceAll("Gulf Time", "Asia/Tokyo"));
+    assert.equal(when(named), "2027-06-19 02:00-03:00");
+  });
+}
+
+test("a zone that only the file describes has its summer time", async () => {
+  const part = (name, from, to, month) =>
+    `BEGIN:${name}\nDTSTART:16010101T020000\nTZOFFSETFROM:${from}\nTZOFFSETTO:${to}\nRRULE:FREQ=YEARLY;BYDAY=-1SU;BYMONTH=${month}\nEND:${name}`;
+  const zone = `BEGIN:VTIMEZONE\nTZID:Office\n${part("STANDARD", "+0200", "+0100", 10)}\n${part("DAYLIGHT", "+0100", "+0200", 3)}\nEND:VTIMEZONE`;
+  const file = calendar(
+    "DTSTART;TZID=Office:20270119T100000\nRRULE:FREQ=MONTHLY;INTERVAL=6;COUNT=2",
+  );
+  assert.deepEqual((await entriesIn(file.replace(OWN_ZONE, zone))).map(when), [
+    "2027-01-19 09:00-10:00",
+    "2027-07-19 09:00-10:00",
+  ]);
+});
+
+test("long runs of spaces and colons are read to the end", async () => {
+  const [spaces, colons] = [" ", ":"].map((mark) => mark.repeat(500_000));
+  const entries = await entriesIn(
+    calendar(`DTSTART:20270619T100000\nLOCATION:a${spaces}b\n${ALSO}0\nDTSTART${colons}`),
+  );
+  assert.match(entries.map(when).join(), /location is too long.*no date/);
 });

@@ -1,108 +1,191 @@
-import ICAL from "ical.js";
+import type ICAL from "ical.js";
 
-import { mapInSlices } from "@/utils/slices";
+import { groupBy, sortedBy } from "@/utils/collections";
+import { inSlices, mapInSlices } from "@/utils/slices";
+import { withCommas } from "@/utils/text";
 
 import { clientToForm } from "../clients/clientForm";
+import { Refusal } from "../edits";
 import { TEXT_LIMITS } from "../inputRules";
 import type { Studio } from "../studio";
 import { isNoShoot, shootIdInUid } from "../transfer/eventIds";
 import { blocksIn, cutOff } from "./blocks";
+import { parseEvent, textIn } from "./calendarBlocks";
+import { type Zones, zonesIn } from "./calendarZones";
 import {
-  firstMoment,
+  daysOf,
   instantAt,
   type Moment,
   momentsIn,
-  timingOf,
+  MOST_DAYS,
+  startOf,
   WHOLE_DAY,
-  type Zones,
 } from "./eventTimes";
 import { readTitle } from "./eventTitle";
-import { orLeftOut, type ParsedEntry, type ParsedFile, Unreadable } from "./parsedFile";
+import {
+  orLeftOut,
+  type ParsedEntry,
+  type ParsedFile,
+  type ParsedShoot,
+  Unreadable,
+} from "./parsedFile";
 import { joinNotes, within } from "./person";
+import { finderOf, seriesOf } from "./series";
 
-// Lenient parsing takes a bare date where a date and time is due, as many calendars write it.
-ICAL.design.strict = false;
+const MOST_ENTRIES = 100_000;
+/** Few at a time, since each may be a long series. */
+const EVENTS_IN_RUN = 10;
 
-/** The parser would pass over a small `z`, and take a time in UTC for a local one. */
-const SMALL_UTC_MARK = /^((?:dtstart|dtend|exdate|rdate|recurrence-id)\b.*:)(.*z)$/gim;
-const withCapitalZ = (block: string): string =>
-  block.replace(SMALL_UTC_MARK, (_line, head: string, times: string) => head + times.toUpperCase());
+interface CalendarEvent {
+  kind: "event";
+  place: string;
+  uid: string;
+  component: ICAL.Component;
+  /** For one date of a series that was moved or edited: when the series had it. */
+  replaces?: Moment;
+}
 
-// A space that an editor left after a date or a rule would be taken as part of it.
-const parse = (block: string): ICAL.Component =>
-  new ICAL.Component(ICAL.parse(withCapitalZ(block.replace(/[ \t]+\n(?![ \t])/g, "\n"))));
+/** The events that share a uid: a series, and those of its dates that stand by themselves. */
+interface Family {
+  series?: CalendarEvent;
+  findReplaced(date: Moment): Moment | undefined;
+  /** By `replaces`, the uid that the date has in the series. */
+  uids: Map<Moment, string>;
+}
 
-/** One date of a series, whichever zone it is written in. */
-const occurrence = (event: ICAL.Component, moment: Moment, zones: Zones): string =>
-  `${String(event.getFirstPropertyValue("uid")).trim()} ${instantAt(moment, zones)}`;
+type Subject = Pick<ParsedShoot, "client" | "typeName" | "fields">;
 
-const repeats = (event: ICAL.Component): boolean =>
-  event.hasProperty("rrule") || event.hasProperty("rdate");
-
-function readEvent(
-  event: ICAL.Component,
-  first: Moment,
-  place: string,
-  zones: Zones,
-  studio: Studio,
-): ParsedEntry {
-  const text = (name: string): string => String(event.getFirstPropertyValue(name) ?? "").trim();
-  const title = text("summary");
-  if (isNoShoot(text("uid")))
+function subjectOf({ component, uid }: CalendarEvent, { series }: Family, studio: Studio): Subject {
+  const text = (name: string): string => textIn(component, name);
+  const title = text("summary") || (series ? textIn(series.component, "summary") : "");
+  if (isNoShoot(uid))
     throw new Unreadable("A backup brings back time off and mini-session days. A calendar can't.");
   if (!title) throw new Unreadable("It has no title to name a client by.");
-  const { date, span, severalDays } = timingOf(event, first, zones);
-  const { clientName, typeName } = readTitle(title, studio, Boolean(shootIdInUid(text("uid"))));
-  const remarks = [
-    span === WHOLE_DAY && "It lasts all day, and gets 09:00–17:00.",
-    severalDays && "It runs several days, and is booked on the first.",
-    repeats(event) && "It repeats, and only its first date is taken.",
-  ];
+  const { clientName, typeName } = readTitle(title, studio, Boolean(shootIdInUid(uid)));
+  const location = text("location")
+    .split("\n")
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .join(", ");
+  const isTold = [clientName, `${typeName}: ${clientName}`].includes(title);
   return {
-    kind: "shoot",
-    place,
-    remark: remarks.filter(Boolean).join(" "),
-    uid: text("uid") + text("recurrence-id"),
     client: clientToForm({ name: within(TEXT_LIMITS.name, "name", clientName) }),
     typeName,
-    date,
-    slots: [span],
     fields: {
-      location:
-        within(TEXT_LIMITS.line, "location", text("location").replace(/\s*\n\s*/g, ", ")) ||
-        undefined,
-      notes:
-        joinNotes([
-          [clientName, `${typeName}: ${clientName}`].includes(title) ? "" : title,
-          text("description"),
-        ]) || undefined,
+      location: within(TEXT_LIMITS.line, "location", location) || undefined,
+      notes: joinNotes([isTold ? "" : title, text("description")]) || undefined,
       status: text("status").toUpperCase() === "CANCELLED" ? "cancelled" : undefined,
     },
   };
 }
 
-export async function readCalendar(text: string, studio: Studio): Promise<ParsedFile> {
-  if (!/^END:VCALENDAR/im.test(text.slice(-1000))) throw cutOff();
-  const zones: Zones = new Map(
-    blocksIn(text, "VTIMEZONE")
-      .map((block) => new ICAL.Timezone(parse(block)))
-      .map((zone) => [zone.tzid, zone]),
-  );
-  const firstDates = new Map<string, string>();
-  const replaced = new Set<string | undefined>();
-  const events = await mapInSlices(blocksIn(text, "VEVENT"), (block, position) => {
-    const place = `Event ${position + 1}`;
-    return orLeftOut(place, () => {
-      const event = parse(block);
-      const first = firstMoment(event, zones);
-      const entry = readEvent(event, first, place, zones, studio);
-      const [original] = momentsIn(event, "recurrence-id");
-      if (original) replaced.add(occurrence(event, original, zones));
-      else if (repeats(event)) firstDates.set(place, occurrence(event, first, zones));
-      return entry;
+/** The first date has the event's own, so it is still known if the event comes to repeat. */
+function uidOfDate({ uid, component, replaces }: CalendarEvent, date: Moment): string {
+  const isFirst = !replaces && String(date.time) === String(startOf(component).time);
+  return uid && !isFirst ? uid + String(date.time) : uid;
+}
+
+function entriesOf(
+  event: CalendarEvent,
+  family: Family,
+  zones: Zones,
+  studio: Studio,
+): ParsedShoot[] {
+  const { component, replaces } = event;
+  const subject = subjectOf(event, family, studio);
+  const { dates, remark } = replaces
+    ? { dates: [startOf(component)], remark: undefined }
+    : seriesOf(component, zones);
+  const movesLaterDates = component.getFirstProperty("recurrence-id")?.getParameter("range");
+
+  return dates.flatMap((start, position) => {
+    const uid = replaces
+      ? (family.uids.get(replaces) ?? uidOfDate(event, replaces))
+      : uidOfDate(event, start);
+    const replaced = !replaces && family.findReplaced(start);
+    if (replaced) {
+      family.uids.set(replaced, uid);
+      return [];
+    }
+    const days = daysOf(component, start, zones);
+    const place = dates.length > 1 ? `${event.place}, date ${position + 1}` : event.place;
+    return days.slice(0, MOST_DAYS).map(({ date, span }, day): ParsedShoot => {
+      const remarks = [
+        span === WHOLE_DAY && "It lasts all day, and gets 09:00–17:00.",
+        day === 0 && days.length > 1 && "It runs several days. Tick each that is a shoot.",
+        day === 0 && days.length > MOST_DAYS && `Its first ${MOST_DAYS} are listed.`,
+        movesLaterDates && "Its change to the later dates of the series is not taken.",
+        remark,
+      ];
+      return {
+        kind: "shoot",
+        ...subject,
+        place,
+        uid,
+        remark: remarks.filter(Boolean).join(" "),
+        date,
+        slots: [span],
+        ...(day > 0 && {
+          place: `${place}, day ${day + 1}`,
+          uid: uid && `${uid}+${day}`,
+          laterDay: true,
+        }),
+      };
     });
   });
-  // A first date that was moved or edited is an event of its own, which replaces the series'.
-  const entries = events.filter(({ place }) => !replaced.has(firstDates.get(place)));
+}
+
+function familyOf(events: CalendarEvent[], zones: Zones): Family {
+  return {
+    series: events.find(({ replaces }) => !replaces),
+    findReplaced: finderOf(
+      events.flatMap(({ replaces }) => replaces ?? []),
+      zones,
+    ),
+    uids: new Map(),
+  };
+}
+
+function readEvent(block: string, place: string, zones: Zones): CalendarEvent {
+  const component = parseEvent(block);
+  const [replaces] = momentsIn(component, "recurrence-id", startOf(component).zoneName);
+  // If its zone is unknown, that must cost this date and not the whole series.
+  if (replaces) instantAt(replaces, zones);
+  return { kind: "event", place, uid: textIn(component, "uid"), component, replaces };
+}
+
+export async function readCalendar(text: string, studio: Studio): Promise<ParsedFile> {
+  if (!/^END:VCALENDAR/im.test(text.slice(-1000))) throw cutOff();
+  const zones = await zonesIn(text);
+  const read = await mapInSlices(blocksIn(text, "VEVENT"), (block, position) => {
+    const place = `Event ${position + 1}`;
+    return orLeftOut(place, () => readEvent(block, place, zones));
+  });
+  const families = groupBy(
+    read.filter((event) => event.kind === "event"),
+    (event) => event.uid || event,
+  );
+
+  const found = new Map<CalendarEvent, ParsedEntry[]>();
+  let count = 0;
+  function expand(events: CalendarEvent[]): void {
+    const family = familyOf(events, zones);
+    // The series comes first, since it names the dates that the others replace.
+    for (const event of sortedBy(events, ({ replaces }) => Number(Boolean(replaces)))) {
+      const entries = [
+        orLeftOut(event.place, () => entriesOf(event, family, zones, studio)),
+      ].flat();
+      found.set(event, entries);
+      count += entries.length;
+      if (count > MOST_ENTRIES)
+        throw new Refusal(
+          `This calendar has over ${withCommas(MOST_ENTRIES)} dates. Export a part of it.`,
+        );
+    }
+  }
+  await inSlices([...families.values()], (run) => run.forEach(expand), EVENTS_IN_RUN);
+  const entries = read.flatMap((event) =>
+    event.kind === "event" ? (found.get(event) ?? []) : event,
+  );
   return { entries, remarks: [], questions: [] };
 }

@@ -61,8 +61,10 @@ export interface ParsedShoot extends ParsedBooking, Mention {
   payments?: PaymentLine[];
   /** An unread price is 0, an unread payment counts for nothing, and an unread time is a default. */
   unread?: Unread[];
-  /** A calendar's own id for it. */
+  /** A calendar's own id for it, which stays the same when it is moved. */
   uid?: string;
+  /** Set for each day of an event after its first. Those are offered, and start unticked. */
+  laterDay?: boolean;
 }
 
 export interface LeftOut extends Placed {
@@ -93,7 +95,7 @@ export interface ParsedFile {
   questions: ImportQuestion[];
 }
 
-export function orLeftOut(place: string, read: () => ParsedEntry): ParsedEntry {
+export function orLeftOut<Read = ParsedEntry>(place: string, read: () => Read): Read | LeftOut {
   try {
     return read();
   } catch (error) {
