@@ -45,6 +45,10 @@ export interface Client extends Envelope {
   birthday?: Birthday;
   /** What an import knew it by, so that the same file adds nothing even after edits. */
   importKey?: string;
+  /** The event's title that it was named by. While that is its name, a later file may know better. */
+  assumedName?: string;
+  /** Counts the imports that changed it. Its stamp tells their edits from the user's. */
+  importEdits?: number;
   notes?: string;
   createdAt?: Stamp;
   /** Set while it is deleted because it was merged into this client. */
@@ -153,6 +157,16 @@ export interface DayOff extends Envelope {
   reason?: string;
 }
 
+/** What an imported row had a cell for that could not be read, such as "TBC". The cell is in the notes. */
+export type Unread = "price" | "paid" | "time";
+
+/** What an import made up where its file said nothing. While a value stands, a later file may fill it in. */
+export interface Assumed {
+  start?: ClockTime;
+  end?: ClockTime;
+  status?: ShootStatus;
+}
+
 export interface Shoot extends Envelope, Booking, Terms {
   kind: "shoot";
   clientId: string;
@@ -173,6 +187,10 @@ export interface Shoot extends Envelope, Booking, Terms {
   /** Set while the shoot is deleted because its client is, so that the two return together. */
   deletedWithClient?: boolean;
   importKey?: string;
+  /** Read it with `unreadOf`. */
+  unread?: Unread[];
+  assumed?: Assumed;
+  importEdits?: number;
 }
 
 /** Something sold beside a shoot's price, or a discount on it. */

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from "react";
 
 import { Refusal } from "@/domain/edits";
 import { planRestore, type RestorePlan } from "@/domain/importing/restore";
-import { openSource, type Part } from "@/domain/importing/source";
+import { openSource, type Source } from "@/domain/importing/source";
 import type { Undo } from "@/domain/undo";
 import { ACTIVITIES } from "@/services/errors/explainError";
 import { chooseFile } from "@/services/files/chooseFile";
@@ -12,7 +12,7 @@ import { currentStudio, planner } from "@/store/planner";
 import { showToast } from "@/store/toasts";
 import type { OnProgress } from "@/store/writing";
 
-export type ListSource = Part;
+export type ListSource = Exclude<Source, { format: "backup" }>;
 
 export interface Imported {
   what: string;
@@ -67,8 +67,7 @@ export function useImport(): Import {
     setProblem(undefined);
     setStage({ is: "reading" });
     const source = await openSource(file, currentStudio());
-    if (source.format !== "backup")
-      setStage({ is: "previewing", name: file.name, source: source.parts[0] as Part });
+    if (source.format !== "backup") setStage({ is: "previewing", name: file.name, source });
     else
       setStage({
         is: "previewingBackup",

@@ -68,6 +68,12 @@ export const spoken = (...parts: Part[]): string => parts.filter(Boolean).join("
 /** The same with a line each. */
 export const onLines = (...parts: Part[]): string => parts.filter(Boolean).join("\n");
 
+/** `a, b and c`. */
+export function listed(parts: string[]): string {
+  const last = parts.at(-1) ?? "";
+  return parts.length > 1 ? `${parts.slice(0, -1).join(", ")} and ${last}` : last;
+}
+
 export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

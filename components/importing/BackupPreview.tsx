@@ -64,10 +64,12 @@ export function BackupPreview({ flow, name, plan }: BackupPreviewProps): ReactEl
             changesSomething && "A restore has no Undo.",
           ]}
           obstacle={changesSomething ? undefined : ""}
-          work={async (onProgress) => {
-            await restoreBackup(planner, arriving, wantedBack, onProgress);
-            return { what: inWords([...added, ...updated, ...wantedBack]) || "the backup" };
-          }}
+          onImport={() =>
+            flow.store(async (onProgress) => {
+              await restoreBackup(planner, arriving, wantedBack, onProgress);
+              return { what: inWords([...added, ...updated, ...wantedBack]) || "the backup" };
+            })
+          }
         >
           {outdated.length > 0 && (
             <RowCard>
@@ -83,7 +85,7 @@ export function BackupPreview({ flow, name, plan }: BackupPreviewProps): ReactEl
       }
       items={leftOut}
       headingOf={() => "Can't be read"}
-      renderRow={(entry) => <EntryRow entry={entry} />}
+      renderRow={(entry) => <EntryRow outcome="leftOut" entry={entry} />}
     />
   );
 }

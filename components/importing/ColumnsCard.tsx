@@ -14,7 +14,7 @@ import { TickRow } from "../TickRow";
 
 const SUBJECTS = { clients: "Clients", shoots: "Shoots" };
 
-interface ColumnsProps {
+export interface ColumnsProps {
   table: Table;
   layout: Layout;
   onChange(layout: Layout): void;
@@ -43,12 +43,35 @@ function filledColumns(table: Table, layout: Layout): FilledColumn[] {
   });
 }
 
-function ColumnsSheet({
+function leftoversRow(
+  columns: FilledColumn[],
+  { layout, onChange }: ColumnsProps,
+): ReactElement | null {
+  const leftovers = columns.filter(({ meaning }) => !meaning).map(({ heading }) => heading);
+  if (leftovers.length === 0) return null;
+  return (
+    <TickRow
+      title="Add the other columns to the notes"
+      detail={excerpt(leftovers.join(", "))}
+      ticked={layout.leftoversToNotes}
+      onChange={(leftoversToNotes) => onChange({ ...layout, leftoversToNotes })}
+    />
+  );
+}
+
+interface ColumnsSheetProps extends ColumnsProps {
+  /** For a table that has no card of its own to offer this. */
+  offersLeftovers?: boolean;
+  onClose(): void;
+}
+
+export function ColumnsSheet({
   table,
   layout,
   onChange,
+  offersLeftovers,
   onClose,
-}: ColumnsProps & { onClose(): void }): ReactElement {
+}: ColumnsSheetProps): ReactElement {
   const [changing, setChanging] = useState<FilledColumn>();
   if (changing) {
     return (
@@ -76,6 +99,7 @@ function ColumnsSheet({
       </Sheet>
     );
   }
+  const columns = filledColumns(table, layout);
   return (
     <Sheet title="Columns" subtitle="Tap one to say what it holds." onClose={onClose}>
       <Segments
@@ -85,7 +109,7 @@ function ColumnsSheet({
         onChange={(subject) => onChange({ ...layout, subject })}
       />
       <RowCard>
-        {filledColumns(table, layout).map((column) => (
+        {columns.map((column) => (
           <IconRow
             key={column.position}
             icon={column.meaning ? "checkmark" : "remove"}
@@ -95,33 +119,27 @@ function ColumnsSheet({
             onPress={() => setChanging(column)}
           />
         ))}
+        {offersLeftovers && leftoversRow(columns, { table, layout, onChange })}
       </RowCard>
     </Sheet>
   );
 }
 
 export function ColumnsCard(props: ColumnsProps): ReactElement {
-  const { table, layout, onChange } = props;
+  const { table, layout } = props;
   const [open, setOpen] = useState(false);
   const columns = filledColumns(table, layout);
-  const leftovers = columns.filter(({ meaning }) => !meaning).map(({ heading }) => heading);
+  const used = columns.filter(({ meaning }) => meaning);
   return (
     <>
       <RowCard>
         <IconRow
           icon="grid"
           title="Columns"
-          detail={`Read as ${layout.subject}, using ${columns.length - leftovers.length} of ${columns.length}`}
+          detail={`Read as ${layout.subject}, using ${used.length} of ${columns.length}`}
           onPress={() => setOpen(true)}
         />
-        {leftovers.length > 0 && (
-          <TickRow
-            title="Add the other columns to the notes"
-            detail={excerpt(leftovers.join(", "))}
-            ticked={layout.leftoversToNotes}
-            onChange={(leftoversToNotes) => onChange({ ...layout, leftoversToNotes })}
-          />
-        )}
+        {leftoversRow(columns, props)}
       </RowCard>
       {open && <ColumnsSheet {...props} onClose={() => setOpen(false)} />}
     </>

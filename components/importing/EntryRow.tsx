@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 
 import type { Formats } from "@/domain/formats";
+import { hasStart, timingIn } from "@/domain/importing/assumed";
 import type { ParsedEntry } from "@/domain/importing/parsedFile";
+import type { PreviewRow } from "@/domain/importing/previewRows";
 import { toHundredths } from "@/domain/money";
 import { useFormats } from "@/hooks/useFormats";
 import { counted, dotted } from "@/utils/text";
@@ -11,14 +13,16 @@ import { TickRow } from "../TickRow";
 
 const ICONS = { client: "person", shoot: "camera", miniDay: "people", nothing: "warning" } as const;
 
-interface EntryRowProps {
-  entry: ParsedEntry;
-  remark?: string;
+interface EntryRowProps extends Pick<PreviewRow, "entry" | "outcome" | "note"> {
   /** Given where the user chooses what to take. */
   tick?: { ticked: boolean; onChange(ticked: boolean): void };
 }
 
-function factsOf(entry: ParsedEntry, { shortDay, timeSpan, money }: Formats): string {
+function factsOf(
+  entry: ParsedEntry,
+  { shortDay, timeSpan, money }: Formats,
+  isHere: boolean,
+): string {
   if (entry.kind === "nothing") return "";
   if (entry.kind === "client") return dotted(entry.client.phone, entry.client.email);
   const { date, slots, typeName, fields } = entry;
@@ -27,7 +31,7 @@ function factsOf(entry: ParsedEntry, { shortDay, timeSpan, money }: Formats): st
   const paid = entry.paid ?? entry.depositPaid;
   return dotted(
     shortDay(date),
-    slots[0] && timeSpan(slots[0]),
+    (!isHere || hasStart(timingIn(entry))) && slots[0] && timeSpan(slots[0]),
     typeName,
     fields.price ? money(toHundredths(fields.price)) : "",
     paid ? `${money(paid)} paid` : "",
@@ -40,9 +44,22 @@ function titleOf(entry: ParsedEntry): string {
   return entry.kind === "miniDay" ? entry.title : entry.client.name;
 }
 
-export function EntryRow({ entry, remark, tick }: EntryRowProps): ReactElement {
+function linesOf(
+  { entry, outcome, note }: EntryRowProps,
+  formats: Formats,
+): (string | undefined)[] {
+  if (outcome === "differs") return [note];
+  // How a row was read matters little once its shoot is here, unless a cell could not be.
+  const isHere =
+    outcome === "here" ||
+    (outcome === "fills" && !(entry.kind === "shoot" && entry.unread?.length));
+  return [factsOf(entry, formats, isHere), isHere ? undefined : entry.remark, note];
+}
+
+export function EntryRow(props: EntryRowProps): ReactElement {
+  const { entry, tick } = props;
   const title = titleOf(entry);
-  const detail = [factsOf(entry, useFormats()), entry.remark, remark].filter(Boolean).join("\n");
+  const detail = linesOf(props, useFormats()).filter(Boolean).join("\n");
   return tick ? (
     <TickRow title={title} detail={detail} {...tick} />
   ) : (

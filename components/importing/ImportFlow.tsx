@@ -30,17 +30,17 @@ function Welcome({ flow }: { flow: Import }): ReactElement {
         disabled={flow.stage.is === "reading"}
         onPress={flow.choose}
       />
-      <RowSection title="What you can bring">
+      <RowSection title="What you can bring, in any order">
         <IconRow
           icon="people"
           title="Contacts"
-          detail="A .vcf file from iPhone, Android, Google or Outlook. Start here, so that shoots join them"
+          detail="A .vcf file from iPhone, Android, Google or Outlook"
         />
-        <IconRow icon="grid" title="A spreadsheet" detail="Clients or shoots, saved as .csv" />
+        <IconRow icon="grid" title="A spreadsheet" detail="Clients or shoots, as .xlsx or .csv" />
         <IconRow
           icon="calendar"
           title="A calendar"
-          detail="An .ics file; you tick the events that are shoots"
+          detail="An .ics file or Google's .zip; you tick the events that are shoots"
         />
         <IconRow icon="archive" title="A backup" detail="From Shutterday on any device" />
       </RowSection>

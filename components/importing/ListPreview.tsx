@@ -1,30 +1,41 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import type { ReactElement } from "react";
 
-import { guessLayout } from "@/domain/importing/layout";
-import { likenessRemark } from "@/domain/importing/likeness";
-import type { GivenAnswers, ParsedEntry, ParsedFile } from "@/domain/importing/parsedFile";
-import { isOnBookedDay } from "@/domain/importing/plan";
-import { readSpreadsheet } from "@/domain/importing/spreadsheet";
-import type { Table } from "@/domain/importing/table";
-import { useFormats } from "@/hooks/useFormats";
+import {
+  answersFor,
+  type ImportPreview,
+  withAnswer,
+  withPart,
+  withTicks,
+} from "@/domain/importing/importFile";
+import { isTicked, type Outcome, type PreviewRow } from "@/domain/importing/previewRows";
 import type { Import, ListSource } from "@/hooks/useImport";
 import { useImportChoices } from "@/hooks/useImportChoices";
-import { useStudio } from "@/hooks/usePlanner";
+import { askAboutImport } from "@/store/importQuestions";
 import { planner } from "@/store/planner";
-import { counted, withCommas } from "@/utils/text";
+import { groupBy } from "@/utils/collections";
+import { capitalised, counted, spoken, withCommas } from "@/utils/text";
 
 import { Warnings } from "../Callout";
 import { CardList } from "../CardList";
 import { LinkButton } from "../LinkButton";
 import { Row } from "../Stack";
 import { Caption } from "../Txt";
-import { ColumnsCard } from "./ColumnsCard";
 import { EntryRow } from "./EntryRow";
 import { ImportQuestionCard } from "./ImportQuestionCard";
+import { PartsCard } from "./PartsCard";
 import { PreviewIntro } from "./PreviewIntro";
 
 /** Further questions appear as these are answered. */
 const QUESTIONS_AHEAD = 5;
+
+const HEADINGS: Record<Outcome, string> = {
+  differs: "Different in the file",
+  leftOut: "Can't be read",
+  rough: "New, to check",
+  fills: "To fill in",
+  new: "New",
+  here: "Already here",
+};
 
 interface ListPreviewProps {
   flow: Import;
@@ -32,49 +43,60 @@ interface ListPreviewProps {
   source: ListSource;
 }
 
-interface Answering extends ListPreviewProps {
-  answers: GivenAnswers;
-  setAnswers(answers: GivenAnswers): void;
+function factsOf(rows: Map<Outcome, PreviewRow[]>): (string | false)[] {
+  const about = (outcome: Outcome, say: (count: number) => string): string | false =>
+    rows.has(outcome) && say(rows.get(outcome)?.length ?? 0);
+  return [
+    (rows.get("new") ?? []).some(({ part }) => part.format === "calendar") &&
+      "Each ticked event becomes a shoot, and its title names the client. Untick those that aren't shoots.",
+    about("here", (count) => `${counted(count, "is", "are")} already here.`),
+    about(
+      "differs",
+      (count) =>
+        `${counted(count, "thing differs", "things differ")} from what you have. Only what you tick is changed.`,
+    ),
+    about(
+      "rough",
+      (count) =>
+        `${counted(count, "shoot")} will wait in Needs attention, for a cell that can't be read.`,
+    ),
+    about("leftOut", (count) => `${withCommas(count)} can't be read, and will be left out.`),
+  ];
 }
 
-function Entries({
-  flow,
-  name,
-  source,
-  answers,
-  setAnswers,
-  parsed,
-  children,
-}: Answering & { parsed: ParsedFile | Promise<ParsedFile>; children?: ReactNode }): ReactElement {
-  const studio = useStudio();
-  const isCalendar = source.format === "calendar";
-  const hasTicks = source.format !== "spreadsheet";
-  const choices = useImportChoices(parsed, answers, {
-    isCalendar,
-    storing: flow.progress !== undefined,
-  });
-  if (!choices) return <Caption centered>Reading…</Caption>;
-  const { leftOut, known, fresh, wanted, tick, questions, additions, edit, upToDate } = choices;
-  const firstOpen = questions.findIndex(({ id }) => !answers[id]);
+async function storeImport(
+  flow: Import,
+  { additions, updates, changedShoots, edit }: ImportPreview,
+): Promise<void> {
+  const consequences = await askAboutImport(changedShoots);
+  if (!consequences) return;
+  await flow.store(async (onProgress) => ({
+    what: [additions, updates && `changes to ${updates}`].filter(Boolean).join(", with "),
+    undo: await planner.apply(
+      async (studio, context) => [
+        ...(await edit(studio, context)),
+        ...consequences(studio, context),
+      ],
+      onProgress,
+    ),
+  }));
+}
 
-  function remarkOn(entry: ParsedEntry): string | undefined {
-    if (entry.kind === "client") return likenessRemark(entry.client, known.has(entry), studio);
-    return isCalendar && !known.has(entry) && isOnBookedDay(entry, studio)
-      ? "You already have a shoot on this day."
-      : undefined;
-  }
-
-  function renderRow(entry: ParsedEntry): ReactElement {
-    const isChoice = hasTicks && entry.kind !== "nothing" && !known.has(entry);
-    const onChange = (ticked: boolean): void => tick([entry], ticked);
-    return (
-      <EntryRow
-        entry={entry}
-        remark={remarkOn(entry)}
-        tick={isChoice ? { ticked: wanted.has(entry), onChange } : undefined}
-      />
-    );
-  }
+/** The preview of contacts, calendars and spreadsheets. */
+export function ListPreview({ flow, name, source }: ListPreviewProps): ReactElement {
+  const { choices, setChoices, preview, upToDate } = useImportChoices(
+    source.parts,
+    flow.progress !== undefined,
+  );
+  if (!preview) return <Caption centered>Reading…</Caption>;
+  const { rows, questions, additions, updates } = preview;
+  const byOutcome = groupBy(rows, ({ outcome }) => outcome);
+  const [newTicks = [], offers = []] = (["new", "differs"] as const).map((outcome) =>
+    byOutcome.get(outcome)?.flatMap(({ tick }) => tick ?? []),
+  );
+  const takesAllOffers = offers.every((tick) => isTicked(tick, choices.ticks));
+  const firstOpen = questions.findIndex(({ chosen }) => !chosen);
+  const headline = spoken(additions && `adds ${additions}`, updates && `updates ${updates}`);
 
   return (
     <CardList
@@ -82,79 +104,69 @@ function Entries({
         <PreviewIntro
           flow={flow}
           fileName={name}
-          headline={additions ? `Adds ${additions}` : "Nothing to add"}
-          facts={[
-            isCalendar &&
-              fresh.length > 0 &&
-              "Each ticked event becomes a shoot, and its title names the client. Untick those that aren't shoots.",
-            known.size > 0 && `${counted(known.size, "is", "are")} already here.`,
-            leftOut.length > 0 &&
-              `${withCommas(leftOut.length)} can't be read, and will be left out.`,
-            ...choices.remarks,
-          ]}
+          headline={capitalised(headline || "nothing to add")}
+          facts={[...factsOf(byOutcome), ...source.remarks, ...preview.remarks]}
           obstacle={
             firstOpen >= 0
               ? "Answer what is asked above first."
-              : additions && upToDate
+              : headline && upToDate
                 ? undefined
                 : ""
           }
-          work={async (onProgress) => ({
-            what: additions,
-            undo: await planner.apply(edit, onProgress),
-          })}
+          onImport={() => storeImport(flow, preview)}
         >
-          <Warnings sentences={choices.warnings ?? []} />
-          {children}
+          <Warnings sentences={preview.warnings} />
+          <PartsCard
+            parts={choices.parts}
+            onChange={(part, patch) => setChoices(withPart(choices, part, patch))}
+          />
           {questions
             .slice(0, firstOpen < 0 ? undefined : firstOpen + QUESTIONS_AHEAD)
             .map((asked) => (
               <ImportQuestionCard
-                key={asked.id}
+                key={asked.part.name + asked.id}
                 {...asked}
-                chosen={answers[asked.id]}
-                onAnswer={(answer) => setAnswers({ ...answers, [asked.id]: answer })}
+                chosen={answersFor(choices, asked.part)[asked.id]}
+                onAnswer={(answer) => setChoices(withAnswer(choices, asked, answer))}
               />
             ))}
-          {hasTicks && fresh.length > 1 && (
+          {newTicks.length > 1 && (
             <Row apart>
-              <LinkButton label="Tick all" onPress={() => tick(fresh, true)} />
-              <LinkButton label="Tick none" onPress={() => tick(fresh, false)} />
+              <LinkButton
+                label="Tick all"
+                onPress={() => setChoices(withTicks(choices, newTicks, true))}
+              />
+              <LinkButton
+                label="Tick none"
+                onPress={() => setChoices(withTicks(choices, newTicks, false))}
+              />
+            </Row>
+          )}
+          {offers.length > 1 && (
+            <Row>
+              <LinkButton
+                label={takesAllOffers ? "Take no change" : "Take every change"}
+                onPress={() => setChoices(withTicks(choices, offers, !takesAllOffers))}
+              />
             </Row>
           )}
         </PreviewIntro>
       }
-      items={[...leftOut, ...fresh, ...known]}
-      headingOf={(entry) =>
-        entry.kind === "nothing" ? "Can't be read" : known.has(entry) ? "Already here" : "New"
+      items={rows}
+      headingOf={({ outcome, part }) =>
+        outcome === "new" && source.parts.length > 1 ? `New in ${part.name}` : HEADINGS[outcome]
       }
-      renderRow={renderRow}
+      renderRow={({ tick, ...row }) => (
+        <EntryRow
+          {...row}
+          tick={
+            tick && {
+              ticked: isTicked(tick, choices.ticks),
+              onChange: (ticked) => setChoices(withTicks(choices, [tick], ticked)),
+            }
+          }
+        />
+      )}
     />
-  );
-}
-
-function TableEntries({ table, ...props }: Answering & { table: Table }): ReactElement {
-  const formats = useFormats();
-  const [layout, setLayout] = useState(() => guessLayout(table));
-  const parsed = useMemo(
-    () => readSpreadsheet(table, layout, props.answers, formats),
-    [table, layout, props.answers, formats],
-  );
-  return (
-    <Entries {...props} parsed={parsed}>
-      <ColumnsCard table={table} layout={layout} onChange={setLayout} />
-    </Entries>
-  );
-}
-
-/** The preview of contacts, a calendar or a spreadsheet. */
-export function ListPreview(props: ListPreviewProps): ReactElement {
-  const [answers, setAnswers] = useState<GivenAnswers>({});
-  const { source } = props;
-  const answering = { ...props, answers, setAnswers };
-  return source.format === "spreadsheet" ? (
-    <TableEntries {...answering} table={source.table} />
-  ) : (
-    <Entries {...answering} parsed={source.parsed} />
   );
 }

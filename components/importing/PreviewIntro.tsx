@@ -17,7 +17,7 @@ interface PreviewIntroProps {
   facts: (string | false)[];
   /** Why the import can't start, if it can't. Empty where the headline says it already. */
   obstacle: string | undefined;
-  work: Parameters<Import["store"]>[0];
+  onImport(): Promise<void>;
   /** What the user can decide. */
   children: ReactNode;
 }
@@ -28,7 +28,7 @@ export function PreviewIntro({
   headline,
   facts,
   obstacle,
-  work,
+  onImport,
   children,
 }: PreviewIntroProps): ReactElement {
   if (flow.progress !== undefined) {
@@ -57,12 +57,7 @@ export function PreviewIntro({
       </FlatCard>
       {children}
       {flow.problem ? <Callout tone="bad">{flow.problem}</Callout> : null}
-      <PillButton
-        main
-        label="Import"
-        disabled={obstacle !== undefined}
-        onPress={() => flow.store(work)}
-      />
+      <PillButton main label="Import" disabled={obstacle !== undefined} onPress={onImport} />
       {obstacle ? <Caption centered>{obstacle}</Caption> : null}
     </>
   );

@@ -9,12 +9,14 @@ import { EarlierVersionsLink } from "../sync/EarlierVersionsLink";
 import { PlanCard } from "./PlanCard";
 import { ShootTiles } from "./ShootTiles";
 import { StatusButtons } from "./StatusButtons";
+import { UnreadNotice } from "./UnreadNotice";
 import { WhenAndWhere } from "./WhenAndWhere";
 
 export function ShootDetails({ shoot }: { shoot: Shoot }): ReactElement {
   return (
     <>
       <ShootTiles shoot={shoot} />
+      <UnreadNotice shoot={shoot} />
       <WhenAndWhere shoot={shoot} />
       <MoneyCard shoot={shoot} />
       <StatusButtons shoot={shoot} />

@@ -17,6 +17,7 @@ const TONES: Record<ShootStatus | PaymentStatus, StatusTone> = {
   "partly paid": "caution",
   "deposit paid": "gold",
   paid: "good",
+  "price?": "caution",
 };
 
 interface StatusTagsProps {

@@ -1,12 +1,14 @@
+import assert from "node:assert/strict";
+
 import { clientNameOf, findClients } from "@/domain/clients/clientList";
-import { alreadyHere } from "@/domain/importing/alreadyHere";
-import { guessLayout } from "@/domain/importing/layout";
-import { planImport, questionsBeforeImport } from "@/domain/importing/plan";
+import { firstChoices, previewImport, withAnswer, withTicks } from "@/domain/importing/importFile";
+import { isTicked } from "@/domain/importing/previewRows";
 import { openSource } from "@/domain/importing/source";
-import { readSpreadsheet } from "@/domain/importing/spreadsheet";
 import { balanceOf } from "@/domain/payments/balance";
 import { shootsIn } from "@/domain/shoots/shootList";
 import { typeOf } from "@/domain/shoots/shootTypes";
+import { sortedBy } from "@/utils/collections";
+import { sortKey } from "@/utils/text";
 
 import { deviceWith } from "./device";
 import { formats, TODAY } from "./records";
@@ -17,37 +19,60 @@ export function fileOf(content, name = "file.csv") {
   return { name, size: bytes.length, bytes: async () => bytes };
 }
 
-/** Imports all of a file. `answer` is given each question's labels, and picks one by its position. */
-export async function importInto(device, content, answer = () => 0, currency = "£") {
-  const [source] = (await openSource(fileOf(content), device.studio())).parts;
-  const answers = {};
-  const read = () =>
-    source.parsed ??
-    readSpreadsheet(source.table, guessLayout(source.table), answers, { ...formats, currency });
+/**
+ * Imports all that is new in a file's suggested parts. `answer` is given each question's labels, and
+ * picks one by its position. What differs is changed only if `accept` says so of its offer.
+ */
+export async function importInto(
+  device,
+  content,
+  answer = () => 0,
+  currency = "£",
+  accept = () => false,
+) {
+  const source = await openSource(fileOf(content), device.studio());
+  const around = { studio: device.studio(), formats: { ...formats, currency }, today: TODAY };
   const asked = [];
-  function settle(questions) {
-    for (const { id, question, answers: offered } of questions) {
-      asked.push(question);
-      answers[id] = Object.keys(offered)[answer(Object.values(offered))];
+  let choices = firstChoices(source.parts);
+  let preview;
+  for (let shown; shown !== choices;) {
+    shown = choices;
+    preview = await previewImport(choices, around);
+    const unticked = preview.rows.filter(
+      ({ tick, outcome, note }) =>
+        !isTicked(tick, shown.ticks) && (outcome !== "differs" || accept(note)),
+    );
+    const open = preview.questions.find(({ chosen }) => !chosen);
+    if (unticked.length > 0)
+      choices = withTicks(
+        choices,
+        unticked.map(({ tick }) => tick),
+        true,
+      );
+    else if (open) {
+      const labels = Object.values(open.answers);
+      const chosen = Object.keys(open.answers)[answer(labels)];
+      assert.ok(chosen, `No such answer to: ${open.question}`);
+      asked.push(open.question);
+      choices = withAnswer(choices, open, chosen);
     }
   }
-
-  settle((await read()).questions);
-  const { entries, remarks, warnings = [] } = await read();
-  const known = await alreadyHere(entries, device.studio());
-  const fresh = entries.filter((entry) => !known.has(entry));
-  settle(await questionsBeforeImport(fresh, device.studio(), TODAY));
-  const undo = await device.apply(
-    async (studio, context) =>
-      (await planImport(fresh, answers, currency, studio, context)).changes,
-  );
+  const { rows, remarks, warnings } = preview;
+  const undo = await device.apply(preview.edit);
+  const entries = sortedBy(new Set(rows.map(({ entry }) => entry)), ({ place }) => sortKey(place));
+  const notesOn = (wanted) =>
+    rows.flatMap(({ outcome, note }) => (outcome === wanted && note ? note : []));
 
   const studio = device.studio();
   return {
     undo,
     studio,
     asked,
+    cautions: notesOn("new"),
+    filled: notesOn("fills"),
+    offered: notesOn("differs"),
     said: [
+      ...source.remarks,
       ...remarks,
       ...warnings,
       ...entries.flatMap(({ place, remark }) => (remark ? `${place}: ${remark}` : [])),

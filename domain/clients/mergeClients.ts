@@ -9,7 +9,7 @@ import type { Studio } from "../studio";
 import { clientsNamed, findClients, spokenNameKey } from "./clientList";
 import { normalizePhone, phoneWarning } from "./phones";
 
-type Details = Content<Client>;
+type Details = Omit<Content<Client>, "importEdits">;
 
 const ESSENCES: Partial<Record<keyof Details, (text: string) => string>> = {
   name: spokenNameKey,

@@ -6,10 +6,11 @@ import { type Hundredths, total } from "../money";
 import { doubleInWords, likelyDoubles } from "../payments/doubles";
 import { standingOf } from "../payments/due";
 import { unpaidIn } from "../payments/unpaid";
-import type { Payment, Shoot } from "../records";
+import type { Payment, Shoot, Unread } from "../records";
 import { isPast, isStillRunning } from "../shoots/running";
 import { isStillToDo } from "../shoots/schedule";
 import { shootsIn } from "../shoots/shootList";
+import { shootsToCheck, unreadInWords } from "../shoots/unread";
 import { derivedFrom, type Studio } from "../studio";
 import { type Day, type Now } from "../time";
 import { deliveryInWords, editingQueue, urgencyOf } from "./delivery";
@@ -26,6 +27,7 @@ export interface Findings {
   balance: LateMoney;
   delivery: { shoot: Shoot; deadline: Day };
   deposit: LateMoney;
+  unread: { shoot: Shoot; unread: Unread[] };
   completion: { shoot: Shoot };
 }
 
@@ -33,7 +35,7 @@ export type AttentionKind = keyof Findings;
 
 interface Description<Finding> {
   heading: string;
-  icon: "copy" | "wallet" | "images" | "cash" | "checkmark-circle";
+  icon: "copy" | "help-circle" | "wallet" | "images" | "cash" | "checkmark-circle";
   /** The most pressing first. */
   find(studio: Studio, now: Now): Finding[];
   oneInWords(finding: Finding, around: Surroundings): string;
@@ -97,6 +99,14 @@ export const ATTENTION_KINDS: { [Kind in AttentionKind]: Description<Findings[Ki
     oneInWords: ({ amount, since }, { formats }) =>
       `${formats.money(amount)} missing since ${formats.shortDay(since)}`,
     allInWords: (findings, { formats }) => `${formats.money(sumOf(findings))} missing in deposits`,
+  },
+  unread: {
+    heading: "To check",
+    icon: "help-circle",
+    find: shootsToCheck,
+    oneInWords: ({ shoot, unread }, { formats }) =>
+      `Check the ${unreadInWords(unread)} for ${formats.shortDay(shoot.date)}`,
+    allInWords: ({ length }) => `${counted(length, "imported shoot")} to check`,
   },
   completion: {
     heading: "Not marked completed",

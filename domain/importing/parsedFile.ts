@@ -1,6 +1,6 @@
 import type { ClientForm } from "../clients/clientForm";
 import type { Hundredths } from "../money";
-import type { Booking, Content, Shoot, Slot } from "../records";
+import type { Booking, Content, Shoot, Slot, Unread } from "../records";
 import type { Day } from "../time";
 import type { PaymentLine } from "../transfer/paymentLines";
 
@@ -27,7 +27,7 @@ export interface Mention {
   identity?: Identity;
 }
 
-interface ParsedClient extends Placed, Mention {
+export interface ParsedClient extends Placed, Mention {
   kind: "client";
 }
 
@@ -47,8 +47,11 @@ export interface ParsedMiniDay extends ParsedBooking {
   title: string;
 }
 
-/** What a row has a cell for that could not be read, such as "TBC". The cell is in its notes. */
-export type Unread = "price" | "paid" | "time";
+export type { Unread };
+
+/** How much a file says of a shoot's time, from least to most. The rest is made up. */
+export const TIMINGS = ["none", "allDay", "start", "exact"] as const;
+export type Timing = (typeof TIMINGS)[number];
 
 export interface ParsedShoot extends ParsedBooking, Mention {
   kind: "shoot";
@@ -61,6 +64,8 @@ export interface ParsedShoot extends ParsedBooking, Mention {
   payments?: PaymentLine[];
   /** An unread price is 0, an unread payment counts for nothing, and an unread time is a default. */
   unread?: Unread[];
+  /** Exact where it is absent. */
+  timing?: Timing;
   /** A calendar's own id for it, which stays the same when it is moved. */
   uid?: string;
   /** Set for each day of an event after its first. Those are offered, and start unticked. */

@@ -3,10 +3,7 @@ import { test } from "node:test";
 
 import { deviceWith } from "@/dev/testing/device";
 import { importAnew, importInto } from "@/dev/testing/importing";
-import { client, studioOf } from "@/dev/testing/records";
-
-import { clientToForm } from "../clients/clientForm";
-import { likenessRemark } from "./likeness";
+import { client } from "@/dev/testing/records";
 
 const eva = client("Eva Berg", { phone: "070-111 22 33", email: "eva@example.com" });
 
@@ -55,9 +52,11 @@ test("a shoot whose details are not those of the one client of that name is aske
   }
 });
 
-test("the preview points out a namesake, and a detail that a known client won't get", () => {
-  const studio = studioOf({ ...eva, email: undefined });
-  assert.match(likenessRemark(clientToForm(eva), false, studio), /adds another/);
-  assert.match(likenessRemark(clientToForm(eva), true, studio), /without this e-mail/);
-  assert.equal(likenessRemark(clientToForm(eva), true, studioOf(eva)), undefined);
+test("the preview points out a namesake, and a detail that a known client gets", async () => {
+  const { cautions, filled } = await importInto(
+    await deviceWith([{ ...eva, email: undefined }]),
+    "Name,Phone,Email\nEva Berg,0739998877,\nEva Berg,0701112233,eva@example.com\n",
+  );
+  assert.match(cautions.join(), /adds another/);
+  assert.deepEqual(filled, ["Fills in: e-mail"]);
 });

@@ -1,153 +1,162 @@
 import { mapInSlices } from "@/utils/slices";
 import { counted } from "@/utils/text";
 
-import { OTHER_TYPE } from "../builtIns";
-import { clientFromForm } from "../clients/clientForm";
-import { type Change, create, type EditContext } from "../edits";
-import { usualDueDays } from "../followUp/terms";
-import { excess, type Hundredths, NO_MONEY, toHundredths } from "../money";
-import { sumOfAmounts } from "../payments/balance";
-import type { Booking, Content, Kind, RecordOf } from "../records";
-import { pinCurrency } from "../settings";
-import { undatedPayment } from "../shoots/amountPaid";
+import { clientsNamed } from "../clients/clientList";
+import type { Formats } from "../formats";
+import { type Hundredths, NO_MONEY, toHundredths } from "../money";
+import { paymentsOf } from "../payments/balance";
 import { shootsOn } from "../shoots/shootList";
-import { typeKey, typeNamed } from "../shoots/shootTypes";
-import type { Studio } from "../studio";
-import type { Day } from "../time";
-import { importKeyOf } from "./alreadyHere";
+import { alreadyHere, type Importable, importKeyOf, type Readable } from "./alreadyHere";
 import { clientQuestions, matchClients } from "./clientMatcher";
+import { likelyHere } from "./likelyHere";
+import { createMerger } from "./merger";
 import { matchMiniDays } from "./miniDayMatcher";
-import type {
-  GivenAnswers,
-  ImportQuestion,
-  ParsedBooking,
-  ParsedEntry,
-  ParsedShoot,
-} from "./parsedFile";
+import { addClient, addMiniDay, addShoot } from "./newRecords";
+import type { GivenAnswers, ImportQuestion, ParsedEntry, ParsedShoot } from "./parsedFile";
+import { isTicked, type PreviewRow, type Tick, type Ticks } from "./previewRows";
+import type { Part } from "./source";
+import type { Staging } from "./staging";
+import { nameTitledClients } from "./titledClients";
 
 const WERE_THEY_PAID = "pastShootsPaid";
 
-export interface Plan {
-  changes: Change[];
-  /** The kind of each record that is added. */
-  kinds: Kind[];
-}
-
 const isShoot = (entry: ParsedEntry): entry is ParsedShoot => entry.kind === "shoot";
 
-const paymentIsUnknown = ({ paid, date, fields }: ParsedShoot, today: Day): boolean =>
-  paid === undefined && date < today && Boolean(fields.price) && fields.status !== "cancelled";
+const wereTheyPaid = (count: number): ImportQuestion => ({
+  id: WERE_THEY_PAID,
+  question: "The file doesn't say what was paid. Were its past shoots paid in full?",
+  answers: { yes: `Yes, mark ${counted(count, "shoot")} paid`, no: "No, leave unpaid" },
+});
 
-/** Such an event is most likely that shoot itself, under another title. */
-export const isOnBookedDay = (entry: ParsedEntry, studio: Studio): boolean =>
-  isShoot(entry) && shootsOn(studio, entry.date).length > 0;
-
-/** What has to be asked before these entries can be added. */
-export async function questionsBeforeImport(
-  entries: ParsedEntry[],
-  studio: Studio,
-  today: Day,
-): Promise<ImportQuestion[]> {
-  const shoots = entries.filter(isShoot);
-  const unknown = shoots.filter((shoot) => paymentIsUnknown(shoot, today)).length;
-  const paid = {
-    id: WERE_THEY_PAID,
-    question: "The file doesn't say what was paid. Were its past shoots paid in full?",
-    answers: { yes: `Yes, mark ${counted(unknown, "shoot")} paid`, no: "No, leave unpaid" },
-  };
-  return [...(unknown > 0 ? [paid] : []), ...(await clientQuestions(shoots, studio))];
-}
-
-/** An import only ever creates, so its Undo can't touch what was there before. */
-export async function planImport(
-  entries: ParsedEntry[],
-  answers: GivenAnswers,
-  currency: string,
-  studio: Studio,
-  context: EditContext,
-): Promise<Plan> {
-  const { today, now: createdAt, newId } = context;
-  const hasPrices = entries.some((entry) => "fields" in entry && entry.fields.price);
-  const plan: Plan = { changes: hasPrices ? pinCurrency(studio, currency) : [], kinds: [] };
-  const addedTypes = new Map<string, string>();
-
-  function add<K extends Kind>(kind: K, content: Content<RecordOf<K>>): string {
-    const id = newId();
-    plan.changes.push(create(kind, id, content));
-    plan.kinds.push(kind);
-    return id;
-  }
-
-  const clientIds = await matchClients(
-    entries.filter(isShoot),
-    studio,
-    answers,
-    ({ client, identity }) =>
-      add("client", { ...clientFromForm(client), importKey: identity?.key, createdAt }),
+/** Stages what one part of a file adds and changes, and says what becomes of each entry. */
+export async function planPart(
+  part: Part,
+  all: ParsedEntry[],
+  { answers, ticks }: { answers: GivenAnswers; ticks: Ticks },
+  formats: Formats,
+  staging: Staging,
+): Promise<{ rows: PreviewRow[]; questions: ImportQuestion[] }> {
+  const isCalendar = part.format === "calendar";
+  const entries = all.filter((entry) => entry.kind !== "nothing");
+  const people = entries.flatMap((entry) =>
+    isCalendar || entry.kind === "miniDay" ? [] : entry.client.name,
   );
+  const formerNames = await nameTitledClients(people, staging);
+  const studio = await staging.studio();
+  const around = { studio, formats, today: staging.today };
 
-  function typeIdFor(name: string): string {
-    const known = name
-      ? (typeNamed(studio, name)?.id ?? addedTypes.get(typeKey(name)))
-      : OTHER_TYPE.id;
-    const id = known ?? add("shootType", { name, builtIn: false });
-    addedTypes.set(typeKey(name), id);
-    return id;
+  const sure = await alreadyHere(entries, studio);
+  const others = entries.filter((entry) => !sure.has(entry));
+  const likely = await likelyHere(others, sure.values(), answers, around);
+  const recordOf = (entry: Readable): Importable | undefined =>
+    sure.get(entry) ?? likely.get(entry)?.record;
+  const matched = new Set(entries.map(recordOf));
+
+  /** Such an event is most likely a shoot that is here, under another title. */
+  const isOnBookedDay = (entry: Readable): boolean =>
+    isCalendar &&
+    isShoot(entry) &&
+    clientsNamed(studio, entry.client.name).length === 0 &&
+    shootsOn(staging.original, entry.date).some(({ id }) => !matched.has(studio.shoot.get(id)));
+
+  const tickOf = (entry: Readable): Tick | undefined =>
+    part.format === "spreadsheet" || recordOf(entry)
+      ? undefined
+      : {
+          id: `${part.name}\n${entry.place}`,
+          usually: !(isShoot(entry) && entry.laterDay) && !isOnBookedDay(entry),
+        };
+  const entryTicks = new Map(
+    await mapInSlices(entries, (entry) => [entry, tickOf(entry)] as const),
+  );
+  const isWanted = (entry: Readable): boolean => isTicked(entryTicks.get(entry), ticks);
+  const wanted = others.filter(isWanted);
+
+  function paymentIsUnknown(entry: ParsedShoot): boolean {
+    const { paid, date, fields } = entry;
+    if (
+      paid !== undefined ||
+      date >= staging.today ||
+      !fields.price ||
+      fields.status === "cancelled"
+    )
+      return false;
+    const known = recordOf(entry);
+    return (
+      known?.kind !== "shoot" || (known.price === 0 && paymentsOf(studio, known.id).length === 0)
+    );
   }
 
-  function paidFor(entry: ParsedShoot): Hundredths {
-    const inFull = paymentIsUnknown(entry, today) && answers[WERE_THEY_PAID] === "yes";
-    return inFull
+  const paidFor = (entry: ParsedShoot): Hundredths =>
+    answers[WERE_THEY_PAID] === "yes" && paymentIsUnknown(entry)
       ? toHundredths(entry.fields.price ?? 0)
       : (entry.paid ?? entry.depositPaid ?? NO_MONEY);
-  }
 
-  const bookingOf = ({ typeName, date, slots, fields }: ParsedBooking): Booking => ({
-    typeId: typeIdFor(typeName),
-    date,
-    slots: slots.map((slot, order) => ({ id: newId(), ...slot, order })),
-    travelMinutes: 0,
-    price: 0,
-    deposit: 0,
-    ...fields,
-  });
-
-  const miniDayIds = await matchMiniDays(entries, studio, (day) =>
-    add("miniDay", { ...bookingOf(day), title: day.title, importKey: importKeyOf(day) }),
+  const clientIds = await matchClients(wanted.filter(isShoot), studio, answers, (mention) =>
+    addClient(
+      mention,
+      {
+        importKey: mention.identity?.key,
+        assumedName: isCalendar ? mention.client.name : undefined,
+      },
+      staging,
+    ),
+  );
+  const miniDayIds = await matchMiniDays(
+    wanted.filter((entry) => !recordOf(entry)),
+    studio,
+    (day) => addMiniDay(day, staging),
   );
 
-  function addPayments(shootId: string, entry: ParsedShoot): void {
-    const { date, payments = [] } = entry;
-    payments.forEach((payment, position) => {
-      // A millisecond apart, so that those of one day keep their order.
-      const stamp = new Date(Date.parse(createdAt) + position).toISOString();
-      add("payment", { ...payment, shootId, createdAt: stamp });
-    });
-    const paid = paidFor(entry);
-    const unlisted = excess(paid, sumOfAmounts(payments));
-    if (paid > 0 && unlisted > 0)
-      add("payment", undatedPayment({ id: shootId, date }, unlisted, context));
+  function add(entry: Readable): void {
+    if (entry.kind === "client") addClient(entry, { importKey: importKeyOf(entry) }, staging);
+    if (entry.kind !== "shoot") return;
+    const links = { clientId: clientIds.get(entry) as string, miniDayId: miniDayIds.get(entry) };
+    addShoot(entry, links, paidFor(entry), studio, staging);
   }
 
-  function addShoot(entry: ParsedShoot): void {
-    const { date, fields } = entry;
-    const booking = bookingOf(entry);
-    const id = add("shoot", {
-      ...booking,
-      clientId: clientIds.get(entry) as string,
-      miniDayId: miniDayIds.get(entry),
-      dueDays: (fields.dueDays ?? usualDueDays(studio, booking.typeId)) || undefined,
-      status: fields.status ?? (date < today ? "completed" : "planned"),
-      importKey: importKeyOf(entry),
-      createdAt,
-    });
-    addPayments(id, entry);
+  function cautionAbout(entry: Readable): string | undefined {
+    if (isOnBookedDay(entry)) return "You already have a shoot on this day.";
+    return entry.kind === "client" && clientsNamed(studio, entry.client.name).length > 0
+      ? "You already have a client of this name. This adds another."
+      : undefined;
   }
 
-  await mapInSlices(entries, (entry) => {
-    if (isShoot(entry)) addShoot(entry);
-    else if (entry.kind === "client")
-      add("client", { ...clientFromForm(entry.client), importKey: importKeyOf(entry), createdAt });
-  });
-  return plan;
+  const merge = createMerger(part, ticks, formerNames, around, staging);
+
+  function rowsFor(entry: ParsedEntry): PreviewRow[] {
+    if (entry.kind === "nothing") return [{ part, entry, outcome: "leftOut" }];
+    const record = recordOf(entry);
+    if (!record && isWanted(entry)) add(entry);
+    const { filled, offers = [] } =
+      entry.kind === "miniDay" || !isWanted(entry)
+        ? {}
+        : merge(entry, {
+            record,
+            clientId: clientIds.get(entry),
+            paid: isShoot(entry) ? paidFor(entry) : NO_MONEY,
+            moves: likely.get(entry)?.moves,
+          });
+    if (!record) {
+      const outcome = isShoot(entry) && entry.unread?.length ? "rough" : "new";
+      return [
+        { part, entry, outcome, tick: entryTicks.get(entry), note: cautionAbout(entry) ?? filled },
+        ...offers,
+      ];
+    }
+    if (filled !== undefined) return [{ part, entry, outcome: "fills", note: filled }, ...offers];
+    return offers.length > 0 ? offers : [{ part, entry, outcome: "here" }];
+  }
+
+  const unknown = entries.filter(
+    (entry) => isShoot(entry) && isWanted(entry) && paymentIsUnknown(entry),
+  ).length;
+  return {
+    rows: (await mapInSlices(all, rowsFor)).flat(),
+    questions: [
+      ...(unknown > 0 ? [wereTheyPaid(unknown)] : []),
+      ...(await clientQuestions(wanted.filter(isShoot), studio)),
+      ...wanted.flatMap((entry) => likely.get(entry)?.asked ?? []),
+    ],
+  };
 }

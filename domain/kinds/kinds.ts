@@ -1,5 +1,5 @@
 import { isObject } from "@/utils/json";
-import { between, isNumber, listOf, oneOf } from "@/utils/shape";
+import { between, isNumber, isText, listOf, oneOf } from "@/utils/shape";
 
 import {
   APPEARANCES,
@@ -98,6 +98,8 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       birthday: maybe(birthday("Birthday")),
       notes: maybe(longText("Notes")),
       importKey: bookkeeping,
+      assumedName: bookkeeping,
+      importEdits: maybe(count(null)),
       createdAt: bookkeeping,
       mergedInto: bookkeeping,
     },
@@ -136,6 +138,9 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       createdAt: bookkeeping,
       deletedWithClient: maybe(flag(null)),
       importKey: bookkeeping,
+      unread: maybe(field(listOf(isText))(null)),
+      assumed: maybe(field(isObject)(null)),
+      importEdits: maybe(count(null)),
     },
     together: [...bookingGroups, ["status", "confirmedOn"], ["date", "dueNotBefore"]],
     onToday: { days: ({ date }) => ({ from: date, to: date }) },

@@ -7,7 +7,7 @@ import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
 import { type Bill, billOf, extrasFor } from "./bill";
 
-export type PaymentStatus = "unpaid" | "partly paid" | "deposit paid" | "paid";
+export type PaymentStatus = "unpaid" | "partly paid" | "deposit paid" | "paid" | "price?";
 
 /** Every figure about one shoot's money. Screens, totals and documents all start from here. */
 export interface Balance extends Bill {
@@ -46,6 +46,10 @@ export function paymentsOf(studio: Studio, shootId: string): Payment[] {
   );
 }
 
+/** Its price is 0 only because an import could not read it. */
+export const lacksPrice = ({ price, unread }: Shoot): boolean =>
+  price === 0 && unread?.includes("price") === true;
+
 function paymentStatus(bill: Bill, deposit: Hundredths, paidAmount: Hundredths): PaymentStatus {
   if (paidAmount >= bill.total) return "paid";
   if (paidAmount === 0) return "unpaid";
@@ -62,9 +66,9 @@ export function balanceOf(studio: Studio, shoot: Shoot): Balance {
     paidAmount,
     received: lesser(paidAmount, bill.total),
     remaining: excess(bill.total, paidAmount),
-    overpaid: excess(paidAmount, bill.total),
+    overpaid: lacksPrice(shoot) ? NO_MONEY : excess(paidAmount, bill.total),
     depositMissing: excess(deposit, paidAmount),
-    status: paymentStatus(bill, deposit, paidAmount),
+    status: lacksPrice(shoot) ? "price?" : paymentStatus(bill, deposit, paidAmount),
   });
 }
 

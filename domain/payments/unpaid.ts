@@ -6,7 +6,7 @@ import { type Day, daysAfter } from "../time";
 import { balanceOf } from "./balance";
 
 const allUnpaid = derivedFrom(["shoot", "extra", "payment"], (studio) =>
-  shootsIn(studio).filter((shoot) => isActive(shoot) && balanceOf(studio, shoot).remaining > 0),
+  shootsIn(studio).filter((shoot) => isActive(shoot) && balanceOf(studio, shoot).status !== "paid"),
 );
 
 /** Oldest first. */

@@ -25,6 +25,7 @@ import { adjustPaid, dayPaid } from "./amountPaid";
 import { companionsOf } from "./bookingForm";
 import { type ShootForm, shootFromForm, shootToForm } from "./shootForm";
 import { statusesAfter } from "./status";
+import { withEntered } from "./unread";
 
 /** A shoot as its editor found it. */
 export interface OpenedShoot {
@@ -107,11 +108,17 @@ export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: stri
     if (changed.typeId && shoot.dueDays === usualDueDays(studio, shoot.typeId)) {
       changed.dueDays = usualDueDays(studio, fields.typeId);
     }
+    const typed = differences(opened.form, form);
+    const entered = {
+      price: "price" in typed,
+      paid: "paidAmount" in typed,
+      time: "slots" in typed,
+    };
     return [
       ...companions,
       // Revived for any change, since even a payment is lost with its shoot.
       checked(
-        saveChanges<Shoot>(shoot, () => changed),
+        saveChanges<Shoot>(shoot, (current) => ({ ...changed, ...withEntered(current, entered) })),
         context.today,
       ),
       ...reattach(studio, shoot.id, opened.form.checklists, form.checklists),
