@@ -10,6 +10,7 @@ import type { Formats } from "./formats";
 import type { FieldDescription, ValueStyle } from "./kinds/fields";
 import { descriptionOf, isKnownKind } from "./kinds/kinds";
 import { toHundredths } from "./money";
+import { taxLabel } from "./payments/bill";
 import { coordinatesInWords } from "./places/coordinates";
 import type {
   BookedPackage,
@@ -51,8 +52,8 @@ export function titleOf(record: KnownRecord, { studio, formats }: Surroundings):
   return `${name}, ${formats.shortDay(record.date)}`;
 }
 
-export const taxInWords = ({ name, rate, added }: Tax): string =>
-  `${name} ${rate}%, ${added ? "added" : "included"}`;
+export const taxInWords = (tax: Tax, formats: Formats): string =>
+  `${taxLabel(tax, formats)}, ${tax.added ? "added" : "included"}`;
 
 const STYLES: Record<ValueStyle, (value: never, around: Surroundings) => string> = {
   longText: String,
@@ -71,7 +72,7 @@ const STYLES: Record<ValueStyle, (value: never, around: Surroundings) => string>
       .map(({ text, done }) => (done ? `✓ ${text}` : text))
       .join("\n"),
   package: ({ name }: BookedPackage) => name,
-  tax: taxInWords,
+  tax: (tax: Tax, { formats }) => taxInWords(tax, formats),
   instalments: (instalments: Instalment[], { formats }) =>
     instalments
       .map(({ amount, dueOn }) =>

@@ -17,6 +17,7 @@ import {
 import { pointingBy } from "./kinds/pointers";
 import { type Hundredths, minus, toAmount, toHundredths } from "./money";
 import { balanceOf, sumOfAmounts } from "./payments/balance";
+import { taxIn } from "./payments/bill";
 import type { Expense, Saved, Shoot } from "./records";
 import { pinCurrency } from "./settings";
 import type { DayRange } from "./shoots/shootList";
@@ -43,9 +44,11 @@ export function expensesOf(studio: Studio, shootId: string): Expense[] {
   return sortedBy(forShoot(studio, shootId), ({ date }) => date);
 }
 
-/** What has been paid for a shoot so far, less what it cost. */
+/** What has been paid for a shoot so far, less its tax and what it cost. */
 export function earnedBy(studio: Studio, shoot: Shoot): Hundredths {
-  return minus(balanceOf(studio, shoot).paidAmount, sumOfAmounts(expensesOf(studio, shoot.id)));
+  const { paidAmount, received } = balanceOf(studio, shoot);
+  const kept = minus(paidAmount, taxIn(received, shoot.tax));
+  return minus(kept, sumOfAmounts(expensesOf(studio, shoot.id)));
 }
 
 /** The last used first. */

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { at, client, formats, payment, shoot, studioOf } from "@/dev/testing/records";
+import { at, client, formats, payment, shoot, slots, studioOf } from "@/dev/testing/records";
 
 import { confirmationOf, paymentNudgeOf } from "./messages";
 
@@ -38,4 +38,16 @@ test("a confirmation asks for what is due by now, or else the next part", () => 
   assert.deepEqual(asked("2027-01-08", 800), ["Instalment to pay: £1,200, by Monday 1 March 2027"]);
   assert.deepEqual(asked("2027-03-02", 0), ["To pay now: £2,000"]);
   assert.equal(asked("2027-03-02", 3000), null);
+});
+
+test("a confirmation names the package, lists a few times, and gives many as one span", () => {
+  const times = ["09:00-09:30", "10:00-10:30", "11:00-11:30", "12:00-12:30"];
+  const confirmed = (count) =>
+    written(confirmationOf, "2027-01-08", 0, {
+      ...wedding,
+      package: { name: "Full day" },
+      slots: slots(...times.slice(0, count)),
+    });
+  assert.match(confirmed(2), /Full day\n.*\n09:00–09:30, 10:00–10:30\n/);
+  assert.match(confirmed(4), /\n09:00–12:30\n/);
 });

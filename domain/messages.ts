@@ -1,20 +1,23 @@
-import { onLines } from "@/utils/text";
+import { dotted, onLines } from "@/utils/text";
 
 import type { Formats } from "./formats";
 import { openSlotsOf } from "./miniDays/miniDays";
 import { toHundredths } from "./money";
 import { balanceOf } from "./payments/balance";
-import { nameOfTotal } from "./payments/bill";
+import { nameOfTotal, withTax } from "./payments/bill";
 import { type Part, type Standing, standingOf } from "./payments/due";
 import { clockOf, periodOf } from "./places/clocks";
 import type { MiniDay, Shoot } from "./records";
 import { settingsOf } from "./settings";
 import { shootTitle } from "./shoots/shootTypes";
+import { wholeSpan } from "./shoots/slots";
 import { isActive } from "./shoots/status";
 import type { Studio } from "./studio";
 import type { Now } from "./time";
 
 // These go to clients, so they hold no notes, and no slot labels, which can name other people.
+
+const MOST_TIMES_LISTED = 3;
 
 function greeting(studio: Studio, shoot: Shoot): string {
   const client = studio.client.get(shoot.clientId);
@@ -35,10 +38,11 @@ function whatToPay(
 export function confirmationOf(studio: Studio, shoot: Shoot, now: Now, formats: Formats): string {
   const { fullDay, timeSpan, money } = formats;
   const { total, paidAmount, remaining } = balanceOf(studio, shoot);
+  const spans = shoot.slots.length > MOST_TIMES_LISTED ? [wholeSpan(shoot.slots)] : shoot.slots;
   const when = onLines(
-    shootTitle(studio, shoot),
+    dotted(shootTitle(studio, shoot), shoot.package?.name),
     fullDay(shoot.date),
-    shoot.slots.map(timeSpan).join(", "),
+    spans.map(timeSpan).join(", "),
     shoot.location,
   );
   if (!isActive(shoot))
@@ -111,7 +115,7 @@ export function openTimesOf(
     day.title,
     fullDay(day.date),
     day.location,
-    day.price > 0 && `${money(toHundredths(day.price))} a session`,
+    day.price > 0 && `${money(withTax(toHundredths(day.price), settingsOf(studio).tax))} a session`,
   );
   return `${about}\n\n${open.length > 0 ? onLines("Open times:", ...open) : none}`;
 }

@@ -178,7 +178,7 @@ export interface Shoot extends Envelope, Booking, Terms {
   instalments?: Instalment[];
   /** In place of a week after confirming. */
   depositDueOn?: Day;
-  /** Set by a move, so that the balance is not overdue from before it. */
+  /** Set by a move or another type, so that the balance is not overdue from before it. */
   dueNotBefore?: Day;
   deliveredOn?: Day;
   galleryUrl?: string;

@@ -22,7 +22,7 @@ test("a package from the price list fills a booking, with the studio's tax", asy
   await app.choice("Wedding").click();
   await app.choice("Full day · £3,200").dblclick();
   await expect(app.field("Deposit")).toHaveValue("800");
-  await expect(app.text("With 20% VAT, the price comes to £3,840.")).toBeVisible();
+  await expect(app.text("With VAT 20%, the price comes to £3,840.")).toBeVisible();
   await app.choice("Portrait").click();
   await expect(app.field("Price")).toHaveValue("");
   await expect(app.button("End")).toContainText("11:00");

@@ -40,12 +40,16 @@ export async function askAboutPayments(
 }
 
 /**
- * What has to go with cutting a shoot's price or extras by this much, before any added tax.
- * Undefined if the user backs out.
+ * What has to go with cutting a shoot's price or extras by this much, before any added tax, or
+ * with another tax. Undefined if the user backs out.
  */
-export async function askIfSameMoney(shoot: Shoot, cut: Hundredths): Promise<Edit | undefined> {
+export async function askIfSameMoney(
+  shoot: Shoot,
+  cut: Hundredths,
+  taxed?: Pick<Shoot, "tax">,
+): Promise<Edit | undefined> {
   const studio = currentStudio();
-  const same = perhapsRefunded(studio, shoot, cut);
+  const same = perhapsRefunded(studio, shoot, cut, taxed);
   if (same === 0) return NOTHING_MORE;
   const { takenOff } = balanceOf(studio, shoot);
   return ask({

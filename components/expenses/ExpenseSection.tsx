@@ -22,7 +22,7 @@ export function ExpenseSection({ shoot }: { shoot: Shoot }): ReactElement {
         <IconRow
           icon="trending-up"
           title={`Earned ${money(earnedBy(studio, shoot))}`}
-          detail="Paid so far, less expenses"
+          detail={`Paid so far, less ${shoot.tax ? `${shoot.tax.name} and ` : ""}expenses`}
         />
       )}
     </RowSection>

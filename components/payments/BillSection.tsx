@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { minus, negated, toHundredths } from "@/domain/money";
 import { balanceOf } from "@/domain/payments/balance";
-import { extrasOf, lineTotal } from "@/domain/payments/bill";
+import { extrasOf, lineTotal, taxLabel } from "@/domain/payments/bill";
 import type { Extra, Shoot } from "@/domain/records";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useSurroundings } from "@/hooks/useSurroundings";
@@ -22,10 +22,8 @@ interface BillSectionProps {
 /** How a shoot's total comes about. */
 export function BillSection({ shoot, onOpenTax }: BillSectionProps): ReactElement {
   const navigation = useAppNavigation();
-  const {
-    studio,
-    formats: { money },
-  } = useSurroundings();
+  const { studio, formats } = useSurroundings();
+  const { money, decimal } = formats;
   const [editing, setEditing] = useState<{ opened?: Extra }>();
   const [balance, extras] = [balanceOf(studio, shoot), extrasOf(studio, shoot.id)];
   const { tax } = shoot;
@@ -47,9 +45,9 @@ export function BillSection({ shoot, onOpenTax }: BillSectionProps): ReactElemen
             key={extra.id}
             title={extra.title}
             detail={
-              (extra.quantity ?? 1) === 1
+              extra.quantity === undefined || extra.quantity === 1
                 ? undefined
-                : `${extra.quantity} × ${money(toHundredths(extra.amount))}`
+                : `${decimal(extra.quantity)} × ${money(toHundredths(extra.amount))}`
             }
             figure={money(lineTotal(extra))}
             onPress={() => setEditing({ opened: extra })}
@@ -57,7 +55,7 @@ export function BillSection({ shoot, onOpenTax }: BillSectionProps): ReactElemen
         ))}
         {tax?.added && (
           <AmountRow
-            title={`${tax.name} ${tax.rate}%`}
+            title={taxLabel(tax, formats)}
             figure={money(minus(balance.beforeRefunds, balance.sum))}
             onPress={onOpenTax}
           />

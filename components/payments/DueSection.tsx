@@ -34,7 +34,8 @@ interface DueSectionProps {
 
 /** A shoot's payment plan. */
 export function DueSection({ shoot, onOpenTerms }: DueSectionProps): ReactElement | null {
-  const { studio, formats } = useSurroundings();
+  const around = useSurroundings();
+  const { studio, formats } = around;
   const now = useNow();
   const [editing, setEditing] = useState<Editing>();
   const close = (): void => setEditing(undefined);
@@ -61,7 +62,7 @@ export function DueSection({ shoot, onOpenTerms }: DueSectionProps): ReactElemen
       <AmountRow
         key={part.id}
         title={part.title}
-        detail={partInWords(part, isLate, formats)}
+        detail={partInWords(part, isLate, around)}
         figure={part.unpaid > 0 ? formats.money(part.unpaid) : "Paid"}
         tone={part.unpaid > 0 ? unpaidTone : "good"}
         onPress={() => open(part)}

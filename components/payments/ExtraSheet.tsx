@@ -16,7 +16,7 @@ import {
 import { earlierExtras } from "@/domain/payments/extras";
 import { AS_EDIT, useEditor } from "@/hooks/useEditor";
 import { useSurroundings } from "@/hooks/useSurroundings";
-import { askAndRemoveExtra, askAndSaveExtra } from "@/store/extraActions";
+import { askAndRemoveExtra, askAndSaveExtra } from "@/store/billActions";
 import { dotted } from "@/utils/text";
 
 import { ChipGroup, ChoiceChip } from "../ChoiceChip";

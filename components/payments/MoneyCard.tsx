@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { space } from "@/constants/theme";
@@ -18,50 +18,65 @@ import { FlatCard } from "../FlatCard";
 import { NudgeButton } from "../followUp/NudgeButton";
 import { LinkButton } from "../LinkButton";
 import { Meter } from "../Meter";
+import { PillButton } from "../PillButton";
 import { Row, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
+import { ExtraSheet } from "./ExtraSheet";
 import { LikelyDouble } from "./LikelyDouble";
 import { RecordPaymentButton } from "./RecordPaymentButton";
 
 export function MoneyCard({ shoot }: { shoot: Shoot }): ReactElement {
   const navigation = useAppNavigation();
-  const { studio, formats } = useSurroundings();
+  const around = useSurroundings();
+  const { studio, formats } = around;
   const { money } = formats;
   const balance = balanceOf(studio, shoot);
   const waived = balance.remaining > 0 && !isActive(shoot);
   const standing = standingOf(studio, shoot, useNow());
   const isLate = standing.overdue > 0 || standing.lateDeposit > 0;
-  const due = standingInWords(standing, balance.remaining, formats);
+  const due = standingInWords(standing, balance.remaining, around);
+  const hasMoney = balance.total > 0 || balance.paidAmount > 0;
+  const [selling, setSelling] = useState(false);
 
   return (
     <FlatCard role="group" aria-label="Money" style={styles.card}>
       <Stack gap="sm">
-        <Row wrap apart style={styles.top}>
-          <View role="group" aria-label="Remaining balance" style={styles.figure}>
-            <Caption>Remaining balance</Caption>
-            <Txt variant="hero" struck={waived}>
-              {money(balance.remaining)}
-            </Txt>
-            {due ? <Caption color={isLate ? "error" : "quiet"}>{due}</Caption> : null}
-            {waived && <Caption>Not owed, as it is cancelled</Caption>}
-            {balance.overpaid > 0 && (
-              <Txt variant="control" color="link">{`Overpaid by ${money(balance.overpaid)}`}</Txt>
-            )}
-          </View>
-          <View style={styles.links}>
-            <LinkButton
-              leadsOn
-              label="Details"
-              spokenAs="Details, money"
-              onPress={() => navigation.navigate("Money", { id: shoot.id })}
-            />
-            {isLate && <NudgeButton shoot={shoot} />}
-          </View>
-        </Row>
-        <Meter part={balance.received} whole={balance.total} />
+        <View role="group" aria-label="Remaining balance">
+          <Row>
+            <Caption style={styles.words}>Remaining balance</Caption>
+            <View style={styles.link}>
+              <LinkButton
+                leadsOn
+                label="Details"
+                spokenAs="Details, money"
+                onPress={() => navigation.navigate("Money", { id: shoot.id })}
+              />
+            </View>
+          </Row>
+          <Txt variant="hero" struck={waived} style={styles.figure}>
+            {money(balance.remaining)}
+          </Txt>
+          {due ? (
+            <Row>
+              <Caption color={isLate ? "error" : "quiet"} style={styles.words}>
+                {due}
+              </Caption>
+              {isLate && (
+                <View style={styles.link}>
+                  <NudgeButton shoot={shoot} />
+                </View>
+              )}
+            </Row>
+          ) : null}
+          {waived && <Caption>Not owed, as it is cancelled</Caption>}
+          {balance.overpaid > 0 && (
+            <Txt variant="control" color="link">{`Overpaid by ${money(balance.overpaid)}`}</Txt>
+          )}
+        </View>
+        {balance.total > 0 && <Meter part={balance.received} whole={balance.total} />}
         <Row wrap apart>
-          <Caption>{`Paid ${money(balance.paidAmount)}`}</Caption>
-          <Caption>{`Deposit ${money(balance.deposit)}`}</Caption>
+          {hasMoney && <Caption>{`Paid ${money(balance.paidAmount)}`}</Caption>}
+          {hasMoney && <Caption>{`Deposit ${money(balance.deposit)}`}</Caption>}
           <Caption>{`${nameOfTotal(shoot, balance.total)} ${money(balance.total)}`}</Caption>
         </Row>
       </Stack>
@@ -69,15 +84,20 @@ export function MoneyCard({ shoot }: { shoot: Shoot }): ReactElement {
         <Callout tone="caution">{OVER_REFUNDED}</Callout>
       )}
       <LikelyDouble shootId={shoot.id} />
+      {balance.overpaid > 0 && isActive(shoot) && (
+        <PillButton label="Record what was sold" onPress={() => setSelling(true)} />
+      )}
       <RecordPaymentButton shoot={shoot} />
+      {selling && <ExtraSheet task={{ shoot }} onClose={() => setSelling(false)} />}
     </FlatCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: space.snug },
-  top: { alignItems: "flex-start" },
-  figure: { flexGrow: 1, flexBasis: "60%" },
-  // Lines the link's words up with the caption, though its target is taller.
-  links: { alignItems: "flex-end", marginTop: -space.snug },
+  words: { flex: 1 },
+  // No wider than its digits, so that it covers neither link's target.
+  figure: { alignSelf: "flex-start" },
+  // A link's target is taller than the caption beside it.
+  link: { marginVertical: -space.snug },
 });

@@ -31,6 +31,8 @@ import { MoneyField } from "../form/MoneyField";
 import { Suggestions } from "../form/Suggestions";
 import { TextField } from "../form/TextField";
 import { PillButton } from "../PillButton";
+import { Stack } from "../Stack";
+import { Caption } from "../Txt";
 import { SaleField } from "./SaleField";
 import { StillOwedField } from "./StillOwedField";
 
@@ -112,17 +114,14 @@ export function PaymentSheet({ task, onClose }: PaymentSheetProps): ReactElement
       ) : (
         <SaleField control={control} task={task} />
       )}
-      <FieldRow hint="The client sees the method, but never the note.">
-        <TextField
-          control={control}
-          name="method"
-          label="Method"
-          width={140}
-          placeholder="Optional"
-        />
-        <TextField control={control} name="note" label="Note" width={150} placeholder="Optional" />
-      </FieldRow>
-      <Suggestions control={control} name="method" label="Usual methods" suggestions={METHODS} />
+      <Stack gap="sm">
+        <FieldRow>
+          <TextField control={control} name="method" label="Method" placeholder="Optional" />
+          <TextField control={control} name="note" label="Note" placeholder="Optional" />
+        </FieldRow>
+        <Suggestions control={control} name="method" label="Usual methods" suggestions={METHODS} />
+        <Caption>The client sees the method, but never the note.</Caption>
+      </Stack>
     </FormSheet>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 
 import { taxInWords } from "@/domain/describe";
-import { changeTax, taxFormSchema, taxFromForm, taxToForm } from "@/domain/payments/taxForm";
+import { taxFormSchema, taxFromForm, taxToForm } from "@/domain/payments/taxForm";
 import type { Shoot, Tax } from "@/domain/records";
 import { useEditor } from "@/hooks/useEditor";
+import { useFormats } from "@/hooks/useFormats";
 import { useInitialValue } from "@/hooks/useInitialValue";
 import { useSetting } from "@/hooks/usePlanner";
-import { commit } from "@/store/perform";
+import { askAndChangeTax } from "@/store/billActions";
 import { sameJson } from "@/utils/json";
 
 import { FormSheet } from "../form/FormSheet";
@@ -15,12 +16,12 @@ import { TaxFields } from "./TaxFields";
 
 export function TaxSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }): ReactElement {
   const opened = useInitialValue(() => shoot);
+  const formats = useFormats();
   const usual = useSetting("tax");
-  const save = (tax: Tax | undefined): Promise<void> =>
-    commit(changeTax(opened, tax), tax ? "Tax saved" : "Tax removed");
+  const save = (tax: Tax | undefined): Promise<void> => askAndChangeTax(opened, tax);
   const editor = useEditor({
     schema: taxFormSchema,
-    initial: taxToForm(opened.tax),
+    initial: taxToForm(opened.tax, formats),
     store: (form) => save(taxFromForm(form)),
     onStored: onClose,
   });
@@ -28,7 +29,7 @@ export function TaxSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }):
   return (
     <FormSheet
       title="Tax on this shoot"
-      subtitle={other && `The studio's is ${taxInWords(other)}`}
+      subtitle={other && `The studio's is ${taxInWords(other, formats)}`}
       editor={editor}
       footer={
         <>

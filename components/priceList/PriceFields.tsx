@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { type Control, useWatch } from "react-hook-form";
 
 import { typedMoney } from "@/domain/inputRules";
-import { withTax } from "@/domain/payments/bill";
+import { taxLabel, withTax } from "@/domain/payments/bill";
 import type { Tax } from "@/domain/records";
 import type { PriceForm } from "@/domain/shoots/priceForm";
 import { useFormats } from "@/hooks/useFormats";
@@ -21,11 +21,11 @@ interface PriceFieldsProps<Form extends PriceForm> {
 export function PriceFields<Form extends PriceForm>(props: PriceFieldsProps<Form>): ReactElement {
   const { label = "Price", tax, children } = props;
   const control = props.control as unknown as Control<PriceForm>;
-  const { currency, money } = useFormats();
-  const price = typedMoney(useWatch({ control, name: "price" }), currency);
+  const formats = useFormats();
+  const price = typedMoney(useWatch({ control, name: "price" }), formats.currency);
   const hint =
     tax?.added && price > 0
-      ? `With ${tax.rate}% ${tax.name}, the price comes to ${money(withTax(price, tax))}.`
+      ? `With ${taxLabel(tax, formats)}, the price comes to ${formats.money(withTax(price, tax))}.`
       : undefined;
   return (
     <FieldRow hint={hint}>

@@ -51,10 +51,12 @@ export function ShootEditor({
 }: ShootEditorProps): ReactElement {
   const { currency } = useFormats();
   const today = useToday();
+  const studio = useStudio();
+  const stored = studio.shoot.get(shootId);
   const editor = usePageEditor({
     thing: "shoot",
     isNew,
-    schema: shootFormSchema(currency, today),
+    schema: shootFormSchema(currency, today, stored),
     initial,
     toEdit: (values) => toEdit(values, currency),
     confirmation: ({ status }) =>
@@ -65,11 +67,10 @@ export function ShootEditor({
   const { control } = form;
   const booking = bookingPartOf(form);
   const { miniDayId } = initial;
-  const studio = useStudio();
   const [date, status] = useWatch({ control, name: ["date", "status"] });
   const miniDay = miniDayOf(studio, { miniDayId, date });
   const studioTax = useSetting("tax");
-  const tax = isNew ? studioTax : studio.shoot.get(shootId)?.tax;
+  const tax = isNew ? studioTax : stored?.tax;
   const [typeFollows, setTypeFollows] = useState(proposesType);
 
   function proposeType(clientId: string): void {

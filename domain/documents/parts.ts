@@ -2,7 +2,7 @@ import { dotted, onLines } from "@/utils/text";
 
 import type { Formats } from "../formats";
 import { minus, negated, toHundredths } from "../money";
-import { type Bill, extrasOf, lineTotal } from "../payments/bill";
+import { type Bill, extrasOf, lineTotal, taxLabel } from "../payments/bill";
 import type { Client, Extra, Shoot, Tax } from "../records";
 import { settingsOf } from "../settings";
 import { shootTitle } from "../shoots/shootTypes";
@@ -50,16 +50,16 @@ export function linesOf(studio: Studio, shoot: Shoot): Line[] {
 }
 
 /** The steps from the lines to the total, and then its tax, unless a step has shown just that. */
-export function sumsOf(bill: Bill, tax: Tax | undefined, { decimal }: Formats): Sum[] {
-  const named = ({ name, rate }: Tax): string => `${name} ${decimal(rate)}%`;
+export function sumsOf(bill: Bill, tax: Tax | undefined, formats: Formats): Sum[] {
   const sums: Sum[] = [];
-  if (tax?.added) sums.push({ label: named(tax), amount: minus(bill.beforeRefunds, bill.sum) });
+  if (tax?.added)
+    sums.push({ label: taxLabel(tax, formats), amount: minus(bill.beforeRefunds, bill.sum) });
   if (bill.takenOff > 0) sums.push({ label: "Less refunds", amount: negated(bill.takenOff) });
   if (sums.length > 0) sums.unshift({ label: "Subtotal", amount: bill.sum });
   sums.push({ label: "Total", amount: bill.total, isTotal: true });
   if (tax && (!tax.added || bill.takenOff > 0)) {
     sums.push(
-      { label: `Includes ${named(tax)}`, amount: bill.tax },
+      { label: `Includes ${taxLabel(tax, formats)}`, amount: bill.tax },
       { label: `Without ${tax.name}`, amount: minus(bill.total, bill.tax) },
     );
   }

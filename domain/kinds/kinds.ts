@@ -142,7 +142,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       assumed: maybe(field(isObject)(null)),
       importEdits: maybe(count(null)),
     },
-    together: [...bookingGroups, ["status", "confirmedOn"], ["date", "dueNotBefore"]],
+    together: [...bookingGroups, ["status", "confirmedOn"]],
     onToday: { days: ({ date }) => ({ from: date, to: date }) },
   },
   package: {

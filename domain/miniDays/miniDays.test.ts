@@ -60,6 +60,14 @@ test("the open times that are shared are neither booked nor past", async () => {
   assert.match(sharedAt("09:00"), /\n\nFully booked\.$/);
 });
 
+test("the price that is shared is what a family will pay", async () => {
+  const tax = { name: "VAT", rate: 20, added: true };
+  const device = await deviceWith([day, record("settings", { id: "settings-tax", tax })]);
+  await device.apply(book(0, "Berg"));
+  assert.match(openTimesOf(device.studio(), day, 0, formats), /£180 a session/);
+  assert.equal(planOf(device.studio(), TODAY).earnings, 180_00);
+});
+
 test("a slot is taken until its shoot is cancelled or moved", async () => {
   const device = await twoBooked();
   await assert.rejects(device.apply(book(0, "Late")), /just been booked/);

@@ -17,7 +17,6 @@ export interface Balance extends Bill {
   received: Hundredths;
   remaining: Hundredths;
   overpaid: Hundredths;
-  depositMissing: Hundredths;
   status: PaymentStatus;
 }
 
@@ -67,7 +66,6 @@ export function balanceOf(studio: Studio, shoot: Shoot): Balance {
     received: lesser(paidAmount, bill.total),
     remaining: excess(bill.total, paidAmount),
     overpaid: lacksPrice(shoot) ? NO_MONEY : excess(paidAmount, bill.total),
-    depositMissing: excess(deposit, paidAmount),
     status: lacksPrice(shoot) ? "price?" : paymentStatus(bill, deposit, paidAmount),
   });
 }

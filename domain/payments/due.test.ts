@@ -8,6 +8,7 @@ import { bookShoot, changeShoot, openShoot } from "../shoots/shootEdits";
 import { shootToForm } from "../shoots/shootForm";
 import { noonOf, nowAt } from "../time";
 import { balanceDueOn, partsOf, standingOf } from "./due";
+import { standingInWords } from "./dueInWords";
 
 const mara = client("Mara Lind");
 const wedding = shoot(mara, {
@@ -94,4 +95,37 @@ test("the balance follows a move, and is never overdue from before it was agreed
   );
   assert.equal(balanceDueOn(device.studio().shoot.get("new")), TODAY);
   assert.equal(await dueAfterMove("new", "2027-08-14"), "2027-07-15");
+});
+
+test("nor does confirming late, another type or a higher deposit make anything late", async () => {
+  const type = record("shootType", { name: "Elopement", dueDays: -30 });
+  const plain = { ...wedding, deposit: 0, instalments: undefined };
+  for (const [fields, typed, expected] of [
+    [{ status: "planned", confirmedOn: undefined }, { status: "confirmed" }, "Due today"],
+    [{ dueDays: undefined }, { typeId: type.id }, "Due today"],
+    [{ date: "2027-10-16" }, { deposit: "800" }, "£800 due 19 Jun 2027"],
+    [{}, { notes: "Rang them" }, "Overdue since 20 May 2027"],
+  ]) {
+    const device = await deviceWith([mara, type, { ...plain, ...fields }]);
+    const opened = openShoot(device.studio(), plain.id, formats);
+    await device.apply(changeShoot(opened, { ...opened.form, ...typed }, "£"));
+    const studio = device.studio();
+    const standing = standingOf(studio, studio.shoot.get(plain.id), nowAt(noonOf(TODAY)));
+    assert.equal(standingInWords(standing, 3200_00, { studio, formats, today: TODAY }), expected);
+  }
+});
+
+test("a refund in the middle of a plan is not asked for again, unless it is still owed", () => {
+  const refunded = (paid, takesOff) => [
+    payment(wedding, paid),
+    payment(wedding, -100, { takesOff }),
+  ];
+  assert.deepEqual(lateOn("2027-02-01", wedding, ...refunded(800, 100)), [0, 0]);
+  assert.deepEqual(lateOn("2027-04-01", wedding, ...refunded(2000, 100)), [0, 0]);
+  assert.deepEqual(lateOn("2027-04-01", wedding, ...refunded(2000)), [0, 100]);
+  assert.deepEqual(plan(wedding, ...refunded(2000, 100)), [
+    "Deposit 2027-01-15 0/800",
+    "Instalment 2027-03-01 0/1100",
+    "Balance 2027-05-20 1200/1200",
+  ]);
 });

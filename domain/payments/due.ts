@@ -46,13 +46,9 @@ export interface Standing {
 export function balanceDueOn(shoot: Shoot): Day {
   const { date, dueDays } = shoot;
   if (!dueDays) return date;
-  const agreedOn = earlierDay(shoot.dueNotBefore ?? madeOn(shoot) ?? "", date);
-  return laterDay(daysAfter(date, dueDays), agreedOn);
+  const agreedOn = laterDay(shoot.dueNotBefore ?? madeOn(shoot) ?? "", shoot.confirmedOn ?? "");
+  return laterDay(daysAfter(date, dueDays), earlierDay(agreedOn, date));
 }
-
-/** A move makes nothing overdue that was not, and leaves overdue what was. */
-export const withDate = (shoot: Shoot, date: Day, today: Day): Partial<Shoot> =>
-  date === shoot.date ? {} : { date, dueNotBefore: earlierDay(balanceDueOn(shoot), today) };
 
 /** A shoot that is only planned has not begun its week. */
 function depositDueOn(shoot: Shoot): Day | undefined {
@@ -60,6 +56,21 @@ function depositDueOn(shoot: Shoot): Day | undefined {
   const confirmedOn = shoot.confirmedOn ?? madeOn(shoot) ?? dayAt(new Date(shoot.updatedAt));
   return daysAfter(confirmedOn, DAYS_FOR_DEPOSIT);
 }
+
+/** What to store along with a change, so that it makes nothing late from before today. */
+export function agreedToday(before: Shoot, change: Partial<Shoot>, today: Day): Partial<Shoot> {
+  const { date, dueDays, deposit, status } = { ...before, ...change };
+  const days: Partial<Shoot> = {};
+  if (date !== before.date || dueDays !== before.dueDays)
+    days.dueNotBefore = earlierDay(balanceDueOn(before), today);
+  if (before.status === "planned" && status === "confirmed") days.confirmedOn = today;
+  if (status === "confirmed" && deposit > before.deposit && (depositDueOn(before) ?? today) < today)
+    days.depositDueOn = daysAfter(today, DAYS_FOR_DEPOSIT);
+  return days;
+}
+
+export const withDate = (shoot: Shoot, date: Day, today: Day): Partial<Shoot> =>
+  date === shoot.date ? {} : { date, ...agreedToday(shoot, { date }, today) };
 
 export const soldOn = (extra: Extra): Day => madeOn(extra) ?? dayAt(new Date(extra.updatedAt));
 
@@ -86,7 +97,7 @@ function agreedParts(studio: Studio, shoot: Shoot, balance: Balance): AgreedPart
   });
   const dated = [...instalments, ...extras];
   const rest = excess(
-    minus(balance.total, balance.deposit),
+    minus(balance.beforeRefunds, balance.deposit),
     total(dated, ({ amount }) => amount),
   );
   const later = sortedBy<AgreedPart>(
@@ -113,17 +124,22 @@ function agreedParts(studio: Studio, shoot: Shoot, balance: Balance): AgreedPart
 
 /**
  * Payments fill the parts in date order. If they come to more than the total, the last ones shrink,
- * and an extra that is sold after their day does not make them grow back.
+ * and an extra that is sold after their day does not make them grow back. A refund comes off just
+ * the parts that it would leave unpaid, so nobody is asked for it back.
  */
 function filled(parts: AgreedPart[], balance: Balance): Part[] {
-  let [unshared, unspent] = [balance.total, balance.paidAmount];
+  let { beforeRefunds: unshared, received: unspent, takenOff } = balance;
   return parts.flatMap((part) => {
     const soldLater = total(parts, (other) =>
       other.dueOn > part.dueOn && (other.soldOn ?? "") > part.dueOn ? other.amount : NO_MONEY,
     );
-    const amount = lesser(part.amount, excess(unshared, soldLater));
+    const share = lesser(part.amount, excess(unshared, soldLater));
+    const refunded = lesser(excess(share, unspent), takenOff);
+    const amount = minus(share, refunded);
     const unpaid = excess(amount, unspent);
-    [unshared, unspent] = [minus(unshared, amount), excess(unspent, amount)];
+    unshared = minus(unshared, share);
+    unspent = excess(unspent, share);
+    takenOff = minus(takenOff, refunded);
     return amount > 0 ? { ...part, amount, unpaid } : [];
   });
 }
@@ -140,7 +156,7 @@ export function latestDepositDay(studio: Studio, shoot: Shoot): Day {
   return following?.dueOn ?? balanceDueOn(shoot);
 }
 
-export const isPencilledIn = (shoot: Shoot, { paidAmount }: Balance): boolean =>
+const isPencilledIn = (shoot: Shoot, { paidAmount }: Balance): boolean =>
   shoot.status === "planned" && paidAmount === 0;
 
 const unpaidOf = (parts: Part[]): Hundredths => total(parts, ({ unpaid }) => unpaid);

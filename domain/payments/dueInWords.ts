@@ -1,6 +1,6 @@
 import { capitalised, dotted } from "@/utils/text";
 
-import type { Formats } from "../formats";
+import type { Surroundings } from "../describe";
 import type { Hundredths } from "../money";
 import type { Part, Standing } from "./due";
 
@@ -8,10 +8,10 @@ import type { Part, Standing } from "./due";
 export function standingInWords(
   { next, dueNext, overdue, lateDeposit }: Standing,
   remaining: Hundredths,
-  { money, shortDay }: Formats,
+  { formats: { money, shortDay }, today }: Surroundings,
 ): string | undefined {
   if (!next) return undefined;
-  const day = shortDay(next.dueOn);
+  const day = next.dueOn === today ? "today" : shortDay(next.dueOn);
   if (lateDeposit > 0) return `${money(lateDeposit)} of the deposit was due ${day}`;
   const [amount, when] = overdue > 0 ? [overdue, `overdue since ${day}`] : [dueNext, `due ${day}`];
   return amount === remaining ? capitalised(when) : `${money(amount)} ${when}`;
@@ -21,10 +21,11 @@ export function standingInWords(
 export function partInWords(
   { amount, unpaid, dueOn, awaitsConfirming }: Part,
   isLate: boolean,
-  { money, shortDay }: Formats,
+  { formats: { money, shortDay }, today }: Surroundings,
 ): string {
   if (unpaid === 0) return money(amount);
-  const when = awaitsConfirming ? "A week after confirming" : shortDay(dueOn);
+  const later = awaitsConfirming ? "A week after confirming" : shortDay(dueOn);
+  const when = dueOn === today ? "Today" : later;
   return dotted(
     isLate ? `Was due ${shortDay(dueOn)}` : when,
     unpaid < amount && `Left of ${money(amount)}`,

@@ -1,9 +1,9 @@
 import { object, type ObjectSchema, string } from "yup";
 
-import { withCommas, withPlainDigits } from "@/utils/text";
+import { withPlainDigits } from "@/utils/text";
 
 import type { Surroundings } from "../describe";
-import { type Edit, saveFields } from "../edits";
+import { type Edit, remove, saveFields } from "../edits";
 import {
   dayRule,
   formTest,
@@ -13,20 +13,12 @@ import {
   textRule,
   typedMoney,
 } from "../inputRules";
-import {
-  type Hundredths,
-  LARGEST_AMOUNT,
-  minus,
-  negated,
-  NO_MONEY,
-  toAmount,
-  toHundredths,
-} from "../money";
+import { type Hundredths, minus, negated, NO_MONEY, toAmount, toHundredths } from "../money";
 import type { Extra, Shoot } from "../records";
 import type { Studio } from "../studio";
 import { type Day, daysAfter, laterDay } from "../time";
 import { balanceOf } from "./balance";
-import { billOf, extrasFor, lineTotal } from "./bill";
+import { billOf, extrasFor, keepTotalInBounds, lineTotal, totalProblem } from "./bill";
 import { balanceDueOn, extraDueOn, soldOn } from "./due";
 import { addExtra, isDiscount, priceAdding } from "./extras";
 
@@ -70,10 +62,12 @@ export function extraFromForm(
   };
 }
 
+const otherExtras = (studio: Studio, { shoot, opened }: ExtraTask): Extra[] =>
+  extrasFor(studio, shoot.id).filter(({ id }) => id !== opened?.id);
+
 /** The price and the other lines, which is what a discount is taken from. */
-export function sumWithout(studio: Studio, { shoot, opened }: ExtraTask): Hundredths {
-  const others = extrasFor(studio, shoot.id).filter(({ id }) => id !== opened?.id);
-  return billOf(shoot, others, []).sum;
+export function sumWithout(studio: Studio, task: ExtraTask): Hundredths {
+  return billOf(task.shoot, otherExtras(studio, task), []).sum;
 }
 
 /** Not one that is sold after the balance fell due, or it would be overdue at once. */
@@ -92,12 +86,10 @@ export function extraFormSchema(
 ): ObjectSchema<ExtraForm> {
   const { currency, money } = formats;
   function lineProblem(form: ExtraForm): string | false {
-    const [line, rest] = [lineTotal(extraFromForm(form, currency)), sumWithout(studio, task)];
-    if (line > toHundredths(LARGEST_AMOUNT))
-      return `An extra can come to at most ${withCommas(LARGEST_AMOUNT)}.`;
-    return (
-      negated(line) > rest && `A discount can't be more than the ${money(rest)} that it comes off.`
-    );
+    const [line, rest] = [extraFromForm(form, currency), sumWithout(studio, task)];
+    return negated(lineTotal(line)) > rest
+      ? `A discount can't be more than the ${money(rest)} that it comes off.`
+      : totalProblem(studio, task.shoot, [...otherExtras(studio, task), line]);
   }
   return object({
     nature: string()
@@ -129,7 +121,7 @@ export function extraToForm({ studio, formats, today }: Surroundings, task: Extr
     nature: opened && isDiscount(opened) ? "discount" : "extra",
     title: opened?.title ?? "",
     amount: amount > 0 ? formats.editableMoney(amount) : "",
-    quantity: String(opened?.quantity ?? ""),
+    quantity: opened?.quantity === undefined ? "" : formats.decimal(opened.quantity),
     timing: canJoinBalance(task, today) && !opened?.dueOn ? "withBalance" : "ownDay",
     dueOn:
       (opened && extraDueOn(opened, balanceDay)) ??
@@ -141,4 +133,11 @@ export function saveExtra({ shoot, opened }: ExtraTask, form: ExtraForm, currenc
   const fields = extraFromForm(form, currency);
   if (opened) return () => [saveFields(opened, opened, { ...opened, ...fields })];
   return addExtra({ shootId: shoot.id, ...fields });
+}
+
+export function removeExtra(task: Required<ExtraTask>): Edit {
+  return (studio) => {
+    keepTotalInBounds(studio, task.shoot, otherExtras(studio, task));
+    return [remove(task.opened)];
+  };
 }

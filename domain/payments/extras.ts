@@ -6,7 +6,7 @@ import { excess, type Hundredths, minus, plus, toAmount, toHundredths } from "..
 import type { Content, Extra, Shoot } from "../records";
 import { derivedFrom, type Studio } from "../studio";
 import { balanceOf } from "./balance";
-import { taxIn, withTax } from "./bill";
+import { extrasFor, keepTotalInBounds, taxIn, withTax } from "./bill";
 
 const MOST_OFFERED = 4;
 
@@ -48,6 +48,7 @@ export function priceAdding(studio: Studio, shoot: Shoot, rise: Hundredths): Hun
 export function recordSale(shoot: Shoot, title: string, paid: Hundredths): Edit {
   return (studio, context) => {
     const amount = toAmount(priceAdding(studio, shoot, paid));
+    keepTotalInBounds(studio, shoot, [...extrasFor(studio, shoot.id), { amount }]);
     return addExtra({ shootId: shoot.id, title, amount })(studio, context);
   };
 }

@@ -4,16 +4,18 @@ import { test } from "node:test";
 import { deviceWith } from "@/dev/testing/device";
 import { client, formats, payment, record, shoot, studioOf, TODAY } from "@/dev/testing/records";
 
+import { bookShoot, changeShoot, openShoot } from "../shoots/shootEdits";
 import { changeDepositDay, depositDaySchema } from "./depositDay";
 import { partsOf } from "./due";
-import { cutBy, extraFormSchema, extraToForm, saveExtra } from "./extraForm";
-import { earlierExtras } from "./extras";
+import { cutBy, extraFormSchema, extraToForm, removeExtra, saveExtra } from "./extraForm";
+import { earlierExtras, recordSale } from "./extras";
 import {
   instalmentFormSchema,
   instalmentToForm,
   removeInstalment,
   saveInstalments,
 } from "./instalments";
+import { changeTax } from "./taxForm";
 
 const wedding = shoot(client("Mara"), {
   date: "2027-12-18",
@@ -138,4 +140,31 @@ test("the deposit's day can be changed, but not to after the next part's", async
   assert.equal(toPay(device)[0], "Deposit 2027-07-01 800");
   await device.apply(changeDepositDay(stored(device)));
   assert.equal(toPay(device)[0], "Deposit 2027-06-19 800");
+});
+
+test("no change takes a total past the largest price, and one that is past it can be lowered", async () => {
+  const tax = { name: "VAT", rate: 20, added: true };
+  const [dear, discount] = [{ ...wedding, price: 9_999_000 }, extra("Friends", -1000)];
+  const records = [
+    dear,
+    discount,
+    extra("Album", 2000),
+    record("settings", { id: "settings-tax", tax }),
+  ];
+  const device = await deviceWith(records);
+  const opened = openShoot(device.studio(), dear.id, formats);
+  await assert.rejects(enterExtra(device, { title: "Print", amount: "0.01" }), { path: "amount" });
+  for (const edit of [
+    bookShoot("copy", opened.form, "£"),
+    changeShoot(opened, { ...opened.form, price: "9999001" }, "£"),
+    changeTax(dear, tax),
+    recordSale(dear, "Print", 1),
+    removeExtra({ shoot: dear, opened: discount }),
+  ]) {
+    await assert.rejects(device.apply(edit), /at most 10,000,000/);
+  }
+
+  const merged = await deviceWith([...records, extra("Frames", 500)]);
+  await enterExtra(merged, { nature: "discount", amount: "100" });
+  assert.equal(merged.studio().extra.rows().length, 4);
 });

@@ -6,10 +6,15 @@ import type { Studio } from "../studio";
 import { balanceOf, paymentsOf } from "./balance";
 import { withTax } from "./bill";
 
-/** How much of a cut in the price or the extras may be what refunds took off, tax included. */
-export function perhapsRefunded(studio: Studio, shoot: Shoot, cut: Hundredths): Hundredths {
+/** How much of a cut in the price, the extras or the tax may be what refunds took off, tax included. */
+export function perhapsRefunded(
+  studio: Studio,
+  shoot: Shoot,
+  cut: Hundredths,
+  { tax }: Pick<Shoot, "tax"> = shoot,
+): Hundredths {
   const { sum, beforeRefunds, takenOff } = balanceOf(studio, shoot);
-  return lesser(excess(beforeRefunds, withTax(excess(sum, cut), shoot.tax)), takenOff);
+  return lesser(excess(beforeRefunds, withTax(excess(sum, cut), tax)), takenOff);
 }
 
 /** The refunds, newest first, stop taking this much off, since the cut now does. */

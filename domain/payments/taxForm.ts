@@ -1,8 +1,10 @@
 import { object, type ObjectSchema, string } from "yup";
 
 import { type Edit, saveFields } from "../edits";
+import type { Formats } from "../formats";
 import { optionalText, readPercent, TEXT_LIMITS, textRule } from "../inputRules";
 import type { Shoot, Tax } from "../records";
+import { keepTotalInBounds } from "./bill";
 
 export const TAX_BASES = ["included", "added"] as const;
 
@@ -29,10 +31,10 @@ export const taxFormSchema: ObjectSchema<TaxForm> = object({
   taxBasis: string().oneOf(TAX_BASES).defined(),
 });
 
-export function taxToForm(tax: Tax | undefined): TaxForm {
+export function taxToForm(tax: Tax | undefined, { decimal }: Formats): TaxForm {
   return {
     taxName: tax?.name ?? "",
-    taxRate: String(tax?.rate ?? ""),
+    taxRate: tax ? decimal(tax.rate) : "",
     taxBasis: tax?.added ? "added" : "included",
   };
 }
@@ -43,5 +45,8 @@ export function taxFromForm({ taxName, taxRate, taxBasis }: TaxForm): Tax | unde
 }
 
 export function changeTax(opened: Shoot, tax: Tax | undefined): Edit {
-  return () => [saveFields(opened, { tax: opened.tax }, { tax })];
+  return (studio) => {
+    keepTotalInBounds(studio, { ...opened, tax });
+    return [saveFields(opened, { tax: opened.tax }, { tax })];
+  };
 }

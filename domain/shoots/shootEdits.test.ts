@@ -47,6 +47,19 @@ for (const [fields, message] of [
     assert.rejects(shootFormSchema("£", TODAY).validate(form(fields)), message));
 }
 
+test("a shoot can't be moved past its delivery, though one that is there already can be edited", () => {
+  const isValid = (date, deliveredOn) =>
+    shootFormSchema("£", TODAY, { ...booked, deliveredOn }).isValidSync(form({ date }));
+  assert.deepEqual(
+    [
+      isValid("2027-06-13", TODAY),
+      isValid("2027-06-11", "2027-06-11"),
+      isValid(TODAY, "2027-06-01"),
+    ],
+    [false, true, true],
+  );
+});
+
 test("a shoot takes 20 slots and no more", () => {
   const minutes = (count) =>
     Array.from({ length: count }, (_, at) => ({

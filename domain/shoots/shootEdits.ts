@@ -16,7 +16,8 @@ import { usualDueDays } from "../followUp/terms";
 import type { Formats } from "../formats";
 import { typedMoney } from "../inputRules";
 import { paymentsOf } from "../payments/balance";
-import { withDate } from "../payments/due";
+import { keepTotalInBounds } from "../payments/bill";
+import { agreedToday } from "../payments/due";
 import type { Content, Payment, Shoot, ShootStatus } from "../records";
 import { settingsOf } from "../settings";
 import type { Studio } from "../studio";
@@ -69,9 +70,7 @@ function checked(change: Change, today: Day): Change {
           "The price or deposit was just changed elsewhere, and the deposit can't be more than the price.",
         );
       }
-      const confirmedOn =
-        status === "planned" && next.status === "confirmed" ? today : next.confirmedOn;
-      return { ...next, ...(status && withDate(stored as Shoot, next.date, today)), confirmedOn };
+      return { ...next, ...(status && agreedToday(stored as Shoot, next, today)) };
     },
   };
 }
@@ -79,12 +78,14 @@ function checked(change: Change, today: Day): Change {
 export function bookShoot(id: string, form: ShootForm, currency: string): Edit {
   return (studio, context) => {
     const { fields, companions } = readForm(studio, form, currency, context);
+    const { tax } = settingsOf(studio);
+    keepTotalInBounds(studio, { id, price: fields.price, tax });
     return [
       ...companions,
       create("shoot", id, {
         ...fields,
         dueDays: usualDueDays(studio, fields.typeId),
-        tax: settingsOf(studio).tax,
+        tax,
         createdAt: context.now,
       }),
       ...reattach(studio, id, [], form.checklists),
@@ -104,6 +105,7 @@ export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: stri
     const { shoot, payments } = opened;
     const { fields, companions } = readForm(studio, form, currency, context);
     const changed = differences(shootFromForm(opened.form, currency), fields);
+    keepTotalInBounds(studio, { ...(studio.shoot.get(shoot.id) ?? shoot), ...changed });
     // A due date that came from the old type goes with it.
     if (changed.typeId && shoot.dueDays === usualDueDays(studio, shoot.typeId)) {
       changed.dueDays = usualDueDays(studio, fields.typeId);

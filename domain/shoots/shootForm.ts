@@ -4,7 +4,7 @@ import { unlessBlank } from "@/utils/text";
 
 import { type Attachment, checklistsOf, copyOf } from "../checklists/attachments";
 import type { Formats } from "../formats";
-import { moneyRule, optionalText, TEXT_LIMITS, textRule } from "../inputRules";
+import { dayRule, moneyRule, optionalText, TEXT_LIMITS, textRule } from "../inputRules";
 import { balanceOf } from "../payments/balance";
 import {
   type Booking,
@@ -37,8 +37,20 @@ export interface ShootForm extends BookingForm, ClientChoice {
   checklists: Attachment[];
 }
 
-export function shootFormSchema(currency: string, today: Day): ObjectSchema<ShootForm> {
+export function shootFormSchema(
+  currency: string,
+  today: Day,
+  stored?: Shoot,
+): ObjectSchema<ShootForm> {
   return bookingFormSchema(currency).shape({
+    date: dayRule.concat(
+      textRule(
+        (day) =>
+          day !== stored?.date &&
+          day > (stored?.deliveredOn ?? day) &&
+          "A shoot can't be after its delivery. Change the delivery's date first.",
+      ),
+    ),
     clientId: string().required("Choose a client."),
     newClientName: optionalText(TEXT_LIMITS.name),
     newClientPhone: optionalText(TEXT_LIMITS.name),

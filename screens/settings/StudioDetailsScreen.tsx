@@ -9,6 +9,7 @@ import { optionalText, TEXT_LIMITS } from "@/domain/inputRules";
 import { taxFormSchema, taxFromForm, taxToForm } from "@/domain/payments/taxForm";
 import type { Settings } from "@/domain/records";
 import { changeSettings } from "@/domain/settings";
+import { useFormats } from "@/hooks/useFormats";
 import { useInitialValue } from "@/hooks/useInitialValue";
 import { usePageEditor } from "@/hooks/usePageEditor";
 import { usePlanner } from "@/hooks/usePlanner";
@@ -27,11 +28,12 @@ function settingsIn(form: InferType<typeof schema>): Partial<Settings> {
 
 export function StudioDetailsScreen({ navigation }: RouteProps<"StudioDetails">): ReactElement {
   const { studioName, studioDetails, howToPay, tax } = usePlanner(({ settings }) => settings);
+  const formats = useFormats();
   const initial = useInitialValue(() => ({
     studioName,
     studioDetails,
     howToPay,
-    ...taxToForm(tax),
+    ...taxToForm(tax, formats),
   }));
   const editor = usePageEditor({
     thing: "studio details",

@@ -1,10 +1,12 @@
 import assert from "node:assert/strict";
 
-import { client, formats, shoot, TODAY } from "@/dev/testing/records";
+import { client, formats, record, shoot, TODAY } from "@/dev/testing/records";
 import { inBothOrders } from "@/dev/testing/world";
 import { balanceOf } from "@/domain/payments/balance";
+import { balanceDueOn } from "@/domain/payments/due";
 import { addExtra } from "@/domain/payments/extras";
 import { saveInstalments } from "@/domain/payments/instalments";
+import { changeShoot, openShoot } from "@/domain/shoots/shootEdits";
 import { conflictInWords } from "@/domain/sync/conflictInWords";
 import { newConflicts } from "@/domain/sync/earlierVersions";
 
@@ -41,5 +43,24 @@ inBothOrders(
       assert.deepEqual(notices(device), [
         "Instalments: £300 · 1 Aug 2027 replaced £200 · 1 Jul 2027",
       ]);
+  },
+);
+
+const elopement = record("shootType", { name: "Elopement", dueDays: -30 });
+
+inBothOrders(
+  "a move on one device and another type on the other both shape the balance's day",
+  [mara, booked, elopement],
+  async ({ phone, tablet, meet }) => {
+    for (const [device, typed] of [
+      [phone, { date: "2027-08-14" }],
+      [tablet, { typeId: elopement.id }],
+    ]) {
+      const opened = openShoot(device.studio, booked.id, formats);
+      await device.apply(changeShoot(opened, { ...opened.form, ...typed }, "£"));
+    }
+    await meet();
+    for (const { studio } of [phone, tablet])
+      assert.equal(balanceDueOn(studio.shoot.get(booked.id)), "2027-07-15");
   },
 );
