@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { deviceWith } from "@/dev/testing/device";
 import { importInto } from "@/dev/testing/importing";
-import { client, payment, shoot, slots, TODAY } from "@/dev/testing/records";
+import { client, payment, record, shoot, slots, TODAY } from "@/dev/testing/records";
 
 import { remove, update } from "../edits";
 import { balanceDueOn } from "../payments/due";
@@ -71,6 +71,19 @@ test("what the user took away does not return unasked", async () => {
   const { shoots, filled, offered } = await importInto(device, TABLE);
   assert.match(shoots[0], / 0\/0 /);
   assert.deepEqual([filled, offered.length], [[], 3]);
+});
+
+test("a total with extras is not taken for a new price", async () => {
+  const eva = client("Eva Berg");
+  for (const price of [0, 2000]) {
+    const booked = shoot(eva, { date: "2027-08-07", price });
+    const album = record("extra", { shootId: booked.id, title: "Album", amount: 2400 - price });
+    const { filled, offered } = await importInto(
+      await deviceWith([eva, booked, album]),
+      row(",2400,,,"),
+    );
+    assert.deepEqual([filled, offered], [[], []]);
+  }
 });
 
 test("an event that was moved or called off is offered, and the move makes nothing overdue", async () => {

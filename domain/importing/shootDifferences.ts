@@ -5,7 +5,7 @@ import { OTHER_TYPE } from "../builtIns";
 import type { Surroundings } from "../describe";
 import { usualDueDays } from "../followUp/terms";
 import { excess, type Hundredths, toHundredths } from "../money";
-import { netPaid, paymentsOf, sumOfAmounts } from "../payments/balance";
+import { balanceOf, netPaid, paymentsOf, sumOfAmounts } from "../payments/balance";
 import { withDate } from "../payments/due";
 import type { Assumed, Shoot } from "../records";
 import { clashWarnings } from "../shoots/clashes";
@@ -130,7 +130,11 @@ function type({ shoot, entry: { typeName, fields }, studio }: Pair): Difference 
 }
 
 /** The price and the deposit go together, so that the deposit never comes to be the larger. */
-function price({ shoot, entry: { fields }, formats }: Pair): Difference | undefined {
+function price({ shoot, entry: { fields, key }, studio, formats }: Pair): Difference | undefined {
+  // Where extras or tax make the two differ, a file may have the total, and the app's own does.
+  const { total } = balanceOf(studio, shoot);
+  const hasTotal = Boolean(key) || toHundredths(fields.price ?? 0) === total;
+  if (hasTotal && total !== toHundredths(shoot.price)) return undefined;
   const price = fields.price || shoot.price;
   const agreed = { price, deposit: Math.min(fields.deposit || shoot.deposit, price) };
   const names = (["price", "deposit"] as const).filter((name) => agreed[name] !== shoot[name]);
