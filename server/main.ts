@@ -15,6 +15,9 @@ import { createSmtpMailer } from "./smtpMailer";
 
 const TIME_TO_FINISH = 20_000;
 
+/** Longer than a proxy's usual minute. A call that meets our closing of its connection fails. */
+const IDLE_CONNECTIONS = { keepAliveTimeout: 75_000 };
+
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
   const log = pino();
@@ -31,7 +34,7 @@ async function main(): Promise<void> {
     webFolder: join(__dirname, "../web"),
     trustProxy: proxiesToTrust(settings.TRUST_PROXY),
   });
-  const server = createServer(app).listen(settings.PORT, settings.HOST);
+  const server = createServer(IDLE_CONNECTIONS, app).listen(settings.PORT, settings.HOST);
   await once(server, "listening");
 
   const purgeNow = (): Promise<void> =>
