@@ -53,7 +53,7 @@ function factsOf(rows: Map<Outcome, PreviewRow[]>): (string | false)[] {
     about(
       "differs",
       (count) =>
-        `${counted(count, "thing differs", "things differ")} from what you have. Only what you tick is changed.`,
+        `${counted(count, "thing differs", "things differ")} from what you have. Tick below what should change.`,
     ),
     about(
       "rough",

@@ -66,7 +66,7 @@ function likelyShoot(
   const isTimed = hasStart(timingIn(entry));
   const asked = {
     id: `sameShoot:${entry.place}`,
-    question: `${entry.client.name} already has a shoot on ${formats.shortDay(shoot.date)} at ${ours}. Is the file's ${isTimed ? `at ${theirs}` : entry.typeName} another one?`,
+    question: `${entry.client.name} already has a shoot on ${formats.shortDay(shoot.date)} at ${ours}. The file has ${isTimed ? `one at ${theirs}` : `“${entry.typeName}” that day`}. Is that another shoot?`,
     answers: {
       another: "Another shoot",
       ...(isTimed && { move: `The same: move to ${theirs}` }),

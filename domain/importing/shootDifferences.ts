@@ -6,7 +6,6 @@ import type { Surroundings } from "../describe";
 import { usualDueDays } from "../followUp/terms";
 import { excess, type Hundredths, toHundredths } from "../money";
 import { balanceOf, netPaid, paymentsOf, sumOfAmounts } from "../payments/balance";
-import { withDate } from "../payments/due";
 import type { Assumed, Shoot } from "../records";
 import { clashWarnings } from "../shoots/clashes";
 import { firstStart } from "../shoots/shootList";
@@ -99,9 +98,9 @@ function time({ shoot, entry, studio, formats, today }: Pair): Difference | unde
             ? { status: statusByDate(date, today) }
             : {};
         return {
+          date,
           slots: slotsWith(staging.newId),
           ...status,
-          ...withDate(current, date, today),
           ...withEntered(current, { time: hasStart(theirs) }),
           ...assuming(current, { ...assumedTime(knowsMore ? theirs : ours, spans), ...status }),
         };
@@ -189,7 +188,7 @@ function amountPaid({ shoot, entry, paid, studio, formats }: Pair): Difference |
   };
 }
 
-function status({ shoot, entry, studio, today }: Pair): Difference | undefined {
+function status({ shoot, entry, studio }: Pair): Difference | undefined {
   const { status } = entry.fields;
   const isAssumed = hasAssumedStatus(shoot) && !wasSetByHand(shoot, "status");
   if (!status || status === shoot.status || !(isAssumed || canMoveTo(shoot, status)))
@@ -206,7 +205,6 @@ function status({ shoot, entry, studio, today }: Pair): Difference | undefined {
     take: (staging) =>
       staging.change(shoot, (current) => ({
         status,
-        ...(status === "confirmed" && { confirmedOn: today }),
         ...assuming(current, { status: undefined }),
       })),
   };

@@ -3,9 +3,11 @@ import { mapInSlices } from "@/utils/slices";
 
 import { OTHER_TYPE } from "../builtIns";
 import { type Change, create, type EditContext, update } from "../edits";
-import type { Content, Kind, KnownRecord, RecordOf } from "../records";
+import { agreedToday } from "../payments/due";
+import type { Content, Kind, KnownRecord, RecordOf, Shoot } from "../records";
 import { typeKey, typeNamed } from "../shoots/shootTypes";
 import { type Studio, withRecordsInSlices } from "../studio";
+import type { Day } from "../time";
 
 export interface Revised<R = KnownRecord> {
   before: R;
@@ -29,13 +31,14 @@ export interface Staging extends EditContext {
   changes(): Promise<Change[]>;
 }
 
-function changeFor({ before, after }: Revised): Change {
+function changeFor({ before, after }: Revised, today: Day): Change {
   const patch = differences(before, after);
   return update<KnownRecord>(before, (stored) => {
     // What a sync has changed meanwhile was never previewed.
     if (Object.keys(differences(before, stored)).some((name) => name in patch)) return {};
-    const isCounted = stored.kind === "client" || stored.kind === "shoot";
-    return isCounted ? { ...patch, importEdits: (stored.importEdits ?? 0) + 1 } : patch;
+    if (stored.kind !== "client" && stored.kind !== "shoot") return patch;
+    const agreed = stored.kind === "shoot" && agreedToday(stored, patch as Partial<Shoot>, today);
+    return { ...patch, ...agreed, importEdits: (stored.importEdits ?? 0) + 1 };
   });
 }
 
@@ -87,7 +90,7 @@ export function createStaging(original: Studio, context: EditContext): Staging {
     studio: async () => (studio = await withRecordsInSlices(studio, unseen.splice(0))),
     changes: async () => [
       ...(await mapInSlices(added(), (record) => create(record.kind, record.id, record))),
-      ...(await mapInSlices(revised(), changeFor)),
+      ...(await mapInSlices(revised(), (each) => changeFor(each, context.today))),
     ],
   };
 }
