@@ -6,6 +6,7 @@ import type { Envelope, Kind, KnownRecord } from "./records";
 import { nextShoots, shootsIn } from "./shoots/shootList";
 import type { Studio } from "./studio";
 import { subjectOf } from "./sync/earlierVersions";
+import { waitingPairs } from "./sync/twins/pairs";
 import { type Day, daysAfter, noonOf, nowAt } from "./time";
 import { dueReminders } from "./workspace/reminders";
 
@@ -43,6 +44,7 @@ export function launchRecordsOf(studio: Studio, from: Day, to: Day): Envelope[] 
     ...KINDS.flatMap((kind) => shownBetween(studio, kind, daysAfter(from, -1), daysAfter(to, 1))),
     ...dueReminders(studio, daysAfter(to, 2)),
     ...nextShoots(studio, to),
+    ...waitingPairs(studio).flatMap(({ kept, other }) => [kept, other]),
     // Time alone settles nothing that needs attention, so the last day has it all.
     ...attentionItems(studio, nowAt(noonOf(to))).map(({ shoot }) => shoot),
   ]);

@@ -35,7 +35,17 @@ export interface Envelope extends Version {
   undone?: boolean;
 }
 
-export interface Client extends Envelope {
+/** For what two devices can each have imported from the same file. */
+export interface TwinMarks {
+  /** The other copy, while the user has yet to say whether the two are one. */
+  twinOf?: string;
+  /** Set once the user has said that it is no copy. */
+  keptApart?: boolean;
+  /** Set while it is deleted because it was merged into this record. */
+  mergedInto?: string;
+}
+
+export interface Client extends Envelope, TwinMarks {
   kind: "client";
   name: string;
   phone?: string;
@@ -51,8 +61,6 @@ export interface Client extends Envelope {
   importEdits?: number;
   notes?: string;
   createdAt?: Stamp;
-  /** Set while it is deleted because it was merged into this client. */
-  mergedInto?: string;
 }
 
 /** In days from the shoot. A type has the defaults, and a shoot its own. */
@@ -141,7 +149,7 @@ export interface Booking {
 }
 
 /** Its price and deposit are for one slot. Each booking is an ordinary shoot that points to it. */
-export interface MiniDay extends Envelope, Booking {
+export interface MiniDay extends Envelope, Booking, TwinMarks {
   kind: "miniDay";
   title: string;
   importKey?: string;
@@ -167,7 +175,7 @@ export interface Assumed {
   status?: ShootStatus;
 }
 
-export interface Shoot extends Envelope, Booking, Terms {
+export interface Shoot extends Envelope, Booking, Terms, TwinMarks {
   kind: "shoot";
   clientId: string;
   miniDayId?: string;
@@ -219,6 +227,8 @@ export interface Payment extends Envelope {
   createdAt?: Stamp;
   /** Counts a shoot's payments of one amount. Two with one number were entered unaware of each other. */
   number?: number;
+  /** Set if it came from a file. Read it with `importedPayments`, since 1.0 did not say. */
+  imported?: boolean;
 }
 
 export interface Expense extends Envelope {

@@ -7,6 +7,7 @@ import { idIn, isDepending, ownerPointerOf, type Pointer, pointersFrom } from ".
 import { keepRefundsCovered } from "./payments/paymentEdits";
 import type { KnownRecord } from "./records";
 import type { Studio } from "./studio";
+import { AUTOMATIC, historyOf, stampsIn } from "./sync/history";
 import { wasUnknown } from "./sync/revival";
 
 const byAge = ordering<KnownRecord>((record) => record.updatedAt);
@@ -17,8 +18,13 @@ const withClient = grouping<KnownRecord>((record) =>
 export const shootsDeletedWith = (studio: Studio, clientId: string): readonly KnownRecord[] =>
   withClient(studio.trash, clientId);
 
+/** A copy that sync merged by itself. Nothing is gone with it, and it would only be merged again. */
+const isFoldedTwin = (record: KnownRecord): boolean =>
+  "mergedInto" in record && stampsIn(historyOf(record))("deleted")[1] === AUTOMATIC[1];
+
 function standsAlone(studio: Studio, record: KnownRecord): boolean {
   if (record.undone || record.kind === "settings" || isInternal(record.kind)) return false;
+  if (isFoldedTwin(record)) return false;
   if (record.kind === "shoot")
     return !(record.deletedWithClient && studio.trash.get(record.clientId));
   const owner = ownerPointerOf(record.kind);

@@ -26,8 +26,8 @@ export function mergedDetails(kept: Details, other: Details): Details {
   for (const [field, { label }] of Object.entries(fieldsOf("client"))) {
     const name = field as keyof Details;
     if (label === null || name === "notes") continue;
-    const [ours, theirs] = [kept[name], other[name]];
-    const value = ours && !(theirs && addsYear(name, ours, theirs)) ? ours : theirs;
+    const [ours = "", theirs = ""] = [kept[name], other[name]].map((each) => String(each ?? ""));
+    const value = ours && !addsYear(name, ours, theirs) ? ours : theirs;
     const essence = ESSENCES[name] ?? fold;
     Object.assign(merged, { [name]: value || undefined });
     if (value && theirs && essence(value) !== essence(theirs) && !addsYear(name, theirs, value))

@@ -1,6 +1,7 @@
 import { type Change, update } from "../edits";
 import type { Envelope, KnownRecord } from "../records";
 import type { Studio } from "../studio";
+import { importedPayments } from "../sync/twins/importedPayments";
 import { idIn, pointersTo } from "./pointers";
 
 /** The live record that a deleted one was merged into, through any number of merges. */
@@ -16,9 +17,12 @@ export function heirOf(studio: Studio, merged: KnownRecord): KnownRecord | undef
   return undefined;
 }
 
-/** Points all that points to one record to another. */
-export function handOver(studio: Studio, from: Envelope, heir: Envelope): Change[] {
+/** Points all that points to one record to another, but for the payments that both were imported with. */
+export function handOver(studio: Studio, from: KnownRecord, heir: Envelope): Change[] {
+  const copies: KnownRecord[] = importedPayments(studio, from);
   return pointersTo(from.kind).flatMap(({ name, sources }) =>
-    sources(studio, from.id).map((source) => update(source, { [name]: heir.id })),
+    sources(studio, from.id)
+      .filter((source) => !copies.includes(source))
+      .map((source) => update(source, { [name]: heir.id })),
   );
 }

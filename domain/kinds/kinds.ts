@@ -11,6 +11,7 @@ import {
   type RecordOf,
   SHOOT_STATUSES,
   type Terms,
+  type TwinMarks,
 } from "../records";
 import type { Day } from "../time";
 import {
@@ -86,6 +87,12 @@ const termFields: FieldDescriptions<Terms> = {
   turnaroundDays: maybe(field(between(0, 9999))("Turnaround in days")),
 };
 
+const twinFields: FieldDescriptions<TwinMarks> = {
+  twinOf: bookkeeping,
+  keptApart: maybe(flag(null)),
+  mergedInto: bookkeeping,
+};
+
 const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf<K>>> } = {
   client: {
     name: "client",
@@ -101,7 +108,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       assumedName: bookkeeping,
       importEdits: maybe(count(null)),
       createdAt: bookkeeping,
-      mergedInto: bookkeeping,
+      ...twinFields,
     },
     together: [["phone", "phoneNormalized"]],
     onToday: "none",
@@ -136,6 +143,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       galleryUrl: maybe(text("Gallery link")),
       notes: maybe(longText("Notes")),
       createdAt: bookkeeping,
+      ...twinFields,
       deletedWithClient: maybe(flag(null)),
       importKey: bookkeeping,
       unread: maybe(field(listOf(isText))(null)),
@@ -181,6 +189,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       note: maybe(text("Note")),
       createdAt: bookkeeping,
       number: maybe(count(null)),
+      imported: maybe(flag(null)),
     },
     together: [["amount", "takesOff", "number"]],
     onToday: "none",
@@ -215,7 +224,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
   },
   miniDay: {
     name: "mini-session day",
-    fields: { title: text("Title"), ...bookingFields, importKey: bookkeeping },
+    fields: { title: text("Title"), ...bookingFields, ...twinFields, importKey: bookkeeping },
     together: bookingGroups,
     onToday: { days: ({ date }) => ({ from: date, to: date }) },
   },

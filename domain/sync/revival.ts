@@ -10,6 +10,7 @@ import type { Studio } from "../studio";
 import { conflictsInReplacing } from "./conflicts";
 import { KEPT_FOR, ownerIdOf } from "./deletes";
 import { historyOf, lastEditOf, timeOf, wasEdited } from "./history";
+import { importedPayments, paymentsEditedAt } from "./twins/importedPayments";
 
 const receiptIdOf = ({ id }: Envelope): string => derivedId("deleteReceipt", id);
 
@@ -76,11 +77,26 @@ function notice(record: Envelope, deleted: boolean, neededBy: string | undefined
   );
 }
 
+/** Whether a payment that went out of sight with a merged twin has been changed elsewhere. */
+function hidesAnEdit(studio: Studio, deletion: Deletion): boolean {
+  const { record } = deletion;
+  if (!paymentsEditedAt(studio, record)) return false;
+  // Only the user merges such twins, and that leaves a receipt.
+  return (
+    !receiptOf(studio, record) ||
+    importedPayments(studio, record).some((payment) => wasUnknown(studio, deletion, payment))
+  );
+}
+
 function overturn(studio: Studio, deletion: Deletion): Change[] {
   const { record } = deletion;
   const heir = heirOf(studio, record);
+  if (heir && hidesAnEdit(studio, deletion)) return [update(record, { deleted: false })];
   if (heir) return handOver(studio, record, heir);
-  const dependents = sourcesOf(studio, record, isDepending);
+  const copies: KnownRecord[] = "mergedInto" in record ? importedPayments(studio, record) : [];
+  const dependents = sourcesOf(studio, record, isDepending).filter(
+    (each) => !copies.includes(each),
+  );
   const unknown = dependents.find((dependent) => wasUnknown(studio, deletion, dependent));
   if (unknown || (record.undone && wasEdited(record)))
     return [update(record, { deleted: false }), ...notice(record, true, unknown?.kind)];

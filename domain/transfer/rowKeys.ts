@@ -1,6 +1,7 @@
 import { sortedBy } from "@/utils/collections";
 import { grouping } from "@/utils/indexes";
 
+import { heirOf } from "../kinds/heirs";
 import type { Client, MiniDay, Shoot } from "../records";
 import type { Studio } from "../studio";
 
@@ -22,8 +23,10 @@ export const bookingKeyOf = (booking: Shoot | MiniDay): string =>
 const heirsOf = grouping<Client>(inheritedKey);
 
 export function clientWithKey(studio: Studio, key: string): Client | undefined {
+  const merged = studio.trash.get(idInKey(key));
   return (
-    studio.client.get(idInKey(key)) ?? sortedBy(heirsOf(studio.client, key), ({ id }) => id)[0]
+    studio.client.get(merged ? heirOf(studio, merged)?.id : idInKey(key)) ??
+    sortedBy(heirsOf(studio.client, key), ({ id }) => id)[0]
   );
 }
 

@@ -8,6 +8,7 @@ import { type Answer, failedAs, ServerFailure, type SyncApi } from "@/services/s
 import type { Queue } from "@/utils/queue";
 
 import type { Planner, PlannerServices } from "../createPlanner";
+import { foldTwins } from "./foldTwins";
 import { settleSettings } from "./joining";
 import { dropToken, type Link, readLink, tokenFor } from "./link";
 import { outboxOf } from "./outbox";
@@ -86,6 +87,7 @@ export function createSync(
   const isOn = (): boolean => planner.flags.state.getState().syncEnabled;
   let pageSize = PAGE_BYTES;
   let unsettled = true;
+  let mayHaveTwins = true;
   let clockOffset = 0;
 
   async function readStanding(): Promise<Partial<Round> & Pick<Round, "ids">> {
@@ -165,6 +167,7 @@ export function createSync(
       outcome.refused.forEach((reason, id) => round.refused.set(id, reason));
       for (const { id, ownEdit } of sent) if (ownEdit === "unsent") round.unsent.add(id);
       unsettled ||= sent.length + reply.changes.length > 0;
+      mayHaveTwins ||= reply.changes.length > 0;
       // A backup may hold the stamps that were too late, and must not seem to know what comes now.
       if (outcome.restamped) await planner.renewDeviceId();
       progress = {
@@ -182,6 +185,8 @@ export function createSync(
   async function settle(before: Studio, unsent: ReadonlySet<string>): Promise<void> {
     await planner.showUnseen();
     await reviveWhatIsNeeded(planner, { before, unsent });
+    if (mayHaveTwins) await foldTwins(planner);
+    mayHaveTwins = false;
     await planner.write(async (writing) => {
       await forgetLastCopies(writing);
       await settleSettings(writing, planner.earliestStamp());
