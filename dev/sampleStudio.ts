@@ -184,6 +184,7 @@ export function sampleStudio(today: Day): Envelope[] {
         name,
         phone: `+1 202 555 01${10 + number * 7}`,
         email: `${name.split(" ").at(-1)?.toLowerCase()}@example.com`,
+        ...(number === 0 && { birthday: "--09-23" }),
       })),
     ),
     ...all("shootType", [{ name: "Newborn", builtIn: false }]),

@@ -11,7 +11,7 @@ import { type Day, daysAfter, noonOf, nowAt } from "./time";
 import { dueReminders } from "./workspace/reminders";
 
 /** Raise it when the launch cache has to hold more, so that none from an older version is shown. */
-export const LAUNCH_CACHE_EDITION = 4;
+export const LAUNCH_CACHE_EDITION = 5;
 
 function shownBetween(studio: Studio, kind: Kind, from: Day, to: Day): KnownRecord[] {
   const { onToday } = descriptionOf(kind);

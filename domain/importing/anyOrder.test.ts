@@ -6,6 +6,7 @@ import fc from "fast-check";
 import { deviceWith } from "@/dev/testing/device";
 import { importInto } from "@/dev/testing/importing";
 import { SEEDED, TODAY } from "@/dev/testing/records";
+import { Device, syncInTurn, World } from "@/dev/testing/world";
 
 import { clientNameOf } from "../clients/clientList";
 import { balanceOf } from "../payments/balance";
@@ -129,5 +130,24 @@ test("a studio's contacts, table and calendar give that studio in every order, a
       }
     }),
     { ...SEEDED, numRuns: 15 },
+  );
+});
+
+test("the same files on two devices, each in any order, come to that studio once they sync", async () => {
+  const anyOrder = fc.constantFrom(...ORDERS);
+  await fc.assert(
+    fc.asyncProperty(anyShoots, anyOrder, anyOrder, async (shoots, ...orders) => {
+      const [files, world] = [filesOf(shoots), new World()];
+      const devices = orders.map(() => new Device(world));
+      for (const [at, device] of devices.entries()) {
+        await device.start();
+        const importer = { studio: () => device.studio, apply: (edit) => device.apply(edit) };
+        for (const file of orders[at]) await importInto(importer, files[file]);
+        await device.signIn();
+      }
+      await syncInTurn(...devices, ...devices);
+      for (const { studio } of devices) assert.deepEqual(contentOf(studio), expected(shoots));
+    }),
+    { ...SEEDED, numRuns: 30 },
   );
 });

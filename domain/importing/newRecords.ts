@@ -52,7 +52,8 @@ export function paymentsFor(
     createdAt: new Date(Date.parse(staging.now) + position).toISOString(),
   }));
   const rest = excess(sum, sumOfAmounts(lines));
-  return sum > 0 && rest > 0 ? [...listed, undatedPayment(shoot, rest, staging)] : listed;
+  const unlisted = sum > 0 && rest > 0 ? [undatedPayment(shoot, rest, staging)] : [];
+  return [...listed, ...unlisted].map((payment) => ({ ...payment, imported: true }));
 }
 
 export function addShoot(

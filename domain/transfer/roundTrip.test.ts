@@ -117,7 +117,8 @@ const anyRecords = fc
     return [newborn, ...clients, ...days, ...booked];
   });
 
-const BOOKKEEPING = /^(id|\w+Id|updatedAt|createdAt|dueNotBefore|importKey|phoneNormalized)$/;
+const BOOKKEEPING =
+  /^(id|\w+Id|updatedAt|createdAt|dueNotBefore|importKey|imported|phoneNormalized)$/;
 const fieldsOf = (item) =>
   Object.entries(item)
     .filter(([name, value]) => value !== undefined && !BOOKKEEPING.test(name))
