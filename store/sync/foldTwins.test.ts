@@ -261,6 +261,7 @@ inBothOrders(
     await bringRow(phone, {}, [800]);
     await bringRow(tablet, {}, []);
     await meet();
+    assert.deepEqual(offered(phone), [["Imported payments: £800 on 12 Jun 2027"]]);
     await phone.apply(keepApart(waitingPairs(phone.studio)[0]));
     await meet();
     assert.deepEqual([tablet.studio.shoot.rows().length, offered(tablet)], [2, []]);

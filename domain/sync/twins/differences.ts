@@ -114,7 +114,9 @@ function paymentDifferences(studio: Studio, pair: TwinPair): TwinDifference[] {
   const told = (record: Twin): number =>
     Number(Boolean(fieldOf(record, "price")) || amountsOf(studio, record).length > 0);
   const isPlain = told(kept) !== told(other) && !edited(kept) && !edited(other);
-  return [{ about: PAYMENTS, likelier: leader(pair, edited, told, madeAt), isPlain }];
+  // A file that says nothing of a payment is no reason to drop it.
+  const isPaid = (record: Twin): number => Number(amountsOf(studio, record).length > 0);
+  return [{ about: PAYMENTS, likelier: leader(pair, edited, isPaid, madeAt), isPlain }];
 }
 
 export const differencesOf = (studio: Studio, pair: TwinPair): TwinDifference[] => [
