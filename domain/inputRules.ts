@@ -111,3 +111,12 @@ export function minutesProblem(text: string): string | undefined {
 }
 
 export const minutesRule = textRule(minutesProblem);
+
+const LONGEST_DELAY = 6 * 60;
+
+export const delayRule = textRule((text) => {
+  const minutes = readMinutes(text);
+  return (
+    (!minutes || minutes > LONGEST_DELAY) && `Enter whole minutes, from 1 to ${LONGEST_DELAY}.`
+  );
+});

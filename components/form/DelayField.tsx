@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import type { FieldValues } from "react-hook-form";
+
+import { durationInWords } from "@/domain/time";
+
+import type { FieldProps } from "./Labelled";
+import { Suggestions } from "./Suggestions";
+import { TextField } from "./TextField";
+
+const USUAL_DELAYS = [5, 10, 15, 20, 30].map((minutes) => ({
+  text: String(minutes),
+  label: durationInWords(minutes),
+}));
+
+/** How late the day is running. `delayRule` checks it, and `readMinutes` reads it. */
+export function DelayField<Form extends FieldValues>(
+  field: Omit<FieldProps<Form>, "label">,
+): ReactElement {
+  return (
+    <>
+      <TextField {...field} label="Minutes late" inputMode="numeric" />
+      <Suggestions {...field} label="Usual delays" suggestions={USUAL_DELAYS} />
+    </>
+  );
+}
