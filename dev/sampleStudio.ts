@@ -190,6 +190,29 @@ export function sampleStudio(today: Day): Envelope[] {
     ...all("shootType", [{ name: "Newborn", builtIn: false }]),
     ...all("package", PACKAGES),
     ...all("shoot", [...shoots, ...miniSlots]),
+    ...all("person", [
+      {
+        clientId: idOf("client", 3),
+        name: "Rui Duarte",
+        role: "Partner",
+        phone: "+1 202 555 0181",
+      },
+      { clientId: idOf("client", 3), name: "Alma", role: "Child", birthday: day(-1290) },
+      { clientId: idOf("client", 3), name: "Theo", role: "Child", birthday: day(-7) },
+      { shootId: idOf("shoot", 4), name: "Nora Quist", role: "Planner", phone: "+1 202 555 0184" },
+      {
+        shootId: idOf("shoot", 4),
+        name: "Sam Adeyemi",
+        role: "Best man",
+        phone: "+1 202 555 0187",
+      },
+      {
+        shootId: idOf("shoot", 4),
+        name: "Vera Holm",
+        role: "Second shooter",
+        phone: "+1 202 555 0190",
+      },
+    ]),
     ...all("miniDay", [{ title: "Meadow minis", ...minis }]),
     ...all("dayOff", [{ from: day(9), to: day(11), reason: "Editing" }]),
     ...all("extra", [

@@ -63,6 +63,19 @@ export interface Client extends Envelope, TwinMarks {
   createdAt?: Stamp;
 }
 
+/** Someone beside the client. A client's, such as a child, is at each of their shoots. */
+export interface Person extends Envelope {
+  kind: "person";
+  /** It has this or `shootId`. */
+  clientId?: string;
+  shootId?: string;
+  name: string;
+  role?: string;
+  phone?: string;
+  /** In the future for a baby who is expected. */
+  birthday?: Birthday;
+}
+
 /** In days from the shoot. A type has the defaults, and a shoot its own. */
 export interface Terms {
   /** Negative for a balance that is due before the shoot. A type's is copied at booking. */
@@ -341,6 +354,7 @@ export interface DeleteReceipt extends Envelope {
 
 export type KnownRecord =
   | Client
+  | Person
   | ShootType
   | Shoot
   | Package

@@ -27,7 +27,7 @@ function standsAlone(studio: Studio, record: KnownRecord): boolean {
   if (isFoldedTwin(record)) return false;
   if (record.kind === "shoot")
     return !(record.deletedWithClient && studio.trash.get(record.clientId));
-  const owner = ownerPointerOf(record.kind);
+  const owner = ownerPointerOf(record);
   return !owner || studio[owner.to].get(idIn(record, owner)) !== undefined;
 }
 

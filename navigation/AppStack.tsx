@@ -13,6 +13,7 @@ import { EditingQueueScreen } from "@/screens/followUp/EditingQueueScreen";
 import { MiniDayEditorScreen } from "@/screens/miniDays/MiniDayEditorScreen";
 import { MiniDayScreen } from "@/screens/miniDays/MiniDayScreen";
 import { MiniDaysScreen } from "@/screens/miniDays/MiniDaysScreen";
+import { PeopleScreen } from "@/screens/people/PeopleScreen";
 import { PackageEditorScreen } from "@/screens/priceList/PackageEditorScreen";
 import { PriceListScreen } from "@/screens/priceList/PriceListScreen";
 import { AppSettingsScreen } from "@/screens/settings/AppSettingsScreen";
@@ -61,6 +62,7 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
         <Pages.Screen name="Tabs" component={BottomTabs} />
         <Pages.Screen name="Shoot" component={ShootScreen} />
         <Pages.Screen name="Money" component={MoneyScreen} />
+        <Pages.Screen name="People" component={PeopleScreen} />
         <Pages.Screen name="Client" component={ClientScreen} />
         <Pages.Screen name="Checklists" component={ChecklistsScreen} />
         <Pages.Screen name="ShootChecklist" component={ShootChecklistScreen} />

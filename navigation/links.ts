@@ -22,6 +22,7 @@ export const links: LinkingOptions<AppRoutes> = {
       Shoot: "shoots/:id",
       EditShoot: "shoots/:id/edit",
       Money: "shoots/:id/money",
+      People: "shoots/:id/people",
       NewClient: "clients/new",
       Client: "clients/:id",
       EditClient: "clients/:id/edit",

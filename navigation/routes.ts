@@ -16,6 +16,7 @@ export type AppRoutes = {
   NewShoot: { date?: string; clientId?: string; copyOf?: string } | undefined;
   EditShoot: { id: string };
   Money: { id: string };
+  People: { id: string };
   Client: { id: string };
   NewClient: undefined;
   EditClient: { id: string };

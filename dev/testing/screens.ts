@@ -9,6 +9,7 @@ export const SCREENS = [
   ["/shoots/sample-shoot-0", "Shoot"],
   ["/shoots/sample-shoot-0/edit", "Edit shoot"],
   ["/shoots/sample-shoot-4/money", "Money"],
+  ["/shoots/sample-shoot-4/people", "People"],
   ["/clients/new", "New client"],
   ["/clients/sample-client-0", "Client"],
   ["/clients/sample-client-0/edit", "Edit client"],

@@ -113,6 +113,19 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
     together: [["phone", "phoneNormalized"]],
     onToday: "none",
   },
+  person: {
+    name: "person",
+    fields: {
+      clientId: maybe(pointer("Client", "client", "owner")),
+      shootId: maybe(owningShoot),
+      name: text("Name"),
+      role: maybe(text("Role")),
+      phone: maybe(text("Phone")),
+      birthday: maybe(birthday("Birthday")),
+    },
+    together: [["clientId", "shootId"]],
+    onToday: "none",
+  },
   shootType: {
     name: "shoot type",
     fields: {

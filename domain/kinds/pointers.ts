@@ -75,5 +75,6 @@ export const ownsOthers = (kind: string): boolean => pointersTo(kind).some(isOwn
 /** Whether a delete of such a record can be overturned by one that depends on it. */
 export const hasDependents = (kind: string): boolean => pointersTo(kind).some(isDepending);
 
-export const ownerPointerOf = (kind: string): Pointer | undefined =>
-  pointersFrom(kind).find(isOwning);
+/** Where a kind can have either of two owners, it is the pointer that this record has set. */
+export const ownerPointerOf = (record: Envelope): Pointer | undefined =>
+  pointersFrom(record.kind).find((each) => isOwning(each) && idIn(record, each) !== undefined);

@@ -32,7 +32,7 @@ export const isPurgedOwner = (record: Envelope): boolean =>
 
 /** What this record is hidden with, and purged with. A delete of its own must outlast that. */
 export function ownerIdOf(record: Envelope): string | undefined {
-  const pointer = ownerPointerOf(record.kind);
+  const pointer = ownerPointerOf(record);
   return pointer && !record.deleted ? idIn(record, pointer) : undefined;
 }
 
