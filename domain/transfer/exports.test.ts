@@ -55,7 +55,7 @@ const studio = studioOf(...records);
 test("what a user typed stays text in a spreadsheet, and amounts stay numbers", async () => {
   assert.match(
     (await clientsCsv(studio, formats)).join(""),
-    /^\uFEFFName,.*Eva Berg,'0701,.*'=1\+1,'\+46 70 111 22 33,,'@sum,/s,
+    /^\uFEFFName,.*Eva Berg,\u200E0701,.*'=1\+1,\u200E\+46 70 111 22 33,,'@sum,/s,
   );
   assert.match(
     (await paymentsCsv(studio, formats)).join(""),

@@ -16,7 +16,7 @@ import { writeCsv } from "./csv";
 import { MINI_DAY_STATUS, miniDayNames } from "./miniDayNames";
 import { writePaymentLines } from "./paymentLines";
 import { bookingKeyOf, clientKeyOf } from "./rowKeys";
-import { asText, onOneLine } from "./spreadsheetText";
+import { asPhone, asText, onOneLine } from "./spreadsheetText";
 
 /** It has either a day, or a shoot with its balance. */
 interface Row {
@@ -61,7 +61,7 @@ export function shootsCsv(studio: Studio, formats: Formats): Promise<string[]> {
       Start: ({ booking }) => booking.slots[0]?.start,
       End: ({ booking }) => booking.slots.at(-1)?.end,
       Client: ({ day, client }) => asText(day?.title ?? client?.name ?? DELETED_CLIENT),
-      Phone: ({ client }) => asText(client?.phone),
+      Phone: ({ client }) => asPhone(client?.phone),
       "E-mail": ({ client }) => asText(client?.email),
       Type: ({ booking }) => asText(typeOf(studio, booking).name),
       Status: ({ shoot }) => (shoot ? capitalised(shoot.status) : MINI_DAY_STATUS),

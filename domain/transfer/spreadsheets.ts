@@ -15,7 +15,7 @@ import { taxNameFor, taxOn, taxShareOf } from "../statistics/taxReceived";
 import type { Studio } from "../studio";
 import { type CsvColumns, writeCsv } from "./csv";
 import { clientKeyOf } from "./rowKeys";
-import { asText } from "./spreadsheetText";
+import { asPhone, asText } from "./spreadsheetText";
 
 export { shootsCsv } from "./shootsCsv";
 
@@ -25,7 +25,7 @@ export function clientsCsv(studio: Studio, formats: Formats): Promise<string[]> 
     (client) => client,
     {
       Name: ({ name }) => asText(name),
-      Phone: ({ phone }) => asText(phone),
+      Phone: ({ phone }) => asPhone(phone),
       "E-mail": ({ email }) => asText(email),
       "Social handle": ({ social }) => asText(social),
       Notes: ({ notes }) => asText(notes),
