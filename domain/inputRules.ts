@@ -62,7 +62,7 @@ export function moneyProblem(text: string, currency: string): string | undefined
   if (!text.trim()) return undefined;
   const value = readMoney(text, currency);
   if (value === null) {
-    return /^\D*[-−]\D*\d/.test(text)
+    return /^[^\d−-]*[-−]\D*\d/.test(text)
       ? "An amount can't be negative."
       : "Enter an amount in digits, with at most two decimals.";
   }

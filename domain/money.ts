@@ -52,6 +52,8 @@ const CURRENCY_WORDS = new Set(
   ).split(" "),
 );
 const CURRENCY_SIGN = /^[a-z]{0,3}\p{Sc}$/u;
+/** In characters. On a far longer text, the patterns below would be slow. */
+const LONGEST_SPELLING = 100;
 const AROUND_DIGITS =
   /^((?:[^\d.,]+\.(?<=\p{L}\.)\s*)|[^\d.,]*)([\d.,](?:[\d.,'’\s]*[\d.,])?)(\D*)$/u;
 const WITH_DECIMALS = /^(.*?)(?:([.,])(\d{0,2}))?$/s;
@@ -73,6 +75,7 @@ export function readMoney(typed: string, ownSymbol = ""): Hundredths | null {
     .trim()
     .replace(/\s/g, " ")
     .replace(/[.,:][-–]$/, "");
+  if (text.length > LONGEST_SPELLING) return null;
   const [, before = "", digits = "", after = ""] = AROUND_DIGITS.exec(text) ?? [];
   if (!/\d/.test(digits) || !isCurrency(before, ownSymbol) || !isCurrency(after, ownSymbol)) {
     return null;

@@ -1,4 +1,5 @@
 import { client, payment, record, shoot, slots } from "@/dev/testing/records";
+import { workbookOf } from "@/dev/testing/workbooks";
 
 import { expect, test } from "./support/app";
 
@@ -50,6 +51,26 @@ test("a spreadsheet's columns are corrected and its questions answered", async (
   await app.choice("Past").click();
   await app.tap("Mara Lind, Thursday 4 March 2027, Other, £249.50, completed, paid");
   await expect(app.group("Notes")).toContainText("Mood: Airy");
+});
+
+test("a workbook brings its sheets of shoots, once told which column is right", async ({ app }) => {
+  const headings = ["Client", "Date", "Time", "Price", "Paid", "Payment status"];
+  await app.open("/import");
+  await choose(
+    app,
+    "year.xlsx",
+    workbookOf({
+      Summer: [headings, ["Noor Aziz", [46600, "d/m/yy"], "sunset", 900, 300, "Paid in full"]],
+      Autumn: [headings, ["Eva Berg", [46660, "d/m/yy"], [0.375, "h:mm"], 400]],
+      Lenses: [
+        ["Name", "Serial"],
+        ["35 mm", 4471],
+      ],
+    }),
+  );
+  await app.choice("Paid: 300").click();
+  await app.tap("Import");
+  await expect(app.text("Imported 2 clients, 2 shoots and 1 payment")).toBeVisible();
 });
 
 test("an event on a day that has a shoot starts unticked", async ({ app }) => {

@@ -3,6 +3,8 @@ import { fold } from "@/utils/text";
 
 import { marksInHeading } from "./currencyMarks";
 
+export const MOST_COLUMNS = 300;
+
 export type Subject = "clients" | "shoots";
 
 interface Meaning {
@@ -15,6 +17,9 @@ interface Meaning {
 const WHOSE = "((client|customer|contact|primary)s? )?";
 const WHAT = "((shoot|session|event|job|booking|project|wedding) )?";
 const UNIT = "(h|hrs?|hours|mins?|minutes)";
+const PAID = "(paid|received)";
+const DEPOSIT = "(deposit|retainer)";
+const REST = "(balance|remainder|final payment)";
 
 /** The first that matches a heading is taken. */
 export const COLUMNS = {
@@ -48,7 +53,7 @@ export const COLUMNS = {
   clientNotes: { label: "About the client", headings: "about the client", onlyShoots: true },
   date: {
     label: "Date",
-    headings: `${WHAT}(start )?date( time)?|date of (shoot|session|event)|when|datum|dato|fecha`,
+    headings: `${WHAT}(start )?date( time)?|date of (the )?(shoot|session|event|wedding)|when|datum|dato|fecha`,
     onlyShoots: true,
   },
   duration: {
@@ -85,22 +90,37 @@ export const COLUMNS = {
   },
   deposit: {
     label: "Deposit",
-    headings: "(deposit|retainer)( amount)?|handpenning|anzahlung",
+    headings: `${DEPOSIT}( amount)?|handpenning|anzahlung`,
     onlyShoots: true,
   },
   depositPaid: {
     label: "Deposit paid",
-    headings: "(deposit|retainer) (paid|received)",
+    headings: `${DEPOSIT} (${PAID}|status)|paid deposit`,
     onlyShoots: true,
   },
   balancePaid: {
     label: "Balance paid",
-    headings: "(balance|remainder|final payment) (paid|received)",
+    headings: `${REST} (${PAID}|status)|paid in full|fully paid`,
     onlyShoots: true,
   },
   paid: {
     label: "Amount paid",
     headings: "(amount |total )?(paid|received)( amount| to date| so far)?|betalt|bezahlt",
+    onlyShoots: true,
+  },
+  depositPaidOn: {
+    label: "Deposit paid on",
+    headings: `${DEPOSIT} (${PAID} on|(${PAID} )?date)|date ${DEPOSIT} ${PAID}`,
+    onlyShoots: true,
+  },
+  balancePaidOn: {
+    label: "Balance paid on",
+    headings: `${REST} ${PAID} (on|date)|date ${REST} ${PAID}`,
+    onlyShoots: true,
+  },
+  paidOn: {
+    label: "Paid on",
+    headings: "paid (on|date)|date paid|payment date|date of payment",
     onlyShoots: true,
   },
   balance: {
@@ -182,10 +202,13 @@ export function withMeaning(mapping: Mapping, position: number, column: Column |
   );
 }
 
-/** Vaguest first. "Total" beats "Fee", which is only a part of it, and "Amount paid" beats "Paid?". */
+/**
+ * Vaguest first. "Total" beats "Fee", which is only a part of it, "Amount paid" beats "Paid?", and
+ * "Wedding date" beats "Date", which is then the day of the enquiry.
+ */
 const VAGUE_HEADINGS = [
   /^\W*(booking date|end date|session|shoot|address|cost|amount|paid)\W*$/i,
-  /^\W*((shoot|session|package) )?(fee|price)\W*$/i,
+  /^\W*(((shoot|session|package) )?(fee|price)|date|datum|when)\W*$/i,
 ];
 
 /** Where two headings could mean the same, the first is taken, unless it is the vaguer. */

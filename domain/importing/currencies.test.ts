@@ -50,10 +50,10 @@ for (const [own, headings, cells, money, questions] of [
   });
 }
 
-test("a row in two currencies is left out, with the reason", async () => {
+test("a row in two currencies keeps its amounts in its notes", async () => {
   const result = await importAnew(table("Price,Paid", ["£100,€50", "£200,€0"]));
   assert.deepEqual(
     [moneyOf(result), result.said],
-    ["0/200", ["Row 2: It has amounts in £ and in €."]],
+    ["0/0 0/200", ["Row 2: Its amounts are in £ and €, and go to its notes."]],
   );
 });

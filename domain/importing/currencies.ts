@@ -9,14 +9,14 @@ import {
   marksInCurrencyCell,
   marksInHeading,
 } from "./currencyMarks";
-import { type GivenAnswers, type ImportQuestion, Unreadable } from "./parsedFile";
+import type { GivenAnswers, ImportQuestion } from "./parsedFile";
 import { AMOUNT_COLUMNS } from "./rowMoney";
 import type { HeadingOver, SheetRow } from "./sheetRow";
 
 const AS_OWN = "own";
 
 export interface Currencies {
-  /** The currency of a row whose amounts are to go to its notes. Throws for a row that has two. */
+  /** The currency of a row whose amounts are to go to its notes, as they do if it has two. */
   setAside(row: SheetRow): string | undefined;
   asked: ImportQuestion[];
   warnings: string[];
@@ -51,9 +51,7 @@ export async function settleCurrencies(
 
   const aside = new Set<string | undefined>();
   function setAside(row: SheetRow): string | undefined {
-    const names = inSeveral.get(row);
-    if (names) throw new Unreadable(`It has amounts in ${names.join(" and in ")}.`);
-    return aside.has(markOf.get(row)) ? markOf.get(row) : undefined;
+    return aside.has(markOf.get(row)) ? markOf.get(row) : inSeveral.get(row)?.join(" and ");
   }
 
   const uses = groupBy(markOf.values(), (mark) => mark || undefined);

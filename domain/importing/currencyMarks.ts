@@ -48,10 +48,15 @@ export const canBeTheSame = (a: string, b: string): boolean =>
 /** A group for each currency. `$` goes with USD, unless there is CAD too. */
 export function byCurrency(marks: Iterable<string>): string[][] {
   const groups: string[][] = [];
+  const byCode = new Map<string, string[]>();
   for (const mark of sortedBy(new Set(marks), (each) => codesOf(each).length)) {
-    const [home, rival] = groups.filter(([first = ""]) => canBeTheSame(first, mark));
-    if (home && !rival) home.push(mark);
-    else groups.push([mark]);
+    const codes = codesOf(mark);
+    const [home, rival] = new Set(codes.map((code) => byCode.get(code)).filter(Boolean));
+    const group = home && !rival ? home : [];
+    group.push(mark);
+    if (group === home) continue;
+    groups.push(group);
+    for (const code of codes) if (!byCode.has(code)) byCode.set(code, group);
   }
   return groups;
 }

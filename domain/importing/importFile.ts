@@ -8,6 +8,7 @@ import type { Formats } from "../formats";
 import { fieldsOf } from "../kinds/kinds";
 import type { Shoot } from "../records";
 import { pinCurrency } from "../settings";
+import type { Day } from "../time";
 import { noonOf } from "../time";
 import { withTimings } from "./assumed";
 import { guessLayout, type Layout } from "./layout";
@@ -96,13 +97,13 @@ export const withTicks = (
 // A table can have 100,000 rows, and a tick is no reason to read them again.
 const readings = new WeakMap<PartChoices, { formats: Formats; parsed: Promise<ParsedFile> }>();
 
-async function read(choices: PartChoices, formats: Formats): Promise<ParsedFile> {
+async function read(choices: PartChoices, formats: Formats, today: Day): Promise<ParsedFile> {
   const { part, answers } = choices;
   if (part.format !== "spreadsheet") return part.parsed;
   const last = readings.get(choices);
   if (last?.formats === formats) return last.parsed;
   const { layout = guessLayout(part.table) } = choices;
-  const parsed = readSpreadsheet(part.table, layout, answers, formats).then((file) =>
+  const parsed = readSpreadsheet(part.table, layout, answers, formats, today).then((file) =>
     withTimings(file, part.table, layout),
   );
   readings.set(choices, { formats, parsed });
@@ -121,7 +122,7 @@ async function stage(
   // Calendars come first: their titles were read before the other parts' people were known.
   for (const choices of sortedBy(taken, ({ part }) => Number(part.format !== "calendar"))) {
     const { part } = choices;
-    const parsed = await read(choices, formats);
+    const parsed = await read(choices, formats, staging.today);
     const answers = mapValues(choices.answers, (answer) => realIds?.get(answer) ?? answer);
     const { rows, questions } = await planPart(
       part,

@@ -12,7 +12,7 @@ import {
   withMeaning,
 } from "./columns";
 import { holdsDate } from "./dates";
-import type { SheetRow } from "./sheetRow";
+import { asValue, type SheetRow } from "./sheetRow";
 import type { Table, TableRow } from "./table";
 
 /** "Hours" may hold `10:00-12:00` or `2pm`. */
@@ -36,6 +36,10 @@ const FREE_TEXT: Mapping = [
   "notes",
   null,
 ];
+/** They hold digits, and may be long: several numbers, or a map's link. */
+const LONG_VALUES: Mapping = ["phone", "mobile", "coordinates"];
+/** Such sheets have names, dates and amounts too. */
+const OTHER_BOOKS = /expens|\b(costs|gear|equipment|mileage|suppliers|vendors)\b|^payments\b/i;
 
 /** How a table is to be read. It is guessed, and the user can correct it. */
 export interface Layout {
@@ -55,7 +59,30 @@ export function guessLayout({ header, rows }: Table): Layout {
   // Booking services write the day and the time together, under "Start time".
   reconsider("start", "date", holdsDate);
   reconsider("duration", "start", (cell) => TIME_OF_DAY.test(cell));
+  // Beside "Amount paid", "Paid?" is a status.
+  const tick = header.findIndex((heading, at) => !mapping[at] && recognise(heading) === "paid");
+  if (tick >= 0 && !mapping.includes("paymentStatus"))
+    mapping = withMeaning(mapping, tick, "paymentStatus");
+  // With no amount or tick beside it, the day of a payment is the tick.
+  function alone(day: Column, meant: Column, rivals: Column[] = []): void {
+    const saysPaid = /paid|received/i.test(header[mapping.indexOf(day)] ?? "");
+    reconsider(day, meant, () => saysPaid && !rivals.some((rival) => mapping.includes(rival)));
+  }
+  alone("depositPaidOn", "depositPaid");
+  alone("balancePaidOn", "balancePaid");
+  alone("paidOn", "paid", ["paymentStatus", "depositPaid", "balancePaid"]);
   return { subject: guessSubject(mapping), mapping, leftoversToNotes: false };
+}
+
+export function holdsShootsOrClients(name: string, table: Table): boolean {
+  const { mapping } = guessLayout(table);
+  const has = (...columns: Column[]): boolean => columns.some((column) => mapping.includes(column));
+  return (
+    table.rows.length > 0 &&
+    !OTHER_BOOKS.test(name) &&
+    has("name", "firstName", "lastName", "company") &&
+    has("date", "phone", "mobile", "email", "social")
+  );
 }
 
 export function meaningsIn({ subject, mapping }: Layout): Mapping {
@@ -76,10 +103,13 @@ export function rowViewer(table: Table, layout: Layout): (row: TableRow) => Shee
     !heading || recognise(heading) === "notes" ? "" : `${heading}: `,
   );
 
-  const isFreeText = meanings.map((column) => FREE_TEXT.includes(column));
+  const tidiers = meanings.map((column) => {
+    if (FREE_TEXT.includes(column)) return undefined;
+    return LONG_VALUES.includes(column) ? withPlainDigits : asValue;
+  });
 
   return ({ number, cells: typed }) => {
-    const cells = typed.map((cell, at) => (!cell || isFreeText[at] ? cell : withPlainDigits(cell)));
+    const cells = typed.map((cell, at) => cell && (tidiers[at]?.(cell) ?? cell));
     const filled = (wanted: number[]): string[] =>
       wanted.map((at) => cells[at] ?? "").filter(Boolean);
     const saidToBeMobile = (at: number): boolean =>

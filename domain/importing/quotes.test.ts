@@ -47,6 +47,12 @@ test("a quotation mark that is never closed costs only its row", async () => {
   }
 });
 
+test("a line of countless stray marks costs only its row", () => {
+  const { rows } = readTable(`Name,Phone\n${'"a "b,'.repeat(100_000)}\nJon,2\n`);
+  assert.match(rows[0].damage, /never closed/);
+  assert.deepEqual(rows[1].cells, ["Jon", "2"]);
+});
+
 test("a file that is cut off anywhere inside a quoted cell is refused", () => {
   const note = "Likes dusk, mostly\nand dogs, too\nand the sea";
   for (let length = 0; length <= note.length; length++) {

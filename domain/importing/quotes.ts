@@ -1,7 +1,12 @@
 import { parse } from "papaparse";
 
+import { MOST_COLUMNS } from "./columns";
+
 /** Stands for a quotation mark that opens a cell and is never closed. No file that is read has one. */
 export const NEVER_CLOSED = "\0";
+
+/** In characters. It bounds the work for each mark, however long its line is. */
+const LOOK_AHEAD = 20_000;
 
 const quoted = (cell: string): string => `"${cell.replaceAll('"', '""')}"`;
 
@@ -14,9 +19,11 @@ export function withQuotesMended(text: string, delimiter: string, columns?: numb
   const opened = new RegExp(`"(?<=(?:^|[${edge}])")([^"]*(?:""[^"]*)*)(?:"([^${edge}]*))?`, "g");
   const closing = new RegExp(`" *(?=[${edge}]|$)`);
 
-  function lineFrom(start: number): string {
+  const lineFrom = (start: number): string =>
+    text.slice(start, Math.min(endOfLine(start), start + LOOK_AHEAD));
+  function endOfLine(start: number): number {
     const end = text.indexOf("\n", start);
-    return text.slice(start, end < 0 ? undefined : end);
+    return end < 0 ? text.length : end;
   }
   const isRowAt = (start: number): boolean =>
     parse<string[]>(lineFrom(start), { delimiter }).data.some(({ length }) => length === columns);
@@ -47,8 +54,12 @@ export function withQuotesMended(text: string, delimiter: string, columns?: numb
 
   const pieces: string[] = [];
   let copied = 0;
+  let line = { end: -1, marks: 0 };
   for (let match = opened.exec(text); match; match = opened.exec(text)) {
-    const mended = mend(match);
+    if (match.index > line.end) line = { end: endOfLine(match.index), marks: 0 };
+    // No row opens more cells than a table has, and the parser is slow on a line that does.
+    const mended =
+      ++line.marks > MOST_COLUMNS ? { cell: NEVER_CLOSED, end: line.end } : mend(match);
     if (!mended) continue;
     pieces.push(text.slice(copied, match.index), mended.cell);
     copied = opened.lastIndex = mended.end;

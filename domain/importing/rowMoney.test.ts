@@ -9,9 +9,10 @@ const table = (headings, cells, date = "2027-08-01") =>
 for (const [headings, cells, paidOfPrice, deposit = 0] of [
   ["Fee,Travel fee,Total,Paid", "1000,50,1050,1050", "1050/1050"],
   ["Price,Paid?,Amount paid", "1000,No,300", "300/1000"],
+  ["Price,Paid?,Amount paid", "1000,Yes,", "1000/1000"],
   ["Price,Paid?,Balance", "1000,No,700", "300/1000"],
   ["Price,Paid", "1000,✔", "1000/1000"],
-  ["Price,Paid", "1000,3/4/2027", "1000/1000"],
+  ["Price,Paid", "1000,23/4/2027", "1000/1000"],
   ["Price,Paid", "TBD,", "0/0"],
   ["Price,Balance", "1000,0", "1000/1000"],
   ["Price,Balance", "1000,unpaid", "0/1000"],
@@ -29,13 +30,59 @@ for (const [headings, cells, paidOfPrice, deposit = 0] of [
   ["Price,Balance", "1200.0000,-2.8E-14", "1200/1200"],
   ["Price,Deposit,Paid", "1000,12.5%,50%", "500/1000", 125],
   ["Price,Deposit", "1000,Yes", "0/1000"],
+  ["Price,Deposit,Balance", "1000,200,800", "200/1000", 200],
+  ["Price,Deposit,Balance,Deposit paid", "1000,200,800,No", "0/1000", 200],
+  ["Price,Deposit,Balance,Deposit paid", "1000,200,800,", "0/1000", 200],
+  ["Price,Deposit,Balance,Deposit paid", "1000,200,0,Yes", "1000/1000", 200],
+  ["Price,Deposit,Balance,Balance paid", "1000,200,800,Yes", "1000/1000", 200],
+  ["Price,Deposit,Balance,Payment status", "1000,200,800,Unpaid", "0/1000", 200],
+  ["Price,Deposit,Balance,Payment status", "1000,200,800,Paid in full", "1000/1000", 200],
+  ["Price,Deposit,Balance,Payment status", "1000,200,500,Partial", "500/1000", 200],
+  ["Price,Deposit,Balance,Status", "1000,200,800,Unpaid", "0/1000", 200],
+  ["Price,Deposit,Deposit paid,Payment status", "1000,200,Yes,Unpaid", "200/1000", 200],
 ]) {
   test(`${cells} under ${headings} is ${paidOfPrice}`, async () => {
-    const { shoots, studio } = await importAnew(table(headings, cells));
+    const { shoots, studio, asked } = await importAnew(table(headings, cells));
+    assert.deepEqual(asked, []);
     assert.deepEqual(
       [shoots[0].split(" ").at(-2), studio.shoot.rows()[0].deposit],
       [paidOfPrice, deposit],
     );
+  });
+}
+
+for (const [headings, cells, ...outcomes] of [
+  ["Paid,Payment status", "300,Paid in full", 300, 1000],
+  ["Paid,Balance", "300,500", 300, 500],
+  ["Deposit,Deposit paid,Payment status", "200,No,Deposit paid", 200, 0],
+  ["Paid,Payment history", "100,2027-01-05 paid 400", 400, 100],
+]) {
+  test(`${cells} under ${headings} is asked about once`, async () => {
+    const file = `${table(`Price,${headings}`, `1000,${cells}`)}Jon,2027-08-02,1000,${cells}\n`;
+    for (const [choice, paid] of outcomes.entries()) {
+      const { shoots, asked } = await importAnew(file, () => choice);
+      assert.deepEqual(
+        [asked.length, ...shoots.map((shoot) => shoot.split(" ").at(-2))],
+        [1, `${paid}/1000`, `${paid}/1000`],
+      );
+    }
+  });
+}
+
+for (const [headings, cells, payments] of [
+  ["Deposit paid,Balance paid", "2026-10-01,No", "2026-10-01 200"],
+  ["Deposit paid,Balance paid", "1/10/2026,20/1/2027", "2026-10-01 200, 2027-01-20 800"],
+  ["Deposit paid,Balance paid", "Yes,Paid 20 Jan 2027", "2027-01-20 800, 2027-02-01 200"],
+  ["Deposit paid on,Payment status", "2026-10-01,Paid", "2026-10-01 200, 2027-02-01 800"],
+  ["Paid,Date paid", "300,2026-12-24", "2026-12-24 300"],
+  ["Date paid", "2026-12-24", "2026-12-24 1000"],
+]) {
+  test(`${cells} under ${headings} is paid as ${payments}`, async () => {
+    const { studio } = await importAnew(
+      table(`Price,Deposit,${headings}`, `1000,200,${cells}`, "2027-02-01"),
+    );
+    const made = studio.payment.rows().map(({ date, amount }) => `${date} ${amount}`);
+    assert.equal(made.sort().join(", "), payments);
   });
 }
 
@@ -56,7 +103,7 @@ test("a paid deposit is kept when the rest is answered as unpaid", async () => {
 
 test("a payment with no amount is pointed out, and kept in the notes", async () => {
   const { said, studio } = await importAnew(table("Price,Payment status", "500,Partial"));
-  assert.match(said[0], /how much was paid/);
+  assert.match(said[0], /Payment status “Partial”/);
   assert.equal(studio.shoot.rows()[0].notes, "Payment status: Partial");
 });
 

@@ -1,19 +1,28 @@
-import { moneyProblem, typedMoney } from "../inputRules";
-import { excess, type Hundredths, NO_MONEY, plus } from "../money";
+import { excess, type Hundredths, lesser, NO_MONEY, toAmount } from "../money";
 import { netPaid } from "../payments/balance";
+import type { Day } from "../time";
 import { type PaymentLine, readPaymentLines } from "../transfer/paymentLines";
 import type { Column } from "./columns";
-import { holdsDate } from "./dates";
-import { type FigureRounder, mayLackDigits } from "./figures";
-import { Unreadable } from "./parsedFile";
-import { asNote, refuseCell, type SheetRow } from "./sheetRow";
-
-const NOTHING =
-  /^(|\W?\s*[-–—]\s*\W?|n\/?a|tb[acd]|none|free|no?|false|(un|not )paid|pending|(over)?due)$/i;
-const YES = /^(y|yes|x|[✓✔✅]\uFE0F?|true|(fully )?paid|(paid )?in full|ja)$/i;
-const SETTLED = /^(\W?\s*[-–—]\s*\W?|none|paid)$/i;
-const ONLY_DEPOSIT = /^(deposit|retainer)( paid| received| only)?$/i;
-const PERCENTAGE = /^(\d{1,3}(?:[.,]\d+)?)\s?%$/;
+import { mayLackDigits } from "./figures";
+import {
+  cellSaying,
+  type MoneyCell,
+  type MoneyConventions,
+  paymentDay,
+  readMoneyCell,
+} from "./moneyCell";
+import {
+  atLeast,
+  type Claim,
+  claimOnParts,
+  claimOnWhole,
+  type Dispute,
+  paidOf,
+  type Terms,
+  weigh,
+} from "./paidClaims";
+import type { Unread } from "./parsedFile";
+import { asNote, type SheetRow } from "./sheetRow";
 
 export const AMOUNT_COLUMNS: Column[] = [
   "price",
@@ -26,16 +35,28 @@ export const AMOUNT_COLUMNS: Column[] = [
   "slotDeposit",
 ];
 
-export interface RowMoney {
-  price: Hundredths;
-  deposit: Hundredths;
+export const PAYMENT_DAY_COLUMNS: Column[] = ["paidOn", "depositPaidOn", "balancePaidOn"];
+
+const ON_WHOLE = ["paid", "paymentStatus", "status"] as const;
+const ON_PAYING = [...ON_WHOLE, "depositPaid", "balancePaid", "balance"] as const;
+
+type Cells = Record<(typeof ON_PAYING)[number], MoneyCell>;
+
+export interface PaidConventions extends MoneyConventions {
+  /** The column that the user has said to believe. Until then the dispute is asked about. */
+  trusted(dispute: Dispute, row: SheetRow): string | undefined;
+}
+
+export interface RowMoney extends Terms {
   /** Undefined where the row does not say. */
   paid: Hundredths | undefined;
-  depositPaid: Hundredths | undefined;
+  depositPaid?: Hundredths;
   payments?: PaymentLine[];
-  /** What can't be counted, such as "Payment status: Partial". */
+  /** The cells that could not be read. */
+  rough: Column[];
+  unread: Unread[];
   notes: string[];
-  remark?: string;
+  remarks: (string | false)[];
 }
 
 export function digitsRemark(row: SheetRow): string | undefined {
@@ -51,89 +72,145 @@ export function moneyAsNotes(row: SheetRow, currency: string): RowMoney {
     price: NO_MONEY,
     deposit: NO_MONEY,
     paid: NO_MONEY,
-    depositPaid: undefined,
+    rough: [],
+    unread: ["price"],
     notes: [`Amounts in ${currency}`, ...told.map((column) => asNote(row, column))],
-    remark: `Its amounts are in ${currency}, and go to its notes.`,
+    remarks: [`Its amounts are in ${currency}, and go to its notes.`],
   };
 }
 
-/** What was paid is told in many ways. A figure counts before a word, and a word before a blank. */
+function cellsIn(row: SheetRow, price: Hundredths, conventions: MoneyConventions): Cells {
+  const read = (column: Column): MoneyCell => readMoneyCell(row.one(column), price, conventions);
+  function part(column: Column): MoneyCell {
+    const cell = read(column);
+    return price > 0 && cell.amount > price ? cellSaying("rough") : cell;
+  }
+  /** Outside the app's own files, a 1 is more likely a tick than a sum. */
+  const tick = (column: Column, cell: MoneyCell): MoneyCell =>
+    row.one(column) === "1" && !row.has("payments") ? cellSaying("rough") : cell;
+  return {
+    paid: tick("paid", read("paid")),
+    paymentStatus: tick("paymentStatus", read("paymentStatus")),
+    status: /paid/i.test(row.one("status")) ? read("status") : cellSaying("blank"),
+    depositPaid: tick("depositPaid", part("depositPaid")),
+    balancePaid: tick("balancePaid", part("balancePaid")),
+    balance: part("balance"),
+  };
+}
+
+/** What the row says was paid, then what its balance implies. */
+function claimsIn(row: SheetRow, cells: Cells, terms: Terms, isCancelled: boolean): Claim[] {
+  const { price, deposit } = terms;
+  const said = [
+    ...ON_WHOLE.map((column) => claimOnWhole(column, cells[column], terms)),
+    claimOnParts(cells.depositPaid, cells.balancePaid, terms),
+  ].filter((claim) => claim !== undefined);
+  const { says, amount: owed } = cells.balance;
+  const isFigure = says === "amount" || says === "none" || /^paid/i.test(row.one("balance"));
+  // A cancelled shoot owes nothing, whatever was paid for it.
+  if (!isFigure || says === "rough" || price === 0 || (owed === 0 && isCancelled)) return said;
+
+  // Many a balance is only the price less the deposit, and stays so whatever is paid.
+  const isStatic = owed === excess(price, deposit);
+  const isTold =
+    row.has("depositPaid") ||
+    said.some(({ least }) => least > 0) ||
+    ON_WHOLE.some((column) => !["blank", "some", "deposit"].includes(cells[column].says));
+  if (isStatic && isTold) return said;
+  const paid = excess(price, owed);
+  return [...said, atLeast("balance", paid, owed > 0 ? paid : Infinity)];
+}
+
+/** The deposit and the rest, each as a payment of its own if the row has its day. */
+function datedPayments(
+  row: SheetRow,
+  cells: Cells,
+  { paid, deposit }: { paid: Hundredths; deposit: Hundredths },
+  conventions: MoneyConventions,
+): PaymentLine[] | undefined {
+  const dayIn = (column: Column): Day | undefined =>
+    row.one(column) ? paymentDay(row.one(column), conventions) : undefined;
+  const first = cells.depositPaid.day ?? dayIn("depositPaidOn");
+  const ofBalance = cells.balancePaid.day ?? dayIn("balancePaidOn");
+  const last = ofBalance ?? cells.paid.day ?? cells.paymentStatus.day ?? dayIn("paidOn");
+  const apart = paidOf(deposit, cells.depositPaid) || (first || ofBalance ? deposit : NO_MONEY);
+  const down = lesser(apart, paid);
+  const dated = (date: Day | undefined, sum: Hundredths): PaymentLine[] =>
+    date && sum > 0 ? [{ date, amount: toAmount(sum) }] : [];
+  const payments = [
+    ...dated(first ?? (down === paid ? last : undefined), down),
+    ...dated(last, excess(paid, down)),
+  ];
+  return payments.length > 0 ? payments : undefined;
+}
+
+const isSum = ({ says }: MoneyCell): boolean => ["amount", "blank", "none"].includes(says);
+
+const tellsOfMoney = (cell: MoneyCell): boolean => cell.amount > 0 || !isSum(cell);
+
+/** "Partial" needs a sum from elsewhere in the row, and so does a tick. */
+function unclearAmong(cells: Cells, lacksSum: boolean): Column[] {
+  const unclear = lacksSum ? ["rough", "some", "deposit", "yes"] : ["rough"];
+  return ON_PAYING.filter((column) => unclear.includes(cells[column].says));
+}
+
 export function moneyIn(
   row: SheetRow,
-  currency: string,
-  round: FigureRounder,
+  conventions: PaidConventions,
   isCancelled: boolean,
 ): RowMoney {
-  function figure(column: Column, whenYes?: Hundredths): Hundredths | undefined {
-    const cell = round(row.one(column));
-    if (NOTHING.test(cell)) return undefined;
-    const problem = moneyProblem(cell, currency);
-    // Many note the day of a payment in place of a tick.
-    if (problem && whenYes !== undefined && (YES.test(cell) || holdsDate(cell))) return whenYes;
-    refuseCell(row, column, problem);
-    return typedMoney(cell, currency);
-  }
+  const priceColumn = row.one("price") ? "price" : "slotPrice";
+  const depositColumn = row.one("deposit") ? "deposit" : "slotDeposit";
+  const priced = readMoneyCell(row.one(priceColumn), NO_MONEY, conventions);
+  const price = priced.amount;
+  const agreed = readMoneyCell(row.one(depositColumn), price, conventions);
+  const cells = cellsIn(row, price, conventions);
+  const deposit = agreed.says === "amount" ? agreed.amount : cells.depositPaid.amount;
+  const terms = { price, deposit: price > 0 && deposit > price ? NO_MONEY : deposit };
 
-  const price = figure("price") ?? figure("slotPrice") ?? NO_MONEY;
+  const history = row.one("payments") ? readPaymentLines(row.one("payments")) : undefined;
+  const told = claimsIn(row, cells, terms, isCancelled);
+  // In the app's own file, the balance is not worked out again when Paid is changed.
+  const claims = history
+    ? [atLeast("payments", netPaid(history)), ...told.filter(({ column }) => column !== "balance")]
+    : told;
+  const { paid, isExact, overruled } = weigh(claims, (dispute) =>
+    conventions.trusted(dispute, row),
+  );
 
-  /** A figure, or a percentage of the price. */
-  function part(column: Column, whenYes?: Hundredths): Hundredths | undefined {
-    const percent = PERCENTAGE.exec(row.one(column))?.[1]?.replace(",", ".");
-    return percent
-      ? (Math.round((price * Number(percent)) / 100) as Hundredths)
-      : figure(column, whenYes);
-  }
+  const isFree = price === 0 && (priced.says === "amount" || priced.says === "none");
+  const doubtful = unclearAmong(cells, paid === 0 && !isFree);
+  if (row.one("payments") && !history) doubtful.push("payments");
+  const lacksPrice =
+    priced.says === "blank" && [agreed, ...Object.values(cells)].some(tellsOfMoney);
+  const unread: Unread[] = lacksPrice || !isSum(priced) ? ["price"] : [];
+  if (doubtful.length > 0 && !isExact) unread.push("paid");
+  const isTracked =
+    row.has("paid") ||
+    row.has("balancePaid") ||
+    history ||
+    ON_PAYING.some((column) => column !== "depositPaid" && cells[column].says !== "blank");
 
-  const agreed = YES.test(row.one("deposit"))
-    ? undefined
-    : (part("deposit") ?? part("slotDeposit"));
-  const depositPaid = part("depositPaid", agreed ?? NO_MONEY);
-  const deposit = agreed ?? depositPaid ?? NO_MONEY;
-  if (deposit > price) throw new Unreadable("The deposit is more than the price.");
-
-  function inWords(cell: string): Hundredths | undefined {
-    if (ONLY_DEPOSIT.test(cell)) return deposit;
-    return YES.test(cell) ? price : cell && NOTHING.test(cell) ? NO_MONEY : undefined;
-  }
-
-  function paidSoFar(): Hundredths | undefined {
-    const stated = ONLY_DEPOSIT.test(row.one("paid")) ? deposit : part("paid", price);
-    if (stated !== undefined) return stated;
-    const rest = part("balancePaid", excess(price, deposit));
-    if (rest) return plus(depositPaid ?? deposit, rest);
-    const balance = SETTLED.test(row.one("balance")) ? NO_MONEY : part("balance");
-    if (balance) return excess(price, balance);
-    // A cancelled shoot owes nothing, whatever was paid for it.
-    if (balance === 0 && !isCancelled && !row.one("paid")) return price;
-
-    const status = row.one("status");
-    const said = inWords(row.one("paymentStatus") || (/paid/i.test(status) ? status : ""));
-    const isTracked = row.has("paid") || row.has("balancePaid") || row.one("paymentStatus");
-    return isTracked || said !== undefined ? said || depositPaid || NO_MONEY : undefined;
-  }
-
-  const history = row.one("payments");
-  const payments = history ? readPaymentLines(history) : undefined;
-  if (payments) {
-    const listed = netPaid(payments);
-    const paid = part("paid", price) ?? listed;
-    refuseCell(row, "paid", paid < listed ? "Its payment history adds up to more." : undefined);
-    return { price, deposit, depositPaid, paid, payments, notes: [] };
-  }
-
-  const paid = paidSoFar();
-  const told = (["paymentStatus", "paid", "depositPaid", "deposit"] as const).find((column) => {
-    const cell = round(row.one(column));
-    return !NOTHING.test(cell) && !PERCENTAGE.test(cell) && moneyProblem(cell, currency);
-  });
-  const money = { price, deposit, depositPaid, paid };
-  if (history)
-    return {
-      ...money,
-      notes: [asNote(row, "payments")],
-      remark: "Its payment history can't be read, and goes to its notes.",
-    };
-  return told && price && !paid && !depositPaid
-    ? { ...money, notes: [asNote(row, told)], remark: "It doesn't say how much was paid." }
-    : { ...money, notes: [] };
+  const rough: Column[] = isSum(priced) ? [] : [priceColumn];
+  if ((!isSum(agreed) && agreed.says !== "no") || deposit !== terms.deposit)
+    rough.push(depositColumn);
+  // No deposit can be stored without a price.
+  const kept: Column[] = price === 0 && agreed.amount > 0 ? [depositColumn] : [];
+  return {
+    price,
+    deposit: lesser(terms.deposit, price),
+    paid: isTracked ? paid : undefined,
+    depositPaid: paidOf(terms.deposit, cells.depositPaid) || undefined,
+    payments:
+      history && !overruled.includes("payments")
+        ? history
+        : datedPayments(row, cells, { ...terms, paid }, conventions),
+    rough: [...rough, ...doubtful],
+    unread,
+    notes: [...kept, ...overruled].map((column) => asNote(row, column)),
+    remarks: [
+      lacksPrice && "It has no price.",
+      !history && price > 0 && paid > price && "More than its price is paid.",
+    ],
+  };
 }

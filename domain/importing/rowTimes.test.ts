@@ -87,7 +87,7 @@ for (const [cell, ...ends] of [
 test("a duration that is no length is pointed out, and kept in the notes", async () => {
   for (const cell of ["Half day", "2-3", "30"]) {
     const { said, studio } = await importAnew(lasting("Hours", [cell]));
-    assert.match(said[0], /is not a length/);
+    assert.match(said[0], /kept in its notes: Duration/);
     assert.equal(studio.shoot.rows()[0].notes, `Duration: ${cell}`);
   }
 });

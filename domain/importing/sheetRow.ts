@@ -1,18 +1,17 @@
 import { excerpt, withPlainDigits } from "@/utils/text";
 
 import { type ClientForm, isRoughlyAnAddress } from "../clients/clientForm";
-import { TEXT_LIMITS } from "../inputRules";
+import { lengthProblem, TEXT_LIMITS } from "../inputRules";
 import { isOwnKey } from "../transfer/rowKeys";
 import { onOneLine } from "../transfer/spreadsheetText";
 import { type Column, COLUMNS } from "./columns";
-import { Unreadable } from "./parsedFile";
 import { clientFrom, within } from "./person";
 
 /** A table's row, seen through the meanings of its columns. */
 export interface SheetRow {
   place: string;
   one(column: Column): string;
-  /** With its digits in whichever script they were typed. */
+  /** Whole, and with its digits in whichever script they were typed. */
   asTyped(column: Column): string;
   all(column: Column): string[];
   has(column: Column): boolean;
@@ -23,19 +22,32 @@ export interface SheetRow {
 /** The heading of the column that has this meaning. Empty if none has. */
 export type HeadingOver = (column: Column) => string;
 
-export const asNote = (row: SheetRow, column: Column): string =>
-  `${COLUMNS[column].label}: ${row.one(column)}`;
+/** In characters. No date, time or amount is longer than a value. */
+const LONGEST = { value: 100, note: 10_000 };
 
-export function refuseCell(row: SheetRow, column: Column, problem: string | undefined): void {
-  if (problem)
-    throw new Unreadable(
-      `${COLUMNS[column].label} is “${excerpt(row.one(column), 40)}”. ${problem}`,
-    );
+const cutTo = (length: number, text: string): string =>
+  text.length > length ? `${text.slice(0, length)}…` : text;
+
+/** A cell as the patterns for dates, times and amounts get it: too short for any of them to be slow. */
+export const asValue = (cell: string): string =>
+  withPlainDigits(cutTo(LONGEST.value, cell.replace(/\s+/g, " ")));
+
+export const asNote = (row: SheetRow, column: Column): string =>
+  `${COLUMNS[column].label}: ${cutTo(LONGEST.note, row.asTyped(column))}`;
+
+/** Names the cells that could not be read. */
+export function roughRemark(row: SheetRow, rough: Column[]): string | undefined {
+  const cells = rough.map((column) => `${COLUMNS[column].label} “${excerpt(row.one(column), 40)}”`);
+  return rough.length > 0
+    ? `Not understood, and kept in its notes: ${cells.join(", ")}.`
+    : undefined;
 }
+
+const trimmed = (texts: string[]): string[] => texts.map((text) => text.trim());
 
 /** Google puts several values in one cell. */
 const valuesIn = (cells: string[]): string[] =>
-  cells.flatMap((cell) => cell.split(/\s*(?::::|\n)\s*/));
+  cells.flatMap((cell) => trimmed(cell.split(/:::|\n/)));
 
 const phonesIn = (row: SheetRow): string[] => [...row.all("mobile"), ...row.all("phone")];
 
@@ -48,7 +60,7 @@ export const phoneRemark = (row: SheetRow): string | undefined =>
     : undefined;
 
 const addressesIn = (cell: string): string[] =>
-  isRoughlyAnAddress(cell) && !/[;,]$/.test(cell) ? [cell] : cell.split(/\s*[;,]\s*/);
+  isRoughlyAnAddress(cell) && !/[;,]$/.test(cell) ? [cell] : trimmed(cell.split(/[;,]/));
 
 const hasWords = (name: string, part: string): boolean =>
   !part || ` ${name} `.replace(/,/g, " ").includes(` ${part} `.replace(/,/g, " "));
@@ -59,13 +71,19 @@ export function clientIn(row: SheetRow, notes: string[]): ClientForm {
   const firstName = row.one("firstName") || name;
   const isWhole =
     (hasWords(name, lastName) && hasWords(name, firstName)) || name === lastName + firstName;
+  const overlong: string[] = [];
+  function fitting(limit: number, values: string[]): string[] {
+    for (const value of values)
+      if (lengthProblem(value, limit)) overlong.push(cutTo(LONGEST.note, value));
+    return values.filter((value) => !lengthProblem(value, limit));
+  }
   const client = clientFrom({
     names: [isWhole ? name : "", [firstName, row.one("middleName"), lastName || name].join(" ")],
     company: row.one("company"),
-    phones: valuesIn(phonesIn(row)).filter((phone) => !isRounded(phone)),
-    emails: valuesIn(row.all("email")).flatMap(addressesIn),
-    socials: row.all("social"),
-    notes,
+    phones: fitting(TEXT_LIMITS.name, valuesIn(phonesIn(row))).filter((phone) => !isRounded(phone)),
+    emails: fitting(TEXT_LIMITS.line, valuesIn(row.all("email")).flatMap(addressesIn)),
+    socials: fitting(TEXT_LIMITS.line, row.all("social")),
+    notes: [...notes, ...overlong],
   });
   if (!name || !isOwnKey(row.one("clientKey"))) return client;
   // What was typed into the app is not tidied.

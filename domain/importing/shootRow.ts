@@ -1,20 +1,24 @@
 import { excerpt, fold } from "@/utils/text";
 
-import { minutesProblem, readMinutes, TEXT_LIMITS } from "../inputRules";
 import { toAmount } from "../money";
 import { SHOOT_STATUSES, type ShootStatus } from "../records";
 import { MINI_DAY_STATUS } from "../transfer/miniDayNames";
 import { onOneLine } from "../transfer/spreadsheetText";
 import type { Currencies } from "./currencies";
-import { type DateOrder, readDate, splitMoment } from "./dates";
+import { readDate, splitMoment } from "./dates";
 import type { DurationReader } from "./durations";
-import type { FigureRounder } from "./figures";
-import { type GivenAnswers, type ParsedMiniDay, type ParsedShoot, Unreadable } from "./parsedFile";
-import { joinNotes, within } from "./person";
+import {
+  type GivenAnswers,
+  type ParsedMiniDay,
+  type ParsedShoot,
+  type Unread,
+  Unreadable,
+} from "./parsedFile";
+import { joinNotes } from "./person";
 import { extrasIn } from "./rowExtras";
-import { digitsRemark, moneyAsNotes, moneyIn } from "./rowMoney";
+import { digitsRemark, moneyAsNotes, moneyIn, type PaidConventions } from "./rowMoney";
 import { slotsIn } from "./rowTimes";
-import { clientIn, phoneRemark, refuseCell, type SheetRow } from "./sheetRow";
+import { asNote, clientIn, phoneRemark, roughRemark, type SheetRow } from "./sheetRow";
 
 const STATUS_WORDS: Record<ShootStatus, RegExp> = {
   planned: /^(planned|tentative|pending|pencil+ed( in)?|[ei]nquiry|lead|(on )?hold)$/,
@@ -23,12 +27,9 @@ const STATUS_WORDS: Record<ShootStatus, RegExp> = {
   cancelled: /^cancel(l?ed)?$/,
 };
 
-export interface RowConventions {
-  dateOrder: DateOrder;
+export interface RowConventions extends PaidConventions {
   twentyFourHours: boolean;
   minutesIn: DurationReader;
-  currency: string;
-  round: FigureRounder;
   setAside: Currencies["setAside"];
   answers: GivenAnswers;
 }
@@ -46,10 +47,8 @@ export const isOddStatus = (cell: string): boolean =>
 
 export const statusQuestionId = (cell: string): string => `status:${cell.toLowerCase()}`;
 
-export function shootIn(
-  row: SheetRow,
-  { dateOrder, twentyFourHours, minutesIn, currency, round, setAside, answers }: RowConventions,
-): ParsedShoot {
+export function shootIn(row: SheetRow, conventions: RowConventions): ParsedShoot {
+  const { dateOrder, twentyFourHours, minutesIn, setAside, answers } = conventions;
   const moment = splitMoment(row.one("date"));
   const date = readDate(moment.date, dateOrder);
   if (!date)
@@ -66,42 +65,46 @@ export function shootIn(
   const foreign = setAside(row);
   const money = foreign
     ? moneyAsNotes(row, foreign)
-    : moneyIn(row, currency, round, status === "cancelled");
+    : moneyIn(row, conventions, status === "cancelled");
   const { price, deposit, paid, depositPaid, payments } = money;
-  // A column with a number format has decimals on whole minutes too.
-  const travel = row.one("travel").replace(/^(\d+)[.,]00?$/, "$1");
-  refuseCell(row, "travel", minutesProblem(travel));
-
   const extras = extrasIn(row, date, dateOrder);
+  const rough = [...times.rough, ...money.rough, ...extras.rough];
+  const unread: Unread[] = times.isGuessed ? [...money.unread, "time"] : money.unread;
+  const kept = new Set([
+    ...rough.map((column) => asNote(row, column)),
+    ...times.notes,
+    ...money.notes,
+  ]);
+  const isStatusKept = !statusCell || known || kept.has(asNote(row, "status"));
   return {
     kind: "shoot",
-    miniDayName: within(TEXT_LIMITS.name, "mini-session day", row.one("miniDay")),
+    miniDayName: extras.miniDayName,
     place: row.place,
-    remark: [...times.remarks, money.remark, digitsRemark(row), phoneRemark(row)]
+    remark: [
+      roughRemark(row, rough),
+      ...times.remarks,
+      ...money.remarks,
+      digitsRemark(row),
+      phoneRemark(row),
+    ]
       .filter(Boolean)
       .join(" "),
     client: clientIn(row, row.all("clientNotes")),
-    typeName: within(TEXT_LIMITS.name, "shoot type", row.one("type")),
+    typeName: extras.typeName,
     date,
     slots: times.slots,
     paid,
     depositPaid,
     payments,
+    unread: unread.length > 0 ? unread : undefined,
     fields: {
       ...extras.fields,
       price: toAmount(price),
       deposit: toAmount(deposit),
-      travelMinutes: readMinutes(travel) ?? 0,
-      location: within(TEXT_LIMITS.line, "location", row.one("location")) || undefined,
       status,
       notes:
-        joinNotes([
-          ...row.notes(),
-          ...extras.notes,
-          ...times.notes,
-          ...money.notes,
-          statusCell && !known ? `Status: ${statusCell}` : "",
-        ]) || undefined,
+        joinNotes([...row.notes(), ...kept, isStatusKept ? "" : `Status: ${statusCell}`]) ||
+        undefined,
     },
   };
 }
@@ -109,6 +112,8 @@ export function shootIn(
 /** A day's row is laid out as a shoot's, with its title in place of a client. */
 export function miniDayIn(row: SheetRow, conventions: RowConventions): ParsedMiniDay {
   const shoot = shootIn(row, conventions);
+  // A day has no notes to keep them in.
+  if (shoot.unread?.includes("time")) throw new Unreadable("Its slots can't be read.");
   return miniDayLike(shoot, onOneLine(row.one("name")) || shoot.client.name);
 }
 

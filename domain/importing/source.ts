@@ -1,14 +1,20 @@
 import { isObject } from "@/utils/json";
+import { excerpt } from "@/utils/text";
 
 import { Refusal } from "../edits";
 import type { Studio } from "../studio";
 import { BACKUP_FORMAT, parseBackup } from "../transfer/backup";
 import { readCalendar } from "./calendar";
 import { readContacts } from "./contacts";
+import { holdsShootsOrClients } from "./layout";
 import type { ParsedFile } from "./parsedFile";
-import { readTable, type Table } from "./table";
+import { readTable, type Table, tableOf } from "./table";
+import { filesIn, limitedUnpacker, type Unpack } from "./zip";
 
 const MOST_MEGABYTES = { backup: 400, other: 100 };
+const FIRST_BYTES = { zip: [0x50, 0x4b, 3, 4], oldOffice: [0xd0, 0xcf, 0x11, 0xe0] };
+/** A Mac adds a hidden twin of each file to a zip. */
+const WANTED_IN_ZIP = /(^|\/)[^./][^/]*\.(ics|vcf|[ct]sv|xlsx?|numbers)$/i;
 
 type PartContent =
   { format: "contacts" | "calendar"; parsed: ParsedFile } | { format: "spreadsheet"; table: Table };
@@ -32,9 +38,16 @@ export interface ChosenFile {
   bytes(): Promise<Uint8Array>;
 }
 
+/** What the files in a zip and the sheets of a workbook share while they are read. */
+interface Opening {
+  studio: Studio;
+  unpack: Unpack;
+  remarks: string[];
+}
+
 const wrongFile = (): Refusal =>
   new Refusal(
-    "This is not a file that can be imported. Choose a Shutterday backup, contacts (.vcf), a spreadsheet (.csv) or a calendar (.ics).",
+    "This is not a file that can be imported. Choose a Shutterday backup, contacts (.vcf), a spreadsheet (.xlsx or .csv), a calendar (.ics) or a zip of those three.",
   );
 
 function decode(bytes: Uint8Array): string {
@@ -61,38 +74,116 @@ async function readBackup(text: string): Promise<Source> {
   return { format: "backup", records: backup.records };
 }
 
-function readSheet(name: string, text: string): PartContent {
-  const table = readTable(text);
-  const headings = table.header.filter(Boolean);
-  if (headings.length === 0 && !/\.[ct]sv$/i.test(name)) throw wrongFile();
-  if (/^payment date$/i.test(headings[0] ?? "")) {
+function tablePart(name: string, table: Table, hidden = false): Part {
+  if (/^payment date$/i.test(table.header.find(Boolean) ?? "")) {
     throw new Refusal(
       "This is a list of payments. They are imported with their shoots, or from a backup.",
     );
   }
-  return { format: "spreadsheet", table };
+  const suggested = !hidden && holdsShootsOrClients(name, table);
+  return { format: "spreadsheet", name, suggested, table };
 }
 
-/** Tells the format by what the file holds. Throws a refusal for one that can't be used at all. */
-export async function openSource(
-  { name, size, bytes }: ChosenFile,
-  studio: Studio,
-): Promise<Source> {
-  const limit = /\.json$/i.test(name) ? MOST_MEGABYTES.backup : MOST_MEGABYTES.other;
-  if (size > limit * 1e6) throw new Refusal(`This file is too large. The limit is ${limit} MB.`);
-  const raw = decode(await bytes());
+async function textPart(name: string, raw: string, studio: Studio): Promise<Part> {
   if (!/\S/.test(raw)) throw new Refusal("This file is empty.");
-  if (/^\s*(\{|\[\s*[{[\]])/.test(raw)) return readBackup(raw);
-  const part = { ...(await readText(name, raw, studio)), name, suggested: true };
-  return { format: "parts", parts: [part], remarks: [] };
-}
-
-async function readText(name: string, raw: string, studio: Studio): Promise<PartContent> {
   if (/^\s*(<|%PDF)|\0/.test(raw)) throw wrongFile();
   const text = raw.replace(/\r+\n?/g, "\n");
   if (/^\s*BEGIN:VCARD/i.test(text))
-    return { format: "contacts", parsed: await readContacts(text.trim()) };
-  if (/^\s*BEGIN:VCALENDAR/i.test(text))
-    return { format: "calendar", parsed: await readCalendar(text.trim(), studio) };
-  return readSheet(name, text);
+    return { format: "contacts", name, suggested: true, parsed: await readContacts(text.trim()) };
+  if (/^\s*BEGIN:VCALENDAR/i.test(text)) {
+    const title = /^X-WR-CALNAME:(.*)/im.exec(text)?.[1]?.replace(/\\(.)/g, "$1");
+    const parsed = await readCalendar(text.trim(), studio);
+    return { format: "calendar", name: excerpt(title ?? "") || name, suggested: true, parsed };
+  }
+  const table = readTable(text);
+  if (!table.header.some(Boolean) && !/\.[ct]sv$/i.test(name)) throw wrongFile();
+  return tablePart(name, table);
+}
+
+/** Refuses the spreadsheets that can't be read, each with how to save it. */
+function containerOf(bytes: Uint8Array): "workbook" | "zip" | undefined {
+  const startsWith = (first: number[]): boolean => first.every((byte, at) => bytes[at] === byte);
+  if (startsWith(FIRST_BYTES.oldOffice))
+    throw new Refusal(
+      'This looks like an older Excel file (.xls), or one with a password. In Excel, save it as "Excel Workbook (.xlsx)" with no password.',
+    );
+  if (!startsWith(FIRST_BYTES.zip)) return undefined;
+  const files = filesIn(bytes);
+  const holds = (path: RegExp): boolean => files.some(({ name }) => path.test(name));
+  if (holds(/(^|\/)Index(\/Document\.iwa|\.zip)$/))
+    throw new Refusal(
+      "This looks like a Numbers file. In Numbers, export it to Excel, and choose that file.",
+    );
+  if (holds(/^(content\.xml|xl\/workbook\.bin)$/))
+    throw new Refusal(
+      'This looks like an .ods or .xlsb file. Save it as "Excel Workbook (.xlsx)".',
+    );
+  return holds(/^xl\/workbook\.xml$/) ? "workbook" : "zip";
+}
+
+/** One sheet or file that is refused holds up no other. */
+async function orRemark(
+  name: string,
+  { remarks }: Opening,
+  read: () => Part[] | Promise<Part[]>,
+): Promise<Part[]> {
+  try {
+    return await read();
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    remarks.push(`“${excerpt(name)}” is left out. ${error.message}`);
+    return [];
+  }
+}
+
+async function workbookParts(bytes: Uint8Array, opening: Opening): Promise<Part[]> {
+  const { readWorkbook } = await import("./workbook");
+  const parts: Part[] = [];
+  for (const { name, rows, hidden } of await readWorkbook(bytes, opening.unpack))
+    parts.push(...(await orRemark(name, opening, () => [tablePart(name, tableOf(rows), hidden)])));
+  return parts;
+}
+
+async function zipParts(zip: Uint8Array, opening: Opening): Promise<Part[]> {
+  const files = Object.entries(opening.unpack(zip, WANTED_IN_ZIP));
+  if (files.length === 0) throw wrongFile();
+  const parts: Part[] = [];
+  for (const [path, bytes] of files) {
+    const name = path.slice(path.lastIndexOf("/") + 1);
+    const read = async (): Promise<Part[]> =>
+      containerOf(bytes) === "workbook"
+        ? workbookParts(bytes, opening)
+        : [await textPart(name, decode(bytes), opening.studio)];
+    parts.push(...(await orRemark(name, opening, read)));
+  }
+  return parts;
+}
+
+function sourceOf(found: Part[], remarks: string[]): Source {
+  if (found.length === 0) throw new Refusal(remarks[0] ?? "This file is empty.");
+  const names = new Set<string>();
+  const parts = found.map((part) => {
+    let { name } = part;
+    for (let number = 2; names.has(name); number++) name = `${part.name} (${number})`;
+    names.add(name);
+    return { ...part, name, suggested: part.suggested || found.length === 1 };
+  });
+  return { format: "parts", parts, remarks };
+}
+
+/** Tells the format by what the file holds. Throws a refusal for one that can't be used at all. */
+export async function openSource(file: ChosenFile, studio: Studio): Promise<Source> {
+  const limit = /\.json$/i.test(file.name) ? MOST_MEGABYTES.backup : MOST_MEGABYTES.other;
+  if (file.size > limit * 1e6)
+    throw new Refusal(`This file is too large. The limit is ${limit} MB.`);
+  const bytes = await file.bytes();
+  const container = containerOf(bytes);
+  if (container) {
+    const opening = { studio, unpack: limitedUnpacker(), remarks: [] };
+    const read = container === "workbook" ? workbookParts : zipParts;
+    return sourceOf(await read(bytes, opening), opening.remarks);
+  }
+  const raw = decode(bytes);
+  if (/^\s*(\{|\[\s*[{[\]])/.test(raw)) return readBackup(raw);
+  return sourceOf([await textPart(file.name, raw, studio)], []);
 }

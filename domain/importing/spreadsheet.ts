@@ -4,9 +4,10 @@ import { capitalised, excerpt } from "@/utils/text";
 import type { Formats } from "../formats";
 import { readMoney } from "../money";
 import { SHOOT_STATUSES } from "../records";
-import type { Column } from "./columns";
+import type { Day } from "../time";
+import { type Column, COLUMNS } from "./columns";
 import { settleCurrencies } from "./currencies";
-import { type DateOrder, likelyOrders, readDate, splitMoment } from "./dates";
+import { type DateOrder, holdsDate, likelyOrders, readDate, splitMoment } from "./dates";
 import { settleDurations } from "./durations";
 import { settleFigures } from "./figures";
 import { bookingKeyIn, identitiesIn } from "./identities";
@@ -20,13 +21,22 @@ import {
   Unreadable,
 } from "./parsedFile";
 import { withoutRepeats } from "./repeats";
-import { AMOUNT_COLUMNS } from "./rowMoney";
+import { AMOUNT_COLUMNS, type PaidConventions, PAYMENT_DAY_COLUMNS } from "./rowMoney";
 import { usesTwentyFourHours } from "./rowTimes";
-import { clientIn, phoneRemark, type SheetRow } from "./sheetRow";
+import { clientIn, type HeadingOver, phoneRemark, type SheetRow } from "./sheetRow";
 import { isMiniDayStatus, isOddStatus, miniDayIn, shootIn, statusQuestionId } from "./shootRow";
 import type { Table, TableRow } from "./table";
 
 const TOTAL = /^((grand |sub ?)?totals?|sum|summa|summe|totalt|gesamt):?( \d{4})?$/i;
+const OTHER_DATED: Column[] = [
+  ...PAYMENT_DAY_COLUMNS,
+  "paid",
+  "depositPaid",
+  "balancePaid",
+  "paymentStatus",
+  "dueDate",
+  "delivered",
+];
 const MOST_STATUS_QUESTIONS = 12;
 const ORDER_NAMES = {
   dmy: "The day comes first",
@@ -39,13 +49,17 @@ const FIRST_ROW: ImportQuestion = {
   answers: { yes: "Yes", no: "No" },
 };
 
-/** The order of day and month is settled once, for the whole column. */
+/** The order of day and month is settled once, for all the dates of a table. */
 function settleDates(
   rows: SheetRow[],
   answers: GivenAnswers,
   formats: Formats,
 ): { dateOrder: DateOrder; asked: ImportQuestion[] } {
-  const { orders, disputed } = likelyOrders(rows.map((row) => splitMoment(row.one("date")).date));
+  const others = OTHER_DATED.filter((column) => rows[0]?.has(column)).flatMap((column) =>
+    [...new Set(rows.map((row) => row.one(column)))].filter(holdsDate),
+  );
+  const cells = [...rows.map((row) => row.one("date")), ...others];
+  const { orders, disputed } = likelyOrders(cells.map((cell) => splitMoment(cell).date));
   const id = `dateOrder:${disputed}`;
   const dateOrder = orders.find((order) => order === answers[id]) ?? orders[0] ?? "dmy";
   if (!disputed) return { dateOrder, asked: [] };
@@ -69,6 +83,29 @@ function statusQuestions(rows: SheetRow[]): ImportQuestion[] {
     }));
 }
 
+/** Two columns that disagree are asked about once, by the first row in which they do. */
+function settleDisputes(
+  headingOver: HeadingOver,
+  answers: GivenAnswers,
+): Pick<PaidConventions, "trusted"> & { asked: Map<string, ImportQuestion> } {
+  const asked = new Map<string, ImportQuestion>();
+  return {
+    asked,
+    trusted(dispute, row) {
+      const id = `paid:${dispute.join()}`;
+      const quote = (column: Column): string =>
+        `${excerpt(headingOver(column) || COLUMNS[column].label, 20)}: ${excerpt(row.one(column), 20)}`;
+      if (!asked.has(id))
+        asked.set(id, {
+          id,
+          question: `Two columns disagree on what was paid, first in ${row.place.toLowerCase()}. Which is right?`,
+          answers: Object.fromEntries(dispute.map((column) => [column, quote(column)])),
+        });
+      return answers[id];
+    },
+  };
+}
+
 const rowsRemark = (lead: string, numbers: number[]): string[] =>
   numbers.length > 0
     ? [`${lead}: row ${numbers.slice(0, 12).join(", ")}${numbers.length > 12 ? "…" : "."}`]
@@ -79,16 +116,19 @@ export async function readSpreadsheet(
   layout: Layout,
   answers: GivenAnswers,
   formats: Formats,
+  today: Day,
 ): Promise<ParsedFile> {
   const view = rowViewer(table, layout);
   const ofShoots = layout.subject === "shoots";
   const headless = !table.header.some(Boolean);
   function isTotal(row: TableRow): boolean {
-    if (!TOTAL.test(row.cells.find(Boolean) ?? "")) return false;
+    const label = row.cells.findIndex((cell) => TOTAL.test(cell));
+    const isFigure = (cell: string): boolean => readMoney(cell) !== null;
+    if (label < 0 || !row.cells.slice(0, label).filter(Boolean).every(isFigure)) return false;
     if (/\d\D+\d|\d{7}/.test(view(row).one(ofShoots ? "date" : "phone"))) return false;
     // A client can be called Sum or Total, but then has more than figures beside the name.
-    const beside = row.cells.filter(Boolean).slice(1);
-    return ofShoots || (beside.length > 0 && beside.every((cell) => readMoney(cell) !== null));
+    const beside = row.cells.filter((cell, at) => cell && at !== label);
+    return ofShoots || (beside.length > 0 && beside.every(isFigure));
   }
   const all = table.rows.slice(headless && answers[FIRST_ROW.id] === "yes" ? 1 : 0);
   const rows = await mapInSlices(
@@ -107,7 +147,10 @@ export async function readSpreadsheet(
   const amounts = await mapInSlices(rows, (row) => AMOUNT_COLUMNS.map(row.one).filter(Boolean));
   const figures = await settleFigures([...new Set(amounts.flat())], answers);
   const identities = await identitiesIn(rows);
+  const disputes = settleDisputes(headingOver, answers);
   const conventions = {
+    today,
+    trusted: disputes.trusted,
     minutesIn: durations.minutesIn,
     round: figures.round,
     setAside: currencies.setAside,
@@ -148,6 +191,7 @@ export async function readSpreadsheet(
       ...durations.asked,
       ...currencies.asked,
       ...figures.asked,
+      ...disputes.asked.values(),
       ...statusQuestions(rows),
     ],
   });

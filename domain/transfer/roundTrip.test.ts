@@ -292,14 +292,14 @@ test("a row that was copied and given another date is a new shoot, even above it
   );
 });
 
-test("where Paid was changed in the spreadsheet, more is one further payment, and less is refused", async () => {
+test("where Paid was changed in the spreadsheet, more is one further payment, and less is asked about", async () => {
   const withPaid = async (paid) =>
     importAnew((await exported()).replace(",100,0,40,", `,100,0,${paid},`));
   assert.deepEqual(
     (await withPaid(100)).studio.payment.rows().map(({ date, amount }) => `${date} ${amount}`),
     ["2027-01-05 40", "2027-06-12 60"],
   );
-  assert.match((await withPaid(10)).said[0], /“10”. Its payment history adds up to more/);
+  assert.match((await withPaid(10)).asked[0], /disagree on what was paid/);
 });
 
 test("a payment history in other words goes to the notes, and the sum is kept", async () => {
@@ -310,7 +310,7 @@ test("a payment history in other words goes to the notes, and the sum is kept", 
     [studio.shoot.rows()[0].notes, studio.payment.rows()[0].amount],
     ["Payment history: 40 in May", 40],
   );
-  assert.match(said[0], /payment history can't be read/);
+  assert.match(said[0], /kept in its notes: Payment history/);
 });
 
 test("a mini-session day with no row of its own gets the slots that were booked", async () => {

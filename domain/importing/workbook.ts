@@ -1,0 +1,62 @@
+import { strFromU8, strToU8, zipSync } from "fflate";
+import readXlsxFile from "read-excel-file/universal";
+
+import { mapValues } from "@/utils/collections";
+import { mapInSlices } from "@/utils/slices";
+import { withCommas } from "@/utils/text";
+
+import { Refusal } from "../edits";
+import { MINUTE_IN_MS } from "../time";
+import { areaOf, hiddenSheets, plainNumber, spellingsIn, withCellsSpelled } from "./workbookXml";
+import type { Unpack } from "./zip";
+
+const MOST_CELLS = 10_000_000;
+const NEEDED = /^xl\/((worksheets\/)?[^/]+\.xml|_rels\/workbook\.xml\.rels)$/;
+/** A time with no date lies at the start of the workbook's calendar, in 1899 or 1904. */
+const FIRST_TRUE_DAY = "1905-01-01";
+
+export interface Worksheet {
+  name: string;
+  hidden: boolean;
+  rows: string[][];
+}
+
+/** The library gives what the cell shows as if it were in UTC, and up to a millisecond short. */
+function wallClock(moment: Date): string {
+  const rounded = new Date(Math.round(moment.getTime() / MINUTE_IN_MS) * MINUTE_IN_MS);
+  if (Number.isNaN(rounded.getTime())) return "#####";
+  const [day = "", time = ""] = rounded.toISOString().slice(0, -8).split("T");
+  if (day < FIRST_TRUE_DAY) return time;
+  return time === "00:00" ? day : `${day} ${time}`;
+}
+
+function textOf(cell: unknown): string {
+  if (cell instanceof Date) return wallClock(cell);
+  return typeof cell === "number" ? plainNumber(cell) : String(cell ?? "").replace(/\r\n?/g, "\n");
+}
+
+/** The sheets that hold anything, with each cell as text. */
+export async function readWorkbook(zip: Uint8Array, unpack: Unpack): Promise<Worksheet[]> {
+  const files = mapValues(unpack(zip, NEEDED), (bytes) => strFromU8(bytes));
+  if (Object.values(files).reduce((sum, xml) => sum + areaOf(xml), 0) > MOST_CELLS)
+    throw new Refusal(
+      `This workbook spreads over more than ${withCommas(MOST_CELLS)} cells. Copy the rows that you need into a new one.`,
+    );
+  const spellings = spellingsIn(files["xl/styles.xml"] ?? "");
+  const hidden = hiddenSheets(files["xl/workbook.xml"] ?? "");
+  const prepared = mapValues(files, (xml) =>
+    strToU8(withCellsSpelled(xml, spellings).replace('date1904="true"', 'date1904="1"')),
+  );
+  // Packed without compression, it is read without the Worker that phones lack.
+  const sheets = await readXlsxFile(zipSync(prepared, { level: 0 })).catch(() => {
+    throw new Refusal("This workbook is damaged. Open it, save it again, and choose the new file.");
+  });
+
+  const read: Worksheet[] = [];
+  for (const [position, { sheet: name, data }] of sheets.entries()) {
+    // A sheet that is only a chart comes with no data.
+    const rows = await mapInSlices(data ?? [], (cells) => cells.map(textOf));
+    if (rows.length > 0) read.push({ name, hidden: Boolean(hidden[position]), rows });
+  }
+  return read;
+}
