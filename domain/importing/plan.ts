@@ -6,6 +6,7 @@ import type { Formats } from "../formats";
 import { type Hundredths, NO_MONEY, toHundredths } from "../money";
 import { paymentsOf } from "../payments/balance";
 import { shootsOn } from "../shoots/shootList";
+import { shootIdInUid } from "../transfer/eventIds";
 import { alreadyHere, type Importable, importKeyOf, type Readable } from "./alreadyHere";
 import { clientQuestions, matchClients } from "./clientMatcher";
 import { likelyHere } from "./likelyHere";
@@ -92,12 +93,15 @@ export async function planPart(
       ? toHundredths(entry.fields.price ?? 0)
       : (entry.paid ?? entry.depositPaid ?? NO_MONEY);
 
+  // The app's own events carry a client's true name.
+  const namesByTitle =
+    isCalendar && !entries.some((entry) => isShoot(entry) && shootIdInUid(entry.uid));
   const clientIds = await matchClients(wanted.filter(isShoot), studio, answers, (mention) =>
     addClient(
       mention,
       {
         importKey: mention.identity?.key,
-        assumedName: isCalendar ? mention.client.name : undefined,
+        assumedName: namesByTitle ? mention.client.name : undefined,
       },
       staging,
     ),
