@@ -2,6 +2,7 @@ import { client, payment, record, shoot, slots } from "@/dev/testing/records";
 import { workbookOf } from "@/dev/testing/workbooks";
 
 import { expect, test } from "./support/app";
+import { test as siteTest, untilKept } from "./support/site";
 
 const mara = client("Mara Lind");
 const booked = shoot(mara, { price: 800 });
@@ -72,6 +73,40 @@ test("a workbook brings its sheets of shoots, once told which column is right", 
   await app.tap("Import");
   await expect(app.text("Imported 2 clients, 2 shoots and 1 payment")).toBeVisible();
 });
+
+siteTest(
+  "offline, a workbook fills in a shoot and leaves a rough price to check",
+  async ({ site, startBrowser }) => {
+    const workbook = workbookOf({
+      Bookings: [
+        ["Client", "Date", "Time", "Price", "Paid", "Location"],
+        ["Mara Lind", "2027-06-12", "10:00", 950, 200, "Old Mill"],
+        ["Noor Aziz", "2027-06-12", "15:00", "TBC", "", ""],
+      ],
+      Gear: [
+        ["Item", "Serial"],
+        ["Lens", "A1"],
+      ],
+    });
+    const app = await startBrowser();
+    await app.open("/today", [mara, booked]);
+    await untilKept(app);
+    site.stop();
+    await app.open("/import");
+    await choose(app, "studio.xlsx", workbook);
+    await expect(app.box("Bookings")).toBeChecked();
+    await expect(app.box("Gear")).not.toBeChecked();
+    await expect(app.text(/Fills in: amount paid, location/)).toBeVisible();
+    await app.box(/Change the price from £800 to £950/).click();
+    await app.tap("Import");
+    await expect(app.text(/^Imported 1 client.*, with changes to 1 shoot$/)).toBeVisible();
+    await app.open();
+    await expect(app.group("Planned earnings")).toContainText("£950");
+    await expect(app.text("Price?")).toBeVisible();
+    await app.tapAll("1 imported shoot to check", "Noor Aziz", "Right as it is");
+    await expect(app.button("Right as it is")).toHaveCount(0);
+  },
+);
 
 test("an event on a day that has a shoot starts unticked", async ({ app }) => {
   const event = (title, day) =>

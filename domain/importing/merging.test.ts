@@ -4,9 +4,11 @@ import { test } from "node:test";
 import { deviceWith } from "@/dev/testing/device";
 import { importInto } from "@/dev/testing/importing";
 import { client, payment, record, shoot, slots, TODAY } from "@/dev/testing/records";
+import { zipOf } from "@/dev/testing/workbooks";
 
 import { remove, update } from "../edits";
 import { balanceDueOn } from "../payments/due";
+import { acceptAsRead } from "../shoots/unread";
 
 const event = (title, from, to, more = "", uid = title) =>
   `BEGIN:VEVENT\nUID:${uid}\nSUMMARY:${title}\nDTSTART:${from}00\nDTEND:${to}00\n${more}END:VEVENT\n`;
@@ -180,4 +182,38 @@ test("clients that were named by titles become the person whom a later file name
       .sort(),
     titles,
   );
+});
+
+test("the parts of one file meet as separate files would, under one Undo", async () => {
+  const device = await deviceWith();
+  const { studio, shoots, undo } = await importInto(
+    device,
+    zipOf({
+      "a.vcf": card("Eva Berg", "0701112233") + card("Jon Ek", "0701") + card("Jon Ek", "0702"),
+      "b.csv": `${TABLE}Jon Ek,2027-08-08,9:00,100,0,,\n`,
+      "c.ics": calendar(event("Wedding with Eva Berg", "20270807T1400", "20270807T2200")),
+    }),
+    (labels) => labels.findIndex((label) => label.startsWith("0702")),
+  );
+  const phones = studio.shoot.rows().map(({ clientId }) => studio.client.get(clientId).phone);
+  assert.deepEqual(
+    [shoots[0], phones, studio.client.rows().length],
+    [BOOKED, ["0701112233", "0702"], 3],
+  );
+  await device.apply(undo);
+  assert.deepEqual([device.studio().client.rows(), device.studio().shoot.rows()], [[], []]);
+});
+
+test("rough cells leave the same mark in either order, and none once it has been looked at", async () => {
+  const files = [wedding(20270807), row("sunset,TBC,,,")];
+  for (const order of [files, files.toReversed()]) {
+    const device = await after(...order);
+    const [booked] = device.studio().shoot.rows();
+    assert.deepEqual([booked.unread, booked.slots[0].start], [["price"], "14:00"]);
+    await device.apply(acceptAsRead(booked));
+    assert.equal(
+      (await importInto(device, files[1])).studio.shoot.get(booked.id).unread,
+      undefined,
+    );
+  }
 });
