@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { space } from "@/constants/theme";
 import type { PartChoices } from "@/domain/importing/importFile";
 import type { Part } from "@/domain/importing/source";
 import { counted, spoken } from "@/utils/text";
@@ -44,11 +46,13 @@ export function PartsCard({ parts, onChange }: PartsCardProps): ReactElement | u
             onChange={(taken) => onChange(choices.part, { taken })}
           >
             {choices.layout && choices.taken && (
-              <LinkButton
-                label="Columns"
-                spokenAs={spoken("Columns", choices.part.name)}
-                onPress={() => setOpened(choices.part)}
-              />
+              <View style={styles.link}>
+                <LinkButton
+                  label="Columns"
+                  spokenAs={spoken("Columns", choices.part.name)}
+                  onPress={() => setOpened(choices.part)}
+                />
+              </View>
             )}
           </TickRow>
         ))}
@@ -59,3 +63,5 @@ export function PartsCard({ parts, onChange }: PartsCardProps): ReactElement | u
     </>
   );
 }
+
+const styles = StyleSheet.create({ link: { paddingRight: space.sm } });
