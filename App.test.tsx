@@ -31,7 +31,7 @@ test("a shoot is booked, paid in part, and still there after a restart", async (
   expect(await screen.findByRole("button", { name: /Mara Lind.*deposit paid/ })).toBeOnTheScreen();
 });
 
-test("the client editor takes a person from the contacts, or says that it may not", async () => {
+test("a client or a person comes from the contacts, unless the app may not read them", async () => {
   const phones = [
     { label: "work", number: "020 7946 0000" },
     { label: "mobile", number: "07700 900123" },
@@ -51,6 +51,9 @@ test("the client editor takes a person from the contacts, or says that it may no
   await tap("Choose from contacts");
   expect(screen.getByLabelText("Phone")).toHaveDisplayValue("07700 900123");
   expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Other phone: 020 7946 0000");
+
+  for (const name of ["Save", "Add person", "Choose from contacts", "Save"]) await tap(name);
+  expect(await screen.findByRole("button", { name: "Call Zoë Hart" })).toBeOnTheScreen();
 });
 
 test("sheets open on top of sheets: time off is taken from a day's sheet", async () => {

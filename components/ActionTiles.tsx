@@ -18,9 +18,10 @@ export interface Tile {
 }
 
 /** A page's everyday actions, side by side. */
-export function ActionTiles({ tiles }: { tiles: Tile[] }): ReactElement {
+export function ActionTiles({ tiles }: { tiles: Tile[] }): ReactElement | null {
   const { card } = usePalette();
   const style = [styles.tile, use(LargeText) && styles.half, { backgroundColor: card }];
+  if (!tiles.some(({ onPress }) => onPress)) return null;
   return (
     <Row wrap>
       {tiles.map(

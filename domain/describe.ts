@@ -1,5 +1,5 @@
 import { fieldOf } from "@/utils/json";
-import { capitalised, dotted } from "@/utils/text";
+import { capitalised, counted, dotted } from "@/utils/text";
 
 import { liveItems } from "./checklists/items";
 import { birthdayInWords } from "./clients/birthdays";
@@ -34,6 +34,10 @@ export interface Surroundings {
 
 export const kindName = (kind: string): string =>
   isKnownKind(kind) ? descriptionOf(kind).name : "other item";
+
+/** `2 shoots`, `3 people`. */
+export const countedKind = (count: number, kind: string): string =>
+  counted(count, kindName(kind), isKnownKind(kind) ? descriptionOf(kind).plural : undefined);
 
 /** What a record is called in a list of records of any kind. */
 export function titleOf(record: KnownRecord, { studio, formats }: Surroundings): string {

@@ -2,6 +2,7 @@ import { attentionItems } from "./followUp/attention";
 import { descriptionOf, KINDS } from "./kinds/kinds";
 import { sourcesOf, targetsOf } from "./kinds/pointers";
 import { miniDayOf, shootsOfMiniDay } from "./miniDays/miniDays";
+import { peopleOfClient } from "./people/people";
 import type { Envelope, Kind, KnownRecord } from "./records";
 import { nextShoots, shootsIn } from "./shoots/shootList";
 import type { Studio } from "./studio";
@@ -11,7 +12,7 @@ import { type Day, daysAfter, noonOf, nowAt } from "./time";
 import { dueReminders } from "./workspace/reminders";
 
 /** Raise it when the launch cache has to hold more, so that none from an older version is shown. */
-export const LAUNCH_CACHE_EDITION = 5;
+export const LAUNCH_CACHE_EDITION = 6;
 
 function shownBetween(studio: Studio, kind: Kind, from: Day, to: Day): KnownRecord[] {
   const { onToday } = descriptionOf(kind);
@@ -25,6 +26,7 @@ function shownBetween(studio: Studio, kind: Kind, from: Day, to: Day): KnownReco
 /** What is shown along with a record. A shoot's page shows all that points to it. */
 function linkedTo(studio: Studio, record: KnownRecord): (KnownRecord | undefined)[] {
   if (record.kind === "conflict") return [subjectOf(studio, record)];
+  if (record.kind === "client") return peopleOfClient(studio, record.id);
   if (record.kind !== "shoot") return targetsOf(studio, record);
   const miniDay = miniDayOf(studio, record);
   return [

@@ -28,7 +28,10 @@ function standsAlone(studio: Studio, record: KnownRecord): boolean {
   if (record.kind === "shoot")
     return !(record.deletedWithClient && studio.trash.get(record.clientId));
   const owner = ownerPointerOf(record);
-  return !owner || studio[owner.to].get(idIn(record, owner)) !== undefined;
+  if (!owner || studio[owner.to].get(idIn(record, owner))) return true;
+  // Restoring hands it to the client that its own was merged into. A shoot's twin has its own copies.
+  const deletedOwner = studio.trash.get(idIn(record, owner));
+  return deletedOwner?.kind === "client" && heirOf(studio, deletedOwner) !== undefined;
 }
 
 /** Last deleted first, without what returns along with something else or would not show if it did. */

@@ -38,7 +38,14 @@ test("deleting a client with their shoots leaves none of their pages to go back 
   page,
 }) => {
   await app.open("/clients", [zoe, today]);
-  for (const name of ["Zoë Hart", "Portrait", "Zoë Hart", "Delete client", "Delete shoots too"])
+  for (const name of [
+    "Zoë Hart",
+    "Portrait",
+    "Zoë Hart",
+    "More actions",
+    "Delete client",
+    "Delete shoots too",
+  ])
     await app.tap(name);
   await expect(app.text("No clients yet")).toBeVisible();
   await expect(page).toHaveURL(/clients$/);

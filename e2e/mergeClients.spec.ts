@@ -8,7 +8,7 @@ const STUDIO = [mara, twin, shoot(mara, { price: 800 }), shoot(twin, { price: 30
 
 test("two clients are merged from a client's page, and Undo parts them", async ({ app }) => {
   await app.open(`/clients/${mara.id}`, STUDIO);
-  await app.tap("Merge with another client");
+  await app.tapAll("More actions", "Merge clients");
   await app.tap("Mara", app.sheet());
   await app.tap("Merge");
   await expect(app.group("Total booked")).toContainText("£1,100");

@@ -177,7 +177,7 @@ test("a deployment leaves a tab that is in use alone", async ({ site, startBrows
     await expectToStay(app, 2);
     await expect(app.field("Name")).toHaveValue("Ines Duarte");
     await app.tap("Save");
-    await expect(app.button("Delete client")).toBeVisible();
+    await expect(app.button("Book a shoot")).toBeVisible();
     await app.page.clock.runFor(5000);
     expect(await runningVersion(app)).toBe(2);
     await app.page.clock.fastForward("01:00");

@@ -225,7 +225,7 @@ test("a deleted client is restored with their shoots, and a month on Today offer
   page,
 }) => {
   await app.open(`/clients/${mara.id}`, [mara, booked]);
-  await app.tap("Delete client");
+  await app.tapAll("More actions", "Delete client");
   await app.tap("Delete shoots too");
   await expect(app.text("No shoots today")).toBeVisible();
   await expect(app.button("Export backup")).toHaveCount(0);

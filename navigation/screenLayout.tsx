@@ -17,7 +17,7 @@ interface ScreenProps {
 }
 
 function cacheServes({ name, params }: Route<string>, cache: Studio): boolean {
-  if (name === "Shoot" || name === "Money")
+  if (name === "Shoot" || name === "Money" || name === "People")
     return cache.shoot.get((params as AppRoutes["Shoot"]).id) !== undefined;
   return name === "Tabs" || name === "Today";
 }

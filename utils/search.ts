@@ -66,7 +66,7 @@ export function matches(terms: Term[], ...texts: Searchable[]): boolean {
   return terms.every((term) => texts.some((text) => holds(text, term)));
 }
 
-/** The part of some notes that a search found, unless the texts on show explain the match. */
+/** Quotes the part of some notes that a search found, unless the texts on show explain the match. */
 export function passageFound(
   terms: Term[],
   notes: string | undefined,
@@ -79,5 +79,5 @@ export function passageFound(
   if (!sentence) return undefined;
   const words = sentence.trim().split(/\s+/);
   const first = Math.max(words.findIndex(hasTerm) - 2, 0);
-  return (first > 0 ? "…" : "") + excerpt(words.slice(first).join(" "));
+  return `“${first > 0 ? "…" : ""}${excerpt(words.slice(first).join(" "))}”`;
 }

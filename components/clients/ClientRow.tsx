@@ -10,14 +10,14 @@ import { ClientSummary, useAccountLine } from "./ClientSummary";
 
 interface ClientRowProps {
   client: Client;
-  /** The words of their notes that a search found. */
-  quote?: string;
+  /** What a search found them by, where it was not their own details. */
+  found?: string;
   onOpen(clientId: string): void;
 }
 
-export function ClientRow({ client, quote, onOpen }: ClientRowProps): ReactElement {
+export function ClientRow({ client, found, onOpen }: ClientRowProps): ReactElement {
   const account = useAccountLine(client);
-  const detail = quote ? `“${quote}”` : account;
+  const detail = found ?? account;
   return (
     <SwipeToDelete
       id={client.id}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { birthdayInWords } from "@/domain/clients/birthdays";
-import { dialLink, mailLink, socialLink } from "@/domain/clients/contactLinks";
+import { socialLink } from "@/domain/clients/contactLinks";
 import type { Client } from "@/domain/records";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFormats } from "@/hooks/useFormats";
@@ -9,29 +9,14 @@ import { opener } from "@/store/handOver";
 
 import { RowCard } from "../FlatCard";
 import { IconRow } from "../IconRow";
-import { RoundButton } from "../RoundButton";
 
+/** The details that `ClientHeading` leaves out. */
 export function ContactCard({ client }: { client: Client }): ReactElement {
   const navigation = useAppNavigation();
   const { id, phone, email, social } = client;
   const birthday = birthdayInWords(client.birthday, useFormats());
-  const text = opener(dialLink("sms", phone));
   return (
     <RowCard>
-      {phone ? (
-        <IconRow
-          icon="call"
-          title={phone}
-          detail="Phone"
-          onPress={opener(dialLink("tel", phone))}
-          control={
-            text && <RoundButton label="Text" icon="chatbubble" color="quiet" onPress={text} />
-          }
-        />
-      ) : null}
-      {email ? (
-        <IconRow icon="mail" title={email} detail="E-mail" onPress={opener(mailLink(email))} />
-      ) : null}
       {social ? (
         <IconRow
           icon="at"

@@ -1,9 +1,6 @@
 import type { ReactElement } from "react";
-import type { UseFormReturn } from "react-hook-form";
 
-import type { ClientForm } from "@/domain/clients/clientForm";
-import { clientFrom } from "@/domain/importing/person";
-import { AS_EDIT } from "@/hooks/useEditor";
+import type { PersonDetails } from "@/domain/importing/person";
 import { pickContact } from "@/services/contactPicker";
 import { logAndExplain } from "@/store/errors";
 import { showToast } from "@/store/toasts";
@@ -13,23 +10,19 @@ import { PillButton } from "../PillButton";
 const sayWhy = (error: unknown): void => showToast(logAndExplain("readContact", error));
 
 export function FromContactsButton({
-  form,
+  onPick,
 }: {
-  form: UseFormReturn<ClientForm>;
+  onPick(details: PersonDetails): void;
 }): ReactElement | null {
-  async function fillIn(): Promise<void> {
+  async function pick(): Promise<void> {
     const details = await pickContact?.();
-    if (!details) return;
-    const client = clientFrom({ ...details, notes: [form.getValues("notes")] });
-    for (const field of Object.keys(client) as (keyof ClientForm)[]) {
-      if (client[field]) form.setValue(field, client[field], AS_EDIT);
-    }
+    if (details) onPick(details);
   }
   return pickContact ? (
     <PillButton
       icon="person-circle"
       label="Choose from contacts"
-      onPress={() => fillIn().catch(sayWhy)}
+      onPress={() => pick().catch(sayWhy)}
     />
   ) : null;
 }

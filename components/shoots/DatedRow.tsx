@@ -21,8 +21,8 @@ interface DatedRowProps {
   day: Day;
   title: string;
   about: string;
-  /** The words of its notes that a search found. */
-  quote?: string;
+  /** What a search found it by, where the rest of the row doesn't show that. */
+  found?: string;
   amount?: string;
   /** For an amount that counts in no total. */
   struck?: boolean;
@@ -38,7 +38,7 @@ export function DatedRow({
   day,
   title,
   about,
-  quote,
+  found,
   amount,
   struck,
   selected,
@@ -51,7 +51,7 @@ export function DatedRow({
   const large = use(LargeText);
   return (
     <Tappable
-      label={spoken(title, formats.fullDay(day), about, quote, amount, spokenEnd)}
+      label={spoken(title, formats.fullDay(day), about, found, amount, spokenEnd)}
       onPress={onPress}
       style={rowStyle}
     >
@@ -77,7 +77,7 @@ export function DatedRow({
             ) : null}
           </View>
           <Caption numberOfLines={1}>{about}</Caption>
-          {quote ? <Caption numberOfLines={1}>{`“${quote}”`}</Caption> : null}
+          {found ? <Caption numberOfLines={1}>{found}</Caption> : null}
         </View>
         {children}
       </Stack>

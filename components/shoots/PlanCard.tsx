@@ -2,6 +2,8 @@ import { type ReactElement, useState } from "react";
 
 import { checklistsOf, reattach, startChecklist } from "@/domain/checklists/attachments";
 import { progressInWords, progressOf } from "@/domain/checklists/items";
+import { peopleOf } from "@/domain/people/people";
+import { peopleInWords } from "@/domain/people/peopleInWords";
 import type { Shoot } from "@/domain/records";
 import { notesOf } from "@/domain/workspace/notes";
 import { remindersOf } from "@/domain/workspace/reminders";
@@ -15,18 +17,21 @@ import { TemplateSheet } from "../checklists/TemplateSheet";
 import { TitleSheet } from "../checklists/TitleSheet";
 import { IconRow } from "../IconRow";
 import { LinkButton } from "../LinkButton";
+import { PersonSheet } from "../people/PersonSheet";
 import { RowSection } from "../Section";
 import { Row, Stack } from "../Stack";
 import { NoteRow } from "../workspace/NoteRow";
 import { ReminderRow } from "../workspace/ReminderRow";
 
-/** A shoot's checklists, and its reminders and notes from the Workspace. */
-export function PlanCard({ shoot: { id: shootId } }: { shoot: Shoot }): ReactElement {
+/** A shoot's checklists and people, and its reminders and notes from the Workspace. */
+export function PlanCard({ shoot }: { shoot: Shoot }): ReactElement {
+  const { id: shootId } = shoot;
   const navigation = useAppNavigation();
   const studio = useStudio();
-  const [sheet, setSheet] = useState<"templates" | "title">();
+  const [sheet, setSheet] = useState<"templates" | "title" | "person">();
   const close = (): void => setSheet(undefined);
   const lists = checklistsOf(studio, shootId);
+  const people = peopleOf(studio, shoot);
 
   async function start(title: string): Promise<void> {
     const id = newId();
@@ -46,6 +51,14 @@ export function PlanCard({ shoot: { id: shootId } }: { shoot: Shoot }): ReactEle
             onPress={() => navigation.navigate("ShootChecklist", { id: list.id })}
           />
         ))}
+        {people.length > 0 && (
+          <IconRow
+            icon="people"
+            title="People"
+            detail={peopleInWords(people, shoot.date)}
+            onPress={() => navigation.navigate("People", { id: shootId })}
+          />
+        )}
         {remindersOf(studio, shootId).map((reminder) => (
           <ReminderRow key={reminder.id} reminder={reminder} inShoot />
         ))}
@@ -60,6 +73,7 @@ export function PlanCard({ shoot: { id: shootId } }: { shoot: Shoot }): ReactEle
           actions={[
             { label: "Attach checklist", icon: "checkbox", onPress: () => setSheet("templates") },
             { label: "New checklist", icon: "list", onPress: () => setSheet("title") },
+            { label: "Add person", icon: "person-add", onPress: () => setSheet("person") },
             {
               label: "Add note",
               icon: "document-text",
@@ -81,6 +95,9 @@ export function PlanCard({ shoot: { id: shootId } }: { shoot: Shoot }): ReactEle
         />
       )}
       {sheet === "title" && <TitleSheet heading="New checklist" store={start} onClose={close} />}
+      {sheet === "person" && (
+        <PersonSheet task={{ clientId: shoot.clientId, shoot }} onClose={close} />
+      )}
     </Stack>
   );
 }

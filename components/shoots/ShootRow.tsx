@@ -20,7 +20,7 @@ interface ShootRowProps {
   titledByType?: boolean;
   /** Two lines, without chips or an amount of 0. */
   brief?: boolean;
-  quote?: string;
+  found?: string;
 }
 
 export function ShootRow({
@@ -30,7 +30,7 @@ export function ShootRow({
   selected,
   titledByType,
   brief,
-  quote,
+  found,
 }: ShootRowProps): ReactElement {
   const formats = useFormats();
   const { clientName, typeName, balance } = useShootFacts(shoot);
@@ -44,7 +44,7 @@ export function ShootRow({
         titledByType ? formats.time(firstStart(shoot)) : typeName,
         shoot.location,
       )}
-      quote={quote}
+      found={found}
       amount={brief && balance[figure] === 0 ? undefined : formats.money(balance[figure])}
       struck={cancelled}
       selected={selected}

@@ -4,6 +4,7 @@ import { fold, unlessBlank } from "@/utils/text";
 import { type Edit, Refusal, update } from "../edits";
 import { handOver } from "../kinds/heirs";
 import { fieldsOf } from "../kinds/kinds";
+import { mergeSharedPeople } from "../people/personEdits";
 import type { Client, Content } from "../records";
 import type { Studio } from "../studio";
 import { clientsNamed, findClients, spokenNameKey } from "./clientList";
@@ -57,6 +58,7 @@ export function mergeClients(keptId: string, otherId: string, unsaved?: Partial<
     return [
       details,
       ...handOver(studio, other, kept),
+      ...mergeSharedPeople(studio, kept.id, other.id),
       update(other, { deleted: true, mergedInto: kept.id }),
     ];
   };

@@ -1,4 +1,5 @@
 import { grouping } from "@/utils/indexes";
+import { withoutInvisibleMarks } from "@/utils/invisibleMarks";
 
 import type { Client } from "../records";
 import type { Studio } from "../studio";
@@ -7,6 +8,7 @@ import type { Studio } from "../studio";
 const SHORTEST_NATIONAL_NUMBER = 7;
 const LONGEST_COUNTRY_CODE = 3;
 const TELLING_DIGITS = 8;
+const PHONE_LIKE = /^[\d\s+().\-/]+$/;
 
 /** Digits, and a "+" that comes before them. */
 export function normalizePhone(phone: string): string {
@@ -24,6 +26,19 @@ export function significantDigits(phone: string): string {
 
 /** What all forms of one number have in common. */
 export const phoneKey = (phone = ""): string => significantDigits(phone).slice(-TELLING_DIGITS);
+
+/** Finds `+46 70 111` from `070-111`, and the other way round once the number is whole. */
+export function phoneSearch(query: string, fewestDigits = 1): (phone?: string) => boolean {
+  const digits = PHONE_LIKE.test(withoutInvisibleMarks(query)) ? query.replace(/\D/g, "") : "";
+  const typed = significantDigits(query);
+  return (phone) => {
+    if (!phone || digits.length < fewestDigits) return false;
+    if (phone.replace(/\D/g, "").includes(digits)) return true;
+    const own = significantDigits(phone);
+    if (typed.length >= 2 && own.includes(typed)) return true;
+    return own.length >= SHORTEST_NATIONAL_NUMBER && typed.endsWith(own);
+  };
+}
 
 const ending = (phone: string): string => phone.replace(/\D/g, "").slice(-SHORTEST_NATIONAL_NUMBER);
 

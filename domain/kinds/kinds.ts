@@ -42,6 +42,8 @@ import {
 /** All that checks, comparisons, merging, deleting and the launch cache know of a kind. */
 interface KindDescription<R, Fields> {
   name: string;
+  /** Where it is not the name with an s. */
+  plural?: string;
   fields: FieldDescriptions<Fields>;
   /** Fields that must agree. An edit to one counts as an edit to all, so no merge mixes them. */
   together?: (keyof Fields)[][];
@@ -115,6 +117,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
   },
   person: {
     name: "person",
+    plural: "people",
     fields: {
       clientId: maybe(pointer("Client", "client", "owner")),
       shootId: maybe(owningShoot),

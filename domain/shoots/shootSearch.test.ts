@@ -3,10 +3,11 @@ import { test } from "node:test";
 
 import { client, record, shoot, studioOf } from "@/dev/testing/records";
 
-import { findClients, foundInClientNotes } from "../clients/clientList";
+import { findClients } from "../clients/clientList";
+import { foundInClient } from "../clients/clientSearch";
 import { findNotes } from "../workspace/notes";
 import { findReminders } from "../workspace/reminders";
-import { foundInShootNotes, shootsMatching } from "./shootSearch";
+import { foundInShoot, shootsMatching } from "./shootSearch";
 import { placesLike } from "./suggestions";
 
 for (const [query, name, found] of [
@@ -88,8 +89,8 @@ test("notes are found by the start of any word", () => {
 });
 
 test("a row quotes its notes only when nothing else on it explains the match", () => {
-  assert.equal(foundInShootNotes(studio, wedding, "mara cafe"), "…about the café’s wi-fi");
-  assert.equal(foundInClientNotes(mara, "done"), "Planning is done");
-  assert.equal(foundInShootNotes(studio, wedding, "mara wedding"), undefined);
-  assert.equal(foundInClientNotes(mara, ""), undefined);
+  assert.equal(foundInShoot(studio, wedding, "mara cafe"), "“…about the café’s wi-fi”");
+  assert.equal(foundInClient(studio, mara, "done"), "“Planning is done”");
+  assert.equal(foundInShoot(studio, wedding, "mara wedding"), undefined);
+  assert.equal(foundInClient(studio, mara, ""), undefined);
 });

@@ -2,6 +2,10 @@ import { oncePer } from "@/utils/collections";
 import { matches, passageFound, type Searchable, searchable, termsOf } from "@/utils/search";
 
 import { DELETED_CLIENT } from "../clients/clientList";
+import { phoneSearch } from "../clients/phones";
+import { peopleOf } from "../people/people";
+import { nameAndRole } from "../people/peopleInWords";
+import { FEWEST_DIGITS, personFinder } from "../people/personSearch";
 import type { Shoot } from "../records";
 import type { Studio } from "../studio";
 import { typeOf } from "./shootTypes";
@@ -19,15 +23,33 @@ const textsOnShow = (studio: Studio, shoot: Shoot): Searchable[] => [
   locationText(shoot),
 ];
 
-/** Those with every typed word in their client's name, type, location or notes. */
+const textsOf = (studio: Studio, shoot: Shoot): Searchable[] =>
+  textsOnShow(studio, shoot).concat(notesText(shoot));
+
+/** By words of their client's name, type, location, notes or a person's name, or by anyone's number. */
 export function shootsMatching(studio: Studio, shoots: Shoot[], query: string): Shoot[] {
   const terms = termsOf(query);
   if (terms.length === 0) return shoots;
-  return shoots.filter((shoot) => matches(terms, ...textsOnShow(studio, shoot), notesText(shoot)));
+  const [findPerson, isTypedNumber] = [personFinder(query), phoneSearch(query, FEWEST_DIGITS)];
+  return shoots.filter((shoot) => {
+    const texts = textsOf(studio, shoot);
+    return (
+      matches(terms, ...texts) ||
+      isTypedNumber(studio.client.get(shoot.clientId)?.phone) ||
+      findPerson(peopleOf(studio, shoot), texts)
+    );
+  });
 }
 
-export function foundInShootNotes(studio: Studio, shoot: Shoot, query: string): string | undefined {
-  return passageFound(termsOf(query), shoot.notes, ...textsOnShow(studio, shoot));
+/** The person or the words of its notes that a search found a shoot by. */
+export function foundInShoot(studio: Studio, shoot: Shoot, query: string): string | undefined {
+  const terms = termsOf(query);
+  if (terms.length === 0) return undefined;
+  const texts = textsOf(studio, shoot);
+  if (matches(terms, ...texts))
+    return passageFound(terms, shoot.notes, ...textsOnShow(studio, shoot));
+  const person = personFinder(query)(peopleOf(studio, shoot), texts);
+  return person && nameAndRole(person);
 }
 
 /** The name of a linked shoot's client. */

@@ -17,7 +17,9 @@ import {
   clientToForm,
 } from "@/domain/clients/clientForm";
 import { mergeClients } from "@/domain/clients/mergeClients";
+import { clientFrom, type PersonDetails } from "@/domain/importing/person";
 import type { Client } from "@/domain/records";
+import { AS_EDIT } from "@/hooks/useEditor";
 import { useFormats } from "@/hooks/useFormats";
 import { useInitialValue } from "@/hooks/useInitialValue";
 import { usePageEditor } from "@/hooks/usePageEditor";
@@ -62,12 +64,19 @@ export function ClientEditorScreen({
     });
   }
 
+  function fillIn(details: PersonDetails): void {
+    const client = clientFrom({ ...details, notes: [editor.form.getValues("notes")] });
+    for (const field of Object.keys(client) as (keyof ClientForm)[]) {
+      if (client[field]) editor.form.setValue(field, client[field], AS_EDIT);
+    }
+  }
+
   const { control } = editor.form;
   if (route.name === "EditClient" && !opened) return <GonePage thing="client" />;
 
   return (
     <FormPage title={opened ? "Edit client" : "New client"} editor={editor}>
-      {!opened && <FromContactsButton form={editor.form} />}
+      {!opened && <FromContactsButton onPick={fillIn} />}
       <TextField
         control={control}
         name="name"

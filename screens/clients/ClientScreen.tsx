@@ -1,25 +1,22 @@
 import type { ReactElement } from "react";
 
+import { ClientBarButtons } from "@/components/clients/ClientBarButtons";
+import { ClientHeading } from "@/components/clients/ClientHeading";
 import { ContactCard } from "@/components/clients/ContactCard";
-import { MergeButton } from "@/components/clients/MergeButton";
 import { FigureTile, TilePair } from "@/components/FigureTile";
-import { LinkButton } from "@/components/LinkButton";
-import { Monogram } from "@/components/Monogram";
 import { NotesSection } from "@/components/NotesSection";
 import { NothingHere } from "@/components/NothingHere";
 import { GonePage } from "@/components/page/GonePage";
 import { ListPage } from "@/components/page/ListPage";
 import { TopBar } from "@/components/page/TopBar";
+import { ClientPeople } from "@/components/people/ClientPeople";
 import { PillButton } from "@/components/PillButton";
 import { ShootRow } from "@/components/shoots/ShootRow";
-import { Row } from "@/components/Stack";
 import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
-import { Txt } from "@/components/Txt";
 import { accountOf, historyOf } from "@/domain/clients/clientHistory";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
-import { askAndDeleteClient } from "@/store/clientActions";
 
 export function ClientScreen({ navigation, route }: RouteProps<"Client">): ReactElement {
   const { id } = route.params;
@@ -33,21 +30,12 @@ export function ClientScreen({ navigation, route }: RouteProps<"Client">): React
     <ListPage
       header={
         <TopBar title="Client">
-          <LinkButton
-            tight
-            label="Edit"
-            onPress={() => navigation.navigate("EditClient", { id })}
-          />
+          <ClientBarButtons client={client} />
         </TopBar>
       }
       intro={
         <>
-          <Row gap="snug">
-            <Monogram name={client.name} large />
-            <Txt variant="heading" fill selectable>
-              {client.name}
-            </Txt>
-          </Row>
+          <ClientHeading client={client} />
           <ContactCard client={client} />
           <TilePair>
             <FigureTile label="Total booked" figure={money(booked)} />
@@ -58,6 +46,7 @@ export function ClientScreen({ navigation, route }: RouteProps<"Client">): React
             label="Book a shoot"
             onPress={() => navigation.navigate("NewShoot", { clientId: id })}
           />
+          <ClientPeople clientId={id} />
           <NotesSection notes={client.notes} />
           <EarlierVersionsLink id={id} />
         </>
@@ -78,16 +67,6 @@ export function ClientScreen({ navigation, route }: RouteProps<"Client">): React
           title="No shoots yet"
           sentence="Their shoots will be listed here."
         />
-      }
-      outro={
-        <>
-          <MergeButton client={client} />
-          <PillButton
-            destroys
-            label="Delete client"
-            onPress={async () => (await askAndDeleteClient(client)) && navigation.goBack()}
-          />
-        </>
       }
     />
   );

@@ -7,7 +7,8 @@ import { ListPage } from "@/components/page/ListPage";
 import { TabHeader } from "@/components/page/TabHeader";
 import { AddButton } from "@/components/RoundButton";
 import { SearchBox } from "@/components/SearchBox";
-import { findClients, foundInClientNotes, letterOf } from "@/domain/clients/clientList";
+import { letterOf } from "@/domain/clients/clientList";
+import { foundInClient, searchClients } from "@/domain/clients/clientSearch";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useStudio } from "@/hooks/usePlanner";
 
@@ -15,7 +16,8 @@ export function ClientsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const [typed, setTyped] = useState("");
   const query = typed.trim();
-  const clients = findClients(useStudio(), query);
+  const studio = useStudio();
+  const clients = searchClients(studio, query);
   const add = (): void => navigation.navigate("NewClient");
   const open = (id: string): void => navigation.navigate("Client", { id });
 
@@ -38,7 +40,7 @@ export function ClientsScreen(): ReactElement {
       resetKey={query}
       headingOf={(client) => letterOf(client.name)}
       renderRow={(client) => (
-        <ClientRow client={client} quote={foundInClientNotes(client, query)} onOpen={open} />
+        <ClientRow client={client} found={foundInClient(studio, client, query)} onOpen={open} />
       )}
       empty={
         query ? (

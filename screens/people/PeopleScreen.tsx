@@ -1,26 +1,53 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { RowCard } from "@/components/FlatCard";
-import { IconRow } from "@/components/IconRow";
+import { LinkButton } from "@/components/LinkButton";
 import { GonePage } from "@/components/page/GonePage";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TopBar } from "@/components/page/TopBar";
-import { peopleOf } from "@/domain/people/people";
+import { PersonRow } from "@/components/people/PersonRow";
+import { PersonSheet } from "@/components/people/PersonSheet";
+import { RowSection } from "@/components/Section";
+import { Row } from "@/components/Stack";
+import { ownPeopleOf, peopleOfClient } from "@/domain/people/people";
+import { roleAndAge } from "@/domain/people/peopleInWords";
+import type { Person } from "@/domain/records";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 
-export function PeopleScreen({ route }: RouteProps<"People">): ReactElement {
+export function PeopleScreen({ navigation, route }: RouteProps<"People">): ReactElement {
   const studio = useStudio();
+  const [editing, setEditing] = useState<{ opened?: Person }>();
   const shoot = studio.shoot.get(route.params.id);
   if (!shoot) return <GonePage thing="shoot" />;
+  const { clientId, date } = shoot;
+  const client = studio.client.get(clientId);
+  const row = (person: Person): ReactElement => (
+    <PersonRow
+      key={person.id}
+      person={person}
+      about={roleAndAge(person, date)}
+      onPress={() => setEditing({ opened: person })}
+    />
+  );
 
   return (
     <ScrollPage header={<TopBar title="People" />}>
-      <RowCard>
-        {peopleOf(studio, shoot).map(({ id, name, role }) => (
-          <IconRow key={id} icon="person" title={name} detail={role} />
-        ))}
-      </RowCard>
+      <RowSection title="Client">
+        {client && (
+          <PersonRow
+            person={client}
+            onPress={() => navigation.navigate("Client", { id: clientId })}
+          />
+        )}
+        {peopleOfClient(studio, clientId).map(row)}
+      </RowSection>
+      <RowSection title="This shoot">{ownPeopleOf(studio, shoot.id).map(row)}</RowSection>
+      <Row>
+        <LinkButton icon="add-circle" label="Add person" onPress={() => setEditing({})} />
+      </Row>
+      {editing && (
+        <PersonSheet task={{ clientId, shoot, ...editing }} onClose={() => setEditing(undefined)} />
+      )}
     </ScrollPage>
   );
 }

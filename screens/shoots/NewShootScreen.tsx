@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 
 import { ShootEditor } from "@/components/shootEditor/ShootEditor";
+import { together } from "@/domain/edits";
+import { copyPeople } from "@/domain/people/personEdits";
 import { dayForCopy, proposedBooking } from "@/domain/shoots/proposals";
 import { copyToForm, newShootForm } from "@/domain/shoots/shootForm";
 import { statusesAfter } from "@/domain/shoots/status";
@@ -40,7 +42,12 @@ export function NewShootScreen({
       shootId={id}
       initial={initial}
       statuses={statusesAfter(undefined)}
-      toEdit={(form, currency) => askAndBookShoot(id, form, currency)}
+      toEdit={async (form, currency) =>
+        together(
+          await askAndBookShoot(id, form, currency),
+          copyPeople(params?.copyOf, id, form.clientId),
+        )
+      }
       onStored={() => {
         navigation.replace("Shoot", { id });
         offerToUndoCompletion(id);

@@ -9,7 +9,7 @@ import { SearchBox } from "@/components/SearchBox";
 import { Segments } from "@/components/Segments";
 import { ShootRow } from "@/components/shoots/ShootRow";
 import { findShoots, type ShootFilter } from "@/domain/shoots/shootList";
-import { foundInShootNotes } from "@/domain/shoots/shootSearch";
+import { foundInShoot } from "@/domain/shoots/shootSearch";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useNow } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
@@ -52,7 +52,7 @@ export function ShootsScreen(): ReactElement {
           </TabHeader>
           <SearchBox
             label="Search shoots"
-            placeholder="Client, type, location or notes"
+            placeholder="Name, type, location or notes"
             value={typed}
             onChangeText={setTyped}
           />
@@ -64,14 +64,14 @@ export function ShootsScreen(): ReactElement {
       resetKey={filter + query}
       headingOf={(shoot) => formats.month(shoot.date)}
       renderRow={(shoot) => (
-        <ShootRow shoot={shoot} quote={foundInShootNotes(studio, shoot, query)} onOpen={open} />
+        <ShootRow shoot={shoot} found={foundInShoot(studio, shoot, query)} onOpen={open} />
       )}
       empty={
         query ? (
           <NothingHere
             icon="search"
             title={showHidden ? `No ${filter} shoots found` : "No shoots found"}
-            sentence="Try a client, a type, a location or a word from your notes."
+            sentence="Try a name, a phone number, a type, a location or a word from your notes."
             action={showHidden}
           />
         ) : (

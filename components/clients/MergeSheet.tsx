@@ -8,12 +8,11 @@ import { perform } from "@/store/perform";
 
 import { CardList } from "../CardList";
 import { NothingHere } from "../NothingHere";
-import { PillButton } from "../PillButton";
 import { Sheet } from "../Sheet";
 import { SheetSearch } from "../SheetSearch";
 import { ClientChoiceRow } from "./ClientChooser";
 
-function MergeSheet({ client, onClose }: { client: Client; onClose(): void }): ReactElement {
+export function MergeSheet({ client, onClose }: { client: Client; onClose(): void }): ReactElement {
   const [typed, setTyped] = useState("");
   const candidates = mergeCandidates(useStudio(), client, typed);
 
@@ -50,15 +49,5 @@ function MergeSheet({ client, onClose }: { client: Client; onClose(): void }): R
         }
       />
     </Sheet>
-  );
-}
-
-export function MergeButton({ client }: { client: Client }): ReactElement {
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <PillButton label="Merge with another client" onPress={() => setOpen(true)} />
-      {open && <MergeSheet client={client} onClose={() => setOpen(false)} />}
-    </>
   );
 }

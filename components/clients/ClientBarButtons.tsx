@@ -1,0 +1,37 @@
+import { type ReactElement, useState } from "react";
+
+import type { Client } from "@/domain/records";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { askAndDeleteClient } from "@/store/clientActions";
+
+import { MoreActions } from "../ActionsMenu";
+import { LinkButton } from "../LinkButton";
+import { Row } from "../Stack";
+import { MergeSheet } from "./MergeSheet";
+
+export function ClientBarButtons({ client }: { client: Client }): ReactElement {
+  const navigation = useAppNavigation();
+  const [merging, setMerging] = useState(false);
+  return (
+    <Row gap="xs">
+      <LinkButton
+        tight
+        label="Edit"
+        onPress={() => navigation.navigate("EditClient", { id: client.id })}
+      />
+      <MoreActions
+        actions={[
+          { label: "Merge clients", icon: "git-merge", onPress: () => setMerging(true) },
+          {
+            label: "Delete client",
+            icon: "trash",
+            destroys: true,
+            onPress: async () =>
+              (await askAndDeleteClient(client)) && navigation.isFocused() && navigation.goBack(),
+          },
+        ]}
+      />
+      {merging && <MergeSheet client={client} onClose={() => setMerging(false)} />}
+    </Row>
+  );
+}
