@@ -3,9 +3,10 @@ import { liveItems, stampedItems, withItems } from "@/domain/checklists/items";
 import { deleteClient } from "@/domain/clients/clientEdits";
 import { remove, update } from "@/domain/edits";
 import { fieldsOf, isInternal, KINDS } from "@/domain/kinds/kinds";
-import { isDepending, pointersFrom, sourcesOf } from "@/domain/kinds/pointers";
+import { isDepending, isOwning, pointersFrom, sourcesOf } from "@/domain/kinds/pointers";
 import { recordPayment } from "@/domain/payments/paymentEdits";
 import { setSetting } from "@/domain/settings";
+import { shootsOfClient } from "@/domain/shoots/shootList";
 import { markLookedAt } from "@/domain/sync/earlierVersions";
 import { bringBack } from "@/domain/sync/versions";
 import { recentlyDeleted, restoreDeleted } from "@/domain/trash";
@@ -32,8 +33,8 @@ function noteWrite({ world, facts }, record, part, field, value) {
   });
 }
 
-function noteDelete({ device, facts }, record) {
-  const dependents = sourcesOf(device.studio, record, isDepending);
+function noteDelete({ device, facts }, record, isLeft = isDepending) {
+  const dependents = sourcesOf(device.studio, record, isLeft);
   facts.deletes.push({ record, dependents, byOldDevice: device.isOld });
 }
 
@@ -81,9 +82,9 @@ export const ACTIONS = [
     if (!record) return;
     const withShoots = record.kind === "client" && turn.oneIn(2);
     if (withShoots) {
-      for (const shoot of sourcesOf(turn.device.studio, record)) noteDelete(turn, shoot);
-      turn.facts.deletes.push({ record, dependents: [], byOldDevice: turn.device.isOld });
-    } else noteDelete(turn, record);
+      for (const shoot of shootsOfClient(turn.device.studio, record.id)) noteDelete(turn, shoot);
+    }
+    noteDelete(turn, record, withShoots ? isOwning : isDepending);
     await turn.device.apply(
       withShoots ? deleteClient(record, { withShoots }) : () => [remove(record)],
     );
