@@ -1,3 +1,4 @@
+import type { ItemContent } from "@/domain/checklists/items";
 import type {
   BookedPackage,
   ChecklistItem,
@@ -95,8 +96,26 @@ const WEDDING_KIT = [
   "Umbrella",
 ];
 
-const itemsOf = (texts: string[]): ChecklistItem[] =>
-  texts.map((text, order) => ({ id: `item-${order}`, text, order }));
+const RUN_SHEET: ItemContent[] = [
+  { time: "12:00", text: "Getting ready", place: "8 Linden Row" },
+  { time: "12:45", text: "First look" },
+  { time: "13:30", text: "Ceremony", place: "St Anne’s Chapel" },
+  { time: "14:30", text: "Family groups" },
+  { text: "With the grandparents" },
+  { text: "With brothers and sisters" },
+  { time: "17:00", text: "Drinks", place: "Lakeside Manor" },
+  { time: "18:00", text: "Dinner and toasts" },
+  { time: "21:00", text: "Portraits by the lake" },
+  { time: "21:30", text: "First dance" },
+  { time: "22:45", text: "Sparklers" },
+];
+
+const itemsOf = (items: (string | ItemContent)[]): ChecklistItem[] =>
+  items.map((item, order) => ({
+    id: `item-${order}`,
+    order,
+    ...(typeof item === "string" ? { text: item } : item),
+  }));
 
 /** A believable studio around a given day. */
 export function sampleStudio(today: Day): Envelope[] {
@@ -253,6 +272,7 @@ export function sampleStudio(today: Day): Envelope[] {
         items: itemsOf(PORTRAIT_KIT).map((item) => ({ ...item, done: item.order === 0 })),
       },
       { shootId: idOf("shoot", 4), title: "Wedding kit", items: itemsOf(WEDDING_KIT) },
+      { shootId: idOf("shoot", 4), title: "Run sheet", items: itemsOf(RUN_SHEET) },
     ]),
     ...all("note", [
       {

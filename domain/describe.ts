@@ -1,7 +1,7 @@
 import { fieldOf } from "@/utils/json";
 import { capitalised, counted, dotted } from "@/utils/text";
 
-import { liveItems } from "./checklists/items";
+import { itemInWords, liveItems } from "./checklists/items";
 import { birthdayInWords } from "./clients/birthdays";
 import { clientNameOf } from "./clients/clientList";
 import { whenOff } from "./daysOff";
@@ -24,7 +24,7 @@ import type {
 import { shootInWords } from "./shoots/shootList";
 import type { Span } from "./shoots/slots";
 import type { Studio } from "./studio";
-import type { Birthday, Day } from "./time";
+import type { Birthday, ClockTime, Day } from "./time";
 
 export interface Surroundings {
   studio: Studio;
@@ -64,6 +64,7 @@ const STYLES: Record<ValueStyle, (value: never, around: Surroundings) => string>
   word: capitalised,
   money: (amount: number, { formats }) => formats.money(toHundredths(amount)),
   day: (day: Day, { formats }) => formats.mediumDay(day),
+  clock: (time: ClockTime, { formats }) => formats.time(time),
   birthday: (birthday: Birthday, { formats }) => birthdayInWords(birthday, formats),
   instant: (instant: string, { formats, today }) => formats.moment(instant, today),
   yesOrNo: (yes: boolean) => (yes ? "Yes" : "No"),
@@ -71,9 +72,9 @@ const STYLES: Record<ValueStyle, (value: never, around: Surroundings) => string>
   hours: (hours: Span, { formats }) => formats.timeSpan(hours),
   slots: (slots: Slot[], { formats }) =>
     slots.map((slot) => dotted(formats.timeSpan(slot), slot.label)).join("\n"),
-  items: (items: ChecklistItem[]) =>
+  items: (items: ChecklistItem[], { formats }) =>
     liveItems({ items })
-      .map(({ text, done }) => (done ? `✓ ${text}` : text))
+      .map((item) => (item.done ? "✓ " : "") + itemInWords(item, formats))
       .join("\n"),
   package: ({ name }: BookedPackage) => name,
   tax: (tax: Tax, { formats }) => taxInWords(tax, formats),

@@ -258,6 +258,9 @@ export interface ChecklistItem {
   text: string;
   order: number;
   done?: boolean;
+  /** On the shoot's clock. It makes its list a run sheet. */
+  time?: ClockTime;
+  place?: string;
   /** Where it is absent, the list's stamp applies. */
   updatedAt?: Stamp;
   /** A deleted item stays in its list, or a merge would revive it. */

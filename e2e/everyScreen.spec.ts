@@ -23,6 +23,8 @@ const OVERLAYS = [
   ["/shoots/sample-shoot-9", "Mark delivered"],
   ["/notes/new", "Linked shoot"],
   ["/checklists/sample-checklistTemplate-0", "Move Reflector"],
+  ["/shoot-checklists/sample-shootChecklist-2", "Running late"],
+  ["/shoot-checklists/sample-shootChecklist-2", "Share", "As text"],
   ["/settings", "Home place"],
   ["/settings/shoot-types", "Newborn"],
 ];

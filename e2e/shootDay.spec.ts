@@ -1,6 +1,7 @@
 import { client, shoot, slots, template } from "@/dev/testing/records";
 
 import { expect, test } from "./support/app";
+import { openThenGoOffline } from "./support/offline";
 
 test.use({
   permissions: ["clipboard-read", "clipboard-write", "geolocation"],
@@ -8,15 +9,6 @@ test.use({
 });
 
 const amara = client("Amara Okafor", { phone: "+44 7700 900123" });
-
-/** Cuts the network once the app has fetched the parts that it loads after launch. */
-async function openThenGoOffline(app, path, records = []) {
-  const fetched = ["ImportFlow", "spreadsheets", "statement"].map((part) =>
-    app.page.waitForEvent("requestfinished", (request) => request.url().includes(part)),
-  );
-  await Promise.all([app.open(path, records), ...fetched]);
-  await app.page.context().setOffline(true);
-}
 
 async function shared(app) {
   await app.tap("Share");

@@ -1,4 +1,4 @@
-import { client, items, record, shoot, slots } from "@/dev/testing/records";
+import { client, items, record, shoot, slots, timedItems } from "@/dev/testing/records";
 
 import { expect, test } from "./support/app";
 
@@ -25,6 +25,14 @@ test("on a crowded day, the current slot's buttons are in the first screenful un
     wedding,
     shoot(amara, { slots: slots("09:00-09:45"), location: "Studio" }),
     record("shootChecklist", { shootId: wedding.id, title: "Kit", items: items("Flash") }),
+    record("shootChecklist", {
+      shootId: wedding.id,
+      title: "Run sheet",
+      items: timedItems(
+        "10:00 Getting ready with the bridesmaids and both mothers",
+        "14:00 Ceremony and signing @ The Church of St Mary and All Saints",
+      ),
+    }),
     record("dayOff", { from: wedding.date, to: wedding.date }),
     record("shoot", { date: "unreadable" }),
     ...[10, 11, 12].map((day) =>

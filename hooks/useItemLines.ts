@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { type UseFormReturn, useWatch } from "react-hook-form";
 
+import type { ChecklistForm, ItemLine } from "@/domain/checklists/checklistForm";
 import { MOST_ITEMS, TOO_MANY_ITEMS } from "@/domain/checklists/itemEdits";
-import { itemsInText } from "@/domain/checklists/items";
-import type { ItemLine, TemplateForm } from "@/domain/checklists/templates";
+import { type ItemContent, itemsInText } from "@/domain/checklists/items";
 import { newId } from "@/services/ids";
 import { showToast } from "@/store/toasts";
 
@@ -12,6 +12,7 @@ import { AS_EDIT } from "./useEditor";
 export interface ItemLineActions {
   /** A line break, typed or pasted, starts a new item. */
   retype(id: string, text: string): void;
+  change(id: string, details: Partial<ItemContent>): void;
   append(): void;
   remove(id: string): void;
   move(id: string, position: number): void;
@@ -28,7 +29,7 @@ export function useItemLines({
   control,
   getValues,
   setValue,
-}: UseFormReturn<TemplateForm>): ItemLines {
+}: UseFormReturn<ChecklistForm>): ItemLines {
   const ids = useWatch({ control, name: "items", compute: (items) => items.map(({ id }) => id) });
   const [newestId, setNewestId] = useState<string>();
 
@@ -52,10 +53,16 @@ export function useItemLines({
       }
       const added = further.map((line) => ({ id: newId(), text: line }));
       replaceAll(
-        getValues("items").flatMap((line) => (line.id === id ? [{ id, text }, ...added] : line)),
+        getValues("items").flatMap((line) =>
+          line.id === id ? [{ ...line, text }, ...added] : line,
+        ),
         added.at(-1)?.id,
       );
     },
+    change: (id, details) =>
+      replaceAll(
+        getValues("items").map((line) => (line.id === id ? { ...line, ...details } : line)),
+      ),
     append() {
       const id = newId();
       replaceAll([...getValues("items"), { id, text: "" }], id);

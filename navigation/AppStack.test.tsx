@@ -22,7 +22,10 @@ test("every route is in the list of screens that the tests visit", () => {
   expect(SCREENS).toHaveLength(Object.keys({ ...Tabs.screens, ...pages }).length);
 });
 
-test.each(SCREENS)("shutterday:/%s opens %s", async (path, heading) => {
+// It shares its route with other checklists.
+const RUN_SHEET = ["/shoot-checklists/sample-shootChecklist-2", "Run sheet"];
+
+test.each([...SCREENS, RUN_SHEET])("shutterday:/%s opens %s", async (path, heading) => {
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`shutterday:/${path}`);
   await render(<Shutterday />);
   expect(await screen.findByRole("heading", { name: heading })).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 
 import { usePalette } from "@/hooks/usePalette";
 import { ChecklistsScreen } from "@/screens/checklists/ChecklistsScreen";
+import { ShootChecklistEditorScreen } from "@/screens/checklists/ShootChecklistEditorScreen";
 import { ShootChecklistScreen } from "@/screens/checklists/ShootChecklistScreen";
 import { TemplateEditorScreen } from "@/screens/checklists/TemplateEditorScreen";
 import { ClientEditorScreen } from "@/screens/clients/ClientEditorScreen";
@@ -16,6 +17,7 @@ import { MiniDaysScreen } from "@/screens/miniDays/MiniDaysScreen";
 import { PeopleScreen } from "@/screens/people/PeopleScreen";
 import { PackageEditorScreen } from "@/screens/priceList/PackageEditorScreen";
 import { PriceListScreen } from "@/screens/priceList/PriceListScreen";
+import { PasteRowsScreen } from "@/screens/runSheets/PasteRowsScreen";
 import { AppSettingsScreen } from "@/screens/settings/AppSettingsScreen";
 import { ErrorLogScreen } from "@/screens/settings/ErrorLogScreen";
 import { RecentlyDeletedScreen } from "@/screens/settings/RecentlyDeletedScreen";
@@ -87,6 +89,9 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
           <Pages.Screen name="EditClient" component={ClientEditorScreen} />
           <Pages.Screen name="NewTemplate" component={TemplateEditorScreen} />
           <Pages.Screen name="EditTemplate" component={TemplateEditorScreen} />
+          <Pages.Screen name="EditShootChecklist" component={ShootChecklistEditorScreen} />
+          <Pages.Screen name="NewRunSheet" component={PasteRowsScreen} />
+          <Pages.Screen name="AddRows" component={PasteRowsScreen} />
           <Pages.Screen name="NewNote" component={NoteEditorScreen} />
           <Pages.Screen name="EditNote" component={NoteEditorScreen} />
           <Pages.Screen name="NewReminder" component={ReminderEditorScreen} />

@@ -24,6 +24,10 @@ export type AppRoutes = {
   NewTemplate: undefined;
   EditTemplate: { id: string };
   ShootChecklist: { id: string };
+  EditShootChecklist: { id: string };
+  AddRows: { id: string };
+  /** The id is the shoot's. */
+  NewRunSheet: { id: string };
   Workspace: undefined;
   NewNote: { shootId?: string } | undefined;
   EditNote: { id: string };

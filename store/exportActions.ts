@@ -1,6 +1,7 @@
 import type { ClientDocument } from "@/domain/documents/document";
 import { paperFor } from "@/domain/documents/paper";
 import type { Shoot } from "@/domain/records";
+import { type Handout, handoutAsDocument } from "@/domain/runSheets/handout";
 import type { Period } from "@/domain/statistics/period";
 import type { Studio } from "@/domain/studio";
 import { type Day, dayAt, nowAt } from "@/domain/time";
@@ -81,6 +82,15 @@ async function shareDocument(name: string, content: ClientDocument): Promise<voi
   const { layOut } = await import("@/domain/documents/layOut");
   const paper = paperFor(deviceRegion());
   await sharePdf(name, layOut(content, currentFormats(), paper), paper);
+}
+
+export function exportRunSheet(handout: Handout): Promise<void> {
+  return orToast("export", () =>
+    shareDocument(
+      `Run-sheet-${handout.shoot.date}`,
+      handoutAsDocument(currentStudio(), handout, currentFormats()),
+    ),
+  );
 }
 
 export function exportStatement(shoot: Shoot): Promise<void> {

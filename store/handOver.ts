@@ -1,8 +1,7 @@
 import { Linking, Platform } from "react-native";
 
-import { directionsLink } from "@/domain/clients/contactLinks";
+import { type Destination, directionsLink } from "@/domain/clients/contactLinks";
 import { Refusal } from "@/domain/edits";
-import type { Booking } from "@/domain/records";
 import { shareText } from "@/services/shareText";
 
 import { logAndExplain, orToast } from "./errors";
@@ -13,8 +12,8 @@ export function opener(link: string | undefined): (() => void) | undefined {
   return link ? () => void orToast("openLink", () => Linking.openURL(link)) : undefined;
 }
 
-export function directionsOpener(booking: Booking): ReturnType<typeof opener> {
-  return opener(directionsLink(booking, Platform.OS === "android" ? "android" : "apple"));
+export function directionsOpener(destination: Destination): ReturnType<typeof opener> {
+  return opener(directionsLink(destination, Platform.OS === "android" ? "android" : "apple"));
 }
 
 export async function shareMessage(message: string): Promise<void> {

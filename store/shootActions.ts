@@ -23,6 +23,7 @@ import { currentFormats } from "./formats";
 import { perform } from "./perform";
 import { currentStudio } from "./planner";
 import { confirmDelete } from "./questions";
+import { askAboutRunSheet } from "./runSheetQuestions";
 import {
   askAboutMove,
   askAboutPayments,
@@ -84,7 +85,8 @@ export async function askAndChangeShoot(
       "Nothing was saved. Choose another status, or save again to cancel the shoot.",
     );
   const moved = await askAboutMove([current], daysBetween(shoot.date, form.date));
-  return together(changeShoot(opened, form, currency), cut, refund, moved);
+  const rows = await askAboutRunSheet(opened, form);
+  return together(changeShoot(opened, form, currency), cut, refund, moved, rows);
 }
 
 const underWay = new Set<string>();

@@ -4,8 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Sortable from "react-native-sortables";
 
 import { space } from "@/constants/theme";
-import type { TemplateForm } from "@/domain/checklists/templates";
-import { lengthProblem, TEXT_LIMITS } from "@/domain/inputRules";
+import { type ChecklistForm, itemProblem } from "@/domain/checklists/checklistForm";
 import type { ItemLineActions } from "@/hooks/useItemLines";
 import { usePalette } from "@/hooks/usePalette";
 
@@ -13,13 +12,17 @@ import { FieldProblem } from "../form/FieldProblem";
 import { boxStyle } from "../form/Labelled";
 import { GROWS_FROM_ONE_LINE, type InputHandle, PlainInput } from "../form/PlainInput";
 import { RoundButton } from "../RoundButton";
+import { Row, Stack } from "../Stack";
+import { ItemDetails } from "./ItemDetails";
 
 interface ItemEditorRowProps {
   id: string;
-  control: Control<TemplateForm>;
+  control: Control<ChecklistForm>;
   takesFocus: boolean;
   actions: ItemLineActions;
   onHandleTap(id: string): void;
+  /** Given where items have a time and a place. */
+  onTimeTap?(id: string): void;
 }
 
 export function ItemEditorRow({
@@ -28,20 +31,22 @@ export function ItemEditorRow({
   takesFocus,
   actions,
   onHandleTap,
+  onTimeTap,
 }: ItemEditorRowProps): ReactElement {
   // Straight from the form: the grid hands props on a render late, which would move the caret.
-  const text = useWatch({
+  const line = useWatch({
     control,
     name: "items",
-    compute: (items) => items.find((item) => item.id === id)?.text ?? "",
+    compute: (items) => items.find((item) => item.id === id) ?? { id, text: "" },
   });
+  const { text } = line;
   const palette = usePalette();
   const input = useRef<InputHandle>(null);
   useEffect(() => {
     if (takesFocus) input.current?.focus();
   }, [takesFocus]);
   const name = text || "empty item";
-  const problem = lengthProblem(text.trim(), TEXT_LIMITS.line);
+  const problem = itemProblem(line);
 
   return (
     <View>
@@ -54,14 +59,26 @@ export function ItemEditorRow({
             onPress={() => onHandleTap(id)}
           />
         </Sortable.Handle>
-        <PlainInput
-          ref={input}
-          label="Item"
-          placeholder="Something to pack or do"
-          {...GROWS_FROM_ONE_LINE}
-          value={text}
-          onChangeText={(typed) => actions.retype(id, typed)}
-        />
+        <Stack fill>
+          <Row>
+            <PlainInput
+              ref={input}
+              label="Item"
+              placeholder={onTimeTap ? "What happens" : "Something to pack or do"}
+              {...GROWS_FROM_ONE_LINE}
+              value={text}
+              onChangeText={(typed) => actions.retype(id, typed)}
+            />
+          </Row>
+          {onTimeTap && (
+            <ItemDetails
+              line={line}
+              name={name}
+              onTimeTap={() => onTimeTap(id)}
+              onChange={(details) => actions.change(id, details)}
+            />
+          )}
+        </Stack>
         <RoundButton
           label={`Delete ${name}`}
           icon="close"

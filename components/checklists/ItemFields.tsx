@@ -1,14 +1,16 @@
 import { type ReactElement, use, useRef, useState } from "react";
-import type { UseFormReturn } from "react-hook-form";
+import { type UseFormReturn, useWatch } from "react-hook-form";
 import Sortable from "react-native-sortables";
 
 import { space } from "@/constants/theme";
+import type { ChecklistForm } from "@/domain/checklists/checklistForm";
 import { MOST_ITEMS, TOO_MANY_ITEMS } from "@/domain/checklists/itemEdits";
-import type { TemplateForm } from "@/domain/checklists/templates";
+import type { ClockTime } from "@/domain/time";
 import { useItemLines } from "@/hooks/useItemLines";
 import { feelTick } from "@/services/haptics";
 
 import { Labelled } from "../form/Labelled";
+import { TimeSheet } from "../form/TimeSheet";
 import { LinkButton } from "../LinkButton";
 import { PageScroller } from "../page/FormPage";
 import { PillButton } from "../PillButton";
@@ -16,13 +18,35 @@ import { Sheet } from "../Sheet";
 import { Row } from "../Stack";
 import { ItemEditorRow } from "./ItemEditorRow";
 
-/** A template's items. A handle is dragged, or tapped for Move up and Move down. */
-export function ItemFields({ form }: { form: UseFormReturn<TemplateForm> }): ReactElement {
+const FIRST_OFFERED: ClockTime = "12:00";
+
+/** A list's items. A handle is dragged, or tapped for Move up and Move down. */
+export function ItemFields({ form }: { form: UseFormReturn<ChecklistForm> }): ReactElement {
   const { ids, newestId, actions } = useItemLines(form);
   const scroller = use(PageScroller);
   const [movingId, setMovingId] = useState("");
   const position = ids.indexOf(movingId);
   const dragging = useRef(false);
+  const hasDetails = useWatch({
+    control: form.control,
+    name: "items",
+    compute: (items) => items.some(({ time, place }) => time || place),
+  });
+  const [showsDetails, setShowsDetails] = useState(hasDetails);
+  if (hasDetails && !showsDetails) setShowsDetails(true);
+  const [timing, setTiming] = useState<{ id: string; near: ClockTime; hasTime: boolean }>();
+
+  function onTimeTap(id: string): void {
+    const items = form.getValues("items");
+    const times = items
+      .slice(0, items.findIndex((item) => item.id === id) + 1)
+      .map(({ time }) => time);
+    setTiming({
+      id,
+      near: times.filter(Boolean).at(-1) ?? FIRST_OFFERED,
+      hasTime: Boolean(times.at(-1)),
+    });
+  }
 
   function onHandleTap(id: string): void {
     if (!dragging.current) setMovingId(id);
@@ -57,12 +81,27 @@ export function ItemFields({ form }: { form: UseFormReturn<TemplateForm> }): Rea
             takesFocus={id === newestId}
             actions={actions}
             onHandleTap={onHandleTap}
+            onTimeTap={showsDetails ? onTimeTap : undefined}
           />
         )}
       />
-      <Row>
+      <Row wrap apart>
         <LinkButton icon="add-circle" label="Add item" onPress={actions.append} />
+        {!showsDetails && (
+          <LinkButton icon="time" label="Add times" onPress={() => setShowsDetails(true)} />
+        )}
       </Row>
+      {timing && (
+        <TimeSheet
+          title="Time"
+          chosen={timing.near}
+          onPick={(time) => actions.change(timing.id, { time })}
+          onClear={
+            timing.hasTime ? () => actions.change(timing.id, { time: undefined }) : undefined
+          }
+          onClose={() => setTiming(undefined)}
+        />
+      )}
       {position >= 0 && (
         <Sheet
           title="Move item"

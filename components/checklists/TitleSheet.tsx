@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { object } from "yup";
 
-import { checklistTitleRule } from "@/domain/checklists/templates";
+import { checklistTitleRule } from "@/domain/checklists/checklistForm";
 import { useEditor } from "@/hooks/useEditor";
 
 import { FormSheet } from "../form/FormSheet";

@@ -7,7 +7,7 @@ import type { FieldProps } from "./Labelled";
 import { Suggestions } from "./Suggestions";
 import { TextField } from "./TextField";
 
-const USUAL_DELAYS = [5, 10, 15, 20, 30].map((minutes) => ({
+const USUAL_DELAYS = [10, 15, 20, 30].map((minutes) => ({
   text: String(minutes),
   label: durationInWords(minutes),
 }));

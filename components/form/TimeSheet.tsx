@@ -117,19 +117,36 @@ function HourRow({ hour, chosen, onPick }: TimeChoice & { hour: number }): React
 
 interface TimeSheetProps extends TimeChoice {
   title: string;
+  /** For a time that can be left out. */
+  onClear?(): void;
   onClose(): void;
 }
 
 /** The day in quarters of an hour, and a field for any other minute. */
-export function TimeSheet({ title, chosen, onPick, onClose }: TimeSheetProps): ReactElement {
+export function TimeSheet({
+  title,
+  chosen,
+  onPick,
+  onClear,
+  onClose,
+}: TimeSheetProps): ReactElement {
   const hour = Math.floor(minuteOfDay(chosen) / 60);
   function pick(time: ClockTime): void {
     onClose();
     onPick(time);
   }
+  function clear(): void {
+    onClose();
+    onClear?.();
+  }
   return (
     <Sheet title={title} tall onClose={onClose}>
       <TypedTime onPick={pick} />
+      {onClear && (
+        <View style={styles.typed}>
+          <PillButton label="No time" onPress={clear} />
+        </View>
+      )}
       <FlatList
         data={HOURS}
         initialScrollIndex={Math.min(Math.max(hour - 3, 0), 15)}

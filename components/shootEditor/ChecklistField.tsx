@@ -15,12 +15,12 @@ export function ChecklistField({ form: { control } }: ShootFormPart): ReactEleme
   return (
     <Labelled label="Checklists">
       <RowCard>
-        {lists.map(({ id, title, texts }) => (
+        {lists.map(({ id, title, items }) => (
           <IconRow
             key={id}
             icon="checkbox"
             title={title}
-            detail={counted(texts.length, "item")}
+            detail={counted(items.length, "item")}
             control={
               <RoundButton
                 label={`Remove ${title}`}

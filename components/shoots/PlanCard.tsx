@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 
 import { checklistsOf, reattach, startChecklist } from "@/domain/checklists/attachments";
-import { progressInWords, progressOf } from "@/domain/checklists/items";
 import { peopleOf } from "@/domain/people/people";
 import { peopleInWords } from "@/domain/people/peopleInWords";
 import type { Shoot } from "@/domain/records";
+import { isRunSheet, listInBrief } from "@/domain/runSheets/rows";
 import { notesOf } from "@/domain/workspace/notes";
 import { remindersOf } from "@/domain/workspace/reminders";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -45,9 +45,9 @@ export function PlanCard({ shoot }: { shoot: Shoot }): ReactElement {
         {lists.map((list) => (
           <IconRow
             key={list.id}
-            icon="checkbox"
+            icon={isRunSheet(list) ? "time" : "checkbox"}
             title={list.title}
-            detail={progressInWords(progressOf([list]))}
+            detail={listInBrief(list)}
             onPress={() => navigation.navigate("ShootChecklist", { id: list.id })}
           />
         ))}
@@ -73,6 +73,11 @@ export function PlanCard({ shoot }: { shoot: Shoot }): ReactElement {
           actions={[
             { label: "Attach checklist", icon: "checkbox", onPress: () => setSheet("templates") },
             { label: "New checklist", icon: "list", onPress: () => setSheet("title") },
+            !lists.some(isRunSheet) && {
+              label: "Run sheet",
+              icon: "time",
+              onPress: () => navigation.navigate("NewRunSheet", { id: shootId }),
+            },
             { label: "Add person", icon: "person-add", onPress: () => setSheet("person") },
             {
               label: "Add note",

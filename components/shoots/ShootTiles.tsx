@@ -3,6 +3,8 @@ import { type ReactElement, useState } from "react";
 import { dialLink, mailLink } from "@/domain/clients/contactLinks";
 import { miniDayOf } from "@/domain/miniDays/miniDays";
 import type { Shoot } from "@/domain/records";
+import { destinationAt, progressOfShoot } from "@/domain/runSheets/progress";
+import { useNow } from "@/hooks/useClock";
 import { useStudio } from "@/hooks/usePlanner";
 import { directionsOpener, opener } from "@/store/handOver";
 
@@ -14,6 +16,7 @@ export function ShootTiles({ shoot }: { shoot: Shoot }): ReactElement {
   const [sharing, setSharing] = useState(false);
   const { phone, email } = studio.client.get(shoot.clientId) ?? {};
   const write = opener(dialLink("sms", phone) ?? (email && mailLink(email)));
+  const nextPlace = progressOfShoot(studio, shoot, useNow())?.place;
   return (
     <>
       <ActionTiles
@@ -23,7 +26,7 @@ export function ShootTiles({ shoot }: { shoot: Shoot }): ReactElement {
           {
             label: "Directions",
             icon: "navigate",
-            onPress: directionsOpener(miniDayOf(studio, shoot) ?? shoot),
+            onPress: directionsOpener(destinationAt(miniDayOf(studio, shoot) ?? shoot, nextPlace)),
           },
           { label: "Share", icon: "share", onPress: () => setSharing(true) },
         ]}

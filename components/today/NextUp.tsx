@@ -6,55 +6,91 @@ import { checklistsOf } from "@/domain/checklists/attachments";
 import { liveItems, progressInWords, progressOf } from "@/domain/checklists/items";
 import { dialLink } from "@/domain/clients/contactLinks";
 import type { Shoot } from "@/domain/records";
+import { destinationAt } from "@/domain/runSheets/progress";
 import type { Briefing } from "@/domain/today/briefing";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { usePalette } from "@/hooks/usePalette";
 import { useStudio } from "@/hooks/usePlanner";
 import { directionsOpener, opener } from "@/store/handOver";
+import { spoken } from "@/utils/text";
 
+import { Icon } from "../Icon";
 import { LinkButton } from "../LinkButton";
-import { Row } from "../Stack";
+import { Row, Stack } from "../Stack";
+import { Tappable } from "../Tappable";
 import { Caption, Txt } from "../Txt";
 
 /** The foot of the card of the slot that is running or next. */
 export function NextUp({ shoot, briefing }: { shoot: Shoot; briefing: Briefing }): ReactElement {
-  const { headline, pastDeparture, onDevice, next, light } = briefing;
+  const { headline, departure, onDevice, next, light, runSheet } = briefing;
   const navigation = useAppNavigation();
   const palette = usePalette();
   const studio = useStudio();
-  const lists = checklistsOf(studio, shoot.id);
+  const lists = checklistsOf(studio, shoot.id).filter((list) => list !== runSheet?.list);
   const progress = progressOf(lists);
   const nextList = lists.find((list) => liveItems(list).some(({ done }) => !done)) ?? lists[0];
   const phone = studio.client.get(shoot.clientId)?.phone;
   const [call, text, directions] = [
     opener(dialLink("tel", phone)),
     opener(dialLink("sms", phone)),
-    directionsOpener(shoot),
+    directionsOpener(destinationAt(shoot, runSheet?.place)),
   ];
+  // Once the day has begun the bag is packed, and the run sheet takes the checklist's room.
+  const sheetLeads = runSheet && (runSheet.hasBegun || !nextList);
+  const details = (
+    <>
+      {departure && <Caption>{departure}</Caption>}
+      {onDevice && <Caption>{onDevice}</Caption>}
+      {next && <Caption numberOfLines={sheetLeads ? 2 : 1}>{next}</Caption>}
+      {light && <Caption numberOfLines={2}>{light}</Caption>}
+    </>
+  );
 
   return (
     <View style={[styles.foot, { borderColor: palette.highlightEdge }]}>
-      <Row wrap apart gap="xs" style={styles.headline}>
-        <Txt variant="strong">{headline}</Txt>
-        {nextList && (
-          <LinkButton
-            icon="checkbox"
-            label={progressInWords(progress)}
-            spokenAs={`Checklist, ${progressInWords(progress)}`}
-            onPress={() => navigation.navigate("ShootChecklist", { id: nextList.id })}
-          />
-        )}
-      </Row>
-      <View style={styles.details}>
-        {pastDeparture && <Caption>{pastDeparture}</Caption>}
-        {onDevice && <Caption>{onDevice}</Caption>}
-        {next && <Caption numberOfLines={1}>{next}</Caption>}
-        {light && <Caption numberOfLines={2}>{light}</Caption>}
-      </View>
+      {!sheetLeads && (
+        <Row wrap apart gap="xs" style={styles.headline}>
+          <Txt variant="strong">{headline}</Txt>
+          {nextList && (
+            <LinkButton
+              icon="checkbox"
+              label={progressInWords(progress)}
+              spokenAs={`Checklist, ${progressInWords(progress)}`}
+              onPress={() => navigation.navigate("ShootChecklist", { id: nextList.id })}
+            />
+          )}
+        </Row>
+      )}
+      {runSheet ? (
+        <Tappable
+          label={spoken("Run sheet", sheetLeads && headline, departure, onDevice, next, light)}
+          onPress={() => navigation.navigate("ShootChecklist", { id: runSheet.list.id })}
+          style={[styles.sheet, sheetLeads && styles.leading]}
+        >
+          <Stack fill>
+            {sheetLeads && (
+              <Txt variant="strong" numberOfLines={1}>
+                {headline}
+              </Txt>
+            )}
+            {details}
+          </Stack>
+          <Icon name="chevron-forward" size={19} color="quiet" />
+        </Tappable>
+      ) : (
+        <View style={styles.details}>{details}</View>
+      )}
       <Row wrap apart style={styles.buttons}>
         {call && <LinkButton icon="call" label="Call" onPress={call} />}
         {text && <LinkButton icon="chatbubble" label="Text" onPress={text} />}
-        {directions && <LinkButton icon="navigate" label="Directions" onPress={directions} />}
+        {directions && (
+          <LinkButton
+            icon="navigate"
+            label="Directions"
+            spokenAs={spoken("Directions", runSheet?.place)}
+            onPress={directions}
+          />
+        )}
       </Row>
     </View>
   );
@@ -69,5 +105,7 @@ const styles = StyleSheet.create({
   headline: { minHeight: size.target, alignContent: "center" },
   // Up into the room that the checklist's button leaves around the headline.
   details: { marginTop: -space.sm, pointerEvents: "none" },
+  sheet: { flexDirection: "row", alignItems: "center", gap: space.sm, minHeight: size.target },
+  leading: { paddingTop: space.snug },
   buttons: { minHeight: space.snug },
 });

@@ -60,5 +60,12 @@ export const SEEDED = { seed: 20270612, numRuns: 300 };
 export const items = (...texts) =>
   texts.map((text, order) => ({ id: `item-${text}`, text, order }));
 
+/** `timedItems("13:30 Ceremony @ Church", "With the parents")`. */
+export const timedItems = (...lines) =>
+  lines.map((line, order) => {
+    const [, time, text, place] = /^(?:(\d\d:\d\d) )?(.*?)(?: @ (.*))?$/.exec(line);
+    return { id: `item-${text}`, text, order, time, place };
+  });
+
 export const template = (title, ...texts) =>
   record("checklistTemplate", { title, items: items(...texts) });

@@ -6,14 +6,14 @@ import { type Change, create, type Edit, remove, update } from "../edits";
 import { pointingBy } from "../kinds/pointers";
 import { type Checklist, DAWN_OF_TIME, type ShootChecklist } from "../records";
 import type { Studio } from "../studio";
-import { liveItems } from "./items";
+import { contentOf, type ItemContent, liveItems } from "./items";
 
 /** A checklist that a shoot has, or is about to get. */
 export interface Attachment {
   id: string;
   templateId?: string;
   title: string;
-  texts: string[];
+  items: ItemContent[];
 }
 
 const forShoot = pointingBy("shootChecklist", "shootId");
@@ -24,16 +24,18 @@ export function checklistsOf(studio: Studio, shootId: string): ShootChecklist[] 
 
 export function copyOf(list: Checklist, id: string): Attachment {
   const templateId = list.kind === "checklistTemplate" ? list.id : list.templateId;
-  return { id, templateId, title: list.title, texts: liveItems(list).map(({ text }) => text) };
+  return { id, templateId, title: list.title, items: liveItems(list).map(contentOf) };
 }
 
 /**
  * Two devices that attach the same list make the same record, with the same items. Those are as old
  * as can be, so that the later copy takes back no tick.
  */
-function attach(shootId: string, id: string, { templateId, title, texts }: Attachment): Change {
-  const items = texts.map((text, order) => ({
-    id: derivedId(text, texts.slice(0, order).filter((earlier) => earlier === text).length),
+function attach(shootId: string, id: string, list: Attachment): Change {
+  const { templateId, title } = list;
+  const items = list.items.map(({ text, ...details }, order, all) => ({
+    ...details,
+    id: derivedId(text, all.slice(0, order).filter((earlier) => earlier.text === text).length),
     text,
     done: false,
     order,

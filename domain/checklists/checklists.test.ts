@@ -8,12 +8,13 @@ import { remove } from "../edits";
 import { bookShoot } from "../shoots/shootEdits";
 import { copyToForm } from "../shoots/shootForm";
 import { checklistsOf, copyOf, reattach } from "./attachments";
+import { checklistToForm, saveChecklist } from "./checklistForm";
 import { addItems, changeItem } from "./itemEdits";
 import { itemsInText, liveItems, progressOf } from "./items";
-import { listTemplates, saveTemplate, templateToForm } from "./templates";
+import { listTemplates } from "./templates";
 
 const kit = template("Kit", "Body", "Lens", "Flash");
-const [body, lens, flash] = templateToForm(kit).items;
+const [body, lens, flash] = checklistToForm(kit).items;
 const booked = shoot(client("Mara Lind"));
 const texts = (list) => liveItems(list).map(({ text }) => text);
 
@@ -28,7 +29,7 @@ async function deviceWithCopy() {
 test("a shoot's copy and its template go their own ways", async () => {
   const { device, copy } = await deviceWithCopy();
   assert.deepEqual(device.studio().checklistTemplate.get(kit.id), kit);
-  await device.apply(saveTemplate(kit, { title: "Small kit", items: [body] }));
+  await device.apply(saveChecklist(kit, { title: "Small kit", items: [body] }));
   await device.apply(() => [remove(kit)]);
   assert.deepEqual([copy().title, progressOf([copy()])], ["Kit", { done: 1, all: 3 }]);
 });
@@ -54,7 +55,7 @@ test("too many or too long items are refused", async () => {
 test("reordering stamps no item, and a deleted one stays, marked", async () => {
   const device = await deviceWith([kit]);
   await device.apply(
-    saveTemplate(kit, { title: "Kit", items: [flash, body, { id: "blank", text: " " }] }),
+    saveChecklist(kit, { title: "Kit", items: [flash, body, { id: "blank", text: " " }] }),
   );
   const stored = device.studio().checklistTemplate.get(kit.id).items;
   assert.deepEqual(
@@ -70,13 +71,13 @@ test("reordering stamps no item, and a deleted one stays, marked", async () => {
 test("two open editors keep each other's items", async () => {
   const device = await deviceWith([kit]);
   await device.apply(
-    saveTemplate(kit, {
+    saveChecklist(kit, {
       title: "Big kit",
       items: [body, { ...lens, text: "85 mm" }, { id: "new", text: "Cards" }],
     }),
   );
   await device.apply(
-    saveTemplate(kit, { title: "Kit", items: [{ ...body, text: "Two bodies" }, lens, flash] }),
+    saveChecklist(kit, { title: "Kit", items: [{ ...body, text: "Two bodies" }, lens, flash] }),
   );
   const stored = device.studio().checklistTemplate.get(kit.id);
   assert.deepEqual([stored.title, ...texts(stored)], ["Big kit", "Two bodies", "85 mm", "Cards"]);
@@ -85,7 +86,7 @@ test("two open editors keep each other's items", async () => {
 test("the starters are empty, and stay filled or deleted after a restart", async () => {
   const device = await deviceWith();
   const [first, second] = listTemplates(device.studio());
-  await device.apply(saveTemplate(first, { title: first.title, items: [body] }));
+  await device.apply(saveChecklist(first, { title: first.title, items: [body] }));
   await device.apply(() => [remove(second)]);
   assert.deepEqual(listTemplates((await device.restart()).studio()).map(texts), [["Body"], [], []]);
 });

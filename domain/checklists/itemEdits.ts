@@ -6,17 +6,18 @@ import { liveItems, stampedItems, withItems } from "./items";
 export const MOST_ITEMS = 500;
 export const TOO_MANY_ITEMS = `A checklist can have at most ${MOST_ITEMS} items.`;
 
-export function changeItem(
-  list: ShootChecklist,
-  itemId: string,
-  patch: Pick<ChecklistItem, "done" | "deleted">,
-): Edit {
+type ItemPatch = Pick<ChecklistItem, "done" | "deleted" | "time">;
+
+export function changeItems(list: ShootChecklist, patchesById: Map<string, ItemPatch>): Edit {
   return () => [
     update(list, ({ items }) => ({
-      items: items.map((item) => (item.id === itemId ? { ...item, ...patch } : item)),
+      items: items.map((item) => ({ ...item, ...patchesById.get(item.id) })),
     })),
   ];
 }
+
+export const changeItem = (list: ShootChecklist, itemId: string, patch: ItemPatch): Edit =>
+  changeItems(list, new Map([[itemId, patch]]));
 
 export function addItems(list: ShootChecklist, texts: string[]): Edit {
   return (_studio, { newId }) => [

@@ -1,9 +1,26 @@
 import { sortedBy } from "@/utils/collections";
 
+import type { Formats } from "../formats";
 import type { Checklist, ChecklistItem, Envelope, Version } from "../records";
 import { isReadable } from "../recordShapes";
 
 export type StampedItem = Omit<ChecklistItem, "order"> & Version;
+
+const NEVER_COPIED = ["id", "order", "done", "updatedAt", "deleted", "stamps"] as const;
+
+/** What an item says. Copies and editors carry all of it, also the fields that they don't know. */
+export type ItemContent = Omit<ChecklistItem, (typeof NEVER_COPIED)[number]>;
+
+export function contentOf(item: ChecklistItem): ItemContent {
+  const fields = Object.entries(item).filter(
+    ([name, value]) => value !== null && !NEVER_COPIED.some((own) => own === name),
+  );
+  return Object.fromEntries(fields) as ItemContent;
+}
+
+/** `13:30 Ceremony @ St Mary's`, which can be pasted into a run sheet again. */
+export const itemInWords = ({ time, text, place }: ItemContent, formats: Formats): string =>
+  [time && formats.time(time), text, place && `@ ${place}`].filter(Boolean).join(" ");
 
 export function isChecklist(record: Envelope): record is Checklist {
   return (
@@ -48,7 +65,7 @@ export function progressOf(lists: readonly Checklist[]): TickCount {
 export const progressInWords = ({ done, all }: TickCount): string =>
   all > 0 ? `${done}/${all} done` : "No items yet";
 
-const LIST_MARK = /^\s*[-*•–☐]\s+(?:\[[ x]\]\s+)?/i;
+export const LIST_MARK = /^\s*[-*•◦▪·–☐]\s+(?:\[[ x]\]\s+)?/i;
 
 /** One item for each line that has something on it, without the bullets of a pasted list. */
 export function itemsInText(text: string): string[] {

@@ -36,8 +36,10 @@ export function socialLink(handle: string): string | undefined {
     : webLink(handle);
 }
 
+export type Destination = Pick<Booking, "coordinates" | "location">;
+
 export function directionsLink(
-  { coordinates, location }: Booking,
+  { coordinates, location }: Destination,
   maps: "apple" | "android",
 ): string | undefined {
   const destination = escaped(degreesInWords(coordinates).replace(" ", "") || location || "");

@@ -10,6 +10,7 @@ export interface ClientDocument {
   subject?: Passage;
   /** The one figure that the reader looks for. */
   balance?: Figure & { detail?: string };
+  timetable?: TimetableRow[];
   lines: Line[];
   sums: Sum[];
   /** Two abreast. One without entries is left out. */
@@ -24,6 +25,14 @@ export interface Passage {
   lead?: string;
   /** Its line breaks are kept. */
   text?: string;
+}
+
+export interface TimetableRow {
+  when?: string;
+  what: string;
+  where?: string;
+  /** Set in grey, as the sunset is. */
+  isAside: boolean;
 }
 
 export interface Figure {

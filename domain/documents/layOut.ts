@@ -2,7 +2,7 @@ import { html, type Markup } from "@/utils/html";
 import { dotted } from "@/utils/text";
 
 import type { Formats } from "../formats";
-import type { ClientDocument, Ledger, Line, Passage, Sum } from "./document";
+import type { ClientDocument, Ledger, Line, Passage, Sum, TimetableRow } from "./document";
 import type { Paper } from "./paper";
 import { styleFor } from "./style";
 
@@ -12,6 +12,27 @@ function passage({ heading, lead, text }: Passage): Markup {
     <p><b>${lead}</b></p>
     <p class="prose">${text}</p>
   </section>`;
+}
+
+function timetable(rows: TimetableRow[]): Markup {
+  const row = ({ when, what, where, isAside }: TimetableRow): Markup =>
+    html`<tr class="${isAside && "quiet"}">
+      <td class="time">${when}</td>
+      <td>${what}</td>
+      <td class="quiet">${where}</td>
+    </tr>`;
+  return html`<table class="lines timetable">
+    <thead>
+      <tr>
+        <th class="time">Time</th>
+        <th>What</th>
+        <th>${rows.some(({ where }) => where) && "Where"}</th>
+      </tr>
+    </thead>
+    <tbody>
+      ${rows.map(row)}
+    </tbody>
+  </table>`;
 }
 
 function lineTable(lines: Line[], { money, decimal }: Formats): Markup {
@@ -118,7 +139,9 @@ export function layOut(content: ClientDocument, appFormats: Formats, paper: Pape
             <p class="figure">${formats.money(balance.amount)}</p>
           </section>`
         }
-        ${lineTable(content.lines, formats)} ${sumTable(content.sums, formats)}
+        ${content.timetable && timetable(content.timetable)}
+        ${content.lines.length > 0 && lineTable(content.lines, formats)}
+        ${sumTable(content.sums, formats)}
         <div class="columns">${ledgers.map((each) => ledger(each, formats))}</div>
         ${content.closing.filter(({ lead, text }) => lead || text).map(passage)}
       </body>

@@ -102,6 +102,14 @@ export const styleFor = (paper: Paper): Markup =>
       width: 1%;
       padding-left: 20pt;
     }
+    .timetable td {
+      padding-right: 14pt;
+    }
+    .time {
+      width: 1%;
+      font-weight: 700;
+      white-space: nowrap;
+    }
     .balance {
       align-items: center;
       padding: 11pt 16pt;

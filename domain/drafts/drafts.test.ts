@@ -5,7 +5,7 @@ import fc from "fast-check";
 
 import { client, formats, SEEDED, shoot, studioOf, TODAY } from "@/dev/testing/records";
 
-import { templateFormSchema } from "../checklists/templates";
+import { checklistFormSchema } from "../checklists/checklistForm";
 import { shootFormSchema, shootToForm } from "../shoots/shootForm";
 import { continueDraft } from "./continueDraft";
 import { subjectOf, typedText } from "./draft";
@@ -72,14 +72,14 @@ for (const [story, typed, since, expected] of [
   ["an order that came since holds", "a b2 c", "c b a", "c b2 a"],
 ]) {
   test(`a checklist's items: ${story}`, () => {
-    const editor = { schema: templateFormSchema, initial: kit(since), isNew: false };
+    const editor = { schema: checklistFormSchema, initial: kit(since), isNew: false };
     const draft = { before: kit("a b c"), after: kit(typed) };
     assert.deepEqual(continueDraft(draft, editor, formats).form, kit(expected));
   });
 }
 
 test("a checklist that was attached since stays attached", () => {
-  const [ours, theirs] = ["Gear", "Poses"].map((title) => ({ id: title, title, texts: [] }));
+  const [ours, theirs] = ["Gear", "Poses"].map((title) => ({ id: title, title, items: [] }));
   const continued = continueShoot({
     typed: { checklists: [ours] },
     since: { checklists: [theirs] },

@@ -19,7 +19,7 @@ const isAttachment = shaped<Attachment>({
   id: isText,
   templateId: optional(isText),
   title: isText,
-  texts: listOf(isText),
+  items: listOf(shaped({ text: isText })),
 });
 
 /** These are picked and never typed, so their inputs count on more than the right type. */
@@ -37,12 +37,14 @@ function checkOf(rule: unknown): Check {
   return (value) => rule instanceof Schema && rule.isType(value);
 }
 
-function checksOf({ fields }: AnyObjectSchema): [string, Check][] {
-  return Object.entries(fields).map(([name, rule]) => [name, PICKED_FIELDS[name] ?? checkOf(rule)]);
+function checksOf({ fields }: AnyObjectSchema, own: Record<string, Check> = {}): [string, Check][] {
+  return Object.entries(fields).map(([name, rule]) => [name, own[name] ?? checkOf(rule)]);
 }
 
 /** The values that this form can show. They need not be fit to save: a draft is half done. */
 export function fittingFields(values: JsonObject, schema: AnyObjectSchema): JsonObject {
-  const fitting = checksOf(schema).filter(([name, fits]) => name in values && fits(values[name]));
+  const fitting = checksOf(schema, PICKED_FIELDS).filter(
+    ([name, fits]) => name in values && fits(values[name]),
+  );
   return Object.fromEntries(fitting.map(([name]) => [name, values[name]]));
 }

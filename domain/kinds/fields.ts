@@ -32,6 +32,7 @@ export type ValueStyle =
   | "word"
   | "money"
   | "day"
+  | "clock"
   | "birthday"
   | "instant"
   | "yesOrNo"
@@ -98,6 +99,7 @@ export const count = field(isNotNegative);
 export const money = field(isNotNegative, "money");
 export const signedMoney = field(isNumber, "money");
 export const day = field(isDay, "day");
+export const clock = field(isClockTime, "clock");
 export const birthday = field(isBirthday, "birthday");
 export const hours = field(shaped({ start: isClockTime, end: isClockTime }), "hours");
 export const instant = field(isInstant, "instant");

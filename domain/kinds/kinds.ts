@@ -18,6 +18,7 @@ import {
   birthday,
   bookedPackage,
   checkOf,
+  clock,
   count,
   day,
   field,
@@ -58,6 +59,8 @@ export const ITEM_FIELDS: FieldDescriptions<Omit<ChecklistItem, "stamps">> = {
   text: text("Item"),
   order: field(isNumber)(null),
   done: maybe(flag("Done")),
+  time: maybe(clock("Time")),
+  place: maybe(text("Place")),
   updatedAt: maybe(instant(null)),
   deleted: maybe(flag(null)),
 };

@@ -113,7 +113,7 @@ const ENTRIES = {
   status: ["confirmed", "confirmed"],
   notes: ["Bring the reflector.\nShy dog.", "Bring the reflector.\nShy dog."],
   checklists: [
-    [{ id: "kit", title: "Kit", texts: ["Flash"] }],
+    [{ id: "kit", title: "Kit", items: [{ text: "Flash" }] }],
     "Flash",
     (studio, { id }) => checklistsOf(studio, id)[0].items[0].text,
   ],

@@ -5,6 +5,8 @@ import type { Formats } from "../formats";
 import { clockOf } from "../places/clocks";
 import { lightAt, placeOf } from "../places/light";
 import { lightAheadInWords, placeInWords } from "../places/lightInWords";
+import type { ChecklistItem } from "../records";
+import { progressOfShoot, type SheetProgress } from "../runSheets/progress";
 import { settingsOf } from "../settings";
 import { departureInWords, leaveBy } from "../shoots/departures";
 import { periodOfSlot } from "../shoots/running";
@@ -19,12 +21,13 @@ const STRAIGHT_ON_WITHIN = HOUR_IN_MS;
 /** What the current slot's card says of this minute. */
 export interface Briefing {
   headline: string;
-  /** When to leave, once that has passed and is no longer the headline. */
-  pastDeparture?: string;
+  /** When to leave, where that is not the headline. */
+  departure?: string;
   /** The time to leave on the device's clock, where the shoot keeps another. */
   onDevice?: string;
   next?: string;
   light?: string;
+  runSheet?: SheetProgress;
 }
 
 function nextInWords(
@@ -38,33 +41,47 @@ function nextInWords(
   return `Next: ${formats.time(slot.start)} ${excerpt(what ?? "")}`.trim();
 }
 
+/** While a run sheet's row is on, one is at the shoot already, and the row is the headline. */
 function timing(
   studio: Studio,
   current: Appointment,
   rest: Appointment[],
+  row: ChecklistItem | undefined,
   now: Now,
   formats: Formats,
 ): Briefing {
   const { from, to } = periodOfSlot(current.shoot, current.slot);
-  if (now.instant < from) {
+  if (now.instant < from && !row) {
     const leave = leaveBy(studio, current);
     const startsIn = `Starts in ${durationInWords(Math.ceil((from - now.instant) / MINUTE_IN_MS))}`;
     if (leave === undefined) return { headline: startsIn };
     const departure = departureInWords(leave, current.shoot, now.today, formats);
     return now.instant < leave + MINUTE_IN_MS
       ? departure
-      : { ...departure, headline: startsIn, pastDeparture: departure.headline };
+      : { ...departure, headline: startsIn, departure: departure.headline };
   }
-  const headline = `Now, until ${formats.time(current.slot.end)}`;
+  const until = formats.time(current.slot.end);
+  const slotInWords = now.instant < to ? `Now, until ${until}` : `Booked until ${until}`;
+  const headline = row ? `Now: ${row.text}` : slotInWords;
   const following = rest.find(
     ({ shoot, slot }) => isStillToDo(shoot) && periodOfSlot(shoot, slot).from > now.instant,
   );
   if (!following) return { headline };
   const next = nextInWords(studio, current, following, formats);
   const leave = leaveBy(studio, following) ?? Infinity;
-  return leave <= to + STRAIGHT_ON_WITHIN
-    ? { ...departureInWords(leave, following.shoot, now.today, formats), next }
-    : { headline, next };
+  if (leave > to + STRAIGHT_ON_WITHIN) return { headline, next };
+  const departure = departureInWords(leave, following.shoot, now.today, formats);
+  return { ...departure, next, ...(row && { headline, departure: departure.headline }) };
+}
+
+/** It also says where Directions lead, if that is further on. */
+function nextRowInWords(
+  { next, place, placeIsAhead }: SheetProgress,
+  formats: Formats,
+): string | undefined {
+  if (!next?.time) return undefined;
+  const row = spoken(`Next: ${formats.time(next.time)} ${next.text}`, next.place);
+  return dotted(row, placeIsAhead && !next.place && `then ${place}`);
 }
 
 function lightAhead(
@@ -89,10 +106,13 @@ export function briefingOf(
   now: Now,
   formats: Formats,
 ): Briefing | undefined {
-  return (
-    plan.current && {
-      ...timing(studio, plan.current, plan.rest, now, formats),
-      light: lightAhead(studio, plan, now, formats),
-    }
-  );
+  const { current, rest } = plan;
+  if (!current) return undefined;
+  const runSheet = progressOfShoot(studio, current.shoot, now);
+  const briefing = {
+    ...timing(studio, current, rest, runSheet?.current, now, formats),
+    light: lightAhead(studio, plan, now, formats),
+  };
+  if (!runSheet) return briefing;
+  return { ...briefing, runSheet, next: nextRowInWords(runSheet, formats) ?? briefing.next };
 }

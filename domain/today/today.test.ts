@@ -97,8 +97,8 @@ test("Today is right at every quarter of an hour from 06:00 to 03:00", () => {
 });
 
 test("on the way, the start is counted down and the time to leave steps back", () => {
-  const { headline, pastDeparture } = briefingAt(threeShoots, at("18:35"));
-  assert.deepEqual([headline, pastDeparture], ["Starts in 25 min", "Leave by 15:00"]);
+  const { headline, departure } = briefingAt(threeShoots, at("18:35"));
+  assert.deepEqual([headline, departure], ["Starts in 25 min", "Leave by 15:00"]);
   assert.equal(briefingAt(threeShoots, at("12:01")).headline, "Starts in 44 min");
 });
 

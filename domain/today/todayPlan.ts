@@ -16,6 +16,7 @@ import { shootsStillRunning } from "../shoots/shootList";
 import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
 import type { Now } from "../time";
+import { slotInOvertime } from "./overtime";
 
 const FOLDS_FROM_SLOTS = 2;
 
@@ -36,7 +37,7 @@ export interface TodayPlan {
 export function todayPlanOf(studio: Studio, now: Now): TodayPlan {
   const plan = planOf(studio, now.today);
   const overnight = shootsStillRunning(studio, now);
-  const appointments = sortedBy(
+  const booked = sortedBy(
     [
       ...appointmentsOf(overnight).filter(
         ({ shoot, slot }) => periodOfSlot(shoot, slot).to > now.instant,
@@ -45,7 +46,11 @@ export function todayPlanOf(studio: Studio, now: Now): TodayPlan {
     ],
     ({ shoot, slot }) => periodOfSlot(shoot, slot).from,
   );
-  const current = nextAppointment(appointments, now);
+  const next = nextAppointment(booked, now);
+  const overtime = slotInOvertime(studio, next, now);
+  const current = overtime ? (booked.find(({ slot }) => slot === overtime.slot) ?? overtime) : next;
+  // Last night's overtime is listed, but counts in none of today's figures.
+  const appointments = current && !booked.includes(current) ? [current, ...booked] : booked;
   const earlier = current ? appointments.slice(0, appointments.indexOf(current)) : [];
   const shoots = appointments.slice(earlier.length).map(({ shoot }) => shoot);
   return {

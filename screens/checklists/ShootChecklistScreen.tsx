@@ -1,60 +1,34 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
-import { MoreActions } from "@/components/ActionsMenu";
 import { AddItemBox } from "@/components/checklists/AddItemBox";
+import { ChecklistBar } from "@/components/checklists/ChecklistBar";
 import { TaskRow } from "@/components/checklists/TaskRow";
-import { TitleSheet } from "@/components/checklists/TitleSheet";
 import { Meter } from "@/components/Meter";
 import { NothingHere } from "@/components/NothingHere";
 import { GonePage } from "@/components/page/GonePage";
 import { ListPage } from "@/components/page/ListPage";
-import { TopBar } from "@/components/page/TopBar";
+import { RunSheetPage } from "@/components/runSheets/RunSheetPage";
 import { Row, Stack } from "@/components/Stack";
 import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
 import { Caption } from "@/components/Txt";
-import { renameChecklist } from "@/domain/checklists/attachments";
 import { liveItems, progressInWords, progressOf } from "@/domain/checklists/items";
-import { remove } from "@/domain/edits";
+import { isRunSheet } from "@/domain/runSheets/rows";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
-import { commit, perform } from "@/store/perform";
 
-export function ShootChecklistScreen({
-  navigation,
-  route,
-}: RouteProps<"ShootChecklist">): ReactElement {
-  const list = useStudio().shootChecklist.get(route.params.id);
-  const [renaming, setRenaming] = useState(false);
+export function ShootChecklistScreen({ route }: RouteProps<"ShootChecklist">): ReactElement {
+  const studio = useStudio();
+  const list = studio.shootChecklist.get(route.params.id);
   if (!list) return <GonePage thing="checklist" />;
+  const shoot = studio.shoot.get(list.shootId);
+  if (shoot && isRunSheet(list)) return <RunSheetPage list={list} shoot={shoot} />;
   const progress = progressOf([list]);
 
   return (
     <ListPage
       header={
         <>
-          <TopBar title={list.title}>
-            <MoreActions
-              actions={[
-                { label: "Rename", icon: "pencil", onPress: () => setRenaming(true) },
-                {
-                  label: "Delete checklist",
-                  icon: "trash",
-                  destroys: true,
-                  onPress: async () =>
-                    (await perform(() => [remove(list)], "Checklist deleted")) &&
-                    navigation.goBack(),
-                },
-              ]}
-            />
-          </TopBar>
-          {renaming && (
-            <TitleSheet
-              heading="Rename"
-              title={list.title}
-              store={(title) => commit(renameChecklist(list, title))}
-              onClose={() => setRenaming(false)}
-            />
-          )}
+          <ChecklistBar list={list} thing="checklist" />
           <Row gap="snug">
             <Stack fill>
               <Meter part={progress.done} whole={progress.all} />

@@ -5,7 +5,11 @@ import { RecordFooter } from "@/components/form/RecordFooter";
 import { TextField } from "@/components/form/TextField";
 import { FormPage } from "@/components/page/FormPage";
 import { GonePage } from "@/components/page/GonePage";
-import { saveTemplate, templateFormSchema, templateToForm } from "@/domain/checklists/templates";
+import {
+  checklistFormSchema,
+  checklistToForm,
+  saveChecklist,
+} from "@/domain/checklists/checklistForm";
 import { useInitialValue } from "@/hooks/useInitialValue";
 import { usePageEditor } from "@/hooks/usePageEditor";
 import { useStudio } from "@/hooks/usePlanner";
@@ -19,15 +23,15 @@ export function TemplateEditorScreen({
   const studio = useStudio();
   const opened = useInitialValue(() => studio.checklistTemplate.get(route.params?.id));
   const initial = useInitialValue(() => {
-    const { title, items } = opened ? templateToForm(opened) : { title: "", items: [] };
+    const { title, items } = opened ? checklistToForm(opened) : { title: "", items: [] };
     return { title, items: items.length > 0 ? items : [{ id: newId(), text: "" }] };
   });
   const editor = usePageEditor({
     thing: "checklist",
     isNew: !opened,
-    schema: templateFormSchema,
+    schema: checklistFormSchema,
     initial,
-    toEdit: (form) => saveTemplate(opened, form),
+    toEdit: (form) => saveChecklist(opened, form),
     onStored: navigation.goBack,
   });
   if (route.name === "EditTemplate" && !opened) return <GonePage thing="checklist" />;

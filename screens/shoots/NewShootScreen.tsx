@@ -12,6 +12,7 @@ import { useInitialValue } from "@/hooks/useInitialValue";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
+import { askAboutCopiedSheet } from "@/store/runSheetQuestions";
 import { askAndBookShoot, offerToUndoCompletion } from "@/store/shootActions";
 
 export function NewShootScreen({
@@ -44,7 +45,7 @@ export function NewShootScreen({
       statuses={statusesAfter(undefined)}
       toEdit={async (form, currency) =>
         together(
-          await askAndBookShoot(id, form, currency),
+          await askAndBookShoot(id, await askAboutCopiedSheet(initial, form), currency),
           copyPeople(params?.copyOf, id, form.clientId),
         )
       }

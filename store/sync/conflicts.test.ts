@@ -5,9 +5,9 @@ import { deviceWith } from "@/dev/testing/device";
 import { at, client, formats, record, shoot, slots, template, TODAY } from "@/dev/testing/records";
 import { inBothOrders, syncInTurn } from "@/dev/testing/world";
 import { checklistsOf, copyOf, reattach } from "@/domain/checklists/attachments";
+import { checklistToForm, saveChecklist } from "@/domain/checklists/checklistForm";
 import { changeItem } from "@/domain/checklists/itemEdits";
 import { liveItems } from "@/domain/checklists/items";
-import { saveTemplate, templateToForm } from "@/domain/checklists/templates";
 import { remove, update } from "@/domain/edits";
 import { attentionItems } from "@/domain/followUp/attention";
 import { keepBoth, likelyDoubleOf } from "@/domain/payments/doubles";
@@ -109,10 +109,10 @@ inBothOrders(
   "an item that is reworded here and moved there is both",
   STUDIO,
   async ({ phone, tablet, meet }) => {
-    const [lens, flash] = templateToForm(kit).items;
-    await phone.apply(saveTemplate(kit, { title: "Kit", items: [flash, lens] }));
+    const [lens, flash] = checklistToForm(kit).items;
+    await phone.apply(saveChecklist(kit, { title: "Kit", items: [flash, lens] }));
     await tablet.apply(
-      saveTemplate(kit, { title: "Bag", items: [{ ...lens, text: "85 mm" }, flash] }),
+      saveChecklist(kit, { title: "Bag", items: [{ ...lens, text: "85 mm" }, flash] }),
     );
     await meet();
     const list = phone.studio.checklistTemplate.get(kit.id);

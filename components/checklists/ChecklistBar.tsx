@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from "react";
+
+import { renameChecklist } from "@/domain/checklists/attachments";
+import { remove } from "@/domain/edits";
+import type { ShootChecklist } from "@/domain/records";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { commit, perform } from "@/store/perform";
+import { capitalised } from "@/utils/text";
+
+import { MoreActions } from "../ActionsMenu";
+import { LinkButton } from "../LinkButton";
+import { TopBar } from "../page/TopBar";
+import { Row } from "../Stack";
+import { TitleSheet } from "./TitleSheet";
+
+interface ChecklistBarProps {
+  list: ShootChecklist;
+  thing: "checklist" | "run sheet";
+}
+
+export function ChecklistBar({ list, thing }: ChecklistBarProps): ReactElement {
+  const navigation = useAppNavigation();
+  const [renaming, setRenaming] = useState(false);
+
+  async function deleteList(): Promise<void> {
+    if (await perform(() => [remove(list)], `${capitalised(thing)} deleted`)) navigation.goBack();
+  }
+
+  return (
+    <>
+      <TopBar title={list.title}>
+        <Row gap="xs">
+          <LinkButton
+            tight
+            label="Edit"
+            onPress={() => navigation.navigate("EditShootChecklist", { id: list.id })}
+          />
+          <MoreActions
+            actions={[
+              { label: "Rename", icon: "pencil", onPress: () => setRenaming(true) },
+              { label: `Delete ${thing}`, icon: "trash", destroys: true, onPress: deleteList },
+            ]}
+          />
+        </Row>
+      </TopBar>
+      {renaming && (
+        <TitleSheet
+          heading="Rename"
+          title={list.title}
+          store={(title) => commit(renameChecklist(list, title))}
+          onClose={() => setRenaming(false)}
+        />
+      )}
+    </>
+  );
+}

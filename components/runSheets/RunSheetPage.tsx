@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+
+import { progressOn } from "@/domain/runSheets/progress";
+import type { RunSheet } from "@/domain/runSheets/rows";
+import { entriesOf, type SheetEntry } from "@/domain/runSheets/sunRows";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useNow } from "@/hooks/useClock";
+import { useFormats } from "@/hooks/useFormats";
+import { useInitialValue } from "@/hooks/useInitialValue";
+import { useStudio } from "@/hooks/usePlanner";
+
+import { ChecklistBar } from "../checklists/ChecklistBar";
+import { LinkButton } from "../LinkButton";
+import { ListPage } from "../page/ListPage";
+import { LinksUnderCard } from "../payments/LinksUnderCard";
+import { EarlierVersionsLink } from "../sync/EarlierVersionsLink";
+import { RunSheetTiles } from "./RunSheetTiles";
+import { SunLine, TaskLine } from "./SheetLines";
+
+export function RunSheetPage({ list, shoot }: RunSheet): ReactElement {
+  const navigation = useAppNavigation();
+  const entries = entriesOf(useStudio(), list, shoot, useFormats());
+  const current = progressOn(list, shoot, useNow())?.current;
+  // Only on opening, so that the list never moves under a finger.
+  const openedAt = useInitialValue(() => current);
+
+  return (
+    <ListPage<SheetEntry>
+      header={
+        <>
+          <ChecklistBar list={list} thing="run sheet" />
+          <RunSheetTiles list={list} shoot={shoot} />
+        </>
+      }
+      items={entries}
+      scrollTo={openedAt}
+      renderRow={(entry) =>
+        "ofSun" in entry ? (
+          <SunLine row={entry} />
+        ) : (
+          <TaskLine list={list} shoot={shoot} item={entry} isNow={entry === current} />
+        )
+      }
+      outro={
+        <>
+          <LinksUnderCard>
+            <LinkButton
+              icon="add-circle"
+              label="Add or paste"
+              onPress={() => navigation.navigate("AddRows", { id: list.id })}
+            />
+          </LinksUnderCard>
+          <EarlierVersionsLink id={list.id} />
+        </>
+      }
+    />
+  );
+}
