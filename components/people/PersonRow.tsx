@@ -29,7 +29,7 @@ export function PersonRow({
       control={
         call &&
         text && (
-          <Row gap="xs">
+          <Row style={{ gap: 0 }}>
             <RoundButton label={`Call ${name}`} icon="call" color="link" onPress={call} />
             <RoundButton label={`Text ${name}`} icon="chatbubble" color="link" onPress={text} />
           </Row>

@@ -169,6 +169,7 @@ test("people from before are offered once each, unless they are here or their ow
     earlier,
     deleted,
     person(earlier, "Vera"),
+    person(earlier, "Sam", { role: "Best man" }),
     person(earlier, "Nora Quist", { phone: "+46 73 444 55 66" }),
     person(deleted, "Norbert"),
   );

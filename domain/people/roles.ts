@@ -9,6 +9,7 @@ const MOST_OFFERED = 6;
 const FOR_CLIENT = ["Partner", "Child", "Parent", "Contact"];
 const CHILDREN = ["Child", "Baby", "Son", "Daughter"];
 const RELATIVES = [...CHILDREN, "Wife", "Husband", "Mother", "Father", "Pet"];
+const WEDDING_PARTY = ["Best man", "Maid of honour", "Bridesmaid", "Groomsman"];
 const FOR_ANY_SHOOT = [...FOR_CLIENT, "Assistant", "Make-up artist"];
 const BY_TYPE = new Map([
   ["type-wedding", ["Planner", "Second shooter", "Venue", "Partner", "Best man", "Maid of honour"]],
@@ -18,6 +19,7 @@ const USUAL = [
   FOR_ANY_SHOOT,
   ...BY_TYPE.values(),
   RELATIVES,
+  WEDDING_PARTY,
   "Videographer",
   "Florist",
   "DJ",
@@ -29,6 +31,7 @@ const isAmong =
     roles.map(fold).includes(fold(role.trim()));
 
 export const isChild = isAmong(CHILDREN);
+export const isGuest = isAmong([...FOR_CLIENT, ...RELATIVES, ...WEDDING_PARTY]);
 
 /** Whether someone in this role is the client's, and not there for one shoot. */
 export const staysWithClient = isAmong([...FOR_CLIENT, ...RELATIVES]);

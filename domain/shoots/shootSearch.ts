@@ -5,7 +5,7 @@ import { DELETED_CLIENT } from "../clients/clientList";
 import { phoneSearch } from "../clients/phones";
 import { peopleOf } from "../people/people";
 import { nameAndRole } from "../people/peopleInWords";
-import { FEWEST_DIGITS, personFinder } from "../people/personSearch";
+import { FEWEST_DIGITS, likelyOwners, personFinder } from "../people/personSearch";
 import type { Shoot } from "../records";
 import type { Studio } from "../studio";
 import { typeOf } from "./shootTypes";
@@ -31,12 +31,14 @@ export function shootsMatching(studio: Studio, shoots: Shoot[], query: string): 
   const terms = termsOf(query);
   if (terms.length === 0) return shoots;
   const [findPerson, isTypedNumber] = [personFinder(query), phoneSearch(query, FEWEST_DIGITS)];
+  const owners = likelyOwners(studio, query);
   return shoots.filter((shoot) => {
     const texts = textsOf(studio, shoot);
     return (
       matches(terms, ...texts) ||
       isTypedNumber(studio.client.get(shoot.clientId)?.phone) ||
-      findPerson(peopleOf(studio, shoot), texts)
+      ((owners.has(shoot.id) || owners.has(shoot.clientId)) &&
+        findPerson(peopleOf(studio, shoot), texts))
     );
   });
 }
