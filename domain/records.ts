@@ -211,6 +211,8 @@ export interface Shoot extends Envelope, Booking, Terms, TwinMarks {
   /** Read it with `unreadOf`. */
   unread?: Unread[];
   assumed?: Assumed;
+  /** How many shoots of its name and start its import could see. It is a copy of none of them. */
+  alikeBefore?: number;
   importEdits?: number;
 }
 

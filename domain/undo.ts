@@ -1,10 +1,11 @@
+import { grouping } from "@/utils/indexes";
 import { differences, type JsonObject } from "@/utils/json";
 
 import { isChecklist, stampedItems, withItems } from "./checklists/items";
 import type { Change, Edit } from "./edits";
 import { groupOf, isKnownKind } from "./kinds/kinds";
-import { isOwning, sourcesOf, targetsOf } from "./kinds/pointers";
-import type { Checklist, Envelope } from "./records";
+import { idIn, isOwning, sourcesOf, targetsOf } from "./kinds/pointers";
+import type { Checklist, Envelope, KnownRecord } from "./records";
 import type { Revision } from "./revise";
 import type { Studio } from "./studio";
 import { wasEdited } from "./sync/history";
@@ -59,6 +60,9 @@ const unmake = ({ id }: Envelope): Change => ({
     stored?.deleted === false ? { ...stored, deleted: true, undone: true } : undefined,
 });
 
+/** What another record was merged into is the only copy of both. */
+const mergedInto = grouping<KnownRecord>((record) => idIn(record, { name: "mergedInto" }));
+
 function sortOut(revisions: Revision[], studio: Studio): Record<"kept" | "unmade", Envelope[]> {
   const revised = new Set(revisions.map(({ after }) => after.id));
   const made = new Map<string, Envelope>();
@@ -67,7 +71,9 @@ function sortOut(revisions: Revision[], studio: Studio): Record<"kept" | "unmade
     const current = !before && isKnownKind(after.kind) && studio[after.kind].get(after.id);
     if (!current) continue;
     made.set(current.id, current);
-    const isBuiltOn = sourcesOf(studio, current).some(({ id }) => !revised.has(id));
+    const isBuiltOn = [...sourcesOf(studio, current), ...mergedInto(studio.trash, current.id)].some(
+      ({ id }) => !revised.has(id),
+    );
     if (isBuiltOn || wasEdited(current) || !sameContent(current, after)) kept.add(current);
   }
   // What stays must stay whole. The loop also visits what it adds.

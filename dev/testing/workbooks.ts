@@ -7,7 +7,7 @@ const RELATION = "http://schemas.openxmlformats.org/officeDocument/2006/relation
 export const zipOf = (files) => zipSync(mapValues(files, (content) => Buffer.from(content)));
 
 /** Rows by the sheet's name. A cell is a text, a number, `[number, format]` or `{ at, type, xml }`. */
-export function workbookOf(sheets, { hidden = [], from1904 = false } = {}) {
+export function workbookOf(sheets, { hidden = [], from1904 = false, merged = [] } = {}) {
   const formats = ["General"];
   function cellXml(cell, at) {
     if (typeof cell === "string") return `<c r="${at}" t="inlineStr"><is><t>${cell}</t></is></c>`;
@@ -19,9 +19,10 @@ export function workbookOf(sheets, { hidden = [], from1904 = false } = {}) {
   const rowXml = (cells, row) =>
     `<row>${each(cells, (cell, column) => cellXml(cell, String.fromCharCode(65 + column) + (row + 1)))}</row>`;
   const names = Object.keys(sheets);
+  const ranges = each(merged, (range) => `<mergeCell ref="${range}"/>`);
   const worksheets = names.map((name, id) => [
     `xl/worksheets/${id}.xml`,
-    `<worksheet><sheetData>${each(sheets[name], rowXml)}</sheetData></worksheet>`,
+    `<worksheet><sheetData>${each(sheets[name], rowXml)}</sheetData><mergeCells>${ranges}</mergeCells></worksheet>`,
   ]);
   const listed = each(
     names,

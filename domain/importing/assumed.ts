@@ -1,43 +1,8 @@
 // What an import makes up is remembered, so that a file which knows better can fill it in.
-import { mapInSlices } from "@/utils/slices";
-
 import type { Assumed, Shoot, ShootStatus } from "../records";
-import { lengthOf, USUAL_SLOT_MINUTES } from "../shoots/slots";
 import type { Day } from "../time";
-import { splitMoment } from "./dates";
 import { WHOLE_DAY } from "./eventTimes";
-import { type Layout, rowViewer } from "./layout";
-import { type ParsedFile, type ParsedShoot, type Timing, TIMINGS } from "./parsedFile";
-import type { SheetRow } from "./sheetRow";
-import type { Table } from "./table";
-
-const SAYS_TEN = /(^|\D)10/;
-const RANGE = /[-–—]|\bto\b/i;
-
-/** A row without a time is given 10:00, and one without an end an hour. */
-function timingOfRow({ slots: [slot, second] }: ParsedShoot, row: SheetRow): Timing {
-  if (!slot || second) return "exact";
-  const [start, date] = [row.one("start"), row.one("date")];
-  const said = `${start === date ? "" : start} ${row.one("slots")} ${splitMoment(date).time}`;
-  if (slot.start === "10:00" && !SAYS_TEN.test(said)) return "none";
-  const saysEnd = RANGE.test(said) || /\d/.test(row.one("end") + row.one("duration"));
-  return saysEnd || lengthOf(slot) !== USUAL_SLOT_MINUTES ? "exact" : "start";
-}
-
-export async function withTimings(
-  parsed: ParsedFile,
-  table: Table,
-  layout: Layout,
-): Promise<ParsedFile> {
-  if (layout.subject !== "shoots") return parsed;
-  const rows = await mapInSlices(table.rows, rowViewer(table, layout));
-  const byPlace = new Map(rows.map((row) => [row.place, row]));
-  const entries = await mapInSlices(parsed.entries, (entry) => {
-    const row = byPlace.get(entry.place);
-    return entry.kind === "shoot" && row ? { ...entry, timing: timingOfRow(entry, row) } : entry;
-  });
-  return { ...parsed, entries };
-}
+import { type ParsedShoot, type Timing, TIMINGS } from "./parsedFile";
 
 export const timingIn = ({ timing, slots }: ParsedShoot): Timing =>
   timing ?? (slots[0] === WHOLE_DAY ? "allDay" : "exact");

@@ -25,7 +25,7 @@ const REST = "(balance|remainder|final payment)";
 export const COLUMNS = {
   name: {
     label: "Name",
-    headings: `${WHOSE}(full |display )?names?|clients?|customers?|couple|namn|navn|nom|nombre|naam|kunde?|cliente`,
+    headings: `${WHOSE}(full |display )?names?|clients?|customers?|couple|bride( (and )?groom)?|namn|navn|nom|nombre|naam|kunde?|cliente`,
   },
   firstName: {
     label: "First name",
@@ -48,6 +48,7 @@ export const COLUMNS = {
     label: "Social handle",
     headings: "(social( media)?|instagram|insta|ig|facebook|tiktok)( handle)?|handle",
   },
+  birthday: { label: "Birthday", headings: `${WHOSE}(birth ?(day|date)|date of birth|dob)` },
   clientKey: { label: "Client key", headings: "client key" },
   shootKey: { label: "Shoot key", headings: "shoot key", onlyShoots: true },
   clientNotes: { label: "About the client", headings: "about the client", onlyShoots: true },
@@ -88,9 +89,10 @@ export const COLUMNS = {
     headings: `${WHAT}(total |package )?(price|fee|cost|amount)|total|pris|preis|prix|precio`,
     onlyShoots: true,
   },
+  discount: { label: "Discount", headings: "discount( amount)?|rabatt", onlyShoots: true },
   deposit: {
     label: "Deposit",
-    headings: `${DEPOSIT}( amount)?|handpenning|anzahlung`,
+    headings: `${DEPOSIT}( amount| due| required)?|handpenning|anzahlung`,
     onlyShoots: true,
   },
   depositPaid: {
@@ -125,7 +127,13 @@ export const COLUMNS = {
   },
   balance: {
     label: "Remaining balance",
-    headings: "(remaining |outstanding )?balance( due)?|remaining|outstanding|amount due|owed|owes",
+    headings:
+      "(remaining |outstanding )?balance( due| amount)?|remaining|outstanding|amount due|owed|owes",
+    onlyShoots: true,
+  },
+  refunded: {
+    label: "Refunded",
+    headings: "(amount )?refund(s|ed)?( amount)?",
     onlyShoots: true,
   },
   payments: { label: "Payment history", headings: "payment history", onlyShoots: true },
@@ -140,6 +148,7 @@ export const COLUMNS = {
     onlyShoots: true,
   },
   status: { label: "Shoot status", headings: `${WHAT}status`, onlyShoots: true },
+  cancelled: { label: "Cancelled", headings: "(date )?cancell?ed( on)?", onlyShoots: true },
   dueDate: {
     label: "Balance due on",
     headings: "balance due (on|date)|payment due( date)?",
@@ -207,7 +216,7 @@ export function withMeaning(mapping: Mapping, position: number, column: Column |
  * "Wedding date" beats "Date", which is then the day of the enquiry.
  */
 const VAGUE_HEADINGS = [
-  /^\W*(booking date|end date|session|shoot|address|cost|amount|paid)\W*$/i,
+  /^\W*(booking date|end date|deposit due|balance due|bride|session|shoot|address|cost|amount|paid)\W*$/i,
   /^\W*(((shoot|session|package) )?(fee|price)|date|datum|when)\W*$/i,
 ];
 

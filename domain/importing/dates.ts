@@ -20,7 +20,8 @@ const MONTH_NAMES = [
   /^nov/,
   /^(de[cz]|dic)/,
 ];
-const TRAILING_TIME = /(?:T|,?\s+(?:at\s+)?)(\d{1,2}(?::\d\d|[.h]\d\d(?![.\d])|\s*[ap]\.?m\b).*)$/i;
+const TRAILING_TIME =
+  /(?:T|,?\s+(?:at\s+)?)(\d{1,2}(?::\d\d|[.h]\d\d(?![.\d])|(?: ?[-–] ?[\d:.]{1,5})?\s*[ap]\.?m\b).*)$/i;
 /** In "June 12-13" and "12 & 13 June", 13 is no year. */
 const TWO_DAYS = /(^|\s)\d\d?[a-z]{0,2}\s*([-–—&+/]|and|to)\s*\d\d?(?!\d)/i;
 const SPREADSHEET_EPOCH = "1899-12-30";

@@ -16,6 +16,8 @@ export interface Difference {
   about: string;
   /** Whether the record lacks this, so that it is filled in unasked. Otherwise it is offered. */
   isGap: boolean;
+  /** Why the editor would refuse it. Then it is only pointed out. */
+  obstacle?: string | false;
   /** What taking it does, as a sentence. */
   offer(): string;
   take(staging: Staging): void;

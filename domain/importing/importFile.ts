@@ -9,7 +9,6 @@ import { fieldsOf } from "../kinds/kinds";
 import type { Shoot } from "../records";
 import { pinCurrency } from "../settings";
 import { type Day, noonOf } from "../time";
-import { withTimings } from "./assumed";
 import { guessLayout, type Layout } from "./layout";
 import type { GivenAnswers, ImportQuestion, ParsedFile } from "./parsedFile";
 import { planPart } from "./plan";
@@ -102,9 +101,7 @@ async function read(choices: PartChoices, formats: Formats, today: Day): Promise
   const last = readings.get(choices);
   if (last?.formats === formats) return last.parsed;
   const { layout = guessLayout(part.table) } = choices;
-  const parsed = readSpreadsheet(part.table, layout, answers, formats, today).then((file) =>
-    withTimings(file, part.table, layout),
-  );
+  const parsed = readSpreadsheet(part.table, layout, answers, formats, today);
   readings.set(choices, { formats, parsed });
   return parsed;
 }

@@ -48,8 +48,29 @@ export interface Layout {
   leftoversToNotes: boolean;
 }
 
-export function guessLayout({ header, rows }: Table): Layout {
-  let mapping = guessMapping(header);
+/** In "Deposit, Paid?, Balance, Paid?", each "Paid?" tells only of the sum before it. */
+function withPaidParts(mapping: Mapping, { header, rows }: Table): Mapping {
+  const said = header.map(recognise);
+  function following(part: "deposit" | "balance"): [number, Column][] {
+    const run: [number, Column][] = [];
+    for (let at = mapping.indexOf(part) + 1; said[at] === "paid" || said[at] === "paidOn"; at++)
+      run.push([at, said[at] === "paid" ? `${part}Paid` : `${part}PaidOn`]);
+    return run;
+  }
+  if (!mapping.includes("deposit") || mapping.indexOf("balance") < mapping.indexOf("deposit"))
+    return mapping;
+  const [first, rest] = [following("deposit"), following("balance")];
+  const isOfWhole = (cell: string): boolean => /full|\d/i.test(cell) && !holdsDate(asValue(cell));
+  const cells = first.flatMap(([at]) => rows.flatMap((row) => row.cells[at] || []));
+  const isRunningTotal = rest.length === 0 && (cells.length === 0 || cells.some(isOfWhole));
+  return first.length === 0 || isRunningTotal
+    ? mapping
+    : [...first, ...rest].reduce((all, [at, column]) => withMeaning(all, at, column), mapping);
+}
+
+export function guessLayout(table: Table): Layout {
+  const { header, rows } = table;
+  let mapping = withPaidParts(guessMapping(header), table);
   function reconsider(said: Column, meant: Column, holds: (cell: string) => boolean): void {
     const position = mapping.indexOf(said);
     if (position < 0 || mapping.includes(meant)) return;
@@ -59,6 +80,10 @@ export function guessLayout({ header, rows }: Table): Layout {
   // Booking services write the day and the time together, under "Start time".
   reconsider("start", "date", holdsDate);
   reconsider("duration", "start", (cell) => TIME_OF_DAY.test(cell));
+  reconsider("balance", "dueDate", holdsDate);
+  // A total that comes after a discount has it taken off already.
+  if (mapping.indexOf("discount") < mapping.indexOf("price"))
+    mapping = withMeaning(mapping, mapping.indexOf("discount"), "notes");
   // Beside "Amount paid", "Paid?" is a status.
   const tick = header.findIndex((heading, at) => !mapping[at] && recognise(heading) === "paid");
   if (tick >= 0 && !mapping.includes("paymentStatus"))

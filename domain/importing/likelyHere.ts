@@ -11,6 +11,7 @@ import type { Studio } from "../studio";
 import type { Importable, Readable } from "./alreadyHere";
 import { hasStart, timingIn, timingOf } from "./assumed";
 import { matchClients } from "./clientMatcher";
+import { editedRows } from "./editedRows";
 import type { GivenAnswers, ImportQuestion, ParsedClient, ParsedShoot } from "./parsedFile";
 
 export interface Likely {
@@ -19,6 +20,8 @@ export interface Likely {
   asked?: ImportQuestion;
   /** Where that was asked: whether the shoot takes the file's time. */
   moves?: boolean;
+  /** Set if the file calls the shoot's client something else. */
+  keepsClient?: boolean;
 }
 
 /** Shoots join a client by name, so whoever came in with their shoots is found by name in turn. */
@@ -79,12 +82,13 @@ function likelyShoot(
     : { asked };
 }
 
-/** No record is given twice, nor one that is `taken`. */
+/** No record is given twice, nor one that is `taken`. `original` is the studio before this file. */
 export async function likelyHere(
   entries: Readable[],
   taken: Iterable<Importable>,
   answers: GivenAnswers,
   around: Surroundings,
+  original: Studio,
 ): Promise<Map<Readable, Likely>> {
   const { studio } = around;
   const mentions = entries.filter((entry) => entry.kind !== "miniDay");
@@ -110,5 +114,13 @@ export async function likelyHere(
     if (likely) found.set(entry, likely);
     if (likely?.record) claimed.add(likely.record);
   });
-  return found;
+  const rest = mentions.flatMap((entry) =>
+    entry.kind === "shoot" && !entry.key && !found.has(entry)
+      ? { entry, clientId: clientIds.get(entry) }
+      : [],
+  );
+  const unmatched = studio.shoot
+    .rows()
+    .filter((shoot) => !claimed.has(shoot) && original.shoot.get(shoot.id));
+  return new Map([...found, ...(await editedRows(rest, unmatched, answers, around))]);
 }

@@ -63,7 +63,11 @@ export function createMerger(
 
     /** Whether any was taken. */
     function settle(record: Client | Shoot, differences: Difference[]): boolean {
-      const taken = differences.filter(({ about, isGap, offer }) => {
+      const taken = differences.filter(({ about, isGap, obstacle, offer }) => {
+        if (obstacle) {
+          offers.push({ part, entry, outcome: "differs", note: `${offer()}\n${obstacle}` });
+          return false;
+        }
         const agreed = (about === TIME ? match.moves : undefined) ?? (isGap || undefined);
         if (agreed) filled.push(about);
         if (agreed !== undefined) return agreed;

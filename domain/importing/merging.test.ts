@@ -217,3 +217,37 @@ test("rough cells leave the same mark in either order, and none once it has been
     );
   }
 });
+
+test("a row whose day or name was changed in the sheet is asked about, and its money counts once", async () => {
+  for (const [edited, day] of [
+    [TABLE.replace("08-07", "09-04"), "09-04"],
+    [TABLE.replace("Eva Berg", "Eva and Jon"), "08-07"],
+  ]) {
+    const { asked, shoots, clients } = await importInto(await after(TABLE), edited, () => 1);
+    assert.deepEqual(
+      [asked.length, clients.length, shoots],
+      [1, 1, [`2027-${day} 14:00-15:00 Eva Berg, Other, 600/2400 planned`]],
+    );
+    assert.equal((await importInto(await after(TABLE), edited)).shoots.length, 2);
+  }
+});
+
+test("a change that the editor would refuse is pointed out, and not made", async () => {
+  const eva = client("Eva Berg");
+  const done = shoot(eva, {
+    date: "2027-03-01",
+    deliveredOn: "2027-03-09",
+    price: 100,
+    importKey: "Wedding: Eva Berg",
+  });
+  const album = record("extra", { shootId: done.id, title: "Album", amount: 50 });
+  for (const [file, reason] of [
+    [wedding(20270807), /after its delivery/],
+    ["Client,Date,Price\nEva Berg,2027-03-01,10000000\n", /at most 10,000,000/],
+  ]) {
+    const { offered, studio } = await accepting(await deviceWith([eva, done, album]), file);
+    const { date, price } = studio.shoot.get(done.id);
+    assert.match(offered.join(), reason);
+    assert.deepEqual([date, price], ["2027-03-01", 100]);
+  }
+});

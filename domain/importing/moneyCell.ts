@@ -4,11 +4,13 @@ import type { Day } from "../time";
 import { type DateOrder, holdsDate, readDate, splitMoment } from "./dates";
 import type { FigureRounder } from "./figures";
 
+const TICK = "(yes|[✓✔✅☑]\\uFE0F?|true|(fully )?paid|in full|received|settled|ja)";
+const METHOD = "((by|in|via) )?(cash|card|bank|(bank )?transfer|bacs|che(que|ck)|paypal|venmo)";
 const WORDS = {
   blank: /^(n\/?a)?$/i,
   none: /^(\W? ?[-–—] ?\W?|none|nil|free|no charge)$/i,
-  no: /^(no?|nej|nein|false|not yet|(un|not )paid|pending|outstanding|(over|balance )?due)$/i,
-  yes: /^(y|yes|x|[✓✔✅]\uFE0F?|true|(fully )?paid|(paid )?in full|received|settled|ja)$/i,
+  no: /^(no?|nej|nein|false|[☐✗✘❌]\uFE0F?|not yet( paid)?|(un|not )paid( yet)?|pending|outstanding|(over|balance )?due)$/i,
+  yes: new RegExp(`^(x|y|(${TICK}[ .,!(–-]*){1,3}(${METHOD}\\)?)?)$`, "i"),
   deposit: /^(deposit|retainer)( paid| received| only)?$/i,
   some: /^part(ial|ially|ly)?([ -]paid)?$/i,
 };
@@ -18,7 +20,14 @@ type Word = keyof typeof WORDS;
 const ONLY_A_DAY =
   /^((paid|yes|on|(mon|tue|wed|thu|fri|sat|sun)[a-z]*)\W+)*(\d+[\W年]+\d+[\W月]+\d+[.日]?|\d+[a-z]{0,2}\W*\p{L}+\W*\d+|\p{L}+\W*\d+[a-z]{0,2}\W+\d+)$/iu;
 
+const isCross = (cell: string): boolean => /^x$/i.test(cell);
+
+/** Where a table has other ticks, an x may well mean no. */
+export const ticksWithCrosses = (cells: string[]): boolean =>
+  cells.every((cell) => isCross(cell) || !WORDS.yes.test(cell));
+
 export interface MoneyConventions {
+  crossIsTick: boolean;
   currency: string;
   round: FigureRounder;
   dateOrder: DateOrder;
@@ -48,6 +57,7 @@ export function readMoneyCell(
   conventions: MoneyConventions,
 ): MoneyCell {
   const { currency, round } = conventions;
+  if (isCross(typed) && !conventions.crossIsTick) return cellSaying("rough");
   const word = (Object.keys(WORDS) as Word[]).find((each) => WORDS[each].test(typed));
   if (word) return cellSaying(word);
   const cell = round(typed);

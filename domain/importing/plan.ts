@@ -6,6 +6,7 @@ import type { Formats } from "../formats";
 import { type Hundredths, NO_MONEY, toHundredths } from "../money";
 import { paymentsOf } from "../payments/balance";
 import { shootsOn } from "../shoots/shootList";
+import { alikeCounter } from "../sync/twins/pairs";
 import { shootIdInUid } from "../transfer/eventIds";
 import { alreadyHere, type Importable, importKeyOf, type Readable } from "./alreadyHere";
 import { clientQuestions, matchClients } from "./clientMatcher";
@@ -48,7 +49,7 @@ export async function planPart(
 
   const sure = await alreadyHere(entries, studio);
   const others = entries.filter((entry) => !sure.has(entry));
-  const likely = await likelyHere(others, sure.values(), answers, around);
+  const likely = await likelyHere(others, sure.values(), answers, around, staging.original);
   const recordOf = (entry: Readable): Importable | undefined =>
     sure.get(entry) ?? likely.get(entry)?.record;
   const matched = new Set(entries.map(recordOf));
@@ -72,6 +73,7 @@ export async function planPart(
   );
   const isWanted = (entry: Readable): boolean => isTicked(entryTicks.get(entry), ticks);
   const wanted = others.filter(isWanted);
+  const needingClient = wanted.filter(isShoot).filter((entry) => !likely.get(entry)?.keepsClient);
 
   function paymentIsUnknown(entry: ParsedShoot): boolean {
     const { paid, date, fields } = entry;
@@ -96,7 +98,7 @@ export async function planPart(
   // The app's own events carry a client's true name.
   const namesByTitle =
     isCalendar && !entries.some((entry) => isShoot(entry) && shootIdInUid(entry.uid));
-  const clientIds = await matchClients(wanted.filter(isShoot), studio, answers, (mention) =>
+  const clientIds = await matchClients(needingClient, studio, answers, (mention) =>
     addClient(
       mention,
       {
@@ -112,11 +114,19 @@ export async function planPart(
     (day) => addMiniDay(day, staging),
   );
 
+  const countAlike = alikeCounter(studio);
+
   function add(entry: Readable): void {
     if (entry.kind === "client") addClient(entry, { importKey: importKeyOf(entry) }, staging);
     if (entry.kind !== "shoot") return;
     const links = { clientId: clientIds.get(entry) as string, miniDayId: miniDayIds.get(entry) };
-    addShoot(entry, links, paidFor(entry), studio, staging);
+    addShoot(
+      entry,
+      { ...links, alikeBefore: countAlike(entry.client.name, entry) || undefined },
+      paidFor(entry),
+      studio,
+      staging,
+    );
   }
 
   function cautionAbout(entry: Readable): string | undefined {
@@ -159,7 +169,7 @@ export async function planPart(
     rows: (await mapInSlices(all, rowsFor)).flat(),
     questions: [
       ...(unknown > 0 ? [wereTheyPaid(unknown)] : []),
-      ...(await clientQuestions(wanted.filter(isShoot), studio)),
+      ...(await clientQuestions(needingClient, studio)),
       ...wanted.flatMap((entry) => likely.get(entry)?.asked ?? []),
     ],
   };

@@ -40,6 +40,27 @@ for (const [headings, cells, paidOfPrice, deposit = 0] of [
   ["Price,Deposit,Balance,Payment status", "1000,200,500,Partial", "500/1000", 200],
   ["Price,Deposit,Balance,Status", "1000,200,800,Unpaid", "0/1000", 200],
   ["Price,Deposit,Deposit paid,Payment status", "1000,200,Yes,Unpaid", "200/1000", 200],
+  ["Price,Deposit,Paid?,Balance,Paid?", "1000,200,Yes,800,No", "200/1000", 200],
+  ["Price,Deposit,Paid?,Balance,Paid?", "1000,200,Yes,800,Yes", "1000/1000", 200],
+  ["Price,Deposit,Date paid,Balance,Date paid", "1000,200,2027-01-05,800,", "200/1000", 200],
+  ["Price,Deposit,Paid?,Balance", "1000,200,Yes,800", "200/1000", 200],
+  ["Price,Deposit,Paid,Balance", "1000,200,500,500", "500/1000", 200],
+  ["Price,Deposit,Paid,Balance", "1000,200,Paid in full,800", "1000/1000", 200],
+  ["Price,Deposit due,Balance due,Deposit received?", "1000,200,800,N", "0/1000", 200],
+  ["Price,Deposit,Balance,Status", "1000,200,800,Enquiry", "0/1000", 200],
+  ["Price,Deposit,Balance,Payment status", "1000,200,800,", "0/1000", 200],
+  ["Price,Balance,Payment status", "1000,0,Written off", "0/1000"],
+  ["Price,Paid", "1000,paid ✓", "1000/1000"],
+  ["Price,Paid", "1000,Yes - bank transfer", "1000/1000"],
+  ["Price,Paid", "1000,paid?", "0/1000"],
+  ["Price,Paid", "1000,x", "1000/1000"],
+  ["Price,Deposit,Deposit paid,Balance paid", "1000,200,✓,x", "200/1000", 200],
+  ["Price,Discount,Balance", "1000,10%,900", "0/900"],
+  ["Price,Discount,Total,Paid", "1000,100,900,Yes", "900/900"],
+  ["Price,Discount,Paid", "900,100,900", "900/900"],
+  ["Price,Paid,Refunded", "1000,200,150", "50/1000"],
+  ["Price,Paid,Refunded", "1000,200,No", "200/1000"],
+  ["Price,Paid,Payment status", "1000,200,Refunded", "0/1000"],
 ]) {
   test(`${cells} under ${headings} is ${paidOfPrice}`, async () => {
     const { shoots, studio, asked } = await importAnew(table(headings, cells));
@@ -91,6 +112,16 @@ test("a past shoot that is said to be unpaid stays so, and is not asked about", 
     table("Price,Payment status", "500,Unpaid", "2027-01-05"),
   );
   assert.deepEqual([shoots, asked], [["2027-01-05 10:00-11:00 Eva, Other, 0/500 completed"], []]);
+});
+
+test("a past shoot whose deposit is unpaid is not marked paid with the others", async () => {
+  const file = table("Price,Deposit,Deposit paid", "500,100,No", "2027-01-05");
+  assert.match((await importAnew(file)).shoots[0], / 0\/500 /);
+});
+
+test("a deposit that was paid before there was a price is a payment", async () => {
+  const { shoots } = await importAnew(table("Price,Deposit,Deposit paid", "TBC,100,Yes"));
+  assert.match(shoots[0], / 100\/0 /);
 });
 
 test("a paid deposit is kept when the rest is answered as unpaid", async () => {

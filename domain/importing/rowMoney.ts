@@ -1,5 +1,6 @@
 import { excess, type Hundredths, lesser, NO_MONEY, toAmount } from "../money";
 import { netPaid } from "../payments/balance";
+import type { ShootStatus } from "../records";
 import type { Day } from "../time";
 import { type PaymentLine, readPaymentLines } from "../transfer/paymentLines";
 import type { Column } from "./columns";
@@ -22,15 +23,18 @@ import {
   weigh,
 } from "./paidClaims";
 import type { Unread } from "./parsedFile";
+import { discountIn, refundIn } from "./reductions";
 import { asNote, type SheetRow } from "./sheetRow";
 
 export const AMOUNT_COLUMNS: Column[] = [
   "price",
+  "discount",
   "deposit",
   "depositPaid",
   "balancePaid",
   "paid",
   "balance",
+  "refunded",
   "slotPrice",
   "slotDeposit",
 ];
@@ -39,6 +43,8 @@ export const PAYMENT_DAY_COLUMNS: Column[] = ["paidOn", "depositPaidOn", "balanc
 
 const ON_WHOLE = ["paid", "paymentStatus", "status"] as const;
 const ON_PAYING = [...ON_WHOLE, "depositPaid", "balancePaid", "balance"] as const;
+
+const ABOUT_MONEY = /paid|payment|deposit|retainer|refund/i;
 
 type Cells = Record<(typeof ON_PAYING)[number], MoneyCell>;
 
@@ -91,7 +97,7 @@ function cellsIn(row: SheetRow, price: Hundredths, conventions: MoneyConventions
   return {
     paid: tick("paid", read("paid")),
     paymentStatus: tick("paymentStatus", read("paymentStatus")),
-    status: /paid/i.test(row.one("status")) ? read("status") : cellSaying("blank"),
+    status: ABOUT_MONEY.test(row.one("status")) ? read("status") : cellSaying("blank"),
     depositPaid: tick("depositPaid", part("depositPaid")),
     balancePaid: tick("balancePaid", part("balancePaid")),
     balance: part("balance"),
@@ -99,7 +105,7 @@ function cellsIn(row: SheetRow, price: Hundredths, conventions: MoneyConventions
 }
 
 /** What the row says was paid, then what its balance implies. */
-function claimsIn(row: SheetRow, cells: Cells, terms: Terms, isCancelled: boolean): Claim[] {
+function claimsIn(row: SheetRow, cells: Cells, terms: Terms, status?: ShootStatus): Claim[] {
   const { price, deposit } = terms;
   const said = [
     ...ON_WHOLE.map((column) => claimOnWhole(column, cells[column], terms)),
@@ -107,15 +113,19 @@ function claimsIn(row: SheetRow, cells: Cells, terms: Terms, isCancelled: boolea
   ].filter((claim) => claim !== undefined);
   const { says, amount: owed } = cells.balance;
   const isFigure = says === "amount" || says === "none" || /^paid/i.test(row.one("balance"));
-  // A cancelled shoot owes nothing, whatever was paid for it.
-  if (!isFigure || says === "rough" || price === 0 || (owed === 0 && isCancelled)) return said;
+  const words = ON_WHOLE.map((column) => cells[column].says);
+  // A shoot that is cancelled or "written off" owes nothing, whatever was paid for it.
+  const isClosed = owed === 0 && (status === "cancelled" || words.includes("rough"));
+  if (!isFigure || says === "rough" || price === 0 || isClosed) return said;
 
   // Many a balance is only the price less the deposit, and stays so whatever is paid.
   const isStatic = owed === excess(price, deposit);
+  const isPartlyPaid = words.includes("some") || words.includes("deposit");
+  const wouldSay = row.has("paid") || row.has("paymentStatus") || cells.status.says !== "blank";
   const isTold =
     row.has("depositPaid") ||
     said.some(({ least }) => least > 0) ||
-    ON_WHOLE.some((column) => !["blank", "some", "deposit"].includes(cells[column].says));
+    (!isPartlyPaid && (wouldSay || status === "planned"));
   if (isStatic && isTold) return said;
   const paid = excess(price, owed);
   return [...said, atLeast("balance", paid, owed > 0 ? paid : Infinity)];
@@ -157,19 +167,20 @@ function unclearAmong(cells: Cells, lacksSum: boolean): Column[] {
 export function moneyIn(
   row: SheetRow,
   conventions: PaidConventions,
-  isCancelled: boolean,
+  status: ShootStatus | undefined,
 ): RowMoney {
   const priceColumn = row.one("price") ? "price" : "slotPrice";
   const depositColumn = row.one("deposit") ? "deposit" : "slotDeposit";
   const priced = readMoneyCell(row.one(priceColumn), NO_MONEY, conventions);
-  const price = priced.amount;
+  const discount = discountIn(row, priced.amount, conventions);
+  const price = excess(priced.amount, discount ?? NO_MONEY);
   const agreed = readMoneyCell(row.one(depositColumn), price, conventions);
   const cells = cellsIn(row, price, conventions);
   const deposit = agreed.says === "amount" ? agreed.amount : cells.depositPaid.amount;
   const terms = { price, deposit: price > 0 && deposit > price ? NO_MONEY : deposit };
 
   const history = row.one("payments") ? readPaymentLines(row.one("payments")) : undefined;
-  const told = claimsIn(row, cells, terms, isCancelled);
+  const told = claimsIn(row, cells, terms, status);
   // In the app's own file, the balance is not worked out again when Paid is changed.
   const claims = history
     ? [atLeast("payments", netPaid(history)), ...told.filter(({ column }) => column !== "balance")]
@@ -184,32 +195,42 @@ export function moneyIn(
   const lacksPrice =
     priced.says === "blank" && [agreed, ...Object.values(cells)].some(tellsOfMoney);
   const unread: Unread[] = lacksPrice || !isSum(priced) ? ["price"] : [];
-  if (doubtful.length > 0 && !isExact) unread.push("paid");
+  const refund = refundIn(row, paid, conventions);
+  const left = excess(paid, refund ?? NO_MONEY);
+  if ((doubtful.length > 0 && !isExact) || refund === undefined) unread.push("paid");
   const isTracked =
     row.has("paid") ||
     row.has("balancePaid") ||
     history ||
+    refund !== 0 ||
+    cells.depositPaid.says === "no" ||
     ON_PAYING.some((column) => column !== "depositPaid" && cells[column].says !== "blank");
 
   const rough: Column[] = isSum(priced) ? [] : [priceColumn];
   if ((!isSum(agreed) && agreed.says !== "no") || deposit !== terms.deposit)
     rough.push(depositColumn);
+  if (discount === undefined) rough.push("discount");
+  if (refund === undefined && row.one("refunded")) rough.push("refunded");
   // No deposit can be stored without a price.
   const kept: Column[] = price === 0 && agreed.amount > 0 ? [depositColumn] : [];
+  if (discount) kept.push("discount");
+  if (refund && row.one("refunded")) kept.push("refunded");
   return {
     price,
     deposit: lesser(terms.deposit, price),
-    paid: isTracked ? paid : undefined,
+    paid: isTracked ? left : undefined,
     depositPaid: paidOf(terms.deposit, cells.depositPaid) || undefined,
     payments:
       history && !overruled.includes("payments")
         ? history
-        : datedPayments(row, cells, { ...terms, paid }, conventions),
+        : datedPayments(row, cells, { ...terms, paid: left }, conventions),
     rough: [...rough, ...doubtful],
     unread,
     notes: [...kept, ...overruled].map((column) => asNote(row, column)),
     remarks: [
       lacksPrice && "It has no price.",
+      Boolean(discount) && "Its discount is taken off its price.",
+      left < paid && "Its refund is taken off what was paid.",
       !history && price > 0 && paid > price && "More than its price is paid.",
     ],
   };

@@ -1,7 +1,7 @@
 import type { Column } from "./columns";
 import { holdsDate, splitMoment } from "./dates";
 import type { DurationReader } from "./durations";
-import type { ParsedShoot } from "./parsedFile";
+import type { ParsedShoot, Timing } from "./parsedFile";
 import { asNote, asValue, type SheetRow } from "./sheetRow";
 import { endsOf, lasting, readSlots, readSpan } from "./times";
 
@@ -39,6 +39,7 @@ export const usesTwentyFourHours = (rows: SheetRow[]): boolean =>
 
 export interface RowTimes {
   slots: ParsedShoot["slots"];
+  timing: Timing;
   /** The cells that could not be read. */
   rough: Column[];
   /** Whether a default stands in for one of them. */
@@ -55,7 +56,7 @@ export function slotsIn(
   const listed = row.one("slots");
   const isList = SLOT_LIST.test(listed);
   const slots = isList ? readSlots(listed) : undefined;
-  if (slots) return { slots, rough: [], isGuessed: false, remarks: [], notes: [] };
+  if (slots) return { slots, timing: "exact", rough: [], isGuessed: false, remarks: [], notes: [] };
 
   const [startColumn, start] = startIn(row);
   const end = timePartOf(row.one("end"));
@@ -73,8 +74,10 @@ export function slotsIn(
   if (end && !whole) rough.add("end");
   const isGuessed = rough.size > 0;
   if (row.one("duration") && !minutes) rough.add("duration");
+  const hasEnd = minutes || (whole && (end || closing));
   return {
     slots: [span ?? lasting(DEFAULT_START, minutes)],
+    timing: !span ? "none" : hasEnd ? "exact" : "start",
     rough: [...rough],
     isGuessed: isGuessed || (rough.has("duration") && !end && !closing),
     remarks: [

@@ -83,6 +83,7 @@ export function clientIn(row: SheetRow, notes: string[]): ClientForm {
     phones: fitting(TEXT_LIMITS.name, valuesIn(phonesIn(row))).filter((phone) => !isRounded(phone)),
     emails: fitting(TEXT_LIMITS.line, valuesIn(row.all("email")).flatMap(addressesIn)),
     socials: fitting(TEXT_LIMITS.line, row.all("social")),
+    birthday: row.one("birthday"),
     notes: [...notes, ...overlong],
   });
   if (!name || !isOwnKey(row.one("clientKey"))) return client;

@@ -6,8 +6,10 @@ import type { Surroundings } from "../describe";
 import { usualDueDays } from "../followUp/terms";
 import { excess, type Hundredths, toHundredths } from "../money";
 import { balanceOf, netPaid, paymentsOf, sumOfAmounts } from "../payments/balance";
+import { totalProblem } from "../payments/bill";
 import type { Assumed, Shoot } from "../records";
 import { clashWarnings } from "../shoots/clashes";
+import { moveProblem } from "../shoots/shootForm";
 import { firstStart } from "../shoots/shootList";
 import { typeKey, typeOf } from "../shoots/shootTypes";
 import { lengthOf, movedTo, type Span, wholeSpan } from "../shoots/slots";
@@ -82,6 +84,7 @@ function time({ shoot, entry, studio, formats, today }: Pair): Difference | unde
     `${formats.shortDay(day)}, ${formats.timeSpan(wholeSpan(slots))}`;
   return {
     about: TIME,
+    obstacle: moveProblem(shoot, date),
     isGap:
       date === shoot.date &&
       knowsMore &&
@@ -141,6 +144,7 @@ function price({ shoot, entry: { fields, key }, studio, formats }: Pair): Differ
   const money = (amount: number): string => formats.money(toHundredths(amount));
   return {
     about: names.join(", "),
+    obstacle: totalProblem(studio, { ...shoot, price }),
     isGap: names.every((name) => !shoot[name] && !wasSetByHand(shoot, name)),
     offer: () =>
       names.map((name) => changeInWords(name, money(shoot[name]), money(agreed[name]))).join("\n"),

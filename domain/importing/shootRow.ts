@@ -1,12 +1,13 @@
 import { excerpt, fold } from "@/utils/text";
 
-import { toAmount } from "../money";
+import { NO_MONEY, toAmount } from "../money";
 import { SHOOT_STATUSES, type ShootStatus } from "../records";
 import { MINI_DAY_STATUS } from "../transfer/miniDayNames";
 import { onOneLine } from "../transfer/spreadsheetText";
 import type { Currencies } from "./currencies";
 import { readDate, splitMoment } from "./dates";
 import type { DurationReader } from "./durations";
+import { readMoneyCell } from "./moneyCell";
 import {
   type GivenAnswers,
   type ParsedMiniDay,
@@ -47,6 +48,10 @@ export const isOddStatus = (cell: string): boolean =>
 
 export const statusQuestionId = (cell: string): string => `status:${cell.toLowerCase()}`;
 
+/** Under "Cancelled" stands a tick, a day, or the word again. */
+const isCalledOff = (cell: string, conventions: RowConventions): boolean =>
+  knownStatus(cell) === "cancelled" || readMoneyCell(cell, NO_MONEY, conventions).says === "yes";
+
 export function shootIn(row: SheetRow, conventions: RowConventions): ParsedShoot {
   const { dateOrder, twentyFourHours, minutesIn, setAside, answers } = conventions;
   const moment = splitMoment(row.one("date"));
@@ -61,11 +66,10 @@ export function shootIn(row: SheetRow, conventions: RowConventions): ParsedShoot
   const statusCell = row.one("status");
   const known = knownStatus(statusCell);
   const isOdd = isOddStatus(statusCell);
-  const status = isOdd ? (answers[statusQuestionId(statusCell)] as ShootStatus | undefined) : known;
+  const stated = isOdd ? (answers[statusQuestionId(statusCell)] as ShootStatus | undefined) : known;
+  const status = isCalledOff(row.one("cancelled"), conventions) ? "cancelled" : stated;
   const foreign = setAside(row);
-  const money = foreign
-    ? moneyAsNotes(row, foreign)
-    : moneyIn(row, conventions, status === "cancelled");
+  const money = foreign ? moneyAsNotes(row, foreign) : moneyIn(row, conventions, status);
   const { price, deposit, paid, depositPaid, payments } = money;
   const extras = extrasIn(row, date, dateOrder);
   const rough = [...times.rough, ...money.rough, ...extras.rough];
@@ -93,6 +97,7 @@ export function shootIn(row: SheetRow, conventions: RowConventions): ParsedShoot
     typeName: extras.typeName,
     date,
     slots: times.slots,
+    timing: times.timing,
     paid,
     depositPaid,
     payments,

@@ -33,6 +33,11 @@ for (const [what, file, message] of [
   ["a zip of pictures", fileOf(zipOf({ "a.jpg": "" })), /not a file that can be imported/],
   ["a cut-off zip", fileOf(zipOf({ "a.csv": "Name\nEva" }).slice(0, -30)), /cut off/],
   ["a damaged workbook", fileOf(zipOf({ "xl/workbook.xml": "<" })), /workbook is damaged/],
+  [
+    "a zip that understates a size",
+    fileOf(claiming(8, zipOf({ "a.csv": "Name\nEva\nJon" }))),
+    /damaged/,
+  ],
   ["a zip that says it is huge", fileOf(claiming(51e6, zipOf({ "a.csv": NOISE }))), /50 MB/],
   [
     "a workbook with a far cell",

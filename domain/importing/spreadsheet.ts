@@ -12,6 +12,7 @@ import { settleDurations } from "./durations";
 import { settleFigures } from "./figures";
 import { bookingKeyIn, identitiesIn } from "./identities";
 import { type Layout, meaningsIn, rowViewer } from "./layout";
+import { ticksWithCrosses } from "./moneyCell";
 import {
   type GivenAnswers,
   type ImportQuestion,
@@ -23,11 +24,12 @@ import {
 import { withoutRepeats } from "./repeats";
 import { AMOUNT_COLUMNS, type PaidConventions, PAYMENT_DAY_COLUMNS } from "./rowMoney";
 import { usesTwentyFourHours } from "./rowTimes";
+import { filledDown } from "./sameAsAbove";
 import { clientIn, type HeadingOver, phoneRemark, type SheetRow } from "./sheetRow";
 import { isMiniDayStatus, isOddStatus, miniDayIn, shootIn, statusQuestionId } from "./shootRow";
 import type { Table, TableRow } from "./table";
 
-const TOTAL = /^((grand |sub ?)?totals?|sum|summa|summe|totalt|gesamt):?( \d{4})?$/i;
+const TOTAL = /^((\w+ |sub)?totals?|sum|summa|summe|totalt|gesamt):?( \d{4})?$/i;
 const OTHER_DATED: Column[] = [
   ...PAYMENT_DAY_COLUMNS,
   "paid",
@@ -131,10 +133,12 @@ export async function readSpreadsheet(
     return ofShoots || (beside.length > 0 && beside.every(isFigure));
   }
   const all = table.rows.slice(headless && answers[FIRST_ROW.id] === "yes" ? 1 : 0);
-  const rows = await mapInSlices(
+  const whole = await filledDown(
     all.filter((row) => !isTotal(row)),
-    (row) => ({ ...view(row), source: row }),
+    meaningsIn(layout),
+    answers,
   );
+  const rows = await mapInSlices(whole.rows, (row) => ({ ...view(row), source: row }));
   const { dateOrder, asked } = settleDates(rows, answers, formats);
   const headingOver = (column: Column): string =>
     table.header[meaningsIn(layout).indexOf(column)] ?? "";
@@ -145,11 +149,13 @@ export async function readSpreadsheet(
   );
   const currencies = await settleCurrencies(rows, headingOver, formats.currency, answers);
   const amounts = await mapInSlices(rows, (row) => AMOUNT_COLUMNS.map(row.one).filter(Boolean));
-  const figures = await settleFigures([...new Set(amounts.flat())], answers);
+  const moneyCells = [...new Set(amounts.flat())];
+  const figures = await settleFigures(moneyCells, answers);
   const identities = await identitiesIn(rows);
   const disputes = settleDisputes(headingOver, answers);
   const conventions = {
     today,
+    crossIsTick: ticksWithCrosses(moneyCells),
     trusted: disputes.trusted,
     minutesIn: durations.minutesIn,
     round: figures.round,
@@ -187,6 +193,7 @@ export async function readSpreadsheet(
     warnings: currencies.warnings,
     questions: [
       ...(headless ? [FIRST_ROW] : []),
+      ...whole.asked,
       ...asked,
       ...durations.asked,
       ...currencies.asked,

@@ -5,11 +5,12 @@ import { withCommas } from "@/utils/text";
 
 import { Refusal } from "../edits";
 import { withoutTextMark } from "../transfer/spreadsheetText";
-import { MOST_COLUMNS, recognise } from "./columns";
+import { MOST_COLUMNS } from "./columns";
+import { asHeadings, headsAnotherTable, knownHeadings, placesUnder, stacked } from "./headings";
+import { MERGED } from "./mergedCells";
 import { NEVER_CLOSED, withQuotesMended } from "./quotes";
 
 const MOST_ROWS = 100_000;
-const LONGEST_HEADING = 80;
 const SEPARATORS = [",", ";", "\t", "|"];
 const LOOK_AHEAD = { rows: 30, characters: 50_000 };
 
@@ -32,17 +33,7 @@ export interface Table {
 const isFilled = (cell: string): boolean => cell.trim() !== "";
 
 /** Empty, or a line that is drawn across the table. */
-const isRule = (cell: string): boolean => /^([-=_*`]{3,})?$/.test(cell);
-
-/** An e-mail address, a phone number or a date. */
-const isValue = (cell: string): boolean => /\w@\w|^\W*(\d\W*){6,}$/.test(cell);
-
-/** One word such as "Client" or "Instagram" among values does not make a row the header. */
-function knownHeadings(row: string[]): number {
-  const cells = row.slice(0, MOST_COLUMNS).map((cell) => cell.slice(0, LONGEST_HEADING));
-  const { size } = new Set(cells.flatMap((cell) => recognise(cell) ?? []));
-  return size === 1 && cells.some(isValue) ? 0 : size;
-}
+const isRule = (cell: string): boolean => cell === MERGED || /^([-=_*`]{3,})?$/.test(cell);
 
 interface Candidate {
   cells: string[];
@@ -65,22 +56,42 @@ function gather(
   let header: string[] = [];
   const rows: TableRow[] = [];
   const aboveHeader: number[] = [];
+  let names = new Set<string>();
+  let places: number[] | undefined;
   let number = 0;
+
+  function startAnotherTable(headings: string[]): void {
+    places = placesUnder(header, headings);
+    for (const [at, place] of places.entries()) header[place] ??= headings[at] ?? "";
+  }
+  function inPlace(cells: string[]): string[] {
+    if (!places) return cells;
+    const placed = header.map(() => "");
+    for (const [at, place] of places.entries()) placed[place] = cells[at] ?? "";
+    return [...placed, ...cells.slice(places.length)];
+  }
+
   feed((typed, damage) => {
     number++;
-    if (typed.slice(MOST_COLUMNS).some(isFilled))
+    if (header.length > MOST_COLUMNS || typed.slice(MOST_COLUMNS).some(isFilled))
       throw new Refusal(`A table can have at most ${MOST_COLUMNS} columns.`);
     const cells = typed.slice(0, MOST_COLUMNS).map((cell) => withoutTextMark(cell.trim()));
     if (number < headerNumber && cells.filter(isFilled).length > 1) aboveHeader.push(number);
-    if (number <= headerNumber) header = cells;
-    else if (!cells.every(isRule) && !cells.every((cell, at) => cell === header[at]))
-      rows.push({ number, cells, damage });
+    const both = [headerNumber, headerNumber + 1].includes(number) && stacked(header, cells);
+    if (both && aboveHeader.at(-1) === number - 1) aboveHeader.pop();
+    if (both || number <= headerNumber) {
+      header = both || asHeadings(cells);
+      names = new Set(header.map((heading) => heading.toLowerCase()));
+    } else if (cells.every(isRule)) return;
+    else if (cells.every((cell, at) => cell === header[at])) places = undefined;
+    else if (headsAnotherTable(cells, names)) startAnotherTable(asHeadings(cells));
+    else rows.push({ number, cells: inPlace(cells), damage });
     if (rows.length > MOST_ROWS)
       throw new Refusal(`A table can have at most ${withCommas(MOST_ROWS)} rows. Split this one.`);
   });
   if (headerNumber === 0)
     header = Array(rows.reduce((most, { cells }) => Math.max(most, cells.length), 0)).fill("");
-  return { header: header.map((heading) => heading.slice(0, LONGEST_HEADING)), rows, aboveHeader };
+  return { header, rows, aboveHeader };
 }
 
 /** From a sheet of a workbook. */

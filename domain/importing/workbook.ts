@@ -7,7 +7,15 @@ import { withCommas } from "@/utils/text";
 
 import { Refusal } from "../edits";
 import { MINUTE_IN_MS } from "../time";
-import { areaOf, hiddenSheets, plainNumber, spellingsIn, withCellsSpelled } from "./workbookXml";
+import { markMerged } from "./mergedCells";
+import {
+  areaOf,
+  mergedRanges,
+  plainNumber,
+  sheetsIn,
+  spellingsIn,
+  withCellsSpelled,
+} from "./workbookXml";
 import type { Unpack } from "./zip";
 
 const MOST_CELLS = 10_000_000;
@@ -43,7 +51,7 @@ export async function readWorkbook(zip: Uint8Array, unpack: Unpack): Promise<Wor
       `This workbook spreads over more than ${withCommas(MOST_CELLS)} cells. Copy the rows that you need into a new one.`,
     );
   const spellings = spellingsIn(files["xl/styles.xml"] ?? "");
-  const hidden = hiddenSheets(files["xl/workbook.xml"] ?? "");
+  const listed = sheetsIn(files);
   const prepared = mapValues(files, (xml) =>
     strToU8(withCellsSpelled(xml, spellings).replace('date1904="true"', 'date1904="1"')),
   );
@@ -56,7 +64,9 @@ export async function readWorkbook(zip: Uint8Array, unpack: Unpack): Promise<Wor
   for (const [position, { sheet: name, data }] of sheets.entries()) {
     // A sheet that is only a chart comes with no data.
     const rows = await mapInSlices(data ?? [], (cells) => cells.map(textOf));
-    if (rows.length > 0) read.push({ name, hidden: Boolean(hidden[position]), rows });
+    const { hidden = false, xml = "" } = listed[position] ?? {};
+    markMerged(rows, mergedRanges(xml));
+    if (rows.length > 0) read.push({ name, hidden, rows });
   }
   return read;
 }

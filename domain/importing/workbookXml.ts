@@ -1,6 +1,7 @@
 // read-excel-file gives a cell's value without its format, and nothing for an error. So 25% would be
 // a deposit of 0.25, and #REF! a free shoot. Such cells are made text before it reads them.
 import { marksInHeading } from "./currencyMarks";
+import type { CellAddress } from "./mergedCells";
 
 type Spelling = (value: number) => string;
 
@@ -68,13 +69,24 @@ export function withCellsSpelled(sheet: string, spellings: (Spelling | undefined
   });
 }
 
+function addressOf(name: string): CellAddress {
+  const [letters = "", row] = name.split(/(\d+)/);
+  const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
+  return { row: Number(row) || 0, column };
+}
+
+export const mergedRanges = (sheet: string): [CellAddress, CellAddress][] =>
+  tagsIn(sheet, "mergeCell").map((tag) => {
+    const [first = "", last = first] = attribute(tag, "ref").split(":");
+    return [addressOf(first), addressOf(last)];
+  });
+
 /** How many cells the library makes for a sheet: all up to the furthest, however few are filled. */
 export function areaOf(sheet: string): number {
   let [rows, columns] = [0, 1];
   for (const [, , tag = ""] of sheet.matchAll(CELL)) {
-    const [letters = "", row] = attribute(tag, "r").split(/(\d+)/);
-    const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
-    [rows, columns] = [Math.max(rows, Number(row) || 0), Math.max(columns, column)];
+    const { row, column } = addressOf(attribute(tag, "r"));
+    [rows, columns] = [Math.max(rows, row), Math.max(columns, column)];
   }
   return tagsIn(sheet, "row").reduce(
     (most, tag) => Math.max(most, Number(attribute(tag, "r")) || 0),
@@ -82,6 +94,16 @@ export function areaOf(sheet: string): number {
   );
 }
 
-/** For each sheet, in order. */
-export const hiddenSheets = (workbook: string): boolean[] =>
-  tagsIn(workbook, "sheet").map((tag) => /hidden/i.test(attribute(tag, "state")));
+/** In order. `files` are the workbook's, by their paths. */
+export function sheetsIn(files: Record<string, string>): { hidden: boolean; xml: string }[] {
+  const paths = new Map(
+    tagsIn(files["xl/_rels/workbook.xml.rels"] ?? "", "Relationship").map((tag) => [
+      attribute(tag, "Id"),
+      `xl/${attribute(tag, "Target").replace("/xl/", "")}`,
+    ]),
+  );
+  return tagsIn(files["xl/workbook.xml"] ?? "", "sheet").map((tag) => ({
+    hidden: /hidden/i.test(attribute(tag, "state")),
+    xml: files[paths.get(attribute(tag, "r:id")) ?? ""] ?? "",
+  }));
+}

@@ -167,6 +167,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       importKey: bookkeeping,
       unread: maybe(field(listOf(isText))(null)),
       assumed: maybe(field(isObject)(null)),
+      alikeBefore: maybe(count(null)),
       importEdits: maybe(count(null)),
     },
     together: [...bookingGroups, ["status", "confirmedOn"]],

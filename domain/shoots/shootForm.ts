@@ -37,20 +37,18 @@ export interface ShootForm extends BookingForm, ClientChoice {
   checklists: Attachment[];
 }
 
+export const moveProblem = (stored: Shoot | undefined, day: Day): string | false =>
+  day !== stored?.date &&
+  day > (stored?.deliveredOn ?? day) &&
+  "A shoot can't be after its delivery. Change the delivery's date first.";
+
 export function shootFormSchema(
   currency: string,
   today: Day,
   stored?: Shoot,
 ): ObjectSchema<ShootForm> {
   return bookingFormSchema(currency).shape({
-    date: dayRule.concat(
-      textRule(
-        (day) =>
-          day !== stored?.date &&
-          day > (stored?.deliveredOn ?? day) &&
-          "A shoot can't be after its delivery. Change the delivery's date first.",
-      ),
-    ),
+    date: dayRule.concat(textRule((day) => moveProblem(stored, day))),
     clientId: string().required("Choose a client."),
     newClientName: optionalText(TEXT_LIMITS.name),
     newClientPhone: optionalText(TEXT_LIMITS.name),

@@ -118,7 +118,7 @@ const anyRecords = fc
   });
 
 const BOOKKEEPING =
-  /^(id|\w+Id|updatedAt|createdAt|dueNotBefore|importKey|imported|phoneNormalized)$/;
+  /^(id|\w+Id|updatedAt|createdAt|dueNotBefore|importKey|alikeBefore|imported|phoneNormalized)$/;
 const fieldsOf = (item) =>
   Object.entries(item)
     .filter(([name, value]) => value !== undefined && !BOOKKEEPING.test(name))

@@ -88,6 +88,7 @@ export function shootsCsv(studio: Studio, formats: Formats): Promise<string[]> {
       Notes: ({ shoot }) => asText(shoot?.notes),
       "Social handle": ({ client }) => asText(client?.social),
       "About the client": ({ clientNotes }) => asText(clientNotes),
+      Birthday: ({ client }) => asText(client?.birthday),
       "Client key": ({ client }) => client && clientKeyOf(studio, client),
       "Shoot key": ({ booking }) => bookingKeyOf(booking),
     },

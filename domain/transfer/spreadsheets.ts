@@ -29,6 +29,7 @@ export function clientsCsv(studio: Studio, formats: Formats): Promise<string[]> 
       "E-mail": ({ email }) => asText(email),
       "Social handle": ({ social }) => asText(social),
       Notes: ({ notes }) => asText(notes),
+      Birthday: ({ birthday }) => asText(birthday),
       "Client key": (client) => clientKeyOf(studio, client),
     },
     formats,

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { importInto } from "@/dev/testing/importing";
 import { OldDevice } from "@/dev/testing/oldVersion";
 import { client, formats, payment, record, shoot, slots, TODAY } from "@/dev/testing/records";
 import { inBothOrders, syncInTurn, World } from "@/dev/testing/world";
@@ -265,6 +266,38 @@ inBothOrders(
     await phone.apply(keepApart(waitingPairs(phone.studio)[0]));
     await meet();
     assert.deepEqual([tablet.studio.shoot.rows().length, offered(tablet)], [2, []]);
+  },
+);
+
+const importRows = (device, count) =>
+  importInto(
+    { studio: () => device.studio, apply: (edit) => device.apply(edit) },
+    `Client,Date,Price,Paid\n${"Mara Lind,2027-08-07,800,200\n".repeat(count)}`,
+  );
+
+inBothOrders(
+  "Undo leaves the copy that stands for both imports",
+  [],
+  async ({ phone, tablet, meet }) => {
+    const { undo } = await importRows(phone, 1);
+    await importRows(tablet, 1);
+    await meet();
+    await phone.apply(undo);
+    await meet();
+    assertOneCopy([phone, tablet]);
+  },
+);
+
+inBothOrders(
+  "a row that a later file repeats is a second booking",
+  [],
+  async ({ phone, tablet, meet }) => {
+    await importRows(phone, 1);
+    await importRows(tablet, 2);
+    await importRows(phone, 2);
+    await meet();
+    for (const { studio } of [phone, tablet])
+      assert.deepEqual([studio.shoot.rows().length, paymentsIn(studio, {}).length], [2, 2]);
   },
 );
 

@@ -5,7 +5,7 @@ import type { Table } from "@/utils/table";
 import { spokenNameKey } from "../../clients/clientList";
 import { phoneKey } from "../../clients/phones";
 import type { Client, Shoot } from "../../records";
-import { firstStart, startKey } from "../../shoots/shootList";
+import { firstStart } from "../../shoots/shootList";
 import type { Studio } from "../../studio";
 import { inheritedKey } from "../../transfer/rowKeys";
 import { lookOf, type Twin, type TwinPair } from "./differences";
@@ -19,6 +19,27 @@ const rankOf = (record: Twin): string =>
   `${("createdAt" in record && record.createdAt) || ""} ${record.id}`;
 
 const nameOf = oncePer(({ name }: Client) => spokenNameKey(name));
+
+type Timed = Parameters<typeof firstStart>[0] & Pick<Shoot, "date">;
+
+const bookingOf = (nameKey: string, when: Timed): string => nameKey + when.date + firstStart(when);
+
+const alikeBefore = (record: Twin): number => (record.kind === "shoot" && record.alikeBefore) || 0;
+
+/** Gives each shoot that an import adds its `alikeBefore`. */
+export function alikeCounter(studio: Studio): (clientName: string, when: Timed) => number {
+  const counts = new Map<string, number>();
+  function count(booking: string): number {
+    const before = counts.get(booking) ?? 0;
+    counts.set(booking, before + 1);
+    return before;
+  }
+  for (const shoot of studio.shoot.rows()) {
+    const client = studio.client.get(shoot.clientId);
+    if (client && shoot.importKey) count(bookingOf(nameOf(client), shoot));
+  }
+  return (clientName, when) => count(bookingOf(spokenNameKey(clientName), when));
+}
 
 function pairsAmong<T extends Twin>(copies: T[]): TwinPair<T>[] {
   const [kept, ...others] = sortedBy(copies, rankOf);
@@ -37,12 +58,14 @@ function pairsBy<T extends Twin>(
 ): TwinPair<T>[] {
   return [...groupBy(records, keyOf).values()].flatMap((alike) => {
     if (alike.length === 1) return [];
-    const placed = [...groupBy(alike, madeAt).values()].flatMap((ofImport) => [
-      ...(ofImport.length > 1
-        ? sortedBy(ofImport, (each) => lookOf(studio, each) + each.id)
-        : ofImport
-      ).entries(),
-    ]);
+    const placed = [...groupBy(alike, madeAt).values()].flatMap((ofImport) => {
+      const first = ofImport.reduce((least, each) => Math.min(least, alikeBefore(each)), Infinity);
+      const inOrder =
+        ofImport.length > 1
+          ? sortedBy(ofImport, (each) => lookOf(studio, each) + alikeBefore(each) + each.id)
+          : ofImport;
+      return inOrder.map((record, at) => [first + at, record] as const);
+    });
     return [...groupBy(placed, ([place]) => place).values()].flatMap((copies) =>
       pairsAmong(copies.map(([, record]) => record)),
     );
@@ -78,7 +101,7 @@ function clientsOf(studio: Studio, { kept, other }: TwinPair<Shoot>): TwinPair<C
 export function twinPairsIn(studio: Studio): Record<Twin["kind"], TwinPair[]> {
   const shoot = importedPairs(studio, studio.shoot, (each) => {
     const client = studio.client.get(each.clientId);
-    return client && nameOf(client) + startKey(each);
+    return client && bookingOf(nameOf(client), each);
   });
   const contacts = importedPairs(studio, studio.client, (each) =>
     phoneKey(each.phone) ? nameOf(each) + phoneKey(each.phone) : undefined,
