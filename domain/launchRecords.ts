@@ -1,9 +1,10 @@
 import { attentionItems } from "./followUp/attention";
 import { descriptionOf, KINDS } from "./kinds/kinds";
 import { sourcesOf, targetsOf } from "./kinds/pointers";
-import { miniDayOf, shootsOfMiniDay } from "./miniDays/miniDays";
+import { shootsOfMiniDay } from "./miniDays/miniDays";
 import { peopleOfClient } from "./people/people";
 import type { Envelope, Kind, KnownRecord } from "./records";
+import { shootsDuring } from "./shoots/overlaps";
 import { nextShoots, shootsIn } from "./shoots/shootList";
 import type { Studio } from "./studio";
 import { subjectOf } from "./sync/earlierVersions";
@@ -12,7 +13,7 @@ import { type Day, daysAfter, noonOf, nowAt } from "./time";
 import { dueReminders } from "./workspace/reminders";
 
 /** Raise it when the launch cache has to hold more, so that none from an older version is shown. */
-export const LAUNCH_CACHE_EDITION = 6;
+export const LAUNCH_CACHE_EDITION = 7;
 
 function shownBetween(studio: Studio, kind: Kind, from: Day, to: Day): KnownRecord[] {
   const { onToday } = descriptionOf(kind);
@@ -25,15 +26,16 @@ function shownBetween(studio: Studio, kind: Kind, from: Day, to: Day): KnownReco
 
 /** What is shown along with a record. A shoot's page shows all that points to it. */
 function linkedTo(studio: Studio, record: KnownRecord): (KnownRecord | undefined)[] {
+  if (record.kind === "miniDay")
+    return [
+      ...targetsOf(studio, record),
+      ...shootsOfMiniDay(studio, record),
+      ...shootsDuring(studio, record).flat(),
+    ];
   if (record.kind === "conflict") return [subjectOf(studio, record)];
   if (record.kind === "client") return peopleOfClient(studio, record.id);
   if (record.kind !== "shoot") return targetsOf(studio, record);
-  const miniDay = miniDayOf(studio, record);
-  return [
-    ...targetsOf(studio, record),
-    ...sourcesOf(studio, record),
-    ...(miniDay ? shootsOfMiniDay(studio, miniDay) : []),
-  ];
+  return [...targetsOf(studio, record), ...sourcesOf(studio, record)];
 }
 
 /**

@@ -191,7 +191,12 @@ export interface Assumed {
 export interface Shoot extends Envelope, Booking, Terms, TwinMarks {
   kind: "shoot";
   clientId: string;
+  /** Read it with `miniDayOf`. */
   miniDayId?: string;
+  /** The date that its mini-session day gave it. While it keeps that, it belongs to the day. */
+  miniDate?: Day;
+  /** The shoots that it overlapped when the user gave it its time. Unset if 1.0 or an import did. */
+  knownOverlaps?: string[];
   status: ShootStatus;
   /** Set if it was confirmed after it was booked. */
   confirmedOn?: Day;

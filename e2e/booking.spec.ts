@@ -254,7 +254,7 @@ test("a new client gets a phone in a mini-session's slot too", async ({ app }) =
   const kathleen = client("Kathleen Moss", { phone: "+46 70 111 22 33" });
   const minis = { ...shoot(kathleen), kind: "miniDay", title: "Meadow minis" };
   await app.open("/today", [kathleen, minis, shoot(kathleen)]);
-  await app.tapAll("Meadow minis", /, open$/);
+  await app.tapAll("Meadow minis", /taken by your shoot with Kathleen/);
   await app.search("Ola");
   await app.type({ Phone: "+46701112233" });
   await expect(app.text("Another client uses this number: Kathleen Moss")).toBeVisible();

@@ -12,7 +12,14 @@ import {
   refundableByStatus,
   restoreWarnings,
 } from "@/domain/shoots/consequences";
-import { bookShoot, changeShoot, moveToStatus, type OpenedShoot } from "@/domain/shoots/shootEdits";
+import { knowingly } from "@/domain/shoots/overlaps";
+import {
+  bookInPlaceOf,
+  bookShoot,
+  changeShoot,
+  moveToStatus,
+  type OpenedShoot,
+} from "@/domain/shoots/shootEdits";
 import type { ClientChoice, ShootForm } from "@/domain/shoots/shootForm";
 import { isActive } from "@/domain/shoots/status";
 import { cashWarning } from "@/domain/statistics/cash";
@@ -28,12 +35,15 @@ import {
   askAboutMove,
   askAboutPayments,
   askIfSameMoney,
+  askWhoseMoney,
   confirmDespite,
   confirmLowering,
   confirmStatus,
   insistOnRightDay,
 } from "./shootQuestions";
 import { showToast } from "./toasts";
+
+const CHECK_THE_CLIENT = "Nothing was saved. Check the client.";
 
 /** Asks about what looks like a slip in the editor, and refuses the save if it was one. */
 async function ruleOutSlips(form: ShootForm, statusBefore?: ShootStatus): Promise<void> {
@@ -62,14 +72,33 @@ export function offerToUndoCompletion(id: string): void {
   });
 }
 
+/** Cancels the first client's shoot, as on its own page, and books the new client in its place. */
+async function askAndRebook(opened: OpenedShoot, form: ShootForm, id: string): Promise<Edit> {
+  const { shoot } = opened;
+  const refund = await askAboutPayments(
+    shoot.id,
+    refundableByStatus(currentStudio(), shoot, "cancelled"),
+  );
+  if (!refund) throw new Refusal(CHECK_THE_CLIENT);
+  return together(
+    moveToStatus(shoot, "cancelled"),
+    refund,
+    bookInPlaceOf(opened, id, form, currentFormats()),
+  );
+}
+
 /** The editor's edit, with whatever the user wants done about money and reminders. */
 export async function askAndChangeShoot(
   opened: OpenedShoot,
   form: ShootForm,
   currency: string,
+  heirId: string,
 ): Promise<Edit> {
   const { shoot } = opened;
   await ruleOutSlips(form, shoot.status);
+  const money = await askWhoseMoney(shoot, form);
+  if (!money) throw new Refusal(CHECK_THE_CLIENT);
+  if (money === "stays") return askAndRebook(opened, form, heirId);
   if (!(await confirmLowering(paymentsLoweredByForm(opened, form, currency))))
     throw new Refusal("Nothing was saved. Check the amount paid.");
   const current = currentStudio().shoot.get(shoot.id) ?? shoot;
@@ -132,7 +161,7 @@ export function askAndDeleteShoot(shoot: Shoot): Promise<boolean> {
 export async function askAndRestore(record: KnownRecord, confirmation: string): Promise<void> {
   const warnings = restoreWarnings(currentStudio(), record, currentFormats());
   if (await confirmDespite(warnings, "Restore"))
-    await perform(restoreDeleted(record), confirmation);
+    await perform(knowingly(restoreDeleted(record)), confirmation);
 }
 
 /** Resolves with whether this call booked it. */

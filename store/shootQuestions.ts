@@ -8,7 +8,9 @@ import type { LoweredPayment } from "@/domain/shoots/amountPaid";
 import type { BookingForm } from "@/domain/shoots/bookingForm";
 import { completesEarly, remindersToMove, settleCancellation } from "@/domain/shoots/consequences";
 import { openInstalmentsOf, shiftInstalments } from "@/domain/shoots/movedInstalments";
+import type { ShootForm } from "@/domain/shoots/shootForm";
 import { seemsAfterMidnight } from "@/domain/shoots/slots";
+import { isActive, isStillToDo } from "@/domain/shoots/status";
 import { cashWarning } from "@/domain/statistics/cash";
 import { dayAt } from "@/domain/time";
 import { shiftReminders } from "@/domain/workspace/reminders";
@@ -59,6 +61,32 @@ export async function askIfSameMoney(
       { value: countOnce(shoot.id, same), label: "Yes, count it once" },
       { value: NOTHING_MORE, label: "No, take this off too" },
     ],
+  });
+}
+
+/**
+ * Before a shoot with money on it gets another client: whether the money goes along, or stays with
+ * the first client's shoot, which is then cancelled. Undefined if the user backs out.
+ */
+export async function askWhoseMoney(
+  shoot: Shoot,
+  form: ShootForm,
+): Promise<"goes" | "stays" | undefined> {
+  const studio = currentStudio();
+  const [payer, { paidAmount }] = [studio.client.get(shoot.clientId), balanceOf(studio, shoot)];
+  if (!payer || payer.id === form.clientId || paidAmount === 0) return "goes";
+  const heir = studio.client.get(form.clientId)?.name ?? form.newClientName.trim();
+  const canStay = isStillToDo(shoot) && isActive(form);
+  return ask({
+    title: `Whose is the ${currentFormats().money(paidAmount)} paid?`,
+    message: canStay
+      ? `If ${payer.name} paid it, their shoot is cancelled and ${heir} gets a new one. If you picked the wrong client, the money moves to ${heir}.`
+      : `It would move from ${payer.name} to ${heir}, along with the shoot.`,
+    answers: [
+      ...(canStay ? [{ value: "stays" as const, label: "Book a new shoot" }] : []),
+      { value: "goes", label: "Move the money too" },
+    ],
+    decline: "Keep editing",
   });
 }
 

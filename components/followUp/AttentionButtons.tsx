@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { clientNameOf } from "@/domain/clients/clientList";
 import { type AttentionItem, putOff } from "@/domain/followUp/attention";
+import { acceptOverlaps } from "@/domain/shoots/overlaps";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { perform } from "@/store/perform";
 import { spoken } from "@/utils/text";
@@ -26,6 +27,14 @@ export function AttentionButtons({ item }: { item: AttentionItem }): ReactElemen
   return (
     <>
       {(item.about === "balance" || item.about === "deposit") && <NudgeButton shoot={item.shoot} />}
+      {item.about === "clash" && (
+        <RoundButton
+          label={spoken("Keep both", name)}
+          icon="checkmark"
+          color="link"
+          onPress={() => perform(acceptOverlaps(item.shoot), "Both are kept")}
+        />
+      )}
       <PutOffButton
         subject={name}
         onChoose={(until, confirmation) => perform(putOff(item, until), confirmation)}

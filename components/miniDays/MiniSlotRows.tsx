@@ -1,67 +1,109 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
-import type { Shoot, Slot } from "@/domain/records";
+import { size, space } from "@/constants/theme";
+import { clientNameOf } from "@/domain/clients/clientList";
+import type { UnbookedSlot } from "@/domain/miniDays/lineUp";
+import { isLeftBehind } from "@/domain/miniDays/miniDays";
+import type { MiniDay } from "@/domain/records";
+import type { Appointment } from "@/domain/shoots/schedule";
+import { isActive, isStillToDo } from "@/domain/shoots/status";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFormats } from "@/hooks/useFormats";
 import { usePalette } from "@/hooks/usePalette";
 import { useShootFacts } from "@/hooks/useShootFacts";
-import { spoken } from "@/utils/text";
+import { useSurroundings } from "@/hooks/useSurroundings";
+import { useCramped } from "@/hooks/useWindowShape";
+import { markPaid } from "@/store/miniDayActions";
+import { capitalised, dotted, spoken } from "@/utils/text";
 
 import { Icon } from "../Icon";
 import { rowStyle } from "../IconRow";
+import { LinkButton } from "../LinkButton";
 import { SlotTimes } from "../shoots/SlotTimes";
-import { StatusTags } from "../shoots/StatusTags";
-import { Stack } from "../Stack";
+import { Row, Stack } from "../Stack";
 import { Tag } from "../Tag";
 import { Tappable } from "../Tappable";
-import { Txt } from "../Txt";
+import { Caption, Txt } from "../Txt";
+import { FamilyMenu } from "./FamilyMenu";
 
-export function OpenSlotRow({ slot, onBook }: { slot: Slot; onBook(): void }): ReactElement {
+export function UnbookedRow({
+  slot,
+  takenBy,
+  onBook,
+}: UnbookedSlot & { onBook(): void }): ReactElement {
+  const { studio, formats } = useSurroundings();
+  const state = takenBy ? `taken by your shoot with ${clientNameOf(studio, takenBy)}` : "open";
   return (
-    <Tappable label={spoken(useFormats().timeSpan(slot), "open")} onPress={onBook} style={rowStyle}>
+    <Tappable label={spoken(formats.timeSpan(slot), state)} onPress={onBook} style={rowStyle}>
       <SlotTimes slot={slot} />
-      <Txt fill color="quiet">
-        Open
+      <Txt fill color="quiet" numberOfLines={2}>
+        {capitalised(state)}
       </Txt>
-      <Icon name="add-circle" size={24} color="link" />
+      {!takenBy && <Icon name="add-circle" size={24} color="link" />}
     </Tappable>
   );
 }
 
-interface BookedSlotRowProps {
-  slot: Slot;
-  shoot: Shoot;
+interface FamilyRowProps extends Appointment {
+  day: MiniDay;
   isNext: boolean;
-  clashes: boolean;
 }
 
-export function BookedSlotRow({ slot, shoot, isNext, clashes }: BookedSlotRowProps): ReactElement {
+export function FamilyRow({ day, slot, shoot, isNext }: FamilyRowProps): ReactElement {
   const navigation = useAppNavigation();
+  const formats = useFormats();
   const palette = usePalette();
+  const cramped = useCramped();
   const { clientName, balance } = useShootFacts(shoot);
+  const owed = isActive(shoot) && balance.remaining > 0 && formats.money(balance.remaining);
+  const stillAt =
+    isLeftBehind(day, shoot) && `Still ${spoken(formats.shortDay(shoot.date), shoot.location)}`;
+  const standing = isNext ? "Next" : (shoot.status !== "confirmed" || !owed) && shoot.status;
   return (
-    <Tappable
-      label={spoken(
-        useFormats().timeSpan(slot),
-        clientName,
-        shoot.status,
-        balance.status,
-        isNext && "next",
-        clashes && "clash",
-      )}
-      onPress={() => navigation.navigate("Shoot", { id: shoot.id })}
-      style={[rowStyle, isNext && { backgroundColor: palette.highlight }]}
-    >
-      <SlotTimes slot={slot} />
-      <Stack fill gap="xs">
-        <Txt variant="strong" numberOfLines={2}>
-          {clientName}
-        </Txt>
-        <StatusTags status={shoot.status} payment={balance.status}>
-          {isNext && <Tag label="Next" tone="gold" />}
-          {clashes && <Tag label="Clash" tone="caution" />}
-        </StatusTags>
-      </Stack>
-    </Tappable>
+    <View style={[styles.row, isNext && { backgroundColor: palette.highlight }]}>
+      <Tappable
+        label={spoken(
+          formats.timeSpan(slot),
+          clientName,
+          shoot.status,
+          balance.status,
+          stillAt,
+          isNext && "next",
+        )}
+        onPress={() => navigation.navigate("Shoot", { id: shoot.id })}
+        style={[rowStyle, cramped ? styles.aboveControls : styles.beforeControls]}
+      >
+        <SlotTimes slot={slot} />
+        <Stack fill>
+          <Txt variant="strong" numberOfLines={2} struck={!isActive(shoot)}>
+            {clientName}
+          </Txt>
+          <Caption numberOfLines={2}>
+            {stillAt || capitalised(dotted(standing, owed && `${owed} to pay`))}
+          </Caption>
+        </Stack>
+      </Tappable>
+      <Row gap="xs" style={[styles.controls, !isStillToDo(shoot) && styles.withoutMenu]}>
+        {owed && (
+          <LinkButton
+            icon="ellipse-outline"
+            label="Paid"
+            spokenAs={spoken("Paid", clientName, owed)}
+            onPress={() => markPaid(shoot)}
+          />
+        )}
+        {isActive(shoot) && balance.status === "paid" && <Tag label="Paid" tone="good" />}
+        {isStillToDo(shoot) && <FamilyMenu day={day} shoot={shoot} name={clientName} />}
+      </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
+  beforeControls: { flex: 1, paddingRight: space.xs },
+  aboveControls: { width: "100%", paddingBottom: 0 },
+  controls: { minHeight: size.target },
+  withoutMenu: { paddingRight: size.target + space.xs },
+});

@@ -1,67 +1,61 @@
 import { type ReactElement, useState } from "react";
 
-import { clientNameOf } from "@/domain/clients/clientList";
-import { miniSlotsOf, shootsOfMiniDay } from "@/domain/miniDays/miniDays";
+import { familiesToCome, lineUpOf } from "@/domain/miniDays/lineUp";
 import type { MiniDay, Slot } from "@/domain/records";
-import { appointmentsOf, nextAppointment } from "@/domain/shoots/schedule";
-import { isActive } from "@/domain/shoots/status";
+import { clashWarningsOf } from "@/domain/shoots/clashes";
+import { type Appointment, appointmentsOf, nextAppointment } from "@/domain/shoots/schedule";
 import { useNow } from "@/hooks/useClock";
 import { useSurroundings } from "@/hooks/useSurroundings";
+import { groupBy } from "@/utils/collections";
 
 import { Warnings } from "../Callout";
 import { RowSection } from "../Section";
 import { BookSlotSheet } from "./BookSlotSheet";
-import { BookedSlotRow, OpenSlotRow } from "./MiniSlotRows";
+import { FamilyRow, UnbookedRow } from "./MiniSlotRows";
 
 export function MiniSlots({ day }: { day: MiniDay }): ReactElement {
   const { studio, formats, today } = useSurroundings();
   const now = useNow();
   const [booking, setBooking] = useState<Slot>();
-  const miniSlots = miniSlotsOf(studio, day);
-  const appointments = appointmentsOf(shootsOfMiniDay(studio, day));
-  const next = day.date <= today ? nextAppointment(appointments, now)?.shoot : undefined;
-  const elsewhere = appointments.filter(
-    ({ shoot }) => !miniSlots.some(({ shoots }) => shoots.includes(shoot)),
+  const { rows, leftBehind, doneOnOtherDates, cancelled } = lineUpOf(studio, day);
+  const waiting = familiesToCome(studio, day);
+  const next = day.date <= today ? nextAppointment(appointmentsOf(waiting), now) : undefined;
+  const familyRow = ({ shoot, slot }: Appointment): ReactElement => (
+    <FamilyRow
+      key={shoot.id + slot.id}
+      day={day}
+      shoot={shoot}
+      slot={slot}
+      isNext={slot === next?.slot}
+    />
   );
 
   return (
     <>
-      <Warnings
-        sentences={elsewhere
-          .filter(({ shoot }) => isActive(shoot))
-          .map(
-            ({ shoot, slot }) =>
-              `${clientNameOf(studio, shoot)} is booked at ${formats.time(slot.start)}, outside the slots.`,
-          )}
-      />
+      {day.date >= today && (
+        <Warnings sentences={clashWarningsOf(studio, [day, ...waiting], formats)} />
+      )}
+      <RowSection title="Not moved with the day">
+        {appointmentsOf(leftBehind).map(familyRow)}
+      </RowSection>
       <RowSection title="Slots">
-        {miniSlots.flatMap(({ slot, shoots }) =>
-          shoots.length === 0 ? (
-            <OpenSlotRow key={slot.id} slot={slot} onBook={() => setBooking(slot)} />
+        {rows.map((row) =>
+          "shoot" in row ? (
+            familyRow(row)
           ) : (
-            shoots.map((shoot) => (
-              <BookedSlotRow
-                key={slot.id + shoot.id}
-                slot={slot}
-                shoot={shoot}
-                isNext={shoot === next}
-                clashes={shoots.length > 1}
-              />
-            ))
+            <UnbookedRow key={row.slot.id} {...row} onBook={() => setBooking(row.slot)} />
           ),
         )}
       </RowSection>
-      <RowSection title="Cancelled or at other times">
-        {elsewhere.map(({ shoot, slot }) => (
-          <BookedSlotRow
-            key={slot.id + shoot.id}
-            slot={slot}
-            shoot={shoot}
-            isNext={shoot === next}
-            clashes={false}
-          />
-        ))}
-      </RowSection>
+      {Array.from(
+        groupBy(doneOnOtherDates, ({ date }) => date),
+        ([date, shoots]) => (
+          <RowSection key={date} title={`Done on ${formats.shortDay(date)}`}>
+            {appointmentsOf(shoots).map(familyRow)}
+          </RowSection>
+        ),
+      )}
+      <RowSection title="Cancelled">{appointmentsOf(cancelled).map(familyRow)}</RowSection>
       {booking && <BookSlotSheet day={day} slot={booking} onClose={() => setBooking(undefined)} />}
     </>
   );

@@ -2,10 +2,11 @@ import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import type { Edit } from "@/domain/edits";
-import { miniDayOf } from "@/domain/miniDays/miniDays";
+import { membershipAfter } from "@/domain/miniDays/miniDays";
 import type { ShootStatus } from "@/domain/records";
 import { startingTypeId } from "@/domain/shoots/proposals";
 import { type ShootForm, shootFormSchema } from "@/domain/shoots/shootForm";
+import { sameTimes } from "@/domain/shoots/slots";
 import { isActive } from "@/domain/shoots/status";
 import { useToday } from "@/hooks/useClock";
 import { AS_EDIT } from "@/hooks/useEditor";
@@ -59,16 +60,24 @@ export function ShootEditor({
     schema: shootFormSchema(currency, today, stored),
     initial,
     toEdit: (values) => toEdit(values, currency),
-    confirmation: ({ status }) =>
-      isNew || status === initial.status ? undefined : `Shoot saved as ${status}`,
+    confirmation({ status, clientId, date, slots }) {
+      if (isNew) return undefined;
+      if (status !== initial.status) return `Shoot saved as ${status}`;
+      if (clientId !== initial.clientId) return "Client changed";
+      const moved = date !== initial.date || !sameTimes(slots, initial.slots);
+      return moved && initial.miniDayId ? "Shoot moved" : undefined;
+    },
     onStored,
   });
   const { form } = editor;
   const { control } = form;
   const booking = bookingPartOf(form);
-  const { miniDayId } = initial;
+  const miniDayId = useWatch({
+    control,
+    compute: (typed) => ({ ...typed, ...membershipAfter(studio, stored, typed) }).miniDayId ?? "",
+  });
   const [date, status] = useWatch({ control, name: ["date", "status"] });
-  const miniDay = miniDayOf(studio, { miniDayId, date });
+  const miniDay = studio.miniDay.get(miniDayId);
   const studioTax = useSetting("tax");
   const tax = isNew ? studioTax : stored?.tax;
   const [typeFollows, setTypeFollows] = useState(proposesType);
@@ -92,7 +101,7 @@ export function ShootEditor({
       {isActive({ status }) && <ClashWarning form={booking} id={shootId} miniDayId={miniDayId} />}
       <SlotFields form={booking} withParticipants />
       <BookingLight form={booking} />
-      {miniDay ? (
+      {miniDay?.date === date && stored?.status !== "completed" ? (
         <Caption>{`The place and the travel are those of ${miniDay.title}.`}</Caption>
       ) : (
         <PlaceFields form={booking} />

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 
 import { dialLink, mailLink } from "@/domain/clients/contactLinks";
-import { miniDayOf } from "@/domain/miniDays/miniDays";
 import type { Shoot } from "@/domain/records";
 import { destinationAt, progressOfShoot } from "@/domain/runSheets/progress";
 import { useNow } from "@/hooks/useClock";
@@ -26,7 +25,7 @@ export function ShootTiles({ shoot }: { shoot: Shoot }): ReactElement {
           {
             label: "Directions",
             icon: "navigate",
-            onPress: directionsOpener(destinationAt(miniDayOf(studio, shoot) ?? shoot, nextPlace)),
+            onPress: directionsOpener(destinationAt(shoot, nextPlace)),
           },
           { label: "Share", icon: "share", onPress: () => setSharing(true) },
         ]}

@@ -2,9 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radius, space, TIGHT_SCALE } from "@/constants/theme";
-import { miniDayOf } from "@/domain/miniDays/miniDays";
-import type { Appointment } from "@/domain/shoots/schedule";
-import { firstStart } from "@/domain/shoots/shootList";
+import { type Appointment, travelTo } from "@/domain/shoots/schedule";
 import { isActive } from "@/domain/shoots/status";
 import { useFormats } from "@/hooks/useFormats";
 import { usePalette } from "@/hooks/usePalette";
@@ -41,12 +39,8 @@ export function SlotCard({
   const formats = useFormats();
   const cramped = useCramped();
   const { clientName, typeName, balance } = useShootFacts(shoot);
-  // The journey is made once, before the shoot's first slot. A mini-session's is its day's.
-  const travel =
-    !miniDayOf(useStudio(), shoot) &&
-    slot.start === firstStart(shoot) &&
-    shoot.travelMinutes > 0 &&
-    `${shoot.travelMinutes} min`;
+  const minutes = travelTo(useStudio(), { shoot, slot });
+  const travel = minutes > 0 && `${minutes} min`;
   const about = dotted(slot.label, typeName, shoot.location);
   const lines = brief ? 1 : 2;
   const journey = travel && (

@@ -37,10 +37,10 @@ export function WhenAndWhere({ shoot }: { shoot: Shoot }): ReactElement {
         {!onlySlot && <SlotLines slots={slots} />}
       </Stack>
       <PlaceRow
-        booking={miniDay ?? shoot}
+        booking={shoot}
         onAdd={miniDay ? undefined : () => navigation.navigate("EditShoot", { id: shoot.id })}
       />
-      {miniDay && <MiniDayRow day={miniDay} />}
+      {miniDay && <MiniDayRow day={miniDay} withDate={miniDay.date !== shoot.date} />}
     </RowCard>
   );
 }

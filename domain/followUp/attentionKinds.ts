@@ -1,15 +1,18 @@
 import { sortedBy } from "@/utils/collections";
-import { counted, withCommas } from "@/utils/text";
+import { counted, listed, spoken, withCommas } from "@/utils/text";
 
+import { clientNameOf } from "../clients/clientList";
 import type { Surroundings } from "../describe";
+import { familiesLeftBehind } from "../miniDays/miniDays";
 import { type Hundredths, total } from "../money";
 import { doubleInWords, likelyDoubles } from "../payments/doubles";
 import { standingOf } from "../payments/due";
 import { unpaidIn } from "../payments/unpaid";
-import type { Payment, Shoot, Unread } from "../records";
+import type { MiniDay, Payment, Shoot, Unread } from "../records";
+import { type DoubleBooking, doubleBookings } from "../shoots/overlaps";
 import { isPast, isStillRunning } from "../shoots/running";
-import { isStillToDo } from "../shoots/schedule";
-import { shootsIn } from "../shoots/shootList";
+import { firstStart, shootsIn } from "../shoots/shootList";
+import { isStillToDo } from "../shoots/status";
 import { shootsToCheck, unreadInWords } from "../shoots/unread";
 import { derivedFrom, type Studio } from "../studio";
 import { type Day, type Now } from "../time";
@@ -23,6 +26,8 @@ interface LateMoney {
 
 /** What each kind of attention knows of an item. */
 export interface Findings {
+  clash: DoubleBooking;
+  leftBehind: { shoot: Shoot; day: MiniDay };
   double: { shoot: Shoot; payment: Payment };
   balance: LateMoney;
   delivery: { shoot: Shoot; deadline: Day };
@@ -35,7 +40,15 @@ export type AttentionKind = keyof Findings;
 
 interface Description<Finding> {
   heading: string;
-  icon: "copy" | "help-circle" | "wallet" | "images" | "cash" | "checkmark-circle";
+  icon:
+    | "warning"
+    | "people"
+    | "copy"
+    | "help-circle"
+    | "wallet"
+    | "images"
+    | "cash"
+    | "checkmark-circle";
   /** The most pressing first. */
   find(studio: Studio, now: Now): Finding[];
   oneInWords(finding: Finding, around: Surroundings): string;
@@ -58,6 +71,22 @@ function lateMoney(studio: Studio, now: Now, which: "overdue" | "lateDeposit"): 
 
 /** In the order in which they are shown. */
 export const ATTENTION_KINDS: { [Kind in AttentionKind]: Description<Findings[Kind]> } = {
+  clash: {
+    heading: "Double-booked",
+    icon: "warning",
+    find: doubleBookings,
+    oneInWords: ({ shoot, others }, { studio, formats }) =>
+      `${formats.shortDay(shoot.date)}, ${formats.time(firstStart(shoot))}, clashes with ${listed(others.map((other) => clientNameOf(studio, other)))}`,
+    allInWords: ({ length }) => `${counted(length, "shoot")} double-booked`,
+  },
+  leftBehind: {
+    heading: "Not moved with their day",
+    icon: "people",
+    find: familiesLeftBehind,
+    oneInWords: ({ day }, { formats }) =>
+      `${day.title} is now on ${spoken(formats.shortDay(day.date), day.location)}`,
+    allInWords: ({ length }) => `${counted(length, "mini-session")} left behind`,
+  },
   double: {
     heading: "Recorded twice?",
     icon: "copy",

@@ -1,11 +1,18 @@
 import { groupBy, sortedBy } from "@/utils/collections";
 import { mapInSlices } from "@/utils/slices";
 
+import type { Shoot } from "../records";
 import { MOST_SLOTS, slotProblems } from "../shoots/slots";
 import type { Studio } from "../studio";
-import { miniDayNames } from "../transfer/miniDayNames";
+import type { Day } from "../time";
+import { miniDayNames, readMiniDayCell } from "../transfer/miniDayNames";
 import type { ParsedEntry, ParsedMiniDay, ParsedShoot } from "./parsedFile";
 import { miniDayLike } from "./shootRow";
+
+type Link = Pick<Shoot, "miniDayId" | "miniDate">;
+
+const dayNamedBy = (entry: ParsedShoot | ParsedMiniDay): { name: string; date: Day } =>
+  readMiniDayCell(entry.miniDayName ?? "", entry.date);
 
 /** A day that has no row of its own is made with the slots that were booked. */
 function dayAround(shoots: ParsedShoot[]): ParsedMiniDay {
@@ -15,31 +22,37 @@ function dayAround(shoots: ParsedShoot[]): ParsedMiniDay {
     ({ start }) => start,
   ).slice(0, MOST_SLOTS);
   const problems = slotProblems(spans);
+  const { name, date } = dayNamedBy(first);
   return {
-    ...miniDayLike(first, first.miniDayName ?? ""),
+    ...miniDayLike({ ...first, date, miniDayName: name }, name),
     slots: spans.filter((_, at) => !problems[at]).map((span) => ({ ...span, label: undefined })),
   };
 }
 
-/** The id of each entry's mini-session day. `add` is called once for each that is not here yet. */
+/** Each entry's link to its mini-session day. `add` is called once for each that is not here yet. */
 export async function matchMiniDays(
   entries: ParsedEntry[],
   studio: Studio,
   add: (day: ParsedMiniDay) => string,
-): Promise<Map<ParsedEntry, string>> {
+): Promise<Map<ParsedEntry, Link>> {
   const days = groupBy(
     entries.filter((entry) => entry.kind === "shoot" || entry.kind === "miniDay"),
-    ({ date, miniDayName }) => (miniDayName ? date + miniDayName : undefined),
+    (entry) => (entry.miniDayName ? JSON.stringify(dayNamedBy(entry)) : undefined),
   );
-  const idOfKnown = ({ date, miniDayName }: ParsedShoot): string | undefined =>
-    [...miniDayNames(studio, date)].find(([, name]) => name === miniDayName)?.[0].id;
+  function idOfKnown(shoot: ParsedShoot): string | undefined {
+    const { name, date } = dayNamedBy(shoot);
+    return [...miniDayNames(studio, date)].find(([, known]) => known === name)?.[0].id;
+  }
 
-  const ids = new Map<ParsedEntry, string>();
+  const links = new Map<ParsedEntry, Link>();
   await mapInSlices([...days.values()], (rows) => {
     const shoots = rows.filter((row) => row.kind === "shoot");
     const [added] = rows.filter((row) => row.kind === "miniDay").map(add);
     const id = added ?? idOfKnown(shoots[0] as ParsedShoot) ?? add(dayAround(shoots));
-    for (const shoot of shoots) ids.set(shoot, id);
+    for (const shoot of shoots) {
+      const stayed = shoot.date !== dayNamedBy(shoot).date;
+      links.set(shoot, { miniDayId: id, ...(stayed && { miniDate: shoot.date }) });
+    }
   });
-  return ids;
+  return links;
 }

@@ -58,7 +58,7 @@ export function paymentsFor(
 
 export function addShoot(
   entry: ParsedShoot,
-  links: Pick<Shoot, "clientId" | "miniDayId" | "alikeBefore">,
+  links: Pick<Shoot, "clientId" | "miniDayId" | "miniDate" | "alikeBefore">,
   paid: Hundredths,
   studio: Studio,
   staging: Staging,

@@ -108,7 +108,7 @@ export async function planPart(
       staging,
     ),
   );
-  const miniDayIds = await matchMiniDays(
+  const miniDayLinks = await matchMiniDays(
     wanted.filter((entry) => !recordOf(entry)),
     studio,
     (day) => addMiniDay(day, staging),
@@ -119,7 +119,7 @@ export async function planPart(
   function add(entry: Readable): void {
     if (entry.kind === "client") addClient(entry, { importKey: importKeyOf(entry) }, staging);
     if (entry.kind !== "shoot") return;
-    const links = { clientId: clientIds.get(entry) as string, miniDayId: miniDayIds.get(entry) };
+    const links = { clientId: clientIds.get(entry) as string, ...miniDayLinks.get(entry) };
     addShoot(
       entry,
       { ...links, alikeBefore: countAlike(entry.client.name, entry) || undefined },

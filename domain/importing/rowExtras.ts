@@ -52,7 +52,7 @@ export function extrasIn(row: SheetRow, date: Day, dateOrder: DateOrder): RowExt
   return {
     fields,
     typeName: read("type", upTo(TEXT_LIMITS.name)) ?? "",
-    miniDayName: read("miniDay", upTo(TEXT_LIMITS.name)) ?? "",
+    miniDayName: read("miniDay", upTo(TEXT_LIMITS.line)) ?? "",
     rough,
   };
 }

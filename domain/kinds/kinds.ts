@@ -152,6 +152,8 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       ...bookingFields,
       ...termFields,
       miniDayId: maybe(pointer("Mini-session day", "miniDay", "needed")),
+      miniDate: maybe(day(null)),
+      knownOverlaps: maybe(field(listOf(isText))(null)),
       status: field(oneOf(SHOOT_STATUSES), "word")("Shoot status"),
       confirmedOn: maybe(day(null)),
       tax: maybe(tax("Tax")),
@@ -170,7 +172,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       alikeBefore: maybe(count(null)),
       importEdits: maybe(count(null)),
     },
-    together: [...bookingGroups, ["status", "confirmedOn"]],
+    together: [...bookingGroups, ["status", "confirmedOn"], ["miniDayId", "miniDate"]],
     onToday: { days: ({ date }) => ({ from: date, to: date }) },
   },
   package: {

@@ -2,11 +2,12 @@ import type { ObjectSchema } from "yup";
 
 import { differences } from "@/utils/json";
 
-import { type Change, create, type Edit, Refusal, saveFields, update } from "../edits";
+import { create, type Edit, Refusal, saveFields } from "../edits";
 import type { Formats } from "../formats";
 import { lengthProblem, requiredText, TEXT_LIMITS } from "../inputRules";
-import { withDate } from "../payments/due";
-import type { Booking, Content, MiniDay, Saved, Shoot, Slot } from "../records";
+import { balanceOf } from "../payments/balance";
+import { recordPayment } from "../payments/paymentEdits";
+import type { Content, MiniDay, Saved, Shoot, Slot } from "../records";
 import {
   type BookingForm,
   bookingFormSchema,
@@ -14,11 +15,11 @@ import {
   bookingToForm,
   companionsOf,
 } from "../shoots/bookingForm";
+import { knowingly } from "../shoots/overlaps";
 import { bookShoot } from "../shoots/shootEdits";
 import { type ClientChoice, newShootForm } from "../shoots/shootForm";
-import type { Studio } from "../studio";
-import type { Day } from "../time";
-import { openSlotsOf, shootsOfMiniDay } from "./miniDays";
+import { lineUpOf } from "./lineUp";
+import { carryAlong } from "./moves";
 
 export interface MiniDayForm extends BookingForm {
   title: string;
@@ -34,33 +35,6 @@ export function miniDayToForm(day: Content<MiniDay>, formats: Formats): MiniDayF
   return { ...bookingToForm(day, formats), title: day.title };
 }
 
-const dayAndPlace = ({ date, location, coordinates, travelMinutes }: Booking): Partial<Shoot> => ({
-  date,
-  location,
-  coordinates,
-  travelMinutes,
-});
-
-export const shootsToCome = (studio: Studio, day: MiniDay): Shoot[] =>
-  shootsOfMiniDay(studio, day).filter(({ status }) => status !== "completed");
-
-/** Shoots still to come follow the day's date, place and slot times. Their prices were agreed, and stay. */
-function carryShootsAlong(studio: Studio, before: MiniDay, after: MiniDay, today: Day): Change[] {
-  function followed(own: Slot): Slot {
-    const was = before.slots.find(({ start, end }) => start === own.start && end === own.end);
-    const { start, end, endsNextDay } = after.slots.find(({ id }) => id === was?.id) ?? own;
-    return { ...own, start, end, endsNextDay };
-  }
-  const moved = differences(dayAndPlace(before), dayAndPlace(after));
-  return shootsToCome(studio, before).map((shoot) =>
-    update(shoot, ({ slots }) => ({
-      ...moved,
-      ...withDate(shoot, after.date, today),
-      slots: slots.length === 1 ? slots.map(followed) : slots,
-    })),
-  );
-}
-
 export function saveMiniDay(
   id: string,
   opened: MiniDay | undefined,
@@ -71,7 +45,7 @@ export function saveMiniDay(
     title: values.title.trim(),
     ...bookingFromForm(values, formats.currency),
   });
-  return (studio, context) => {
+  return knowingly((studio, context) => {
     const { typeId, changes } = companionsOf(studio, form, formats.currency, context);
     const after = { ...fromForm(form), typeId };
     if (!opened) return [...changes, create("miniDay", id, after)];
@@ -80,27 +54,26 @@ export function saveMiniDay(
     return [
       ...changes,
       saveFields(opened, before, after),
-      ...carryShootsAlong(
-        studio,
-        current,
-        { ...current, ...differences(before, after) },
-        context.today,
-      ),
+      ...carryAlong(studio, current, { ...current, ...differences(before, after) }, context.today),
     ];
-  };
+  });
 }
 
 export function bookMiniSlot(
-  day: MiniDay,
-  slot: Slot,
+  seen: MiniDay,
+  { id }: Slot,
   client: ClientChoice,
   formats: Formats,
 ): Edit {
   return (studio, context) => {
-    const problem = openSlotsOf(studio, day).some(({ id }) => id === slot.id)
-      ? lengthProblem(client.newClientName, TEXT_LIMITS.name) ||
-        lengthProblem(client.newClientPhone ?? "", TEXT_LIMITS.name)
-      : "That slot has just been booked.";
+    const day = studio.miniDay.get(seen.id) ?? seen;
+    const slot = lineUpOf(studio, day).rows.find(
+      (row) => !("shoot" in row) && row.slot.id === id,
+    )?.slot;
+    if (!slot) throw new Refusal("That slot has just been booked.");
+    const problem =
+      lengthProblem(client.newClientName, TEXT_LIMITS.name) ||
+      lengthProblem(client.newClientPhone ?? "", TEXT_LIMITS.name);
     if (problem) throw new Refusal(problem);
     const form = newShootForm(
       { ...day, slots: [{ ...slot, id: context.newId() }] },
@@ -112,5 +85,14 @@ export function bookMiniSlot(
       { ...form, ...client, miniDayId: day.id, status: "confirmed" },
       formats.currency,
     )(studio, context);
+  };
+}
+
+/** Records all that is left to pay, as paid today. */
+export function payInFull(shoot: Shoot): Edit {
+  return (studio, context) => {
+    const { remaining } = balanceOf(studio, studio.shoot.get(shoot.id) ?? shoot);
+    if (remaining === 0) throw new Refusal("That shoot is paid already.");
+    return recordPayment(context.newId(), shoot.id, remaining)(studio, context);
   };
 }

@@ -1,52 +1,106 @@
+// Two rules. A family belongs to the day that it was booked into, until it is itself given another
+// date. A slot is taken by whatever shoot has any of its time, be that a family of the day or not.
+import { sortedBy } from "@/utils/collections";
 import { ordering } from "@/utils/indexes";
 
-import type { MiniDay, Shoot, Slot } from "../records";
-import { type DayRange, shootsOn } from "../shoots/shootList";
-import { overlap } from "../shoots/slots";
-import { isActive } from "../shoots/status";
-import type { Studio } from "../studio";
+import { pointingBy } from "../kinds/pointers";
+import type { Booking, MiniDay, Shoot, Slot } from "../records";
+import { shootsDuring } from "../shoots/overlaps";
+import { type DayRange, startKey } from "../shoots/shootList";
+import { overlap, sameTimes, type Span } from "../shoots/slots";
+import { isStillToDo } from "../shoots/status";
+import { derivedFrom, type Studio } from "../studio";
 import type { Day } from "../time";
 
-/** A slot with whoever has it: nobody while it is open, and several if two devices filled it. */
-export interface MiniSlot {
-  slot: Slot;
-  shoots: Shoot[];
-}
+/** What tells whether a shoot, stored or being typed, belongs to a day. */
+export type Member = Pick<Shoot, "date"> &
+  Partial<Pick<Shoot, "miniDayId" | "miniDate" | "status" | "location">>;
 
 const byDate = ordering<MiniDay>(({ date }) => date);
+
+/** With those that 1.0 or an import has moved away. */
+export const shootsPointingTo = pointingBy("shoot", "miniDayId");
 
 export const miniDaysIn = (studio: Studio, range: DayRange): MiniDay[] =>
   byDate(studio.miniDay, range);
 export const miniDaysOn = (studio: Studio, day: Day): MiniDay[] =>
   miniDaysIn(studio, { from: day, to: day });
 
-/** A shoot that was moved to another date has left its day. */
-export function miniDayOf(
-  studio: Studio,
-  shoot: Pick<Shoot, "miniDayId" | "date">,
-): MiniDay | undefined {
+export function belongsTo(day: MiniDay, { date, miniDate, status, location }: Member): boolean {
+  if (date === day.date) return true;
+  if (miniDate) return date === miniDate;
+  // 1.0 noted no date. What it completed at the day's place was shot before the day moved on.
+  return status === "completed" && date < day.date && location === day.location;
+}
+
+export function miniDayOf(studio: Studio, shoot: Member): MiniDay | undefined {
   const day = studio.miniDay.get(shoot.miniDayId);
-  return day?.date === shoot.date ? day : undefined;
+  return day && belongsTo(day, shoot) ? day : undefined;
 }
 
-/** Cancelled ones included. */
+/** Earliest first, with those that are cancelled or on another date. */
 export function shootsOfMiniDay(studio: Studio, day: MiniDay): Shoot[] {
-  return shootsOn(studio, day.date).filter(({ miniDayId }) => miniDayId === day.id);
-}
-
-/** A slot is taken by time, so moving or cancelling a shoot frees it with no further step. */
-export function miniSlotsOf(studio: Studio, day: MiniDay): MiniSlot[] {
-  const active = shootsOfMiniDay(studio, day).filter(isActive);
-  return day.slots.map((slot) => ({
-    slot,
-    shoots: active.filter(({ slots }) => slots.some((own) => overlap(own, slot))),
-  }));
+  const families = shootsPointingTo(studio, day.id).filter((shoot) => belongsTo(day, shoot));
+  return sortedBy(families, (shoot) => startKey(shoot) + shoot.id);
 }
 
 export function openSlotsOf(studio: Studio, day: MiniDay): Slot[] {
-  return miniSlotsOf(studio, day).flatMap(({ slot, shoots }) => (shoots.length === 0 ? slot : []));
+  const takers = shootsDuring(studio, day);
+  return day.slots.filter((_, position) => takers[position]?.length === 0);
 }
 
 export function bookedInWords(studio: Studio, day: MiniDay): string {
   return `${day.slots.length - openSlotsOf(studio, day).length} of ${day.slots.length}`;
+}
+
+/** Whether the day got another date or place without it, as when another device booked it meanwhile. */
+export const isLeftBehind = (day: MiniDay, shoot: Shoot): boolean =>
+  isStillToDo(shoot) && (shoot.date !== day.date || shoot.location !== day.location);
+
+export const familiesLeftBehind = derivedFrom(["shoot", "miniDay"], (studio) =>
+  miniDaysIn(studio, {}).flatMap((day) =>
+    shootsOfMiniDay(studio, day).flatMap((shoot) =>
+      isLeftBehind(day, shoot) ? { shoot, day } : [],
+    ),
+  ),
+);
+
+export const placeFieldsOf = ({
+  location,
+  coordinates,
+  travelMinutes,
+}: Booking): Partial<Shoot> => ({
+  location,
+  coordinates,
+  travelMinutes,
+});
+
+export const joining = (day: MiniDay): Partial<Shoot> => ({
+  miniDayId: day.id,
+  miniDate: day.date,
+  date: day.date,
+  ...placeFieldsOf(day),
+});
+
+export const LEAVING: Partial<Shoot> = { miniDayId: undefined, miniDate: undefined };
+
+/**
+ * What to store along with a mini-session from the shoot editor. Given a new time, it joins the day
+ * that has a slot then, or else stays with its own on that date, or else becomes a private shoot.
+ */
+export function membershipAfter(
+  studio: Studio,
+  stored: Shoot | undefined,
+  typed: Member & { slots: readonly Span[] },
+): Partial<Shoot> {
+  const { miniDayId, date, slots } = typed;
+  const keepsDate = date === stored?.date;
+  if (!miniDayId || (keepsDate && sameTimes(slots, stored.slots))) return {};
+  const days = sortedBy(miniDaysOn(studio, date), ({ id }) => Number(id !== miniDayId));
+  const day =
+    days.find((each) => each.slots.some((slot) => slots.some((own) => overlap(own, slot)))) ??
+    days.find(({ id }) => id === miniDayId);
+  if (!day) return keepsDate ? {} : LEAVING;
+  const wasShotThere = keepsDate && day.id === miniDayId && stored.status === "completed";
+  return wasShotThere ? {} : joining(day);
 }

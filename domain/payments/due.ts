@@ -69,9 +69,6 @@ export function agreedToday(before: Shoot, change: Partial<Shoot>, today: Day): 
   return days;
 }
 
-export const withDate = (shoot: Shoot, date: Day, today: Day): Partial<Shoot> =>
-  date === shoot.date ? {} : { date, ...agreedToday(shoot, { date }, today) };
-
 export const soldOn = (extra: Extra): Day => madeOn(extra) ?? dayAt(new Date(extra.updatedAt));
 
 /** Undefined where it is part of the balance, which one sold after that fell due can't be. */

@@ -89,17 +89,37 @@ function theFirstFew(sentences: string[]): string[] {
   return further > 0 ? [...distinct, `And ${further} more.`] : distinct;
 }
 
+function timeOffWarnings(studio: Studio, booking: TimedBooking, formats: Formats): string[] {
+  return daysOffMetBy(studio, booking).map(
+    (dayOff) =>
+      `You have time off${dayOff.reason ? ` (${dayOff.reason})` : ""}, ${whenOff(dayOff, formats)}.`,
+  );
+}
+
 /** What stands in the way of a booking that is being typed. Never a block. */
 export function clashWarnings(studio: Studio, draft: TimedBooking, formats: Formats): string[] {
   const own = clashesAround(studio, draft.date, draft).filter(({ earlier, later }) =>
     [earlier.id, later.id].includes(draft.id),
   );
   return theFirstFew([
-    ...daysOffMetBy(studio, draft).map(
-      (dayOff) =>
-        `You have time off${dayOff.reason ? ` (${dayOff.reason})` : ""}, ${whenOff(dayOff, formats)}.`,
-    ),
+    ...timeOffWarnings(studio, draft, formats),
     ...own.map((clash) => inWords(clash, formats, draft.id)),
+  ]);
+}
+
+/** The same for several bookings of one date that are in the studio already. */
+export function clashWarningsOf(
+  studio: Studio,
+  bookings: TimedBooking[],
+  formats: Formats,
+): string[] {
+  if (!bookings[0]) return [];
+  const own = clashesAround(studio, bookings[0].date).filter(({ earlier, later }) =>
+    bookings.some(({ id }) => id === earlier.id || id === later.id),
+  );
+  return theFirstFew([
+    ...bookings.flatMap((booking) => timeOffWarnings(studio, booking, formats)),
+    ...own.map((clash) => inWords(clash, formats)),
   ]);
 }
 

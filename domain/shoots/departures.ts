@@ -6,9 +6,10 @@ import { zoneInWords } from "../places/zones";
 import type { Shoot } from "../records";
 import type { Studio } from "../studio";
 import { clockAtMinute, type Day, daysAfter, MINUTE_IN_MS, MINUTES_IN_DAY } from "../time";
-import { type Appointment, appointmentsOf, isStillToDo } from "./schedule";
+import { type Appointment, appointmentsOf } from "./schedule";
 import { shootsOn } from "./shootList";
 import { startMinute } from "./slots";
+import { isStillToDo } from "./status";
 import { tripsOn } from "./trips";
 
 /** The instant to set out, unless one is already there from the slot before. */

@@ -20,10 +20,12 @@ export interface DayMarks {
   names: { text: string; isOff: boolean }[];
 }
 
-/** In time order, cancelled shoots included. A mini-session day stands for all of its shoots. */
+/** In time order, cancelled shoots included. A mini-session day stands for its shoots on that date. */
 function bookingsOfMonth(studio: Studio, month: Month): (Shoot | MiniDay)[] {
   const range = { from: month, to: month };
-  const shoots = shootsIn(studio, range).filter((shoot) => !miniDayOf(studio, shoot));
+  const shoots = shootsIn(studio, range).filter(
+    (shoot) => miniDayOf(studio, shoot)?.date !== shoot.date,
+  );
   return sortedBy(
     [...miniDaysIn(studio, range), ...shoots],
     (booking) => booking.date + firstStart(booking),

@@ -6,10 +6,10 @@ import type { Shoot, Slot } from "../records";
 import type { Studio } from "../studio";
 import { type Day, daysAfter, MINUTES_IN_DAY, type Month, type Now } from "../time";
 import { periodOfSlot } from "./running";
-import { shootsIn, shootsOn } from "./shootList";
+import { firstStart, shootsIn, shootsOn } from "./shootList";
 import { endMinute } from "./slots";
-import { isActive } from "./status";
-import { tripsOn } from "./trips";
+import { isActive, isStillToDo } from "./status";
+import { tripIdOf, tripsOn } from "./trips";
 
 const BUSY_FROM_SLOTS = 3;
 
@@ -51,8 +51,16 @@ export function runningInto(studio: Studio, day: Day): Appointment[] {
   );
 }
 
-export const isStillToDo = (shoot: Shoot): boolean =>
-  isActive(shoot) && shoot.status !== "completed";
+/** The minutes of the journey that leads to this slot. Only a trip's first has any. */
+export function travelTo(studio: Studio, { shoot, slot }: Appointment): number {
+  if (slot.start !== firstStart(shoot)) return 0;
+  const trip = tripIdOf(studio, shoot);
+  if (trip === shoot.id) return shoot.travelMinutes;
+  const first = shootsOn(studio, shoot.date).find(
+    (other) => isActive(other) && tripIdOf(studio, other) === trip,
+  );
+  return first?.id === shoot.id ? shoot.travelMinutes : 0;
+}
 
 /** The slot that is under way, or else the next. */
 export function nextAppointment(appointments: Appointment[], now: Now): Appointment | undefined {

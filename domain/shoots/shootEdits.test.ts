@@ -134,7 +134,8 @@ for (const field of Object.keys(shootFormSchema("£", TODAY).fields)) {
       [booked.id]: (device) => openEditor(device)(fields),
     };
     for (const [id, save] of Object.entries(saves)) {
-      const device = await deviceWith([mara, ines, booked]);
+      const minis = { ...booked, kind: "miniDay", id: "autumn-minis", title: "Minis" };
+      const device = await deviceWith([mara, ines, booked, minis]);
       await save(device);
       const studio = (await device.restart()).studio();
       assert.deepEqual(read(studio, studio.shoot.get(id)), expected);

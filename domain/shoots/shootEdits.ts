@@ -15,7 +15,9 @@ import {
 import { usualDueDays } from "../followUp/terms";
 import type { Formats } from "../formats";
 import { typedMoney } from "../inputRules";
-import { paymentsOf } from "../payments/balance";
+import { membershipAfter } from "../miniDays/miniDays";
+import { excess } from "../money";
+import { netPaid, paymentsOf } from "../payments/balance";
 import { keepTotalInBounds } from "../payments/bill";
 import { agreedToday } from "../payments/due";
 import type { Content, Payment, Shoot, ShootStatus } from "../records";
@@ -24,6 +26,8 @@ import type { Studio } from "../studio";
 import type { Day } from "../time";
 import { adjustPaid, dayPaid } from "./amountPaid";
 import { companionsOf } from "./bookingForm";
+import { knowingly } from "./overlaps";
+import { moneyToField } from "./priceForm";
 import { type ShootForm, shootFromForm, shootToForm } from "./shootForm";
 import { statusesAfter } from "./status";
 import { withEntered } from "./unread";
@@ -76,7 +80,7 @@ function checked(change: Change, today: Day): Change {
 }
 
 export function bookShoot(id: string, form: ShootForm, currency: string): Edit {
-  return (studio, context) => {
+  return knowingly((studio, context) => {
     const { fields, companions } = readForm(studio, form, currency, context);
     const { tax } = settingsOf(studio);
     keepTotalInBounds(studio, { id, price: fields.price, tax });
@@ -84,6 +88,7 @@ export function bookShoot(id: string, form: ShootForm, currency: string): Edit {
       ...companions,
       create("shoot", id, {
         ...fields,
+        ...membershipAfter(studio, undefined, fields),
         dueDays: usualDueDays(studio, fields.typeId),
         tax,
         createdAt: context.now,
@@ -96,11 +101,11 @@ export function bookShoot(id: string, form: ShootForm, currency: string): Edit {
         context,
       ),
     ];
-  };
+  });
 }
 
 export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: string): Edit {
-  return (studio, context) => {
+  return knowingly((studio, context) => {
     if (sameJson(opened.form, form)) return [];
     const { shoot, payments } = opened;
     const { fields, companions } = readForm(studio, form, currency, context);
@@ -120,7 +125,11 @@ export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: stri
       ...companions,
       // Revived for any change, since even a payment is lost with its shoot.
       checked(
-        saveChanges<Shoot>(shoot, (current) => ({ ...changed, ...withEntered(current, entered) })),
+        saveChanges<Shoot>(shoot, (current) => ({
+          ...changed,
+          ...membershipAfter(studio, current, { ...current, ...changed }),
+          ...withEntered(current, entered),
+        })),
         context.today,
       ),
       ...reattach(studio, shoot.id, opened.form.checklists, form.checklists),
@@ -131,9 +140,34 @@ export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: stri
         context,
       ),
     ];
-  };
+  });
 }
 
 export function moveToStatus(shoot: Shoot, status: ShootStatus): Edit {
-  return (_studio, { today }) => [checked(update(shoot, { status }), today)];
+  return knowingly((_studio, { today }) => [checked(update(shoot, { status }), today)]);
+}
+
+export function completeAll(shoots: Shoot[]): Edit {
+  return (_studio, { today }) =>
+    shoots.map((shoot) => checked(update(shoot, { status: "completed" }), today));
+}
+
+/** Books what the editor holds as a new shoot, without what the first client paid or had noted. */
+export function bookInPlaceOf(
+  opened: OpenedShoot,
+  id: string,
+  form: ShootForm,
+  formats: Formats,
+): Edit {
+  const paid = excess(typedMoney(form.paidAmount, formats.currency), netPaid(opened.payments));
+  return (studio, context) => {
+    const anew = <Part>(part: Part): Part => ({ ...part, id: context.newId() });
+    const own = {
+      paidAmount: moneyToField(paid, formats),
+      notes: form.notes === opened.form.notes ? "" : form.notes,
+      slots: form.slots.map(anew),
+      checklists: form.checklists.map(anew),
+    };
+    return bookShoot(id, { ...form, ...own }, formats.currency)(studio, context);
+  };
 }

@@ -5,6 +5,7 @@ import { unlessBlank } from "@/utils/text";
 import { type Attachment, checklistsOf, copyOf } from "../checklists/attachments";
 import type { Formats } from "../formats";
 import { dayRule, moneyRule, optionalText, TEXT_LIMITS, textRule } from "../inputRules";
+import { miniDayOf } from "../miniDays/miniDays";
 import { balanceOf } from "../payments/balance";
 import {
   type Booking,
@@ -97,6 +98,7 @@ export function copyToForm(
   const { slots, checklists, notes } = shootToForm(studio, shoot, formats);
   return {
     ...newShootForm(shoot, studio.client.get(shoot.clientId)?.id ?? "", formats),
+    miniDayId: miniDayOf(studio, shoot)?.id ?? "",
     slots: slots.map((slot) => ({ ...slot, id: newId() })),
     checklists: checklists.map((list) => ({ ...list, id: newId() })),
     notes,

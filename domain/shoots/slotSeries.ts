@@ -1,5 +1,7 @@
 import { object, type ObjectSchema, string } from "yup";
 
+import { sortedBy } from "@/utils/collections";
+
 import { minutesProblem, minutesRule, readMinutes, textRule } from "../inputRules";
 import { clockAtMinute, type ClockTime, minuteOfDay, MINUTES_IN_DAY } from "../time";
 import { type SlotForm, slotToForm } from "./bookingForm";
@@ -41,11 +43,15 @@ export const seriesFormSchema: ObjectSchema<SeriesForm> = object({
 export const seriesOf = (form: SeriesForm): Span[] =>
   minutesOf(form).map(({ from, to }) => ({ start: clockAtMinute(from), end: clockAtMinute(to) }));
 
-/** New slots take over the old ones' ids, by start and then in order, so that bookings follow. */
+/**
+ * New slots take over the old ones' ids in order, so that bookings follow. If they only add to the
+ * old ones, everyone keeps their start.
+ */
 export function inPlaceOf(old: SlotForm[], spans: Span[], newId: () => string): SlotForm[] {
-  const unmatched = old.filter((slot) => !spans.some(({ start }) => start === slot.start));
-  return spans.map((span) => {
-    const heir = old.find(({ start }) => start === span.start) ?? unmatched.shift();
+  const inOrder = sortedBy(old, ({ start }) => start);
+  const onlyAdds = old.every((slot) => spans.some(({ start }) => start === slot.start));
+  return spans.map((span, position) => {
+    const heir = onlyAdds ? old.find(({ start }) => start === span.start) : inOrder[position];
     return slotToForm({ id: heir?.id ?? newId(), label: heir?.label, ...span });
   });
 }

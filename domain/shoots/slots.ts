@@ -23,6 +23,23 @@ export function overlap(a: Span, b: Span): boolean {
   return startMinute(a) < endMinute(b) && startMinute(b) < endMinute(a);
 }
 
+const timesOf = (spans: readonly Span[]): string =>
+  spans
+    .map((span) => `${startMinute(span)}-${endMinute(span)}`)
+    .sort()
+    .join();
+
+export const sameTimes = (a: readonly Span[], b: readonly Span[]): boolean =>
+  timesOf(a) === timesOf(b);
+
+/** The slot with other times, in minutes from its day's 00:00. */
+export const retimed = <S extends Span>(slot: S, from: number, to: number): S => ({
+  ...slot,
+  start: clockAtMinute(from),
+  end: clockAtMinute(to),
+  endsNextDay: to >= MINUTES_IN_DAY || undefined,
+});
+
 /** From the first start to the last end. */
 export const wholeSpan = (spans: readonly Span[]): Span =>
   spans.reduce((whole, span) => {

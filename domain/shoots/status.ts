@@ -17,3 +17,6 @@ export const canMoveTo = ({ status }: Shoot, next: ShootStatus): boolean =>
   next !== status && MOVES[status].includes(next);
 
 export const isActive = (shoot: Pick<Shoot, "status">): boolean => shoot.status !== "cancelled";
+
+export const isStillToDo = (shoot: Pick<Shoot, "status">): boolean =>
+  isActive(shoot) && shoot.status !== "completed";

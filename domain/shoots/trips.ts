@@ -1,7 +1,7 @@
 import { groupBy, sortedBy } from "@/utils/collections";
 
 import { clientNameOf } from "../clients/clientList";
-import { miniDaysOn } from "../miniDays/miniDays";
+import { belongsTo, type Member, miniDaysOn } from "../miniDays/miniDays";
 import type { Coordinates } from "../records";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
@@ -54,10 +54,11 @@ function tripOf(members: Named[]): Trip {
   };
 }
 
-/** A shoot that was moved off its mini-session day travels alone. Those of a deleted day don't. */
-function tripIdOf(studio: Studio, { id, date, miniDayId }: TimedBooking): string {
-  const hasLeft = (studio.miniDay.get(miniDayId)?.date ?? date) !== date;
-  return !miniDayId || hasLeft ? id : miniDayId;
+/** The families of a mini-session day share one journey, even once the day is deleted. */
+export function tripIdOf(studio: Studio, booking: Member & { id: string }): string {
+  const { id, miniDayId = id } = booking;
+  const day = studio.miniDay.get(miniDayId) ?? studio.trash.get(miniDayId);
+  return !miniDayId || (day?.kind === "miniDay" && !belongsTo(day, booking)) ? id : miniDayId;
 }
 
 /** A draft takes the place of the stored record with its id. */
@@ -79,8 +80,9 @@ export function tripsOn(studio: Studio, day: Day, draft?: TimedBooking): Trip[] 
   ];
   // The shoots of a day that is being edited will follow its slots, which stand in for them.
   const bookings = stored.filter(
-    ({ id, miniDayId }) => !draft || (id !== draft.id && miniDayId !== draft.id),
+    (booking) => !draft || (booking.id !== draft.id && tripIdOf(studio, booking) !== draft.id),
   );
-  if (draft?.date === day) bookings.push({ ...draft, name: "this booking", what: "" });
+  if (draft?.date === day)
+    bookings.push({ ...studio.shoot.get(draft.id), ...draft, name: "this booking", what: "" });
   return Array.from(groupBy(bookings, (booking) => tripIdOf(studio, booking)).values(), tripOf);
 }

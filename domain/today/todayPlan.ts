@@ -5,15 +5,9 @@ import { type Hundredths, plus } from "../money";
 import { totalsOf } from "../payments/balance";
 import type { Booking } from "../records";
 import { periodOfSlot } from "../shoots/running";
-import {
-  type Appointment,
-  appointmentsOf,
-  isStillToDo,
-  nextAppointment,
-  planOf,
-} from "../shoots/schedule";
+import { type Appointment, appointmentsOf, nextAppointment, planOf } from "../shoots/schedule";
 import { shootsStillRunning } from "../shoots/shootList";
-import { isActive } from "../shoots/status";
+import { isActive, isStillToDo } from "../shoots/status";
 import type { Studio } from "../studio";
 import type { Now } from "../time";
 import { slotInOvertime } from "./overtime";

@@ -110,7 +110,12 @@ const anyRecords = fc
     const clients = people.map((fields) => record("client", fields));
     const days = miniDays.map((fields) => record("miniDay", fields));
     const booked = shoots.flatMap(({ owner, day, payments, ...fields }) => {
-      const miniSlot = days[day] && { miniDayId: days[day].id, date: days[day].date };
+      // A completed family may have been shot before its day moved.
+      const stayed = fields.status === "completed" && fields.date !== days[day]?.date;
+      const miniSlot = days[day] && {
+        miniDayId: days[day].id,
+        ...(stayed ? { miniDate: fields.date } : { date: days[day].date }),
+      };
       const made = shoot(clients[owner] ?? { id: "deleted" }, { ...fields, ...miniSlot });
       return [made, ...payments.map((each) => payment(made, each.amount, each))];
     });

@@ -13,7 +13,7 @@ import { typeOf } from "../shoots/shootTypes";
 import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
 import { writeCsv } from "./csv";
-import { MINI_DAY_STATUS, miniDayNames } from "./miniDayNames";
+import { MINI_DAY_STATUS, writeMiniDayCell } from "./miniDayNames";
 import { writePaymentLines } from "./paymentLines";
 import { bookingKeyOf, clientKeyOf } from "./rowKeys";
 import { asPhone, asText, onOneLine } from "./spreadsheetText";
@@ -42,8 +42,6 @@ export function shootsCsv(studio: Studio, formats: Formats): Promise<string[]> {
   const { editableMoney: money } = formats;
   const currency = asText(formats.currency);
   const introduced = new Set<Client | undefined>();
-  const nameOf = (day?: MiniDay): string | undefined =>
-    day && miniDayNames(studio, day.date).get(day);
 
   function rowOf(booking: Shoot | MiniDay): Row {
     if (booking.kind === "miniDay") return { booking, day: booking };
@@ -80,8 +78,10 @@ export function shootsCsv(studio: Studio, formats: Formats): Promise<string[]> {
       "Delivered on": ({ shoot }) => shoot?.deliveredOn,
       "Gallery link": ({ shoot }) => asText(shoot?.galleryUrl),
       Coordinates: ({ booking }) => asText(coordinatesInWords(booking.coordinates)),
-      "Mini-session day": ({ day, shoot }) =>
-        asText(nameOf(shoot ? miniDayOf(studio, shoot) : day)),
+      "Mini-session day": ({ booking }) => {
+        const day = booking.kind === "shoot" ? miniDayOf(studio, booking) : booking;
+        return asText(day && writeMiniDayCell(studio, day, booking.date));
+      },
       "Slot price": ({ day }) => day && money(toHundredths(day.price)),
       "Slot deposit": ({ day }) => day && money(toHundredths(day.deposit)),
       Slots: ({ booking }) => asText(slotLines(booking)),

@@ -11,25 +11,19 @@ import { PlaceFields } from "@/components/shootEditor/PlaceFields";
 import { SlotFields } from "@/components/shootEditor/SlotFields";
 import { BookingLight, ClashWarning } from "@/components/shootEditor/TimeAdvice";
 import { TypeField } from "@/components/shootEditor/TypeField";
-import { Caption } from "@/components/Txt";
-import { together } from "@/domain/edits";
-import {
-  miniDayFormSchema,
-  miniDayToForm,
-  saveMiniDay,
-  shootsToCome,
-} from "@/domain/miniDays/miniDayEdits";
+import { miniDayFormSchema, miniDayToForm, saveMiniDay } from "@/domain/miniDays/miniDayEdits";
 import { packageNamed } from "@/domain/priceList/packages";
 import { proposedBooking } from "@/domain/shoots/proposals";
 import { typeOf } from "@/domain/shoots/shootTypes";
-import { daysBetween, isDay } from "@/domain/time";
+import { isDay } from "@/domain/time";
 import { useInitialValue } from "@/hooks/useInitialValue";
 import { usePageEditor } from "@/hooks/usePageEditor";
 import { useSetting } from "@/hooks/usePlanner";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import type { RouteProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
-import { askAboutMove, insistOnRightDay } from "@/store/shootQuestions";
+import { insistOnMoves } from "@/store/miniDayActions";
+import { insistOnRightDay } from "@/store/shootQuestions";
 
 export function MiniDayEditorScreen({
   navigation,
@@ -56,12 +50,9 @@ export function MiniDayEditorScreen({
     initial,
     async toEdit(form) {
       await insistOnRightDay(form);
-      const moved = await askAboutMove(
-        opened ? shootsToCome(studio, opened) : [],
-        daysBetween(initial.date, form.date),
-      );
-      return together(saveMiniDay(id, opened, form, formats), moved);
+      return insistOnMoves(saveMiniDay(id, opened, form, formats));
     },
+    confirmation: opened && "Mini-session day saved",
     onStored: () => (opened ? navigation.goBack() : navigation.replace("MiniDay", { id })),
   });
   const { control } = editor.form;
@@ -73,11 +64,6 @@ export function MiniDayEditorScreen({
 
   return (
     <FormPage title="Mini-session day" editor={editor}>
-      {opened && (
-        <Caption>
-          Booked shoots follow a new date, place or slot time, and keep their package and price.
-        </Caption>
-      )}
       <TextField
         control={control}
         name="title"

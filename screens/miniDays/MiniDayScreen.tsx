@@ -1,22 +1,20 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { MoreActions } from "@/components/ActionsMenu";
 import { FigureTile, TilePair } from "@/components/FigureTile";
 import { RowCard } from "@/components/FlatCard";
 import { IconRow } from "@/components/IconRow";
 import { LinkButton } from "@/components/LinkButton";
-import { MessageSheet } from "@/components/MessageSheet";
+import { MiniDayTiles } from "@/components/miniDays/MiniDayTiles";
 import { MiniSlots } from "@/components/miniDays/MiniSlots";
 import { GonePage } from "@/components/page/GonePage";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TopBar } from "@/components/page/TopBar";
-import { PillButton } from "@/components/PillButton";
 import { PlaceRow } from "@/components/places/PlaceRow";
-import { Row } from "@/components/Stack";
+import { Row, Stack } from "@/components/Stack";
 import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
-import { Txt } from "@/components/Txt";
+import { Caption, Txt } from "@/components/Txt";
 import { remove } from "@/domain/edits";
-import { openTimesOf } from "@/domain/messages";
 import { bookedInWords, shootsOfMiniDay } from "@/domain/miniDays/miniDays";
 import { toHundredths } from "@/domain/money";
 import { totalsOf } from "@/domain/payments/balance";
@@ -30,7 +28,6 @@ import { dotted } from "@/utils/text";
 export function MiniDayScreen({ navigation, route }: RouteProps<"MiniDay">): ReactElement {
   const { id } = route.params;
   const { studio, formats } = useSurroundings();
-  const [openTimes, setOpenTimes] = useState<string>();
   const day = studio.miniDay.get(id);
   if (!day) return <GonePage thing="mini-session day" />;
   const { received, remaining } = totalsOf(studio, shootsOfMiniDay(studio, day));
@@ -62,19 +59,12 @@ export function MiniDayScreen({ navigation, route }: RouteProps<"MiniDay">): Rea
         </TopBar>
       }
     >
-      <Txt variant="heading">{day.title}</Txt>
-      <RowCard>
-        <IconRow
-          icon="calendar"
-          title={formats.fullDay(day.date)}
-          detail={dotted(
-            typeOf(studio, day).name,
-            day.package?.name,
-            `${formats.money(toHundredths(day.price))} a slot`,
-          )}
-        />
-        <PlaceRow booking={day} />
-      </RowCard>
+      <Stack>
+        <Txt variant="heading">{day.title}</Txt>
+        <Caption numberOfLines={2}>{dotted(formats.fullDay(day.date), day.location)}</Caption>
+      </Stack>
+      <MiniDayTiles day={day} />
+      <MiniSlots day={day} />
       <TilePair>
         <FigureTile label="Booked" figure={bookedInWords(studio, day)} />
         <FigureTile
@@ -83,20 +73,15 @@ export function MiniDayScreen({ navigation, route }: RouteProps<"MiniDay">): Rea
           note={remaining > 0 ? `${formats.money(remaining)} to come` : undefined}
         />
       </TilePair>
-      <PillButton
-        main
-        label="Share open times"
-        onPress={() => setOpenTimes(openTimesOf(studio, day, Date.now(), formats))}
-      />
-      <MiniSlots day={day} />
-      <EarlierVersionsLink id={id} />
-      {openTimes && (
-        <MessageSheet
-          title="Open times"
-          message={openTimes}
-          onClose={() => setOpenTimes(undefined)}
+      <RowCard>
+        <PlaceRow booking={day} />
+        <IconRow
+          icon="pricetag"
+          title={`${formats.money(toHundredths(day.price))} a slot`}
+          detail={dotted(typeOf(studio, day).name, day.package?.name)}
         />
-      )}
+      </RowCard>
+      <EarlierVersionsLink id={id} />
     </ScrollPage>
   );
 }
