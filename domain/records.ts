@@ -100,6 +100,8 @@ export interface ShootType extends Envelope, Terms {
   turnaroundSince?: Day;
   /** Work that came into the editing queue under one of these stays there. */
   earlierTurnarounds?: Turnaround[];
+  /** The templates that each new booking gets a copy of. */
+  checklistIds?: string[];
 }
 
 export interface Package extends Envelope {
@@ -268,6 +270,13 @@ export interface ChecklistItem {
   /** On the shoot's clock. It makes its list a run sheet. */
   time?: ClockTime;
   place?: string;
+  /** From the shoot's day, and negative before it. It makes the item a step. */
+  dueDays?: number;
+  /** The day on which a shoot's step was attached, or given its day. */
+  datedOn?: Day;
+  putOffUntil?: Day;
+  /** The message whose sending ticks it. */
+  messageId?: string;
   /** Where it is absent, the list's stamp applies. */
   updatedAt?: Stamp;
   /** A deleted item stays in its list, or a merge would revive it. */

@@ -1,4 +1,4 @@
-import { array, object, type ObjectSchema, string } from "yup";
+import { array, number, object, type ObjectSchema, string } from "yup";
 
 import { differences, sameJson } from "@/utils/json";
 import { unlessBlank } from "@/utils/text";
@@ -33,6 +33,8 @@ const lineRule = object({
   text: string().defined().test(formTest(itemProblem)),
   time: string(),
   place: string(),
+  dueDays: number(),
+  messageId: string(),
 });
 
 export const checklistFormSchema: ObjectSchema<ChecklistForm> = object({

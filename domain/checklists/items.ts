@@ -6,7 +6,16 @@ import { isReadable } from "../recordShapes";
 
 export type StampedItem = Omit<ChecklistItem, "order"> & Version;
 
-const NEVER_COPIED = ["id", "order", "done", "updatedAt", "deleted", "stamps"] as const;
+const NEVER_COPIED = [
+  "id",
+  "order",
+  "done",
+  "datedOn",
+  "putOffUntil",
+  "updatedAt",
+  "deleted",
+  "stamps",
+] as const;
 
 /** What an item says. Copies and editors carry all of it, also the fields that they don't know. */
 export type ItemContent = Omit<ChecklistItem, (typeof NEVER_COPIED)[number]>;

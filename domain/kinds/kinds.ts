@@ -54,6 +54,8 @@ interface KindDescription<R, Fields> {
   internal?: true;
 }
 
+const dueDays = field(between(-9999, 9999), "dueDays");
+
 export const ITEM_FIELDS: FieldDescriptions<Omit<ChecklistItem, "stamps">> = {
   id: text(null),
   text: text("Item"),
@@ -61,6 +63,10 @@ export const ITEM_FIELDS: FieldDescriptions<Omit<ChecklistItem, "stamps">> = {
   done: maybe(flag("Done")),
   time: maybe(clock("Time")),
   place: maybe(text("Place")),
+  dueDays: maybe(dueDays("Day")),
+  datedOn: maybe(day(null)),
+  putOffUntil: maybe(day(null)),
+  messageId: maybe(text(null)),
   updatedAt: maybe(instant(null)),
   deleted: maybe(flag(null)),
 };
@@ -88,7 +94,7 @@ const bookingGroups: (keyof Booking)[][] = [
 ];
 
 const termFields: FieldDescriptions<Terms> = {
-  dueDays: maybe(field(between(-9999, 9999), "dueDays")("Balance due")),
+  dueDays: maybe(dueDays("Balance due")),
   turnaroundDays: maybe(field(between(0, 9999))("Turnaround in days")),
 };
 
@@ -141,6 +147,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       ...termFields,
       turnaroundSince: maybe(day(null)),
       earlierTurnarounds: maybe(turnarounds(null)),
+      checklistIds: maybe(field(listOf(isText))(null)),
     },
     together: [["turnaroundDays", "turnaroundSince", "earlierTurnarounds"]],
     onToday: "all",
