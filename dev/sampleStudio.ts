@@ -1,4 +1,5 @@
 import type { ItemContent } from "@/domain/checklists/items";
+import { BOOKED, PAYMENT_DUE, SEE_YOU_SOON } from "@/domain/messages/builtInMessages";
 import type {
   BookedPackage,
   ChecklistItem,
@@ -196,6 +197,12 @@ export function sampleStudio(today: Day): Envelope[] {
       .map((payment) => ({ shootId: idOf("shoot", number), ...payment, method: "Bank transfer" })),
   );
 
+  const reworded = {
+    ...SEE_YOU_SOON,
+    updatedAt,
+    body: SEE_YOU_SOON.body.replace("If anything", "Wear shoes that you can walk in. If anything"),
+  };
+
   return [
     ...all(
       "client",
@@ -294,6 +301,27 @@ export function sampleStudio(today: Day): Envelope[] {
       },
     ]).map((lookedAt) => ({ ...lookedAt, deleted: true })),
     ...all("snooze", [{ shootId: idOf("shoot", 12), about: "balance", until: day(-1) }]),
+    ...all("message", [
+      {
+        title: "Ask for a review",
+        body: "Hi {name},\n\nIf you enjoyed your {shoot}, a short review would mean a lot.\n\nThank you!\n{studio name}",
+      },
+    ]),
+    reworded,
+    ...all(
+      "sentMessage",
+      [
+        { message: BOOKED, shoot: 4, daysAway: -20 },
+        { message: PAYMENT_DUE, shoot: 12, daysAway: -8 },
+      ].map(({ message, shoot, daysAway }) => ({
+        shootId: idOf("shoot", shoot),
+        messageId: message.id,
+        title: message.title,
+        sentAt: at(daysAway, "12:15"),
+        channel: "text" as const,
+        confirmed: true,
+      })),
+    ),
     ...all("reminder", [
       { title: "Charge spare batteries", dueAt: at(0, "08:30"), done: false },
       {

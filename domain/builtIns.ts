@@ -1,3 +1,4 @@
+import { BUILT_IN_MESSAGES } from "./messages/builtInMessages";
 import { type ChecklistTemplate, DAWN_OF_TIME, type KnownRecord, type ShootType } from "./records";
 
 // Fixed ids and the oldest stamp: a new device neither doubles these nor resets a changed one.
@@ -30,5 +31,8 @@ const STARTER_CHECKLISTS = [
 
 /** Present on every device, and stored only once they are changed. */
 export const BUILT_INS: ReadonlyMap<string, KnownRecord> = new Map(
-  [...BUILT_IN_TYPES, ...STARTER_CHECKLISTS].map((record) => [record.id, record]),
+  [...BUILT_IN_TYPES, ...STARTER_CHECKLISTS, ...BUILT_IN_MESSAGES].map((record) => [
+    record.id,
+    record,
+  ]),
 );

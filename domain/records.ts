@@ -53,6 +53,8 @@ export interface Client extends Envelope, TwinMarks {
   email?: string;
   social?: string;
   birthday?: Birthday;
+  /** What messages call them, where their name suggests something else. */
+  greeting?: string;
   /** What an import knew it by, so that the same file adds nothing even after edits. */
   importKey?: string;
   /** The event's title that it was named by. While that is its name, a later file may know better. */
@@ -326,6 +328,34 @@ export interface Snooze extends Envelope {
   until: Day;
 }
 
+/** A text for clients. Its details, such as `{date}`, are filled in for each shoot. */
+export interface Message extends Envelope {
+  kind: "message";
+  title: string;
+  body: string;
+}
+
+export const CHANNELS = ["text", "email", "share", "copy"] as const;
+export type Channel = (typeof CHANNELS)[number];
+
+/** That a message left the app. Each time is a record, so that two devices both keep theirs. */
+export interface SentMessage extends Envelope {
+  kind: "sentMessage";
+  shootId: string;
+  messageId: string;
+  /** The message's, at the time. */
+  title: string;
+  sentAt: Stamp;
+  channel: Channel;
+  /** Set if the system said that it was sent. Otherwise it was only handed to another app. */
+  confirmed?: boolean;
+  /** When the shoot was then to begin, which shows whether it has moved since. */
+  shootStart?: string;
+  /** The step that it ticked. */
+  checklistId?: string;
+  itemId?: string;
+}
+
 export const APPEARANCES = ["system", "light", "dark"] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
@@ -384,6 +414,8 @@ export type KnownRecord =
   | Note
   | Reminder
   | Snooze
+  | Message
+  | SentMessage
   | Expense
   | MiniDay
   | DayOff
