@@ -35,6 +35,8 @@ export interface Formats {
   mediumDay(day: Day): string;
   /** `12 June`. */
   dayAndMonth(day: Day): string;
+  /** `12 Jun`. */
+  shortDayAndMonth(day: Day): string;
   /** `12 June 2027`. */
   dayWithYear(day: Day): string;
   /** `12 Jun 2027`. */
@@ -133,6 +135,7 @@ export function createFormats(conventions: Conventions, chosenCurrency?: string)
     fullDay: (day) => `${weekdayName(day)}${comma} ${withYear(day)}`,
     mediumDay: (day) => `${weekdayName(day).slice(0, 3)}${comma} ${withYear(day)}`,
     dayAndMonth: (day) => dayAndMonth(day),
+    shortDayAndMonth: (day) => dayAndMonth(day, shortMonth(day)),
     dayWithYear: (day) => withYear(day),
     shortDay: (day) => withYear(day, shortMonth(day)),
     month: (month) => `${monthName(month)} ${month.slice(0, 4)}`,

@@ -33,9 +33,7 @@ test("a wedding is booked, moved, overdue, paid and delivered, and each report h
 
   await onDay("2027-06-06", "/today");
   await app.tapAll("£2,000 overdue, Amara Okafor", "Remind");
-  await expect(app.field("Message")).toHaveValue(
-    /balance of £2,000 .* due on Saturday 5 June 2027/,
-  );
+  await expect(app.field("Message")).toHaveValue(/balance of £2,000, due on Saturday 5 June,/);
   await app.tapAll(
     "Close",
     "Amara Okafor, £2,000 overdue since 5 Jun 2027",
@@ -151,7 +149,7 @@ test("a late deposit is reminded of and given more time; tax is dropped and prin
   });
   await app.open("/today", [amara, booked]);
   await app.tapAll("£200 missing in deposits", "Remind");
-  await expect(app.field("Message")).toHaveValue(/deposit of £200 .* 14 January 2027/);
+  await expect(app.field("Message")).toHaveValue(/deposit of £200, due on Thursday 14 January,/);
   await app.tapAll("Close", "Amara Okafor, £200 missing since 14 Jan 2027", "Details");
   await app.tap("Deposit");
   await app.setDay("Due date", "20 June 2027");

@@ -10,9 +10,9 @@ test.use({
 
 const amara = client("Amara Okafor", { phone: "+44 7700 900123" });
 
-async function shared(app) {
-  await app.tap("Share");
-  await expect(app.text("Copied, ready to paste")).toBeVisible();
+async function copied(app) {
+  await app.tap("Copy");
+  await expect(app.text("Copied")).toBeVisible();
   return app.page.evaluate(() => navigator.clipboard.readText());
 }
 
@@ -55,10 +55,9 @@ test("with no network: a wedding abroad that runs past midnight", async ({ app, 
 
   await app.tap(/^Central Park, 45 min travel · Sunset 20:2/);
   await expect(app.group("Light")).toContainText("Golden hour");
-  await app.tapAll("Close", "Share");
-  await app.tap("Confirmation as text");
-  const message = await shared(app);
-  expect(message).toContain("15:00–17:00, 20:00–01:00 next day\nCentral Park");
+  await app.tapAll("Close", "Message");
+  const message = await copied(app);
+  expect(message).toContain("15:00–17:00 and 20:00–01:00 next day\nPlace: Central Park");
   await app.tap("Share");
   const file = await app.download("Confirmation as a calendar file");
   expect(file).toContain("DTEND:20270613T050000Z");
@@ -73,10 +72,10 @@ test("with no network: a wedding abroad that runs past midnight", async ({ app, 
   await page.evaluate(
     () => void (window.open = (link) => (window.opened = [...(window.opened ?? []), link])),
   );
-  await app.tap("Text");
+  await app.tapAll("Text", "Text +44 7700 900123");
   await app.tap("Directions");
   expect(await page.evaluate(() => window.opened)).toEqual([
-    "sms:+447700900123",
+    expect.stringContaining("sms:+447700900123?&body=Hi%20Amara%2C%0A%0ANot%20long%20now"),
     "https://maps.apple.com/?daddr=40.7812%2C-73.9665",
   ]);
 });

@@ -11,6 +11,8 @@ import { ClientEditorScreen } from "@/screens/clients/ClientEditorScreen";
 import { ClientScreen } from "@/screens/clients/ClientScreen";
 import { AttentionScreen } from "@/screens/followUp/AttentionScreen";
 import { EditingQueueScreen } from "@/screens/followUp/EditingQueueScreen";
+import { MessageEditorScreen } from "@/screens/messages/MessageEditorScreen";
+import { MessagesScreen } from "@/screens/messages/MessagesScreen";
 import { MiniDayEditorScreen } from "@/screens/miniDays/MiniDayEditorScreen";
 import { MiniDayScreen } from "@/screens/miniDays/MiniDayScreen";
 import { MiniDaysScreen } from "@/screens/miniDays/MiniDaysScreen";
@@ -66,6 +68,7 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
         <Pages.Screen name="Money" component={MoneyScreen} />
         <Pages.Screen name="People" component={PeopleScreen} />
         <Pages.Screen name="Client" component={ClientScreen} />
+        <Pages.Screen name="Messages" component={MessagesScreen} />
         <Pages.Screen name="Checklists" component={ChecklistsScreen} />
         <Pages.Screen name="ShootChecklist" component={ShootChecklistScreen} />
         <Pages.Screen name="Workspace" component={WorkspaceScreen} />
@@ -92,6 +95,8 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
           <Pages.Screen name="EditShootChecklist" component={ShootChecklistEditorScreen} />
           <Pages.Screen name="NewRunSheet" component={PasteRowsScreen} />
           <Pages.Screen name="AddRows" component={PasteRowsScreen} />
+          <Pages.Screen name="NewMessage" component={MessageEditorScreen} />
+          <Pages.Screen name="EditMessage" component={MessageEditorScreen} />
           <Pages.Screen name="NewNote" component={NoteEditorScreen} />
           <Pages.Screen name="EditNote" component={NoteEditorScreen} />
           <Pages.Screen name="NewReminder" component={ReminderEditorScreen} />

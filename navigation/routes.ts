@@ -36,6 +36,9 @@ export type AppRoutes = {
   Statistics: undefined;
   Unpaid: { before?: string } | undefined;
   Settings: undefined;
+  Messages: undefined;
+  NewMessage: undefined;
+  EditMessage: { id: string };
   PriceList: undefined;
   NewPackage: { typeId?: string } | undefined;
   EditPackage: { id: string };

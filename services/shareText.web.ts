@@ -1,5 +1,15 @@
+import { copyText } from "./sending/copyText";
+import type { Outcome } from "./sending/outcome";
+
 /** Many browsers have no share sheet, and all have a clipboard. */
-export async function shareText(message: string): Promise<"copied"> {
-  await navigator.clipboard.writeText(message);
-  return "copied";
+export async function shareText(text: string): Promise<Outcome> {
+  if (!navigator.canShare?.({ text })) return copyText(text);
+  try {
+    await navigator.share({ text });
+    return "unknown";
+  } catch (error) {
+    return error instanceof DOMException && error.name === "AbortError"
+      ? "cancelled"
+      : copyText(text);
+  }
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { clientNameOf } from "@/domain/clients/clientList";
-import { type AttentionItem, putOff } from "@/domain/followUp/attention";
+import { type AttentionItem, isAboutMoney, putOff } from "@/domain/followUp/attention";
 import { acceptOverlaps } from "@/domain/shoots/overlaps";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { perform } from "@/store/perform";
@@ -26,7 +26,7 @@ export function AttentionButtons({ item }: { item: AttentionItem }): ReactElemen
   }
   return (
     <>
-      {(item.about === "balance" || item.about === "deposit") && <NudgeButton shoot={item.shoot} />}
+      {isAboutMoney(item) && <NudgeButton shoot={item.shoot} />}
       {item.about === "clash" && (
         <RoundButton
           label={spoken("Keep both", name)}

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { clientNameOf } from "@/domain/clients/clientList";
-import { attentionInWords, type AttentionItem } from "@/domain/followUp/attention";
+import { attentionInWords, type AttentionItem, isAboutMoney } from "@/domain/followUp/attention";
 import { ATTENTION_KINDS } from "@/domain/followUp/attentionKinds";
+import { remindedInWords } from "@/domain/messages/sentMessages";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { dotted } from "@/utils/text";
 
@@ -25,6 +26,7 @@ export function AttentionRow({ item, onOpen, children }: AttentionRowProps): Rea
       detail={dotted(
         returnsOn && `Until ${around.formats.shortDay(returnsOn)}`,
         attentionInWords(item, around),
+        isAboutMoney(item) && remindedInWords(shoot, around),
       )}
       onPress={() => onOpen(shoot.id)}
       control={children}

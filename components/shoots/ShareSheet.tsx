@@ -1,17 +1,13 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
-import { confirmationOf } from "@/domain/messages";
 import { balanceOf } from "@/domain/payments/balance";
 import type { Shoot } from "@/domain/records";
 import { isActive } from "@/domain/shoots/status";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useNow } from "@/hooks/useClock";
-import { useFormats } from "@/hooks/useFormats";
 import { useSetting, useStudio } from "@/hooks/usePlanner";
 import { exportCalendar, exportClientCalendar, exportStatement } from "@/store/exportActions";
 
 import { IconRow } from "../IconRow";
-import { MessageSheet } from "../MessageSheet";
 import { RowSection } from "../Section";
 import { Sheet } from "../Sheet";
 
@@ -19,28 +15,16 @@ export function ShareSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }
   const navigation = useAppNavigation();
   const studioName = useSetting("studioName");
   const studio = useStudio();
-  const formats = useFormats();
-  const now = useNow();
   const { paidAmount, remaining } = balanceOf(studio, shoot);
   const notice = isActive(shoot) ? "Confirmation" : "Cancellation";
-  const [writing, setWriting] = useState(false);
   const closeAnd = (send: (shoot: Shoot) => Promise<void>) => (): void => {
     onClose();
     void send(shoot);
   };
 
-  if (writing)
-    return (
-      <MessageSheet
-        title={notice}
-        message={confirmationOf(studio, shoot, now, formats)}
-        onClose={onClose}
-      />
-    );
   return (
     <Sheet title="Share" subtitle="Your notes are never included." onClose={onClose}>
       <RowSection title="For the client">
-        <IconRow icon="chatbubble" title={`${notice} as text`} onPress={() => setWriting(true)} />
         <IconRow
           icon="calendar"
           title={`${notice} as a calendar file`}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { size, space } from "@/constants/theme";
@@ -16,6 +16,7 @@ import { spoken } from "@/utils/text";
 
 import { Icon } from "../Icon";
 import { LinkButton } from "../LinkButton";
+import { ShootMessageSheet } from "../messages/ShootMessageSheet";
 import { Row, Stack } from "../Stack";
 import { Tappable } from "../Tappable";
 import { Caption, Txt } from "../Txt";
@@ -26,13 +27,13 @@ export function NextUp({ shoot, briefing }: { shoot: Shoot; briefing: Briefing }
   const navigation = useAppNavigation();
   const palette = usePalette();
   const studio = useStudio();
+  const [writing, setWriting] = useState(false);
   const lists = checklistsOf(studio, shoot.id).filter((list) => list !== runSheet?.list);
   const progress = progressOf(lists);
   const nextList = lists.find((list) => liveItems(list).some(({ done }) => !done)) ?? lists[0];
   const phone = studio.client.get(shoot.clientId)?.phone;
-  const [call, text, directions] = [
+  const [call, directions] = [
     opener(dialLink("tel", phone)),
-    opener(dialLink("sms", phone)),
     directionsOpener(destinationAt(shoot, runSheet?.place)),
   ];
   // Once the day has begun the bag is packed, and the run sheet takes the checklist's room.
@@ -82,7 +83,7 @@ export function NextUp({ shoot, briefing }: { shoot: Shoot; briefing: Briefing }
       )}
       <Row wrap apart style={styles.buttons}>
         {call && <LinkButton icon="call" label="Call" onPress={call} />}
-        {text && <LinkButton icon="chatbubble" label="Text" onPress={text} />}
+        {call && <LinkButton icon="chatbubble" label="Text" onPress={() => setWriting(true)} />}
         {directions && (
           <LinkButton
             icon="navigate"
@@ -92,6 +93,7 @@ export function NextUp({ shoot, briefing }: { shoot: Shoot; briefing: Briefing }
           />
         )}
       </Row>
+      {writing && <ShootMessageSheet shoot={shoot} onClose={() => setWriting(false)} />}
     </View>
   );
 }

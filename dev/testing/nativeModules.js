@@ -8,6 +8,9 @@ jest.mock("expo-contacts", () => ({
   ContactField: {},
   requestPermissionsAsync: jest.fn(),
 }));
+jest.mock("expo-sms", () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
+jest.mock("expo-mail-composer", () => ({ isAvailableAsync: jest.fn(), composeAsync: jest.fn() }));
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-linking", () => ({ createURL: (path) => `shutterday:/${path}` }));
 jest.mock("expo-localization", () => ({

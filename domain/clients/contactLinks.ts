@@ -8,7 +8,7 @@ import { normalizePhone } from "./phones";
 const escaped = (text: string): string => encodeURIComponent(text.replace(/\p{Cs}/gu, ""));
 
 /** The first number in the field, without an extension or a "(0)" that is not dialled. */
-function dialled(phone = ""): string {
+export function dialled(phone = ""): string {
   const run =
     /[+(]*\d[\d\s()./\p{Pd}\p{Cf}−]*/u.exec(phone.replace(/(\d\s*)\(0\)/, "$1"))?.[0] ?? "";
   // A slash or bracket belongs to an area code, or else comes after the whole number.
@@ -20,6 +20,13 @@ export function dialLink(scheme: "tel" | "sms", phone: string | undefined): stri
 }
 
 export const mailLink = (email: string): string => `mailto:${escaped(email).replace("%40", "@")}`;
+
+/** iPhones look for the text after an ampersand, and other phones after a question mark. */
+export const filledTextLink = (phone: string, body: string): string =>
+  `sms:${dialled(phone)}?&body=${escaped(body)}`;
+
+export const filledMailLink = (email: string, subject: string, body: string): string =>
+  `${mailLink(email)}?subject=${escaped(subject.replace(/\s+/g, " "))}&body=${escaped(body.replace(/\r?\n/g, "\r\n"))}`;
 
 /** Only ever a web address, with or without its "https://". */
 export function webLink(text: string): string | undefined {

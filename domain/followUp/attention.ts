@@ -28,6 +28,10 @@ const snoozesOf = pointingBy("snooze", "shootId");
 export const attentionKindNamed = (name: unknown): AttentionKind | undefined =>
   KINDS_IN_ORDER.find((kind) => kind === name);
 
+/** Whether it is money that the client can be reminded of. */
+export const isAboutMoney = ({ about }: AttentionItem): boolean =>
+  about === "balance" || about === "deposit";
+
 function itemsAbout<Kind extends AttentionKind>(
   about: Kind,
   studio: Studio,

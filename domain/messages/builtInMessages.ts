@@ -10,7 +10,7 @@ function builtIn(id: string, title: string, ...paragraphs: string[]): Message {
 export const BOOKED = builtIn(
   "message-booked",
   "Booked",
-  "Thank you for booking! Your {shoot} is on {date}, {time}.\nPlace: {place}\nPackage: {package}\nTotal: {total}",
+  "Thank you for booking! Your {shoot} is on {date}.\nTime: {time}\nPlace: {place}\nPackage: {package}\nTotal: {total}",
   "The next payment is {what is due}, due {when due}.\nHow to pay: {how to pay}",
   "I'm looking forward to it!",
 );
@@ -25,7 +25,7 @@ export const PAYMENT_DUE = builtIn(
 export const SEE_YOU_SOON = builtIn(
   "message-see-you-soon",
   "See you soon",
-  "Not long now! Your {shoot} is on {date}, {time}.\nPlace: {place}",
+  "Not long now! Your {shoot} is on {date}.\nTime: {time}\nPlace: {place}",
   "If anything has changed, or you have a question, just reply here.",
   "See you soon!",
 );
@@ -33,7 +33,7 @@ export const SEE_YOU_SOON = builtIn(
 export const MOVED = builtIn(
   "message-moved",
   "Moved",
-  "Your {shoot} is now on {date}, {time}.\nPlace: {place}",
+  "Your {shoot} is now on {date}.\nTime: {time}\nPlace: {place}",
   "If that doesn't look right, please let me know.",
   "See you then!",
 );

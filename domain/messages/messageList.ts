@@ -1,9 +1,11 @@
 import { ordering } from "@/utils/indexes";
-import { sortKey } from "@/utils/text";
+import { excerpt, sortKey } from "@/utils/text";
 
-import type { Message } from "../records";
+import type { Message, Shoot } from "../records";
+import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
 import { BUILT_IN_MESSAGES, CANCELLED } from "./builtInMessages";
+import { type Details, fillIn } from "./placeholders";
 
 const inOrder = ordering<Message>(({ id, title }) => {
   const place = BUILT_IN_MESSAGES.findIndex((message) => message.id === id);
@@ -13,3 +15,20 @@ const inOrder = ordering<Message>(({ id, title }) => {
 /** Those for a shoot that is going ahead: the built-in five, then the user's own by title. */
 export const listMessages = (studio: Studio): Message[] =>
   inOrder(studio.message).filter(({ id }) => id !== CANCELLED.id);
+
+export const allMessages = (studio: Studio): Message[] => inOrder(studio.message);
+
+/** As it came with the app. Undefined for one of the user's own. */
+export const originalOf = ({ id }: Message): Message | undefined =>
+  BUILT_IN_MESSAGES.find((message) => message.id === id);
+
+export function messagesFor(studio: Studio, shoot: Shoot): Message[] {
+  if (isActive(shoot)) return listMessages(studio);
+  return allMessages(studio).filter(
+    (message) => message.id === CANCELLED.id || !originalOf(message),
+  );
+}
+
+/** How it begins, after the greeting that they all share. */
+export const gistOf = ({ body }: Message, details: Details): string =>
+  excerpt(fillIn(body, details).replace(/^.{0,40},\n/, ""), 60);

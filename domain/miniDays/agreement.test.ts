@@ -6,7 +6,6 @@ import fc from "fast-check";
 import { bookFamily, editDay, editFamily, miniDay } from "@/dev/testing/miniDays";
 import { at, formats, NOW, SEEDED, studioOf, TODAY } from "@/dev/testing/records";
 
-import { openTimesOf } from "../messages";
 import { rehearse } from "../rehearsal";
 import { doubleBookings } from "../shoots/overlaps";
 import { completeAll, moveToStatus } from "../shoots/shootEdits";
@@ -23,6 +22,7 @@ import {
   placesToMoveTo,
   swapFamilies,
 } from "./moves";
+import { openTimesOf } from "./openTimes";
 
 const DATES = [TODAY, "2027-06-13", "2027-06-19"];
 const pick = (items, number) => items[number % items.length];

@@ -5,7 +5,6 @@ import { deviceWith } from "@/dev/testing/device";
 import { formats, record, slots, TODAY } from "@/dev/testing/records";
 
 import { remove, update } from "../edits";
-import { openTimesOf } from "../messages";
 import { clashesOn } from "../shoots/clashes";
 import { planOf } from "../shoots/schedule";
 import { shootsIn } from "../shoots/shootList";
@@ -13,6 +12,7 @@ import { inPlaceOf, seriesFormSchema, seriesOf } from "../shoots/slotSeries";
 import { instantOf } from "../time";
 import { bookMiniSlot, miniDayToForm, saveMiniDay } from "./miniDayEdits";
 import { bookedInWords } from "./miniDays";
+import { openTimesOf } from "./openTimes";
 
 const day = record("miniDay", {
   title: "Minis",

@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
 
+import { RowCard } from "@/components/FlatCard";
 import { IconRow } from "@/components/IconRow";
 import { LinkButton } from "@/components/LinkButton";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TabHeader } from "@/components/page/TabHeader";
-import { RowSection } from "@/components/Section";
+import { PageTiles } from "@/components/PageTiles";
+import { Section } from "@/components/Section";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
 export function MoreScreen(): ReactElement {
@@ -22,7 +24,7 @@ export function MoreScreen(): ReactElement {
         </TabHeader>
       }
     >
-      <RowSection title="Plan">
+      <RowCard>
         <IconRow
           icon="checkbox"
           title="Checklists"
@@ -36,26 +38,6 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigation.navigate("Workspace")}
         />
         <IconRow
-          icon="people"
-          title="Mini-session days"
-          detail="Short slots that each family books"
-          onPress={() => navigation.navigate("MiniDays")}
-        />
-      </RowSection>
-      <RowSection title="Studio">
-        <IconRow
-          icon="pricetags"
-          title="Price list"
-          detail="Shoot types and packages"
-          onPress={() => navigation.navigate("PriceList")}
-        />
-        <IconRow
-          icon="images"
-          title="Editing queue"
-          detail="Pictures to deliver, by deadline"
-          onPress={() => navigation.navigate("EditingQueue")}
-        />
-        <IconRow
           icon="stats-chart"
           title="Statistics"
           detail="Bookings, cash and expenses"
@@ -67,7 +49,33 @@ export function MoreScreen(): ReactElement {
           detail="Appearance, sync and your data"
           onPress={() => navigation.navigate("Settings")}
         />
-      </RowSection>
+      </RowCard>
+      <Section title="Studio">
+        <PageTiles
+          tiles={[
+            {
+              icon: "pricetags",
+              label: "Price list",
+              onPress: () => navigation.navigate("PriceList"),
+            },
+            {
+              icon: "chatbubbles",
+              label: "Messages",
+              onPress: () => navigation.navigate("Messages"),
+            },
+            {
+              icon: "people",
+              label: "Mini-session days",
+              onPress: () => navigation.navigate("MiniDays"),
+            },
+            {
+              icon: "images",
+              label: "Editing queue",
+              onPress: () => navigation.navigate("EditingQueue"),
+            },
+          ]}
+        />
+      </Section>
     </ScrollPage>
   );
 }

@@ -46,7 +46,7 @@ export function StudioDetailsScreen({ navigation }: RouteProps<"StudioDetails">)
   const { control } = editor.form;
   return (
     <FormPage title="Studio details" editor={editor}>
-      <Caption>Your clients see these on statements and payment reminders.</Caption>
+      <Caption>Your clients see these on statements and in messages.</Caption>
       <TextField control={control} name="studioName" label="Studio name" autoCapitalize="words" />
       <TextField
         control={control}

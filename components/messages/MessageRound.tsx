@@ -1,0 +1,46 @@
+import { type ReactElement, useState } from "react";
+
+import type { Shoot } from "@/domain/records";
+import { useInitialValue } from "@/hooks/useInitialValue";
+import { useStudio } from "@/hooks/usePlanner";
+
+import { ShootMessageSheet } from "./ShootMessageSheet";
+
+interface MessageRoundProps {
+  shoots: Shoot[];
+  messageId?: string;
+  startAt?: number;
+  onClose(): void;
+}
+
+/** Writes to each shoot's client in turn. The message that was chosen for one is kept for the next. */
+export function MessageRound({
+  shoots,
+  messageId,
+  startAt = 0,
+  onClose,
+}: MessageRoundProps): ReactElement | null {
+  const studio = useStudio();
+  const queue = useInitialValue(() => shoots);
+  const [{ position, chosenId }, setTurn] = useState({ position: startAt, chosenId: messageId });
+  const shoot = queue[position];
+  if (!shoot) return null;
+
+  function onNext(id: string): void {
+    const next = queue.findIndex((each, place) => place > position && studio.shoot.get(each.id));
+    if (next < 0) onClose();
+    else setTurn({ position: next, chosenId: id });
+  }
+
+  return (
+    <ShootMessageSheet
+      key={shoot.id}
+      shoot={studio.shoot.get(shoot.id) ?? shoot}
+      messageId={chosenId}
+      turn={
+        queue.length > 1 ? { position: `${position + 1} of ${queue.length}`, onNext } : undefined
+      }
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { composeAsync, isAvailableAsync, type MailComposerStatus } from "expo-mail-composer";
+import { Platform } from "react-native";
+
+import { type Mail, mailByLink } from "./byLink";
+import type { Outcome } from "./outcome";
+
+const OUTCOMES: Record<`${MailComposerStatus}`, Outcome> = {
+  sent: "sent",
+  cancelled: "cancelled",
+  // Cancelled too, but with a draft kept.
+  saved: "cancelled",
+  undetermined: "unknown",
+};
+
+export async function sendMail(email: string, mail: Mail): Promise<Outcome> {
+  // An iPhone's composer needs an account in Apple's Mail, whereas the link opens Gmail too.
+  if (!(await isAvailableAsync())) return mailByLink(email, mail);
+  const { status } = await composeAsync({ recipients: [email], ...mail });
+  // Android answers "sent" whatever the user did.
+  return Platform.OS === "ios" ? OUTCOMES[status] : "unknown";
+}

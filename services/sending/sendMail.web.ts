@@ -1,0 +1,1 @@
+export { mailByLink as sendMail } from "./byLink";

@@ -1,0 +1,1 @@
+export { textByLink as sendText } from "./byLink";
