@@ -1,5 +1,10 @@
 import type { ItemContent } from "@/domain/checklists/items";
-import { BOOKED, PAYMENT_DUE, SEE_YOU_SOON } from "@/domain/messages/builtInMessages";
+import {
+  BOOKED,
+  PAYMENT_DUE,
+  PICTURES_READY,
+  SEE_YOU_SOON,
+} from "@/domain/messages/builtInMessages";
 import type {
   BookedPackage,
   ChecklistItem,
@@ -111,6 +116,23 @@ const RUN_SHEET: ItemContent[] = [
   { time: "22:45", text: "Sparklers" },
 ];
 
+const WEDDING_STEPS: ItemContent[] = [
+  { text: "Scout the venue", dueDays: -14 },
+  { text: "Call about the last details", dueDays: -5 },
+  { text: "Confirm the time and place", dueDays: -2, messageId: SEE_YOU_SOON.id },
+  { text: "Back up the cards", dueDays: 1 },
+  { text: "Send a sneak peek", dueDays: 2 },
+  { text: "Send the gallery", dueDays: 42, messageId: PICTURES_READY.id },
+];
+
+const SESSION_STEPS: ItemContent[] = [
+  { text: "Say what to wear", dueDays: -14 },
+  { text: "Confirm the time and place", dueDays: -3, messageId: SEE_YOU_SOON.id },
+  { text: "Back up the cards", dueDays: 1 },
+  { text: "Send a sneak peek", dueDays: 3 },
+  { text: "Send the gallery", dueDays: 21, messageId: PICTURES_READY.id },
+];
+
 const itemsOf = (items: (string | ItemContent)[]): ChecklistItem[] =>
   items.map((item, order) => ({
     id: `item-${order}`,
@@ -188,6 +210,24 @@ export function sampleStudio(today: Day): Envelope[] {
     status: "confirmed" as const,
   }));
 
+  /** Ticked up to the day before yesterday. */
+  function stepsFor(number: number): Content<RecordOf<"shootChecklist">> {
+    const { date, typeId } = shoots[number] ?? minis;
+    const [title, steps, template] =
+      typeId === WEDDING
+        ? ["Wedding steps", WEDDING_STEPS, 2]
+        : ["Session steps", SESSION_STEPS, 3];
+    return {
+      shootId: idOf("shoot", number),
+      templateId: idOf("checklistTemplate", template),
+      title,
+      items: itemsOf(steps).map((item) => ({
+        ...item,
+        done: daysAfter(date, item.dueDays ?? 0) < day(-1),
+      })),
+    };
+  }
+
   const payments = BOOKINGS.flatMap(([daysAway, , , , , , , deposit, paid], number) =>
     [
       { amount: Math.min(deposit, paid), date: day(Math.min(daysAway, 0) - 18) },
@@ -213,7 +253,9 @@ export function sampleStudio(today: Day): Envelope[] {
         ...(number === 0 && { birthday: "--09-23" }),
       })),
     ),
-    ...all("shootType", [{ name: "Newborn", builtIn: false }]),
+    ...all("shootType", [
+      { name: "Newborn", builtIn: false, checklistIds: [idOf("checklistTemplate", 3)] },
+    ]),
     ...all("package", PACKAGES),
     ...all("shoot", [...shoots, ...miniSlots]),
     ...all("person", [
@@ -271,6 +313,8 @@ export function sampleStudio(today: Day): Envelope[] {
     ...all("checklistTemplate", [
       { title: "Portrait kit", items: itemsOf(PORTRAIT_KIT) },
       { title: "Wedding kit", items: itemsOf(WEDDING_KIT) },
+      { title: "Wedding steps", items: itemsOf(WEDDING_STEPS) },
+      { title: "Session steps", items: itemsOf(SESSION_STEPS) },
     ]),
     ...all("shootChecklist", [
       {
@@ -280,6 +324,7 @@ export function sampleStudio(today: Day): Envelope[] {
       },
       { shootId: idOf("shoot", 4), title: "Wedding kit", items: itemsOf(WEDDING_KIT) },
       { shootId: idOf("shoot", 4), title: "Run sheet", items: itemsOf(RUN_SHEET) },
+      ...[4, 3, 9, shoots.length, shoots.length + 1].map(stepsFor),
     ]),
     ...all("note", [
       {

@@ -12,6 +12,7 @@ import {
   SEEDED,
   shoot,
   slots,
+  stepItems,
   studioOf,
   TODAY,
 } from "@/dev/testing/records";
@@ -26,6 +27,7 @@ import { clashesOn } from "./shoots/clashes";
 import { leaveBy, leavingTonight } from "./shoots/departures";
 import { planOf } from "./shoots/schedule";
 import { nextShoots, shootInWords, shootsIn } from "./shoots/shootList";
+import { stepsDueBy } from "./steps/steps";
 import { studioOfOnly } from "./studio";
 import { daysAfter } from "./time";
 import { todayPlanOf } from "./today/todayPlan";
@@ -57,8 +59,9 @@ const anyShoot = fc
     miniDayId: maybe(fc.constantFrom("mini", "gone")),
     paid: fc.constantFrom(0, 50, 500),
     remindOn: day,
+    step: fc.record({ dueDays: fc.integer({ min: -20, max: 20 }), putOffUntil: maybe(day) }),
   })
-  .map(({ paid, remindOn, ...fields }) => {
+  .map(({ paid, remindOn, step, ...fields }) => {
     const owner = client(`Client of ${fields.date}`);
     const booked = shoot(owner, { ...fields, price: 500, deposit: 100 });
     const reminder = { title: "Call", dueAt: `${remindOn}T23:30:00Z`, shootId: booked.id };
@@ -68,6 +71,11 @@ const anyShoot = fc
       payment(booked, paid),
       record("snooze", { shootId: booked.id, about: "balance", until: remindOn }),
       record("reminder", { ...reminder, done: paid > 0 }),
+      record("shootChecklist", {
+        shootId: booked.id,
+        title: "Steps",
+        items: stepItems({ Call: 0 }, step),
+      }),
     ];
   });
 
@@ -94,6 +102,7 @@ const todayFrom = (studio, today) => [
     id,
     shootInWords(studio, shootId, formats),
   ]),
+  new Set(stepsDueBy(studio, today, at("00:30", today)).map(({ list, dueOn }) => list.id + dueOn)),
   attentionItems(studio, at("00:30", today)),
   nextShoots(studio, today),
 ];

@@ -6,6 +6,7 @@ import { peopleOfClient } from "./people/people";
 import type { Envelope, Kind, KnownRecord } from "./records";
 import { shootsDuring } from "./shoots/overlaps";
 import { nextShoots, shootsIn } from "./shoots/shootList";
+import { stepsDueBy } from "./steps/steps";
 import type { Studio } from "./studio";
 import { subjectOf } from "./sync/earlierVersions";
 import { waitingPairs } from "./sync/twins/pairs";
@@ -13,7 +14,7 @@ import { type Day, daysAfter, noonOf, nowAt } from "./time";
 import { dueReminders } from "./workspace/reminders";
 
 /** Raise it when the launch cache has to hold more, so that none from an older version is shown. */
-export const LAUNCH_CACHE_EDITION = 7;
+export const LAUNCH_CACHE_EDITION = 8;
 
 function shownBetween(studio: Studio, kind: Kind, from: Day, to: Day): KnownRecord[] {
   const { onToday } = descriptionOf(kind);
@@ -47,6 +48,8 @@ export function launchRecordsOf(studio: Studio, from: Day, to: Day): Envelope[] 
   const records = new Set<KnownRecord>([
     ...KINDS.flatMap((kind) => shownBetween(studio, kind, daysAfter(from, -1), daysAfter(to, 1))),
     ...dueReminders(studio, daysAfter(to, 2)),
+    // Time alone only ends steps, so the first day's are all there can be.
+    ...stepsDueBy(studio, to, nowAt(noonOf(daysAfter(from, -1)))).map(({ list }) => list),
     ...nextShoots(studio, to),
     ...waitingPairs(studio).flatMap(({ kept, other }) => [kept, other]),
     // Time alone settles nothing that needs attention, so the last day has it all.

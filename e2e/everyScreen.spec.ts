@@ -27,7 +27,9 @@ const OVERLAYS = [
   ["/shoot-checklists/sample-shootChecklist-2", "Running late"],
   ["/shoot-checklists/sample-shootChecklist-2", "Share", "As text"],
   ["/settings", "Home place"],
-  ["/settings/shoot-types", "Newborn"],
+  ["/settings/shoot-types", "Newborn", "Checklists for new bookings"],
+  ["/checklists/sample-checklistTemplate-2", "Day of Scout the venue"],
+  ["/today", /more reminders/, "Say what to wear"],
 ];
 
 const INKS = { light: "rgb(26, 26, 26)", dark: "rgb(255, 255, 255)" };

@@ -8,8 +8,10 @@ import { shootsIn } from "@/domain/shoots/shootList";
 import { shootsMatching } from "@/domain/shoots/shootSearch";
 import { movementsIn } from "@/domain/statistics/cash";
 import type { Studio } from "@/domain/studio";
+import { nowAt } from "@/domain/time";
 import { notesMatching } from "@/domain/workspace/notes";
 import { findReminders } from "@/domain/workspace/reminders";
+import { dueTodos } from "@/domain/workspace/todos";
 import { inSlices } from "@/utils/slices";
 
 const PAUSE = 150;
@@ -26,6 +28,7 @@ const FOR_TODAY: Rehearsal[] = [
   unpaidIn,
   (studio) => checklistsOf(studio, ""),
   (studio) => findReminders(studio, "open"),
+  (studio) => dueTodos(studio, nowAt(new Date())),
 ];
 
 /** Notes can be long, so a search's text is prepared a few records at a time. */

@@ -13,7 +13,7 @@ import { boxStyle } from "../form/Labelled";
 import { GROWS_FROM_ONE_LINE, type InputHandle, PlainInput } from "../form/PlainInput";
 import { RoundButton } from "../RoundButton";
 import { Row, Stack } from "../Stack";
-import { ItemDetails } from "./ItemDetails";
+import { ItemDay, ItemDetails } from "./ItemDetails";
 
 interface ItemEditorRowProps {
   id: string;
@@ -23,6 +23,8 @@ interface ItemEditorRowProps {
   onHandleTap(id: string): void;
   /** Given where items have a time and a place. */
   onTimeTap?(id: string): void;
+  /** Given where items can have a day. */
+  onDayTap?(id: string): void;
 }
 
 export function ItemEditorRow({
@@ -32,6 +34,7 @@ export function ItemEditorRow({
   actions,
   onHandleTap,
   onTimeTap,
+  onDayTap,
 }: ItemEditorRowProps): ReactElement {
   // Straight from the form: the grid hands props on a render late, which would move the caret.
   const line = useWatch({
@@ -39,7 +42,7 @@ export function ItemEditorRow({
     name: "items",
     compute: (items) => items.find((item) => item.id === id) ?? { id, text: "" },
   });
-  const { text } = line;
+  const { text, dueDays, messageId } = line;
   const palette = usePalette();
   const input = useRef<InputHandle>(null);
   useEffect(() => {
@@ -69,7 +72,23 @@ export function ItemEditorRow({
               value={text}
               onChangeText={(typed) => actions.retype(id, typed)}
             />
+            {onDayTap && dueDays === undefined && (
+              <RoundButton
+                label={`Day of ${name}`}
+                icon="calendar"
+                color="quiet"
+                onPress={() => onDayTap(id)}
+              />
+            )}
           </Row>
+          {onDayTap && dueDays !== undefined && (
+            <ItemDay
+              name={name}
+              dueDays={dueDays}
+              messageId={messageId}
+              onPress={() => onDayTap(id)}
+            />
+          )}
           {onTimeTap && (
             <ItemDetails
               line={line}

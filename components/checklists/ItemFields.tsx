@@ -3,7 +3,7 @@ import { type UseFormReturn, useWatch } from "react-hook-form";
 import Sortable from "react-native-sortables";
 
 import { space } from "@/constants/theme";
-import type { ChecklistForm } from "@/domain/checklists/checklistForm";
+import type { ChecklistForm, ItemLine } from "@/domain/checklists/checklistForm";
 import { MOST_ITEMS, TOO_MANY_ITEMS } from "@/domain/checklists/itemEdits";
 import type { ClockTime } from "@/domain/time";
 import { useItemLines } from "@/hooks/useItemLines";
@@ -17,8 +17,23 @@ import { PillButton } from "../PillButton";
 import { Sheet } from "../Sheet";
 import { Row } from "../Stack";
 import { ItemEditorRow } from "./ItemEditorRow";
+import { StepSheet } from "./StepSheet";
 
 const FIRST_OFFERED: ClockTime = "12:00";
+
+const hasTimeOrPlace = ({ time, place }: ItemLine): boolean => Boolean(time || place);
+const hasDay = ({ dueDays }: ItemLine): boolean => dueDays !== undefined;
+
+/** Inputs that a plain list does without. They stay once an item has used them, or on request. */
+function useShownOnceUsed(
+  { control }: UseFormReturn<ChecklistForm>,
+  usesThem: (line: ItemLine) => boolean,
+): [shown: boolean, show: () => void] {
+  const used = useWatch({ control, name: "items", compute: (items) => items.some(usesThem) });
+  const [shown, setShown] = useState(used);
+  if (used && !shown) setShown(true);
+  return [shown, () => setShown(true)];
+}
 
 /** A list's items. A handle is dragged, or tapped for Move up and Move down. */
 export function ItemFields({ form }: { form: UseFormReturn<ChecklistForm> }): ReactElement {
@@ -27,13 +42,11 @@ export function ItemFields({ form }: { form: UseFormReturn<ChecklistForm> }): Re
   const [movingId, setMovingId] = useState("");
   const position = ids.indexOf(movingId);
   const dragging = useRef(false);
-  const hasDetails = useWatch({
-    control: form.control,
-    name: "items",
-    compute: (items) => items.some(({ time, place }) => time || place),
-  });
-  const [showsDetails, setShowsDetails] = useState(hasDetails);
-  if (hasDetails && !showsDetails) setShowsDetails(true);
+  const [showsTimes, showTimes] = useShownOnceUsed(form, hasTimeOrPlace);
+  const [showsDays, showDays] = useShownOnceUsed(form, hasDay);
+  const [dating, setDating] = useState<ItemLine>();
+  const onDayTap = (id: string): void =>
+    setDating(form.getValues("items").find((item) => item.id === id));
   const [timing, setTiming] = useState<{ id: string; near: ClockTime; hasTime: boolean }>();
 
   function onTimeTap(id: string): void {
@@ -81,16 +94,23 @@ export function ItemFields({ form }: { form: UseFormReturn<ChecklistForm> }): Re
             takesFocus={id === newestId}
             actions={actions}
             onHandleTap={onHandleTap}
-            onTimeTap={showsDetails ? onTimeTap : undefined}
+            onTimeTap={showsTimes ? onTimeTap : undefined}
+            onDayTap={showsDays ? onDayTap : undefined}
           />
         )}
       />
       <Row wrap apart>
         <LinkButton icon="add-circle" label="Add item" onPress={actions.append} />
-        {!showsDetails && (
-          <LinkButton icon="time" label="Add times" onPress={() => setShowsDetails(true)} />
-        )}
+        {!showsDays && <LinkButton icon="calendar" label="Add days" onPress={showDays} />}
+        {!showsTimes && <LinkButton icon="time" label="Add times" onPress={showTimes} />}
       </Row>
+      {dating && (
+        <StepSheet
+          line={dating}
+          onChange={(details) => actions.change(dating.id, details)}
+          onClose={() => setDating(undefined)}
+        />
+      )}
       {timing && (
         <TimeSheet
           title="Time"

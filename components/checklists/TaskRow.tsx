@@ -8,13 +8,13 @@ import { perform } from "@/store/perform";
 import { RoundButton } from "../RoundButton";
 import { TickRow } from "../TickRow";
 
-export function TaskRow({
-  list,
-  item,
-}: {
+interface TaskRowProps {
   list: ShootChecklist;
   item: ChecklistItem;
-}): ReactElement {
+  detail: string;
+}
+
+export function TaskRow({ list, item, detail }: TaskRowProps): ReactElement {
   function tick(done: boolean): void {
     feelTick();
     void perform(changeItem(list, item.id, { done }));
@@ -25,7 +25,13 @@ export function TaskRow({
   }
 
   return (
-    <TickRow title={item.text} ticked={item.done === true} crossesOut onChange={tick}>
+    <TickRow
+      title={item.text}
+      detail={detail}
+      ticked={item.done === true}
+      crossesOut
+      onChange={tick}
+    >
       <RoundButton label={`Remove ${item.text}`} icon="close" color="quiet" onPress={removeItem} />
     </TickRow>
   );

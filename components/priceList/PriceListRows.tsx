@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { space } from "@/constants/theme";
+import { usualChecklists } from "@/domain/checklists/usualChecklists";
 import { dueDaysInWords } from "@/domain/followUp/terms";
 import { toHundredths } from "@/domain/money";
 import { depositAndLength } from "@/domain/priceList/packages";
@@ -18,13 +19,16 @@ import { AmountRow } from "../payments/AmountRow";
 import { Row } from "../Stack";
 
 export function TypeRow({ type, onPress }: { type: ShootType; onPress(): void }): ReactElement {
-  const shoots = shootsOfType(useStudio(), type.id).length;
+  const studio = useStudio();
+  const shoots = shootsOfType(studio, type.id).length;
+  const checklists = usualChecklists(studio, type).length;
   const detail = dotted(
     type.hidden ? "hidden" : "",
     shoots > 0 && counted(shoots, "shoot"),
     type.dueDays ? `due ${dueDaysInWords(type.dueDays)}` : "",
     typeof type.turnaroundDays === "number" &&
       `delivered in ${counted(type.turnaroundDays, "day")}`,
+    checklists > 0 && counted(checklists, "checklist"),
   );
   return (
     <IconRow

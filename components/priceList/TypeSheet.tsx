@@ -19,6 +19,7 @@ import { FormSheet } from "../form/FormSheet";
 import { TextField } from "../form/TextField";
 import { PillButton } from "../PillButton";
 import { TickRow } from "../TickRow";
+import { UsualChecklistsField } from "./UsualChecklistsField";
 
 export function TypeSheet({ type, onClose }: { type?: ShootType; onClose(): void }): ReactElement {
   const studio = useStudio();
@@ -56,6 +57,7 @@ export function TypeSheet({ type, onClose }: { type?: ShootType; onClose(): void
         />
       )}
       <TermsFields control={control} />
+      <UsualChecklistsField control={control} />
       {type && (
         <RowCard>
           <TickRow

@@ -112,7 +112,7 @@ export function ShootEditor({
       <PaidOnField form={form} isNew={isNew} paidBefore={initial.paidAmount} />
       <ChoiceField control={control} name="status" label="Shoot status" choices={statuses} />
       <TextField control={control} name="notes" label="Notes" multiline />
-      <ChecklistField form={form} />
+      <ChecklistField form={form} isNew={isNew} />
     </FormPage>
   );
 }

@@ -3,14 +3,19 @@ import { type ReactElement, useState } from "react";
 import { checklistsOf, reattach, startChecklist } from "@/domain/checklists/attachments";
 import { peopleOf } from "@/domain/people/people";
 import { peopleInWords } from "@/domain/people/peopleInWords";
-import type { Shoot } from "@/domain/records";
+import type { Shoot, ShootChecklist } from "@/domain/records";
 import { isRunSheet, listInBrief } from "@/domain/runSheets/rows";
+import { nextStepOf } from "@/domain/steps/steps";
+import { stepInBrief } from "@/domain/steps/stepsInWords";
 import { notesOf } from "@/domain/workspace/notes";
 import { remindersOf } from "@/domain/workspace/reminders";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useNow } from "@/hooks/useClock";
+import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import { newId } from "@/services/ids";
 import { commit, perform } from "@/store/perform";
+import { dotted } from "@/utils/text";
 
 import { ActionsMenu } from "../ActionsMenu";
 import { TemplateSheet } from "../checklists/TemplateSheet";
@@ -32,6 +37,13 @@ export function PlanCard({ shoot }: { shoot: Shoot }): ReactElement {
   const close = (): void => setSheet(undefined);
   const lists = checklistsOf(studio, shootId);
   const people = peopleOf(studio, shoot);
+  const now = useNow();
+  const formats = useFormats();
+
+  function inBrief(list: ShootChecklist): string {
+    const next = nextStepOf(studio, [list], now);
+    return dotted(listInBrief(list), next && stepInBrief(next, now, formats));
+  }
 
   async function start(title: string): Promise<void> {
     const id = newId();
@@ -47,7 +59,7 @@ export function PlanCard({ shoot }: { shoot: Shoot }): ReactElement {
             key={list.id}
             icon={isRunSheet(list) ? "time" : "checkbox"}
             title={list.title}
-            detail={listInBrief(list)}
+            detail={inBrief(list)}
             onPress={() => navigation.navigate("ShootChecklist", { id: list.id })}
           />
         ))}
@@ -95,7 +107,9 @@ export function PlanCard({ shoot }: { shoot: Shoot }): ReactElement {
       {sheet === "templates" && (
         <TemplateSheet
           attached={lists}
-          onAttach={(copies) => perform((current) => reattach(current, shootId, [], copies))}
+          onAttach={(copies) =>
+            perform((current, { today }) => reattach(current, shootId, [], copies, today))
+          }
           onClose={close}
         />
       )}

@@ -3,7 +3,12 @@ import { StyleSheet, View } from "react-native";
 
 import { size, space } from "@/constants/theme";
 import { checklistsOf } from "@/domain/checklists/attachments";
-import { liveItems, progressInWords, progressOf } from "@/domain/checklists/items";
+import {
+  isAllForAfterwards,
+  preparationsIn,
+  progressInWords,
+  progressOf,
+} from "@/domain/checklists/items";
 import { dialLink } from "@/domain/clients/contactLinks";
 import type { Shoot } from "@/domain/records";
 import { destinationAt } from "@/domain/runSheets/progress";
@@ -28,9 +33,11 @@ export function NextUp({ shoot, briefing }: { shoot: Shoot; briefing: Briefing }
   const palette = usePalette();
   const studio = useStudio();
   const [writing, setWriting] = useState(false);
-  const lists = checklistsOf(studio, shoot.id).filter((list) => list !== runSheet?.list);
-  const progress = progressOf(lists);
-  const nextList = lists.find((list) => liveItems(list).some(({ done }) => !done)) ?? lists[0];
+  const lists = checklistsOf(studio, shoot.id).filter(
+    (list) => list !== runSheet?.list && !isAllForAfterwards(list),
+  );
+  const progress = progressOf(lists, preparationsIn);
+  const nextList = lists.find((list) => preparationsIn(list).some(({ done }) => !done)) ?? lists[0];
   const phone = studio.client.get(shoot.clientId)?.phone;
   const [call, directions] = [
     opener(dialLink("tel", phone)),

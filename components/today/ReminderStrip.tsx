@@ -1,56 +1,46 @@
 import { type ReactElement, useState } from "react";
 
-import type { Reminder } from "@/domain/records";
-import { dueReminders } from "@/domain/workspace/reminders";
-import { useSurroundings } from "@/hooks/useSurroundings";
+import type { Now } from "@/domain/time";
+import { dueTodos } from "@/domain/workspace/todos";
+import { useStudio } from "@/hooks/usePlanner";
 import { counted, withCommas } from "@/utils/text";
 
-import { CardList } from "../CardList";
-import { RowCard } from "../FlatCard";
 import { LinkButton } from "../LinkButton";
 import { RowSection } from "../Section";
-import { Sheet } from "../Sheet";
-import { ReminderRow } from "../workspace/ReminderRow";
+import { RowsSheet } from "../workspace/RowsSheet";
+import { useTodoRows } from "../workspace/useTodoRows";
 
-const MOST_IN_SHORT_SHEET = 8;
-
-const rowOf = (reminder: Reminder): ReactElement => (
-  <ReminderRow key={reminder.id} reminder={reminder} />
-);
-
-/** One line, however many are due, so that the schedule keeps its place. */
-export function ReminderStrip(): ReactElement | null {
-  const { studio, today } = useSurroundings();
+/** One row, however many reminders and steps are due, so that the schedule keeps its place. */
+export function ReminderStrip({ now }: { now: Now }): ReactElement {
   const [open, setOpen] = useState(false);
-  const due = dueReminders(studio, today);
+  const due = dueTodos(useStudio(), now);
+  const { rowOf, sheets } = useTodoRows(due, now);
   const [first] = due;
   if (!first && open) setOpen(false);
-  if (!first) return null;
-  const tall = due.length > MOST_IN_SHORT_SHEET;
+  const control = due.length > 1 && (
+    <LinkButton
+      tight
+      label={`+${withCommas(due.length - 1)}`}
+      spokenAs={counted(due.length - 1, "more reminder")}
+      onPress={() => setOpen(true)}
+    />
+  );
 
   return (
     <>
-      <RowSection title="Reminders">
-        <ReminderRow
-          oneLine
-          reminder={first}
-          control={
-            due.length > 1 && (
-              <LinkButton
-                tight
-                label={`+${withCommas(due.length - 1)}`}
-                spokenAs={counted(due.length - 1, "more reminder")}
-                onPress={() => setOpen(true)}
-              />
-            )
-          }
-        />
-      </RowSection>
-      {open && (
-        <Sheet title="Reminders" tall={tall} onClose={() => setOpen(false)}>
-          {tall ? <CardList items={due} renderRow={rowOf} /> : <RowCard>{due.map(rowOf)}</RowCard>}
-        </Sheet>
+      {first && (
+        <RowSection title="Reminders">{rowOf(first, { oneLine: true, control })}</RowSection>
       )}
+      {open && (
+        <RowsSheet
+          title="Reminders"
+          items={due}
+          keyOf={({ id }) => id}
+          renderRow={rowOf}
+          onClose={() => setOpen(false)}
+        />
+      )}
+      {sheets}
     </>
   );
 }

@@ -67,5 +67,13 @@ export const timedItems = (...lines) =>
     return { id: `item-${text}`, text, order, time, place };
   });
 
+/** `stepItems({ "Charge batteries": -1, "Back up": 1 })`. */
+export const stepItems = (daysByText, fields = {}) =>
+  items(...Object.keys(daysByText)).map((item) => ({
+    ...item,
+    dueDays: daysByText[item.text],
+    ...fields,
+  }));
+
 export const template = (title, ...texts) =>
   record("checklistTemplate", { title, items: items(...texts) });

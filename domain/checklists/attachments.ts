@@ -6,6 +6,7 @@ import { type Change, create, type Edit, remove, update } from "../edits";
 import { pointingBy } from "../kinds/pointers";
 import { type Checklist, DAWN_OF_TIME, type ShootChecklist } from "../records";
 import type { Studio } from "../studio";
+import type { Day } from "../time";
 import { contentOf, type ItemContent, liveItems } from "./items";
 
 /** A checklist that a shoot has, or is about to get. */
@@ -31,10 +32,11 @@ export function copyOf(list: Checklist, id: string): Attachment {
  * Two devices that attach the same list make the same record, with the same items. Those are as old
  * as can be, so that the later copy takes back no tick.
  */
-function attach(shootId: string, id: string, list: Attachment): Change {
+function attach(shootId: string, id: string, list: Attachment, today: Day): Change {
   const { templateId, title } = list;
   const items = list.items.map(({ text, ...details }, order, all) => ({
     ...details,
+    ...(details.dueDays !== undefined && { datedOn: today }),
     id: derivedId(text, all.slice(0, order).filter((earlier) => earlier.text === text).length),
     text,
     done: false,
@@ -50,6 +52,7 @@ export function reattach(
   shootId: string,
   before: Attachment[],
   after: Attachment[],
+  today: Day,
 ): Change[] {
   const given = new Set<string>();
   function freeId(list: Attachment, copy = 0): string {
@@ -62,7 +65,7 @@ export function reattach(
   const missingFrom = (lists: Attachment[]) => (list: Attachment) =>
     !lists.some(({ id }) => id === list.id);
   return [
-    ...after.filter(missingFrom(before)).map((list) => attach(shootId, freeId(list), list)),
+    ...after.filter(missingFrom(before)).map((list) => attach(shootId, freeId(list), list, today)),
     ...before.filter(missingFrom(after)).map(remove),
   ];
 }

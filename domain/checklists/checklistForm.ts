@@ -1,4 +1,4 @@
-import { array, number, object, type ObjectSchema, string } from "yup";
+import { array, boolean, number, object, type ObjectSchema, string } from "yup";
 
 import { differences, sameJson } from "@/utils/json";
 import { unlessBlank } from "@/utils/text";
@@ -6,6 +6,7 @@ import { unlessBlank } from "@/utils/text";
 import { create, type Edit, saveChanges, saveFields } from "../edits";
 import { formTest, lengthProblem, requiredText, TEXT_LIMITS } from "../inputRules";
 import type { Checklist, ChecklistItem } from "../records";
+import type { Day } from "../time";
 import { MOST_ITEMS, TOO_MANY_ITEMS } from "./itemEdits";
 import { contentOf, type ItemContent, liveItems, stampedItems } from "./items";
 
@@ -16,6 +17,8 @@ export interface ItemLine extends ItemContent {
 export interface ChecklistForm {
   title: string;
   items: ItemLine[];
+  /** For a starter: whether each new booking of its type gets it. */
+  isUsual?: boolean;
 }
 
 export const checklistTitleRule = requiredText(TEXT_LIMITS.name, "Give the checklist a title.");
@@ -40,6 +43,7 @@ const lineRule = object({
 export const checklistFormSchema: ObjectSchema<ChecklistForm> = object({
   title: checklistTitleRule,
   items: array(lineRule).defined().max(MOST_ITEMS, TOO_MANY_ITEMS),
+  isUsual: boolean(),
 });
 
 const lineOf = (item: ChecklistItem): ItemLine => ({ id: item.id, ...contentOf(item) });
@@ -60,20 +64,29 @@ function itemsAfterEdit(
   current: Checklist,
   before: ItemLine[],
   after: ItemLine[],
+  today: Day,
 ): ChecklistItem[] {
   const items = new Map<string, Omit<ChecklistItem, "order">>(
     stampedItems(current).map((item) => [item.id, item]),
   );
   const opened = new Map(before.map((line) => [line.id, line]));
   const kept = new Set(idsOf(after));
-  const unticked = current.kind === "shootChecklist" && { done: false };
+  const isOfShoot = current.kind === "shootChecklist";
+  const unticked = isOfShoot && { done: false };
+  const redated = isOfShoot && { datedOn: today, putOffUntil: undefined };
   const touch = (line: ItemLine, changes: Partial<ChecklistItem>): unknown =>
     items.set(line.id, { ...(items.get(line.id) ?? { ...line, ...unticked }), ...changes });
 
   for (const line of before) if (!kept.has(line.id)) touch(line, { deleted: true });
   for (const line of after) {
     const changes = differences<Partial<ItemLine>>(opened.get(line.id) ?? {}, line);
-    if (Object.keys(changes).length > 0) touch(line, { ...changes, deleted: false });
+    if (Object.keys(changes).length === 0) continue;
+    touch(line, {
+      ...changes,
+      ...(!opened.has(line.id) && unticked),
+      ...("dueDays" in changes && redated),
+      deleted: false,
+    });
   }
 
   const arranged = sameJson(idsOf(before), idsOf(after)) ? [] : kept;
@@ -86,7 +99,7 @@ function itemsAfterEdit(
 export function saveChecklist(opened: Checklist | undefined, form: ChecklistForm): Edit {
   const title = form.title.trim();
   const after = filledIn(form.items);
-  return (_studio, { newId }) => {
+  return (_studio, { newId, today }) => {
     if (!opened) {
       return [
         create("checklistTemplate", newId(), {
@@ -100,7 +113,11 @@ export function saveChecklist(opened: Checklist | undefined, form: ChecklistForm
       saveFields(opened, { title: opened.title }, { title }),
       ...(sameJson(before, after)
         ? []
-        : [saveChanges(opened, (current) => ({ items: itemsAfterEdit(current, before, after) }))]),
+        : [
+            saveChanges(opened, (current) => ({
+              items: itemsAfterEdit(current, before, after, today),
+            })),
+          ]),
     ];
   };
 }

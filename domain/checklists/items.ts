@@ -66,8 +66,18 @@ export interface TickCount {
   all: number;
 }
 
-export function progressOf(lists: readonly Checklist[]): TickCount {
-  const items = lists.flatMap(liveItems);
+/** Without the steps that come after the shoot. */
+export const preparationsIn = (list: Checklist): ChecklistItem[] =>
+  liveItems(list).filter(({ dueDays }) => (dueDays ?? 0) <= 0);
+
+export const isAllForAfterwards = (list: Checklist): boolean =>
+  liveItems(list).length > 0 && preparationsIn(list).length === 0;
+
+export function progressOf(
+  lists: readonly Checklist[],
+  countedIn: (list: Checklist) => ChecklistItem[] = liveItems,
+): TickCount {
+  const items = lists.flatMap(countedIn);
   return { done: items.filter(({ done }) => done).length, all: items.length };
 }
 

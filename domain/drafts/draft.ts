@@ -42,7 +42,7 @@ const hasDraftShape = shaped<Draft>({
 
 export const isDraft = (value: unknown): value is Draft => hasDraftShape(value);
 
-const ID_FIELD = /^id$|Id$/;
+const ID_FIELD = /^id$|Ids?$/;
 const SUBJECT_LENGTH = 28;
 
 function textOf(value: unknown, earlier?: unknown): string {

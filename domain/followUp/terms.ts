@@ -10,7 +10,7 @@ import type { Studio } from "../studio";
 
 export const DUE_MOMENTS = ["sameDay", "before", "after"] as const;
 
-const MOST_DAYS = 730;
+export const MOST_DAYS = 730;
 
 export interface TermsForm {
   due: (typeof DUE_MOMENTS)[number];

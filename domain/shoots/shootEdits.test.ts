@@ -13,6 +13,7 @@ import {
   TODAY,
 } from "@/dev/testing/records";
 
+import { PORTRAIT_TYPE } from "../builtIns";
 import { checklistsOf } from "../checklists/attachments";
 import { remove, update } from "../edits";
 import { paymentsOf } from "../payments/balance";
@@ -117,6 +118,7 @@ const ENTRIES = {
     "Flash",
     (studio, { id }) => checklistsOf(studio, id)[0].items[0].text,
   ],
+  declinedTemplateIds: [["checklist-portrait"], [], (studio, { id }) => checklistsOf(studio, id)],
 };
 
 for (const field of Object.keys(shootFormSchema("£", TODAY).fields)) {
@@ -135,7 +137,8 @@ for (const field of Object.keys(shootFormSchema("£", TODAY).fields)) {
     };
     for (const [id, save] of Object.entries(saves)) {
       const minis = { ...booked, kind: "miniDay", id: "autumn-minis", title: "Minis" };
-      const device = await deviceWith([mara, ines, booked, minis]);
+      const portrait = { ...PORTRAIT_TYPE, checklistIds: ["checklist-portrait"] };
+      const device = await deviceWith([mara, ines, booked, minis, portrait]);
       await save(device);
       const studio = (await device.restart()).studio();
       assert.deepEqual(read(studio, studio.shoot.get(id)), expected);

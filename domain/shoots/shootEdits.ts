@@ -1,6 +1,7 @@
 import { differences, sameJson } from "@/utils/json";
 
 import { reattach } from "../checklists/attachments";
+import { checklistsOfNewBooking } from "../checklists/usualChecklists";
 import { addClient } from "../clients/clientEdits";
 import { clientToForm } from "../clients/clientForm";
 import {
@@ -93,7 +94,13 @@ export function bookShoot(id: string, form: ShootForm, currency: string): Edit {
         tax,
         createdAt: context.now,
       }),
-      ...reattach(studio, id, [], form.checklists),
+      ...reattach(
+        studio,
+        id,
+        [],
+        checklistsOfNewBooking(studio, form, context.today),
+        context.today,
+      ),
       ...adjustPaid(
         { shootId: id, date: dayPaid(form, { isNew: true, today: context.today }) },
         [],
@@ -132,7 +139,7 @@ export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: stri
         })),
         context.today,
       ),
-      ...reattach(studio, shoot.id, opened.form.checklists, form.checklists),
+      ...reattach(studio, shoot.id, opened.form.checklists, form.checklists, context.today),
       ...adjustPaid(
         { shootId: shoot.id, date: dayPaid(form, { isNew: false, today: context.today }) },
         payments,

@@ -1,4 +1,4 @@
-import { mixed, type ObjectSchema, string } from "yup";
+import { array, mixed, type ObjectSchema, string } from "yup";
 
 import { unlessBlank } from "@/utils/text";
 
@@ -36,6 +36,8 @@ export interface ShootForm extends BookingForm, ClientChoice {
   status: ShootStatus;
   notes: string;
   checklists: Attachment[];
+  /** Those of its type's checklists that a new booking is not to get. */
+  declinedTemplateIds: string[];
 }
 
 export const moveProblem = (stored: Shoot | undefined, day: Day): string | false =>
@@ -59,6 +61,7 @@ export function shootFormSchema(
     status: string().oneOf(SHOOT_STATUSES).defined(),
     notes: optionalText(TEXT_LIMITS.notes),
     checklists: mixed<Attachment[]>().defined(),
+    declinedTemplateIds: array(string().defined()).defined(),
   });
 }
 
@@ -75,6 +78,7 @@ export function newShootForm(booking: Booking, clientId: string, formats: Format
     status: "planned",
     notes: "",
     checklists: [],
+    declinedTemplateIds: [],
   };
 }
 
@@ -107,7 +111,13 @@ export function copyToForm(
 
 /** The fields that become records of their own. */
 type OtherRecords =
-  "newClientName" | "newClientPhone" | "newTypeName" | "paidAmount" | "paidOn" | "checklists";
+  | "newClientName"
+  | "newClientPhone"
+  | "newTypeName"
+  | "paidAmount"
+  | "paidOn"
+  | "checklists"
+  | "declinedTemplateIds";
 
 export function shootFromForm(
   form: ShootForm,

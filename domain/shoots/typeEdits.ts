@@ -1,4 +1,4 @@
-import { boolean, type ObjectSchema } from "yup";
+import { array, boolean, type ObjectSchema, string } from "yup";
 
 import { create, type Edit, Refusal, remove, saveFields } from "../edits";
 import { turnaroundHistory } from "../followUp/delivery";
@@ -12,11 +12,13 @@ import { twinsOf, typeKey, typeNamed } from "./shootTypes";
 export interface TypeForm extends TermsForm {
   name: string;
   hidden: boolean;
+  checklistIds: string[];
 }
 
 export function typeFormSchema(studio: Studio, opened?: ShootType): ObjectSchema<TypeForm> {
   return termsFormSchema.shape({
     hidden: boolean().defined(),
+    checklistIds: array(string().defined()).defined(),
     name: textRule((name) => {
       if (!name) return "Enter a name for the type.";
       const taken = typeKey(name) !== typeKey(opened?.name ?? "") && typeNamed(studio, name);
@@ -28,11 +30,21 @@ export function typeFormSchema(studio: Studio, opened?: ShootType): ObjectSchema
 }
 
 export function typeToForm(type?: ShootType): TypeForm {
-  return { name: type?.name ?? "", hidden: type?.hidden ?? false, ...termsToForm(type ?? {}) };
+  return {
+    name: type?.name ?? "",
+    hidden: type?.hidden ?? false,
+    checklistIds: type?.checklistIds ?? [],
+    ...termsToForm(type ?? {}),
+  };
 }
 
 function typeFromForm(form: TypeForm): Content<ShootType> {
-  return { name: form.name.trim(), hidden: form.hidden || undefined, ...termsFromForm(form) };
+  return {
+    name: form.name.trim(),
+    hidden: form.hidden || undefined,
+    checklistIds: form.checklistIds.length > 0 ? form.checklistIds : undefined,
+    ...termsFromForm(form),
+  };
 }
 
 export function saveType(opened: ShootType | undefined, form: TypeForm): Edit {

@@ -1,6 +1,7 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { AddItemBox } from "@/components/checklists/AddItemBox";
+import { AdoptStarterRow } from "@/components/checklists/AdoptStarterRow";
 import { ChecklistBar } from "@/components/checklists/ChecklistBar";
 import { TaskRow } from "@/components/checklists/TaskRow";
 import { Meter } from "@/components/Meter";
@@ -12,17 +13,28 @@ import { Row, Stack } from "@/components/Stack";
 import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
 import { Caption } from "@/components/Txt";
 import { liveItems, progressInWords, progressOf } from "@/domain/checklists/items";
+import { fillWithSuggested, starterOf } from "@/domain/checklists/starters";
 import { isRunSheet } from "@/domain/runSheets/rows";
+import { stepsOf } from "@/domain/steps/steps";
+import { itemDayInWords } from "@/domain/steps/stepsInWords";
+import { useNow } from "@/hooks/useClock";
+import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
+import { perform } from "@/store/perform";
 
 export function ShootChecklistScreen({ route }: RouteProps<"ShootChecklist">): ReactElement {
   const studio = useStudio();
+  const formats = useFormats();
+  const now = useNow();
+  const [tookSuggested, setTookSuggested] = useState(false);
   const list = studio.shootChecklist.get(route.params.id);
   if (!list) return <GonePage thing="checklist" />;
   const shoot = studio.shoot.get(list.shootId);
   if (shoot && isRunSheet(list)) return <RunSheetPage list={list} shoot={shoot} />;
   const progress = progressOf([list]);
+  const steps = new Map(stepsOf(studio, list, now).map((step) => [step.item.id, step]));
+  const starter = starterOf(studio, list.templateId);
 
   return (
     <ListPage
@@ -39,12 +51,31 @@ export function ShootChecklistScreen({ route }: RouteProps<"ShootChecklist">): R
         </>
       }
       items={liveItems(list)}
-      renderRow={(item) => <TaskRow list={list} item={item} />}
+      cardOf={({ dueDays }) => (typeof dueDays === "number" ? "steps" : "things")}
+      renderRow={(item) => (
+        <TaskRow
+          list={list}
+          item={item}
+          detail={itemDayInWords(item, steps.get(item.id), now, formats)}
+        />
+      )}
+      intro={
+        tookSuggested &&
+        progress.all > 0 &&
+        starter?.isEmpty && <AdoptStarterRow starter={starter} />
+      }
       empty={
         <NothingHere
           icon="checkbox"
           title="Nothing on this list"
           sentence="Items that you add here are for this shoot only."
+          action={
+            starter && {
+              label: "Use suggested items",
+              onPress: async () =>
+                setTookSuggested(await perform(fillWithSuggested(list, starter), "Items added")),
+            }
+          }
         />
       }
       outro={<EarlierVersionsLink id={list.id} />}

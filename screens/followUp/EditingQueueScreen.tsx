@@ -4,14 +4,25 @@ import { AttentionRow } from "@/components/followUp/AttentionRow";
 import { NothingHere } from "@/components/NothingHere";
 import { ListPage } from "@/components/page/ListPage";
 import { TopBar } from "@/components/page/TopBar";
-import { editingQueue, urgencyOf } from "@/domain/followUp/delivery";
+import { checklistsOf } from "@/domain/checklists/attachments";
+import { type Delivery, editingQueue, urgencyOf } from "@/domain/followUp/delivery";
+import { nextStepOf } from "@/domain/steps/steps";
+import { stepInBrief } from "@/domain/steps/stepsInWords";
+import { useNow } from "@/hooks/useClock";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import type { RouteProps } from "@/navigation/routes";
 
 const HEADINGS = { late: "Late", thisWeek: "This week", later: "Later" };
 
 export function EditingQueueScreen({ navigation }: RouteProps<"EditingQueue">): ReactElement {
-  const { studio, today } = useSurroundings();
+  const { studio, formats, today } = useSurroundings();
+  const now = useNow();
+
+  function nextStepIn({ shoot }: Delivery): string | undefined {
+    const next = nextStepOf(studio, checklistsOf(studio, shoot.id), now);
+    return next && `Next: ${stepInBrief(next, now, formats)}`;
+  }
+
   return (
     <ListPage
       header={<TopBar title="Editing queue" />}
@@ -20,6 +31,7 @@ export function EditingQueueScreen({ navigation }: RouteProps<"EditingQueue">): 
       renderRow={(delivery) => (
         <AttentionRow
           item={{ ...delivery, about: "delivery" }}
+          secondLine={nextStepIn(delivery)}
           onOpen={(id) => navigation.navigate("Shoot", { id })}
         />
       )}

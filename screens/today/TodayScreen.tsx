@@ -49,7 +49,7 @@ export function TodayScreen(): ReactElement {
           <FigureTile label="Planned earnings" figure={formats.money(plan.earnings)} />
           <FigureTile label="Travel" figure={`${plan.travelMinutes} min`} />
         </TilePair>
-        <ReminderStrip />
+        <ReminderStrip now={now} />
         {first ? (
           <Schedule plan={plan} now={now} selection={selection} notices={<Notices now={now} />} />
         ) : (

@@ -7,10 +7,12 @@ import { TopBar } from "@/components/page/TopBar";
 import { AddButton } from "@/components/RoundButton";
 import { SearchBox } from "@/components/SearchBox";
 import { NoteRow } from "@/components/workspace/NoteRow";
-import { ReminderRow } from "@/components/workspace/ReminderRow";
+import { useTodoRows } from "@/components/workspace/useTodoRows";
 import type { Note, Reminder } from "@/domain/records";
 import { findNotes } from "@/domain/workspace/notes";
 import { findReminders } from "@/domain/workspace/reminders";
+import { findTodos, type Todo } from "@/domain/workspace/todos";
+import { useNow } from "@/hooks/useClock";
 import { useJustSaved } from "@/hooks/useJustSaved";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
@@ -50,8 +52,16 @@ export function WorkspaceScreen({ navigation }: RouteProps<"Workspace">): ReactE
   const [typed, setTyped] = useState("");
   const query = typed.trim();
   const showsNotes = filter === "notes";
-  const entriesUnder = (name: Filter): Entry[] =>
-    name === "notes" ? findNotes(studio, query) : findReminders(studio, name, query);
+  const now = useNow();
+  function entriesUnder(name: Filter): (Note | Todo)[] {
+    if (name === "notes") return findNotes(studio, query);
+    return name === "open" ? findTodos(studio, query, now) : findReminders(studio, name, query);
+  }
+  const entries = entriesUnder(filter);
+  const { rowOf, sheets } = useTodoRows(
+    entries.filter((entry) => entry.kind !== "note"),
+    now,
+  );
   const saved = useJustSaved<Entry>(
     (id) => studio.note.get(id) ?? studio.reminder.get(id),
     (entry) => {
@@ -87,14 +97,13 @@ export function WorkspaceScreen({ navigation }: RouteProps<"Workspace">): ReactE
               />
             ))}
           </ChipGroup>
+          {sheets}
         </>
       }
-      items={entriesUnder(filter)}
+      items={entries}
       scrollTo={saved}
       resetKey={filter + query}
-      renderRow={(entry) =>
-        entry.kind === "note" ? <NoteRow note={entry} /> : <ReminderRow reminder={entry} />
-      }
+      renderRow={(entry) => (entry.kind === "note" ? <NoteRow note={entry} /> : rowOf(entry))}
       empty={
         query ? (
           <NothingHere

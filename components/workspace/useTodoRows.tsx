@@ -1,0 +1,44 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+
+import { startKey } from "@/domain/shoots/shootList";
+import { whoseSteps } from "@/domain/steps/stepsInWords";
+import type { Now } from "@/domain/time";
+import type { Todo } from "@/domain/workspace/todos";
+import { useStudio } from "@/hooks/usePlanner";
+import { sortedBy } from "@/utils/collections";
+
+import { ReminderRow } from "./ReminderRow";
+import { RowsSheet } from "./RowsSheet";
+import { StepRow } from "./StepRow";
+
+interface TodoRows {
+  rowOf(todo: Todo, look?: { oneLine: boolean; control: ReactNode }): ReactElement;
+  /** What the rows open. It stands outside them, since a tick can take its row away. */
+  sheets: ReactNode;
+}
+
+export function useTodoRows(todos: Todo[], now: Now): TodoRows {
+  const studio = useStudio();
+  const [openId, setOpenId] = useState<string>();
+  const group = openId ? todos.find(({ id }) => id === openId) : undefined;
+  if (openId && !group) setOpenId(undefined);
+
+  return {
+    rowOf: (todo, look) =>
+      todo.kind === "reminder" ? (
+        <ReminderRow {...look} reminder={todo} />
+      ) : (
+        <StepRow {...look} steps={todo.steps} now={now} onOpenGroup={() => setOpenId(todo.id)} />
+      ),
+    sheets: group?.kind === "steps" && (
+      <RowsSheet
+        title={group.steps[0].item.text}
+        subtitle={whoseSteps(studio, group.steps)}
+        items={sortedBy(group.steps, ({ shoot, list }) => startKey(shoot) + list.id)}
+        keyOf={({ list, item }) => list.id + item.id}
+        renderRow={(step) => <StepRow inGroup steps={[step]} now={now} />}
+        onClose={() => setOpenId(undefined)}
+      />
+    ),
+  };
+}
