@@ -94,10 +94,10 @@ export function LateSheet({ list, shoot, onClose }: RunSheet & { onClose(): void
   return (
     <FormSheet title="Running late" saveLabel="Move times" editor={editor} onClose={onClose}>
       <DelayField control={control} name="minutes" />
-      <Labelled label="Back on time for">
+      <Labelled label="Move times until">
         <RowCard>
           <LimitRow
-            title="Nothing: move all the rest"
+            title="The end of the day"
             chosen={moving === coming.length}
             onPress={() => setValue("fixedId", "", AS_EDIT)}
           />

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { MOST_ITEMS } from "@/domain/checklists/itemEdits";
 import {
+  newSheetId,
   pasteFormSchema,
   type PasteTarget,
   readPaste,
@@ -13,7 +14,7 @@ import { placesInWords } from "@/domain/runSheets/rows";
 import { firstStart } from "@/domain/shoots/shootList";
 import { useInitialValue } from "@/hooks/useInitialValue";
 import { usePageEditor } from "@/hooks/usePageEditor";
-import { newId } from "@/services/ids";
+import { useStudio } from "@/hooks/usePlanner";
 import { counted, dotted } from "@/utils/text";
 
 import { RowCard } from "../FlatCard";
@@ -33,7 +34,8 @@ interface PasteEditorProps {
 }
 
 export function PasteEditor({ target, onStored }: PasteEditorProps): ReactElement {
-  const id = useInitialValue(newId);
+  const studio = useStudio();
+  const id = useInitialValue(() => newSheetId(studio, target.shoot));
   const editor = usePageEditor({
     thing: "run sheet",
     isNew: true,

@@ -1,10 +1,13 @@
 import { object, type ObjectSchema, string } from "yup";
 
+import { derivedId } from "@/utils/derivedId";
+import { sameJson } from "@/utils/json";
 import { excerpt } from "@/utils/text";
 
 import {
   type ChecklistForm,
   checklistToForm,
+  type ItemLine,
   itemProblem,
   saveChecklist,
 } from "../checklists/checklistForm";
@@ -12,8 +15,9 @@ import { MOST_ITEMS, TOO_MANY_ITEMS } from "../checklists/itemEdits";
 import { type ItemContent, itemsInText, liveItems } from "../checklists/items";
 import { create, type Edit } from "../edits";
 import { formTest, readMinutes, TEXT_LIMITS } from "../inputRules";
-import type { Shoot, ShootChecklist } from "../records";
+import { DAWN_OF_TIME, type Shoot, type ShootChecklist } from "../records";
 import { wholeSpan } from "../shoots/slots";
+import type { Studio } from "../studio";
 import { clockAtMinute, type ClockTime, minuteOfDay, MINUTES_IN_DAY } from "../time";
 import { firstMinuteOf, inTimeOrder, minuteOnSheet } from "./rows";
 import { readTimeline } from "./timeline";
@@ -91,15 +95,41 @@ export function sheetToForm(list: ShootChecklist, shoot: Shoot): ChecklistForm {
   return { title, items: inTimeOrder(items, shoot) };
 }
 
+/** The same on each device, so that two which start a shoot's run sheet offline end up with one. */
+export function newSheetId(studio: Studio, shoot: Shoot, earlier = 0): string {
+  const id = derivedId(shoot.id, "run sheet", earlier);
+  const isUsed = studio.shootChecklist.get(id) ?? studio.trash.get(id);
+  return isUsed ? newSheetId(studio, shoot, earlier + 1) : id;
+}
+
+/** A row that both devices paste is one row. One that they word or time differently shows twice. */
+const withSharedIds = (rows: ItemContent[]): ItemLine[] =>
+  rows.map((row, position) => ({
+    ...row,
+    id: derivedId(row, rows.slice(0, position).filter((above) => sameJson(above, row)).length),
+  }));
+
 export function savePaste(newListId: string, form: PasteForm, target: PasteTarget): Edit {
-  const { shoot, list } = target;
+  const { shoot } = target;
   return (studio, context) => {
-    const added = readPaste(form, target).rows.map((row) => ({ ...row, id: context.newId() }));
+    const { rows } = readPaste(form, target);
+    const added = target.list
+      ? rows.map((row) => ({ ...row, id: context.newId() }))
+      : withSharedIds(rows);
+    // Sync may have brought the new sheet while this one was being typed.
+    const list = target.list ?? studio.shootChecklist.get(newListId);
     if (list) {
       const { title, items } = sheetToForm(list, shoot);
-      return saveChecklist(list, { title, items: [...items, ...added] })(studio, context);
+      const missing = added.filter((row) => !items.some(({ id }) => id === row.id));
+      return saveChecklist(list, { title, items: [...items, ...missing] })(studio, context);
     }
-    const items = added.map((row, order) => ({ ...row, order, done: false }));
+    // As old as can be, so that the later paste takes back no tick and no delay.
+    const items = added.map((row, order) => ({
+      ...row,
+      order,
+      done: false,
+      updatedAt: DAWN_OF_TIME,
+    }));
     return [create("shootChecklist", newListId, { shootId: shoot.id, title: "Run sheet", items })];
   };
 }

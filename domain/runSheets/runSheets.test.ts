@@ -12,13 +12,15 @@ import {
   studioOf,
   timedItems,
 } from "@/dev/testing/records";
+import { inBothOrders } from "@/dev/testing/world";
 
 import { checklistsOf, copyOf, reattach } from "../checklists/attachments";
 import { checklistFormSchema, checklistToForm, saveChecklist } from "../checklists/checklistForm";
 import { changeItem } from "../checklists/itemEdits";
-import { contentOf, itemInWords } from "../checklists/items";
+import { contentOf, itemInWords, progressOf } from "../checklists/items";
 import { layOut } from "../documents/layOut";
 import { paperFor } from "../documents/paper";
+import { remove } from "../edits";
 import { bookShoot } from "../shoots/shootEdits";
 import { copyToForm } from "../shoots/shootForm";
 import { merge } from "../sync/merge";
@@ -26,7 +28,7 @@ import { briefingOf } from "../today/briefing";
 import { todayPlanOf } from "../today/todayPlan";
 import { minutesMoved, shiftedCopy, shiftRows, squeezeWarning, stillToCome, upTo } from "./delays";
 import { contactsOf, handoutAsDocument, handoutAsText } from "./handout";
-import { pasteFormSchema, readPaste, savePaste } from "./pasteForm";
+import { newSheetId, pasteFormSchema, readPaste, savePaste } from "./pasteForm";
 import { destinationAt, progressOn } from "./progress";
 import { entriesOf } from "./sunRows";
 
@@ -190,6 +192,37 @@ test("added rows find their place by time, with the lines under them", async () 
     "By the oak",
     "17:00 Dinner @ The Barn",
   ]);
+});
+
+const start = (id, lines) => savePaste(id, { lines, time: "12:00", every: "" }, { shoot: wedding });
+
+inBothOrders(
+  "two devices that each start a run sheet end up with one, and lose no row or tick",
+  [amara, wedding],
+  async ({ phone, tablet, meet }) => {
+    await phone.apply(start(newSheetId(phone.studio, wedding), "12:00 Dress\n1:30 Vows"));
+    const [own] = checklistsOf(phone.studio, wedding.id);
+    await phone.apply(changeItem(own, own.items[0].id, { done: true }));
+    await tablet.apply(start(newSheetId(tablet.studio, wedding), "12:00 Dress\n2:00 Vows"));
+    await meet();
+    for (const { studio } of [phone, tablet]) {
+      const { done, all } = progressOf(checklistsOf(studio, wedding.id));
+      assert.deepEqual(
+        [done, all, ...shown(studio)],
+        [1, 3, "12:00 Dress", "13:30 Vows", "14:00 Vows"],
+      );
+    }
+  },
+);
+
+test("a new sheet adds to one that came meanwhile, and leaves a deleted one in the bin", async () => {
+  const device = await deviceWith([wedding]);
+  const id = newSheetId(device.studio(), wedding);
+  await device.apply(start(id, "12:00 Dress\n1:30 Vows"));
+  await device.apply(start(id, "1:30 Vows\n5:00 Dinner"));
+  assert.deepEqual(shown(device.studio()), ["12:00 Dress", "13:30 Vows", "17:00 Dinner"]);
+  await device.apply(() => [remove({ id })]);
+  assert.notEqual(newSheetId(device.studio(), wedding), id);
 });
 
 test("thirty names are given times, if they fit in the day", async () => {

@@ -31,7 +31,15 @@ for (const [expected, ...ways] of [
     "14:30:00\tVows",
     "| 2:30 | Vows |",
     "2:30 PM\nVows",
+    "2:30ish Vows",
+    "2:30pm-ish Vows",
+    "Vows from 2:30 onwards",
+    "2:30PMVows",
+    "2:30 → Vows",
   ],
+  ["14:00 Vows", "Vows at 2", "2ish Vows"],
+  ["14:30 💍 Vows @ Chapel", "💍2:30 Vows 📍Chapel", "💍 2:30 Vows\n📍 Chapel"],
+  ["17:00 Dinner · TBC", "5pm\tDinner\tTBC"],
   [
     "12:00 Lunch",
     "Noon – Lunch",
@@ -78,6 +86,9 @@ test("numbers that are no times stay as they are", () => {
     "Parking £4.50",
     "2 amazing aunts",
     "Call 07700 900123",
+    "1200 Main Street, Austin",
+    "Meet at 8 Mill Lane",
+    "The vows are at 2pm and dinner at 6.",
   ];
   assert.deepEqual(read(lines.join("\n")), lines);
 });
@@ -98,6 +109,23 @@ test("a spreadsheet's headings say which column is the place", () => {
     "14:00 Vows · All (30 min) @ Chapel",
     "15:00 Cake · Couple",
   ]);
+});
+
+test("neither a rule under the headings nor a title above the rows hides the places", () => {
+  for (const top of ["Time | Event | Location\n--- | --- | ---", "Our wedding | 12 June"])
+    assert.equal(read(`${top}\n2:00 | Vows | Chapel`).at(-1), "14:00 Vows @ Chapel");
+});
+
+test("a time on a line of its own goes with the title of its paragraph", () => {
+  assert.deepEqual(read("Dress\n12:00\nRoom 4\n\nVows\n2:00\n@ Chapel"), [
+    "12:00 Dress",
+    "Room 4",
+    "14:00 Vows @ Chapel",
+  ]);
+  for (const gap of ["\n", "\n\n"]) {
+    const pasted = ["Saturday", "12:00", "Dress", "2:00", "Vows"].join(gap);
+    assert.deepEqual(read(pasted), ["Saturday", "12:00 Dress", "14:00 Vows"]);
+  }
 });
 
 for (const [story, hours, isWhole, written, expected] of [
@@ -122,6 +150,8 @@ for (const [story, hours, isWhole, written, expected] of [
     "11:00 2:00 8:45 12:15",
     "11:00 14:00 20:45 00:15",
   ],
+  ["12 hours with zeros", WEDDING, true, "12:00 01:30 08:00 00:15", "12:00 13:30 20:00 00:15"],
+  ["24 hours with zeros", WEDDING, true, "08:00 14:00 09:00 01:00", "08:00 14:00 09:00 01:00"],
   ["a row out of order", WEDDING, true, "2:30 1:00 4:00", "14:30 13:00 16:00"],
   ["a sunrise", { start: "05:00", end: "08:00" }, true, "4:30 5:15 7:00", "04:30 05:15 07:00"],
   ["an evening", { start: "17:00", end: "22:00" }, true, "4:30 5:15 7:00", "16:30 17:15 19:00"],

@@ -10,7 +10,10 @@ import { timeIn, type WrittenTime } from "./writtenTimes";
 const PLACE_WORD = "(?:location|venue|address|place|where)";
 const PLACE_HEADING = new RegExp(`^${PLACE_WORD}$`, "i");
 /** An "@" inside a word is an e-mail address's, and one before a small letter a handle's. */
-const PLACE_MARKS = [/(?:^|\s)@(?![a-z_])/, new RegExp(`(?:^|[-–—,.·] )${PLACE_WORD}:`, "i")];
+const PLACE_MARKS = [/(?:^|\s)@(?![a-z_])|📍/, new RegExp(`(?:^|[-–—,.·] )${PLACE_WORD}:`, "i")];
+const NO_PLACE = /^(?:tb[acd]|n\/a|same(?: as above)?|as above)$/i;
+/** A table that is copied from a PDF can lose the space after its times. */
+const GLUED_TIME = /^(\d\d?[:.]\d\d(?: ?(?:[ap]m|[AP]M))?)(?=[A-Z][a-z]{2})(?!Uhr)/;
 const NUMBERING = /^\d{1,3}[.)] +/;
 const CELL_BREAK = /[\t|]/;
 const LENGTH_CELL = /^[\d.,]+ ?(?:m|mins?|minutes|h|hrs?|hours?)$/i;
@@ -21,10 +24,11 @@ interface Line {
   text: string;
   place?: string;
   time?: WrittenTime;
+  opensParagraph: boolean;
 }
 
 const tidied = (text: string): string =>
-  text.replace(/\s+/g, " ").replace(/^[-–—:,.· ]+|[-–—:,· ]+$/g, "");
+  text.replace(/\s+/g, " ").replace(/^[-–—→:,.· ]+|[-–—:,· ]+$/g, "");
 
 const cellsOf = (line: string): string[] => line.split(CELL_BREAK).map((cell) => cell.trim());
 
@@ -45,7 +49,8 @@ function wordsOf(
 ): Pick<Line, "text" | "place"> {
   const cells = time ? cellsOf(around(time)).map(tidied) : cellsOf(written);
   const worded = cells.filter((cell) => /\p{L}/u.test(cell) && !LENGTH_CELL.test(cell));
-  const placeCell = time && (placeColumn === undefined ? worded[1] : cells[placeColumn]);
+  const candidate = time && (placeColumn === undefined ? worded[1] : cells[placeColumn]);
+  const placeCell = NO_PLACE.test(candidate ?? "") ? undefined : candidate;
   const rest = [...worded, ...cells.filter((cell) => !worded.includes(cell))];
   const text = dotted(...rest.filter((cell) => cell !== placeCell));
   if (placeCell) return { text, place: placeCell.replace(/^@ ?/, "") };
@@ -55,30 +60,54 @@ function wordsOf(
   return place ? { text: tidied(text.slice(0, mark.index)), place } : { text };
 }
 
+/** For a row of headings, which says that there is no such column with -1. */
+function placeColumnIn(written: string): number | undefined {
+  const cells = cellsOf(written);
+  const column = cells.findIndex((cell) => PLACE_HEADING.test(cell));
+  const areHeadings = column >= 0 || cells.filter((cell) => /\p{L}/u.test(cell)).length > 2;
+  return cells.length > 1 && areHeadings ? column : undefined;
+}
+
 function linesIn(pasted: string): Line[] {
   const lines: Line[] = [];
   let timedDepth = Infinity;
   let placeColumn: number | undefined;
-  for (const raw of withoutStrayMarks(pasted).split(/[\r\n\u2028\u2029]+/)) {
+  let followsTwelveHours = false;
+  const raws = withoutStrayMarks(pasted).split(/\r\n|[\r\n\u2028\u2029]/);
+  for (const [position, raw] of raws.entries()) {
     if (!raw.trim()) continue;
     const unmarked = raw.replace(LIST_MARK, "");
     const depth = raw.length - unmarked.trimStart().length;
     const written = unmarked
       .replace(/[^\S\t]+/g, " ")
       .replace(/^ /, "")
-      .replace(NUMBERING, "");
+      .replace(NUMBERING, "")
+      .replace(GLUED_TIME, "$1 ");
     // A line that is set in under a row may mention a time without having one.
-    const time = timeIn(written, { onlyLeading: depth > timedDepth });
-    if (time) timedDepth = depth;
-    else if (timedDepth === Infinity && cellsOf(written).filter(Boolean).length > 1)
-      placeColumn = cellsOf(written).findIndex((cell) => PLACE_HEADING.test(cell));
+    const time = timeIn(written, { onlyLeading: depth > timedDepth, followsTwelveHours });
+    if (time) [timedDepth, followsTwelveHours] = [depth, time.readings.length > 1];
+    else if (timedDepth === Infinity) placeColumn = placeColumnIn(written) ?? placeColumn;
     lines.push({
       written: written.trim() || raw.trim(),
       time,
+      opensParagraph: !raws[position - 1]?.trim(),
       ...wordsOf(written, time, placeColumn),
     });
   }
   return lines;
+}
+
+const isTimeAlone = (line: Line | undefined): boolean => Boolean(line?.time && !line.text);
+
+/** Where each paragraph has its title above its time, the two change places. */
+function withTimesFirst(lines: Line[]): Line[] {
+  const above = lines.flatMap((line, position) => (isTimeAlone(line) ? [lines[position - 1]] : []));
+  const areTitles = above.length > 1 && above.every((line) => line?.opensParagraph && !line.time);
+  if (!areTitles || lines.some((line) => isTimeAlone(line) && line.opensParagraph)) return lines;
+  return lines.flatMap((line, position) => {
+    if (above.includes(line)) return lines.slice(position, position + 2).reverse();
+    return isTimeAlone(line) ? [] : line;
+  });
 }
 
 /** Some planners give the time, what happens and where it does a line each. */
@@ -114,7 +143,7 @@ function rowOf(
 
 /** In the order that they were written. Whatever is not understood stays, as text. */
 export function readTimeline(pasted: string, setting: TimelineSetting): ItemContent[] {
-  const lines = joined(linesIn(pasted));
+  const lines = joined(withTimesFirst(linesIn(pasted)));
   const times = settleTimes(
     lines.flatMap(({ time }) => (time ? [time.readings] : [])),
     setting,
