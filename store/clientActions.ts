@@ -1,8 +1,9 @@
 import { deleteClient } from "@/domain/clients/clientEdits";
+import { peopleOfClient } from "@/domain/people/people";
 import type { Client } from "@/domain/records";
 import { shootsOfClient } from "@/domain/shoots/shootList";
 import { cashWarning, paymentsOfClient } from "@/domain/statistics/cash";
-import { counted } from "@/utils/text";
+import { counted, listed } from "@/utils/text";
 
 import { currentFormats } from "./formats";
 import { perform } from "./perform";
@@ -13,17 +14,19 @@ import { ask, askToConfirm } from "./questions";
 export async function askAndDeleteClient(client: Client): Promise<boolean> {
   const shoots = shootsOfClient(currentStudio(), client.id);
   const warning = cashWarning(paymentsOfClient(currentStudio(), client.id), currentFormats());
+  const people = peopleOfClient(currentStudio(), client.id).map(({ name }) => name);
+  const along = people.length > 0 ? ` Their people are deleted with them: ${listed(people)}.` : "";
   const title = `Delete ${client.name}?`;
   const choice =
     shoots.length === 0
       ? await ask({
           title,
-          message: "This client has no shoots.",
+          message: `This client has no shoots.${along}`,
           answers: [{ value: { withShoots: false }, label: "Delete", destroys: true }],
         })
       : await ask({
           title,
-          message: `This client has ${counted(shoots.length, "shoot")}. Shoots that you keep will show “Deleted client”.${warning && `\n\nDeleting them takes their payments along.${warning}`}`,
+          message: `This client has ${counted(shoots.length, "shoot")}. Shoots that you keep will show “Deleted client”.${along}${warning && `\n\nDeleting them takes their payments along.${warning}`}`,
           answers: [
             { value: { withShoots: false }, label: "Keep shoots" },
             { value: { withShoots: true }, label: "Delete shoots too", destroys: true },
