@@ -7,7 +7,6 @@ import { counted, spoken, unlessBlank } from "@/utils/text";
 import { create, type Edit, saveFields } from "./edits";
 import type { Formats } from "./formats";
 import { dayRule, optionalText, TEXT_LIMITS } from "./inputRules";
-import { miniDaysIn } from "./miniDays/miniDays";
 import type { Content, DayOff, Saved } from "./records";
 import { shootsIn } from "./shoots/shootList";
 import { endMinute, type Span, startMinute } from "./shoots/slots";
@@ -73,11 +72,10 @@ export function daysOffMetBy(studio: Studio, booking: TimedBooking): DayOff[] {
 
 /** What is booked already in time that is being taken off. Never a block. */
 export function dayOffWarnings(studio: Studio, timeOff: TimeOff): string[] {
-  const near = withDaysBeside(timeOff);
-  const countMet = (bookings: TimedBooking[]): number =>
+  const countMet = (bookings: readonly TimedBooking[]): number =>
     bookings.filter((booking) => meets(booking, timeOff)).length;
-  const shoots = countMet(shootsIn(studio, near).filter(isActive));
-  const miniDays = countMet(miniDaysIn(studio, near));
+  const shoots = countMet(shootsIn(studio, withDaysBeside(timeOff)).filter(isActive));
+  const miniDays = countMet(studio.miniDay.rows());
   const booked = [
     shoots > 0 && counted(shoots, "shoot"),
     miniDays > 0 && counted(miniDays, "mini-session day"),

@@ -199,6 +199,8 @@ export interface Shoot extends Envelope, Booking, Terms, TwinMarks {
   miniDayId?: string;
   /** The date that its mini-session day gave it. While it keeps that, it belongs to the day. */
   miniDate?: Day;
+  /** The location that its day gave it. Any other is its own, and no sign that it was left behind. */
+  miniPlace?: string;
   /** The shoots that it overlapped when the user gave it its time. Unset if 1.0 or an import did. */
   knownOverlaps?: string[];
   status: ShootStatus;

@@ -6,6 +6,7 @@ import { isChecklist, type StampedItem, stampedItems, withItems } from "./checkl
 import type { Change } from "./edits";
 import { groupOf } from "./kinds/kinds";
 import type { Checklist, Conflict, EditStamp, Envelope, Version } from "./records";
+import { correctsCompletedFamily } from "./sync/completedFamilies";
 import { conflictsInSave } from "./sync/conflicts";
 import { DELETE_REASONS, isTombstone } from "./sync/deletes";
 import { afterEdit, fieldNames, historyOf, withHistory } from "./sync/history";
@@ -67,6 +68,7 @@ function reviseList(before: Checklist, after: Checklist, stamp: EditStamp): Enve
 function stampChanges(before: Envelope, after: Envelope, stamp: EditStamp): Envelope {
   if (isChecklist(before) && isChecklist(after)) return reviseList(before, after, stamp);
   const names = changedNames(before, after).flatMap((name) => groupOf(after.kind, name));
+  if (correctsCompletedFamily(before, after)) names.push(...groupOf(after.kind, "status"));
   return names.length > 0 ? edited(before, after, names, stamp) : before;
 }
 

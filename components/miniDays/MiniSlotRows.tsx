@@ -30,17 +30,21 @@ import { FamilyMenu } from "./FamilyMenu";
 export function UnbookedRow({
   slot,
   takenBy,
+  isOff,
   onBook,
 }: UnbookedSlot & { onBook(): void }): ReactElement {
   const { studio, formats } = useSurroundings();
-  const state = takenBy ? `taken by your shoot with ${clientNameOf(studio, takenBy)}` : "open";
+  const obstacle = takenBy
+    ? `taken by your shoot with ${clientNameOf(studio, takenBy)}`
+    : isOff && "time off";
+  const state = obstacle || "open";
   return (
     <Tappable label={spoken(formats.timeSpan(slot), state)} onPress={onBook} style={rowStyle}>
       <SlotTimes slot={slot} />
       <Txt fill color="quiet" numberOfLines={2}>
         {capitalised(state)}
       </Txt>
-      {!takenBy && <Icon name="add-circle" size={24} color="link" />}
+      {!obstacle && <Icon name="add-circle" size={24} color="link" />}
     </Tappable>
   );
 }

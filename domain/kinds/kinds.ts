@@ -162,6 +162,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       ...termFields,
       miniDayId: maybe(pointer("Mini-session day", "miniDay", "needed")),
       miniDate: maybe(day(null)),
+      miniPlace: bookkeeping,
       knownOverlaps: maybe(field(listOf(isText))(null)),
       status: field(oneOf(SHOOT_STATUSES), "word")("Shoot status"),
       confirmedOn: maybe(day(null)),

@@ -5,12 +5,13 @@ import { shootsDuring } from "../shoots/overlaps";
 import { type Appointment, appointmentsOf } from "../shoots/schedule";
 import { isActive, isStillToDo } from "../shoots/status";
 import type { Studio } from "../studio";
-import { shootsOfMiniDay } from "./miniDays";
+import { isInTimeOff, shootsOfMiniDay } from "./miniDays";
 
-/** A slot that none of the day's families has. It is open, unless another shoot takes its time. */
+/** A slot that none of the day's families has. Another shoot or time off may still fill it. */
 export interface UnbookedSlot {
   slot: Slot;
   takenBy?: Shoot;
+  isOff: boolean;
 }
 
 /** All that a day's page lists. Each family is in just one part. */
@@ -34,7 +35,8 @@ export function lineUpOf(studio: Studio, day: MiniDay): LineUp {
   const takers = shootsDuring(studio, day);
   const unbooked = day.slots.flatMap((slot, position) => {
     const shoots = takers[position] ?? [];
-    return shoots.some((shoot) => here.includes(shoot)) ? [] : { slot, takenBy: shoots[0] };
+    if (shoots.some((shoot) => here.includes(shoot))) return [];
+    return { slot, takenBy: shoots[0], isOff: isInTimeOff(studio, day, slot) };
   });
   return {
     rows: sortedBy([...appointmentsOf(here), ...unbooked], ({ slot }) => slot.start),

@@ -2,9 +2,11 @@
 // date. A slot is taken by whatever shoot has any of its time, be that a family of the day or not.
 import { sortedBy } from "@/utils/collections";
 import { ordering } from "@/utils/indexes";
+import { unlessBlank } from "@/utils/text";
 
+import { daysOffMetBy } from "../daysOff";
 import { pointingBy } from "../kinds/pointers";
-import type { Booking, MiniDay, Shoot, Slot } from "../records";
+import type { MiniDay, Shoot, Slot } from "../records";
 import { shootsDuring } from "../shoots/overlaps";
 import { type DayRange, startKey } from "../shoots/shootList";
 import { overlap, sameTimes, type Span } from "../shoots/slots";
@@ -44,18 +46,27 @@ export function shootsOfMiniDay(studio: Studio, day: MiniDay): Shoot[] {
   return sortedBy(families, (shoot) => startKey(shoot) + shoot.id);
 }
 
+/** Whether the slot, or the journey to it, falls in time off. */
+export const isInTimeOff = (studio: Studio, day: MiniDay, slot: Slot): boolean =>
+  daysOffMetBy(studio, { ...day, slots: [slot] }).length > 0;
+
 export function openSlotsOf(studio: Studio, day: MiniDay): Slot[] {
   const takers = shootsDuring(studio, day);
-  return day.slots.filter((_, position) => takers[position]?.length === 0);
+  return day.slots.filter(
+    (slot, position) => takers[position]?.length === 0 && !isInTimeOff(studio, day, slot),
+  );
 }
 
 export function bookedInWords(studio: Studio, day: MiniDay): string {
-  return `${day.slots.length - openSlotsOf(studio, day).length} of ${day.slots.length}`;
+  const taken = shootsDuring(studio, day).filter(({ length }) => length > 0);
+  return `${taken.length} of ${day.slots.length}`;
 }
 
 /** Whether the day got another date or place without it, as when another device booked it meanwhile. */
 export const isLeftBehind = (day: MiniDay, shoot: Shoot): boolean =>
-  isStillToDo(shoot) && (shoot.date !== day.date || shoot.location !== day.location);
+  isStillToDo(shoot) &&
+  (shoot.date !== day.date ||
+    (shoot.location !== day.location && (shoot.location ?? "") === shoot.miniPlace));
 
 export const familiesLeftBehind = derivedFrom(["shoot", "miniDay"], (studio) =>
   miniDaysIn(studio, {}).flatMap((day) =>
@@ -65,28 +76,26 @@ export const familiesLeftBehind = derivedFrom(["shoot", "miniDay"], (studio) =>
   ),
 );
 
-export const placeFieldsOf = ({
-  location,
-  coordinates,
-  travelMinutes,
-}: Booking): Partial<Shoot> => ({
-  location,
-  coordinates,
-  travelMinutes,
-});
-
 export const joining = (day: MiniDay): Partial<Shoot> => ({
   miniDayId: day.id,
   miniDate: day.date,
+  miniPlace: day.location ?? "",
   date: day.date,
-  ...placeFieldsOf(day),
+  location: day.location,
+  coordinates: day.coordinates,
+  travelMinutes: day.travelMinutes,
 });
 
-export const LEAVING: Partial<Shoot> = { miniDayId: undefined, miniDate: undefined };
+export const LEAVING: Partial<Shoot> = {
+  miniDayId: undefined,
+  miniDate: undefined,
+  miniPlace: undefined,
+};
 
 /**
  * What to store along with a mini-session from the shoot editor. Given a new time, it joins the day
  * that has a slot then, or else stays with its own on that date, or else becomes a private shoot.
+ * A place that was typed for it stays, and makes it private unless it is in a slot.
  */
 export function membershipAfter(
   studio: Studio,
@@ -96,11 +105,14 @@ export function membershipAfter(
   const { miniDayId, date, slots } = typed;
   const keepsDate = date === stored?.date;
   if (!miniDayId || (keepsDate && sameTimes(slots, stored.slots))) return {};
+  const hasOwnPlace = [studio.miniDay.get(miniDayId), ...shootsPointingTo(studio, miniDayId)].every(
+    (booking) => booking?.location !== unlessBlank(typed.location ?? ""),
+  );
   const days = sortedBy(miniDaysOn(studio, date), ({ id }) => Number(id !== miniDayId));
   const day =
     days.find((each) => each.slots.some((slot) => slots.some((own) => overlap(own, slot)))) ??
-    days.find(({ id }) => id === miniDayId);
-  if (!day) return keepsDate ? {} : LEAVING;
-  const wasShotThere = keepsDate && day.id === miniDayId && stored.status === "completed";
-  return wasShotThere ? {} : joining(day);
+    days.find(({ id }) => id === miniDayId && !hasOwnPlace);
+  if (!day) return keepsDate && !hasOwnPlace ? {} : LEAVING;
+  if (keepsDate && day.id === miniDayId) return {};
+  return hasOwnPlace ? { miniDayId: day.id, miniDate: date } : joining(day);
 }

@@ -32,7 +32,7 @@ import {
 import { copyToForm, newShootForm } from "../shoots/shootForm";
 import { lineUpOf } from "./lineUp";
 import { payInFull } from "./miniDayEdits";
-import { miniDayOf, openSlotsOf, shootsOfMiniDay } from "./miniDays";
+import { bookedInWords, miniDayOf, openSlotsOf, shootsOfMiniDay } from "./miniDays";
 import { previewMoves } from "./movePreview";
 import {
   delayMiniDay,
@@ -192,8 +192,11 @@ test("time off or another shoot warns before a slot is booked, and on the day's 
     miniSlotWarnings(studio(), day(), day().slots[position], formats).join();
   assert.match(warnings(0), /^You have time off/);
   assert.match(warnings(5), /^Clashes with Mara/);
-  assert.doesNotMatch(open(), /12:30/);
+  // The journey to 10:30 would begin in the time off.
+  assert.deepEqual([open(), bookedInWords(studio(), day())], ["11:00 11:30 12:00", "1 of 6"]);
   await apply(bookFamily("sat", 5, "Fox"));
+  const [here] = placesToMoveTo(studio(), familyNamed(studio(), "Fox"), at("08:00"));
+  assert.deepEqual(here.slots, openSlotsOf(studio(), day()));
   assert.match(
     clashWarningsOf(studio(), [day(), ...shootsOfMiniDay(studio(), day())], formats).join(),
     /^You have time off.*(Fox clashes with Mara|Mara clashes with Fox)/,
@@ -214,6 +217,80 @@ inBothOrders(
     await phone.apply(moveFamily(ahn, day, day.slots[0]));
     await meet();
     assert.deepEqual(attention(tablet.studio, "leftBehind"), []);
+  },
+);
+
+inBothOrders(
+  "a family booked while its day went indoors is flagged, and one with a place of its own is not",
+  [saturday, mara, shoot(mara, { miniDayId: "sat", slots: slots("15:00-15:20") })],
+  async ({ phone, tablet, meet }) => {
+    assert.deepEqual(attention(phone.studio, "leftBehind"), []);
+    await phone.apply(editDay("sat", { location: "Hall" }));
+    await tablet.apply(bookFamily("sat", 0, "Ahn"));
+    await meet();
+    assert.deepEqual(attention(phone.studio, "leftBehind"), ["Minis is now on 12 Jun 2027, Hall"]);
+    await phone.apply(editFamily("Ahn", { location: "Hall, side door" }));
+    assert.deepEqual(attention(phone.studio, "leftBehind"), []);
+  },
+);
+
+test("a place that is typed along with a new time is kept, and outside the slots is private", async () => {
+  const { apply, studio, family } = await dayOf(3);
+  await apply(editFamily("Ahn", { location: "North gate", slots: typedSlot("12:00", "12:20") }));
+  await apply(editFamily("Berg", { location: "Home", slots: typedSlot("16:00", "17:00") }));
+  await apply(editFamily("Cole", { slots: typedSlot("13:00", "13:20") }));
+  assert.deepEqual(
+    NAMES.slice(0, 3).map((name) => [family(name).location, miniDayOf(studio(), family(name))?.id]),
+    [
+      ["North gate", "sat"],
+      ["Home", undefined],
+      ["Meadow", "sat"],
+    ],
+  );
+});
+
+function whenAndWhere({ studio }, name) {
+  const { status, date, slots, location } = familyNamed(studio, name);
+  return `${status} ${date} ${slots[0].start} ${location}`;
+}
+
+for (const when of ["before", "after"]) {
+  inBothOrders(
+    `a family completed just ${when} another device moved the day stays as it was shot`,
+    [saturday],
+    async ({ phone, tablet, meet }) => {
+      await phone.apply(bookFamily("sat", 0, "Ahn"));
+      await meet();
+      const steps = [
+        () => phone.apply(completeAll([familyNamed(phone.studio, "Ahn")])),
+        () => tablet.apply(editDay("sat", { date: NEXT_WEEK, location: "Hall", from: "11:00" })),
+      ];
+      for (const step of when === "before" ? steps : steps.reverse()) await step();
+      await meet().then(meet);
+      for (const device of [phone, tablet]) {
+        const { studio } = device;
+        assert.equal(whenAndWhere(device, "Ahn"), `completed ${TODAY} 10:00 Meadow`);
+        assert.equal(lineUpOf(studio, studio.miniDay.get("sat")).doneOnOtherDates.length, 1);
+        assert.deepEqual(studio.conflict.rows(), []);
+      }
+      await tablet.apply(editFamily("Ahn", { location: "Orchard" }));
+      await meet();
+      assert.equal(whenAndWhere(phone, "Ahn"), `completed ${TODAY} 10:00 Orchard`);
+    },
+  );
+}
+
+inBothOrders(
+  "a move stands if a device that missed it completes the family after its new time",
+  [saturday],
+  async ({ world, phone, tablet, meet }) => {
+    await phone.apply(bookFamily("sat", 0, "Ahn"));
+    await meet();
+    await tablet.apply(editDay("sat", { date: SUNDAY }));
+    world.time = at("18:00", SUNDAY).instant;
+    await phone.apply(completeAll([familyNamed(phone.studio, "Ahn")]));
+    await meet();
+    assert.equal(whenAndWhere(phone, "Ahn"), `completed ${SUNDAY} 10:00 Meadow`);
   },
 );
 

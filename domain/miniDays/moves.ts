@@ -1,6 +1,6 @@
+// The ways in which a family gets another time: with its day, by a move, a swap or a delay.
 import { object, type ObjectSchema, string } from "yup";
 
-// The ways in which a family gets another time: with its day, by a move, a swap or a delay.
 import { sortedBy } from "@/utils/collections";
 import { differences } from "@/utils/json";
 
@@ -26,12 +26,12 @@ import { type ClockTime, type Day, minuteOfDay, MINUTES_IN_DAY, type Now } from 
 import { familiesToCome } from "./lineUp";
 import {
   belongsTo,
+  isInTimeOff,
   isLeftBehind,
   joining,
   LEAVING,
   miniDayOf,
   miniDaysIn,
-  placeFieldsOf,
   shootsOfMiniDay,
   shootsPointingTo,
 } from "./miniDays";
@@ -66,15 +66,14 @@ const followsDay = (day: MiniDay, { date, status }: Shoot): boolean =>
 
 /** Families follow the day's date, place and times. What was agreed or has been shot stays. */
 export function carryAlong(studio: Studio, before: MiniDay, after: MiniDay, today: Day): Change[] {
-  const place = differences(placeFieldsOf(before), placeFieldsOf(after));
-  const date = after.date !== before.date && { date: after.date, miniDate: after.date };
+  const dateAndPlace = differences(joining(before), joining(after));
   return shootsPointingTo(studio, before.id).map((shoot) => {
     // Settled now, since the day's new date or place must not change who belongs to it.
     if (!belongsTo(before, shoot)) return update(shoot, LEAVING);
     if (!followsDay(before, shoot)) return update(shoot, { miniDate: shoot.date });
     const slots = inOrder(shoot.slots.map((own) => following(own, before.slots, after.slots)));
     const times = !slotProblems(slots).some(Boolean) && { slots };
-    return move(shoot, { ...place, ...date, ...times }, today);
+    return move(shoot, { ...dateAndPlace, ...times }, today);
   });
 }
 
@@ -139,6 +138,7 @@ export function placesToMoveTo(
     const slots = day.slots.filter(({ id }, position) => {
       const run = room.get(id);
       if (!run || (periods[position]?.to ?? 0) <= now.instant) return false;
+      if (run.some((slot) => isInTimeOff(studio, day, slot))) return false;
       return !(isWithDay && sameTimes(seatedAt(shoot, run), shoot.slots));
     });
     return slots.length > 0 ? { day, slots } : [];

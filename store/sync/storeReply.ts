@@ -1,6 +1,9 @@
+import type { Change } from "@/domain/edits";
 import type { Conflict } from "@/domain/records";
+import { keepAsShot } from "@/domain/sync/completedFamilies";
 import { conflictsInMerge, conflictsOfUnsent } from "@/domain/sync/conflicts";
 import { isTombstone, returnsFromPurge } from "@/domain/sync/deletes";
+import { AUTOMATIC } from "@/domain/sync/history";
 import { withKind } from "@/domain/sync/kindless";
 import { merge } from "@/domain/sync/merge";
 import type { Cursor, SyncReply } from "@/domain/sync/protocol";
@@ -10,7 +13,7 @@ import type { Row } from "@/services/storage/recordStorage";
 import type { Answer, ReceivedReply } from "@/services/sync/syncApi";
 import { sameJson } from "@/utils/json";
 
-import { type Entry, storeNew, type Writing } from "../writing";
+import { type Entry, storeChanges, storeNew, type Writing } from "../writing";
 import { type Link, readLink, startOver, writeLink } from "./link";
 import { keepLastCopies } from "./revive";
 
@@ -77,6 +80,7 @@ async function takeChanges(writing: Writing, { changes, bodies }: ReceivedReply)
   const entries: Entry[] = [];
   const conflicts: Conflict[] = [];
   const purged: Parameters<typeof keepLastCopies>[1] = [];
+  const corrections: Change[] = [];
   let startsOver = false;
 
   for (const [position, change] of changes.entries()) {
@@ -97,11 +101,13 @@ async function takeChanges(writing: Writing, { changes, bodies }: ReceivedReply)
     startsOver ||= returnsFromPurge(own, record);
     if (entry.ownEdit === "unsent") conflicts.push(...conflictsOfUnsent(own, record));
     if (isTombstone(record)) purged.push({ copy: own, tombstone: record });
+    corrections.push(...keepAsShot(own, record));
   }
 
   await writing.put(entries);
   await storeNew(writing, conflicts);
   await keepLastCopies(writing, purged);
+  if (corrections.length > 0) await storeChanges(writing, corrections, AUTOMATIC);
   return startsOver;
 }
 
