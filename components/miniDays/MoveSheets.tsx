@@ -95,7 +95,7 @@ export function SwapSheet({
             key={other.id}
             icon="swap-vertical"
             title={clientNameOf(studio, other)}
-            value={formats.timeSpan(wholeSpan(other.slots))}
+            detail={formats.timeSpan(wholeSpan(other.slots))}
             onPress={() => swapWith(other)}
           />
         ))}

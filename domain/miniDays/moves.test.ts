@@ -338,6 +338,12 @@ test("an overlap that was saved or restored despite its warning, or on 1.0, need
   assert.deepEqual(attention(studio(), "clash"), []);
 });
 
+test("two families in one slot are offered no swap with each other", async () => {
+  const { apply, studio, family, day } = await dayOf(3);
+  await apply(editFamily("Berg", { slots: typedSlot("10:00", "10:20") }));
+  assert.deepEqual(familiesToSwapWith(studio(), day(), family("Ahn")), [family("Cole")]);
+});
+
 test("a paid slot that goes to another family leaves the money with the first", async () => {
   const { apply, studio, family, rows } = await dayOf(1);
   await apply(payInFull(family("Ahn")));

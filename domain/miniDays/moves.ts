@@ -166,7 +166,7 @@ export function familiesToSwapWith(studio: Studio, day: MiniDay, shoot: Shoot): 
   if (shoot.date !== day.date || !isStillToDo(shoot)) return [];
   const size = sizeOf(studio, shoot);
   return familiesToCome(studio, day).filter(
-    (other) => other.id !== shoot.id && sizeOf(studio, other) === size,
+    (other) => !sameTimes(other.slots, shoot.slots) && sizeOf(studio, other) === size,
   );
 }
 
