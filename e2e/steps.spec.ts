@@ -1,4 +1,4 @@
-import { client } from "@/dev/testing/records";
+import { client, record, shoot, slots, stepItems } from "@/dev/testing/records";
 
 import { expect, test } from "./support/app";
 
@@ -60,4 +60,27 @@ test("a wedding gets its type's steps, which reach Today on their days, also onc
   await app.choice("Reminders").click();
   await stepBox("Back up the cards to two places").click();
   await expect(app.text("No reminders")).toBeVisible();
+});
+
+test("one step for several families goes through their messages, and is ticked for each that gets one", async ({
+  app,
+  context,
+}) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  const families = ["Eva Berg", "Mateo Silva", "Priya Nair"].flatMap((name, number) => {
+    const family = client(name);
+    const mini = shoot(family, { date: "2027-06-14", slots: slots(`1${number}:00-1${number}:20`) });
+    const items = stepItems({ Confirm: -2 }, { messageId: "message-see-you-soon" });
+    return [family, mini, record("shootChecklist", { shootId: mini.id, title: "Steps", items })];
+  });
+  await app.open("/today", families);
+  await app.tap("Confirm, 3 clients");
+  await app.box("Confirm, Eva Berg").click();
+  await app.tapAll("Close", "Message, Confirm, 2 clients");
+  await expect(app.heading("Message Mateo")).toBeVisible();
+  await expect(app.choice("See you soon")).toBeChecked();
+  await app.tap("Copy");
+  await expect(app.heading("Message Priya")).toBeVisible();
+  await app.tap("Skip");
+  await expect(app.box("Confirm, Priya Nair")).toBeVisible();
 });

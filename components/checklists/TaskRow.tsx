@@ -7,14 +7,16 @@ import { perform } from "@/store/perform";
 
 import { RoundButton } from "../RoundButton";
 import { TickRow } from "../TickRow";
+import { StepMessageButton } from "./StepMessageButton";
 
 interface TaskRowProps {
   list: ShootChecklist;
   item: ChecklistItem;
   detail: string;
+  onWrite(): void;
 }
 
-export function TaskRow({ list, item, detail }: TaskRowProps): ReactElement {
+export function TaskRow({ list, item, detail, onWrite }: TaskRowProps): ReactElement {
   function tick(done: boolean): void {
     feelTick();
     void perform(changeItem(list, item.id, { done }));
@@ -32,6 +34,7 @@ export function TaskRow({ list, item, detail }: TaskRowProps): ReactElement {
       crossesOut
       onChange={tick}
     >
+      <StepMessageButton item={item} name={item.text} onPress={onWrite} />
       <RoundButton label={`Remove ${item.text}`} icon="close" color="quiet" onPress={removeItem} />
     </TickRow>
   );

@@ -14,6 +14,7 @@ import { useStudio } from "@/hooks/usePlanner";
 import { perform } from "@/store/perform";
 import { capitalised, counted, dotted, spoken } from "@/utils/text";
 
+import { StepMessageButton } from "../checklists/StepMessageButton";
 import { PutOffButton } from "../followUp/PutOffButton";
 import { Icon } from "../Icon";
 import { Row } from "../Stack";
@@ -30,6 +31,7 @@ interface StepRowProps {
   /** A button in place of Put off. */
   control?: ReactNode;
   onOpenGroup?(): void;
+  onWrite(steps: StepGroup["steps"]): void;
 }
 
 export function StepRow({
@@ -39,6 +41,7 @@ export function StepRow({
   inGroup,
   control,
   onOpenGroup,
+  onWrite,
 }: StepRowProps): ReactElement {
   const navigation = useAppNavigation();
   const formats = useFormats();
@@ -65,6 +68,7 @@ export function StepRow({
       low={oneLine}
       controls={
         <Row style={[styles.controls, !control && styles.toEdge]}>
+          <StepMessageButton item={first.item} name={name} onPress={() => onWrite(steps)} />
           {control || (
             <PutOffButton
               subject={name}

@@ -3,6 +3,7 @@ import { capitalised, counted, dotted, excerpt, spoken } from "@/utils/text";
 import { clientNameOf } from "../clients/clientList";
 import { dueDaysInWords } from "../followUp/terms";
 import type { Formats } from "../formats";
+import { isThisYear } from "../messages/details";
 import type { ChecklistItem } from "../records";
 import type { Studio } from "../studio";
 import type { Now } from "../time";
@@ -22,8 +23,7 @@ export function timingInWords(dueDays: number): string {
 /** `today`, `5 June`, `5 June 2028`. */
 export function dueDayInWords({ dueOn }: Step, { today }: Now, formats: Formats): string {
   if (dueOn === today) return "today";
-  const isThisYear = dueOn.slice(0, 4) === today.slice(0, 4);
-  return isThisYear ? formats.dayAndMonth(dueOn) : formats.dayWithYear(dueOn);
+  return isThisYear(dueOn, today) ? formats.dayAndMonth(dueOn) : formats.dayWithYear(dueOn);
 }
 
 /** `Final details call, 5 June`. */

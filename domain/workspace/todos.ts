@@ -18,7 +18,9 @@ export interface StepGroup {
 
 export type Todo = Reminder | StepGroup;
 
-const groupKey = oncePer(({ dueOn, item }: Step) => dueOn + fold(item.text));
+const groupKey = oncePer(
+  ({ dueOn, item }: Step) => `${dueOn} ${fold(item.text)} ${item.messageId ?? ""}`,
+);
 const searchText = oncePer(({ item }: Step) => searchable([item.text]));
 
 const dayOf = (todo: Todo): Day =>

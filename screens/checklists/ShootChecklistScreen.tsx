@@ -4,6 +4,7 @@ import { AddItemBox } from "@/components/checklists/AddItemBox";
 import { AdoptStarterRow } from "@/components/checklists/AdoptStarterRow";
 import { ChecklistBar } from "@/components/checklists/ChecklistBar";
 import { TaskRow } from "@/components/checklists/TaskRow";
+import { ShootMessageSheet } from "@/components/messages/ShootMessageSheet";
 import { Meter } from "@/components/Meter";
 import { NothingHere } from "@/components/NothingHere";
 import { GonePage } from "@/components/page/GonePage";
@@ -28,6 +29,7 @@ export function ShootChecklistScreen({ route }: RouteProps<"ShootChecklist">): R
   const formats = useFormats();
   const now = useNow();
   const [tookSuggested, setTookSuggested] = useState(false);
+  const [messageId, setMessageId] = useState<string>();
   const list = studio.shootChecklist.get(route.params.id);
   if (!list) return <GonePage thing="checklist" />;
   const shoot = studio.shoot.get(list.shootId);
@@ -48,6 +50,13 @@ export function ShootChecklistScreen({ route }: RouteProps<"ShootChecklist">): R
             <Caption>{progressInWords(progress)}</Caption>
           </Row>
           <AddItemBox list={list} />
+          {shoot && messageId && (
+            <ShootMessageSheet
+              shoot={shoot}
+              messageId={messageId}
+              onClose={() => setMessageId(undefined)}
+            />
+          )}
         </>
       }
       items={liveItems(list)}
@@ -57,6 +66,7 @@ export function ShootChecklistScreen({ route }: RouteProps<"ShootChecklist">): R
           list={list}
           item={item}
           detail={itemDayInWords(item, steps.get(item.id), now, formats)}
+          onWrite={() => setMessageId(item.messageId)}
         />
       )}
       intro={
