@@ -29,6 +29,7 @@ const CLIENTS = [
   "Eva Berg",
   "Mateo Silva",
   "Harbour Dance School",
+  "Lena Voss",
 ];
 
 const idOf = (kind: Kind, number: number): string => `sample-${kind}-${number}`;
@@ -282,6 +283,45 @@ export function sampleStudio(today: Day): Envelope[] {
       },
     ]),
     ...all("miniDay", [{ title: "Meadow minis", ...minis }]),
+    ...all("enquiry", [
+      {
+        clientId: idOf("client", 10),
+        date: day(15),
+        typeId: WEDDING,
+        package: packageAt(WEDDING, 3200),
+        price: 3200,
+        source: "Instagram",
+        notes: "A garden wedding for ninety. They decide by the end of the month.",
+        quotedOn: day(-3),
+        followUpOn: day(0),
+        createdAt: at(-3, "10:00"),
+      },
+      {
+        clientId: idOf("client", 6),
+        typeId: NEWBORN,
+        followUpOn: day(4),
+        createdAt: at(-2, "10:00"),
+      },
+      {
+        clientId: idOf("client", 4),
+        date: day(7),
+        typeId: WEDDING,
+        source: "A friend",
+        outcome: "booked",
+        shootId: idOf("shoot", 4),
+        followUpOn: day(-22),
+        createdAt: at(-25, "10:00"),
+      },
+      {
+        clientId: idOf("client", 8),
+        typeId: CORPORATE,
+        price: 900,
+        source: "Instagram",
+        outcome: "lost",
+        followUpOn: day(-7),
+        createdAt: at(-10, "10:00"),
+      },
+    ]),
     ...all("dayOff", [{ from: day(9), to: day(11), reason: "Editing" }]),
     ...all("extra", [
       {

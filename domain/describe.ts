@@ -50,6 +50,7 @@ export function titleOf(record: KnownRecord, { studio, formats }: Surroundings):
     );
   }
   if (record.kind === "dayOff") return dotted(record.reason, whenOff(record, formats));
+  if (record.kind === "enquiry") return clientNameOf(studio, record);
   if (record.kind !== "shoot") return `${capitalised(kindName(record.kind))}s`;
   const deletedClient = studio.trash.get(record.clientId);
   const name = deletedClient?.kind === "client" ? deletedClient.name : clientNameOf(studio, record);

@@ -227,6 +227,31 @@ export interface Shoot extends Envelope, Booking, Terms, TwinMarks {
   importEdits?: number;
 }
 
+export const OUTCOMES = ["booked", "lost"] as const;
+export type Outcome = (typeof OUTCOMES)[number];
+
+/** Someone who has asked, and not booked. It counts in no total, and takes no time. */
+export interface Enquiry extends Envelope {
+  kind: "enquiry";
+  clientId: string;
+  followUpOn: Day;
+  typeId?: string;
+  date?: Day;
+  package?: BookedPackage;
+  price?: Amount;
+  /** Where they heard of the photographer. */
+  source?: string;
+  notes?: string;
+  /** Read it with `outcomeOf`. */
+  outcome?: Outcome;
+  /** The shoot that it became, or that was postponed. */
+  shootId?: string;
+  /** The mini-session day on whose waiting list it is. */
+  miniDayId?: string;
+  quotedOn?: Day;
+  createdAt?: Stamp;
+}
+
 /** Something sold beside a shoot's price, or a discount on it. */
 export interface Extra extends Envelope {
   kind: "extra";
@@ -408,6 +433,7 @@ export type KnownRecord =
   | Person
   | ShootType
   | Shoot
+  | Enquiry
   | Package
   | Extra
   | Payment

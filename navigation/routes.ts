@@ -13,10 +13,14 @@ export type TabRoutes = {
 export type AppRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Shoot: { id: string };
-  NewShoot: { date?: string; clientId?: string; copyOf?: string } | undefined;
+  NewShoot: { date?: string; clientId?: string; copyOf?: string; enquiryId?: string } | undefined;
   EditShoot: { id: string };
   Money: { id: string };
   People: { id: string };
+  Enquiries: undefined;
+  Enquiry: { id: string };
+  NewEnquiry: { date?: string; clientId?: string; miniDayId?: string } | undefined;
+  EditEnquiry: { id: string };
   Client: { id: string };
   NewClient: undefined;
   EditClient: { id: string };

@@ -42,6 +42,9 @@ export const shoot = (owner, fields = {}) =>
 export const payment = (paidFor, amount, fields = {}) =>
   record("payment", { shootId: paidFor.id, amount, date: TODAY, ...fields });
 
+export const enquiry = (asker, fields = {}) =>
+  record("enquiry", { clientId: asker.id, followUpOn: TODAY, ...fields });
+
 export const person = (owner, name, fields = {}) =>
   record("person", { [`${owner.kind}Id`]: owner.id, name, ...fields });
 
