@@ -24,7 +24,7 @@ test("a wedding's confirmation leaves in two taps, as it was reworded on another
   await tablet.field("Text").press("Control+Home");
   await tablet.page.keyboard.type("Hooray, a");
   await tablet.tap("Shoot");
-  await tablet.page.keyboard.type("! ");
+  await tablet.page.keyboard.type("!");
   await expect(tablet.group("Preview")).toContainText("Hooray, a portrait shoot! Hi Alex,");
   await tablet.tap("Save");
   await tablet.goTo("Settings");
@@ -67,6 +67,22 @@ test("a reminder shows in Needs attention until it is taken back, and a greeting
   await expect(app.text("Marked as not sent")).toBeVisible();
   await app.open("/needs-attention?about=balance");
   await expect(app.button(/Reminded 4 Jun$/)).toBeVisible();
+});
+
+test("moving and delivering offer their message, and Undo takes the offer back", async ({
+  app,
+}) => {
+  await app.open("/shoots/sample-shoot-5", sampleStudio(TODAY));
+  await app.tap("Edit");
+  await app.setDay("Date", "2 August 2027");
+  await app.tapAll("Save", "Send “Moved”");
+  await expect(app.field("Message")).toHaveValue(/is now on Monday 2 August\./);
+
+  await app.open("/shoots/sample-shoot-9");
+  await app.tapAll("Mark delivered", "Save");
+  await expect(app.button("Send “Pictures ready”")).toBeInViewport();
+  await app.tap("Undo");
+  await expect(app.button("Send “Pictures ready”")).toBeHidden();
 });
 
 test("a mini-session day goes through its families, and goes on where it was left", async ({

@@ -68,11 +68,19 @@ function whatIsDue(parts: Part[], formats: Formats): string | undefined {
 }
 
 /** Reads the same after "due" whether the day has passed or not. */
-function whenDue([first, ...others]: Part[], today: Day, formats: Formats): string | undefined {
+function whenDue(
+  [first, ...others]: Part[],
+  shoot: Shoot,
+  today: Day,
+  formats: Formats,
+): string | undefined {
   if (!first) return undefined;
   if (others.some(({ dueOn }) => dueOn !== first.dueOn)) return "now";
   if (first.awaitsConfirming && first.dueOn > today) return "on confirmation";
-  return first.dueOn === today ? "today" : `on ${dateInWords(first.dueOn, today, formats)}`;
+  if (first.dueOn === today) return "today";
+  return first.dueOn === shoot.date
+    ? "on the day"
+    : `on ${dateInWords(first.dueOn, today, formats)}`;
 }
 
 export function detailsOf(studio: Studio, shoot: Shoot, now: Now, formats: Formats): Details {
@@ -89,7 +97,7 @@ export function detailsOf(studio: Studio, shoot: Shoot, now: Now, formats: Forma
     package: shoot.package?.name,
     total: balance.total > 0 ? formats.money(balance.total) : undefined,
     "what is due": whatIsDue(parts, formats),
-    "when due": whenDue(parts, now.today, formats),
+    "when due": whenDue(parts, shoot, now.today, formats),
     "how to pay": parts.length > 0 ? howToPay : undefined,
     "gallery link": shoot.galleryUrl,
     "studio name": studioName,

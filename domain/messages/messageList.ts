@@ -31,4 +31,4 @@ export function messagesFor(studio: Studio, shoot: Shoot): Message[] {
 
 /** How it begins, after the greeting that they all share. */
 export const gistOf = ({ body }: Message, details: Details): string =>
-  excerpt(fillIn(body, details).replace(/^.{0,40},\n/, ""), 60);
+  excerpt(fillIn(body, details).replace(/^.{0,40},\n/, ""), 60).replace(/\W* \S*…$/, "…");

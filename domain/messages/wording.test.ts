@@ -72,7 +72,8 @@ test("a reminder asks for what is due by now, or else the next part", () => {
     ["2027-01-20", 800, "the instalment of £1,200, due on Monday 1 March,"],
     ["2027-03-01", 800, "the instalment of £1,200, due today,"],
     ["2027-03-02", 0, "£2,000 (the deposit of £800 and the instalment of £1,200), due now,"],
-    ["2028-01-02", 2000, "the balance of £1,000, due on Saturday 19 June 2027,"],
+    ["2027-06-20", 2000, "the balance of £1,000, due on the day,"],
+    ["2028-01-02", 2000, "the balance of £1,000, due on Saturday 12 June 2027,", { dueDays: -7 }],
   ]) {
     assert.equal(
       /about (.*) for your/.exec(fillIn(PAYMENT_DUE.body, detailsOn(day, paid, changes)))[1],
