@@ -339,6 +339,31 @@ export function sampleStudio(today: Day): Envelope[] {
       },
     ]),
     ...all("payment", payments),
+    ...all("invoice", [
+      {
+        shootId: idOf("shoot", 12),
+        number: "INV-0041",
+        issuedOn: day(-41),
+        createdAt: at(-41, "22:00"),
+        seller: { name: "Linden Light", address: "8 Linden Row\nPortsmouth, NH 03801" },
+        buyer: { name: "Northwind Studio", address: "Pier 4\nPortsmouth, NH 03801" },
+        reference: "PO 7731",
+        shootDate: day(-41),
+        location: "Grand Hotel",
+        lines: [{ sourceId: "price", title: "Corporate event", quantity: 1, amount: 1500 }],
+        taxAmount: 0,
+        total: 1500,
+        prepaid: 400,
+        parts: [
+          { partId: "deposit", title: "Deposit", amount: 400, dueOn: day(-54) },
+          { partId: "balance", title: "Balance", amount: 1100, dueOn: day(-41) },
+        ],
+        howToPay: "By bank transfer to account 0012 3456.",
+        currency: "$",
+        languageTag: "en-US",
+        region: "US",
+      },
+    ]),
     ...all("expense", [
       {
         date: day(-4),

@@ -7,6 +7,7 @@ import { clientNameOf } from "./clients/clientList";
 import { whenOff } from "./daysOff";
 import { dueDaysInWords } from "./followUp/terms";
 import type { Formats } from "./formats";
+import { invoiceName } from "./invoices/invoices";
 import type { FieldDescription, ValueStyle } from "./kinds/fields";
 import { descriptionOf, isKnownKind } from "./kinds/kinds";
 import { toHundredths } from "./money";
@@ -49,6 +50,7 @@ export function titleOf(record: KnownRecord, { studio, formats }: Surroundings):
       "category" in record ? record.category : shootInWords(studio, record.shootId, formats),
     );
   }
+  if (record.kind === "invoice") return invoiceName(record);
   if (record.kind === "dayOff") return dotted(record.reason, whenOff(record, formats));
   if (record.kind === "enquiry") return clientNameOf(studio, record);
   if (record.kind !== "shoot") return `${capitalised(kindName(record.kind))}s`;

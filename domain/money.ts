@@ -28,6 +28,19 @@ export function total<Item>(items: Iterable<Item>, of: (item: Item) => Hundredth
   return sum;
 }
 
+/** The items as far as `most` reaches: the last ones shrink, and those with nothing left go. */
+export function upTo<Item extends { amount: Hundredths }>(
+  most: Hundredths,
+  items: readonly Item[],
+): Item[] {
+  let left = most;
+  return items.flatMap((item) => {
+    const amount = lesser(item.amount, left);
+    left = minus(left, amount);
+    return amount > 0 ? { ...item, amount } : [];
+  });
+}
+
 /** Quantities and rates count to four decimals. */
 const exactly = (factor: number): bigint => BigInt(Math.round(factor * 10_000));
 

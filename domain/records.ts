@@ -52,6 +52,8 @@ export interface Client extends Envelope, TwinMarks {
   phoneNormalized?: string;
   email?: string;
   social?: string;
+  address?: string;
+  taxNumber?: string;
   birthday?: Birthday;
   /** What messages call them, where their name suggests something else. */
   greeting?: string;
@@ -282,6 +284,78 @@ export interface Payment extends Envelope {
   imported?: boolean;
 }
 
+/** The studio or its client, as an invoice names them. */
+export interface Party {
+  name: string;
+  address?: string;
+  taxNumber?: string;
+  contact?: string;
+}
+
+export interface InvoiceLine {
+  /** What it bills: an extra's id, "price" or "refunds". */
+  sourceId: string;
+  title: string;
+  description?: string;
+  quantity: number;
+  /** For one, with tax unless that is added. */
+  amount: Amount;
+}
+
+/** A share of an invoice that falls due on one day. */
+export interface InvoicePart {
+  /** The part of the shoot's plan whose place it takes. */
+  partId: string;
+  title: string;
+  amount: Amount;
+  dueOn: Day;
+  /** When it came on top of an earlier invoice. */
+  addedAt?: Stamp;
+}
+
+export interface Numbering {
+  number: string;
+  /** Counts the times that the user has set a first number. */
+  series?: number;
+  /** Follows the number, where another device may have given out the same. */
+  mark?: string;
+  /** Set until the number is final, and may be shown. */
+  pending?: boolean;
+}
+
+/** An invoice or a credit note. It holds a copy of all that it says, so that nothing can change it. */
+export interface Invoice extends Envelope, Numbering {
+  kind: "invoice";
+  shootId: string;
+  issuedOn: Day;
+  createdAt?: Stamp;
+  /** Makes it a credit note, whose amounts are negative. */
+  credits?: { invoiceId: string; number: string; issuedOn: Day };
+  seller: Party;
+  buyer: Party;
+  /** The client's own, such as an order number. */
+  reference?: string;
+  shootDate: Day;
+  location?: string;
+  lines: InvoiceLine[];
+  tax?: Tax;
+  /** The part of the total that is tax. */
+  taxAmount: Amount;
+  total: Amount;
+  /** How much of it had been paid when it was issued. */
+  prepaid: Amount;
+  /** In date order. They come to the total, and a credit note has none. */
+  parts: InvoicePart[];
+  /** Set if it was given so many days, in place of the shoot's plan. */
+  daysToPay?: number;
+  howToPay?: string;
+  note?: string;
+  currency: string;
+  /** The device's, which set the spelling of amounts and dates, and the size of the paper. */
+  languageTag: string;
+  region?: string;
+}
+
 export interface Expense extends Envelope {
   kind: "expense";
   date: Day;
@@ -391,8 +465,10 @@ export interface Settings {
   /** Unset while the app follows the device. */
   currency?: string;
   defaultTravelMinutes: number;
-  /** These three stand on statements. */
+  /** These five stand on documents. */
   studioName: string;
+  studioAddress: string;
+  taxNumber: string;
   studioDetails: string;
   howToPay: string;
   /** What a new booking copies. */
@@ -437,6 +513,7 @@ export type KnownRecord =
   | Package
   | Extra
   | Payment
+  | Invoice
   | ChecklistTemplate
   | ShootChecklist
   | Note

@@ -4,6 +4,7 @@ import { fieldOf, sameJson } from "@/utils/json";
 import { BUILT_INS } from "./builtIns";
 import { isChecklist, type StampedItem, stampedItems, withItems } from "./checklists/items";
 import type { Change } from "./edits";
+import { asPermitted, isPermanent } from "./invoices/permanence";
 import { groupOf } from "./kinds/kinds";
 import type { Checklist, Conflict, EditStamp, Envelope, Version } from "./records";
 import { correctsCompletedFamily } from "./sync/completedFamilies";
@@ -98,9 +99,9 @@ function reviseRecord(
   // Never earlier than the version that it replaces, however slow the clock is.
   const last = Math.max(stored ? newestStamp(stored) : 0, before ? newestStamp(before) : 0);
   const stamp: EditStamp = [Math.max(earliest, last + 1), device];
-  if (!before) return { before, after: madeAt(next, stamp) };
+  if (!before) return { before, after: madeAt(next, stamp), lasts: isPermanent(next.kind) };
 
-  const after = stampChanges(before, next, stamp);
+  const after = stampChanges(before, asPermitted(before, next), stamp);
   if (after === before) return undefined;
   const opened = changes.find(({ fromEditor }) => fromEditor)?.seen;
   return { before, after, conflicts: opened && conflictsInSave(opened, before, after) };

@@ -12,6 +12,8 @@ export const DEFAULT_SETTINGS: Settings = {
   home: undefined,
   tax: undefined,
   studioName: "",
+  studioAddress: "",
+  taxNumber: "",
   studioDetails: "",
   howToPay: "",
   defaultTravelMinutes: 0,

@@ -37,8 +37,10 @@ function changeFor({ before, after }: Revised, today: Day): Change {
     // What a sync has changed meanwhile was never previewed.
     if (Object.keys(differences(before, stored)).some((name) => name in patch)) return {};
     if (stored.kind !== "client" && stored.kind !== "shoot") return patch;
-    const agreed = stored.kind === "shoot" && agreedToday(stored, patch as Partial<Shoot>, today);
-    return { ...patch, ...agreed, importEdits: (stored.importEdits ?? 0) + 1 };
+    const counted = { ...patch, importEdits: (stored.importEdits ?? 0) + 1 };
+    if (stored.kind === "client") return counted;
+    const change = counted as Partial<Shoot>;
+    return { ...change, ...agreedToday(stored, change, today) };
   });
 }
 

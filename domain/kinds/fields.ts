@@ -14,7 +14,11 @@ import type {
   BookedPackage,
   Coordinates,
   Instalment,
+  Invoice,
+  InvoiceLine,
+  InvoicePart,
   Kind,
+  Party,
   Slot,
   Tax,
   Turnaround,
@@ -88,6 +92,31 @@ const isTurnaround = shaped<Turnaround>({
 });
 const isTax = shaped<Tax>({ name: isText, rate: between(0, 100), added: isFlag });
 const isInstalment = shaped<Instalment>({ id: isText, amount: isNotNegative, dueOn: isDay });
+const isParty = shaped<Party>({
+  name: isText,
+  address: optional(isText),
+  taxNumber: optional(isText),
+  contact: optional(isText),
+});
+const isInvoiceLine = shaped<InvoiceLine>({
+  sourceId: isText,
+  title: isText,
+  description: optional(isText),
+  quantity: isNotNegative,
+  amount: isNumber,
+});
+const isInvoicePart = shaped<InvoicePart>({
+  partId: isText,
+  title: isText,
+  amount: isNotNegative,
+  dueOn: isDay,
+  addedAt: optional(isText),
+});
+const isCreditedInvoice = shaped<NonNullable<Invoice["credits"]>>({
+  invoiceId: isText,
+  number: isText,
+  issuedOn: isDay,
+});
 
 export const field =
   (check: Check, style?: ValueStyle) =>
@@ -109,6 +138,10 @@ export const bookedPackage = field(isBookedPackage, "package");
 export const turnarounds = field(listOf(isTurnaround));
 export const tax = field(isTax, "tax");
 export const instalments = field(listOf(isInstalment), "instalments");
+export const party = field(isParty);
+export const invoiceLines = field(listOf(isInvoiceLine));
+export const invoiceParts = field(listOf(isInvoicePart));
+export const creditedInvoice = field(isCreditedInvoice);
 
 export function pointer(label: string | null, kind: Kind, as: Dependence): FieldDescription {
   return { ...text(label), pointsTo: { kind, as } };

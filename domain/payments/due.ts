@@ -1,20 +1,21 @@
 import { sortedBy } from "@/utils/collections";
 
 import { excess, type Hundredths, lesser, minus, NO_MONEY, toHundredths, total } from "../money";
-import type { Extra, Shoot } from "../records";
+import type { Extra, Shoot, Stamp } from "../records";
 import { todayFor } from "../shoots/running";
 import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
 import { type Day, dayAt, daysAfter, earlierDay, laterDay, madeOn, type Now } from "../time";
 import { type Balance, balanceOf } from "./balance";
 import { extrasOf, lineTotal, withTax } from "./bill";
+import { asInvoiced } from "./invoicedParts";
 
-const DAYS_FOR_DEPOSIT = 7;
+export const DAYS_FOR_DEPOSIT = 7;
 
 /** A share of a shoot's total that falls due on one day. */
 export interface Part {
   what: "deposit" | "instalment" | "extra" | "balance";
-  /** The instalment's or the extra's, and otherwise the same as `what`. */
+  /** Until it is invoiced: the instalment's or the extra's, or else the same as `what`. */
   id: string;
   title: string;
   dueOn: Day;
@@ -22,11 +23,15 @@ export interface Part {
   soldOn?: Day;
   /** A deposit that has no day of its own yet, so `dueOn` is only the latest that it can be. */
   awaitsConfirming?: boolean;
+  /** The invoice that has fixed its day. */
+  invoiceId?: string;
+  /** When it came on top of an earlier invoice. */
+  addedAt?: Stamp;
   amount: Hundredths;
   unpaid: Hundredths;
 }
 
-type AgreedPart = Omit<Part, "unpaid">;
+export type AgreedPart = Omit<Part, "unpaid">;
 
 /** How a shoot's payments stand against its plan. */
 export interface Standing {
@@ -144,7 +149,7 @@ function filled(parts: AgreedPart[], balance: Balance): Part[] {
 /** The shoot's payment plan, in date order. Its amounts come to the total. */
 export function partsOf(studio: Studio, shoot: Shoot): Part[] {
   const balance = balanceOf(studio, shoot);
-  return filled(agreedParts(studio, shoot, balance), balance);
+  return asInvoiced(studio, shoot, filled(agreedParts(studio, shoot, balance), balance), balance);
 }
 
 /** The day of the part that follows the deposit. */
@@ -153,18 +158,20 @@ export function latestDepositDay(studio: Studio, shoot: Shoot): Day {
   return following?.dueOn ?? balanceDueOn(shoot);
 }
 
-const isPencilledIn = (shoot: Shoot, { paidAmount }: Balance): boolean =>
-  shoot.status === "planned" && paidAmount === 0;
-
-const unpaidOf = (parts: Part[]): Hundredths => total(parts, ({ unpaid }) => unpaid);
+export const unpaidOf = (parts: Part[]): Hundredths => total(parts, ({ unpaid }) => unpaid);
 
 export function standingOf(studio: Studio, shoot: Shoot, now: Now): Standing {
   const [balance, today] = [balanceOf(studio, shoot), todayFor(shoot, now)];
   const agreed = isActive(shoot) ? agreedParts(studio, shoot, balance) : [];
-  const open = filled(agreed, balance).filter(({ unpaid }) => unpaid > 0);
-  const partsDue = isPencilledIn(shoot, balance) ? [] : open.filter(({ dueOn }) => dueOn <= today);
+  const parts = isActive(shoot) ? asInvoiced(studio, shoot, filled(agreed, balance), balance) : [];
+  const isInvoiced = parts.some(({ invoiceId }) => invoiceId);
+  const isPencilledIn = shoot.status === "planned" && balance.paidAmount === 0 && !isInvoiced;
+  const open = parts.filter(({ unpaid }) => unpaid > 0);
+  const partsDue = isPencilledIn ? [] : open.filter(({ dueOn }) => dueOn <= today);
   const late = unpaidOf(partsDue.filter(({ dueOn }) => dueOn < today));
-  const isBeyondDeposit = agreed.some(({ what, dueOn }) => what !== "deposit" && dueOn < today);
+  const isBeyondDeposit = (isInvoiced ? parts : agreed).some(
+    ({ what, dueOn }) => what !== "deposit" && dueOn < today,
+  );
   return {
     next: open[0],
     dueNext: unpaidOf(open.filter(({ dueOn }) => dueOn === open[0]?.dueOn)),

@@ -30,7 +30,9 @@ export interface InstalmentTask {
 
 /** The part from which new instalments are taken. */
 function balancePart(studio: Studio, shoot: Shoot): Pick<Part, "amount" | "unpaid"> {
-  const part = partsOf(studio, shoot).find(({ what }) => what === "balance");
+  const part = partsOf(studio, shoot).find(
+    ({ what, invoiceId }) => what === "balance" && !invoiceId,
+  );
   return part ?? { amount: NO_MONEY, unpaid: NO_MONEY };
 }
 

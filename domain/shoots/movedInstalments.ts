@@ -5,10 +5,12 @@ import type { Studio } from "../studio";
 import { type Day, daysAfter, earlierDay, laterDay } from "../time";
 import { isActive } from "./status";
 
-/** Those that could go along when their shoot moves. One that is paid has had its day. */
+/** Those that could go along when their shoot moves. One that is paid or invoiced keeps its day. */
 export function openInstalmentsOf(studio: Studio, shoot: Shoot): Part[] {
   if (!isActive(shoot)) return [];
-  return partsOf(studio, shoot).filter(({ what, unpaid }) => what === "instalment" && unpaid > 0);
+  return partsOf(studio, shoot).filter(
+    ({ what, unpaid, invoiceId }) => what === "instalment" && unpaid > 0 && !invoiceId,
+  );
 }
 
 /** A move makes nothing overdue that was not. */

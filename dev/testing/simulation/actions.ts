@@ -2,6 +2,7 @@ import { addItems, changeItem } from "@/domain/checklists/itemEdits";
 import { liveItems, stampedItems, withItems } from "@/domain/checklists/items";
 import { deleteClient } from "@/domain/clients/clientEdits";
 import { remove, update } from "@/domain/edits";
+import { isPermanent } from "@/domain/invoices/permanence";
 import { fieldsOf, isInternal, KINDS } from "@/domain/kinds/kinds";
 import { isDepending, isOwning, pointersFrom, sourcesOf } from "@/domain/kinds/pointers";
 import { recordPayment } from "@/domain/payments/paymentEdits";
@@ -15,7 +16,9 @@ import { sampleStudio } from "../../sampleStudio";
 import { TODAY } from "../records";
 
 const sample = sampleStudio(TODAY);
-const CREATED_KINDS = KINDS.filter((kind) => kind !== "settings" && !isInternal(kind));
+const CREATED_KINDS = KINDS.filter(
+  (kind) => kind !== "settings" && !isInternal(kind) && !isPermanent(kind),
+);
 const anyRecord = ({ device, pick }) =>
   pick(device.studio[pick([pick(CREATED_KINDS), pick(["shoot", "shoot", "client"])])].rows());
 
