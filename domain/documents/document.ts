@@ -11,6 +11,8 @@ export interface ClientDocument {
   /** The one figure that the reader looks for. */
   balance?: Figure & { detail?: string };
   timetable?: TimetableRow[];
+  /** Up to three abreast. */
+  choices?: Choice[];
   lines: Line[];
   sums: Sum[];
   /** Two abreast. One without entries is left out. */
@@ -45,6 +47,14 @@ export interface Line extends Figure {
   description?: string;
   /** Given where there is more or less than one. */
   units?: { quantity: number; price: Hundredths };
+}
+
+/** One of the packages that a client can choose from. */
+export interface Choice extends Figure {
+  detail?: string;
+  /** Under the amount. Its line breaks are kept. */
+  terms: string;
+  points: string[];
 }
 
 export interface Sum extends Figure {

@@ -2,7 +2,7 @@ import { html, type Markup } from "@/utils/html";
 import { dotted } from "@/utils/text";
 
 import type { Formats } from "../formats";
-import type { ClientDocument, Ledger, Line, Passage, Sum, TimetableRow } from "./document";
+import type { Choice, ClientDocument, Ledger, Line, Passage, Sum, TimetableRow } from "./document";
 import type { Paper } from "./paper";
 import { styleFor } from "./style";
 
@@ -33,6 +33,25 @@ function timetable(rows: TimetableRow[]): Markup {
       ${rows.map(row)}
     </tbody>
   </table>`;
+}
+
+function choice({ label, detail, amount, terms, points }: Choice, { money }: Formats): Markup {
+  return html`<section class="choice">
+    <div class="offer">
+      <p><b>${label}</b></p>
+      <p class="quiet small">${detail}</p>
+      <p class="price">${money(amount)}</p>
+      <p class="prose small">${terms}</p>
+    </div>
+    <table>
+      ${points.map(
+        (point) =>
+          html`<tr>
+            <td>${point}</td>
+          </tr>`,
+      )}
+    </table>
+  </section>`;
 }
 
 function lineTable(lines: Line[], { money, decimal }: Formats): Markup {
@@ -140,6 +159,7 @@ export function layOut(content: ClientDocument, appFormats: Formats, paper: Pape
           </section>`
         }
         ${content.timetable && timetable(content.timetable)}
+        <div class="columns choices">${content.choices?.map((each) => choice(each, formats))}</div>
         ${content.lines.length > 0 && lineTable(content.lines, formats)}
         ${sumTable(content.sums, formats)}
         <div class="columns">${ledgers.map((each) => ledger(each, formats))}</div>

@@ -102,6 +102,27 @@ export const styleFor = (paper: Paper): Markup =>
       width: 1%;
       padding-left: 20pt;
     }
+    .choices {
+      gap: 12pt;
+    }
+    .choice {
+      break-inside: auto;
+    }
+    .choice td {
+      padding-inline: 12pt;
+    }
+    .offer {
+      margin-bottom: 4pt;
+      padding: 11pt 12pt;
+      border-radius: 10pt;
+      background: #fbf6e8;
+      break-inside: avoid;
+    }
+    .price {
+      margin: 4pt 0;
+      font-size: 16pt;
+      font-weight: 700;
+    }
     .timetable td {
       padding-right: 14pt;
     }
