@@ -83,6 +83,8 @@ export interface Planner {
     options?: { unseen: boolean },
   ): Promise<Result>;
   showUnseen(): Promise<void>;
+  /** Resolves once the studio has all that other browser tabs have stored, whose news may be late. */
+  catchUp(): Promise<void>;
   /** No edit made now is stamped earlier than this. */
   earliestStamp(): EditStamp;
   /** From now on this device's edits count as another's, which may not have seen its earlier ones. */
@@ -233,11 +235,11 @@ export function createPlanner({
     });
 
   storage.watch?.(({ ids, dropped }) => {
-    const catchUp = (): Promise<void> =>
+    const readThem = (): Promise<void> =>
       storage
         .transact((transaction) => transaction.read(ids))
         .then((rows) => publishRecords(recordsIn(rows.map(({ body }) => body))), load);
-    void inTurn(dropped ? load : catchUp);
+    void inTurn(dropped ? load : readThem);
   });
 
   return {
@@ -248,6 +250,11 @@ export function createPlanner({
     apply,
     write: (work, options) => inTurn(() => writeNow(work, options)),
     showUnseen: () => inTurn(() => publishRecords([])),
+    catchUp: () =>
+      inTurn(async () => {
+        const isCurrent = (await storage.transact(readWriteCount)) <= writesInStudio;
+        await (isCurrent ? publishRecords([]) : load());
+      }),
     earliestStamp,
     renewDeviceId: () => flags.set({ deviceId: newDeviceId() }),
     everything: () =>

@@ -6,7 +6,7 @@ import { presence, watchPresence } from "@/services/sync/presence";
 import { createPostponer } from "@/utils/postponer";
 
 import { errorLog, inBackground } from "./errors";
-import { account, autoSync, currentStudio, planner, services, sync } from "./planner";
+import { account, autoSync, currentStudio, issuer, planner, services, sync } from "./planner";
 import { keepInStep } from "./sync/keepInStep";
 import { warmUp } from "./warmUp";
 
@@ -24,6 +24,7 @@ export async function openApp(drawn?: Promise<void>): Promise<void> {
   void warmUp(currentStudio);
   // If this fails, the sync after it fails too, and says so.
   await account.open().catch((error: unknown) => errorLog.record("sync", error));
+  inBackground(issuer.resume());
   await autoSync.onReturn();
 }
 

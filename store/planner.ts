@@ -6,7 +6,7 @@ import { appNavigator } from "@/navigation/routes";
 import { newId } from "@/services/ids";
 import { deviceStorage } from "@/services/storage/deviceStorage";
 import { secrets } from "@/services/storage/secrets";
-import { exclusively } from "@/services/sync/otherTabs";
+import { queueAcrossTabs } from "@/services/sync/otherTabs";
 import { presence } from "@/services/sync/presence";
 import { createSyncApi } from "@/services/sync/syncApi";
 
@@ -14,18 +14,21 @@ import { createPlanner } from "./createPlanner";
 import { errorLog } from "./errors";
 import { createAccount } from "./sync/createAccount";
 import { createAutoSync } from "./sync/createAutoSync";
+import { createIssuer } from "./sync/createIssuer";
 import { createSync, type SyncServices } from "./sync/createSync";
 import { showToast } from "./toasts";
 import { prepareToday } from "./warmUp";
 
 const TOAST_LINKS = { SignIn: "Sign in", Versions: "Compare" };
 
+const isOffline = (): boolean => !presence.getState().online;
+
 export const services: SyncServices = {
   storage: deviceStorage,
   smallStorage: AsyncStorage,
   secrets,
   api: createSyncApi(SERVER_URL),
-  exclusively,
+  exclusively: queueAcrossTabs("sync"),
   now: () => Date.now(),
   newId,
   prepare: prepareToday,
@@ -42,5 +45,11 @@ export const autoSync = createAutoSync(planner, sync, {
       screen && { label: TOAST_LINKS[screen], run: () => appNavigator.navigate(screen) },
     ),
   log: errorLog,
-  isOffline: () => !presence.getState().online,
+  isOffline,
+});
+export const issuer = createIssuer(planner, sync, {
+  ...services,
+  inTurn: queueAcrossTabs("invoices"),
+  isOffline,
+  log: errorLog,
 });

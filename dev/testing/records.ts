@@ -48,6 +48,24 @@ export const enquiry = (asker, fields = {}) =>
 export const person = (owner, name, fields = {}) =>
   record("person", { [`${owner.kind}Id`]: owner.id, name, ...fields });
 
+export const anInvoice = (fields = {}) =>
+  record("invoice", {
+    shootId: "none",
+    number: "INV-0001",
+    issuedOn: TODAY,
+    seller: { name: "Linden Light" },
+    buyer: { name: "Northwind" },
+    shootDate: TODAY,
+    lines: [],
+    taxAmount: 0,
+    total: 100,
+    prepaid: 0,
+    parts: [],
+    currency: "£",
+    languageTag: "en-GB",
+    ...fields,
+  });
+
 export const studioOf = (...records) => withRecords(NEW_STUDIO, records);
 
 export const formats = createFormats({

@@ -7,12 +7,13 @@ import { createSignIn } from "@/server/signIn";
 import { answerIn, ServerFailure, syncRequestText } from "@/services/sync/syncApi";
 import { createPlanner } from "@/store/createPlanner";
 import { createAccount } from "@/store/sync/createAccount";
+import { createIssuer } from "@/store/sync/createIssuer";
 import { createSync } from "@/store/sync/createSync";
 import { createQueue } from "@/utils/queue";
 
 import { recordStorageInMemory, smallStorageInMemory } from "../memoryStorage";
 import { createMemoryStore, emptyTables } from "../standIn/memoryStore";
-import { NOW } from "./records";
+import { anInvoice, NOW } from "./records";
 
 export const EMAIL = "studio@example.com";
 
@@ -92,6 +93,9 @@ export class Device {
         sync: (...request) => this.network(() => world.api.sync(...request), request),
       },
       exclusively: createQueue(),
+      inTurn: createQueue(),
+      isOffline: () => false,
+      log: { record: async () => undefined },
       now: () => world.time + this.clockError,
       newId: world.newId,
     };
@@ -115,8 +119,10 @@ export class Device {
     this.planner = createPlanner(this.services);
     this.engine = createSync(this.planner, this.services);
     this.account = createAccount(this.planner, this.engine, this.services);
+    this.issuer = createIssuer(this.planner, this.engine, this.services);
     await this.planner.open();
     await this.account.open();
+    await this.issuer.resume();
   }
 
   async signIn(email = EMAIL, handover = undefined) {
@@ -136,6 +142,16 @@ export class Device {
   apply(edit) {
     this.world.time += 1000;
     return this.planner.apply(edit);
+  }
+
+  /** Resolves with the invoice as the device then holds it. */
+  async issue({ first, id = this.world.newId(), ...fields } = {}) {
+    this.world.time += 1000;
+    await this.issuer.issue(
+      (numbering) => () => [bringBack(anInvoice({ id, ...fields, ...numbering }))],
+      first,
+    );
+    return this.studio.invoice.get(id);
   }
 
   sync() {

@@ -1,6 +1,7 @@
 import { mapInSlices } from "@/utils/slices";
 
 import { BUILT_INS } from "../builtIns";
+import { isPermanent } from "../invoices/permanence";
 import { isInternal } from "../kinds/kinds";
 import type { Envelope } from "../records";
 import { isDamaged } from "../recordShapes";
@@ -62,7 +63,8 @@ export async function planRestore(
     if (merged !== held) plan.arriving.push(trusted);
     if (isInternal(record.kind)) return;
 
-    if (!record.deleted && !sameContent(record, merged)) plan.outdated.push(record);
+    const canReturn = !record.deleted && (merged.deleted || !isPermanent(record.kind));
+    if (canReturn && !sameContent(record, merged)) plan.outdated.push(record);
     else if (merged.deleted) plan.removed.push(...(shown ? [shown] : []));
     else if (!shown) plan.added.push(record);
     else if (sameContent(shown, merged)) plan.same++;

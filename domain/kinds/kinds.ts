@@ -286,7 +286,6 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       languageTag: text(null),
       region: bookkeeping,
     },
-    together: [["mark", "pending"]],
     onToday: "none",
   },
   checklistTemplate: { name: "checklist", fields: { title: text("Title"), items }, onToday: "all" },

@@ -1,10 +1,12 @@
 import { isInstant } from "@/domain/kinds/fields";
+import type { Stamp } from "@/domain/records";
 import type { Cursor } from "@/domain/sync/protocol";
 import type { Transaction } from "@/services/storage/recordStorage";
 import type { SmallStorage } from "@/services/storage/smallStorage";
 import { isText, optional, shaped } from "@/utils/shape";
 
 const TOKEN_KEY = "shutterday.token";
+const LAST_RESET = "last reset";
 
 /** Ties this device's records to an account. It outlasts a sign-out, to remember whose they are. */
 export interface Link extends Cursor {
@@ -35,6 +37,15 @@ export async function startOver(
 ): Promise<void> {
   await transaction.flagAll();
   await writeLink(transaction, { id, email, since: null });
+}
+
+export const noteReset = (transaction: Transaction, at: Stamp): Promise<void> =>
+  transaction.writeMetadata({ [LAST_RESET]: at });
+
+/** When the server last had this device start over, as a restored one does. In milliseconds, or 0. */
+export async function lastResetAt(transaction: Transaction): Promise<number> {
+  const at = (await transaction.readMetadata(LAST_RESET)).find(isInstant);
+  return at ? Date.parse(at) : 0;
 }
 
 /** A token is kept with its link's id, so that it can never carry another account's records. */

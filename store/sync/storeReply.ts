@@ -14,7 +14,7 @@ import type { Answer, ReceivedReply } from "@/services/sync/syncApi";
 import { sameJson } from "@/utils/json";
 
 import { type Entry, storeChanges, storeNew, type Writing } from "../writing";
-import { type Link, readLink, startOver, writeLink } from "./link";
+import { type Link, noteReset, readLink, startOver, writeLink } from "./link";
 import { keepLastCopies } from "./revive";
 
 export interface Outcome {
@@ -128,6 +128,7 @@ export async function storeReply(
   const startsOver = reply.changes.length > 0 && (await takeChanges(writing, reply));
   const interrupted = startsOver || reply.reset === true;
   const moved = { ...link, ...cursorAfter(reply) };
+  if (reply.reset && reply.now) await noteReset(writing, reply.now);
   if (interrupted) await startOver(writing, link);
   else if (!sameJson(moved, stored)) await writeLink(writing, moved);
   return { interrupted, refused, restamped: refused.size < (reply.rejected?.length ?? 0) };
