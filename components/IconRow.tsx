@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, use } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { radius, size, space } from "@/constants/theme";
+import { radius, size, space, type StatusTone } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { spoken } from "@/utils/text";
 
@@ -15,6 +15,7 @@ interface IconRowProps {
   icon: IconName;
   title: string;
   detail?: string;
+  detailTone?: StatusTone;
   /** A short text at the right, or under the others when text is large. */
   value?: string;
   destroys?: boolean;
@@ -27,6 +28,7 @@ export function IconRow({
   icon,
   title,
   detail,
+  detailTone,
   value,
   destroys,
   onPress,
@@ -50,7 +52,14 @@ export function IconRow({
         <Txt variant="strong" color={destroys ? "error" : "ink"} numberOfLines={onPress && 2}>
           {title}
         </Txt>
-        {detail ? <Caption numberOfLines={onPress && 3}>{detail}</Caption> : null}
+        {detail ? (
+          <Caption
+            numberOfLines={onPress && 3}
+            style={detailTone && { color: palette.tones[detailTone].ink }}
+          >
+            {detail}
+          </Caption>
+        ) : null}
         {large && shownValue}
       </Stack>
       {!large && shownValue}

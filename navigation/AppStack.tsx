@@ -9,6 +9,9 @@ import { ShootChecklistScreen } from "@/screens/checklists/ShootChecklistScreen"
 import { TemplateEditorScreen } from "@/screens/checklists/TemplateEditorScreen";
 import { ClientEditorScreen } from "@/screens/clients/ClientEditorScreen";
 import { ClientScreen } from "@/screens/clients/ClientScreen";
+import { EnquiriesScreen } from "@/screens/enquiries/EnquiriesScreen";
+import { EnquiryEditorScreen } from "@/screens/enquiries/EnquiryEditorScreen";
+import { EnquiryScreen } from "@/screens/enquiries/EnquiryScreen";
 import { AttentionScreen } from "@/screens/followUp/AttentionScreen";
 import { EditingQueueScreen } from "@/screens/followUp/EditingQueueScreen";
 import { MessageEditorScreen } from "@/screens/messages/MessageEditorScreen";
@@ -67,6 +70,8 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
         <Pages.Screen name="Shoot" component={ShootScreen} />
         <Pages.Screen name="Money" component={MoneyScreen} />
         <Pages.Screen name="People" component={PeopleScreen} />
+        <Pages.Screen name="Enquiries" component={EnquiriesScreen} />
+        <Pages.Screen name="Enquiry" component={EnquiryScreen} />
         <Pages.Screen name="Client" component={ClientScreen} />
         <Pages.Screen name="Messages" component={MessagesScreen} />
         <Pages.Screen name="Checklists" component={ChecklistsScreen} />
@@ -88,6 +93,8 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
           <Pages.Screen name="SignIn" component={SignInScreen} />
           <Pages.Screen name="NewShoot" component={NewShootScreen} />
           <Pages.Screen name="EditShoot" component={EditShootScreen} />
+          <Pages.Screen name="NewEnquiry" component={EnquiryEditorScreen} />
+          <Pages.Screen name="EditEnquiry" component={EnquiryEditorScreen} />
           <Pages.Screen name="NewClient" component={ClientEditorScreen} />
           <Pages.Screen name="EditClient" component={ClientEditorScreen} />
           <Pages.Screen name="NewTemplate" component={TemplateEditorScreen} />

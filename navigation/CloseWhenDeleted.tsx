@@ -6,7 +6,7 @@ import { planner } from "@/store/planner";
 
 /**
  * Takes a covered page off the stack when its record is deleted, so that Back never lands on it.
- * A page that holds unsaved text stays.
+ * The page on top goes only if Undo unmade its record. A page that holds unsaved text stays.
  */
 export function CloseWhenDeleted({ route: { key, params } }: { route: Route<string> }): null {
   const navigation = useAppNavigation();
@@ -15,8 +15,8 @@ export function CloseWhenDeleted({ route: { key, params } }: { route: Route<stri
   useEffect(() => {
     if (!id || holdsEdits) return undefined;
     return planner.state.subscribe(({ studio }, before) => {
-      const justDeleted = studio.trash.get(id) && !before.studio.trash.get(id);
-      if (!justDeleted || navigation.isFocused()) return;
+      const justDeleted = !before.studio.trash.get(id) && studio.trash.get(id);
+      if (!justDeleted || (navigation.isFocused() && !justDeleted.undone)) return;
       navigation.dispatch((stack) => {
         const routes = stack.routes.filter((route) => route.key !== key);
         return CommonActions.reset({ ...stack, routes, index: routes.length - 1 });

@@ -17,7 +17,7 @@ export type AppRoutes = {
   EditShoot: { id: string };
   Money: { id: string };
   People: { id: string };
-  Enquiries: undefined;
+  Enquiries: { search?: string } | undefined;
   Enquiry: { id: string };
   NewEnquiry: { date?: string; clientId?: string; miniDayId?: string } | undefined;
   EditEnquiry: { id: string };

@@ -56,9 +56,10 @@ export async function askAndBookShoot(
   id: string,
   form: ShootForm,
   currency: string,
+  enquiryId?: string,
 ): Promise<Edit> {
   await ruleOutSlips(form);
-  return bookShoot(id, form, currency);
+  return bookShoot(id, form, currency, enquiryId);
 }
 
 /** For a shoot that was just booked as completed. Undo takes back the status and keeps the booking. */
@@ -173,7 +174,7 @@ export function askAndBookMiniSlot(
   return unlessUnderWay(`book ${day.id} ${slot.id}`, async () => {
     const formats = currentFormats();
     const agreed = await confirmDespite(
-      miniSlotWarnings(currentStudio(), day, slot, formats),
+      miniSlotWarnings(currentStudio(), day, slot, formats, client.clientId),
       "Book",
     );
     return (

@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 
-import { dialLink, mailLink } from "@/domain/clients/contactLinks";
 import type { Client } from "@/domain/records";
-import { opener } from "@/store/handOver";
 
 import { ActionTiles } from "../ActionTiles";
 import { Monogram } from "../Monogram";
 import { Row, Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
+import { contactTiles } from "./contactTiles";
 
 /** Who the client is, and the ways to reach them. */
 export function ClientHeading({
@@ -27,13 +26,7 @@ export function ClientHeading({
           {email ? <Caption selectable>{email}</Caption> : null}
         </Stack>
       </Row>
-      <ActionTiles
-        tiles={[
-          { label: "Call", icon: "call", onPress: opener(dialLink("tel", phone)) },
-          { label: "Message", icon: "chatbubble", onPress: opener(dialLink("sms", phone)) },
-          { label: "E-mail", icon: "mail", onPress: opener(email && mailLink(email)) },
-        ]}
-      />
+      <ActionTiles tiles={contactTiles({ phone, email })} />
     </>
   );
 }

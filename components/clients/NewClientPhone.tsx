@@ -9,12 +9,14 @@ import { LinkButton } from "../LinkButton";
 import { PhoneWarning } from "./PhoneWarning";
 
 interface NewClientPhoneProps<Form extends FieldValues> extends Omit<FieldProps<Form>, "label"> {
-  /** Called when the number's owner is to be booked instead. */
+  verb?: string;
+  /** Called when the number's owner is meant instead. */
   onPick(choice: ClientChoice): void;
 }
 
 /** The phone of a client who is made along with a booking. */
 export function NewClientPhone<Form extends FieldValues>({
+  verb = "Book",
   onPick,
   ...field
 }: NewClientPhoneProps<Form>): ReactElement {
@@ -27,7 +29,7 @@ export function NewClientPhone<Form extends FieldValues>({
         renderRemedy={(other) => (
           <LinkButton
             icon="person"
-            label={`Book ${other.name} instead`}
+            label={`${verb} ${other.name} instead`}
             onPress={() => onPick({ clientId: other.id, newClientName: "" })}
           />
         )}

@@ -7,6 +7,7 @@ import { spoken } from "@/utils/text";
 
 import { RowCard } from "../FlatCard";
 import { IconRow } from "../IconRow";
+import { LinkButton } from "../LinkButton";
 import { RoundButton } from "../RoundButton";
 import { Sheet } from "../Sheet";
 
@@ -18,10 +19,12 @@ const CHOICES = [
 
 interface PutOffButtonProps {
   subject: string;
+  /** A word in place of the icon. */
+  label?: string;
   onChoose(until: Day, confirmation: string): void;
 }
 
-export function PutOffButton({ subject, onChoose }: PutOffButtonProps): ReactElement {
+export function PutOffButton({ subject, label, onChoose }: PutOffButtonProps): ReactElement {
   const formats = useFormats();
   const today = useToday();
   const [open, setOpen] = useState(false);
@@ -33,12 +36,16 @@ export function PutOffButton({ subject, onChoose }: PutOffButtonProps): ReactEle
 
   return (
     <>
-      <RoundButton
-        label={spoken("Put off", subject)}
-        icon="time"
-        color="quiet"
-        onPress={() => setOpen(true)}
-      />
+      {label ? (
+        <LinkButton label={label} onPress={() => setOpen(true)} />
+      ) : (
+        <RoundButton
+          label={spoken("Put off", subject)}
+          icon="time"
+          color="quiet"
+          onPress={() => setOpen(true)}
+        />
+      )}
       {open && (
         <Sheet title="Put off" subtitle={subject} onClose={() => setOpen(false)}>
           <RowCard>

@@ -13,16 +13,18 @@ import { PickerButton } from "./PickerButton";
 
 interface DayChooserProps {
   chosen: Day;
+  /** Given where the day may be left empty: what that is called. */
+  none?: string;
   onPick(day: Day): void;
 }
 
-function DayChooser({ chosen, onPick }: DayChooserProps): ReactElement {
+function DayChooser({ chosen, none, onPick }: DayChooserProps): ReactElement {
   const today = useToday();
-  const [month, setMonth] = useState(monthContaining(chosen));
+  const [month, setMonth] = useState(monthContaining(chosen || today));
   return (
     <>
       <MonthCard month={month} onMonthChange={setMonth} chosen={chosen} onPick={onPick} inSheet />
-      <PillButton label="Today" onPress={() => onPick(today)} />
+      <PillButton label={none ?? "Today"} onPress={() => onPick(none ? "" : today)} />
     </>
   );
 }
@@ -34,17 +36,20 @@ interface DayButtonProps extends DayChooserProps {
   width?: number;
 }
 
-export function DayButton({ chosen, onPick, ...field }: DayButtonProps): ReactElement {
-  const formats = useFormats();
+export function DayButton({ chosen, none, onPick, ...field }: DayButtonProps): ReactElement {
+  const { shortDay, mediumDay } = useFormats();
+  const inWords = field.width ? shortDay : mediumDay;
   return (
     <PickerButton
       {...field}
       icon="calendar"
-      shown={field.width ? formats.shortDay(chosen) : formats.mediumDay(chosen)}
+      placeholder={none}
+      shown={chosen ? inWords(chosen) : undefined}
       renderSheet={(close) => (
         <Sheet title={field.label} onClose={close}>
           <DayChooser
             chosen={chosen}
+            none={none}
             onPick={(day) => {
               close();
               onPick(day);
@@ -56,7 +61,8 @@ export function DayButton({ chosen, onPick, ...field }: DayButtonProps): ReactEl
   );
 }
 
-interface DayFieldProps<Form extends FieldValues> extends FieldProps<Form> {
+interface DayFieldProps<Form extends FieldValues>
+  extends FieldProps<Form>, Pick<DayChooserProps, "none"> {
   /** Called just before the form takes the new day. */
   onPick?(day: Day): void;
 }

@@ -10,15 +10,18 @@ import { ClientChooser } from "../clients/ClientChooser";
 import { NewClientPhone } from "../clients/NewClientPhone";
 import { PickerButton } from "../form/PickerButton";
 import { Sheet } from "../Sheet";
-import type { ShootFormPart } from "./formParts";
+import type { ClientFormPart } from "./formParts";
 
-interface ClientFieldProps extends ShootFormPart {
+interface ClientFieldProps extends ClientFormPart {
+  /** As in "Book Mara Lind instead". */
+  verb?: string;
   /** Called just before the form takes the new client. */
   onPick(clientId: string): void;
 }
 
 export function ClientField({
   form: { control, setValue },
+  verb,
   onPick,
 }: ClientFieldProps): ReactElement {
   const studio = useStudio();
@@ -53,7 +56,7 @@ export function ClientField({
         )}
       />
       {newName.field.value !== "" && (
-        <NewClientPhone control={control} name="newClientPhone" onPick={pick} />
+        <NewClientPhone control={control} name="newClientPhone" verb={verb} onPick={pick} />
       )}
     </>
   );

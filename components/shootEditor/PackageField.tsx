@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useWatch } from "react-hook-form";
 
 import { toHundredths } from "@/domain/money";
 import type { BookedPackage, Package } from "@/domain/records";
@@ -8,10 +7,11 @@ import { dotted } from "@/utils/text";
 
 import { ChipGroup, ChoiceChip } from "../ChoiceChip";
 import { Labelled } from "../form/Labelled";
-import type { BookingFormPart } from "./formParts";
 import type { ChoosePackage } from "./usePackageChoice";
 
-interface PackageFieldProps extends BookingFormPart {
+interface PackageFieldProps {
+  /** With no name, there is none. */
+  chosen: BookedPackage;
   listed: Package[];
   /** What the editor opened with, which may have left the price list since. */
   booked: BookedPackage | undefined;
@@ -20,13 +20,12 @@ interface PackageFieldProps extends BookingFormPart {
 
 /** A second tap takes a package off again. */
 export function PackageField({
-  form: { control },
+  chosen,
   listed,
   booked,
   onChoose,
 }: PackageFieldProps): ReactElement | null {
   const { money } = useFormats();
-  const chosen = useWatch({ control, name: "package" });
   const unlisted = [chosen, booked].find(
     (copy) => copy?.name && !listed.some(({ name }) => name === copy.name),
   );

@@ -23,7 +23,7 @@ import { PriceFields } from "../priceList/PriceFields";
 import { Caption } from "../Txt";
 import { ChecklistField } from "./ChecklistField";
 import { ClientField } from "./ClientField";
-import { bookingPartOf } from "./formParts";
+import { bookingPartOf, clientPartOf } from "./formParts";
 import { PaidOnField } from "./PaidOnField";
 import { PlaceFields } from "./PlaceFields";
 import { SlotFields } from "./SlotFields";
@@ -38,6 +38,8 @@ interface ShootEditorProps {
   initial: ShootForm;
   statuses: ShootStatus[];
   toEdit(form: ShootForm, currency: string): Edit | Promise<Edit>;
+  /** Shown with Undo after Save, whatever was changed. */
+  confirmation?: string;
   onStored(): void;
 }
 
@@ -48,6 +50,7 @@ export function ShootEditor({
   initial,
   statuses,
   toEdit,
+  confirmation,
   onStored,
 }: ShootEditorProps): ReactElement {
   const { currency } = useFormats();
@@ -61,7 +64,7 @@ export function ShootEditor({
     initial,
     toEdit: (values) => toEdit(values, currency),
     confirmation({ status, clientId, date, slots }) {
-      if (isNew) return undefined;
+      if (isNew || confirmation) return confirmation;
       if (status !== initial.status) return `Shoot saved as ${status}`;
       if (clientId !== initial.clientId) return "Client changed";
       const moved = date !== initial.date || !sameTimes(slots, initial.slots);
@@ -76,7 +79,10 @@ export function ShootEditor({
     control,
     compute: (typed) => ({ ...typed, ...membershipAfter(studio, stored, typed) }).miniDayId ?? "",
   });
-  const [date, status] = useWatch({ control, name: ["date", "status"] });
+  const [date, status, chosenClientId] = useWatch({
+    control,
+    name: ["date", "status", "clientId"],
+  });
   const miniDay = studio.miniDay.get(miniDayId);
   const studioTax = useSetting("tax");
   const tax = isNew ? studioTax : stored?.tax;
@@ -95,10 +101,12 @@ export function ShootEditor({
 
   return (
     <FormPage title={isNew ? "New shoot" : "Edit shoot"} editor={editor}>
-      <ClientField form={form} onPick={proposeType} />
+      <ClientField form={clientPartOf(form)} onPick={proposeType} />
       <TypeField form={booking} onChoose={() => setTypeFollows(false)} />
       <DayField control={control} name="date" label="Date" />
-      {isActive({ status }) && <ClashWarning form={booking} id={shootId} miniDayId={miniDayId} />}
+      {isActive({ status }) && (
+        <ClashWarning form={booking} id={shootId} miniDayId={miniDayId} clientId={chosenClientId} />
+      )}
       <SlotFields form={booking} withParticipants />
       <BookingLight form={booking} />
       {miniDay?.date === date && stored?.status !== "completed" ? (

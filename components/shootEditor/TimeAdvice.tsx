@@ -16,6 +16,7 @@ import type { BookingFormPart } from "./formParts";
 interface ClashWarningProps extends BookingFormPart {
   id: string;
   miniDayId: string;
+  clientId?: string;
 }
 
 /** Whatever is in the way. Fields far below can bring it on, so it stays in view, as Save does. */
@@ -23,6 +24,7 @@ export function ClashWarning({
   form: { control },
   id,
   miniDayId,
+  clientId,
 }: ClashWarningProps): ReactElement {
   const [date, slots, travel, coordinates] = useWatch({
     control,
@@ -31,6 +33,7 @@ export function ClashWarning({
   const draft = {
     id,
     miniDayId,
+    clientId,
     date,
     slots,
     coordinates: readCoordinates(coordinates),

@@ -26,6 +26,7 @@ export function TypeField({
   const { control, setValue } = form;
   const studio = useStudio();
   const [typeId, typedName] = useWatch({ control, name: ["typeId", "newTypeName"] });
+  const chosenPackage = useWatch({ control, name: "package" });
   const [naming, setNaming] = useState(false);
   const [justChosen, setJustChosen] = useState(false);
   const newName = typedName.trim();
@@ -89,7 +90,7 @@ export function TypeField({
         />
       )}
       <PackageField
-        form={form}
+        chosen={chosenPackage}
         listed={packages}
         booked={bookedWith(chosen?.id)}
         onChoose={(choice) => {

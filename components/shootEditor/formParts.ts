@@ -2,7 +2,7 @@ import type { UseFormReturn } from "react-hook-form";
 
 import type { Filled } from "@/domain/priceList/filling";
 import type { BookingForm } from "@/domain/shoots/bookingForm";
-import type { ShootForm } from "@/domain/shoots/shootForm";
+import type { ClientChoice, ShootForm } from "@/domain/shoots/shootForm";
 import { AS_EDIT } from "@/hooks/useEditor";
 
 export interface ShootFormPart {
@@ -13,11 +13,21 @@ export interface BookingFormPart {
   form: UseFormReturn<BookingForm>;
 }
 
+export interface ClientFormPart {
+  form: UseFormReturn<Required<ClientChoice>>;
+}
+
 /** The form library's types don't let a larger form stand in for a smaller, though it can. */
 export function bookingPartOf<Form extends BookingForm>(
   form: UseFormReturn<Form>,
 ): UseFormReturn<BookingForm> {
   return form as unknown as UseFormReturn<BookingForm>;
+}
+
+export function clientPartOf<Form extends Required<ClientChoice>>(
+  form: UseFormReturn<Form>,
+): ClientFormPart["form"] {
+  return form as unknown as ClientFormPart["form"];
 }
 
 /** Only the first slot's end is ever filled in. */

@@ -18,14 +18,16 @@ export interface ClientForm {
 
 export const isRoughlyAnAddress = (text: string): boolean => /^[^\s@]+@[^\s@]+$/.test(text);
 
+export const emailRule = textRule((text) =>
+  text && !isRoughlyAnAddress(text)
+    ? "Enter an address such as name@example.com."
+    : lengthProblem(text, TEXT_LIMITS.line),
+);
+
 export const clientFormSchema: ObjectSchema<ClientForm> = object({
   name: requiredText(TEXT_LIMITS.name, "Enter the client's name."),
   phone: optionalText(TEXT_LIMITS.name),
-  email: textRule((text) =>
-    text && !isRoughlyAnAddress(text)
-      ? "Enter an address such as name@example.com."
-      : lengthProblem(text, TEXT_LIMITS.line),
-  ),
+  email: emailRule,
   social: optionalText(TEXT_LIMITS.line),
   birthday: birthdayRule,
   notes: optionalText(TEXT_LIMITS.notes),

@@ -22,10 +22,14 @@ const isAttachment = shaped<Attachment>({
   items: listOf(shaped({ text: isText })),
 });
 
+const isDayOrNone: Check = (day) => day === "" || isDay(day);
+
 /** These are picked and never typed, so their inputs count on more than the right type. */
 const PICKED_FIELDS: Record<string, Check> = {
   date: isDay,
-  paidOn: (day) => day === "" || isDay(day),
+  followUpOn: isDay,
+  paidOn: isDayOrNone,
+  askedFor: isDayOrNone,
   time: isClockTime,
   slots: listOf(isSlot, 1),
   checklists: listOf(isAttachment),

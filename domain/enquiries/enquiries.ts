@@ -1,11 +1,34 @@
-import { sortedBy } from "@/utils/collections";
+import { groupBy, sortedBy } from "@/utils/collections";
 
+import { pointingBy } from "../kinds/pointers";
 import type { Enquiry, Outcome } from "../records";
+import { isActive } from "../shoots/status";
 import { derivedFrom, type Studio } from "../studio";
+import { type Day, daysAfter } from "../time";
 
-/** None while it is open. */
-export const outcomeOf = (_studio: Studio, enquiry: Enquiry): Outcome | undefined =>
-  enquiry.outcome ?? undefined;
+const DAYS_TO_FOLLOW_UP = 3;
+
+export type Stage = "due" | "waiting" | Outcome;
+
+const forClient = pointingBy("enquiry", "clientId");
+
+export const usualFollowUp = (today: Day): Day => daysAfter(today, DAYS_TO_FOLLOW_UP);
+
+/** None while it is open. A postponed shoot that is on again has answered its enquiry. */
+export function outcomeOf(studio: Studio, { outcome, shootId }: Enquiry): Outcome | undefined {
+  if (outcome) return outcome;
+  const shoot = studio.shoot.get(shootId);
+  return shoot && isActive(shoot) ? "booked" : undefined;
+}
+
+export const stageOf = (studio: Studio, enquiry: Enquiry, today: Day): Stage =>
+  outcomeOf(studio, enquiry) ?? (enquiry.followUpOn <= today ? "due" : "waiting");
+
+/** A waiting list moves with its mini-session day. */
+export const dayAskedFor = (
+  studio: Studio,
+  { miniDayId, date }: Pick<Enquiry, "miniDayId" | "date">,
+): Day | undefined => studio.miniDay.get(miniDayId)?.date ?? date ?? undefined;
 
 /** A deleted client's go out of sight, and return with them. */
 const isInSight = (studio: Studio, { clientId }: Enquiry): boolean =>
@@ -24,3 +47,28 @@ export const openEnquiries = derivedFrom(
       ({ followUpOn, createdAt = "", id }) => followUpOn + createdAt + id,
     ),
 );
+
+export const dueEnquiries = (studio: Studio, today: Day): Enquiry[] =>
+  openEnquiries(studio).filter((enquiry) => stageOf(studio, enquiry, today) === "due");
+
+const openByDay = derivedFrom(["enquiry", "client", "shoot", "miniDay"], (studio) =>
+  groupBy(openEnquiries(studio), (enquiry) => dayAskedFor(studio, enquiry)),
+);
+
+export const openEnquiriesOn = (studio: Studio, day: Day): readonly Enquiry[] =>
+  openByDay(studio).get(day) ?? [];
+
+const newestFirst = (enquiries: readonly Enquiry[]): Enquiry[] =>
+  sortedBy(enquiries, ({ createdAt, updatedAt, id }) => (createdAt ?? updatedAt) + id).reverse();
+
+export const enquiriesOfClient = (studio: Studio, clientId: string): Enquiry[] =>
+  newestFirst(forClient(studio, clientId));
+
+export const openEnquiriesOfClient = (studio: Studio, clientId: string): Enquiry[] =>
+  enquiriesOfClient(studio, clientId).filter((enquiry) => !outcomeOf(studio, enquiry));
+
+/** The open ones, then those that booked, then those that didn't. */
+export const listedEnquiries = derivedFrom(["enquiry", "client", "shoot"], (studio): Enquiry[] => {
+  const closed = groupBy(newestFirst(allEnquiries(studio)), (each) => outcomeOf(studio, each));
+  return openEnquiries(studio).concat(closed.get("booked") ?? [], closed.get("lost") ?? []);
+});

@@ -60,6 +60,8 @@ const slotsRule = array(slotSchema)
     return errors.length === 0 || new ValidationError(errors);
   });
 
+export const bookedPackageRule = object({ name: string().defined(), includes: string().defined() });
+
 export function bookingFormSchema(currency: string): ObjectSchema<BookingForm> {
   return priceFormSchema(currency).shape({
     typeId: string().defined(),
@@ -69,12 +71,19 @@ export function bookingFormSchema(currency: string): ObjectSchema<BookingForm> {
     location: optionalText(TEXT_LIMITS.line),
     coordinates: coordinatesRule,
     travelMinutes: minutesRule,
-    package: object({ name: string().defined(), includes: string().defined() }),
+    package: bookedPackageRule,
   });
 }
 
 export function bookedPackageToForm(booked?: BookedPackage): BookingForm["package"] {
   return { name: booked?.name ?? "", includes: booked?.includes ?? "" };
+}
+
+export function bookedPackageFromForm({
+  name,
+  includes,
+}: BookingForm["package"]): BookedPackage | undefined {
+  return name ? { name, includes: unlessBlank(includes) } : undefined;
 }
 
 export function slotToForm(slot: Omit<Slot, "order">): SlotForm {
@@ -99,7 +108,6 @@ export function bookingFromForm(
   form: BookingForm,
   currency: string,
 ): Saved<Booking, BookingForm, "newTypeName"> {
-  const { name, includes } = form.package;
   return {
     typeId: form.typeId,
     date: form.date,
@@ -112,7 +120,7 @@ export function bookingFromForm(
     location: unlessBlank(form.location),
     coordinates: readCoordinates(form.coordinates),
     travelMinutes: readMinutes(form.travelMinutes) ?? 0,
-    package: name ? { name, includes: unlessBlank(includes) } : undefined,
+    package: bookedPackageFromForm(form.package),
     ...priceFromForm(form, currency),
   };
 }

@@ -2,6 +2,8 @@ import { sortedBy } from "@/utils/collections";
 import { capitalised, counted, excerpt } from "@/utils/text";
 
 import { daysOffMetBy, whenOff } from "../daysOff";
+import { openEnquiriesOn } from "../enquiries/enquiries";
+import { whoHasAsked } from "../enquiries/enquiriesInWords";
 import type { Formats } from "../formats";
 import { type Clock, clockOf, type Period, periodOf } from "../places/clocks";
 import { zoneInWords } from "../places/zones";
@@ -96,6 +98,16 @@ function timeOffWarnings(studio: Studio, booking: TimedBooking, formats: Formats
   );
 }
 
+/** Others who have asked for the day. A mini-session day's own waiting list is no news to it. */
+function enquiryWarnings(studio: Studio, booking: TimedBooking): string[] {
+  const others = openEnquiriesOn(studio, booking.date).filter(
+    ({ clientId, miniDayId }) =>
+      clientId !== booking.clientId && !(miniDayId && miniDayId === booking.miniDayId),
+  );
+  const who = whoHasAsked(studio, others);
+  return who ? [`Open enquiry: ${who} about this day.`] : [];
+}
+
 /** What stands in the way of a booking that is being typed. Never a block. */
 export function clashWarnings(studio: Studio, draft: TimedBooking, formats: Formats): string[] {
   const own = clashesAround(studio, draft.date, draft).filter(({ earlier, later }) =>
@@ -104,6 +116,7 @@ export function clashWarnings(studio: Studio, draft: TimedBooking, formats: Form
   return theFirstFew([
     ...timeOffWarnings(studio, draft, formats),
     ...own.map((clash) => inWords(clash, formats, draft.id)),
+    ...enquiryWarnings(studio, draft),
   ]);
 }
 

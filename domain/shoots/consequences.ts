@@ -112,6 +112,8 @@ export function miniSlotWarnings(
   day: MiniDay,
   slot: Slot,
   formats: Formats,
+  clientId?: string,
 ): string[] {
-  return clashWarnings(studio, { ...day, id: slot.id, miniDayId: day.id, slots: [slot] }, formats);
+  const draft = { ...day, id: slot.id, miniDayId: day.id, slots: [slot], clientId };
+  return clashWarnings(studio, draft, formats);
 }

@@ -18,7 +18,7 @@ import { isActive } from "./status";
 const STARTS = Array.from({ length: 28 }, (_, step) => clockAtMinute(10 * 60 + step * 30));
 const DAYS_TO_TRY = 28;
 
-interface Occasion {
+export interface Occasion {
   studio: Studio;
   formats: Formats;
   now: Date;

@@ -13,6 +13,7 @@ import {
   saveChanges,
   update,
 } from "../edits";
+import { closeAsBooked, enquiryAnsweredBy } from "../enquiries/enquiryEdits";
 import { usualDueDays } from "../followUp/terms";
 import type { Formats } from "../formats";
 import { typedMoney } from "../inputRules";
@@ -80,13 +81,17 @@ function checked(change: Change, today: Day): Change {
   };
 }
 
-export function bookShoot(id: string, form: ShootForm, currency: string): Edit {
+/** It closes the enquiry that it is booked from, or else the one that it plainly answers. */
+export function bookShoot(id: string, form: ShootForm, currency: string, enquiryId?: string): Edit {
   return knowingly((studio, context) => {
     const { fields, companions } = readForm(studio, form, currency, context);
     const { tax } = settingsOf(studio);
     keepTotalInBounds(studio, { id, price: fields.price, tax });
+    const enquiry =
+      studio.enquiry.get(enquiryId) ?? enquiryAnsweredBy(studio, fields, context.today);
     return [
       ...companions,
+      ...(enquiry ? closeAsBooked(enquiry, id)(studio, context) : []),
       create("shoot", id, {
         ...fields,
         ...membershipAfter(studio, undefined, fields),

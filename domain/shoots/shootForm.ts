@@ -40,6 +40,12 @@ export interface ShootForm extends BookingForm, ClientChoice {
   declinedTemplateIds: string[];
 }
 
+export const clientChoiceRules = {
+  clientId: string().required("Choose a client."),
+  newClientName: optionalText(TEXT_LIMITS.name),
+  newClientPhone: optionalText(TEXT_LIMITS.name),
+};
+
 export const moveProblem = (stored: Shoot | undefined, day: Day): string | false =>
   day !== stored?.date &&
   day > (stored?.deliveredOn ?? day) &&
@@ -52,9 +58,7 @@ export function shootFormSchema(
 ): ObjectSchema<ShootForm> {
   return bookingFormSchema(currency).shape({
     date: dayRule.concat(textRule((day) => moveProblem(stored, day))),
-    clientId: string().required("Choose a client."),
-    newClientName: optionalText(TEXT_LIMITS.name),
-    newClientPhone: optionalText(TEXT_LIMITS.name),
+    ...clientChoiceRules,
     miniDayId: string().defined(),
     paidAmount: moneyRule(currency),
     paidOn: textRule((day) => day > today && "A payment can't be dated in the future."),

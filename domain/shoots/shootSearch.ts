@@ -13,7 +13,7 @@ import { typeOf } from "./shootTypes";
 const NO_TEXT = searchable([]);
 const NO_CLIENT = { name: DELETED_CLIENT };
 
-const nameText = oncePer(({ name }: { name: string }) => searchable([name]));
+export const nameText = oncePer(({ name }: { name: string }) => searchable([name]));
 export const locationText = oncePer(({ location }: Shoot) => searchable([location]));
 const notesText = oncePer(({ notes }: Shoot) => searchable([], notes));
 

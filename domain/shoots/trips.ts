@@ -18,6 +18,7 @@ export interface TimedBooking {
   travelMinutes: number;
   coordinates?: Coordinates;
   miniDayId?: string;
+  clientId?: string;
 }
 
 export interface TripSlot {

@@ -54,6 +54,11 @@ export function MoreScreen(): ReactElement {
         <PageTiles
           tiles={[
             {
+              icon: "mail-unread",
+              label: "Enquiries",
+              onPress: () => navigation.navigate("Enquiries"),
+            },
+            {
               icon: "pricetags",
               label: "Price list",
               onPress: () => navigation.navigate("PriceList"),

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { ShootEditor } from "@/components/shootEditor/ShootEditor";
 import { together } from "@/domain/edits";
+import { enquiryToShootForm } from "@/domain/enquiries/enquiryBooking";
 import { copyPeople } from "@/domain/people/personEdits";
 import { dayForCopy, proposedBooking } from "@/domain/shoots/proposals";
 import { copyToForm, newShootForm } from "@/domain/shoots/shootForm";
@@ -22,6 +23,7 @@ export function NewShootScreen({
   const studio = useStudio();
   const formats = useFormats();
   const id = useInitialValue(newId);
+  const enquiry = useInitialValue(() => studio.enquiry.get(params?.enquiryId));
   const initial = useInitialValue(() => {
     const original = studio.shoot.get(params?.copyOf);
     const occasion = { studio, formats, now: new Date() };
@@ -30,6 +32,7 @@ export function NewShootScreen({
         ...copyToForm(studio, original, formats, newId),
         date: dayForCopy(occasion, original),
       };
+    if (enquiry) return enquiryToShootForm(occasion, enquiry, newId());
     const date = isDay(params?.date) ? params.date : dayAt(occasion.now);
     const clientId = studio.client.get(params?.clientId)?.id ?? "";
     const booking = proposedBooking(occasion, { date, clientId, slotId: newId() });
@@ -39,16 +42,22 @@ export function NewShootScreen({
   return (
     <ShootEditor
       isNew
-      proposesType={!params?.copyOf}
+      proposesType={!params?.copyOf && !enquiry?.typeId}
       shootId={id}
       initial={initial}
       statuses={statusesAfter(undefined)}
       toEdit={async (form, currency) =>
         together(
-          await askAndBookShoot(id, await askAboutCopiedSheet(initial, form), currency),
+          await askAndBookShoot(
+            id,
+            await askAboutCopiedSheet(initial, form),
+            currency,
+            enquiry?.id,
+          ),
           copyPeople(params?.copyOf, id, form.clientId),
         )
       }
+      confirmation={enquiry && "Enquiry booked"}
       onStored={() => {
         navigation.replace("Shoot", { id });
         offerToUndoCompletion(id);

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { OpenEnquiriesRow } from "@/components/enquiries/OpenEnquiriesRow";
 import { LinkButton } from "@/components/LinkButton";
 import { NothingHere } from "@/components/NothingHere";
 import { ListPage } from "@/components/page/ListPage";
@@ -8,6 +9,8 @@ import { AddButton } from "@/components/RoundButton";
 import { SearchBox } from "@/components/SearchBox";
 import { Segments } from "@/components/Segments";
 import { ShootRow } from "@/components/shoots/ShootRow";
+import { openEnquiries } from "@/domain/enquiries/enquiries";
+import { enquiriesMatching } from "@/domain/enquiries/enquirySearch";
 import { findShoots, type ShootFilter } from "@/domain/shoots/shootList";
 import { foundInShoot } from "@/domain/shoots/shootSearch";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -40,6 +43,8 @@ export function ShootsScreen(): ReactElement {
           onPress: () => setFilter(other),
         }
       : undefined;
+  const hiddenLink = shoots.length > 0 && showHidden && <LinkButton icon="time" {...showHidden} />;
+  const enquiries = enquiriesMatching(studio, openEnquiries(studio), query);
   const add = (): void => navigation.navigate("NewShoot");
   const open = (id: string): void => navigation.navigate("Shoot", { id });
 
@@ -59,7 +64,14 @@ export function ShootsScreen(): ReactElement {
           <Segments label="Show" options={FILTERS} value={filter} onChange={setFilter} />
         </>
       }
-      intro={shoots.length > 0 && showHidden && <LinkButton icon="time" {...showHidden} />}
+      intro={
+        (enquiries.length > 0 || hiddenLink) && (
+          <>
+            {enquiries.length > 0 && <OpenEnquiriesRow enquiries={enquiries} search={query} />}
+            {hiddenLink}
+          </>
+        )
+      }
       items={shoots}
       resetKey={filter + query}
       headingOf={(shoot) => formats.month(shoot.date)}

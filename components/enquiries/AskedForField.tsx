@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { type Control, useWatch } from "react-hook-form";
+
+import { availabilityOn } from "@/domain/enquiries/availability";
+import type { EnquiryForm } from "@/domain/enquiries/enquiryForm";
+import { usePalette } from "@/hooks/usePalette";
+import { useSurroundings } from "@/hooks/useSurroundings";
+
+import { DayField } from "../form/DayField";
+import { FieldWarning } from "../form/FieldWarning";
+import { Stack } from "../Stack";
+
+/** The date, with the answer to "Are you free then?" while they are still on the phone. */
+export function AskedForField({ control }: { control: Control<EnquiryForm> }): ReactElement {
+  const { tones } = usePalette();
+  const around = useSurroundings();
+  const [day, clientId] = useWatch({ control, name: ["askedFor", "clientId"] });
+  const availability = day ? availabilityOn(day, clientId, around) : undefined;
+  return (
+    <Stack gap="sm">
+      <DayField control={control} name="askedFor" label="Date" none="No date yet" />
+      {availability && (
+        <FieldWarning style={{ color: tones[availability.isClear ? "good" : "caution"].ink }}>
+          {availability.words}
+        </FieldWarning>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+
+import { availabilityOn } from "@/domain/enquiries/availability";
+import { dayAskedFor, outcomeOf } from "@/domain/enquiries/enquiries";
+import { followUpInWords, quotedInWords, wishInWords } from "@/domain/enquiries/enquiriesInWords";
+import { followUpLater } from "@/domain/enquiries/enquiryEdits";
+import { toHundredths } from "@/domain/money";
+import type { Enquiry } from "@/domain/records";
+import { useSurroundings } from "@/hooks/useSurroundings";
+import { perform } from "@/store/perform";
+
+import { RowCard } from "../FlatCard";
+import { PutOffButton } from "../followUp/PutOffButton";
+import { IconRow } from "../IconRow";
+
+/** What they asked for and, while it is open, whether the day is free and when to follow up. */
+export function EnquiryCard({ enquiry }: { enquiry: Enquiry }): ReactElement {
+  const around = useSurroundings();
+  const { studio, formats } = around;
+  const isOpen = !outcomeOf(studio, enquiry);
+  const day = dayAskedFor(studio, enquiry);
+  const availability = day && isOpen ? availabilityOn(day, enquiry.clientId, around) : undefined;
+  const wish = wishInWords(studio, enquiry);
+  const price = enquiry.price ? formats.money(toHundredths(enquiry.price)) : "";
+  return (
+    <RowCard>
+      <IconRow
+        icon="calendar"
+        title={day ? formats.fullDay(day) : "No date yet"}
+        detail={availability?.words}
+        detailTone={availability?.isClear ? "good" : "caution"}
+      />
+      {Boolean(wish || price) && (
+        <IconRow icon="pricetag" title={wish || price} detail={wish && price} />
+      )}
+      {isOpen && (
+        <IconRow
+          icon="alarm"
+          title={followUpInWords(enquiry, around)}
+          detail={quotedInWords(enquiry, around)}
+          control={
+            <PutOffButton
+              label="Later"
+              subject="Follow up"
+              onChoose={(until, confirmation) =>
+                perform(followUpLater(enquiry, until), confirmation)
+              }
+            />
+          }
+        />
+      )}
+    </RowCard>
+  );
+}

@@ -1,0 +1,50 @@
+import { clientNameOf } from "@/domain/clients/clientList";
+import { type Edit, remove, together } from "@/domain/edits";
+import { shootOnDayAskedFor } from "@/domain/enquiries/enquiryBooking";
+import { closeAsBooked, reopen } from "@/domain/enquiries/enquiryEdits";
+import { paymentsOf } from "@/domain/payments/balance";
+import type { Enquiry, Shoot } from "@/domain/records";
+import { firstStart } from "@/domain/shoots/shootList";
+import { isStillToDo } from "@/domain/shoots/status";
+import { cashWarning } from "@/domain/statistics/cash";
+
+import { currentFormats } from "./formats";
+import { perform } from "./perform";
+import { currentStudio } from "./planner";
+import { ask } from "./questions";
+
+/** Resolves with whether a shoot has yet to be booked. If it is there already, the enquiry is closed. */
+export async function confirmNotYetBooked(enquiry: Enquiry): Promise<boolean> {
+  const studio = currentStudio();
+  const shoot = shootOnDayAskedFor(studio, enquiry);
+  if (!shoot) return true;
+  const answer = await ask({
+    title: "Is it booked already?",
+    message: `${clientNameOf(studio, shoot)} has a shoot at ${currentFormats().time(firstStart(shoot))} that day.`,
+    answers: [
+      { value: "same", label: "Yes, that is the one" },
+      { value: "another", label: "No, book another" },
+    ],
+  });
+  if (answer === "same") await perform(closeAsBooked(enquiry, shoot.id), "Enquiry booked");
+  return answer === "another";
+}
+
+function askAboutBookedShoot(shoot: Shoot): Promise<Edit | undefined> {
+  const formats = currentFormats();
+  const warning = cashWarning(paymentsOf(currentStudio(), shoot.id), formats);
+  return ask<Edit>({
+    title: "What happens to the shoot?",
+    message: `It is booked for ${formats.fullDay(shoot.date)}.${warning && ` Deleting it takes its payments along.${warning}`}`,
+    answers: [
+      { value: together(), label: "Keep the shoot" },
+      { value: () => [remove(shoot)], label: "Delete the shoot", destroys: true },
+    ],
+  });
+}
+
+export async function askAndReopen(enquiry: Enquiry): Promise<void> {
+  const shoot = currentStudio().shoot.get(enquiry.shootId);
+  const along = shoot && isStillToDo(shoot) ? await askAboutBookedShoot(shoot) : together();
+  if (along) await perform(together(reopen(enquiry), along), "Enquiry reopened");
+}
