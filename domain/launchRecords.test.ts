@@ -6,6 +6,7 @@ import fc from "fast-check";
 import {
   at,
   client,
+  enquiry,
   formats,
   payment,
   record,
@@ -59,14 +60,19 @@ const anyShoot = fc
     miniDayId: maybe(fc.constantFrom("mini", "gone")),
     paid: fc.constantFrom(0, 50, 500),
     remindOn: day,
+    asked: fc.record({ followUpOn: day, outcome: maybe(fc.constantFrom("booked", "lost")) }),
+    askerIsDeleted: fc.boolean(),
     step: fc.record({ dueDays: fc.integer({ min: -20, max: 20 }), putOffUntil: maybe(day) }),
   })
-  .map(({ paid, remindOn, step, ...fields }) => {
+  .map(({ paid, remindOn, step, asked, askerIsDeleted, ...fields }) => {
     const owner = client(`Client of ${fields.date}`);
     const booked = shoot(owner, { ...fields, price: 500, deposit: 100 });
     const reminder = { title: "Call", dueAt: `${remindOn}T23:30:00Z`, shootId: booked.id };
+    const asker = client("Lena Voss", { deleted: askerIsDeleted });
     return [
       owner,
+      asker,
+      enquiry(asker, { ...asked, shootId: paid > 0 ? booked.id : undefined }),
       booked,
       payment(booked, paid),
       record("snooze", { shootId: booked.id, about: "balance", until: remindOn }),

@@ -1,4 +1,4 @@
-import { attentionItems } from "./followUp/attention";
+import { attentionItems, recordOf } from "./followUp/attention";
 import { descriptionOf, KINDS } from "./kinds/kinds";
 import { sourcesOf, targetsOf } from "./kinds/pointers";
 import { shootsOfMiniDay } from "./miniDays/miniDays";
@@ -14,7 +14,7 @@ import { type Day, daysAfter, noonOf, nowAt } from "./time";
 import { dueReminders } from "./workspace/reminders";
 
 /** Raise it when the launch cache has to hold more, so that none from an older version is shown. */
-export const LAUNCH_CACHE_EDITION = 8;
+export const LAUNCH_CACHE_EDITION = 9;
 
 function shownBetween(studio: Studio, kind: Kind, from: Day, to: Day): KnownRecord[] {
   const { onToday } = descriptionOf(kind);
@@ -35,6 +35,9 @@ function linkedTo(studio: Studio, record: KnownRecord): (KnownRecord | undefined
     ];
   if (record.kind === "conflict") return [subjectOf(studio, record)];
   if (record.kind === "client") return peopleOfClient(studio, record.id);
+  // A deleted client is what keeps an enquiry out of sight.
+  if (record.kind === "enquiry")
+    return [...targetsOf(studio, record), studio.trash.get(record.clientId)];
   if (record.kind !== "shoot") return targetsOf(studio, record);
   return [...targetsOf(studio, record), ...sourcesOf(studio, record)];
 }
@@ -53,7 +56,7 @@ export function launchRecordsOf(studio: Studio, from: Day, to: Day): Envelope[] 
     ...nextShoots(studio, to),
     ...waitingPairs(studio).flatMap(({ kept, other }) => [kept, other]),
     // Time alone settles nothing that needs attention, so the last day has it all.
-    ...attentionItems(studio, nowAt(noonOf(to))).map(({ shoot }) => shoot),
+    ...attentionItems(studio, nowAt(noonOf(to))).map(recordOf),
   ]);
   // An empty Today is laid out differently for someone who has never booked.
   const [anyShoot] = shootsIn(studio);

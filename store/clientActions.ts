@@ -1,4 +1,5 @@
 import { deleteClient } from "@/domain/clients/clientEdits";
+import { enquiriesOfClient } from "@/domain/enquiries/enquiries";
 import { peopleOfClient } from "@/domain/people/people";
 import type { Client } from "@/domain/records";
 import { shootsOfClient } from "@/domain/shoots/shootList";
@@ -15,7 +16,10 @@ export async function askAndDeleteClient(client: Client): Promise<boolean> {
   const shoots = shootsOfClient(currentStudio(), client.id);
   const warning = cashWarning(paymentsOfClient(currentStudio(), client.id), currentFormats());
   const people = peopleOfClient(currentStudio(), client.id).map(({ name }) => name);
-  const along = people.length > 0 ? ` Their people are deleted with them: ${listed(people)}.` : "";
+  const asked = enquiriesOfClient(currentStudio(), client.id).length;
+  const along =
+    (people.length > 0 ? ` Their people are deleted with them: ${listed(people)}.` : "") +
+    (asked > 0 ? ` ${counted(asked, "enquiry goes", "enquiries go")} with them.` : "");
   const title = `Delete ${client.name}?`;
   const choice =
     shoots.length === 0

@@ -17,12 +17,21 @@ interface CellNamesProps {
 /** Who is booked on a day. The last line counts those that have no room. */
 export function CellNames({ names, lines }: CellNamesProps): ReactElement[] {
   const palette = usePalette();
-  return names.slice(0, lines).map(({ text, isOff }, line) => (
-    <View
-      key={line}
-      style={[styles.name, { backgroundColor: isOff ? palette.well : palette.busy }]}
-    >
-      <Txt variant="badge" fill numberOfLines={1} allowFontScaling={false} style={styles.text}>
+  const looks = {
+    booking: { backgroundColor: palette.busy },
+    timeOff: { backgroundColor: palette.well },
+    enquiry: [styles.hollow, { borderColor: palette.quiet }],
+  };
+  return names.slice(0, lines).map(({ text, of }, line) => (
+    <View key={line} style={[styles.name, looks[of]]}>
+      <Txt
+        variant="badge"
+        color={of === "enquiry" ? "quiet" : "ink"}
+        fill
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.text}
+      >
         {text}
       </Txt>
       {line === lines - 1 && names.length > lines && (
@@ -38,6 +47,7 @@ const styles = StyleSheet.create({
   name: {
     alignSelf: "stretch",
     flexDirection: "row",
+    alignItems: "center",
     height: NAME_HEIGHT - 2,
     marginTop: 2,
     marginHorizontal: 1,
@@ -45,5 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: space.xs,
     overflow: "hidden",
   },
-  text: { fontSize: 11, lineHeight: NAME_HEIGHT - 2 },
+  hollow: { borderWidth: 1, paddingHorizontal: space.xs - 1 },
+  text: { fontSize: 11, lineHeight: NAME_HEIGHT - 4 },
 });

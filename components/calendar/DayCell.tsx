@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radius } from "@/constants/theme";
+import { countedKind } from "@/domain/describe";
 import type { DayMarks } from "@/domain/shoots/month";
 import { isBusy } from "@/domain/shoots/schedule";
 import type { Day } from "@/domain/time";
@@ -28,15 +29,18 @@ interface DayCellProps {
   onPick(day: Day): void;
 }
 
-function SlotDot(): ReactElement {
-  const palette = usePalette();
-  return <View style={[styles.dot, { backgroundColor: palette.emblem }]} />;
+function Dots({ count, hollow }: { count: number; hollow?: boolean }): ReactElement[] {
+  const { emblem } = usePalette();
+  const style = hollow
+    ? [styles.hollowDot, { borderColor: emblem }]
+    : [styles.dot, { backgroundColor: emblem }];
+  return Array.from({ length: count }, (_, position) => <View key={position} style={style} />);
 }
 
 export function DayCell({
   day,
   name,
-  marks: { slots, hasMinis, off, names },
+  marks: { slots, enquiries, hasMinis, off, names },
   height,
   isToday,
   chosen,
@@ -45,6 +49,7 @@ export function DayCell({
   const palette = usePalette();
   const busy = isBusy(slots);
   const isOff = off === "all day";
+  const roomForHollowDots = hasMinis ? 1 : Math.max(MOST_DOTS - slots, 1);
   const lines = Math.floor((height - CELL_HEIGHT) / NAME_HEIGHT);
   return (
     <Tappable
@@ -53,6 +58,7 @@ export function DayCell({
         isToday && "today",
         slots > 0 && counted(slots, "slot"),
         busy && "busy",
+        enquiries > 0 && countedKind(enquiries, "enquiry"),
         hasMinis && "mini-sessions",
         isOff && "time off",
         off === "some hours" && "some hours off",
@@ -84,8 +90,9 @@ export function DayCell({
             {slots}
           </Txt>
         ) : (
-          Array.from({ length: slots }, (_, position) => <SlotDot key={position} />)
+          slots > 0 && <Dots count={slots} />
         )}
+        {enquiries > 0 && <Dots hollow count={Math.min(enquiries, roomForHollowDots)} />}
       </View>
       {lines > 0 && <CellNames names={names} lines={lines} />}
     </Tappable>
@@ -104,5 +111,6 @@ const styles = StyleSheet.create({
   disc: { width: 30, height: 30, borderRadius: 15, alignItems: "center", justifyContent: "center" },
   marks: { flexDirection: "row", alignItems: "center", gap: 2, height: 12 },
   dot: { width: 5, height: 5, borderRadius: radius.pill },
+  hollowDot: { width: 7, height: 7, borderRadius: radius.pill, borderWidth: 1.5 },
   count: { fontSize: 11, lineHeight: 12 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { size, space } from "@/constants/theme";
+import { openEnquiriesOn } from "@/domain/enquiries/enquiries";
 import { isBusy, planOf } from "@/domain/shoots/schedule";
 import type { Day } from "@/domain/time";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -10,6 +11,8 @@ import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import { counted, dotted } from "@/utils/text";
 
+import { EnquiryRow } from "../enquiries/EnquiryRow";
+import { RowCard } from "../FlatCard";
 import { NothingHere } from "../NothingHere";
 import { ScrollPage } from "../page/ScrollPage";
 import { AddButton } from "../RoundButton";
@@ -31,7 +34,8 @@ export function DayView({ day, onClose }: DayViewProps): ReactElement {
   const navigation = useAppNavigation();
   const { weekdayAndDay, fullDay } = useFormats();
   const title = useToday().startsWith(day.slice(0, 4)) ? weekdayAndDay(day) : fullDay(day);
-  const plan = planOf(useStudio(), day);
+  const studio = useStudio();
+  const [plan, enquiries] = [planOf(studio, day), openEnquiriesOn(studio, day)];
   const { activeSlots } = plan;
   const load =
     activeSlots > 0
@@ -44,13 +48,20 @@ export function DayView({ day, onClose }: DayViewProps): ReactElement {
       {plan.appointments.length > 0 ? (
         <Agenda plan={plan} onOpen={(id) => navigation.navigate("Shoot", { id })} />
       ) : (
-        <NothingHere
-          compact
-          icon="calendar"
-          title="Nothing booked"
-          sentence="Tap + to book a shoot on this day."
-        />
+        enquiries.length === 0 && (
+          <NothingHere
+            compact
+            icon="calendar"
+            title="Nothing booked"
+            sentence="Tap + to book a shoot on this day."
+          />
+        )
       )}
+      <RowCard>
+        {enquiries.map((enquiry) => (
+          <EnquiryRow key={enquiry.id} enquiry={enquiry} under="day" />
+        ))}
+      </RowCard>
       <DayActions day={day} />
     </>
   );

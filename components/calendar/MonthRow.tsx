@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 
+import { clientNameOf } from "@/domain/clients/clientList";
+import { wishInWords } from "@/domain/enquiries/enquiriesInWords";
 import { bookedInWords } from "@/domain/miniDays/miniDays";
-import type { MiniDay, Shoot } from "@/domain/records";
+import type { MonthEntry } from "@/domain/shoots/month";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useStudio } from "@/hooks/usePlanner";
 import { dotted } from "@/utils/text";
@@ -9,17 +11,27 @@ import { dotted } from "@/utils/text";
 import { DatedRow } from "../shoots/DatedRow";
 import { ShootRow } from "../shoots/ShootRow";
 
-export function MonthRow({ booking }: { booking: Shoot | MiniDay }): ReactElement {
+export function MonthRow({ entry }: { entry: MonthEntry }): ReactElement {
   const navigation = useAppNavigation();
   const studio = useStudio();
-  const { id } = booking;
-  if (booking.kind === "shoot")
-    return <ShootRow brief shoot={booking} onOpen={() => navigation.navigate("Shoot", { id })} />;
+  const { id } = entry;
+  if (entry.kind === "shoot")
+    return <ShootRow brief shoot={entry} onOpen={() => navigation.navigate("Shoot", { id })} />;
+  if (entry.kind === "enquiry") {
+    return (
+      <DatedRow
+        day={entry.date}
+        title={clientNameOf(studio, entry)}
+        about={dotted("Enquiry", wishInWords(studio, entry))}
+        onPress={() => navigation.navigate("Enquiry", { id })}
+      />
+    );
+  }
   return (
     <DatedRow
-      day={booking.date}
-      title={booking.title}
-      about={dotted("Mini-sessions", `${bookedInWords(studio, booking)} booked`)}
+      day={entry.date}
+      title={entry.title}
+      about={dotted("Mini-sessions", `${bookedInWords(studio, entry)} booked`)}
       onPress={() => navigation.navigate("MiniDay", { id })}
     />
   );

@@ -21,6 +21,11 @@ export function ClientBarButtons({ client }: { client: Client }): ReactElement {
       />
       <MoreActions
         actions={[
+          {
+            label: "Add enquiry",
+            icon: "mail-unread",
+            onPress: () => navigation.navigate("NewEnquiry", { clientId: client.id }),
+          },
           { label: "Merge clients", icon: "git-merge", onPress: () => setMerging(true) },
           {
             label: "Delete client",

@@ -1,6 +1,7 @@
 import { type ReactElement, use } from "react";
 
 import { accountOf } from "@/domain/clients/clientHistory";
+import { openEnquiriesOfClient } from "@/domain/enquiries/enquiries";
 import type { Client } from "@/domain/records";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
@@ -14,8 +15,10 @@ import { Caption, Txt } from "../Txt";
 /** `3 shoots · owes $600`. */
 export function useAccountLine(client: Client): string {
   const { money } = useFormats();
-  const { shootCount, owed } = accountOf(useStudio(), client.id);
-  if (shootCount === 0) return "No shoots yet";
+  const studio = useStudio();
+  const { shootCount, owed } = accountOf(studio, client.id);
+  if (shootCount === 0)
+    return openEnquiriesOfClient(studio, client.id).length > 0 ? "Open enquiry" : "No shoots yet";
   return dotted(counted(shootCount, "shoot"), owed > 0 && `owes ${money(owed)}`);
 }
 

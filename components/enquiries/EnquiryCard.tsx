@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { clientNameOf } from "@/domain/clients/clientList";
 import { availabilityOn } from "@/domain/enquiries/availability";
 import { dayAskedFor, outcomeOf } from "@/domain/enquiries/enquiries";
 import { followUpInWords, quotedInWords, wishInWords } from "@/domain/enquiries/enquiriesInWords";
@@ -41,7 +42,7 @@ export function EnquiryCard({ enquiry }: { enquiry: Enquiry }): ReactElement {
           control={
             <PutOffButton
               label="Later"
-              subject="Follow up"
+              subject={clientNameOf(studio, enquiry)}
               onChoose={(until, confirmation) =>
                 perform(followUpLater(enquiry, until), confirmation)
               }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { clientNameOf } from "@/domain/clients/clientList";
-import { type AttentionItem, isAboutMoney, putOff } from "@/domain/followUp/attention";
+import { type AttentionItem, isAboutMoney, putOff, recordOf } from "@/domain/followUp/attention";
 import { acceptOverlaps } from "@/domain/shoots/overlaps";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { perform } from "@/store/perform";
@@ -13,7 +13,8 @@ import { PutOffButton } from "./PutOffButton";
 
 export function AttentionButtons({ item }: { item: AttentionItem }): ReactElement {
   const { studio, today } = useSurroundings();
-  const name = clientNameOf(studio, item.shoot);
+  const record = recordOf(item);
+  const name = clientNameOf(studio, record);
   if (item.returnsOn) {
     return (
       <RoundButton
@@ -27,16 +28,17 @@ export function AttentionButtons({ item }: { item: AttentionItem }): ReactElemen
   return (
     <>
       {isAboutMoney(item) && <NudgeButton shoot={item.shoot} />}
-      {item.about === "clash" && (
+      {item.about === "clash" && record.kind === "shoot" && (
         <RoundButton
           label={spoken("Keep both", name)}
           icon="checkmark"
           color="link"
-          onPress={() => perform(acceptOverlaps(item.shoot), "Both are kept")}
+          onPress={() => perform(acceptOverlaps(record), "Both are kept")}
         />
       )}
       <PutOffButton
         subject={name}
+        label={record.kind === "enquiry" ? "Later" : undefined}
         onChoose={(until, confirmation) => perform(putOff(item, until), confirmation)}
       />
     </>

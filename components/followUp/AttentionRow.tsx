@@ -1,43 +1,46 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { clientNameOf } from "@/domain/clients/clientList";
-import { attentionInWords, type AttentionItem, isAboutMoney } from "@/domain/followUp/attention";
+import {
+  attentionInWords,
+  type AttentionItem,
+  isAboutMoney,
+  recordOf,
+} from "@/domain/followUp/attention";
 import { ATTENTION_KINDS } from "@/domain/followUp/attentionKinds";
 import { remindedInWords } from "@/domain/messages/sentMessages";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { dotted, onLines } from "@/utils/text";
 
 import { IconRow } from "../IconRow";
 
+const PAGES = { shoot: "Shoot", enquiry: "Enquiry" } as const;
+
 interface AttentionRowProps {
   item: AttentionItem;
   secondLine?: string;
-  onOpen(shootId: string): void;
   /** Buttons at the right. */
   children?: ReactNode;
 }
 
-export function AttentionRow({
-  item,
-  secondLine,
-  onOpen,
-  children,
-}: AttentionRowProps): ReactElement {
+export function AttentionRow({ item, secondLine, children }: AttentionRowProps): ReactElement {
+  const navigation = useAppNavigation();
   const around = useSurroundings();
-  const { shoot, about, returnsOn } = item;
+  const [{ about, returnsOn }, record] = [item, recordOf(item)];
   return (
     <IconRow
       icon={ATTENTION_KINDS[about].icon}
-      title={clientNameOf(around.studio, shoot)}
+      title={clientNameOf(around.studio, record)}
       detail={onLines(
         dotted(
           returnsOn && `Until ${around.formats.shortDay(returnsOn)}`,
           attentionInWords(item, around),
-          isAboutMoney(item) && remindedInWords(shoot, around),
+          isAboutMoney(item) && remindedInWords(item.shoot, around),
         ),
         secondLine,
       )}
-      onPress={() => onOpen(shoot.id)}
+      onPress={() => navigation.navigate(PAGES[record.kind], { id: record.id })}
       control={children}
     />
   );

@@ -37,7 +37,7 @@ export function PutOffButton({ subject, label, onChoose }: PutOffButtonProps): R
   return (
     <>
       {label ? (
-        <LinkButton label={label} onPress={() => setOpen(true)} />
+        <LinkButton label={label} spokenAs={spoken(label, subject)} onPress={() => setOpen(true)} />
       ) : (
         <RoundButton
           label={spoken("Put off", subject)}

@@ -4,7 +4,9 @@ import { counted } from "@/utils/text";
 import { clientNameOf } from "../clients/clientList";
 import type { Surroundings } from "../describe";
 import { create, type Edit } from "../edits";
+import { followUpLater } from "../enquiries/enquiryEdits";
 import { pointingBy } from "../kinds/pointers";
+import type { Enquiry, Shoot } from "../records";
 import type { Studio } from "../studio";
 import type { Day, Now } from "../time";
 import { ATTENTION_KINDS, type AttentionKind, type Findings } from "./attentionKinds";
@@ -28,9 +30,13 @@ const snoozesOf = pointingBy("snooze", "shootId");
 export const attentionKindNamed = (name: unknown): AttentionKind | undefined =>
   KINDS_IN_ORDER.find((kind) => kind === name);
 
+/** The record that needs the attention. */
+export const recordOf = (finding: Findings[AttentionKind]): Shoot | Enquiry =>
+  "enquiry" in finding ? finding.enquiry : finding.shoot;
+
 /** Whether it is money that the client can be reminded of. */
-export const isAboutMoney = ({ about }: AttentionItem): boolean =>
-  about === "balance" || about === "deposit";
+export const isAboutMoney = (item: AttentionItem): item is AttentionItem<"balance" | "deposit"> =>
+  item.about === "balance" || item.about === "deposit";
 
 function itemsAbout<Kind extends AttentionKind>(
   about: Kind,
@@ -38,7 +44,7 @@ function itemsAbout<Kind extends AttentionKind>(
   now: Now,
 ): AttentionItem<Kind>[] {
   return ATTENTION_KINDS[about].find(studio, now).map((finding) => {
-    const snooze = snoozesOf(studio, finding.shoot.id).find(
+    const snooze = snoozesOf(studio, recordOf(finding).id).find(
       (each) => each.about === about && each.until > now.today,
     );
     return { ...finding, about, returnsOn: snooze?.until };
@@ -65,11 +71,12 @@ function summaryOf<Kind extends AttentionKind>(
 ): AttentionSummary | undefined {
   const items = itemsAbout(about, around.studio, now).filter(({ returnsOn }) => !returnsOn);
   if (!items[0]) return undefined;
-  const clients = new Set(items.map(({ shoot }) => shoot.clientId)).size;
+  const clients = new Set(items.map((item) => recordOf(item).clientId)).size;
   return {
     about,
     title: ATTENTION_KINDS[about].allInWords(items, around),
-    detail: clients > 1 ? counted(clients, "client") : clientNameOf(around.studio, items[0].shoot),
+    detail:
+      clients > 1 ? counted(clients, "client") : clientNameOf(around.studio, recordOf(items[0])),
   };
 }
 
@@ -78,8 +85,10 @@ export const attentionSummaries = (around: Surroundings, now: Now): AttentionSum
   KINDS_IN_ORDER.flatMap((about) => summaryOf(about, around, now) ?? []);
 
 /** Until today brings it back. Every device writes the same record, so the last word holds. */
-export function putOff({ about, shoot }: AttentionItem, until: Day): Edit {
+export function putOff(item: AttentionItem, until: Day): Edit {
+  const [{ about }, record] = [item, recordOf(item)];
+  if (record.kind === "enquiry") return followUpLater(record, until);
   return () => [
-    create("snooze", derivedId("snooze", shoot.id, about), { shootId: shoot.id, about, until }),
+    create("snooze", derivedId("snooze", record.id, about), { shootId: record.id, about, until }),
   ];
 }

@@ -1,14 +1,16 @@
 import { sortedBy } from "@/utils/collections";
-import { counted, listed, spoken, withCommas } from "@/utils/text";
+import { counted, listed, onLines, spoken, withCommas } from "@/utils/text";
 
 import { clientNameOf } from "../clients/clientList";
 import type { Surroundings } from "../describe";
+import { dueEnquiries } from "../enquiries/enquiries";
+import { askedInWords, enquiryInWords, quotedInWords } from "../enquiries/enquiriesInWords";
 import { familiesLeftBehind } from "../miniDays/miniDays";
 import { type Hundredths, total } from "../money";
 import { doubleInWords, likelyDoubles } from "../payments/doubles";
 import { standingOf } from "../payments/due";
 import { unpaidIn } from "../payments/unpaid";
-import type { MiniDay, Payment, Shoot, Unread } from "../records";
+import type { Enquiry, MiniDay, Payment, Shoot, Unread } from "../records";
 import { type DoubleBooking, doubleBookings } from "../shoots/overlaps";
 import { isPast, isStillRunning } from "../shoots/running";
 import { firstStart, shootsIn } from "../shoots/shootList";
@@ -30,6 +32,7 @@ export interface Findings {
   leftBehind: { shoot: Shoot; day: MiniDay };
   double: { shoot: Shoot; payment: Payment };
   balance: LateMoney;
+  enquiry: { enquiry: Enquiry };
   delivery: { shoot: Shoot; deadline: Day };
   deposit: LateMoney;
   unread: { shoot: Shoot; unread: Unread[] };
@@ -46,6 +49,7 @@ interface Description<Finding> {
     | "copy"
     | "help-circle"
     | "wallet"
+    | "mail-unread"
     | "images"
     | "cash"
     | "checkmark-circle";
@@ -105,6 +109,17 @@ export const ATTENTION_KINDS: { [Kind in AttentionKind]: Description<Findings[Ki
     oneInWords: ({ since, amount }, { formats }) =>
       `${formats.money(amount)} overdue since ${formats.shortDay(since)}`,
     allInWords: (findings, { formats }) => `${formats.money(sumOf(findings))} overdue`,
+  },
+  enquiry: {
+    heading: "Enquiries to follow up",
+    icon: "mail-unread",
+    find: (studio, now) => dueEnquiries(studio, now.today).map((enquiry) => ({ enquiry })),
+    oneInWords: ({ enquiry }, around) =>
+      onLines(
+        enquiryInWords(enquiry, around),
+        quotedInWords(enquiry, around) ?? askedInWords(enquiry, around),
+      ),
+    allInWords: ({ length }) => `${counted(length, "enquiry", "enquiries")} to follow up`,
   },
   delivery: {
     heading: "To deliver",

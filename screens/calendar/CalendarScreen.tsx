@@ -10,8 +10,7 @@ import { NothingHere } from "@/components/NothingHere";
 import { ListPage } from "@/components/page/ListPage";
 import { TabHeader } from "@/components/page/TabHeader";
 import { AddButton } from "@/components/RoundButton";
-import type { MiniDay, Shoot } from "@/domain/records";
-import { agendaOfMonth, isEarlier } from "@/domain/shoots/month";
+import { agendaOfMonth, isEarlier, type MonthEntry } from "@/domain/shoots/month";
 import { type Day, type Month, monthContaining } from "@/domain/time";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useNow } from "@/hooks/useClock";
@@ -60,14 +59,14 @@ export function CalendarScreen(): ReactElement {
     setSheetOpen(next !== undefined && !twoPanes);
   }
 
-  function headingOf(booking: Shoot | MiniDay): string {
+  function headingOf(entry: MonthEntry): string {
     if (!isThisMonth) return `Shoots in ${monthName}`;
-    return isEarlier(booking, now) ? `Earlier in ${monthName}` : `Rest of ${monthName}`;
+    return isEarlier(entry, now) ? `Earlier in ${monthName}` : `Rest of ${monthName}`;
   }
 
   return (
     <View style={styles.panes}>
-      <ListPage<Shoot | MiniDay>
+      <ListPage
         header={
           <TabHeader title="Calendar">
             {!isThisMonth && (
@@ -88,7 +87,7 @@ export function CalendarScreen(): ReactElement {
         items={agendaOfMonth(studio, month, now)}
         resetKey={month}
         headingOf={headingOf}
-        renderRow={(booking) => <MonthRow booking={booking} />}
+        renderRow={(entry) => <MonthRow entry={entry} />}
         empty={
           <NothingHere
             compact

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { ClientBarButtons } from "@/components/clients/ClientBarButtons";
 import { ClientHeading } from "@/components/clients/ClientHeading";
 import { ContactCard } from "@/components/clients/ContactCard";
+import { EnquiryRow } from "@/components/enquiries/EnquiryRow";
 import { FigureTile, TilePair } from "@/components/FigureTile";
 import { NotesSection } from "@/components/NotesSection";
 import { NothingHere } from "@/components/NothingHere";
@@ -11,9 +12,11 @@ import { ListPage } from "@/components/page/ListPage";
 import { TopBar } from "@/components/page/TopBar";
 import { ClientPeople } from "@/components/people/ClientPeople";
 import { PillButton } from "@/components/PillButton";
+import { RowSection } from "@/components/Section";
 import { ShootRow } from "@/components/shoots/ShootRow";
 import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
 import { accountOf, historyOf } from "@/domain/clients/clientHistory";
+import { enquiriesOfClient } from "@/domain/enquiries/enquiries";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
@@ -46,6 +49,11 @@ export function ClientScreen({ navigation, route }: RouteProps<"Client">): React
             label="Book a shoot"
             onPress={() => navigation.navigate("NewShoot", { clientId: id })}
           />
+          <RowSection title="Enquiries">
+            {enquiriesOfClient(studio, id).map((enquiry) => (
+              <EnquiryRow key={enquiry.id} enquiry={enquiry} under="client" />
+            ))}
+          </RowSection>
           <ClientPeople clientId={id} />
           <NotesSection notes={client.notes} />
           <EarlierVersionsLink id={id} />

@@ -29,11 +29,7 @@ export function EditingQueueScreen({ navigation }: RouteProps<"EditingQueue">): 
       items={editingQueue(studio)}
       headingOf={({ deadline }) => HEADINGS[urgencyOf(deadline, today)]}
       renderRow={(delivery) => (
-        <AttentionRow
-          item={{ ...delivery, about: "delivery" }}
-          secondLine={nextStepIn(delivery)}
-          onOpen={(id) => navigation.navigate("Shoot", { id })}
-        />
+        <AttentionRow item={{ ...delivery, about: "delivery" }} secondLine={nextStepIn(delivery)} />
       )}
       empty={
         <NothingHere
