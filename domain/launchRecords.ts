@@ -1,3 +1,5 @@
+import { daysOffMetBy } from "./daysOff";
+import { openings, waitingListOf } from "./enquiries/waitingList";
 import { attentionItems, recordOf } from "./followUp/attention";
 import { descriptionOf, KINDS } from "./kinds/kinds";
 import { sourcesOf, targetsOf } from "./kinds/pointers";
@@ -14,7 +16,7 @@ import { type Day, daysAfter, noonOf, nowAt } from "./time";
 import { dueReminders } from "./workspace/reminders";
 
 /** Raise it when the launch cache has to hold more, so that none from an older version is shown. */
-export const LAUNCH_CACHE_EDITION = 9;
+export const LAUNCH_CACHE_EDITION = 10;
 
 function shownBetween(studio: Studio, kind: Kind, from: Day, to: Day): KnownRecord[] {
   const { onToday } = descriptionOf(kind);
@@ -32,6 +34,7 @@ function linkedTo(studio: Studio, record: KnownRecord): (KnownRecord | undefined
       ...targetsOf(studio, record),
       ...shootsOfMiniDay(studio, record),
       ...shootsDuring(studio, record).flat(),
+      ...daysOffMetBy(studio, record),
     ];
   if (record.kind === "conflict") return [subjectOf(studio, record)];
   if (record.kind === "client") return peopleOfClient(studio, record.id);
@@ -53,6 +56,10 @@ export function launchRecordsOf(studio: Studio, from: Day, to: Day): Envelope[] 
     ...dueReminders(studio, daysAfter(to, 2)),
     // Time alone only ends steps, so the first day's are all there can be.
     ...stepsDueBy(studio, to, nowAt(noonOf(daysAfter(from, -1)))).map(({ list }) => list),
+    // It only closes open slots, too.
+    ...openings(studio, nowAt(noonOf(daysAfter(from, -1)))).flatMap(({ day }) =>
+      waitingListOf(studio, day),
+    ),
     ...nextShoots(studio, to),
     ...waitingPairs(studio).flatMap(({ kept, other }) => [kept, other]),
     // Time alone settles nothing that needs attention, so the last day has it all.

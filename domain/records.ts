@@ -248,6 +248,8 @@ export interface Enquiry extends Envelope {
   outcome?: Outcome;
   /** The shoot that it became, or that was postponed. */
   shootId?: string;
+  /** Set if it stands for a postponed shoot: the status which that had. */
+  postponedAs?: "planned" | "confirmed";
   /** The mini-session day on whose waiting list it is. */
   miniDayId?: string;
   quotedOn?: Day;

@@ -1,4 +1,5 @@
 import { clientNameOf } from "@/domain/clients/clientList";
+import { type ShownStatus, shownStatusOf } from "@/domain/enquiries/postponed";
 import { type Balance, balanceOf } from "@/domain/payments/balance";
 import type { Shoot } from "@/domain/records";
 import { typeOf } from "@/domain/shoots/shootTypes";
@@ -8,6 +9,7 @@ import { useStudio } from "./usePlanner";
 interface ShootFacts {
   clientName: string;
   typeName: string;
+  status: ShownStatus;
   balance: Balance;
 }
 
@@ -17,6 +19,7 @@ export function useShootFacts(shoot: Shoot): ShootFacts {
   return {
     clientName: clientNameOf(studio, shoot),
     typeName: typeOf(studio, shoot).name,
+    status: shownStatusOf(studio, shoot),
     balance: balanceOf(studio, shoot),
   };
 }

@@ -14,7 +14,8 @@ export type AppRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Shoot: { id: string };
   NewShoot: { date?: string; clientId?: string; copyOf?: string; enquiryId?: string } | undefined;
-  EditShoot: { id: string };
+  /** With `rebook`, a postponed shoot opens as it would be restored. */
+  EditShoot: { id: string; rebook?: "yes" };
   Money: { id: string };
   People: { id: string };
   Enquiries: { search?: string } | undefined;

@@ -78,7 +78,7 @@ export function exportCash(period: Period): Promise<void> {
   });
 }
 
-async function shareDocument(name: string, content: ClientDocument): Promise<void> {
+export async function shareDocument(name: string, content: ClientDocument): Promise<void> {
   const { layOut } = await import("@/domain/documents/layOut");
   const paper = paperFor(deviceRegion());
   await sharePdf(name, layOut(content, currentFormats(), paper), paper);

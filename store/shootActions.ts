@@ -1,5 +1,6 @@
 import { clientNameOf } from "@/domain/clients/clientList";
 import { type Edit, Refusal, remove, together, update } from "@/domain/edits";
+import { endingPostponement } from "@/domain/enquiries/postponing";
 import { bookMiniSlot } from "@/domain/miniDays/miniDayEdits";
 import { paymentsOf } from "@/domain/payments/balance";
 import type { KnownRecord, MiniDay, Shoot, ShootStatus, Slot } from "@/domain/records";
@@ -114,9 +115,13 @@ export async function askAndChangeShoot(
     throw new Refusal(
       "Nothing was saved. Choose another status, or save again to cancel the shoot.",
     );
-  const moved = await askAboutMove([current], daysBetween(shoot.date, form.date));
+  const moved = await askAboutMove(
+    [{ ...current, status: form.status }],
+    daysBetween(shoot.date, form.date),
+  );
   const rows = await askAboutRunSheet(opened, form);
-  return together(changeShoot(opened, form, currency), cut, refund, moved, rows);
+  const edit = together(changeShoot(opened, form, currency), cut, refund, moved, rows);
+  return endingPostponement(shoot, form.status, edit);
 }
 
 const underWay = new Set<string>();
@@ -142,7 +147,8 @@ export async function changeStatus(
       shoot.id,
       refundableByStatus(currentStudio(), shoot, status),
     );
-    return along ? perform(together(moveToStatus(shoot, status), along), confirmation) : false;
+    const move = endingPostponement(shoot, status, moveToStatus(shoot, status));
+    return along ? perform(together(move, along), confirmation) : false;
   });
 }
 

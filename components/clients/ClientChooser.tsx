@@ -46,7 +46,12 @@ export function ClientChoiceRow({
 export function ClientChooser({
   onPick,
   newClientFields,
-}: ClientChooserProps & { newClientFields?: ReactNode }): ReactElement {
+  proposals,
+}: ClientChooserProps & {
+  newClientFields?: ReactNode;
+  /** Above the list, until something is typed. */
+  proposals?: ReactNode;
+}): ReactElement {
   const studio = useStudio();
   const [typed, setTyped] = useState("");
   const name = withoutStrayMarks(typed).trim();
@@ -93,7 +98,7 @@ export function ClientChooser({
         items={clients}
         resetKey={name}
         renderRow={(client) => <ClientChoiceRow client={client} onPick={onPick} />}
-        intro={addFirst && addRow}
+        intro={name === "" ? proposals : addFirst && addRow}
         outro={!addFirst && addRow}
         empty={
           name === "" && (

@@ -1,34 +1,48 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { outcomeOf } from "@/domain/enquiries/enquiries";
+import { dayWaitedFor, outcomeOf } from "@/domain/enquiries/enquiries";
 import { closeAsLost } from "@/domain/enquiries/enquiryEdits";
+import { slotsStillOpen } from "@/domain/miniDays/openTimes";
 import type { Enquiry } from "@/domain/records";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useNow } from "@/hooks/useClock";
 import { useStudio } from "@/hooks/usePlanner";
 import { askAndReopen, confirmNotYetBooked } from "@/store/enquiryActions";
 import { perform } from "@/store/perform";
 
 import { PillButton } from "../PillButton";
 import { Stack } from "../Stack";
+import { OfferSlotSheet } from "./OfferSlotSheet";
 
-export function EnquiryButtons({ enquiry }: { enquiry: Enquiry }): ReactElement {
+export function EnquiryButtons({ enquiry }: { enquiry: Enquiry }): ReactElement | null {
   const navigation = useAppNavigation();
   const studio = useStudio();
+  const now = useNow();
+  const [isOffering, setIsOffering] = useState(false);
+  const outcome = outcomeOf(studio, enquiry);
+  const postponedId = enquiry.postponedAs && enquiry.shootId;
+  const minis = dayWaitedFor(studio, enquiry, now.today);
 
   async function book(): Promise<void> {
-    if (await confirmNotYetBooked(enquiry))
-      navigation.navigate("NewShoot", { enquiryId: enquiry.id });
+    if (postponedId) return navigation.navigate("EditShoot", { id: postponedId, rebook: "yes" });
+    if (!(await confirmNotYetBooked(enquiry))) return;
+    if (minis && slotsStillOpen(studio, minis, now.instant).length > 0) setIsOffering(true);
+    else navigation.navigate("NewShoot", { enquiryId: enquiry.id });
   }
 
-  if (outcomeOf(studio, enquiry))
-    return <PillButton label="Reopen" onPress={() => askAndReopen(enquiry)} />;
+  // The way back from a new date is to postpone the shoot again.
+  if (postponedId && outcome === "booked") return null;
+  if (outcome) return <PillButton label="Reopen" onPress={() => askAndReopen(enquiry)} />;
   return (
     <Stack gap="sm">
-      <PillButton main label="Book this shoot" onPress={book} />
+      <PillButton main label={postponedId ? "Book a new date" : "Book this shoot"} onPress={book} />
       <PillButton
         label="Didn't book"
         onPress={() => perform(closeAsLost(enquiry), "Enquiry closed")}
       />
+      {isOffering && minis && (
+        <OfferSlotSheet day={minis} enquiry={enquiry} onClose={() => setIsOffering(false)} />
+      )}
     </Stack>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { clientNameOf } from "@/domain/clients/clientList";
 import { availabilityOn } from "@/domain/enquiries/availability";
-import { dayAskedFor, outcomeOf } from "@/domain/enquiries/enquiries";
+import { dayAskedFor, dayWaitedFor, outcomeOf } from "@/domain/enquiries/enquiries";
 import { followUpInWords, quotedInWords, wishInWords } from "@/domain/enquiries/enquiriesInWords";
 import { followUpLater } from "@/domain/enquiries/enquiryEdits";
 import { toHundredths } from "@/domain/money";
@@ -13,6 +13,7 @@ import { perform } from "@/store/perform";
 import { RowCard } from "../FlatCard";
 import { PutOffButton } from "../followUp/PutOffButton";
 import { IconRow } from "../IconRow";
+import { MiniDayRow } from "../miniDays/MiniDayRow";
 
 /** What they asked for and, while it is open, whether the day is free and when to follow up. */
 export function EnquiryCard({ enquiry }: { enquiry: Enquiry }): ReactElement {
@@ -20,7 +21,9 @@ export function EnquiryCard({ enquiry }: { enquiry: Enquiry }): ReactElement {
   const { studio, formats } = around;
   const isOpen = !outcomeOf(studio, enquiry);
   const day = dayAskedFor(studio, enquiry);
-  const availability = day && isOpen ? availabilityOn(day, enquiry.clientId, around) : undefined;
+  const minis = isOpen && dayWaitedFor(studio, enquiry, around.today);
+  const availability =
+    day && isOpen && !minis ? availabilityOn(day, enquiry.clientId, around) : undefined;
   const wish = wishInWords(studio, enquiry);
   const price = enquiry.price ? formats.money(toHundredths(enquiry.price)) : "";
   return (
@@ -31,6 +34,7 @@ export function EnquiryCard({ enquiry }: { enquiry: Enquiry }): ReactElement {
         detail={availability?.words}
         detailTone={availability?.isClear ? "good" : "caution"}
       />
+      {minis && <MiniDayRow day={minis} />}
       {Boolean(wish || price) && (
         <IconRow icon="pricetag" title={wish || price} detail={wish && price} />
       )}
@@ -40,13 +44,15 @@ export function EnquiryCard({ enquiry }: { enquiry: Enquiry }): ReactElement {
           title={followUpInWords(enquiry, around)}
           detail={quotedInWords(enquiry, around)}
           control={
-            <PutOffButton
-              label="Later"
-              subject={clientNameOf(studio, enquiry)}
-              onChoose={(until, confirmation) =>
-                perform(followUpLater(enquiry, until), confirmation)
-              }
-            />
+            !minis && (
+              <PutOffButton
+                label="Later"
+                subject={clientNameOf(studio, enquiry)}
+                onChoose={(until, confirmation) =>
+                  perform(followUpLater(enquiry, until), confirmation)
+                }
+              />
+            )
           }
         />
       )}

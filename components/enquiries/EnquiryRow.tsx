@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { clientNameOf } from "@/domain/clients/clientList";
-import { outcomeOf } from "@/domain/enquiries/enquiries";
+import { outcomeOf, stageOf } from "@/domain/enquiries/enquiries";
 import {
   enquiryInWords,
   followUpInWords,
@@ -31,7 +31,10 @@ export function EnquiryRow({ enquiry, under }: EnquiryRowProps): ReactElement {
   const [name, asked] = [clientNameOf(studio, enquiry), enquiryInWords(enquiry, around)];
   const next = outcome ? STAGE_NAMES[outcome] : followUpInWords(enquiry, around);
   const words = {
-    stage: { title: name, detail: onLines(asked, !outcome && enquiry.followUpOn > today && next) },
+    stage: {
+      title: name,
+      detail: onLines(asked, stageOf(studio, enquiry, today) === "waiting" && next),
+    },
     client: { title: asked, detail: next },
     day: { title: name, detail: dotted("Enquiry", wishInWords(studio, enquiry)) },
   };

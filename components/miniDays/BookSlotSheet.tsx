@@ -1,13 +1,15 @@
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
+import { waitingListOf } from "@/domain/enquiries/waitingList";
 import type { MiniDay, Slot } from "@/domain/records";
 import type { ClientChoice } from "@/domain/shoots/shootForm";
-import { useFormats } from "@/hooks/useFormats";
+import { useSurroundings } from "@/hooks/useSurroundings";
 import { askAndBookMiniSlot } from "@/store/shootActions";
 
-import { ClientChooser } from "../clients/ClientChooser";
+import { ClientChoiceRow, ClientChooser } from "../clients/ClientChooser";
 import { NewClientPhone } from "../clients/NewClientPhone";
+import { RowSection } from "../Section";
 import { Sheet } from "../Sheet";
 
 interface BookSlotSheetProps {
@@ -17,7 +19,10 @@ interface BookSlotSheetProps {
 }
 
 export function BookSlotSheet({ day, slot, onClose }: BookSlotSheetProps): ReactElement {
-  const formats = useFormats();
+  const { studio, formats } = useSurroundings();
+  const waiting = new Set(
+    waitingListOf(studio, day).flatMap(({ clientId }) => studio.client.get(clientId) ?? []),
+  );
   const { control, getValues } = useForm({ defaultValues: { newClientPhone: "" } });
 
   async function book(client: ClientChoice): Promise<void> {
@@ -28,6 +33,15 @@ export function BookSlotSheet({ day, slot, onClose }: BookSlotSheetProps): React
     <Sheet title={`Book ${formats.timeSpan(slot)}`} tall onClose={onClose}>
       <ClientChooser
         onPick={book}
+        proposals={
+          waiting.size > 0 && (
+            <RowSection title="Waiting list">
+              {Array.from(waiting, (client) => (
+                <ClientChoiceRow key={client.id} client={client} onPick={book} />
+              ))}
+            </RowSection>
+          )
+        }
         newClientFields={<NewClientPhone control={control} name="newClientPhone" onPick={book} />}
       />
     </Sheet>

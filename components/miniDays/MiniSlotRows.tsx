@@ -59,18 +59,18 @@ export function FamilyRow({ day, slot, shoot, isNext }: FamilyRowProps): ReactEl
   const formats = useFormats();
   const palette = usePalette();
   const cramped = useCramped();
-  const { clientName, balance } = useShootFacts(shoot);
+  const { clientName, status, balance } = useShootFacts(shoot);
   const owed = isActive(shoot) && balance.remaining > 0 && formats.money(balance.remaining);
   const stillAt =
     isLeftBehind(day, shoot) && `Still ${spoken(formats.shortDay(shoot.date), shoot.location)}`;
-  const standing = isNext ? "Next" : (shoot.status !== "confirmed" || !owed) && shoot.status;
+  const standing = isNext ? "Next" : (status !== "confirmed" || !owed) && status;
   return (
     <View style={[styles.row, isNext && { backgroundColor: palette.highlight }]}>
       <Tappable
         label={spoken(
           formats.timeSpan(slot),
           clientName,
-          shoot.status,
+          status,
           balance.status,
           stillAt,
           isNext && "next",

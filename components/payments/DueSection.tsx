@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { shownStatusOf } from "@/domain/enquiries/postponed";
 import { toHundredths } from "@/domain/money";
 import { type Part, partsOf, standingOf } from "@/domain/payments/due";
 import { partInWords } from "@/domain/payments/dueInWords";
@@ -43,7 +44,9 @@ export function DueSection({ shoot, onOpenTerms }: DueSectionProps): ReactElemen
   const parts = partsOf(studio, shoot);
   if (parts.length === 0) return null;
   if (!isActive(shoot))
-    return <Callout tone="neutral">Nothing is due, as the shoot is cancelled.</Callout>;
+    return (
+      <Callout tone="neutral">{`Nothing is due, as the shoot is ${shownStatusOf(studio, shoot)}.`}</Callout>
+    );
   const isAnyDue = standingOf(studio, shoot, now).dueByNow > 0;
   const canPlan = leftToPlan(studio, shoot) > 0;
 

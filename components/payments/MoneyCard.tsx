@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { space } from "@/constants/theme";
+import { shownStatusOf } from "@/domain/enquiries/postponed";
 import { balanceOf, paymentsOf, sumOfAmounts } from "@/domain/payments/balance";
 import { nameOfTotal } from "@/domain/payments/bill";
 import { standingOf } from "@/domain/payments/due";
@@ -68,7 +69,7 @@ export function MoneyCard({ shoot }: { shoot: Shoot }): ReactElement {
               )}
             </Row>
           ) : null}
-          {waived && <Caption>Not owed, as it is cancelled</Caption>}
+          {waived && <Caption>{`Not owed, as it is ${shownStatusOf(studio, shoot)}`}</Caption>}
           {balance.overpaid > 0 && (
             <Txt variant="control" color="link">{`Overpaid by ${money(balance.overpaid)}`}</Txt>
           )}

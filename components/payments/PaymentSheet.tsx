@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import type { Surroundings } from "@/domain/describe";
+import { shownStatusOf } from "@/domain/enquiries/postponed";
 import { typedMoney } from "@/domain/inputRules";
 import { toHundredths } from "@/domain/money";
 import { balanceOf } from "@/domain/payments/balance";
@@ -40,7 +41,8 @@ const METHODS = ["Bank transfer", "Card", "Cash"].map((text) => ({ text }));
 
 function subtitleOf({ studio, formats: { money } }: Surroundings, task: PaymentTask): string {
   if (task.isRefund) return `${money(refundable(studio, task))} paid`;
-  if (!isActive(task.shoot)) return "Nothing remaining, as it is cancelled";
+  if (!isActive(task.shoot))
+    return `Nothing remaining, as it is ${shownStatusOf(studio, task.shoot)}`;
   const { remaining } = balanceOf(studio, task.shoot);
   return `${remaining > 0 ? money(remaining) : "Nothing"} remaining`;
 }

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import type { Edit } from "@/domain/edits";
+import { isPostponed } from "@/domain/enquiries/postponed";
 import { membershipAfter } from "@/domain/miniDays/miniDays";
 import type { ShootStatus } from "@/domain/records";
 import { startingTypeId } from "@/domain/shoots/proposals";
@@ -32,6 +33,7 @@ import { TypeField } from "./TypeField";
 
 interface ShootEditorProps {
   isNew: boolean;
+  title?: string;
   /** Whether the type follows the client, until the user chooses one. */
   proposesType?: boolean;
   shootId: string;
@@ -45,6 +47,7 @@ interface ShootEditorProps {
 
 export function ShootEditor({
   isNew,
+  title,
   proposesType = false,
   shootId,
   initial,
@@ -100,7 +103,7 @@ export function ShootEditor({
   }
 
   return (
-    <FormPage title={isNew ? "New shoot" : "Edit shoot"} editor={editor}>
+    <FormPage title={title ?? (isNew ? "New shoot" : "Edit shoot")} editor={editor}>
       <ClientField form={clientPartOf(form)} onPick={proposeType} />
       <TypeField form={booking} onChoose={() => setTypeFollows(false)} />
       <DayField control={control} name="date" label="Date" />
@@ -118,7 +121,13 @@ export function ShootEditor({
         <MoneyField control={control} name="paidAmount" label="Amount paid" />
       </PriceFields>
       <PaidOnField form={form} isNew={isNew} paidBefore={initial.paidAmount} />
-      <ChoiceField control={control} name="status" label="Shoot status" choices={statuses} />
+      <ChoiceField
+        control={control}
+        name="status"
+        label="Shoot status"
+        choices={statuses}
+        labels={stored && isPostponed(studio, stored) ? { cancelled: "Postponed" } : undefined}
+      />
       <TextField control={control} name="notes" label="Notes" multiline />
       <ChecklistField form={form} isNew={isNew} />
     </FormPage>

@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 
+import { postpone } from "@/domain/enquiries/postponing";
 import type { Shoot } from "@/domain/records";
 import { canMoveTo } from "@/domain/shoots/status";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { perform } from "@/store/perform";
 import { askAndDeleteShoot, changeStatus } from "@/store/shootActions";
 
 import { MoreActions } from "../ActionsMenu";
@@ -29,6 +31,11 @@ export function ShootBarButtons({ shoot, onDeleted }: ShootBarButtonsProps): Rea
             label: "Duplicate",
             icon: "copy",
             onPress: () => navigation.navigate("NewShoot", { copyOf: shoot.id }),
+          },
+          canMoveTo(shoot, "cancelled") && {
+            label: "Postpone, no date yet",
+            icon: "hourglass",
+            onPress: () => perform(postpone(shoot), "Postponed, and listed under Enquiries"),
           },
           canMoveTo(shoot, "cancelled") && {
             label: "Cancel shoot",

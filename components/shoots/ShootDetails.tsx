@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import type { Shoot } from "@/domain/records";
 
+import { PostponedRow } from "../enquiries/PostponedRow";
 import { DeliveryCard } from "../followUp/DeliveryCard";
 import { MessageOffer } from "../messages/MessageOffer";
 import { NotesSection } from "../NotesSection";
@@ -21,6 +22,7 @@ export function ShootDetails({ shoot }: { shoot: Shoot }): ReactElement {
     <>
       <ShootTiles shoot={shoot} />
       {!isCompleted && offer}
+      <PostponedRow shoot={shoot} />
       <UnreadNotice shoot={shoot} />
       <WhenAndWhere shoot={shoot} />
       <MoneyCard shoot={shoot} />

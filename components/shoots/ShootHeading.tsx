@@ -7,10 +7,10 @@ import { ForClientHeading } from "../clients/ForClientHeading";
 import { StatusTags } from "./StatusTags";
 
 export function ShootHeading({ shoot }: { shoot: Shoot }): ReactElement {
-  const { balance } = useShootFacts(shoot);
+  const { status, balance } = useShootFacts(shoot);
   return (
     <ForClientHeading clientId={shoot.clientId}>
-      <StatusTags status={shoot.status} payment={balance.status} />
+      <StatusTags status={status} payment={balance.status} />
     </ForClientHeading>
   );
 }

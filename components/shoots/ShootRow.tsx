@@ -5,7 +5,7 @@ import { firstStart } from "@/domain/shoots/shootList";
 import { isActive } from "@/domain/shoots/status";
 import { useFormats } from "@/hooks/useFormats";
 import { useShootFacts } from "@/hooks/useShootFacts";
-import { dotted, spoken } from "@/utils/text";
+import { capitalised, dotted, spoken } from "@/utils/text";
 
 import { DatedRow } from "./DatedRow";
 import { StatusTags } from "./StatusTags";
@@ -33,14 +33,14 @@ export function ShootRow({
   found,
 }: ShootRowProps): ReactElement {
   const formats = useFormats();
-  const { clientName, typeName, balance } = useShootFacts(shoot);
+  const { clientName, typeName, status, balance } = useShootFacts(shoot);
   const cancelled = !isActive(shoot);
   return (
     <DatedRow
       day={shoot.date}
       title={titledByType ? typeName : clientName}
       about={dotted(
-        brief && cancelled && "Cancelled",
+        brief && cancelled && capitalised(status),
         titledByType ? formats.time(firstStart(shoot)) : typeName,
         shoot.location,
       )}
@@ -49,9 +49,9 @@ export function ShootRow({
       struck={cancelled}
       selected={selected}
       onPress={() => onOpen(shoot.id)}
-      spokenEnd={spoken(shoot.status, balance.status)}
+      spokenEnd={spoken(status, balance.status)}
     >
-      {!brief && <StatusTags status={shoot.status} payment={balance.status} />}
+      {!brief && <StatusTags status={status} payment={balance.status} />}
     </DatedRow>
   );
 }

@@ -38,7 +38,7 @@ export function SlotCard({
   const palette = usePalette();
   const formats = useFormats();
   const cramped = useCramped();
-  const { clientName, typeName, balance } = useShootFacts(shoot);
+  const { clientName, typeName, status, balance } = useShootFacts(shoot);
   const minutes = travelTo(useStudio(), { shoot, slot });
   const travel = minutes > 0 && `${minutes} min`;
   const about = dotted(slot.label, typeName, shoot.location);
@@ -65,7 +65,7 @@ export function SlotCard({
           clientName,
           about,
           travel && `${travel} travel`,
-          shoot.status,
+          status,
           balance.status,
         )}
         onPress={() => onOpen(shoot.id)}
@@ -94,7 +94,7 @@ export function SlotCard({
             </Row>
             <Caption numberOfLines={lines}>{about}</Caption>
           </View>
-          <StatusTags status={shoot.status} payment={balance.status} />
+          <StatusTags status={status} payment={balance.status} />
         </Stack>
       </Tappable>
       {children}

@@ -1,18 +1,19 @@
 import type { ReactElement, ReactNode } from "react";
 
 import type { StatusTone } from "@/constants/theme";
+import type { ShownStatus } from "@/domain/enquiries/postponed";
 import type { PaymentStatus } from "@/domain/payments/balance";
-import type { ShootStatus } from "@/domain/records";
 import { capitalised } from "@/utils/text";
 
 import { Row } from "../Stack";
 import { Tag } from "../Tag";
 
-const TONES: Record<ShootStatus | PaymentStatus, StatusTone> = {
+const TONES: Record<ShownStatus | PaymentStatus, StatusTone> = {
   planned: "neutral",
   confirmed: "info",
   completed: "good",
   cancelled: "neutral",
+  postponed: "caution",
   unpaid: "bad",
   "partly paid": "caution",
   "deposit paid": "gold",
@@ -21,7 +22,7 @@ const TONES: Record<ShootStatus | PaymentStatus, StatusTone> = {
 };
 
 interface StatusTagsProps {
-  status: ShootStatus;
+  status: ShownStatus;
   payment: PaymentStatus;
   /** Further tags. */
   children?: ReactNode;
@@ -34,7 +35,7 @@ export function StatusTags({ status, payment, children }: StatusTagsProps): Reac
       {/* Nothing is owed for a cancelled shoot, so its payment raises no alarm. */}
       <Tag
         label={capitalised(payment)}
-        tone={status === "cancelled" ? "neutral" : TONES[payment]}
+        tone={status === "cancelled" || status === "postponed" ? "neutral" : TONES[payment]}
       />
       {children}
     </Row>

@@ -16,6 +16,7 @@ import { NothingHere } from "../NothingHere";
 import { Stack } from "../Stack";
 import { Breakdown } from "./Breakdown";
 import { ColumnChart } from "./ColumnChart";
+import { SourceFigures } from "./SourceFigures";
 
 export function BookingFigures({ period }: { period: Period }): ReactElement {
   const navigation = useAppNavigation();
@@ -52,6 +53,7 @@ export function BookingFigures({ period }: { period: Period }): ReactElement {
       <ColumnChart subject="Booked" chart={chart} />
       <Breakdown title="By shoot type" shares={byType} thing="shoot" />
       <Breakdown title="By shoot status" shares={byStatus} thing="shoot" />
+      <SourceFigures period={period} />
       {totals.count === 0 && (
         <NothingHere
           compact

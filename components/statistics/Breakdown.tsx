@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { space } from "@/constants/theme";
-import { total } from "@/domain/money";
+import { type Hundredths, total } from "@/domain/money";
 import type { Share } from "@/domain/statistics/breakdowns";
 import { useFormats } from "@/hooks/useFormats";
 import { counted } from "@/utils/text";
@@ -20,25 +20,39 @@ interface BreakdownProps {
 }
 
 export function Breakdown({ title, shares, thing }: BreakdownProps): ReactElement {
-  const { money } = useFormats();
   const whole = total(shares, ({ sum }) => sum);
   return (
     <RowSection title={title}>
       {shares.map(({ name, count, sum }) => (
-        <Stack key={name} accessible gap="sm" style={styles.share}>
-          <Row wrap style={styles.words}>
-            <Txt variant="strong" style={styles.name}>
-              {name}
-            </Txt>
-            <Caption style={styles.count}>{counted(count, thing)}</Caption>
-            <Txt variant="strong" style={styles.sum}>
-              {money(sum)}
-            </Txt>
-          </Row>
-          <Meter part={sum} whole={whole} />
-        </Stack>
+        <ShareRow key={name} name={name} detail={counted(count, thing)} sum={sum} whole={whole} />
       ))}
     </RowSection>
+  );
+}
+
+interface ShareRowProps {
+  name: string;
+  detail: string;
+  sum: Hundredths;
+  /** Without it there is no bar. */
+  whole?: Hundredths;
+}
+
+export function ShareRow({ name, detail, sum, whole }: ShareRowProps): ReactElement {
+  const { money } = useFormats();
+  return (
+    <Stack accessible gap="sm" style={styles.share}>
+      <Row wrap style={styles.words}>
+        <Txt variant="strong" style={styles.name}>
+          {name}
+        </Txt>
+        <Caption style={styles.count}>{detail}</Caption>
+        <Txt variant="strong" style={styles.sum}>
+          {money(sum)}
+        </Txt>
+      </Row>
+      {whole !== undefined && <Meter part={sum} whole={whole} />}
+    </Stack>
   );
 }
 

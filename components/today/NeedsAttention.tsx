@@ -1,5 +1,6 @@
 import { type ReactElement, useDeferredValue } from "react";
 
+import { openings } from "@/domain/enquiries/waitingList";
 import { attentionSummaries } from "@/domain/followUp/attention";
 import { ATTENTION_KINDS } from "@/domain/followUp/attentionKinds";
 import { NEW_STUDIO } from "@/domain/studio";
@@ -10,6 +11,7 @@ import { useNow } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 
+import { OpeningRow } from "../enquiries/OpeningRow";
 import { IconRow } from "../IconRow";
 import { RowSection } from "../Section";
 import { TwinsRow } from "../sync/TwinsRow";
@@ -33,6 +35,9 @@ export function NeedsAttention(): ReactElement {
           {...words}
           onPress={() => navigation.navigate("Attention", { about })}
         />
+      ))}
+      {openings(studio, now).map((opening) => (
+        <OpeningRow key={opening.day.id} opening={opening} />
       ))}
       {backupIsDue && <BackupNudge />}
     </RowSection>

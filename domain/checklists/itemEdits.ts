@@ -6,7 +6,7 @@ import { liveItems, stampedItems, withItems } from "./items";
 export const MOST_ITEMS = 500;
 export const TOO_MANY_ITEMS = `A checklist can have at most ${MOST_ITEMS} items.`;
 
-type ItemPatch = Pick<ChecklistItem, "done" | "deleted" | "time" | "putOffUntil">;
+type ItemPatch = Pick<ChecklistItem, "done" | "datedOn" | "deleted" | "time" | "putOffUntil">;
 
 export function changeItems(list: ShootChecklist, patchesById: Map<string, ItemPatch>): Edit {
   return () => [

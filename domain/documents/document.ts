@@ -11,7 +11,6 @@ export interface ClientDocument {
   /** The one figure that the reader looks for. */
   balance?: Figure & { detail?: string };
   timetable?: TimetableRow[];
-  /** Up to three abreast. */
   choices?: Choice[];
   lines: Line[];
   sums: Sum[];

@@ -6,6 +6,9 @@ import type { Choice, ClientDocument, Ledger, Line, Passage, Sum, TimetableRow }
 import type { Paper } from "./paper";
 import { styleFor } from "./style";
 
+/** About what a third of the first page holds. */
+const COLUMN = { letters: 28, lines: 18 };
+
 function passage({ heading, lead, text }: Passage): Markup {
   return html`<section>
     <h2>${heading}</h2>
@@ -43,15 +46,23 @@ function choice({ label, detail, amount, terms, points }: Choice, { money }: For
       <p class="price">${money(amount)}</p>
       <p class="prose small">${terms}</p>
     </div>
-    <table>
-      ${points.map(
-        (point) =>
-          html`<tr>
-            <td>${point}</td>
-          </tr>`,
-      )}
-    </table>
+    <ul>
+      ${points.map((point) => html`<li>${point}</li>`)}
+    </ul>
   </section>`;
+}
+
+/** Side by side to be compared, unless a narrow column would run off the page. */
+function choiceList(choices: Choice[], formats: Formats): Markup {
+  const isShort = ({ label, points }: Choice): boolean =>
+    label.length <= COLUMN.letters &&
+    points.reduce((lines, { length }) => lines + Math.ceil(length / COLUMN.letters), 0) <=
+      COLUMN.lines;
+  return html`<div
+    class="${choices.length > 1 && choices.every(isShort) ? "columns abreast" : "stacked"}"
+  >
+    ${choices.map((each) => choice(each, formats))}
+  </div>`;
 }
 
 function lineTable(lines: Line[], { money, decimal }: Formats): Markup {
@@ -159,7 +170,7 @@ export function layOut(content: ClientDocument, appFormats: Formats, paper: Pape
           </section>`
         }
         ${content.timetable && timetable(content.timetable)}
-        <div class="columns choices">${content.choices?.map((each) => choice(each, formats))}</div>
+        ${content.choices && choiceList(content.choices, formats)}
         ${content.lines.length > 0 && lineTable(content.lines, formats)}
         ${sumTable(content.sums, formats)}
         <div class="columns">${ledgers.map((each) => ledger(each, formats))}</div>

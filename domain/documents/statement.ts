@@ -1,3 +1,4 @@
+import { isPostponed } from "../enquiries/postponed";
 import type { Formats } from "../formats";
 import { plus, toHundredths } from "../money";
 import { type Balance, balanceOf, paymentsOf } from "../payments/balance";
@@ -28,6 +29,7 @@ function dueInWords(studio: Studio, shoot: Shoot, now: Now, formats: Formats): s
 }
 
 function verdictOn(
+  studio: Studio,
   shoot: Shoot,
   balance: Balance,
   due: string | undefined,
@@ -36,7 +38,9 @@ function verdictOn(
   const { paidAmount: amount, remaining, overpaid } = balance;
   const title = "Statement";
   if (!isActive(shoot)) {
-    const detail = "The booking is cancelled, and nothing more is due.";
+    const detail = isPostponed(studio, shoot)
+      ? "The booking is postponed. What is paid counts towards its new date."
+      : "The booking is cancelled, and nothing more is due.";
     return { title, balance: { label: "Paid, after any refunds", detail, amount } };
   }
   if (remaining > 0)
@@ -92,7 +96,7 @@ export function statementOf(
   const due = dueInWords(studio, shoot, now, formats);
   const payments = paymentLedger(studio, shoot, balance, formats);
   return {
-    ...verdictOn(shoot, balance, due, formats),
+    ...verdictOn(studio, shoot, balance, due, formats),
     references: [formats.shortDay(now.today)],
     sender: senderOf(studio),
     recipient: client && aboutClient(client),

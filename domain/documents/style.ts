@@ -102,14 +102,24 @@ export const styleFor = (paper: Paper): Markup =>
       width: 1%;
       padding-left: 20pt;
     }
-    .choices {
+    .stacked ul {
+      columns: 2;
+    }
+    .abreast {
       gap: 12pt;
     }
     .choice {
       break-inside: auto;
     }
-    .choice td {
-      padding-inline: 12pt;
+    .choice ul {
+      margin: 0;
+      padding: 0;
+      list-style: none;
+    }
+    .choice li {
+      padding: 3pt 12pt;
+      border-bottom: 0.5pt solid #d8d8dc;
+      break-inside: avoid;
     }
     .offer {
       margin-bottom: 4pt;
@@ -117,6 +127,7 @@ export const styleFor = (paper: Paper): Markup =>
       border-radius: 10pt;
       background: #fbf6e8;
       break-inside: avoid;
+      break-after: avoid;
     }
     .price {
       margin: 4pt 0;

@@ -1,10 +1,10 @@
 import { groupBy, sortedBy } from "@/utils/collections";
 
 import { pointingBy } from "../kinds/pointers";
-import type { Enquiry, Outcome } from "../records";
+import type { Enquiry, MiniDay, Outcome } from "../records";
 import { isActive } from "../shoots/status";
 import { derivedFrom, type Studio } from "../studio";
-import { type Day, daysAfter } from "../time";
+import { type Day, daysAfter, laterDay } from "../time";
 
 const DAYS_TO_FOLLOW_UP = 3;
 
@@ -16,13 +16,28 @@ export const usualFollowUp = (today: Day): Day => daysAfter(today, DAYS_TO_FOLLO
 
 /** None while it is open. A postponed shoot that is on again has answered its enquiry. */
 export function outcomeOf(studio: Studio, { outcome, shootId }: Enquiry): Outcome | undefined {
-  if (outcome) return outcome;
   const shoot = studio.shoot.get(shootId);
-  return shoot && isActive(shoot) ? "booked" : undefined;
+  return shoot && isActive(shoot) ? "booked" : (outcome ?? undefined);
+}
+
+/** Someone on a waiting list is left in peace until their day is over. */
+export function followUpDayOf(studio: Studio, { followUpOn, miniDayId }: Enquiry): Day {
+  const minis = studio.miniDay.get(miniDayId);
+  return minis ? laterDay(followUpOn, daysAfter(minis.date, 1)) : followUpOn;
+}
+
+/** The mini-session day that they are waiting for, while that is still to come. */
+export function dayWaitedFor(
+  studio: Studio,
+  { miniDayId }: Pick<Enquiry, "miniDayId">,
+  today: Day,
+): MiniDay | undefined {
+  const minis = studio.miniDay.get(miniDayId);
+  return minis && minis.date >= today ? minis : undefined;
 }
 
 export const stageOf = (studio: Studio, enquiry: Enquiry, today: Day): Stage =>
-  outcomeOf(studio, enquiry) ?? (enquiry.followUpOn <= today ? "due" : "waiting");
+  outcomeOf(studio, enquiry) ?? (followUpDayOf(studio, enquiry) <= today ? "due" : "waiting");
 
 /** A waiting list moves with its mini-session day. */
 export const dayAskedFor = (
@@ -30,9 +45,11 @@ export const dayAskedFor = (
   { miniDayId, date }: Pick<Enquiry, "miniDayId" | "date">,
 ): Day | undefined => studio.miniDay.get(miniDayId)?.date ?? date ?? undefined;
 
-/** A deleted client's go out of sight, and return with them. */
-const isInSight = (studio: Studio, { clientId }: Enquiry): boolean =>
-  !studio.trash.get(clientId) && !studio.purgedOwners.get(clientId);
+/** It goes out of sight with its client, or the shoot that it postpones, and returns with them. */
+const isInSight = (studio: Studio, { clientId, shootId, postponedAs }: Enquiry): boolean =>
+  !studio.trash.get(clientId) &&
+  !studio.purgedOwners.get(clientId) &&
+  !(postponedAs && !studio.shoot.get(shootId));
 
 /** Open and closed, in no particular order. */
 export const allEnquiries = (studio: Studio): Enquiry[] =>
@@ -40,11 +57,11 @@ export const allEnquiries = (studio: Studio): Enquiry[] =>
 
 /** In the order in which they are to be followed up. */
 export const openEnquiries = derivedFrom(
-  ["enquiry", "client", "shoot"],
+  ["enquiry", "client", "shoot", "miniDay"],
   (studio): readonly Enquiry[] =>
     sortedBy(
       allEnquiries(studio).filter((enquiry) => !outcomeOf(studio, enquiry)),
-      ({ followUpOn, createdAt = "", id }) => followUpOn + createdAt + id,
+      (enquiry) => followUpDayOf(studio, enquiry) + (enquiry.createdAt ?? "") + enquiry.id,
     ),
 );
 
@@ -68,7 +85,10 @@ export const openEnquiriesOfClient = (studio: Studio, clientId: string): Enquiry
   enquiriesOfClient(studio, clientId).filter((enquiry) => !outcomeOf(studio, enquiry));
 
 /** The open ones, then those that booked, then those that didn't. */
-export const listedEnquiries = derivedFrom(["enquiry", "client", "shoot"], (studio): Enquiry[] => {
-  const closed = groupBy(newestFirst(allEnquiries(studio)), (each) => outcomeOf(studio, each));
-  return openEnquiries(studio).concat(closed.get("booked") ?? [], closed.get("lost") ?? []);
-});
+export const listedEnquiries = derivedFrom(
+  ["enquiry", "client", "shoot", "miniDay"],
+  (studio): Enquiry[] => {
+    const closed = groupBy(newestFirst(allEnquiries(studio)), (each) => outcomeOf(studio, each));
+    return openEnquiries(studio).concat(closed.get("booked") ?? [], closed.get("lost") ?? []);
+  },
+);

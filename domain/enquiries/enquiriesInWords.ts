@@ -6,7 +6,7 @@ import type { Enquiry } from "../records";
 import { typeOf } from "../shoots/shootTypes";
 import type { Studio } from "../studio";
 import { type Day, daysBetween, laterDay, madeOn } from "../time";
-import { dayAskedFor, type Stage } from "./enquiries";
+import { dayAskedFor, dayWaitedFor, type Stage } from "./enquiries";
 
 export const STAGE_NAMES: Record<Stage, string> = {
   due: "To follow up",
@@ -36,6 +36,7 @@ export const wishInWords = (studio: Studio, { typeId, package: chosen }: Enquiry
 export function enquiryInWords(enquiry: Enquiry, { studio, formats }: Surroundings): string {
   const [{ typeId }, day] = [enquiry, dayAskedFor(studio, enquiry)];
   return dotted(
+    enquiry.postponedAs && "Postponed",
     typeId && typeOf(studio, { typeId }).name,
     day ? formats.shortDay(day) : "No date yet",
   );
@@ -44,14 +45,19 @@ export function enquiryInWords(enquiry: Enquiry, { studio, formats }: Surroundin
 /** `Asked 3 days ago · Instagram`. */
 export function askedInWords(enquiry: Enquiry, around: Surroundings): string {
   const day = madeOn(enquiry);
-  return dotted(day && `Asked ${whenInWords(day, around)}`, enquiry.source);
+  return dotted(
+    day && `${enquiry.postponedAs ? "Postponed" : "Asked"} ${whenInWords(day, around)}`,
+    enquiry.source,
+  );
 }
 
-export const followUpInWords = ({ followUpOn }: Enquiry, around: Surroundings): string =>
-  `Follow up ${whenInWords(laterDay(followUpOn, around.today), around)}`;
+export const followUpInWords = (enquiry: Enquiry, around: Surroundings): string =>
+  dayWaitedFor(around.studio, enquiry, around.today)
+    ? "On the waiting list"
+    : `Follow up ${whenInWords(laterDay(enquiry.followUpOn, around.today), around)}`;
 
 export const quotedInWords = ({ quotedOn }: Enquiry, around: Surroundings): string | undefined =>
-  quotedOn && `Quoted ${whenInWords(quotedOn, around)}`;
+  quotedOn && `Quote sent ${whenInWords(quotedOn, around)}`;
 
 /** `Lena Voss has asked`, `3 people have asked`. Undefined for nobody. */
 export function whoHasAsked(studio: Studio, enquiries: readonly Enquiry[]): string | undefined {

@@ -207,6 +207,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       outcome: maybe(field(oneOf(OUTCOMES), "word")("Outcome")),
       shootId: linkedShoot,
       miniDayId: maybe(pointer("Mini-session day", "miniDay", "mentioned")),
+      postponedAs: maybe(field(oneOf(["planned", "confirmed"] as const))(null)),
       quotedOn: maybe(day(null)),
       createdAt: bookkeeping,
     },

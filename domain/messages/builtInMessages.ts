@@ -52,6 +52,17 @@ export const CANCELLED = builtIn(
   "All the best",
 );
 
+export const POSTPONED = builtIn(
+  "message-postponed",
+  "Postponed",
+  "This is to confirm that your {shoot} on {date} is postponed. Anything you have paid counts towards the new date.",
+  "Just let me know when you have one in mind.",
+  "All the best",
+);
+
+/** For a shoot that is not going ahead as it was booked. */
+export const NOTICES = [CANCELLED, POSTPONED];
+
 /** In the order in which they are listed. */
 export const BUILT_IN_MESSAGES = [
   BOOKED,
@@ -59,5 +70,5 @@ export const BUILT_IN_MESSAGES = [
   SEE_YOU_SOON,
   MOVED,
   PICTURES_READY,
-  CANCELLED,
+  ...NOTICES,
 ];

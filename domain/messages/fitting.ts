@@ -5,14 +5,8 @@ import { startKey } from "../shoots/shootList";
 import { isActive, isStillToDo } from "../shoots/status";
 import type { Studio } from "../studio";
 import { type Day, daysAfter, madeOn, type Now } from "../time";
-import {
-  BOOKED,
-  CANCELLED,
-  MOVED,
-  PAYMENT_DUE,
-  PICTURES_READY,
-  SEE_YOU_SOON,
-} from "./builtInMessages";
+import { BOOKED, MOVED, PAYMENT_DUE, PICTURES_READY, SEE_YOU_SOON } from "./builtInMessages";
+import { noticeFor } from "./messageList";
 import { sentMessagesOf, sentOn, timesSent } from "./sentMessages";
 
 const DAYS_THAT_ARE_SOON = 7;
@@ -29,7 +23,7 @@ const hasGone = (studio: Studio, shoot: Shoot, { id }: Message): boolean =>
 
 /** The id of the message that the sheet opens on. */
 export function fittingMessageId(studio: Studio, shoot: Shoot, now: Now): string {
-  if (!isActive(shoot)) return CANCELLED.id;
+  if (!isActive(shoot)) return noticeFor(studio, shoot).id;
   const { dueByNow, next } = standingOf(studio, shoot, now);
   if (!isStillToDo(shoot) || isPast(shoot, now)) {
     const isNews = shoot.deliveredOn === now.today && !hasGone(studio, shoot, PICTURES_READY);

@@ -1,10 +1,11 @@
 import { ordering } from "@/utils/indexes";
 import { excerpt, sortKey } from "@/utils/text";
 
+import { isPostponed } from "../enquiries/postponed";
 import type { Message, Shoot } from "../records";
 import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
-import { BUILT_IN_MESSAGES, CANCELLED } from "./builtInMessages";
+import { BUILT_IN_MESSAGES, CANCELLED, NOTICES, POSTPONED } from "./builtInMessages";
 import { type Details, fillIn } from "./placeholders";
 
 const inOrder = ordering<Message>(({ id, title }) => {
@@ -14,7 +15,7 @@ const inOrder = ordering<Message>(({ id, title }) => {
 
 /** Those for a shoot that is going ahead: the built-in five, then the user's own by title. */
 export const listMessages = (studio: Studio): Message[] =>
-  inOrder(studio.message).filter(({ id }) => id !== CANCELLED.id);
+  inOrder(studio.message).filter(({ id }) => NOTICES.every((notice) => notice.id !== id));
 
 export const allMessages = (studio: Studio): Message[] => inOrder(studio.message);
 
@@ -22,10 +23,13 @@ export const allMessages = (studio: Studio): Message[] => inOrder(studio.message
 export const originalOf = ({ id }: Message): Message | undefined =>
   BUILT_IN_MESSAGES.find((message) => message.id === id);
 
+export const noticeFor = (studio: Studio, shoot: Shoot): Message =>
+  isPostponed(studio, shoot) ? POSTPONED : CANCELLED;
+
 export function messagesFor(studio: Studio, shoot: Shoot): Message[] {
   if (isActive(shoot)) return listMessages(studio);
   return allMessages(studio).filter(
-    (message) => message.id === CANCELLED.id || !originalOf(message),
+    (message) => message.id === noticeFor(studio, shoot).id || !originalOf(message),
   );
 }
 

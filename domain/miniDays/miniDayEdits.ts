@@ -3,6 +3,7 @@ import type { ObjectSchema } from "yup";
 import { differences } from "@/utils/json";
 
 import { create, type Edit, Refusal, saveFields } from "../edits";
+import { waitingListOf } from "../enquiries/waitingList";
 import type { Formats } from "../formats";
 import { lengthProblem, requiredText, TEXT_LIMITS } from "../inputRules";
 import { balanceOf } from "../payments/balance";
@@ -80,10 +81,12 @@ export function bookMiniSlot(
       client.clientId,
       formats,
     );
+    const waited = waitingListOf(studio, day).find(({ clientId }) => clientId === client.clientId);
     return bookShoot(
       context.newId(),
-      { ...form, ...client, miniDayId: day.id, status: "confirmed" },
+      { ...form, ...client, miniDayId: day.id, status: "confirmed", notes: waited?.notes ?? "" },
       formats.currency,
+      waited?.id,
     )(studio, context);
   };
 }

@@ -4,22 +4,25 @@ import type { Formats } from "../formats";
 import { toHundredths } from "../money";
 import { withTax } from "../payments/bill";
 import { clockOf, periodOf } from "../places/clocks";
-import type { MiniDay } from "../records";
+import type { MiniDay, Slot } from "../records";
 import { settingsOf } from "../settings";
 import type { Studio } from "../studio";
 import { openSlotsOf } from "./miniDays";
 
-/** Without the slots that have begun by `now`. */
+/** Without those that have begun by `now`. */
+export function slotsStillOpen(studio: Studio, day: MiniDay, now: number): Slot[] {
+  const clock = clockOf(day.coordinates, day.date);
+  return openSlotsOf(studio, day).filter((slot) => periodOf(slot, clock).from >= now);
+}
+
 export function openTimesOf(
   studio: Studio,
   day: MiniDay,
   now: number,
   { fullDay, timeSpan, money }: Formats,
 ): string {
-  const clock = clockOf(day.coordinates, day.date);
-  const unbooked = openSlotsOf(studio, day);
-  const open = unbooked.filter((slot) => periodOf(slot, clock).from >= now).map(timeSpan);
-  const none = unbooked.length > 0 ? "No times are left." : "Fully booked.";
+  const open = slotsStillOpen(studio, day, now).map(timeSpan);
+  const none = openSlotsOf(studio, day).length > 0 ? "No times are left." : "Fully booked.";
   const about = onLines(
     day.title,
     fullDay(day.date),

@@ -1,6 +1,8 @@
 import { ordering } from "@/utils/indexes";
+import { capitalised } from "@/utils/text";
 
 import { clientNameOf } from "../clients/clientList";
+import { shownStatusOf } from "../enquiries/postponed";
 import type { Formats } from "../formats";
 import { pointingBy } from "../kinds/pointers";
 import type { Shoot } from "../records";
@@ -58,9 +60,9 @@ export function shootInWords(
 ): string | undefined {
   if (!id) return undefined;
   const shoot = studio.shoot.get(id);
-  return shoot
-    ? `${isActive(shoot) ? "" : "Cancelled: "}${clientNameOf(studio, shoot)}, ${formats.shortDay(shoot.date)}`
-    : "Deleted shoot";
+  if (!shoot) return "Deleted shoot";
+  const mark = isActive(shoot) ? "" : `${capitalised(shownStatusOf(studio, shoot))}: `;
+  return `${mark}${clientNameOf(studio, shoot)}, ${formats.shortDay(shoot.date)}`;
 }
 
 function shootsUnder(studio: Studio, filter: ShootFilter, now: Now): Shoot[] {

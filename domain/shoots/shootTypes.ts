@@ -57,7 +57,7 @@ const NAMES_THE_WORK =
   /photo|foto|video|(shoot|session|sitting|film)s?\b|\b(pictures|portraits|portraiture|(head)?shots|minis)\b/i;
 
 /** What a shoot is called to its client. */
-export function shootTitle(studio: Studio, shoot: Shoot): string {
+export function shootTitle(studio: Studio, shoot: Pick<Shoot, "typeId">): string {
   const { id, name } = typeOf(studio, shoot);
   if (id === OTHER_TYPE.id) return "Photography";
   return NAMES_THE_WORK.test(name) ? name : `${name} photography`;

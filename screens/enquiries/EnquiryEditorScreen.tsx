@@ -12,6 +12,7 @@ import { FormPage } from "@/components/page/FormPage";
 import { GonePage } from "@/components/page/GonePage";
 import { ClientField } from "@/components/shootEditor/ClientField";
 import { clientPartOf } from "@/components/shootEditor/formParts";
+import { dayWaitedFor } from "@/domain/enquiries/enquiries";
 import {
   enquiryFormSchema,
   type EnquiryStart,
@@ -53,17 +54,26 @@ export function EnquiryEditorScreen({
   const { form } = editor;
   const { control } = form;
   const addsClient = useWatch({ control, name: "newClientName" }) !== "";
+  const isPostponement = Boolean(opened?.enquiry.postponedAs);
+  const isWaiting = useWatch({
+    control,
+    compute: (typed) => dayWaitedFor(studio, typed, around.today)?.date === typed.askedFor,
+  });
+  // A postponed shoot and a mini-session day have their own.
+  const asksPrice = !isPostponement && !isWaiting;
   if (params.id && !opened) return <GonePage thing="enquiry" />;
 
   return (
     <FormPage title={opened ? "Edit enquiry" : "New enquiry"} editor={editor}>
-      <ClientField
-        form={clientPartOf(form)}
-        verb="Choose"
-        onPick={(clientId) =>
-          studio.client.get(clientId) && form.setValue("newClientEmail", "", AS_EDIT)
-        }
-      />
+      {!isPostponement && (
+        <ClientField
+          form={clientPartOf(form)}
+          verb="Choose"
+          onPick={(clientId) =>
+            studio.client.get(clientId) && form.setValue("newClientEmail", "", AS_EDIT)
+          }
+        />
+      )}
       {addsClient && (
         <TextField
           control={control}
@@ -75,26 +85,32 @@ export function EnquiryEditorScreen({
           autoCorrect={false}
         />
       )}
-      <AskedForField control={control} />
-      <WishFields form={form} />
-      <FieldRow>
-        <MoneyField control={control} name="price" label="Price" width={140} />
-        <DayField control={control} name="followUpOn" label="Follow up" width={150} />
-      </FieldRow>
-      <TextField
-        control={control}
-        name="source"
-        label="Source"
-        placeholder="Where they heard of you"
-      />
-      <Suggestions
-        control={control}
-        name="source"
-        label="Usual sources"
-        suggestions={knownSources(studio)
-          .slice(0, SUGGESTED_SOURCES)
-          .map((text) => ({ text }))}
-      />
+      <AskedForField control={control} isWaiting={isWaiting} />
+      {asksPrice && <WishFields form={form} />}
+      {!isWaiting && (
+        <FieldRow>
+          {asksPrice && <MoneyField control={control} name="price" label="Price" width={140} />}
+          <DayField control={control} name="followUpOn" label="Follow up" width={150} />
+        </FieldRow>
+      )}
+      {!isPostponement && (
+        <>
+          <TextField
+            control={control}
+            name="source"
+            label="Source"
+            placeholder="Where they heard of you"
+          />
+          <Suggestions
+            control={control}
+            name="source"
+            label="Usual sources"
+            suggestions={knownSources(studio)
+              .slice(0, SUGGESTED_SOURCES)
+              .map((text) => ({ text }))}
+          />
+        </>
+      )}
       <TextField control={control} name="notes" label="Notes" multiline />
     </FormPage>
   );

@@ -6,7 +6,7 @@ import { ScrollPage } from "@/components/page/ScrollPage";
 import { TopBar } from "@/components/page/TopBar";
 import { AddButton } from "@/components/RoundButton";
 import { RowSection } from "@/components/Section";
-import { CANCELLED } from "@/domain/messages/builtInMessages";
+import { NOTICES } from "@/domain/messages/builtInMessages";
 import { exampleDetails } from "@/domain/messages/details";
 import { gistOf, listMessages } from "@/domain/messages/messageList";
 import type { Message } from "@/domain/records";
@@ -16,7 +16,7 @@ import type { RouteProps } from "@/navigation/routes";
 export function MessagesScreen({ navigation }: RouteProps<"Messages">): ReactElement {
   const around = useSurroundings();
   const details = exampleDetails(around);
-  const cancelled = around.studio.message.get(CANCELLED.id);
+  const notices = NOTICES.flatMap(({ id }) => around.studio.message.get(id) ?? []);
   const row = (message: Message): ReactElement => (
     <IconRow
       key={message.id}
@@ -35,7 +35,7 @@ export function MessagesScreen({ navigation }: RouteProps<"Messages">): ReactEle
       }
     >
       <RowCard>{listMessages(around.studio).map(row)}</RowCard>
-      <RowSection title="For a cancelled shoot">{cancelled && row(cancelled)}</RowSection>
+      <RowSection title="For a shoot that is called off">{notices.map(row)}</RowSection>
     </ScrollPage>
   );
 }

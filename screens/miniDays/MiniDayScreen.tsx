@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { MoreActions } from "@/components/ActionsMenu";
+import { WaitingList } from "@/components/enquiries/WaitingList";
 import { FigureTile, TilePair } from "@/components/FigureTile";
 import { RowCard } from "@/components/FlatCard";
 import { IconRow } from "@/components/IconRow";
@@ -64,7 +65,9 @@ export function MiniDayScreen({ navigation, route }: RouteProps<"MiniDay">): Rea
         <Caption numberOfLines={2}>{dotted(formats.fullDay(day.date), day.location)}</Caption>
       </Stack>
       <MiniDayTiles day={day} />
-      <MiniSlots day={day} />
+      <WaitingList day={day}>
+        <MiniSlots day={day} />
+      </WaitingList>
       <TilePair>
         <FigureTile label="Booked" figure={bookedInWords(studio, day)} />
         <FigureTile

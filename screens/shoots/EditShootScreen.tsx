@@ -2,8 +2,10 @@ import type { ReactElement } from "react";
 
 import { GonePage } from "@/components/page/GonePage";
 import { ShootEditor } from "@/components/shootEditor/ShootEditor";
+import { rebookingForm } from "@/domain/enquiries/postponing";
 import { openShoot } from "@/domain/shoots/shootEdits";
 import { statusesAfter } from "@/domain/shoots/status";
+import { useToday } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
 import { useInitialValue } from "@/hooks/useInitialValue";
 import { useStudio } from "@/hooks/usePlanner";
@@ -16,6 +18,10 @@ export function EditShootScreen({ navigation, route }: RouteProps<"EditShoot">):
   const studio = useStudio();
   const formats = useFormats();
   const opened = useInitialValue(() => openShoot(studio, route.params.id, formats));
+  const today = useToday();
+  const rebooking = useInitialValue(
+    () => route.params.rebook && opened && rebookingForm(studio, opened, today),
+  );
   // Of the new shoot, should this one's time go to another client.
   const heirId = useInitialValue(newId);
   if (!opened) return <GonePage thing="shoot" />;
@@ -24,11 +30,14 @@ export function EditShootScreen({ navigation, route }: RouteProps<"EditShoot">):
     <ShootEditor
       isNew={false}
       shootId={opened.shoot.id}
-      initial={opened.form}
-      statuses={statusesAfter(opened.shoot.status)}
+      title={rebooking && "Book a new date"}
+      confirmation={rebooking && "Shoot booked again"}
+      initial={rebooking ?? opened.form}
+      statuses={statusesAfter(rebooking ? undefined : opened.shoot.status)}
       toEdit={(form, currency) => askAndChangeShoot(opened, form, currency, heirId)}
       onStored={() => {
-        navigation.goBack();
+        if (rebooking) navigation.popTo("Shoot", { id: opened.shoot.id });
+        else navigation.goBack();
         if (currentStudio().shoot.get(heirId)) navigation.navigate("Shoot", { id: heirId });
       }}
     />

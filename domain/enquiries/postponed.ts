@@ -1,0 +1,19 @@
+// A shoot is postponed while it is cancelled and an open enquiry waits for its new date.
+import { pointingBy } from "../kinds/pointers";
+import type { Enquiry, Shoot, ShootStatus } from "../records";
+import { isActive } from "../shoots/status";
+import type { Studio } from "../studio";
+
+export type ShownStatus = ShootStatus | "postponed";
+
+const enquiriesAbout = pointingBy("enquiry", "shootId");
+
+/** The enquiry that postponing opened, until it is given an outcome. */
+export const postponementOf = (studio: Studio, { id }: Shoot): Enquiry | undefined =>
+  enquiriesAbout(studio, id).find(({ postponedAs, outcome }) => postponedAs && !outcome);
+
+export const isPostponed = (studio: Studio, shoot: Shoot): boolean =>
+  !isActive(shoot) && postponementOf(studio, shoot) !== undefined;
+
+export const shownStatusOf = (studio: Studio, shoot: Shoot): ShownStatus =>
+  isPostponed(studio, shoot) ? "postponed" : shoot.status;
