@@ -17,13 +17,16 @@ interface EditedThing {
   isNew: boolean;
 }
 
-interface PageEditorOptions<Form extends FieldValues>
-  extends Omit<EditorOptions<Form>, "store">, EditedThing {
+interface SavesAnEdit<Form> {
   /** If it throws, the editor stays open with its text and says why. */
   toEdit(form: Form): Edit | Promise<Edit>;
   /** Shown with Undo after Save. */
   confirmation?: string | ((form: Form) => string | undefined);
 }
+
+/** `store` is for a form whose save is more than one edit. */
+type PageEditorOptions<Form extends FieldValues> = EditedThing &
+  (EditorOptions<Form> | (Omit<EditorOptions<Form>, "store"> & SavesAnEdit<Form>));
 
 export interface PageEditor<Form extends FieldValues> extends Editor<Form>, EditedThing {
   schema: AnyObjectSchema;
@@ -35,13 +38,15 @@ export interface PageEditor<Form extends FieldValues> extends Editor<Form>, Edit
 export function usePageEditor<Form extends FieldValues>(
   options: PageEditorOptions<Form>,
 ): PageEditor<Form> {
-  const { thing, isNew, schema, toEdit, confirmation, onStored } = options;
+  const { thing, isNew, schema, onStored } = options;
   const draft = useInitialValue(drafts.newWriter);
   const initial = useInitialValue(() => options.initial);
   const editor = useEditor({
     schema,
     initial,
     async store(form) {
+      if ("store" in options) return void (await options.store(form));
+      const { toEdit, confirmation } = options;
       const edit = await toEdit(form);
       let changes: Change[] = [];
       const undo = await draft.save((studio, context) => (changes = edit(studio, context)));

@@ -14,6 +14,8 @@ import { EnquiryEditorScreen } from "@/screens/enquiries/EnquiryEditorScreen";
 import { EnquiryScreen } from "@/screens/enquiries/EnquiryScreen";
 import { AttentionScreen } from "@/screens/followUp/AttentionScreen";
 import { EditingQueueScreen } from "@/screens/followUp/EditingQueueScreen";
+import { InvoiceScreen } from "@/screens/invoices/InvoiceScreen";
+import { NewInvoiceScreen } from "@/screens/invoices/NewInvoiceScreen";
 import { MessageEditorScreen } from "@/screens/messages/MessageEditorScreen";
 import { MessagesScreen } from "@/screens/messages/MessagesScreen";
 import { MiniDayEditorScreen } from "@/screens/miniDays/MiniDayEditorScreen";
@@ -69,6 +71,7 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
         <Pages.Screen name="Tabs" component={BottomTabs} />
         <Pages.Screen name="Shoot" component={ShootScreen} />
         <Pages.Screen name="Money" component={MoneyScreen} />
+        <Pages.Screen name="Invoice" component={InvoiceScreen} />
         <Pages.Screen name="People" component={PeopleScreen} />
         <Pages.Screen name="Enquiries" component={EnquiriesScreen} />
         <Pages.Screen name="Enquiry" component={EnquiryScreen} />
@@ -95,6 +98,7 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
           <Pages.Screen name="EditShoot" component={EditShootScreen} />
           <Pages.Screen name="NewEnquiry" component={EnquiryEditorScreen} />
           <Pages.Screen name="EditEnquiry" component={EnquiryEditorScreen} />
+          <Pages.Screen name="NewInvoice" component={NewInvoiceScreen} />
           <Pages.Screen name="NewClient" component={ClientEditorScreen} />
           <Pages.Screen name="EditClient" component={ClientEditorScreen} />
           <Pages.Screen name="NewTemplate" component={TemplateEditorScreen} />

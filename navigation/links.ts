@@ -22,6 +22,8 @@ export const links: LinkingOptions<AppRoutes> = {
       Shoot: "shoots/:id",
       EditShoot: "shoots/:id/edit",
       Money: "shoots/:id/money",
+      NewInvoice: "shoots/:id/new-invoice",
+      Invoice: "invoices/:id",
       People: "shoots/:id/people",
       Enquiries: "enquiries",
       NewEnquiry: "enquiries/new",

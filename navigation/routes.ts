@@ -18,6 +18,9 @@ export type AppRoutes = {
   EditShoot: { id: string; rebook?: "yes" };
   Money: { id: string };
   People: { id: string };
+  Invoice: { id: string };
+  /** The id is the shoot's. */
+  NewInvoice: { id: string; replaces?: string };
   Enquiries: { search?: string } | undefined;
   Enquiry: { id: string };
   NewEnquiry: { date?: string; clientId?: string; miniDayId?: string } | undefined;

@@ -1,6 +1,7 @@
 import { clientNameOf } from "@/domain/clients/clientList";
 import { type Edit, Refusal, remove, together, update } from "@/domain/edits";
 import { endingPostponement } from "@/domain/enquiries/postponing";
+import { billedFor } from "@/domain/invoices/invoices";
 import { bookMiniSlot } from "@/domain/miniDays/miniDayEdits";
 import { paymentsOf } from "@/domain/payments/balance";
 import type { KnownRecord, MiniDay, Shoot, ShootStatus, Slot } from "@/domain/records";
@@ -27,6 +28,7 @@ import { cashWarning } from "@/domain/statistics/cash";
 import { daysBetween } from "@/domain/time";
 import { restoreDeleted } from "@/domain/trash";
 
+import { offerCredit } from "./billingActions";
 import { currentFormats } from "./formats";
 import { perform } from "./perform";
 import { currentStudio } from "./planner";
@@ -45,6 +47,7 @@ import {
 import { showToast } from "./toasts";
 
 const CHECK_THE_CLIENT = "Nothing was saved. Check the client.";
+const INVOICES_STAY = " What you have invoiced stays under Invoices, and is no longer owed.";
 
 /** Asks about what looks like a slip in the editor, and refuses the save if it was one. */
 async function ruleOutSlips(form: ShootForm, statusBefore?: ShootStatus): Promise<void> {
@@ -148,7 +151,9 @@ export async function changeStatus(
       refundableByStatus(currentStudio(), shoot, status),
     );
     const move = endingPostponement(shoot, status, moveToStatus(shoot, status));
-    return along ? perform(together(move, along), confirmation) : false;
+    if (!along || !(await perform(together(move, along), confirmation))) return false;
+    if (!isActive({ status })) await offerCredit(shoot.id);
+    return true;
   });
 }
 
@@ -157,9 +162,10 @@ export function askAndDeleteShoot(shoot: Shoot): Promise<boolean> {
   return unlessUnderWay(`delete ${shoot.id}`, async () => {
     const [studio, formats] = [currentStudio(), currentFormats()];
     const which = `${clientNameOf(studio, shoot)}, ${formats.fullDay(shoot.date)}.`;
+    const invoices = billedFor(studio, shoot.id).length > 0 ? INVOICES_STAY : "";
     const agreed = await confirmDelete(
       "Delete this shoot?",
-      which + cashWarning(paymentsOf(studio, shoot.id), formats),
+      which + cashWarning(paymentsOf(studio, shoot.id), formats) + invoices,
     );
     return agreed && perform(() => [remove(shoot)], "Shoot deleted");
   });

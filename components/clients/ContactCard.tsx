@@ -13,7 +13,7 @@ import { IconRow } from "../IconRow";
 /** The details that `ClientHeading` leaves out. */
 export function ContactCard({ client }: { client: Client }): ReactElement {
   const navigation = useAppNavigation();
-  const { id, phone, email, social } = client;
+  const { id, phone, email, social, address, taxNumber } = client;
   const birthday = birthdayInWords(client.birthday, useFormats());
   return (
     <RowCard>
@@ -26,6 +26,8 @@ export function ContactCard({ client }: { client: Client }): ReactElement {
         />
       ) : null}
       {birthday ? <IconRow icon="gift" title={birthday} detail="Birthday" /> : null}
+      {address ? <IconRow icon="home" title={address} detail="Address" /> : null}
+      {taxNumber ? <IconRow icon="business" title={taxNumber} detail="Tax number" /> : null}
       {!phone && !email && !social && (
         <IconRow
           icon="person-add"

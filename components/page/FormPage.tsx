@@ -25,12 +25,15 @@ export const PageScroller = createContext<AnimatedRef<FormScrollerHandle> | unde
 interface FormPageProps<Form extends FieldValues> {
   title: string;
   editor: PageEditor<Form>;
+  /** For a page that ends in a button of its own. */
+  withoutSave?: boolean;
   children: ReactNode;
 }
 
 export function FormPage<Form extends FieldValues>({
   title,
   editor,
+  withoutSave,
   children,
 }: FormPageProps<Form>): ReactElement {
   const paddingBottom = useBottomClearance();
@@ -46,7 +49,7 @@ export function FormPage<Form extends FieldValues>({
       header={
         <>
           <TopBar title={title} closes>
-            <LinkButton tight label="Save" onPress={editor.save} />
+            {!withoutSave && <LinkButton tight label="Save" onPress={editor.save} />}
           </TopBar>
           {failure ? <Callout tone="bad">{failure}</Callout> : null}
         </>

@@ -8,6 +8,7 @@ import { leftToPlan } from "@/domain/payments/instalments";
 import type { Extra, Instalment, Shoot } from "@/domain/records";
 import { todayFor } from "@/domain/shoots/running";
 import { isActive } from "@/domain/shoots/status";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useNow } from "@/hooks/useClock";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { dotted } from "@/utils/text";
@@ -35,6 +36,7 @@ interface DueSectionProps {
 
 /** A shoot's payment plan. */
 export function DueSection({ shoot, onOpenTerms }: DueSectionProps): ReactElement | null {
+  const navigation = useAppNavigation();
   const around = useSurroundings();
   const { studio, formats } = around;
   const now = useNow();
@@ -51,8 +53,9 @@ export function DueSection({ shoot, onOpenTerms }: DueSectionProps): ReactElemen
   const canPlan = leftToPlan(studio, shoot) > 0;
 
   function open(part: Part): void {
-    const { what, id } = part;
-    if (what === "balance") onOpenTerms();
+    const { what, id, invoiceId } = part;
+    if (invoiceId) navigation.navigate("Invoice", { id: invoiceId });
+    else if (what === "balance") onOpenTerms();
     else if (what === "deposit") setEditing({ what, part });
     else if (what === "extra") setEditing({ what, opened: studio.extra.get(id) });
     else setEditing({ what, opened: instalments.find((each) => each.id === id) });
@@ -78,7 +81,7 @@ export function DueSection({ shoot, onOpenTerms }: DueSectionProps): ReactElemen
       <RowCard>
         {parts.map(partRow)}
         {instalments
-          .filter(({ id }) => !parts.some((part) => part.id === id))
+          .filter(({ id }) => !parts.some((part) => part.id === id || part.invoiceId))
           .map((opened) => (
             <AmountRow
               key={opened.id}

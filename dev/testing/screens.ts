@@ -9,6 +9,8 @@ export const SCREENS = [
   ["/shoots/sample-shoot-0", "Shoot"],
   ["/shoots/sample-shoot-0/edit", "Edit shoot"],
   ["/shoots/sample-shoot-4/money", "Money"],
+  ["/shoots/sample-shoot-4/new-invoice", "New invoice"],
+  ["/invoices/sample-invoice-0", "Invoice"],
   ["/shoots/sample-shoot-4/people", "People"],
   ["/enquiries", "Enquiries"],
   ["/enquiries/new", "New enquiry"],

@@ -14,6 +14,9 @@ export interface ClientForm {
   social: string;
   birthday: string;
   notes: string;
+  /** These two are for invoices, and no import fills them. */
+  address?: string;
+  taxNumber?: string;
 }
 
 export const isRoughlyAnAddress = (text: string): boolean => /^[^\s@]+@[^\s@]+$/.test(text);
@@ -24,16 +27,18 @@ export const emailRule = textRule((text) =>
     : lengthProblem(text, TEXT_LIMITS.line),
 );
 
-export const clientFormSchema: ObjectSchema<ClientForm> = object({
+export const clientFormSchema: ObjectSchema<Required<ClientForm>> = object({
   name: requiredText(TEXT_LIMITS.name, "Enter the client's name."),
   phone: optionalText(TEXT_LIMITS.name),
   email: emailRule,
   social: optionalText(TEXT_LIMITS.line),
   birthday: birthdayRule,
   notes: optionalText(TEXT_LIMITS.notes),
+  address: optionalText(TEXT_LIMITS.line),
+  taxNumber: optionalText(TEXT_LIMITS.name),
 });
 
-export function clientToForm(client: Partial<Client> = {}): ClientForm {
+export function clientToForm(client: Partial<Client> = {}): Required<ClientForm> {
   return {
     name: client.name ?? "",
     phone: client.phone ?? "",
@@ -41,6 +46,8 @@ export function clientToForm(client: Partial<Client> = {}): ClientForm {
     social: client.social ?? "",
     birthday: client.birthday ?? "",
     notes: client.notes ?? "",
+    address: client.address ?? "",
+    taxNumber: client.taxNumber ?? "",
   };
 }
 
@@ -53,5 +60,7 @@ export function clientFromForm(form: ClientForm): Saved<Client, ClientForm> {
     social: unlessBlank(form.social),
     birthday: readBirthday(form.birthday),
     notes: unlessBlank(form.notes),
+    address: unlessBlank(form.address ?? ""),
+    taxNumber: unlessBlank(form.taxNumber ?? ""),
   };
 }

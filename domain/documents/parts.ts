@@ -1,20 +1,38 @@
-import { dotted, onLines } from "@/utils/text";
+import { onLines, unlessBlank } from "@/utils/text";
 
 import type { Formats } from "../formats";
+import { soldLines } from "../invoices/lines";
 import { minus, negated, toHundredths } from "../money";
-import { type Bill, extrasOf, lineTotal, taxLabel } from "../payments/bill";
-import type { Client, Extra, Shoot, Tax } from "../records";
+import { type Bill, lineTotal, taxLabel } from "../payments/bill";
+import type { Client, Party, Shoot, Tax } from "../records";
 import { settingsOf } from "../settings";
-import { shootTitle } from "../shoots/shootTypes";
 import { wholeSpan } from "../shoots/slots";
 import type { Studio } from "../studio";
 import type { ClientDocument, Line, Passage, Sum } from "./document";
 
 // What documents have in common. They go to clients, so they hold no notes and no slot labels.
 
+export function sellerOf(studio: Studio): Party {
+  const { studioName, studioAddress, taxNumber, studioDetails } = settingsOf(studio);
+  return {
+    name: studioName,
+    address: unlessBlank(studioAddress),
+    taxNumber: unlessBlank(taxNumber),
+    contact: unlessBlank(studioDetails),
+  };
+}
+
+/** One that starts with its own name, such as ABN, needs no other. */
+const labelled = (taxNumber: string): string =>
+  /^[A-Za-z]{3}[^0-9]*[ :]/.test(taxNumber) ? taxNumber : `Tax number: ${taxNumber}`;
+
+/** The lines under a name. */
+export const partyInWords = ({ address, contact, taxNumber }: Party): string =>
+  onLines(address, contact, taxNumber && labelled(taxNumber));
+
 export function senderOf(studio: Studio): ClientDocument["sender"] {
-  const { studioName, studioDetails } = settingsOf(studio);
-  return { name: studioName, details: studioDetails };
+  const seller = sellerOf(studio);
+  return { name: seller.name, details: partyInWords(seller) };
 }
 
 export function aboutClient({ name, email, phone }: Client): Passage {
@@ -29,24 +47,13 @@ export function aboutBooking({ date, slots, location }: Shoot, formats: Formats)
   };
 }
 
-function extraLine(extra: Extra): Line {
-  const quantity = extra.quantity ?? 1;
-  return {
-    label: extra.title,
-    units: quantity === 1 ? undefined : { quantity, price: toHundredths(extra.amount) },
-    amount: lineTotal(extra),
-  };
-}
-
 export function linesOf(studio: Studio, shoot: Shoot): Line[] {
-  return [
-    {
-      label: dotted(shootTitle(studio, shoot), shoot.package?.name),
-      description: shoot.package?.includes,
-      amount: toHundredths(shoot.price),
-    },
-    ...extrasOf(studio, shoot.id).map(extraLine),
-  ];
+  return soldLines(studio, shoot).map(({ title, description, quantity, amount }) => ({
+    label: title,
+    description,
+    units: quantity === 1 ? undefined : { quantity, price: toHundredths(amount) },
+    amount: lineTotal({ quantity, amount }),
+  }));
 }
 
 /** The steps from the lines to the total, and then its tax, unless a step has shown just that. */

@@ -2,6 +2,7 @@ import { type ReactElement, useRef } from "react";
 
 import { FromContactsButton } from "@/components/clients/FromContactsButton";
 import { PhoneWarning } from "@/components/clients/PhoneWarning";
+import { AddressField } from "@/components/form/AddressField";
 import { BirthdayField } from "@/components/form/BirthdayField";
 import { FieldRow } from "@/components/form/Labelled";
 import { TextField } from "@/components/form/TextField";
@@ -72,6 +73,8 @@ export function ClientEditorScreen({
   }
 
   const { control } = editor.form;
+  const showsBilling =
+    studio.invoice.rows().length > 0 || Boolean(opened?.address ?? opened?.taxNumber);
   if (route.name === "EditClient" && !opened) return <GonePage thing="client" />;
 
   return (
@@ -112,6 +115,18 @@ export function ClientEditorScreen({
         />
         <BirthdayField control={control} name="birthday" />
       </FieldRow>
+      {showsBilling && (
+        <>
+          <AddressField control={control} name="address" label="Address" />
+          <TextField
+            control={control}
+            name="taxNumber"
+            label="Tax number"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </>
+      )}
       <TextField control={control} name="notes" label="Notes" multiline />
     </FormPage>
   );

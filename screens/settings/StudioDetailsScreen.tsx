@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import type { InferType } from "yup";
 
+import { AddressField } from "@/components/form/AddressField";
 import { TextField } from "@/components/form/TextField";
 import { FormPage } from "@/components/page/FormPage";
 import { TaxFields } from "@/components/payments/TaxFields";
@@ -17,20 +18,26 @@ import type { RouteProps } from "@/navigation/routes";
 
 const schema = taxFormSchema.shape({
   studioName: optionalText(TEXT_LIMITS.name),
+  studioAddress: optionalText(TEXT_LIMITS.line),
+  taxNumber: optionalText(TEXT_LIMITS.name),
   studioDetails: optionalText(TEXT_LIMITS.paragraph),
   howToPay: optionalText(TEXT_LIMITS.paragraph),
 });
 
 function settingsIn(form: InferType<typeof schema>): Partial<Settings> {
-  const { studioName, studioDetails, howToPay } = form;
-  return { studioName, studioDetails, howToPay, tax: taxFromForm(form) };
+  const { studioName, studioAddress, taxNumber, studioDetails, howToPay } = form;
+  return { studioName, studioAddress, taxNumber, studioDetails, howToPay, tax: taxFromForm(form) };
 }
 
 export function StudioDetailsScreen({ navigation }: RouteProps<"StudioDetails">): ReactElement {
-  const { studioName, studioDetails, howToPay, tax } = usePlanner(({ settings }) => settings);
+  const { studioName, studioAddress, taxNumber, studioDetails, howToPay, tax } = usePlanner(
+    ({ settings }) => settings,
+  );
   const formats = useFormats();
   const initial = useInitialValue(() => ({
     studioName,
+    studioAddress,
+    taxNumber,
     studioDetails,
     howToPay,
     ...taxToForm(tax, formats),
@@ -46,14 +53,22 @@ export function StudioDetailsScreen({ navigation }: RouteProps<"StudioDetails">)
   const { control } = editor.form;
   return (
     <FormPage title="Studio details" editor={editor}>
-      <Caption>Your clients see these on statements and in messages.</Caption>
+      <Caption>Your clients see these on documents and in messages.</Caption>
       <TextField control={control} name="studioName" label="Studio name" autoCapitalize="words" />
+      <AddressField control={control} name="studioAddress" label="Studio address" />
       <TextField
         control={control}
         name="studioDetails"
         label="Contact details"
-        placeholder="Address, phone, tax number"
+        placeholder="Phone, e-mail, website"
         multiline
+      />
+      <TextField
+        control={control}
+        name="taxNumber"
+        label="Tax number"
+        autoCapitalize="characters"
+        autoCorrect={false}
       />
       <TextField
         control={control}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { GonePage } from "@/components/page/GonePage";
 import { ShootEditor } from "@/components/shootEditor/ShootEditor";
 import { rebookingForm } from "@/domain/enquiries/postponing";
+import type { Shoot } from "@/domain/records";
 import { openShoot } from "@/domain/shoots/shootEdits";
 import { statusesAfter } from "@/domain/shoots/status";
 import { useToday } from "@/hooks/useClock";
@@ -11,6 +12,7 @@ import { useInitialValue } from "@/hooks/useInitialValue";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
+import { askAboutInvoices } from "@/store/billingActions";
 import { currentStudio } from "@/store/planner";
 import { askAndChangeShoot } from "@/store/shootActions";
 
@@ -26,6 +28,14 @@ export function EditShootScreen({ navigation, route }: RouteProps<"EditShoot">):
   const heirId = useInitialValue(newId);
   if (!opened) return <GonePage thing="shoot" />;
 
+  async function leave(before: Shoot): Promise<void> {
+    const outdated = await askAboutInvoices(before);
+    if (rebooking) navigation.popTo("Shoot", { id: before.id });
+    else if (navigation.isFocused()) navigation.goBack();
+    if (currentStudio().shoot.get(heirId)) navigation.navigate("Shoot", { id: heirId });
+    if (outdated) navigation.navigate("NewInvoice", { id: before.id, replaces: outdated.id });
+  }
+
   return (
     <ShootEditor
       isNew={false}
@@ -35,11 +45,7 @@ export function EditShootScreen({ navigation, route }: RouteProps<"EditShoot">):
       initial={rebooking ?? opened.form}
       statuses={statusesAfter(rebooking ? undefined : opened.shoot.status)}
       toEdit={(form, currency) => askAndChangeShoot(opened, form, currency, heirId)}
-      onStored={() => {
-        if (rebooking) navigation.popTo("Shoot", { id: opened.shoot.id });
-        else navigation.goBack();
-        if (currentStudio().shoot.get(heirId)) navigation.navigate("Shoot", { id: heirId });
-      }}
+      onStored={() => void leave(opened.shoot)}
     />
   );
 }

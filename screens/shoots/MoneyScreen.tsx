@@ -3,6 +3,8 @@ import { type ReactElement, useState } from "react";
 import { MoreActions } from "@/components/ActionsMenu";
 import { ExpenseSection } from "@/components/expenses/ExpenseSection";
 import { TermsSheet } from "@/components/followUp/TermsSheet";
+import { BillingLinks } from "@/components/invoices/BillingLinks";
+import { ShootInvoiceRow } from "@/components/invoices/ShootInvoiceRow";
 import { GonePage } from "@/components/page/GonePage";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TopBar } from "@/components/page/TopBar";
@@ -13,6 +15,7 @@ import { PaymentSheet } from "@/components/payments/PaymentSheet";
 import { RecordPaymentButton } from "@/components/payments/RecordPaymentButton";
 import { TaxSheet } from "@/components/payments/TaxSheet";
 import { RowSection } from "@/components/Section";
+import { invoicesOf } from "@/domain/invoices/invoices";
 import { balanceOf, paymentsOf } from "@/domain/payments/balance";
 import { removeAllInstalments } from "@/domain/payments/instalments";
 import { useSetting, useStudio } from "@/hooks/usePlanner";
@@ -26,7 +29,7 @@ export function MoneyScreen({ navigation, route }: RouteProps<"Money">): ReactEl
   const close = (): void => setSheet(undefined);
   const shoot = studio.shoot.get(route.params.id);
   if (!shoot) return <GonePage thing="shoot" />;
-  const balance = balanceOf(studio, shoot);
+  const [balance, invoices] = [balanceOf(studio, shoot), invoicesOf(studio, shoot.id)];
 
   return (
     <ScrollPage
@@ -63,11 +66,15 @@ export function MoneyScreen({ navigation, route }: RouteProps<"Money">): ReactEl
     >
       <BillSection shoot={shoot} onOpenTax={() => setSheet("tax")} />
       <DueSection shoot={shoot} onOpenTerms={() => setSheet("terms")} />
-      <RowSection title="Payments">
+      <RowSection title={invoices.length > 0 ? "Payments and invoices" : "Payments"}>
         {paymentsOf(studio, shoot.id).map((payment) => (
           <PaymentRow key={payment.id} shoot={shoot} payment={payment} />
         ))}
+        {invoices.map((invoice) => (
+          <ShootInvoiceRow key={invoice.id} invoice={invoice} />
+        ))}
       </RowSection>
+      <BillingLinks shoot={shoot} />
       <RecordPaymentButton shoot={shoot} />
       <ExpenseSection shoot={shoot} />
       {sheet === "refund" && <PaymentSheet task={{ shoot, isRefund: true }} onClose={close} />}

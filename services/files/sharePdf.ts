@@ -1,28 +1,10 @@
-import { File, Paths } from "expo-file-system";
-import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
 import type { Paper } from "@/domain/documents/paper";
 
-/** In points. iOS takes its margins from here, and Android from the page's own style. */
-const MARGINS = { top: 50, right: 50, bottom: 50, left: 50 };
+import { printPdf } from "./printPdf";
 
-export async function sharePdf(
-  name: string,
-  html: string,
-  { width, height }: Paper,
-): Promise<void> {
-  const { base64 } = await printToFileAsync({
-    html,
-    width,
-    height,
-    margins: MARGINS,
-    base64: true,
-  });
-  if (!base64) throw new Error("The printer gave no PDF.");
-  // Written anew: the printer's own file has a random name, and Expo Go may not move it.
-  const named = new File(Paths.cache, `${name}.pdf`);
-  named.create({ overwrite: true });
-  await named.write(base64, { encoding: "base64" });
-  await shareAsync(named.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
+export async function sharePdf(name: string, html: string, paper: Paper): Promise<void> {
+  const file = await printPdf(name, html, paper);
+  await shareAsync(file, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
 }

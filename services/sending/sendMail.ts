@@ -15,7 +15,7 @@ const OUTCOMES: Record<`${MailComposerStatus}`, Outcome> = {
 export async function sendMail(email: string, mail: Mail): Promise<Outcome> {
   // An iPhone's composer needs an account in Apple's Mail, whereas the link opens Gmail too.
   if (!(await isAvailableAsync())) return mailByLink(email, mail);
-  const { status } = await composeAsync({ recipients: [email], ...mail });
+  const { status } = await composeAsync({ recipients: email ? [email] : [], ...mail });
   // Android answers "sent" whatever the user did.
   return Platform.OS === "ios" ? OUTCOMES[status] : "unknown";
 }

@@ -1,0 +1,102 @@
+import { sortedBy } from "@/utils/collections";
+import { unlessBlank } from "@/utils/text";
+
+import { sellerOf } from "../documents/parts";
+import { minus, toAmount, total } from "../money";
+import { balanceOf } from "../payments/balance";
+import { DAYS_FOR_DEPOSIT, type Part, partsOf } from "../payments/due";
+import type { Invoice, InvoicePart } from "../records";
+import { settingsOf } from "../settings";
+import { type Studio, withRecords } from "../studio";
+import { type Day, daysAfter, earlierDay, laterDay } from "../time";
+import { billingOf, replacedInvoices } from "./billing";
+import { daysToPayIn, type InvoiceForm } from "./invoiceForm";
+import { billedFor, type InvoiceDraft } from "./invoices";
+import { paidOf } from "./invoiceState";
+import { billedLines, linesBetween, refundLine, soldLines } from "./lines";
+
+/** What the form is opened for. */
+export interface InvoiceTask {
+  shootId: string;
+  /** The invoice that it takes the place of. */
+  reissuedId?: string;
+  spelling: Pick<Invoice, "currency" | "languageTag" | "region">;
+}
+
+/** Nothing is asked for by a day that has already passed. */
+function dayByPlan({ dueOn, unpaid, awaitsConfirming }: Part, today: Day): Day {
+  if (unpaid === 0) return earlierDay(dueOn, today);
+  const planned = awaitsConfirming ? earlierDay(dueOn, daysAfter(today, DAYS_FOR_DEPOSIT)) : dueOn;
+  return laterDay(planned, today);
+}
+
+function fixed(parts: Part[], daysToPay: number | undefined, today: Day): InvoicePart[] {
+  const dated = parts.map((part) => ({
+    partId: part.id,
+    title: part.title,
+    amount: toAmount(part.amount),
+    dueOn:
+      daysToPay === undefined || part.unpaid === 0
+        ? dayByPlan(part, today)
+        : daysAfter(today, daysToPay),
+    addedAt: part.addedAt,
+  }));
+  return sortedBy(dated, ({ dueOn }) => dueOn);
+}
+
+/** An invoice for all that the shoot has not been billed for. Undefined where there is nothing. */
+export function draftInvoice(
+  present: Studio,
+  { shootId, reissuedId, spelling }: InvoiceTask,
+  form: InvoiceForm,
+  today: Day,
+): InvoiceDraft | undefined {
+  const shoot = present.shoot.get(shootId);
+  if (!shoot) return undefined;
+  // As it will be once those that it replaces are credited.
+  const studio = withRecords(
+    present,
+    replacedInvoices(present, shoot, reissuedId).map((invoice) => ({ ...invoice, total: 0 })),
+  );
+  const { unbilled } = billingOf(studio, shoot);
+  if (unbilled === 0) return undefined;
+
+  const [standing, balance] = [billedFor(studio, shootId), balanceOf(studio, shoot)];
+  const parts = partsOf(studio, shoot).filter(({ invoiceId }) => !invoiceId);
+  const wanted = [...soldLines(studio, shoot), refundLine(balance, shoot.tax)];
+  const billedTax = total(standing, ({ tax }) => tax);
+  const daysToPay = daysToPayIn(form);
+  return {
+    ...spelling,
+    shootId,
+    issuedOn: today,
+    seller: sellerOf(studio),
+    buyer: {
+      name: form.name.trim(),
+      address: unlessBlank(form.address),
+      taxNumber: unlessBlank(form.taxNumber),
+    },
+    reference: unlessBlank(form.reference),
+    shootDate: shoot.date,
+    location: shoot.location,
+    lines: linesBetween(billedLines(standing), wanted),
+    tax: shoot.tax,
+    taxAmount: toAmount(minus(balance.tax, billedTax)),
+    total: toAmount(unbilled),
+    prepaid: toAmount(paidOf(parts)),
+    parts: fixed(parts, daysToPay, today),
+    daysToPay,
+    howToPay: unlessBlank(settingsOf(studio).howToPay),
+    note: unlessBlank(form.note),
+  };
+}
+
+/** What an accounts office would miss in it. */
+export function gapsIn({ seller, buyer, tax }: InvoiceDraft): string[] {
+  return [
+    !seller.name && "your studio's name",
+    !seller.address && "your address",
+    tax && !seller.taxNumber && "your tax number",
+    tax && !buyer.address && "the client's address",
+  ].filter((gap) => typeof gap === "string");
+}

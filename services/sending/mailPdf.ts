@@ -1,0 +1,10 @@
+import { printPdf } from "../files/printPdf";
+import type { Mail } from "./byLink";
+import type { Outcome } from "./outcome";
+import { sendMail } from "./sendMail";
+
+type PdfMailer = (email: string, mail: Mail, pdf: Parameters<typeof printPdf>) => Promise<Outcome>;
+
+/** Undefined where no file can be attached. */
+export const mailPdf: PdfMailer | undefined = async (email, mail, pdf) =>
+  sendMail(email, { ...mail, attachments: [await printPdf(...pdf)] });

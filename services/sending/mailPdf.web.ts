@@ -1,0 +1,2 @@
+/** A browser can't attach a file to a mail. */
+export const mailPdf = undefined;
