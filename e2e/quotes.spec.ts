@@ -44,3 +44,12 @@ test("a postponed family's slot goes to the waiting list, and the family returns
   await app.open("/statistics");
   await expect(app.group("Enquiries received, by source")).toContainText("Flyer1 of 1 booked£150");
 });
+
+test("giving up on a postponed shoot asks about its money, as cancelling does", async ({ app }) => {
+  const berg = client("Berg");
+  const booked = shoot(berg, { price: 150 });
+  await app.open(`/shoots/${booked.id}`, [berg, booked, payment(booked, 50)]);
+  await app.tapAll("More actions", "Postpone, no date yet", "No new date yet", "Didn't book");
+  await app.tapAll("Cancel and refund", /cancelled, unpaid$/);
+  await expect(app.group("Money")).toContainText("Not owed, as it is cancelled");
+});

@@ -1,17 +1,20 @@
 import { clientNameOf } from "@/domain/clients/clientList";
 import { type Edit, remove, together } from "@/domain/edits";
 import { shootOnDayAskedFor } from "@/domain/enquiries/enquiryBooking";
-import { closeAsBooked, reopen } from "@/domain/enquiries/enquiryEdits";
-import { paymentsOf } from "@/domain/payments/balance";
+import { closeAsBooked, closeAsLost, reopen } from "@/domain/enquiries/enquiryEdits";
+import { excess, NO_MONEY } from "@/domain/money";
+import { balanceOf, paymentsOf } from "@/domain/payments/balance";
 import type { Enquiry, Shoot } from "@/domain/records";
 import { firstStart } from "@/domain/shoots/shootList";
 import { isStillToDo } from "@/domain/shoots/status";
 import { cashWarning } from "@/domain/statistics/cash";
 
+import { offerCredit } from "./billingActions";
 import { currentFormats } from "./formats";
 import { perform } from "./perform";
 import { currentStudio } from "./planner";
 import { ask } from "./questions";
+import { askAboutPayments } from "./shootQuestions";
 
 /** Resolves with whether a shoot has yet to be booked. If it is there already, the enquiry is closed. */
 export async function confirmNotYetBooked(enquiry: Enquiry): Promise<boolean> {
@@ -28,6 +31,17 @@ export async function confirmNotYetBooked(enquiry: Enquiry): Promise<boolean> {
   });
   if (answer === "same") await perform(closeAsBooked(enquiry, shoot.id), "Enquiry booked");
   return answer === "another";
+}
+
+/** For a postponed shoot this is its cancellation, and asks what that does. */
+export async function askAndCloseAsLost(enquiry: Enquiry): Promise<void> {
+  const studio = currentStudio();
+  const shoot = enquiry.postponedAs && studio.shoot.get(enquiry.shootId);
+  if (!shoot) return void (await perform(closeAsLost(enquiry), "Enquiry closed"));
+  const paid = excess(balanceOf(studio, shoot).paidAmount, NO_MONEY);
+  const refund = await askAboutPayments(shoot.id, paid);
+  if (refund && (await perform(together(closeAsLost(enquiry), refund), "Shoot cancelled")))
+    await offerCredit(shoot.id);
 }
 
 function askAboutBookedShoot(shoot: Shoot): Promise<Edit | undefined> {

@@ -1,14 +1,12 @@
 import { type ReactElement, useState } from "react";
 
 import { dayWaitedFor, outcomeOf } from "@/domain/enquiries/enquiries";
-import { closeAsLost } from "@/domain/enquiries/enquiryEdits";
 import { slotsStillOpen } from "@/domain/miniDays/openTimes";
 import type { Enquiry } from "@/domain/records";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useNow } from "@/hooks/useClock";
 import { useStudio } from "@/hooks/usePlanner";
-import { askAndReopen, confirmNotYetBooked } from "@/store/enquiryActions";
-import { perform } from "@/store/perform";
+import { askAndCloseAsLost, askAndReopen, confirmNotYetBooked } from "@/store/enquiryActions";
 
 import { PillButton } from "../PillButton";
 import { Stack } from "../Stack";
@@ -36,10 +34,7 @@ export function EnquiryButtons({ enquiry }: { enquiry: Enquiry }): ReactElement 
   return (
     <Stack gap="sm">
       <PillButton main label={postponedId ? "Book a new date" : "Book this shoot"} onPress={book} />
-      <PillButton
-        label="Didn't book"
-        onPress={() => perform(closeAsLost(enquiry), "Enquiry closed")}
-      />
+      <PillButton label="Didn't book" onPress={() => askAndCloseAsLost(enquiry)} />
       {isOffering && minis && (
         <OfferSlotSheet day={minis} enquiry={enquiry} onClose={() => setIsOffering(false)} />
       )}

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { miniDay } from "@/dev/testing/miniDays";
 import { client, formats, record, studioOf, TODAY } from "@/dev/testing/records";
 import { inBothOrders } from "@/dev/testing/world";
 
@@ -61,6 +62,12 @@ for (const [what, fields, expected] of [
     assert.deepEqual(quoted(asked(fields), ...PRICE_LIST).terms, expected);
   });
 }
+
+test("someone on a waiting list is quoted the day's deposit", () => {
+  const day = miniDay("autumn", { deposit: 50 });
+  const { terms } = quoted(asked({ typeId: day.typeId, miniDayId: day.id, price: 150 }), day);
+  assert.deepEqual(terms, ["Portrait photography 150 50"]);
+});
 
 test("without a type, each package is named with its own", () => {
   const { terms } = quoted(asked({ typeId: undefined }), PRICE_LIST[1]);

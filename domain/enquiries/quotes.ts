@@ -64,8 +64,9 @@ export function offersFor(studio: Studio, enquiry: Enquiry): Offer[] {
   const offers = listed.filter((each) => each !== named).map(offerOf);
   const price = enquiry.price ?? named?.price;
   if (price !== undefined) {
-    const plain = { name: workAskedFor(studio, enquiry), deposit: 0 };
-    offers.push(offerOf({ ...plain, ...named, ...enquiry.package, id: enquiry.id, price }));
+    const asked = { name: workAskedFor(studio, enquiry), ...named, ...enquiry.package };
+    const deposit = (studio.miniDay.get(enquiry.miniDayId) ?? named)?.deposit ?? 0;
+    offers.push(offerOf({ ...asked, id: enquiry.id, price, deposit }));
   }
   return sortedBy(offers, ({ bill }) => bill.total);
 }

@@ -1,6 +1,7 @@
 // How what a shoot was billed stands against what it now comes to.
 import { sameJson } from "@/utils/json";
 
+import { shownStatusOf } from "../enquiries/postponed";
 import { excess, type Hundredths, NO_MONEY, total } from "../money";
 import { balanceOf, lacksPrice } from "../payments/balance";
 import type { Invoice, Shoot } from "../records";
@@ -26,7 +27,8 @@ export function billingOf(studio: Studio, shoot: Shoot): Billing {
   const [standing, balance] = [billedFor(studio, shoot.id), balanceOf(studio, shoot)];
   const invoices = standing.map(({ invoice }) => invoice);
   const billed = total(standing, (each) => each.total);
-  const owed = isActive(shoot) ? balance.total : balance.received;
+  // A postponed shoot is expected back, so its invoices are not to be credited yet.
+  const owed = shownStatusOf(studio, shoot) === "cancelled" ? balance.received : balance.total;
   const reissuable = canBeInvoiced(shoot) && owed > 0 ? invoices : [];
   return {
     billed,

@@ -33,7 +33,7 @@ export function progressInWords(
     remaining > 0 && dueOn && `${overdue > 0 ? "Was due" : "Due"} ${shortDay(dueOn)}`,
     paid > 0 && paid < total && `${money(paid)} paid`,
     credited > 0 && credited < total && `${money(credited)} credited`,
-    state === "void" && "Not owed, as its shoot is cancelled or deleted",
+    state === "void" && "Not owed, as its shoot is postponed, cancelled or deleted",
   );
 }
 
