@@ -1,4 +1,3 @@
-import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
@@ -40,8 +39,10 @@ export function clockAt(instant: Date): ClockTime {
 }
 
 /** Local noon, which exists on every day, whereas a clock change can skip midnight. */
-export function noonOf(day: Day): Date {
-  return new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8)), 12);
+export const noonOf = (day: Day): Date => noonAfter(day, 0);
+
+function noonAfter(day: Day, days: number): Date {
+  return new Date(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8) + days, 12);
 }
 
 /** The instant at which the device's clock shows this day and time. */
@@ -63,9 +64,15 @@ export function nowAt(instant: Date): Now {
   return { instant: instant.getTime(), today, yesterday: daysAfter(today, -1) };
 }
 
+/** A launch checks the same few days many thousands of times. */
+const knownDays = new Set<unknown>();
+
 export function isDay(value: unknown): value is Day {
+  if (knownDays.has(value)) return true;
   if (typeof value !== "string" || !DAY_PATTERN.test(value)) return false;
-  return value.slice(8) <= "28" || dayAt(noonOf(value)) === value;
+  const exists = value.slice(8) <= "28" || dayAt(noonOf(value)) === value;
+  if (exists) knownDays.add(value);
+  return exists;
 }
 
 /** Stands in for a missing year, since it has every day. */
@@ -83,7 +90,7 @@ export function isClockTime(value: unknown): value is ClockTime {
 }
 
 export function daysAfter(day: Day, count: number): Day {
-  return dayAt(addDays(noonOf(day), count));
+  return dayAt(noonAfter(day, count));
 }
 
 export function daysBetween(from: Day, to: Day): number {

@@ -32,11 +32,13 @@ export const listOf =
 /** Fields beyond those named are allowed. */
 export function shaped<Fields>(checks: Checks<Fields>): Check {
   const [names, tests] = [Object.keys(checks), Object.values<Check>(checks)];
-  // A counting loop, since this runs on every record at launch and phones have no JIT.
+  const mayLack = tests.map((test) => test(undefined));
+  // A counting loop with few calls, since this runs on every record at launch and phones have no JIT.
   return (value) => {
     if (!isObject(value)) return false;
     for (let at = 0; at < names.length; at++) {
-      if (!(tests[at] as Check)(value[names[at] as string])) return false;
+      const field = value[names[at] as string];
+      if (!(field === undefined ? mayLack[at] : (tests[at] as Check)(field))) return false;
     }
     return true;
   };
