@@ -15,6 +15,8 @@ interface IconRowProps {
   icon: IconName;
   title: string;
   detail?: string;
+  /** For a detail whose end matters, so that a narrow screen does not cut it off. */
+  wholeDetail?: boolean;
   detailTone?: StatusTone;
   /** A short text at the right, or under the others when text is large. */
   value?: string;
@@ -28,6 +30,7 @@ export function IconRow({
   icon,
   title,
   detail,
+  wholeDetail,
   detailTone,
   value,
   destroys,
@@ -54,7 +57,7 @@ export function IconRow({
         </Txt>
         {detail ? (
           <Caption
-            numberOfLines={onPress && 3}
+            numberOfLines={wholeDetail ? undefined : onPress && 3}
             style={detailTone && { color: palette.tones[detailTone].ink }}
           >
             {detail}

@@ -62,7 +62,7 @@ const anyShoot = fc
     remindOn: day,
     asked: fc.record({ followUpOn: day, outcome: maybe(fc.constantFrom("booked", "lost")) }),
     askerIsDeleted: fc.boolean(),
-    step: fc.record({ dueDays: fc.integer({ min: -20, max: 20 }), putOffUntil: maybe(day) }),
+    step: fc.record({ dueDays: fc.integer({ min: -70, max: 20 }), putOffUntil: maybe(day) }),
   })
   .map(({ paid, remindOn, step, asked, askerIsDeleted, ...fields }) => {
     const owner = client(`Client of ${fields.date}`);
@@ -140,4 +140,17 @@ test("finished work is left out, but for one shoot that tells a quiet studio fro
     shootsIn(studioOfOnly(launchRecordsOf(studioOf(...records), TODAY, TODAY)));
   const booked = shoot(mara);
   assert.deepEqual([kept(...finished, booked), kept(...finished)], [[booked], [first]]);
+});
+
+test("years of steps that were never ticked make the cache no larger than a season's", () => {
+  const mara = client("Mara Lind");
+  function sizeAfter(days) {
+    const work = Array.from({ length: days }, (_, ago) => {
+      const done = shoot(mara, { date: daysAfter(TODAY, -ago), status: "completed" });
+      const items = stepItems({ "Back up": 1, Album: 56 });
+      return [done, record("shootChecklist", { shootId: done.id, title: "Steps", items })];
+    });
+    return launchRecordsOf(studioOf(mara, ...work.flat()), TODAY, TODAY).length;
+  }
+  assert.equal(sizeAfter(1000), sizeAfter(120));
 });

@@ -214,6 +214,8 @@ export interface Shoot extends Envelope, Booking, Terms, TwinMarks {
   depositDueOn?: Day;
   /** Set by a move or another type, so that the balance is not overdue from before it. */
   dueNotBefore?: Day;
+  /** The day on which it was last given an earlier date. No step is overdue from before that. */
+  movedEarlierOn?: Day;
   deliveredOn?: Day;
   galleryUrl?: string;
   notes?: string;
@@ -452,8 +454,9 @@ export interface SentMessage extends Envelope {
   channel: Channel;
   /** Set if the system said that it was sent. Otherwise it was only handed to another app. */
   confirmed?: boolean;
-  /** When the shoot was then to begin, which shows whether it has moved since. */
+  /** The start and the place that it told of, if it did. They show whether the shoot has moved since. */
   shootStart?: string;
+  shootPlace?: string;
   /** The step that it ticked. */
   checklistId?: string;
   itemId?: string;

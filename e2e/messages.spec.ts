@@ -76,7 +76,7 @@ test("moving and delivering offer their message, and Undo takes the offer back",
   await app.tap("Edit");
   await app.setDay("Date", "2 August 2027");
   await app.tapAll("Save", "Send “Moved”");
-  await expect(app.field("Message")).toHaveValue(/is now on Monday 2 August\./);
+  await expect(app.field("Message")).toHaveValue(/new details.*\nDate: Monday 2 August\n/);
 
   await app.open("/shoots/sample-shoot-9");
   await app.tapAll("Mark delivered", "Save");

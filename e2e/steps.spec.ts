@@ -84,3 +84,25 @@ test("one step for several families goes through their messages, and is ticked f
   await app.tap("Skip");
   await expect(app.box("Confirm, Priya Nair")).toBeVisible();
 });
+
+test("the last step's message gets its gallery link, and outlasts the row that it ticks", async ({
+  app,
+  context,
+}) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  const mara = client("Mara Lind");
+  const done = shoot(mara, { date: "2027-05-29", status: "completed" });
+  const items = stepItems({ Deliver: 14 }, { messageId: "message-pictures-ready" });
+  const list = record("shootChecklist", { shootId: done.id, title: "Steps", items });
+  await app.open("/today", [mara, done, list]);
+  await app.tapAll("Message, Deliver, Mara Lind", "Add gallery link");
+  await app.type({ "Gallery link": "gallery.example.com/mara" });
+  await app.tap("Save");
+  await expect(app.field("Message")).toHaveValue(/here: https:\/\/gallery\.example\.com\/mara/);
+  await app.type({ Message: "Here they are!" });
+  await app.tap("Copy");
+  await expect(app.text("Deliver")).toHaveCount(0);
+  await expect(app.field("Message")).toHaveValue("Here they are!");
+  await app.tapAll("I didn't send it", "Close");
+  await expect(app.box("Deliver, Mara Lind")).toBeVisible();
+});

@@ -44,9 +44,10 @@ export async function rememberSending(
   shoot: Shoot,
   message: Message,
   sending: Sending,
+  itemIds?: string[],
 ): Promise<void> {
   const id = newId();
-  if (!(await perform(recordSending(id, shoot, message, sending)))) return;
+  if (!(await perform(recordSending(id, shoot, message, sending, itemIds)))) return;
   const notSent = {
     label: "I didn't send it",
     run: () => void perform(takeBack(id)),

@@ -41,6 +41,7 @@ export function AttentionRow({ item, secondLine, children }: AttentionRowProps):
         secondLine,
       )}
       onPress={() => navigation.navigate(PAGES[record.kind], { id: record.id })}
+      wholeDetail={Boolean(secondLine)}
       control={children}
     />
   );

@@ -16,8 +16,10 @@ export function MessageOffer({ shoots }: { shoots: Shoot[] }): ReactElement {
   const { studio, today } = useSurroundings();
   const asOpened = useInitialValue(() => new Map(shoots.map((shoot) => [shoot.id, shoot])));
   const [round, setRound] = useState<{ messageId: string; shoots: Shoot[] }>();
+  // A family that has just been moved to another day is no longer among the shoots.
+  const ids = new Set([...shoots.map(({ id }) => id), ...asOpened.keys()]);
   const byMessage = groupBy(
-    shoots,
+    [...ids].flatMap((id) => studio.shoot.get(id) ?? []),
     (shoot) => offeredMessageId(studio, shoot, asOpened.get(shoot.id), today) ?? "",
   );
   return (

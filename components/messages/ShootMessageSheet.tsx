@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from "react";
 
-import { PAYMENT_DUE } from "@/domain/messages/builtInMessages";
 import { detailsOf, SUBJECT } from "@/domain/messages/details";
 import { fittingMessageId } from "@/domain/messages/fitting";
 import { messagesFor } from "@/domain/messages/messageList";
-import { fillIn, rewordingProblem, usesDetail } from "@/domain/messages/placeholders";
+import { type Detail, fillIn, rewordingProblem, usesDetail } from "@/domain/messages/placeholders";
 import {
   lastSentInWords,
   type Sending,
@@ -15,6 +14,7 @@ import type { Shoot } from "@/domain/records";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useNow } from "@/hooks/useClock";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useInitialValue } from "@/hooks/useInitialValue";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { rememberSending } from "@/store/messageActions";
 import { confirmDiscard } from "@/store/questions";
@@ -24,6 +24,7 @@ import { dotted } from "@/utils/text";
 
 import { Callout } from "../Callout";
 import { ChipGroup, ChoiceChip } from "../ChoiceChip";
+import { DeliverySheet } from "../followUp/DeliverySheet";
 import { FieldWarning } from "../form/FieldWarning";
 import { LinkButton } from "../LinkButton";
 import { Sheet } from "../Sheet";
@@ -39,14 +40,17 @@ interface ShootMessageSheetProps {
   shoot: Shoot;
   /** Without one, or with one that is gone, it opens on the message that fits now. */
   messageId?: string;
-  /** Set while several shoots are gone through in turn. `onNext` gets the message that is chosen. */
-  turn?: { position: string; onNext(messageId: string): void };
+  /** The steps from whose row it was opened. */
+  itemIds?: string[];
+  /** Set while several shoots are gone through in turn. `onNext` gets the message that the user picked. */
+  turn?: { position: string; onNext(pickedId: string | undefined): void };
   onClose(): void;
 }
 
 export function ShootMessageSheet({
   shoot,
   messageId,
+  itemIds,
   turn,
   onClose,
 }: ShootMessageSheetProps): ReactElement {
@@ -55,13 +59,15 @@ export function ShootMessageSheet({
   const now = useNow();
   const { studio, formats } = around;
   const messages = messagesFor(studio, shoot);
-  const [chosenId, setChosenId] = useState(
+  const firstId = useInitialValue(
     () => messages.find(({ id }) => id === messageId)?.id ?? fittingMessageId(studio, shoot, now),
   );
+  const [pickedId, setPickedId] = useState<string>();
+  const chosenId = pickedId ?? firstId;
   // By message, so that a look at another one loses nothing.
   const [rewordings, setRewordings] = useState<Record<string, string>>({});
   const [textThatLeft, setTextThatLeft] = useState<string>();
-  const [above, setAbove] = useState<"greeting" | "history">();
+  const [above, setAbove] = useState<"greeting" | "history" | "delivery">();
 
   const client = studio.client.get(shoot.clientId);
   const history = sentMessagesOf(studio, shoot.id);
@@ -71,16 +77,18 @@ export function ShootMessageSheet({
   const text = rewordings[chosenId] ?? filled;
   const problem = rewordingProblem(text, filled);
   const owes = details["what is due"] !== undefined;
+  const lacks = (detail: Detail): boolean =>
+    usesDetail(message?.body ?? "", detail) && !details[detail] && text === filled;
   const dirty = text !== filled && text !== textThatLeft;
   useDiscardGuard({ dirty, isSettled: () => false });
 
-  const moveOn = (): void => (turn ? turn.onNext(chosenId) : onClose());
+  const moveOn = (): void => (turn ? turn.onNext(pickedId) : onClose());
   async function askAnd(leave: () => void): Promise<void> {
     if (!dirty || (await confirmDiscard())) leave();
   }
 
   async function onGone(sending: Sending): Promise<void> {
-    if (message && text.trim()) await rememberSending(shoot, message, sending);
+    if (message && text.trim()) await rememberSending(shoot, message, sending, itemIds);
     else showToast(sendingInWords(sending));
     // Words that were typed here stay for another try, unless they are known to have gone.
     if (sending.confirmed || text === filled) moveOn();
@@ -123,12 +131,12 @@ export function ShootMessageSheet({
             key={id}
             label={title}
             chosen={id === chosenId}
-            onPress={() => setChosenId(id)}
+            onPress={() => setPickedId(id)}
           />
         ))}
-        <ChoiceChip label="Blank" chosen={!message} onPress={() => setChosenId(BLANK)} />
+        <ChoiceChip label="Blank" chosen={!message} onPress={() => setPickedId(BLANK)} />
       </ChipGroup>
-      {chosenId === PAYMENT_DUE.id && !owes && <FieldWarning>Nothing is left to pay.</FieldWarning>}
+      {lacks("gallery link") && <FieldWarning>This shoot has no gallery link yet.</FieldWarning>}
       <MessageBox
         text={text}
         invalid={Boolean(problem)}
@@ -136,7 +144,10 @@ export function ShootMessageSheet({
       />
       <Row wrap apart>
         {client && <LinkButton label="Change greeting" onPress={() => setAbove("greeting")} />}
-        {message && owes && usesDetail(message.body, "how to pay") && !details["how to pay"] && (
+        {shoot.status === "completed" && lacks("gallery link") && (
+          <LinkButton label="Add gallery link" onPress={() => setAbove("delivery")} />
+        )}
+        {owes && lacks("how to pay") && (
           <LinkButton label="Add how to pay" onPress={() => navigation.navigate("StudioDetails")} />
         )}
         {history.length > 0 && <LinkButton label="History" onPress={() => setAbove("history")} />}
@@ -144,6 +155,7 @@ export function ShootMessageSheet({
       {above === "greeting" && client && (
         <GreetingSheet client={client} onChanged={greetAnew} onClose={() => setAbove(undefined)} />
       )}
+      {above === "delivery" && <DeliverySheet shoot={shoot} onClose={() => setAbove(undefined)} />}
       {above === "history" && (
         <HistorySheet history={history} onClose={() => setAbove(undefined)} />
       )}

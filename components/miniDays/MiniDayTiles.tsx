@@ -50,7 +50,7 @@ export function MiniDayTiles({ day }: { day: MiniDay }): ReactElement {
   return (
     <>
       {tiles.some(({ onPress }) => onPress) && <ActionTiles tiles={tiles} />}
-      <MessageOffer shoots={families} />
+      <MessageOffer key={day.id} shoots={families} />
       {isWriting && (
         <MessageRound
           shoots={families}

@@ -10,6 +10,7 @@ import { useInitialValue } from "@/hooks/useInitialValue";
 import { useStudio } from "@/hooks/usePlanner";
 
 import { ChecklistBar } from "../checklists/ChecklistBar";
+import type { ListSteps } from "../checklists/useListSteps";
 import { LinkButton } from "../LinkButton";
 import { ListPage } from "../page/ListPage";
 import { LinksUnderCard } from "../payments/LinksUnderCard";
@@ -17,7 +18,11 @@ import { EarlierVersionsLink } from "../sync/EarlierVersionsLink";
 import { RunSheetTiles } from "./RunSheetTiles";
 import { SunLine, TaskLine } from "./SheetLines";
 
-export function RunSheetPage({ list, shoot }: RunSheet): ReactElement {
+export function RunSheetPage({
+  list,
+  shoot,
+  steps,
+}: RunSheet & { steps: ListSteps }): ReactElement {
   const navigation = useAppNavigation();
   const entries = entriesOf(useStudio(), list, shoot, useFormats());
   const current = progressOn(list, shoot, useNow())?.current;
@@ -30,6 +35,7 @@ export function RunSheetPage({ list, shoot }: RunSheet): ReactElement {
         <>
           <ChecklistBar list={list} thing="run sheet" />
           <RunSheetTiles list={list} shoot={shoot} />
+          {steps.sheet}
         </>
       }
       items={entries}
@@ -38,7 +44,14 @@ export function RunSheetPage({ list, shoot }: RunSheet): ReactElement {
         "ofSun" in entry ? (
           <SunLine row={entry} />
         ) : (
-          <TaskLine list={list} shoot={shoot} item={entry} isNow={entry === current} />
+          <TaskLine
+            list={list}
+            shoot={shoot}
+            item={entry}
+            isNow={entry === current}
+            day={steps.dayOf(entry)}
+            onWrite={() => steps.write(entry)}
+          />
         )
       }
       outro={

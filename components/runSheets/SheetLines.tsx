@@ -14,6 +14,7 @@ import { directionsOpener } from "@/store/handOver";
 import { perform } from "@/store/perform";
 import { spoken } from "@/utils/text";
 
+import { StepMessageButton } from "../checklists/StepMessageButton";
 import { Icon } from "../Icon";
 import { LargeText } from "../LargeText";
 import { Stack } from "../Stack";
@@ -25,12 +26,13 @@ const MARK_SIZE = 24;
 
 interface WordsProps {
   row: ItemContent;
+  day?: string;
   quiet?: boolean;
   strong?: boolean;
 }
 
 /** The time has a column of its own, unless large text needs the room. */
-function Words({ row: { time, text, place }, quiet, strong }: WordsProps): ReactElement {
+function Words({ row: { time, text, place }, day, quiet, strong }: WordsProps): ReactElement {
   const formats = useFormats();
   const { fontScale } = useWindowDimensions();
   const large = use(LargeText);
@@ -50,6 +52,7 @@ function Words({ row: { time, text, place }, quiet, strong }: WordsProps): React
           {text}
         </Txt>
         {place ? <Caption>{place}</Caption> : null}
+        {day ? <Caption>{day}</Caption> : null}
       </Stack>
     </>
   );
@@ -76,9 +79,12 @@ export function SunLine({ row }: { row: ItemContent }): ReactElement {
 interface TaskLineProps extends RunSheet {
   item: ChecklistItem;
   isNow: boolean;
+  /** A step's, in words. */
+  day: string;
+  onWrite(): void;
 }
 
-export function TaskLine({ list, shoot, item, isNow }: TaskLineProps): ReactElement {
+export function TaskLine({ list, shoot, item, isNow, day, onWrite }: TaskLineProps): ReactElement {
   const palette = usePalette();
   const formats = useFormats();
   const { time, text, place } = item;
@@ -100,13 +106,14 @@ export function TaskLine({ list, shoot, item, isNow }: TaskLineProps): ReactElem
       <Tappable
         role="checkbox"
         aria-checked={done}
-        label={spoken(text, time && formats.time(time), place, isNow && "now")}
+        label={spoken(text, time && formats.time(time), place, day, isNow && "now")}
         onPress={tick}
         style={[styles.line, styles.framed]}
       >
         <Icon name={done ? "checkmark-circle" : "ellipse-outline"} size={MARK_SIZE} color="quiet" />
-        <Words row={item} quiet={done} strong={isNow} />
+        <Words row={item} day={day} quiet={done} strong={isNow} />
       </Tappable>
+      <StepMessageButton item={item} name={text} onPress={onWrite} />
       {directions && (
         <Tappable label={`Directions to ${place}`} onPress={directions} style={styles.directions}>
           <Icon name="navigate" size={19} color="link" />
@@ -129,11 +136,17 @@ const styles = StyleSheet.create({
   },
   frame: {
     flexDirection: "row",
+    alignItems: "center",
     marginHorizontal: FRAME_INSET - 1,
     borderRadius: radius.input,
     borderWidth: 1,
     borderColor: "transparent",
   },
   framed: { flex: 1, paddingHorizontal: space.md - FRAME_INSET, outlineOffset: -2 },
-  directions: { width: size.target, alignItems: "center", justifyContent: "center" },
+  directions: {
+    alignSelf: "stretch",
+    width: size.target,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

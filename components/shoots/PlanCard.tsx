@@ -5,7 +5,7 @@ import { peopleOf } from "@/domain/people/people";
 import { peopleInWords } from "@/domain/people/peopleInWords";
 import type { Shoot, ShootChecklist } from "@/domain/records";
 import { isRunSheet, listInBrief } from "@/domain/runSheets/rows";
-import { nextStepOf } from "@/domain/steps/steps";
+import { stepsOf } from "@/domain/steps/steps";
 import { stepInBrief } from "@/domain/steps/stepsInWords";
 import { notesOf } from "@/domain/workspace/notes";
 import { remindersOf } from "@/domain/workspace/reminders";
@@ -41,7 +41,7 @@ export function PlanCard({ shoot }: { shoot: Shoot }): ReactElement {
   const formats = useFormats();
 
   function inBrief(list: ShootChecklist): string {
-    const next = nextStepOf(studio, [list], now);
+    const [next] = stepsOf(studio, list, now);
     return dotted(listInBrief(list), next && stepInBrief(next, now, formats));
   }
 
@@ -60,6 +60,7 @@ export function PlanCard({ shoot }: { shoot: Shoot }): ReactElement {
             icon={isRunSheet(list) ? "time" : "checkbox"}
             title={list.title}
             detail={inBrief(list)}
+            wholeDetail
             onPress={() => navigation.navigate("ShootChecklist", { id: list.id })}
           />
         ))}

@@ -16,7 +16,7 @@ import { WhenAndWhere } from "./WhenAndWhere";
 
 export function ShootDetails({ shoot }: { shoot: Shoot }): ReactElement {
   // It stands beside what was just done, which for a delivery is far down the page.
-  const offer = <MessageOffer shoots={[shoot]} />;
+  const offer = <MessageOffer key={shoot.id} shoots={[shoot]} />;
   const isCompleted = shoot.status === "completed";
   return (
     <>

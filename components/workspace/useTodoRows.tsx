@@ -54,6 +54,7 @@ export function useTodoRows(todos: Todo[], now: Now): TodoRows {
           <MessageRound
             shoots={sortedBy(new Set(writing.map(({ shoot }) => shoot)), startKey)}
             messageId={writing[0].item.messageId}
+            itemIds={writing.map(({ item }) => item.id)}
             onClose={() => setWriting(undefined)}
           />
         )}

@@ -33,7 +33,7 @@ export const SEE_YOU_SOON = builtIn(
 export const MOVED = builtIn(
   "message-moved",
   "Moved",
-  "Your {shoot} is now on {date}.\nTime: {time}\nPlace: {place}",
+  "Here are the new details for your {shoot}.\nDate: {date}\nTime: {time}\nPlace: {place}",
   "If that doesn't look right, please let me know.",
   "See you then!",
 );

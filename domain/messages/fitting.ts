@@ -1,19 +1,27 @@
+import { sameJson } from "@/utils/json";
+import { fold } from "@/utils/text";
+
 import { standingOf } from "../payments/due";
 import type { Message, Shoot } from "../records";
 import { isPast } from "../shoots/running";
 import { startKey } from "../shoots/shootList";
 import { isActive, isStillToDo } from "../shoots/status";
+import { stepsOfShoot } from "../steps/steps";
 import type { Studio } from "../studio";
 import { type Day, daysAfter, madeOn, type Now } from "../time";
 import { BOOKED, MOVED, PAYMENT_DUE, PICTURES_READY, SEE_YOU_SOON } from "./builtInMessages";
-import { noticeFor } from "./messageList";
+import { messagesFor, noticeFor } from "./messageList";
 import { sentMessagesOf, sentOn, timesSent } from "./sentMessages";
 
 const DAYS_THAT_ARE_SOON = 7;
 
-/** The start that the client last heard of. */
-const startTold = (studio: Studio, shoot: Shoot): string | undefined =>
-  sentMessagesOf(studio, shoot.id)[0]?.shootStart;
+/** Against what a message last told the client, or else against the shoot as it was `before`. */
+function hasMoved(studio: Studio, shoot: Shoot, before = shoot): boolean {
+  const sent = sentMessagesOf(studio, shoot.id);
+  const start = sent.find(({ shootStart }) => shootStart)?.shootStart ?? startKey(before);
+  const place = sent.find(({ shootPlace }) => shootPlace)?.shootPlace ?? before.location ?? "";
+  return start !== startKey(shoot) || fold(place) !== fold(shoot.location || place);
+}
 
 const isBookedOn = (shoot: Shoot, day: Day): boolean =>
   shoot.confirmedOn === day || (madeOn(shoot) === day && !shoot.importKey);
@@ -25,13 +33,18 @@ const hasGone = (studio: Studio, shoot: Shoot, { id }: Message): boolean =>
 export function fittingMessageId(studio: Studio, shoot: Shoot, now: Now): string {
   if (!isActive(shoot)) return noticeFor(studio, shoot).id;
   const { dueByNow, next } = standingOf(studio, shoot, now);
+  const ofDueStep = stepsOfShoot(studio, shoot, now)
+    .filter(({ dueOn, item }) => dueOn <= now.today && studio.message.get(item.messageId))
+    .at(-1)?.item.messageId;
   if (!isStillToDo(shoot) || isPast(shoot, now)) {
-    const isNews = shoot.deliveredOn === now.today && !hasGone(studio, shoot, PICTURES_READY);
-    return dueByNow > 0 && !isNews ? PAYMENT_DUE.id : PICTURES_READY.id;
+    if (shoot.deliveredOn === now.today && !hasGone(studio, shoot, PICTURES_READY))
+      return PICTURES_READY.id;
+    return ofDueStep ?? (dueByNow > 0 ? PAYMENT_DUE.id : PICTURES_READY.id);
   }
-  if ((startTold(studio, shoot) ?? startKey(shoot)) !== startKey(shoot)) return MOVED.id;
+  if (hasMoved(studio, shoot)) return MOVED.id;
   const isConfirmedToThem = hasGone(studio, shoot, BOOKED);
   if (!isConfirmedToThem && isBookedOn(shoot, now.today)) return BOOKED.id;
+  if (ofDueStep) return ofDueStep;
   if (dueByNow > 0 && shoot.date > now.today) return PAYMENT_DUE.id;
   if (shoot.date <= daysAfter(now.today, DAYS_THAT_ARE_SOON)) return SEE_YOU_SOON.id;
   return isConfirmedToThem && next ? PAYMENT_DUE.id : BOOKED.id;
@@ -49,10 +62,15 @@ export function offeredMessageId(
   if (shoot.status === "completed" && shoot.deliveredOn === today)
     return unlessGone(PICTURES_READY);
   if (!isStillToDo(shoot) || shoot.date < today) return undefined;
-  const [start, told] = [startKey(shoot), startTold(studio, shoot)];
   const booked = isBookedOn(shoot, today) ? unlessGone(BOOKED) : undefined;
-  const hasMoved = before && startKey(before) !== start && told !== start;
-  return booked ?? (hasMoved ? MOVED.id : undefined);
+  const isNews = !sameJson(before, shoot) && hasMoved(studio, shoot, before);
+  return booked ?? (isNews ? MOVED.id : undefined);
+}
+
+/** Whether a round of messages stops at this shoot. Asking for money passes over those who have paid. */
+export function isInRound(studio: Studio, { id }: Shoot, messageId: string | undefined): boolean {
+  const [shoot, message] = [studio.shoot.get(id), studio.message.get(messageId)];
+  return shoot !== undefined && (!message || messagesFor(studio, shoot).includes(message));
 }
 
 /** Where a round of messages begins, so that one which was broken off today goes on. */

@@ -8,6 +8,8 @@ import type { Client } from "../records";
 
 const TITLE = /^(mrs?|ms|mx|miss|dr|prof|rev|sir)\.? /i;
 const INITIAL = /^(\p{Lu}\.)*\p{Lu}\.?$/u;
+const SUFFIX = /,? (jr|sr|ph\.?d|md|esq)\.?$/i;
+const SURNAME_FIRST = /^((van|von|de[lnr]?|d[aiu]|l[ae]|a[fl]) )*[^\s,]+, (?=[^\s,]+$)/i;
 const BETWEEN_PEOPLE = /\s*[,&+/]\s*| (?:and|och|og|und|et) /i;
 const GROUP_WORDS = new Set(
   `ab academy agency architects association bakery bank bar boutique brewery cafe café center centre
@@ -34,7 +36,7 @@ export function greetingFor(clientName: string): string {
       .replace(/\s+/g, " ")
       .trim() || clientName;
   if (TITLE.test(name) || isGroup(name)) return name.replace(/^the /i, "");
-  const people = name.replace(/^[^\s,]+, (?=[^\s,]+$)/, "").split(BETWEEN_PEOPLE);
+  const people = name.replace(SUFFIX, "").replace(SURNAME_FIRST, "").split(BETWEEN_PEOPLE);
   const firstNames = people.map((person) => person.split(" ")[0] ?? "");
   return firstNames.some((first) => !first || INITIAL.test(first)) ? name : listed(firstNames);
 }

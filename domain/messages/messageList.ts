@@ -2,10 +2,11 @@ import { ordering } from "@/utils/indexes";
 import { excerpt, sortKey } from "@/utils/text";
 
 import { isPostponed } from "../enquiries/postponed";
+import { balanceOf } from "../payments/balance";
 import type { Message, Shoot } from "../records";
 import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
-import { BUILT_IN_MESSAGES, CANCELLED, NOTICES, POSTPONED } from "./builtInMessages";
+import { BUILT_IN_MESSAGES, CANCELLED, NOTICES, PAYMENT_DUE, POSTPONED } from "./builtInMessages";
 import { type Details, fillIn } from "./placeholders";
 
 const inOrder = ordering<Message>(({ id, title }) => {
@@ -17,8 +18,6 @@ const inOrder = ordering<Message>(({ id, title }) => {
 export const listMessages = (studio: Studio): Message[] =>
   inOrder(studio.message).filter(({ id }) => NOTICES.every((notice) => notice.id !== id));
 
-export const allMessages = (studio: Studio): Message[] => inOrder(studio.message);
-
 /** As it came with the app. Undefined for one of the user's own. */
 export const originalOf = ({ id }: Message): Message | undefined =>
   BUILT_IN_MESSAGES.find((message) => message.id === id);
@@ -26,9 +25,12 @@ export const originalOf = ({ id }: Message): Message | undefined =>
 export const noticeFor = (studio: Studio, shoot: Shoot): Message =>
   isPostponed(studio, shoot) ? POSTPONED : CANCELLED;
 
+/** Without those that would have nothing to say to this client. */
 export function messagesFor(studio: Studio, shoot: Shoot): Message[] {
-  if (isActive(shoot)) return listMessages(studio);
-  return allMessages(studio).filter(
+  const owes = balanceOf(studio, shoot).remaining > 0;
+  if (isActive(shoot))
+    return listMessages(studio).filter(({ id }) => owes || id !== PAYMENT_DUE.id);
+  return inOrder(studio.message).filter(
     (message) => message.id === noticeFor(studio, shoot).id || !originalOf(message),
   );
 }

@@ -2,7 +2,19 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { deviceWith } from "@/dev/testing/device";
-import { at, client, formats, NOW, record, shoot, studioOf, TODAY } from "@/dev/testing/records";
+import {
+  at,
+  client,
+  formats,
+  NOW,
+  payment,
+  record,
+  shoot,
+  slots,
+  stepItems,
+  studioOf,
+  TODAY,
+} from "@/dev/testing/records";
 import { inBothOrders } from "@/dev/testing/world";
 
 import {
@@ -13,7 +25,7 @@ import {
   PICTURES_READY,
   SEE_YOU_SOON,
 } from "./builtInMessages";
-import { fittingMessageId, offeredMessageId } from "./fitting";
+import { fittingMessageId, isInRound, offeredMessageId } from "./fitting";
 import { changeGreeting, greetingOf } from "./greeting";
 import { recordSending, remindedInWords, sentMessagesOf, takeBack } from "./sentMessages";
 
@@ -101,4 +113,52 @@ test("the message that fits, and the one that is offered, follow the job", () =>
       JSON.stringify(changes),
     );
   }
+});
+
+test("asking for the deposit leaves the balance's step open, unless it was opened from that", async () => {
+  const withDeposit = { ...booked, deposit: 100 };
+  const later = { ...steps, items: steps.items.slice(0, 1) };
+  for (const [asked, list, itemIds, expected] of [
+    [withDeposit, later, [], [false]],
+    [withDeposit, later, ["step-0"], [true]],
+    [booked, later, [], [true]],
+    [booked, steps, ["step-0"], [true, false]],
+  ]) {
+    const { studio, apply } = await deviceWith([mara, asked, list]);
+    await apply(recordSending("sent", asked, PAYMENT_DUE, { channel: "text" }, itemIds));
+    assert.deepEqual(ticks(studio()), expected);
+  }
+});
+
+test("a new time or place is news until a message has named it", async () => {
+  const first = { ...booked, location: "Rosendal" };
+  for (const change of [{ location: "The harbour" }, { slots: slots("14:00-15:00") }]) {
+    const { studio, apply } = await deviceWith([mara, first]);
+    const moved = { ...first, ...change };
+    const send = (id, about, message) =>
+      apply(recordSending(id, about, message, { channel: "text" }));
+    const offered = (now, before) => offeredMessageId(studio(), now, before, TODAY);
+    assert.equal(offered(moved, first), MOVED.id);
+    await send("1", first, BOOKED);
+    await send("2", moved, PAYMENT_DUE);
+    assert.equal(fittingMessageId(studio(), moved, at("08:00")), MOVED.id);
+    assert.deepEqual([offered(moved, undefined), offered(moved, moved)], [MOVED.id, undefined]);
+    await send("3", moved, SEE_YOU_SOON);
+    assert.equal(offered(moved, first), undefined);
+  }
+});
+
+test("the sheet opens on the message of a step that is due", () => {
+  const own = record("message", { title: "What to wear", body: "Plain colours." });
+  const list = { ...steps, items: stepItems({ Advise: -30 }, { messageId: own.id }) };
+  const fitsOn = (day) => fittingMessageId(studioOf(booked, own, list), booked, at("08:00", day));
+  assert.deepEqual(["2027-07-01", "2027-07-02"].map(fitsOn), [BOOKED.id, own.id]);
+});
+
+test("a round of reminders passes over those who have paid", () => {
+  const stops = (paid, { id }) => isInRound(studioOf(booked, payment(booked, paid)), booked, id);
+  assert.deepEqual(
+    [stops(100, PAYMENT_DUE), stops(500, PAYMENT_DUE), stops(500, SEE_YOU_SOON)],
+    [true, false, true],
+  );
 });

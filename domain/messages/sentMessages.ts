@@ -6,6 +6,8 @@ import { liveItems } from "../checklists/items";
 import type { Surroundings } from "../describe";
 import { create, type Edit, remove, update } from "../edits";
 import { pointingBy } from "../kinds/pointers";
+import { balanceOf } from "../payments/balance";
+import { standingOf } from "../payments/due";
 import type {
   Channel,
   ChecklistItem,
@@ -15,10 +17,12 @@ import type {
   ShootChecklist,
 } from "../records";
 import { startKey } from "../shoots/shootList";
+import { stepsOfShoot } from "../steps/steps";
 import type { Studio } from "../studio";
-import { type Day, dayAt, daysAfter } from "../time";
-import { PAYMENT_DUE } from "./builtInMessages";
+import { type Day, dayAt, type Now, nowAt } from "../time";
+import { MOVED, PAYMENT_DUE } from "./builtInMessages";
 import { isThisYear } from "./details";
+import { type Detail, usesDetail } from "./placeholders";
 
 /** How a message left the app, and whether it is known to have been sent. */
 export type Sending = Pick<SentMessage, "channel" | "confirmed">;
@@ -35,27 +39,47 @@ export const sentOn = ({ sentAt }: SentMessage): Day => dayAt(new Date(sentAt));
 export const timesSent = (studio: Studio, shootId: string, messageId: string): SentMessage[] =>
   sentMessagesOf(studio, shootId).filter((sent) => sent.messageId === messageId);
 
-/** The earliest open one. A text and then an e-mail on one day don't also tick next month's. */
+/** Whether sending it now also does for a step whose day is still to come. */
+function countsAhead(studio: Studio, shoot: Shoot, messageId: string, now: Now): boolean {
+  // A text and then an e-mail on one day don't also tick next month's.
+  const isRepeat = timesSent(studio, shoot.id, messageId).some(
+    (sent) => sent.itemId && sentOn(sent) === now.today,
+  );
+  if (isRepeat || messageId !== PAYMENT_DUE.id) return !isRepeat;
+  // Nor does asking for the deposit tick the step that asks for the balance.
+  const { dueByNow, dueNext } = standingOf(studio, shoot, now);
+  return (dueByNow || dueNext) >= balanceOf(studio, shoot).remaining;
+}
+
+/** The step from which the message was opened, or else the earliest that carries it. */
 function stepToTick(
   studio: Studio,
   shoot: Shoot,
   messageId: string,
-  today: Day,
+  itemIds: string[],
+  now: Now,
 ): { list: ShootChecklist; item: ChecklistItem } | undefined {
-  const open = checklistsOf(studio, shoot.id).flatMap((list) =>
-    liveItems(list)
-      .filter((item) => item.messageId === messageId && !item.done)
-      .map((item) => ({ list, item, day: daysAfter(shoot.date, item.dueDays ?? 0) })),
-  );
-  const isRepeat = timesSent(studio, shoot.id, messageId).some(
-    (sent) => sent.itemId && sentOn(sent) === today,
-  );
-  return sortedBy(open, ({ day }) => day).find(({ day }) => !isRepeat || day <= today);
+  const carriesIt = (item: ChecklistItem): boolean => item.messageId === messageId && !item.done;
+  for (const list of checklistsOf(studio, shoot.id)) {
+    const item = liveItems(list).find((each) => carriesIt(each) && itemIds.includes(each.id));
+    if (item) return { list, item };
+  }
+  const first = stepsOfShoot(studio, shoot, now).find(({ item }) => carriesIt(item));
+  const isAhead = first && first.dueOn > now.today;
+  return isAhead && !countsAhead(studio, shoot, messageId, now) ? undefined : first;
 }
 
-export function recordSending(id: string, shoot: Shoot, message: Message, sending: Sending): Edit {
+export function recordSending(
+  id: string,
+  shoot: Shoot,
+  message: Message,
+  sending: Sending,
+  itemIds: string[] = [],
+): Edit {
+  const tells = (detail: Detail): boolean =>
+    message.id === MOVED.id || usesDetail(message.body, detail);
   return (studio, context) => {
-    const step = stepToTick(studio, shoot, message.id, context.today);
+    const step = stepToTick(studio, shoot, message.id, itemIds, nowAt(new Date(context.now)));
     return [
       create("sentMessage", id, {
         ...sending,
@@ -63,7 +87,8 @@ export function recordSending(id: string, shoot: Shoot, message: Message, sendin
         messageId: message.id,
         title: message.title,
         sentAt: context.now,
-        shootStart: startKey(shoot),
+        shootStart: tells("time") ? startKey(shoot) : undefined,
+        shootPlace: tells("place") ? shoot.location : undefined,
         checklistId: step?.list.id,
         itemId: step?.item.id,
       }),

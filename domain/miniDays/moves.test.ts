@@ -396,6 +396,7 @@ test("a move to another day keeps the price, and makes nothing overdue", async (
     update(family("Ahn"), {
       dueDays: -7,
       dueNotBefore: undefined,
+      movedEarlierOn: undefined,
       createdAt: "2027-05-01T10:00:00.000Z",
     }),
   ]);

@@ -68,6 +68,7 @@ export function agreedToday(before: Shoot, change: Partial<Shoot>, today: Day): 
   const days: Partial<Shoot> = {};
   if (date !== before.date || dueDays !== before.dueDays)
     days.dueNotBefore = earlierDay(balanceDueOn(before), today);
+  if (date < before.date) days.movedEarlierOn = today;
   if (before.status === "planned" && status === "confirmed") days.confirmedOn = today;
   if (status === "confirmed" && deposit > before.deposit && (depositDueOn(before) ?? today) < today)
     days.depositDueOn = daysAfter(today, DAYS_FOR_DEPOSIT);

@@ -9,7 +9,7 @@ import { peopleOf } from "../people/people";
 import type { Person, Shoot } from "../records";
 import type { Studio } from "../studio";
 import type { RunSheet } from "./rows";
-import { entriesOf } from "./sunRows";
+import { entriesOf, type SheetEntry } from "./sunRows";
 
 export type Contact = Pick<Person, "id" | "name" | "role" | "phone">;
 
@@ -23,6 +23,9 @@ export function contactsOf(studio: Studio, shoot: Shoot): Contact[] {
   return [...(client?.phone ? [client] : []), ...peopleOf(studio, shoot)];
 }
 
+/** Steps before and after the day are the photographer's own business. */
+const isOfTheDay = ({ time, dueDays }: SheetEntry): boolean => Boolean(time) || !dueDays;
+
 const contactsInWords = (contacts: Contact[]): string =>
   onLines(...contacts.map(({ name, role, phone }) => dotted(name, role, phone)));
 
@@ -31,9 +34,9 @@ export function handoutAsText(
   { list, shoot, contacts }: Handout,
   formats: Formats,
 ): string {
-  const rows = entriesOf(studio, list, shoot, formats).map(
-    (entry) => (entry.time ? "" : "  • ") + itemInWords(entry, formats),
-  );
+  const rows = entriesOf(studio, list, shoot, formats)
+    .filter(isOfTheDay)
+    .map((entry) => (entry.time ? "" : "  • ") + itemInWords(entry, formats));
   const title = dotted(list.title, studio.client.get(shoot.clientId)?.name);
   return [onLines(title, formats.fullDay(shoot.date)), onLines(...rows), contactsInWords(contacts)]
     .filter(Boolean)
@@ -52,12 +55,14 @@ export function handoutAsDocument(
     sender: senderOf(studio),
     recipient: client && { heading: "For", lead: client.name },
     subject: aboutBooking(shoot, formats),
-    timetable: entriesOf(studio, list, shoot, formats).map((entry) => ({
-      when: entry.time && formats.time(entry.time),
-      what: entry.text,
-      where: entry.place,
-      isAside: "ofSun" in entry,
-    })),
+    timetable: entriesOf(studio, list, shoot, formats)
+      .filter(isOfTheDay)
+      .map((entry) => ({
+        when: entry.time && formats.time(entry.time),
+        what: entry.text,
+        where: entry.place,
+        isAside: "ofSun" in entry,
+      })),
     lines: [],
     sums: [],
     ledgers: [],

@@ -9,6 +9,7 @@ import {
   record,
   shoot,
   slots,
+  stepItems,
   studioOf,
   timedItems,
 } from "@/dev/testing/records";
@@ -261,4 +262,14 @@ test("what is shared has every row, and only the numbers that were ticked", () =
     assert.doesNotMatch(sent, /900123|Owes us|Amount/);
   }
   assert.match(page, /Jo &lt;b&gt;/);
+});
+
+test("what is shared has no step from before or after the day", () => {
+  const steps = stepItems({ "Chase the money": -7, "Tip the band": 0, "Sell an album": 56 });
+  const list = { ...sheet, items: [...sheet.items, ...steps] };
+  const shared = [studioOf(amara), { list, shoot: wedding, contacts: [] }, formats];
+  for (const sent of [handoutAsText(...shared), JSON.stringify(handoutAsDocument(...shared))]) {
+    assert.match(sent, /Tip the band/);
+    assert.doesNotMatch(sent, /Chase|Sell/);
+  }
 });

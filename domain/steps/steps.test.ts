@@ -6,6 +6,7 @@ import {
   at,
   client,
   formats,
+  payment,
   record,
   shoot,
   slots,
@@ -19,14 +20,15 @@ import { checklistsOf, copyOf, reattach } from "../checklists/attachments";
 import { checklistToForm, saveChecklist } from "../checklists/checklistForm";
 import { preparationsIn, progressOf } from "../checklists/items";
 import { remove, update } from "../edits";
-import { bookShoot, moveToStatus } from "../shoots/shootEdits";
+import { PAYMENT_DUE } from "../messages/builtInMessages";
+import { bookShoot, changeShoot, moveToStatus, openShoot } from "../shoots/shootEdits";
 import { copyToForm } from "../shoots/shootForm";
 import { newConflicts } from "../sync/earlierVersions";
 import { daysAfter, daysBetween, instantOf } from "../time";
 import { dueTodos, findTodos } from "../workspace/todos";
 import { putOffSteps, tickSteps } from "./stepEdits";
 import { stepFormSchema, stepFromForm, stepToForm } from "./stepForm";
-import { isOverdue, nextStepOf, stepsDueBy } from "./steps";
+import { isOverdue, stepsDueBy, stepsOfShoot } from "./steps";
 import { stepInBrief, timingInWords, whoseSteps } from "./stepsInWords";
 
 const day = (offset) => daysAfter(TODAY, offset);
@@ -77,6 +79,37 @@ test("steps move with their shoot, but never to before they were attached", asyn
   assert.deepEqual(plan(studio()), { Call: 36, Charge: 49, "Back up": 51 });
   await move(3);
   assert.deepEqual(plan(studio()), { Call: 0, Charge: 2, "Back up": 4 });
+});
+
+test("moving a shoot earlier makes no step overdue, unless the shoot itself is then past", async () => {
+  const { studio, apply } = await deviceWith([mara, wedding, listOf(wedding)]);
+  async function planOnceMovedTo(offset) {
+    const opened = openShoot(studio(), wedding.id, formats);
+    await apply(changeShoot(opened, { ...opened.form, date: day(offset) }, "£"));
+    return plan(studio());
+  }
+  assert.deepEqual(await planOnceMovedTo(3), { Call: 0, Charge: 2, "Back up": 4 });
+  assert.deepEqual(await planOnceMovedTo(-5), { "Back up": -4 });
+});
+
+test("a step that is left for two months stops asking, and stays on its shoot", () => {
+  const old = shoot(mara, { date: day(-400), status: "completed" });
+  const left = studioOf(old, listOf(old, { Cull: 339, Album: 340, Anniversary: 365 }));
+  assert.deepEqual(plan(left), { Album: -60, Anniversary: -35 });
+  assert.equal(stepsOfShoot(left, old, on(0))[0].item.text, "Cull");
+  for (const field of ["datedOn", "putOffUntil"]) {
+    const list = { ...listOf(old), items: stepItems({ Cull: 1 }, { [field]: day(-2) }) };
+    assert.deepEqual(plan(studioOf(old, list)), { Cull: -2 });
+  }
+});
+
+test("a step that asks for money stops once all is paid", () => {
+  const priced = { ...wedding, price: 500 };
+  const list = { ...listOf(priced), items: stepItems({ Ask: -7 }, { messageId: PAYMENT_DUE.id }) };
+  assert.deepEqual(
+    [499, 500].map((paid) => plan(studioOf(priced, list, payment(priced, paid)))),
+    [{ Ask: 13 }, {}],
+  );
 });
 
 test("a step that was put off is due then, or on its own day if that comes later", async () => {
@@ -170,8 +203,8 @@ test("steps join the reminders, and twenty alike are one row", () => {
 
 test("the next step is the soonest of all lists, and later work does not count as packing", () => {
   const lists = [listOf(wedding), listOf(wedding, { Album: 200, Scout: -15 })];
-  const studio = studioOf(wedding, ...lists);
-  const next = (among, now) => stepInBrief(nextStepOf(studio, among, now), now, formats);
+  const next = (among, now) =>
+    stepInBrief(stepsOfShoot(studioOf(wedding, ...among), wedding, now)[0], now, formats);
   assert.equal(next(lists, on(0)), "Scout, 17 June");
   assert.equal(next(lists, on(21)), "Back up, today");
   assert.equal(next(lists.slice(1), on(21)), "Album, 18 January 2028");

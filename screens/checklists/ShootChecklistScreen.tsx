@@ -4,7 +4,7 @@ import { AddItemBox } from "@/components/checklists/AddItemBox";
 import { AdoptStarterRow } from "@/components/checklists/AdoptStarterRow";
 import { ChecklistBar } from "@/components/checklists/ChecklistBar";
 import { TaskRow } from "@/components/checklists/TaskRow";
-import { ShootMessageSheet } from "@/components/messages/ShootMessageSheet";
+import { useListSteps } from "@/components/checklists/useListSteps";
 import { Meter } from "@/components/Meter";
 import { NothingHere } from "@/components/NothingHere";
 import { GonePage } from "@/components/page/GonePage";
@@ -16,26 +16,19 @@ import { Caption } from "@/components/Txt";
 import { liveItems, progressInWords, progressOf } from "@/domain/checklists/items";
 import { fillWithSuggested, starterOf } from "@/domain/checklists/starters";
 import { isRunSheet } from "@/domain/runSheets/rows";
-import { stepsOf } from "@/domain/steps/steps";
-import { itemDayInWords } from "@/domain/steps/stepsInWords";
-import { useNow } from "@/hooks/useClock";
-import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { perform } from "@/store/perform";
 
 export function ShootChecklistScreen({ route }: RouteProps<"ShootChecklist">): ReactElement {
   const studio = useStudio();
-  const formats = useFormats();
-  const now = useNow();
   const [tookSuggested, setTookSuggested] = useState(false);
-  const [messageId, setMessageId] = useState<string>();
   const list = studio.shootChecklist.get(route.params.id);
+  const steps = useListSteps(list);
   if (!list) return <GonePage thing="checklist" />;
   const shoot = studio.shoot.get(list.shootId);
-  if (shoot && isRunSheet(list)) return <RunSheetPage list={list} shoot={shoot} />;
+  if (shoot && isRunSheet(list)) return <RunSheetPage list={list} shoot={shoot} steps={steps} />;
   const progress = progressOf([list]);
-  const steps = new Map(stepsOf(studio, list, now).map((step) => [step.item.id, step]));
   const starter = starterOf(studio, list.templateId);
 
   return (
@@ -50,13 +43,7 @@ export function ShootChecklistScreen({ route }: RouteProps<"ShootChecklist">): R
             <Caption>{progressInWords(progress)}</Caption>
           </Row>
           <AddItemBox list={list} />
-          {shoot && messageId && (
-            <ShootMessageSheet
-              shoot={shoot}
-              messageId={messageId}
-              onClose={() => setMessageId(undefined)}
-            />
-          )}
+          {steps.sheet}
         </>
       }
       items={liveItems(list)}
@@ -65,8 +52,8 @@ export function ShootChecklistScreen({ route }: RouteProps<"ShootChecklist">): R
         <TaskRow
           list={list}
           item={item}
-          detail={itemDayInWords(item, steps.get(item.id), now, formats)}
-          onWrite={() => setMessageId(item.messageId)}
+          detail={steps.dayOf(item)}
+          onWrite={() => steps.write(item)}
         />
       )}
       intro={

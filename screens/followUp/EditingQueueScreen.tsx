@@ -4,9 +4,8 @@ import { AttentionRow } from "@/components/followUp/AttentionRow";
 import { NothingHere } from "@/components/NothingHere";
 import { ListPage } from "@/components/page/ListPage";
 import { TopBar } from "@/components/page/TopBar";
-import { checklistsOf } from "@/domain/checklists/attachments";
 import { type Delivery, editingQueue, urgencyOf } from "@/domain/followUp/delivery";
-import { nextStepOf } from "@/domain/steps/steps";
+import { stepsOfShoot } from "@/domain/steps/steps";
 import { stepInBrief } from "@/domain/steps/stepsInWords";
 import { useNow } from "@/hooks/useClock";
 import { useSurroundings } from "@/hooks/useSurroundings";
@@ -19,7 +18,7 @@ export function EditingQueueScreen({ navigation }: RouteProps<"EditingQueue">): 
   const now = useNow();
 
   function nextStepIn({ shoot }: Delivery): string | undefined {
-    const next = nextStepOf(studio, checklistsOf(studio, shoot.id), now);
+    const [next] = stepsOfShoot(studio, shoot, now);
     return next && `Next: ${stepInBrief(next, now, formats)}`;
   }
 
