@@ -5,6 +5,8 @@ import { isTombstone, ownerIdOf } from "@/domain/sync/deletes";
 import { sameContent } from "@/domain/sync/versions";
 import { groupBy } from "@/utils/collections";
 
+import { checkInvoices, noteShown } from "./invoices";
+
 /** What the photographer did and saw. The checks go by this alone, and never by a record's stamps. */
 export const noFacts = () => ({
   created: [],
@@ -15,28 +17,35 @@ export const noFacts = () => ({
   purged: new Set(),
   reported: new Map(),
   serverRestoredAt: 0,
+  shownInvoices: new Map(),
+  lostByServer: new Set(),
 });
 
-/** Notes what has been purged anywhere, and the conflicts that any device has had to show. */
+const rowsIn = (tables) =>
+  [...(tables?.accounts.values() ?? [])].flatMap(({ records }) => [...records.values()]);
+
+/** Notes what has been purged anywhere, and the conflicts and invoices that any device has had to show. */
 export async function observe(facts, world, devices) {
-  for (const { records } of world.tables.accounts.values())
-    for (const { id, purged } of records.values()) if (purged) facts.purged.add(id);
+  for (const { id, purged } of rowsIn(world.tables)) if (purged) facts.purged.add(id);
   for (const { planner, studio } of devices) {
     const isGone = ({ record: { kind, id } }) =>
       !studio[kind].get(id) && !studio.trash.get(id) && !facts.purged.has(id);
     const records = facts.deletes.some(isGone) ? await planner.everything() : [];
     for (const { id } of records.filter(isTombstone)) facts.purged.add(id);
     for (const conflict of studio.conflict.rows()) facts.reported.set(conflict.id, conflict);
+    noteShown(facts, studio);
   }
 }
 
 /** A report that the server has made is lost with its database if no device has fetched it yet. */
-export function noteServerRestore(facts, world) {
+export function noteServerRestore(facts, world, backup) {
   facts.serverRestoredAt = world.time;
-  for (const { records } of world.tables.accounts.values())
-    for (const { id, body } of records.values())
-      if (body.startsWith('{"kind":"conflict"') && body.includes('"values"'))
-        facts.reported.set(id, JSON.parse(body));
+  const kept = new Set(rowsIn(backup).map(({ id }) => id));
+  for (const { id, body } of rowsIn(world.tables)) {
+    if (!kept.has(id)) facts.lostByServer.add(id);
+    if (body.startsWith('{"kind":"conflict"') && body.includes('"values"'))
+      facts.reported.set(id, JSON.parse(body));
+  }
 }
 
 /** Each device purges by its own count of days, so until all have, only what shows is the same. */
@@ -141,6 +150,7 @@ export async function check(facts, devices, { allPurged }) {
   const hasOldDevice = devices.some(({ isOld }) => isOld);
   checkEqual(facts, held, allPurged && !hasOldDevice);
   checkNothingLost(facts, devices[0].studio, hasOldDevice);
+  checkInvoices(facts, devices[0].studio);
   for (const { price, deposit } of devices[0].studio.shoot.rows())
     assert.ok(deposit <= price, "A deposit is above its price");
   // An edit on version 1.0 counts as a change to every field.

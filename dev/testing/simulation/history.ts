@@ -7,11 +7,25 @@ import { installOldServer, OldDevice } from "../oldVersion";
 import { World } from "../world";
 import { ACTIONS, add } from "./actions";
 import { check, noFacts, noteServerRestore, observe } from "./checks";
+import { issueInvoice } from "./invoices";
 
-const STEPS = 70;
+const STEPS = 74;
 const CLOCK_ERRORS = [0, HOUR_IN_MS, -3 * HOUR_IN_MS, 800 * DAY_IN_MS, -800 * DAY_IN_MS];
 
 const lost = () => Promise.reject(new ServerFailure("unreachable", "Lost"));
+const losingReplies =
+  ({ oneIn }) =>
+  (send) =>
+    oneIn(2) ? send().then(lost) : send();
+
+/** Holds each request and each reply back, so that devices overtake one another. */
+function lagging({ between }) {
+  async function lag() {
+    for (let ticks = between(0, 400); ticks > 0; ticks--) await null;
+  }
+  return (send) => lag().then(send).finally(lag);
+}
+
 const act = (turn) => turn.pick(ACTIONS)(turn);
 
 /** Syncs as the app does, signing in again if the server has forgotten the device. */
@@ -27,12 +41,17 @@ async function sync({ device, world, facts }, network = (send) => send()) {
   await observe(facts, world, [device]);
 }
 
+async function issue(turn, network) {
+  await issueInvoice(turn, network);
+  await observe(turn.facts, turn.world, [turn.device]);
+}
+
 /** Each with how often it happens. */
 const EVENTS = [
   [40, act],
   [22, (turn) => sync(turn)],
   [2, (turn) => sync(turn, lost)],
-  [6, (turn) => sync(turn, (send) => (turn.oneIn(2) ? send().then(lost) : send()))],
+  [6, (turn) => sync(turn, losingReplies(turn))],
   [
     5,
     function editInFlight(turn) {
@@ -51,12 +70,26 @@ const EVENTS = [
     5,
     ({ device, pick, facts }) => facts.clocksAreRight || (device.clockError = pick(CLOCK_ERRORS)),
   ],
+  [3, (turn) => issue(turn, turn.pick([undefined, lost, losingReplies(turn)]))],
+  [
+    2,
+    function issueAllAtOnce(turn) {
+      return Promise.all(
+        turn.devices.map((device) => {
+          if (turn.oneIn(3)) device.stepsToLive = turn.between(0, 60);
+          const network = turn.oneIn(4) ? losingReplies(turn) : lagging(turn);
+          return issue({ ...turn, device }, network);
+        }),
+      );
+    },
+  ],
   [3, ({ world, backups }) => backups.push(world.backUp())],
   [
     2,
     function restoreServer({ world, backups, pick, facts }) {
-      noteServerRestore(facts, world);
-      world.restore(pick(backups));
+      const backup = pick(backups);
+      noteServerRestore(facts, world, backup);
+      world.restore(backup);
     },
   ],
   [
