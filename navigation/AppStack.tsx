@@ -15,6 +15,7 @@ import { EnquiryScreen } from "@/screens/enquiries/EnquiryScreen";
 import { AttentionScreen } from "@/screens/followUp/AttentionScreen";
 import { EditingQueueScreen } from "@/screens/followUp/EditingQueueScreen";
 import { InvoiceScreen } from "@/screens/invoices/InvoiceScreen";
+import { InvoicesScreen } from "@/screens/invoices/InvoicesScreen";
 import { NewInvoiceScreen } from "@/screens/invoices/NewInvoiceScreen";
 import { MessageEditorScreen } from "@/screens/messages/MessageEditorScreen";
 import { MessagesScreen } from "@/screens/messages/MessagesScreen";
@@ -80,6 +81,7 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
         <Pages.Screen name="Checklists" component={ChecklistsScreen} />
         <Pages.Screen name="ShootChecklist" component={ShootChecklistScreen} />
         <Pages.Screen name="Workspace" component={WorkspaceScreen} />
+        <Pages.Screen name="Invoices" component={InvoicesScreen} />
         <Pages.Screen name="Statistics" component={StatisticsScreen} />
         <Pages.Screen name="Unpaid" component={UnpaidScreen} />
         <Pages.Screen name="Settings" component={AppSettingsScreen} />

@@ -44,6 +44,7 @@ export const links: LinkingOptions<AppRoutes> = {
       EditNote: "notes/:id",
       NewReminder: "reminders/new",
       EditReminder: "reminders/:id",
+      Invoices: "invoices",
       Statistics: "statistics",
       Unpaid: "statistics/unpaid",
       Settings: "settings",

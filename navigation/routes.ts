@@ -41,6 +41,7 @@ export type AppRoutes = {
   EditNote: { id: string };
   NewReminder: { shootId?: string } | undefined;
   EditReminder: { id: string };
+  Invoices: undefined;
   Statistics: undefined;
   Unpaid: { before?: string } | undefined;
   Settings: undefined;

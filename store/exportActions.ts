@@ -1,6 +1,6 @@
 import type { ClientDocument } from "@/domain/documents/document";
 import { paperFor } from "@/domain/documents/paper";
-import type { Shoot } from "@/domain/records";
+import type { Invoice, Shoot } from "@/domain/records";
 import { type Handout, handoutAsDocument } from "@/domain/runSheets/handout";
 import type { Period } from "@/domain/statistics/period";
 import type { Studio } from "@/domain/studio";
@@ -58,6 +58,13 @@ export function exportSpreadsheet(subject: "clients" | "shoots" | "payments"): P
   return exportFile(subject, "csv", async (studio) =>
     (await import("@/domain/transfer/spreadsheets"))[`${subject}Csv`](studio, currentFormats()),
   );
+}
+
+export function exportInvoices(invoices: Invoice[]): Promise<void> {
+  return exportFile("invoices", "csv", async (studio) => {
+    const { invoicesCsv } = await import("@/domain/transfer/spreadsheets");
+    return invoicesCsv(studio, invoices, nowAt(new Date()), currentFormats());
+  });
 }
 
 export function exportCalendar(shoot?: Shoot): Promise<void> {

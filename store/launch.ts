@@ -6,6 +6,7 @@ import { presence, watchPresence } from "@/services/sync/presence";
 import { createPostponer } from "@/utils/postponer";
 
 import { errorLog, inBackground } from "./errors";
+import { watchForRepeatedNumbers } from "./invoiceActions";
 import { account, autoSync, currentStudio, issuer, planner, services, sync } from "./planner";
 import { keepInStep } from "./sync/keepInStep";
 import { warmUp } from "./warmUp";
@@ -51,5 +52,6 @@ export function startApp(): void {
   keepInStep({ planner, sync, autoSync, services, presence });
   watchSmallStorage(() => inBackground(planner.flags.load().then(sync.refresh)));
   keepLaunchCacheFresh();
+  watchForRepeatedNumbers();
   void openApp(new Promise((resolve) => (onFirstScreen = resolve)));
 }

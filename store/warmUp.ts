@@ -2,6 +2,7 @@ import { checklistsOf } from "@/domain/checklists/attachments";
 import { accountOf } from "@/domain/clients/clientHistory";
 import { clientsMatching, findClients } from "@/domain/clients/clientList";
 import { editingQueue } from "@/domain/followUp/delivery";
+import { invoicesIn, invoicesMatching } from "@/domain/invoices/invoiceList";
 import { paymentsOf } from "@/domain/payments/balance";
 import { unpaidIn } from "@/domain/payments/unpaid";
 import { shootsIn } from "@/domain/shoots/shootList";
@@ -39,9 +40,11 @@ const FOR_LATER: Rehearsal[] = [
   (studio) => findClients(studio, ""),
   (studio) => accountOf(studio, ""),
   (studio) => movementsIn(studio, { to: "0" }),
+  invoicesIn,
   (studio) => readThrough(studio.client.rows(), (run) => clientsMatching(run, ANY_WORD)),
   (studio) => readThrough(studio.shoot.rows(), (run) => shootsMatching(studio, run, ANY_WORD)),
   (studio) => readThrough(studio.note.rows(), (run) => notesMatching(studio, run, ANY_WORD)),
+  (studio) => readThrough(studio.invoice.rows(), (run) => invoicesMatching(run, ANY_WORD)),
 ];
 
 /** Otherwise Today would build them all in one go, while it is being scrolled. */
@@ -49,7 +52,7 @@ export async function prepareToday(studio: Studio): Promise<void> {
   await inSlices(FOR_TODAY, ([rehearse]) => rehearse?.(studio), 1);
 }
 
-/** Spares Clients, Cash and a first search their wait. One step at a time, so that taps get in between. */
+/** Spares Clients, Cash, Invoices and a first search their wait. One step at a time, so that taps get in between. */
 export async function warmUp(currentStudio: () => Studio): Promise<void> {
   for (const rehearse of FOR_LATER) {
     await new Promise((resolve) => setTimeout(resolve, PAUSE));

@@ -66,6 +66,17 @@ export const anInvoice = (fields = {}) =>
     ...fields,
   });
 
+/** One that bills the shoot's price, due on its day. */
+export const invoiceFor = ({ id, date, price }, number, fields = {}) =>
+  anInvoice({
+    shootId: id,
+    number,
+    issuedOn: date,
+    total: price,
+    parts: [{ partId: "balance", title: "Balance", amount: price, dueOn: date }],
+    ...fields,
+  });
+
 export const studioOf = (...records) => withRecords(NEW_STUDIO, records);
 
 export const formats = createFormats({

@@ -31,6 +31,7 @@ export const SCREENS = [
   ["/notes/sample-note-0", "Edit note"],
   ["/reminders/new", "New reminder"],
   ["/reminders/sample-reminder-0", "Edit reminder"],
+  ["/invoices", "Invoices"],
   ["/statistics", "Statistics"],
   ["/statistics/unpaid", "Unpaid shoots"],
   ["/settings", "Settings"],

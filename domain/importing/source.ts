@@ -80,6 +80,8 @@ function tablePart(name: string, table: Table, hidden = false): Part {
       "This is a list of payments. They are imported with their shoots, or from a backup.",
     );
   }
+  if (table.header.includes("Credits invoice"))
+    throw new Refusal("This is a list of invoices. They come back from a backup only.");
   const suggested = !hidden && holdsShootsOrClients(name, table);
   return { format: "spreadsheet", name, suggested, table };
 }

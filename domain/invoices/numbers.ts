@@ -1,10 +1,10 @@
 import type { StringSchema } from "yup";
 
-import { groupBy, oncePer } from "@/utils/collections";
+import { groupBy, oncePer, sortedBy } from "@/utils/collections";
 import { derivedId } from "@/utils/derivedId";
 import { withoutInvisibleMarks } from "@/utils/invisibleMarks";
 import { fieldOf } from "@/utils/json";
-import { sortKey, withPlainDigits } from "@/utils/text";
+import { counted, sortKey, withPlainDigits } from "@/utils/text";
 
 import { Refusal } from "../edits";
 import { lengthProblem, textRule } from "../inputRules";
@@ -106,3 +106,14 @@ export const repeatedInvoices = derivedFrom(["invoice"], ({ invoice }): Readonly
 
 export const isRepeated = (studio: Studio, invoice: Invoice): boolean =>
   repeatedInvoices(studio).has(invoice);
+
+export function repeatsInWords(studio: Studio): string | undefined {
+  const numbers = new Set(Array.from(repeatedInvoices(studio), shownNumber));
+  const [first, ...others] = sortedBy(numbers, sortKey);
+  if (!first) return undefined;
+  const subject =
+    others.length > 0
+      ? `${first} and ${counted(others.length, "other number")} were`
+      : `${first} was`;
+  return `${subject} given out more than once, as happens when two studios are merged. Tell your accountant, or credit one invoice and issue it again.`;
+}

@@ -17,6 +17,7 @@ import { type CsvColumns, writeCsv } from "./csv";
 import { clientKeyOf } from "./rowKeys";
 import { asPhone, asText } from "./spreadsheetText";
 
+export { invoicesCsv } from "./invoicesCsv";
 export { shootsCsv } from "./shootsCsv";
 
 export function clientsCsv(studio: Studio, formats: Formats): Promise<string[]> {

@@ -7,10 +7,18 @@ import { ScrollPage } from "@/components/page/ScrollPage";
 import { TabHeader } from "@/components/page/TabHeader";
 import { PageTiles } from "@/components/PageTiles";
 import { Section } from "@/components/Section";
+import { hasInvoices } from "@/domain/invoices/invoiceList";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useStudio } from "@/hooks/usePlanner";
 
 export function MoreScreen(): ReactElement {
   const navigation = useAppNavigation();
+  const invoices = {
+    icon: "receipt",
+    label: "Invoices",
+    onPress: () => navigation.navigate("Invoices"),
+  } as const;
+  const studio = useStudio();
   return (
     <ScrollPage
       header={
@@ -58,6 +66,7 @@ export function MoreScreen(): ReactElement {
               label: "Enquiries",
               onPress: () => navigation.navigate("Enquiries"),
             },
+            ...(hasInvoices(studio) ? [invoices] : []),
             {
               icon: "pricetags",
               label: "Price list",
