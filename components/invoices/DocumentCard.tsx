@@ -7,7 +7,7 @@ import type { Formats } from "@/domain/formats";
 import { usePalette } from "@/hooks/usePalette";
 import { dotted, onLines } from "@/utils/text";
 
-import { Divider, FlatCard } from "../FlatCard";
+import { FlatCard } from "../FlatCard";
 import { Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
 
@@ -91,12 +91,12 @@ export function DocumentCard({ content, formats }: DocumentCardProps): ReactElem
             label={label}
             detail={onLines(
               description,
-              units && `${decimal(units.quantity)} × ${money(units.price)}`,
+              units && units.quantity !== 1 && `${decimal(units.quantity)} × ${money(units.price)}`,
             )}
             figure={money(amount)}
           />
         ))}
-        <Divider />
+        <View style={[styles.rule, { backgroundColor: palette.well }]} />
         {content.sums.map(({ label, amount, isTotal }) => (
           <Entry
             key={label}
@@ -132,5 +132,6 @@ const styles = StyleSheet.create({
   column: { flexGrow: 1, flexShrink: 1, flexBasis: 220, gap: 2 },
   balance: { padding: space.snug, borderRadius: radius.input },
   entry: { flexDirection: "row", flexWrap: "wrap", columnGap: space.snug },
+  rule: { height: 1 },
   label: { flexGrow: 1, flexBasis: "45%" },
 });

@@ -1,13 +1,12 @@
-import { onLines } from "@/utils/text";
+import { onLines, spoken } from "@/utils/text";
 
 import { createFormats, type Formats } from "../formats";
 import { type InvoiceDraft, isCreditNote, natureOf } from "../invoices/invoices";
-import { sumOfLines } from "../invoices/lines";
 import { type Hundredths, minus, negated, NO_MONEY, toHundredths, total, upTo } from "../money";
-import { lineTotal } from "../payments/bill";
+import { lineTotal, taxLabel } from "../payments/bill";
 import type { InvoicePart } from "../records";
 import type { ClientDocument, Sum } from "./document";
-import { partyInWords, sumsOf } from "./parts";
+import { partyInWords } from "./parts";
 
 // All of it comes from the invoice's own copy, and nothing from the studio or the device.
 
@@ -64,14 +63,20 @@ function headline(
   };
 }
 
+/** They add up from top to bottom, whether the tax is included or added. */
 function sumsOfInvoice(invoice: InvoiceDraft, formats: Formats): Sum[] {
-  const bill = { total: toHundredths(invoice.total), tax: toHundredths(invoice.taxAmount) };
-  const sum = sumOfLines(bill, invoice.tax);
-  const sums = sumsOf(
-    { ...bill, sum, beforeRefunds: bill.total, takenOff: NO_MONEY },
-    invoice.tax,
-    formats,
-  );
+  const [{ tax }, whole, taxed] = [
+    invoice,
+    toHundredths(invoice.total),
+    toHundredths(invoice.taxAmount),
+  ];
+  const sums: Sum[] = [{ label: "Total", amount: whole, isTotal: true }];
+  if (tax) {
+    sums.unshift(
+      { label: `Without ${tax.name}`, amount: minus(whole, taxed) },
+      { label: spoken(taxLabel(tax, formats), !tax.added && "in the prices"), amount: taxed },
+    );
+  }
   if (invoice.prepaid === 0) return sums;
   return [
     ...sums,

@@ -59,9 +59,9 @@ test("tax is worked out once, on the sum", () => {
 test("included tax shows with the amount before it, and no tax shows none", () => {
   const taxed = billedJob({ price: 3999, tax: vat(25, false) }).invoice();
   assert.deepEqual(sumsIn(taxed), [
-    ["Total", 399_900],
-    ["Includes VAT 25%", 79_980],
     ["Without VAT", 319_920],
+    ["VAT 25%, in the prices", 79_980],
+    ["Total", 399_900],
   ]);
   assert.equal(invoiceAsDocument(taxed).title, "Tax invoice");
   assert.doesNotMatch(printed(billedJob({ price: 3999 }).invoice()), /tax|VAT/i);
@@ -136,6 +136,14 @@ test("an invoice's days hold on its shoot, also when that is only planned, or mo
     ],
   );
   assert.deepEqual([mismatchOf(job), ...job.states(invoice, again)], ["", "credited", "open"]);
+});
+
+test("a late deposit makes an invoice overdue only if it is the whole of it", () => {
+  const stateWith = (deposit) => {
+    const job = billedJob({ price: 800, deposit, date: "2027-09-01" });
+    return job.standing(job.invoice(), "2027-07-01").state;
+  };
+  assert.deepEqual([stateWith(200), stateWith(800)], ["open", "overdue"]);
 });
 
 test("no invoice is due before its own date, or asks for what is paid", () => {

@@ -161,6 +161,11 @@ export function latestDepositDay(studio: Studio, shoot: Shoot): Day {
 
 export const unpaidOf = (parts: Part[]): Hundredths => total(parts, ({ unpaid }) => unpaid);
 
+/** One that is the whole of its invoice has no later part to wait for. */
+const isOpeningDeposit = (part: Part, parts: Part[]): boolean =>
+  part.what === "deposit" &&
+  parts.some((other) => other !== part && other.invoiceId === part.invoiceId);
+
 export function standingOf(studio: Studio, shoot: Shoot, now: Now): Standing {
   const [balance, today] = [balanceOf(studio, shoot), todayFor(shoot, now)];
   const agreed = isActive(shoot) ? agreedParts(studio, shoot, balance) : [];
@@ -170,9 +175,9 @@ export function standingOf(studio: Studio, shoot: Shoot, now: Now): Standing {
   const open = parts.filter(({ unpaid }) => unpaid > 0);
   const partsDue = isPencilledIn ? [] : open.filter(({ dueOn }) => dueOn <= today);
   const late = unpaidOf(partsDue.filter(({ dueOn }) => dueOn < today));
-  const isBeyondDeposit = (isInvoiced ? parts : agreed).some(
-    ({ what, dueOn }) => what !== "deposit" && dueOn < today,
-  );
+  const isBeyondDeposit = isInvoiced
+    ? parts.some((part) => part.dueOn < today && !isOpeningDeposit(part, parts))
+    : agreed.some(({ what, dueOn }) => what !== "deposit" && dueOn < today);
   return {
     next: open[0],
     dueNext: unpaidOf(open.filter(({ dueOn }) => dueOn === open[0]?.dueOn)),
