@@ -2,7 +2,8 @@ import { checklistsOf } from "@/domain/checklists/attachments";
 import { accountOf } from "@/domain/clients/clientHistory";
 import { clientsMatching, findClients } from "@/domain/clients/clientList";
 import { editingQueue } from "@/domain/followUp/delivery";
-import { invoicesIn, invoicesMatching } from "@/domain/invoices/invoiceList";
+import { invoicesIn, invoicesMatching, possiblyUnpaid } from "@/domain/invoices/invoiceList";
+import { repeatedInvoices } from "@/domain/invoices/numbers";
 import { paymentsOf } from "@/domain/payments/balance";
 import { unpaidIn } from "@/domain/payments/unpaid";
 import { shootsIn } from "@/domain/shoots/shootList";
@@ -41,6 +42,8 @@ const FOR_LATER: Rehearsal[] = [
   (studio) => accountOf(studio, ""),
   (studio) => movementsIn(studio, { to: "0" }),
   invoicesIn,
+  possiblyUnpaid,
+  repeatedInvoices,
   (studio) => readThrough(studio.client.rows(), (run) => clientsMatching(run, ANY_WORD)),
   (studio) => readThrough(studio.shoot.rows(), (run) => shootsMatching(studio, run, ANY_WORD)),
   (studio) => readThrough(studio.note.rows(), (run) => notesMatching(studio, run, ANY_WORD)),

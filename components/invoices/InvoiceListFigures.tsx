@@ -2,14 +2,20 @@ import type { ReactElement } from "react";
 
 import { invoiceTotals } from "@/domain/invoices/invoiceList";
 import type { Invoice } from "@/domain/records";
-import { useNow } from "@/hooks/useClock";
+import type { Now } from "@/domain/time";
 import { useStudio } from "@/hooks/usePlanner";
 import { formatsFor } from "@/store/formats";
 
 import { FigureTile, TilePair } from "../FigureTile";
 
-export function InvoiceListFigures({ invoices }: { invoices: Invoice[] }): ReactElement[] {
-  return invoiceTotals(useStudio(), invoices, useNow()).map(
+export function InvoiceListFigures({
+  invoices,
+  now,
+}: {
+  invoices: Invoice[];
+  now: Now;
+}): ReactElement[] {
+  return invoiceTotals(useStudio(), invoices, now).map(
     ({ currency, total, remaining, overdue }) => {
       const { money } = formatsFor(currency);
       return (

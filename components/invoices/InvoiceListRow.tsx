@@ -4,8 +4,8 @@ import { isCreditNote, natureOf } from "@/domain/invoices/invoices";
 import { invoiceStanding } from "@/domain/invoices/invoiceState";
 import { isRepeated, shownNumber } from "@/domain/invoices/numbers";
 import type { Invoice } from "@/domain/records";
+import type { Now } from "@/domain/time";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useNow } from "@/hooks/useClock";
 import { useStudio } from "@/hooks/usePlanner";
 import { formatsFor } from "@/store/formats";
 import { capitalised, dotted, spoken } from "@/utils/text";
@@ -16,11 +16,11 @@ import { Tag } from "../Tag";
 import { Caption } from "../Txt";
 import { InvoiceTag } from "./InvoiceTag";
 
-export function InvoiceListRow({ invoice }: { invoice: Invoice }): ReactElement {
+export function InvoiceListRow({ invoice, now }: { invoice: Invoice; now: Now }): ReactElement {
   const navigation = useAppNavigation();
   const studio = useStudio();
   const { money, shortDay } = formatsFor(invoice.currency);
-  const { state, total, remaining, dueOn } = invoiceStanding(studio, invoice, useNow());
+  const { state, total, remaining, dueOn } = invoiceStanding(studio, invoice, now);
   const status = isCreditNote(invoice) ? natureOf(invoice) : capitalised(state);
   const left = remaining > 0 && remaining < total && `${money(remaining)} owed`;
   const repeated = isRepeated(studio, invoice) && "Repeated number";

@@ -2,7 +2,7 @@ import { groupBy, oncePer } from "@/utils/collections";
 import { ordering } from "@/utils/indexes";
 import { matches, searchable, termsOf } from "@/utils/search";
 
-import { type Hundredths, toHundredths, total } from "../money";
+import { type Hundredths, NO_MONEY, toHundredths, total } from "../money";
 import { unpaidIn } from "../payments/unpaid";
 import type { Invoice } from "../records";
 import type { DayRange } from "../shoots/shootList";
@@ -51,51 +51,46 @@ export function invoicesMatching(invoices: Invoice[], query: string): Invoice[] 
   return terms.length > 0 ? invoices.filter((each) => matches(terms, textOf(each))) : invoices;
 }
 
-const shootsOwingOrCredited = derivedFrom(
-  ["shoot", "extra", "payment", "invoice"],
-  (studio) =>
-    new Set([
-      ...unpaidIn(studio).map(({ id }) => id),
-      ...studio.invoice
-        .rows()
-        .filter(isCreditNote)
-        .map(({ shootId }) => shootId),
-    ]),
-);
+/** All others are paid. They are nearly all of a long list, so their payment plans are never worked out. */
+export const possiblyUnpaid = derivedFrom(["shoot", "extra", "payment", "invoice"], (studio) => {
+  const invoices = studio.invoice.rows();
+  const owingOrCredited = new Set([
+    ...unpaidIn(studio).map(({ id }) => id),
+    ...invoices.filter(isCreditNote).map(({ shootId }) => shootId),
+  ]);
+  return invoices.filter((invoice) => {
+    const shoot = studio.shoot.get(invoice.shootId);
+    return !shoot || !isActive(shoot) || invoice.total <= 0 || owingOrCredited.has(shoot.id);
+  });
+});
 
-/** True of nearly all of a long list, and quick to tell without the shoot's payment plan. */
-function isPlainlyPaid(studio: Studio, invoice: Invoice): boolean {
-  const shoot = studio.shoot.get(invoice.shootId);
-  if (!shoot || !isActive(shoot)) return false;
-  return invoice.total > 0 && !shootsOwingOrCredited(studio).has(shoot.id);
-}
+/** Kept from one filter or keystroke to the next. */
+const standingsIn = oncePer((studio: Studio) =>
+  oncePer(
+    (now: Now) =>
+      new Map(possiblyUnpaid(studio).map((each) => [each, invoiceStanding(studio, each, now)])),
+  ),
+);
 
 /** Newest first. Open includes overdue, and only "all" has credit notes. */
 export function findInvoices(studio: Studio, search: InvoiceSearch, now: Now): Invoice[] {
   const { filter, query } = search;
   const found = invoicesMatching(invoicesIn(studio, search).reverse(), query);
   if (filter === "all") return found;
-  return found.filter((invoice) =>
-    STATES[filter].includes(
-      isPlainlyPaid(studio, invoice) ? "paid" : invoiceStanding(studio, invoice, now).state,
-    ),
-  );
+  const standings = standingsIn(studio)(now);
+  return found.filter((each) => STATES[filter].includes(standings.get(each)?.state ?? "paid"));
 }
 
 /** One for each currency, since an invoice keeps the one that it was issued in. */
 export function invoiceTotals(studio: Studio, invoices: Invoice[], now: Now): InvoiceTotals[] {
+  const standings = standingsIn(studio)(now);
   return Array.from(
     groupBy(invoices, ({ currency }) => currency),
-    ([currency, inCurrency]) => {
-      const standings = inCurrency
-        .filter((invoice) => !isPlainlyPaid(studio, invoice))
-        .map((invoice) => invoiceStanding(studio, invoice, now));
-      return {
-        currency,
-        total: total(inCurrency, (invoice) => toHundredths(invoice.total)),
-        remaining: total(standings, ({ remaining }) => remaining),
-        overdue: total(standings, ({ overdue }) => overdue),
-      };
-    },
+    ([currency, inCurrency]) => ({
+      currency,
+      total: total(inCurrency, (each) => toHundredths(each.total)),
+      remaining: total(inCurrency, (each) => standings.get(each)?.remaining ?? NO_MONEY),
+      overdue: total(inCurrency, (each) => standings.get(each)?.overdue ?? NO_MONEY),
+    }),
   );
 }

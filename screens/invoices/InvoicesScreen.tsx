@@ -79,13 +79,13 @@ export function InvoicesScreen(): ReactElement {
             )}
           </Row>
           {period && <PeriodPicker period={period} onChange={setPeriod} />}
-          <InvoiceListFigures invoices={invoices} />
+          <InvoiceListFigures invoices={invoices} now={now} />
         </>
       }
       items={invoices}
       resetKey={filter + query}
       headingOf={({ issuedOn }) => formats.month(issuedOn)}
-      renderRow={(invoice) => <InvoiceListRow invoice={invoice} />}
+      renderRow={(invoice) => <InvoiceListRow invoice={invoice} now={now} />}
       empty={
         <NothingHere icon="receipt" {...(period || query.trim() ? NONE_FOUND : NONE[filter])} />
       }
