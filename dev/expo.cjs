@@ -1,4 +1,5 @@
-// Expo's command line, with no account, no telemetry and no need for the internet.
+// Expo's command line, with no telemetry. It needs no account and no internet, and only
+// `npm run dev` ever takes it online.
 process.env.EXPO_OFFLINE ??= "1";
 process.env.EXPO_NO_TELEMETRY ??= "1";
 

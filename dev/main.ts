@@ -1,13 +1,13 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createServer } from "node:http";
-import { join } from "node:path";
 
 import { lanNetwork } from "lan-network";
 import { pino } from "pino";
 
 import { openPostgresStore } from "@/server/postgres/postgresStore";
 
+import { EXPO_CLI, offlineSetting } from "./expoAccount";
 import { createMemoryStore } from "./standIn/memoryStore";
 import { createStandIn, TEST_LOGIN } from "./standIn/standIn";
 
@@ -31,11 +31,13 @@ async function main(): Promise<void> {
   });
   await once(createServer(app).listen(port, process.env.HOST), "listening");
   const serverUrl = `http://${process.env.HOST ?? (await lanNetwork()).address}:${port}`;
+  const offline = await offlineSetting(process.env);
 
   console.log(`
   Shutterday      http://localhost:${APP_PORT}, or the QR code in Expo Go
   Sync server     ${serverUrl}, with its data in ${databaseUrl ? "PostgreSQL" : "memory"}
   Its switches    http://localhost:${port}/switches
+  Expo            ${offline === "0" ? "online: sign in to Expo Go with the same account" : "offline: an iPhone needs the internet and `npx expo login` first"}
 
   For a sample studio, open More > Settings > Sign in, and enter ${TEST_LOGIN}.
   The code is printed here.
@@ -43,16 +45,10 @@ async function main(): Promise<void> {
 
   const bundler = spawn(
     process.execPath,
-    [
-      join(__dirname, "expo.cjs"),
-      "start",
-      "--port",
-      APP_PORT,
-      ...(staysLocal ? ["--localhost"] : []),
-    ],
+    [EXPO_CLI, "start", "--port", APP_PORT, ...(staysLocal ? ["--localhost"] : [])],
     {
       stdio: "inherit",
-      env: { EXPO_PUBLIC_API_URL: serverUrl, ...process.env },
+      env: { EXPO_PUBLIC_API_URL: serverUrl, ...process.env, EXPO_OFFLINE: offline },
     },
   );
   for (const signal of ["SIGINT", "SIGTERM"] as const)
