@@ -3,9 +3,8 @@
 require("@shopify/flash-list/jestSetup");
 
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: () => require("./sqlite").openSqlite() }));
-jest.mock("expo-contacts", () => ({
-  Contact: { presentPicker: jest.fn() },
-  ContactField: {},
+jest.mock("expo-contacts/legacy", () => ({
+  presentContactPickerAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
 }));
 jest.mock("expo-sms", () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));

@@ -19,14 +19,20 @@ test("what a user typed can add nothing to a link", () => {
   );
   assert.equal(
     directionsLink(
-      { location: "Pier", coordinates: { latitude: 1.5, longitude: -2, zone: "Africa/Accra" } },
+      { location: "Pier", coordinates: { latitude: 1.505, longitude: -2, zone: "Africa/Accra" } },
       "apple",
     ),
-    "https://maps.apple.com/?daddr=1.5%2C-2",
+    "https://maps.apple.com/?daddr=1.505%2C-2",
   );
   assert.deepEqual(["@mara.lind", "tiktok.example/@mara", "javascript:alert(1)"].map(socialLink), [
     "https://www.instagram.com/mara.lind",
     "https://tiktok.example/@mara",
     undefined,
   ]);
+});
+
+test("directions go by a place's name where its coordinates could be a kilometre out", () => {
+  const coordinates = { latitude: 59.33, longitude: 18.07 };
+  assert.equal(directionsLink({ location: "Pier", coordinates }, "android"), "geo:0,0?q=Pier");
+  assert.equal(directionsLink({ coordinates }, "android"), "geo:0,0?q=59.33%2C18.07");
 });

@@ -1,4 +1,4 @@
-import { degreesInWords } from "../places/coordinates";
+import { degreesInWords, isRough } from "../places/coordinates";
 import type { Booking } from "../records";
 import { normalizePhone } from "./phones";
 
@@ -49,7 +49,8 @@ export function directionsLink(
   { coordinates, location }: Destination,
   maps: "apple" | "android",
 ): string | undefined {
-  const destination = escaped(degreesInWords(coordinates).replace(" ", "") || location || "");
+  const byName = location && (!coordinates || isRough(coordinates));
+  const destination = escaped(byName ? location : degreesInWords(coordinates).replace(" ", ""));
   if (!destination) return undefined;
   return maps === "android"
     ? `geo:0,0?q=${destination}`

@@ -66,6 +66,14 @@ export function coordinatesInWords(place: Coordinates | undefined): string {
   return degreesInWords(place) + (place?.zone ? ` (${place.zone})` : "");
 }
 
+/** To two decimals, about a kilometre: enough for the sun, but not to find a door. */
+export function roughly({ latitude, longitude }: Coordinates): Coordinates {
+  return { latitude: Number(latitude.toFixed(2)), longitude: Number(longitude.toFixed(2)) };
+}
+
+export const isRough = (place: Coordinates): boolean =>
+  degreesInWords(place) === degreesInWords(roughly(place));
+
 /** Coordinates as they were typed, and what the place was called then. */
 export interface NamedPlace {
   location: string;
