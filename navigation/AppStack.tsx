@@ -26,6 +26,7 @@ import { PeopleScreen } from "@/screens/people/PeopleScreen";
 import { PackageEditorScreen } from "@/screens/priceList/PackageEditorScreen";
 import { PriceListScreen } from "@/screens/priceList/PriceListScreen";
 import { PasteRowsScreen } from "@/screens/runSheets/PasteRowsScreen";
+import { AboutScreen } from "@/screens/settings/AboutScreen";
 import { AppSettingsScreen } from "@/screens/settings/AppSettingsScreen";
 import { ErrorLogScreen } from "@/screens/settings/ErrorLogScreen";
 import { RecentlyDeletedScreen } from "@/screens/settings/RecentlyDeletedScreen";
@@ -37,6 +38,7 @@ import { ShootScreen } from "@/screens/shoots/ShootScreen";
 import { ExpenseEditorScreen } from "@/screens/statistics/ExpenseEditorScreen";
 import { StatisticsScreen } from "@/screens/statistics/StatisticsScreen";
 import { UnpaidScreen } from "@/screens/statistics/UnpaidScreen";
+import { DeleteAccountScreen } from "@/screens/sync/DeleteAccountScreen";
 import { SignInScreen } from "@/screens/sync/SignInScreen";
 import { VersionsScreen } from "@/screens/sync/VersionsScreen";
 import { ExportScreen } from "@/screens/transfer/ExportScreen";
@@ -90,12 +92,14 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
         <Pages.Screen name="Export" component={ExportScreen} />
         <Pages.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
         <Pages.Screen name="ErrorLog" component={ErrorLogScreen} />
+        <Pages.Screen name="About" component={AboutScreen} />
         <Pages.Screen name="MiniDays" component={MiniDaysScreen} />
         <Pages.Screen name="MiniDay" component={MiniDayScreen} />
         <Pages.Screen name="Attention" component={AttentionScreen} />
         <Pages.Screen name="EditingQueue" component={EditingQueueScreen} />
         <Pages.Group screenOptions={editorOptions}>
           <Pages.Screen name="SignIn" component={SignInScreen} />
+          <Pages.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Pages.Screen name="NewShoot" component={NewShootScreen} />
           <Pages.Screen name="EditShoot" component={EditShootScreen} />
           <Pages.Screen name="NewEnquiry" component={EnquiryEditorScreen} />

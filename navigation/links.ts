@@ -1,7 +1,7 @@
 import type { LinkingOptions } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 
-import type { AppRoutes } from "./routes";
+import { type AppRoutes, PUBLIC_PATHS } from "./routes";
 
 export const links: LinkingOptions<AppRoutes> = {
   prefixes: [createURL("/"), "shutterday://"],
@@ -60,6 +60,7 @@ export const links: LinkingOptions<AppRoutes> = {
       Export: "export",
       RecentlyDeleted: "settings/recently-deleted",
       ErrorLog: "settings/error-log",
+      ...PUBLIC_PATHS,
       MiniDays: "mini-sessions",
       MiniDay: "mini-sessions/:id",
       NewMiniDay: "mini-sessions/new",

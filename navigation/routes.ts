@@ -57,6 +57,8 @@ export type AppRoutes = {
   Export: undefined;
   RecentlyDeleted: undefined;
   ErrorLog: undefined;
+  About: undefined;
+  DeleteAccount: undefined;
   MiniDays: undefined;
   MiniDay: { id: string };
   NewMiniDay: { date?: string } | undefined;
@@ -67,6 +69,9 @@ export type AppRoutes = {
   NewExpense: { shootId?: string } | undefined;
   EditExpense: { id: string };
 };
+
+/** The stores' listings link to these, so they must not change. */
+export const PUBLIC_PATHS = { About: "privacy", DeleteAccount: "delete-account" };
 
 export type RouteProps<Name extends keyof AppRoutes> = NativeStackScreenProps<AppRoutes, Name>;
 

@@ -71,11 +71,14 @@ export const accountTasks = createStore<Partial<Record<AccountTask, "working" | 
   () => ({}),
 );
 
+const sayOutcomeIsUnknown = (): void =>
+  showToast("The sync server gave no answer, so the outcome is unknown. Finding out…");
+
 async function askThen(question: Confirmation, task: AccountTask, done: string): Promise<void> {
   if (accountTasks.getState()[task] || !(await askToConfirm(question))) return;
   function onUnknown(): void {
     accountTasks.setState({ [task]: "unknown" });
-    showToast("The sync server gave no answer, so the outcome is unknown. Finding out…");
+    sayOutcomeIsUnknown();
   }
   accountTasks.setState({ [task]: "working" });
   showToast(
@@ -105,16 +108,20 @@ export function askAndSignOutOthers(): Promise<void> {
   );
 }
 
+const DELETE_ACCOUNT: Confirmation = {
+  title: "Delete your account?",
+  message:
+    "Everything on the server is removed for good, and all devices are signed out. Each keeps its own data.",
+  label: "Delete account",
+  destroys: true,
+};
+
 export function askAndDeleteAccount(): Promise<void> {
-  return askThen(
-    {
-      title: "Delete your account?",
-      message:
-        "Everything on the server is removed for good, and all devices are signed out. Each keeps its own data.",
-      label: "Delete account",
-      destroys: true,
-    },
-    "deleteAccount",
-    "Account deleted",
-  );
+  return askThen(DELETE_ACCOUNT, "deleteAccount", "Account deleted");
+}
+
+export async function askAndDeleteByCode(email: string, code: string): Promise<void> {
+  if (!(await askToConfirm(DELETE_ACCOUNT)))
+    throw new Refusal("Nothing was deleted. The code has not been used.");
+  await account.deleteByCode(email, code, sayOutcomeIsUnknown);
 }

@@ -3,7 +3,6 @@ import { object } from "yup";
 
 import { textRule } from "@/domain/inputRules";
 import { useEditor } from "@/hooks/useEditor";
-import { signIn } from "@/store/accountActions";
 import { whyNotSaved } from "@/store/perform";
 import { account } from "@/store/planner";
 import { showToast } from "@/store/toasts";
@@ -22,17 +21,26 @@ const schema = object({
   code: textRule((text) => !codeIn(text) && "Enter the six digits from the e-mail."),
 });
 
+/** What the code is for. */
+export interface CodeAction {
+  label: string;
+  busyLabel: string;
+  destroys?: boolean;
+  run(email: string, code: string): Promise<void>;
+}
+
 interface CodeStepProps {
   email: string;
+  action: CodeAction;
   onOtherAddress(): void;
   onDone(): void;
 }
 
-export function CodeStep({ email, onOtherAddress, onDone }: CodeStepProps): ReactElement {
+export function CodeStep({ email, action, onOtherAddress, onDone }: CodeStepProps): ReactElement {
   const { form, save, busy, failure } = useEditor({
     schema,
     initial: { code: "" },
-    store: ({ code }) => signIn(email, codeIn(code)),
+    store: ({ code }) => action.run(email, codeIn(code)),
     onStored: onDone,
   });
 
@@ -55,7 +63,12 @@ export function CodeStep({ email, onOtherAddress, onDone }: CodeStepProps): Reac
         onSubmitEditing={save}
         problem={failure}
       />
-      <PillButton main label={busy ? "Signing in…" : "Sign in"} onPress={save} />
+      <PillButton
+        main={!action.destroys}
+        destroys={action.destroys}
+        label={busy ? action.busyLabel : action.label}
+        onPress={save}
+      />
       <Row wrap apart>
         <LinkButton label="Resend code" onPress={resend} />
         <LinkButton label="Change address" onPress={onOtherAddress} />

@@ -8,7 +8,6 @@ import { account } from "@/store/planner";
 
 import { TextField } from "../form/TextField";
 import { PillButton } from "../PillButton";
-import { Txt } from "../Txt";
 
 const schema = object({ email: textRule((text) => !readEmail(text) && NOT_AN_ADDRESS) });
 
@@ -26,10 +25,6 @@ export function EmailStep({ suggested, onSent }: EmailStepProps): ReactElement {
   });
   return (
     <>
-      <Txt variant="title">Sync your devices</Txt>
-      <Txt color="quiet">
-        We e-mail you a code, so there is no password. Use the same address on each device.
-      </Txt>
       <TextField
         control={form.control}
         name="email"

@@ -47,6 +47,8 @@ export const SCREENS = [
   ["/export", "Export"],
   ["/settings/recently-deleted", "Recently deleted"],
   ["/settings/error-log", "Error log"],
+  ["/privacy", "About"],
+  ["/delete-account", "Delete account"],
   ["/mini-sessions", "Mini-session days"],
   ["/mini-sessions/sample-miniDay-0", "Mini-sessions"],
   ["/mini-sessions/new", "Mini-session day"],

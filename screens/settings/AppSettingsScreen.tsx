@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { RowCard } from "@/components/FlatCard";
 import { IconRow } from "@/components/IconRow";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TopBar } from "@/components/page/TopBar";
@@ -61,6 +62,14 @@ export function AppSettingsScreen({ navigation }: RouteProps<"Settings">): React
         />
         <IconRow icon="trash" title="Delete all local data" destroys onPress={askAndEraseDevice} />
       </RowSection>
+      <RowCard>
+        <IconRow
+          icon="information-circle"
+          title="About"
+          detail="Version and privacy"
+          onPress={() => navigation.navigate("About")}
+        />
+      </RowCard>
     </ScrollPage>
   );
 }

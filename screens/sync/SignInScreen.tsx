@@ -1,31 +1,23 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
-import { FormScroller } from "@/components/keyboard";
-import { columnStyle, PageFrame } from "@/components/page/PageFrame";
+import { PageFrame } from "@/components/page/PageFrame";
 import { TopBar } from "@/components/page/TopBar";
-import { Stack } from "@/components/Stack";
-import { CodeStep } from "@/components/sync/CodeStep";
-import { EmailStep } from "@/components/sync/EmailStep";
+import { MailedCodeSteps } from "@/components/sync/MailedCodeSteps";
 import { useSync } from "@/hooks/useSync";
 import type { RouteProps } from "@/navigation/routes";
+import { signIn } from "@/store/accountActions";
 
 export function SignInScreen({ navigation }: RouteProps<"SignIn">): ReactElement {
-  const [step, setStep] = useState({ email: useSync("email") ?? "", sent: false });
+  const email = useSync("email");
   return (
     <PageFrame header={<TopBar title="Sign in" closes />}>
-      <FormScroller keyboardShouldPersistTaps="handled">
-        <Stack gap="md" style={columnStyle}>
-          {step.sent ? (
-            <CodeStep
-              email={step.email}
-              onOtherAddress={() => setStep({ ...step, sent: false })}
-              onDone={() => navigation.isFocused() && navigation.goBack()}
-            />
-          ) : (
-            <EmailStep suggested={step.email} onSent={(email) => setStep({ email, sent: true })} />
-          )}
-        </Stack>
-      </FormScroller>
+      <MailedCodeSteps
+        title="Sync your devices"
+        intro="We e-mail you a code, so there is no password. Use the same address on each device."
+        suggestedEmail={email}
+        action={{ label: "Sign in", busyLabel: "Signing in…", run: signIn }}
+        onDone={() => navigation.isFocused() && navigation.goBack()}
+      />
     </PageFrame>
   );
 }

@@ -27,6 +27,8 @@ export interface Account {
   /** These two call back after a timeout, and then go on to find out what happened. */
   signOutOthers(onUnknown: () => void): Promise<void>;
   deleteAccount(onUnknown: () => void): Promise<void>;
+  /** Deletes the account that was mailed this code. Nothing on this device is read or written. */
+  deleteByCode(email: string, code: string, onUnknown: () => void): Promise<void>;
   /** Signs out and empties the device. No delete reaches the server. */
   eraseDevice(): Promise<void>;
 }
@@ -123,6 +125,16 @@ export function createAccount(
       // This device now holds what may be the only copy.
       await storage.transact((transaction) => transaction.flagAll());
       await planner.flags.set({ lastSyncAt: null });
+    },
+    async deleteByCode(email, code, onUnknown) {
+      const token = await api.verify(email, code, attemptId);
+      try {
+        await callAndFindOut((isRepeat) => deleteOnServer(token, isRepeat), onUnknown);
+      } catch (error) {
+        revoke(token);
+        if (!(error instanceof Refusal)) throw error;
+        throw new Refusal(`${error.message} Another try needs a new code.`);
+      }
     },
     async eraseDevice() {
       await signOut();
