@@ -12,13 +12,13 @@ export const PRIVACY_POLICY: { topic: string; paragraphs: string[] }[] = [
     paragraphs: [
       "The sync server keeps your e-mail address and a copy of your studio, to pass between your devices: clients and their details, shoots, places, money, notes and the rest.",
       "The copy is not encrypted there, so whoever hosts the server can read it. Their mail service sees your address and your sign-in codes.",
-      "To stop strangers guessing a code, the server remembers for a year, in scrambled form, the networks that you signed in from.",
+      "To stop strangers guessing a code, the server remembers for a year, in scrambled form, the networks that you signed in from, even if you delete your account.",
     ],
   },
   {
     topic: "If you use your phone's calendar",
     paragraphs: [
-      "Once you switch it on, your shoots are copied there with clients' names, times and places, but no money or notes. That calendar's provider, and anyone you share it with, can read them.",
+      "Once you switch it on, your shoots are copied there with clients' names, times and places, but no money or notes. So is time off, with its reason. That calendar's provider, and anyone you share it with, can read them.",
       "Busy times from your other calendars are only shown. They are never stored or synced.",
     ],
   },
