@@ -18,6 +18,21 @@ const SETTLING = { duration: 160 };
 /** Screen readers take over swipes, so they get Delete as an action. */
 const SPOKEN_ACTIONS = [{ name: "delete", label: "Delete" }];
 
+function shiftAfter(distance: number, wasOpen: boolean): number {
+  "worklet";
+  return Math.min(Math.max(distance - (wasOpen ? BUTTON_WIDTH : 0), -BUTTON_WIDTH), 0);
+}
+
+function opensAfter(distance: number, wasOpen: boolean): boolean {
+  "worklet";
+  return shiftAfter(distance, wasOpen) < -BUTTON_WIDTH / 2;
+}
+
+function slideTo(open: boolean): number {
+  "worklet";
+  return withTiming(open ? -BUTTON_WIDTH : 0, SETTLING);
+}
+
 let swipedLast: { id: string; close(): void } | undefined;
 
 /** One row is open at a time. Kept outside React, so that no row subscribes to the others. */
@@ -52,21 +67,25 @@ export function SwipeToDelete({
   if (swiped && swiped.id !== id) setSwiped(undefined);
   useLayoutEffect(() => shift.set(0), [id, shift]);
 
-  const shiftAfter = (distance: number): number =>
-    Math.min(Math.max(distance - (open ? BUTTON_WIDTH : 0), -BUTTON_WIDTH), 0);
-
   function settle(opens: boolean): void {
-    shift.set(withTiming(opens ? -BUTTON_WIDTH : 0, SETTLING));
+    shift.set(slideTo(opens));
     setSwiped({ id, open: opens });
   }
 
   const swipe = useSidewaysSwipe({
+    follow: (distance) => {
+      "worklet";
+      shift.set(shiftAfter(distance, open));
+    },
+    release: (distance) => {
+      "worklet";
+      shift.set(slideTo(opensAfter(distance, open)));
+    },
     onStart: () => {
       closeOtherRow(id, () => settle(false));
       setSwiped({ id, open });
     },
-    onMove: (distance) => shift.set(shiftAfter(distance)),
-    onEnd: (distance) => settle(shiftAfter(distance) < -BUTTON_WIDTH / 2),
+    onEnd: (distance) => setSwiped({ id, open: opensAfter(distance, open) }),
   });
 
   function closeAndDelete(): void {

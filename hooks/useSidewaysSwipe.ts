@@ -1,10 +1,14 @@
 import { useRef } from "react";
+import { Platform } from "react-native";
 import { usePanGesture } from "react-native-gesture-handler";
+import { scheduleOnRN } from "react-native-worklets";
 
+/** Distances are from where the swipe was recognised, and negative to the left. */
 interface SwipeHandlers {
+  /** A worklet, as is `release`: they move the view on the UI thread, however busy JavaScript is. */
+  follow(distance: number): void;
+  release(distance: number): void;
   onStart?(): void;
-  /** Distances are from where the swipe was recognised, and negative to the left. */
-  onMove(distance: number): void;
   onEnd(distance: number): void;
 }
 
@@ -14,22 +18,35 @@ interface Swipe {
   isUnderWay(): boolean;
 }
 
-export function useSidewaysSwipe({ onStart, onMove, onEnd }: SwipeHandlers): Swipe {
+export function useSidewaysSwipe({ follow, release, onStart, onEnd }: SwipeHandlers): Swipe {
   const underWay = useRef(false);
+  function start(): void {
+    underWay.current = true;
+    onStart?.();
+  }
+  function end(distance: number): void {
+    onEnd(distance);
+    setTimeout(() => (underWay.current = false));
+  }
   const gesture = usePanGesture({
-    // These callbacks set React state and a ref, so they must never be sent to the UI thread.
-    disableReanimated: true,
+    // A browser has one thread, so there Reanimated would only make each row dearer.
+    disableReanimated: Platform.select({ web: true }),
     activeOffsetX: [-12, 12],
     failOffsetY: [-16, 16],
     onActivate: () => {
-      underWay.current = true;
-      onStart?.();
+      "worklet";
+      scheduleOnRN(start);
     },
-    onUpdate: ({ translationX }) => onMove(translationX),
+    onUpdate: ({ translationX }) => {
+      "worklet";
+      follow(translationX);
+    },
     onDeactivate: ({ translationX, canceled }) => {
+      "worklet";
       // Android's back gesture starts as a swipe, which the system then cancels.
-      onEnd(canceled ? 0 : translationX);
-      setTimeout(() => (underWay.current = false));
+      const distance = canceled ? 0 : translationX;
+      release(distance);
+      scheduleOnRN(end, distance);
     },
   });
   return { gesture, isUnderWay: () => underWay.current };

@@ -15,6 +15,7 @@ import { DayGrid, type DayGridProps, SIX_WEEKS_HEIGHT } from "./DayGrid";
 import { MonthChooser, ZoomTitle } from "./MonthChooser";
 
 const TURNING_DISTANCE = 40;
+const SETTLING = { duration: 160 };
 
 interface MonthCardProps extends DayGridProps {
   onMonthChange(month: Month): void;
@@ -31,13 +32,19 @@ function SwipedGrid({
 }: MonthCardProps): ReactElement {
   const shift = useSharedValue(0);
   const swipe = useSidewaysSwipe({
-    onMove: (distance) => shift.set(distance / 3),
+    follow: (distance) => {
+      "worklet";
+      shift.set(distance / 3);
+    },
+    release: () => {
+      "worklet";
+      shift.set(withTiming(0, SETTLING));
+    },
     onEnd: (distance) => {
-      if (Math.abs(distance) > TURNING_DISTANCE) {
-        onMonthChange(monthsAfter(month, distance < 0 ? 1 : -1));
-        shift.set(-distance / 3);
-      }
-      shift.set(withTiming(0, { duration: 160 }));
+      if (Math.abs(distance) <= TURNING_DISTANCE) return;
+      onMonthChange(monthsAfter(month, distance < 0 ? 1 : -1));
+      shift.set(-distance / 3);
+      shift.set(withTiming(0, SETTLING));
     },
   });
   const shifted = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
