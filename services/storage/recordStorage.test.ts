@@ -2,7 +2,7 @@ import "fake-indexeddb/auto";
 
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { mkdtempSync, readFileSync, rmSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync, statSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { describe, test } from "node:test";
@@ -129,6 +129,34 @@ test("clearing leaves nothing to read in SQLite's files", async (context) => {
   );
   database.close();
   assert.deepEqual(telling, []);
+});
+
+test("SQLite's log is trimmed after a large write, at launch, and as small writes go on", async (context) => {
+  const folder = mkdtempSync(join(tmpdir(), "shutterday-"));
+  const database = await openSqlite(join(folder, "records.db"));
+  context.after(() => {
+    database.close();
+    rmSync(folder, { recursive: true });
+  });
+  const storage = createSqliteStorage(async () => database);
+  const logSize = () => storage.transact(async () => statSync(join(folder, "records.db-wal")).size);
+  const body = JSON.stringify("a".repeat(2000));
+  const rows = Array.from({ length: 3000 }, (_, id) => ({ ...row(String(id), false), body }));
+  await storage.transact((transaction) => transaction.write(rows));
+  assert.equal(await logSize(), 0);
+  await storage.transact((transaction) => transaction.flagAll());
+  assert.equal(await logSize(), 0);
+
+  for (const goOn of [
+    () => storage.readBodies(),
+    () => storage.transact((transaction) => transaction.write([row("small")])),
+  ]) {
+    await database.execAsync("UPDATE records SET changed = NOT changed");
+    assert.ok((await logSize()) > 6e6);
+    await goOn();
+    assert.ok((await logSize()) <= 4e6);
+  }
+  assert.equal((await storage.readBodies()).length, 3001);
 });
 
 test("a database of a newer format is refused", async () => {

@@ -25,6 +25,11 @@ const SCHEMA = `
   CREATE INDEX records_changed ON records (id) WHERE changed;
   PRAGMA user_version = ${STORAGE_FORMAT};`;
 
+/** Android backs up nothing of an app whose files pass 25 MB, and SQLite never shrinks its log unasked. */
+const MOST_LOG_BYTES = 4_000_000;
+/** A transaction that is handed this much text may outgrow that. */
+const BULK_LENGTH = 1_000_000;
+
 const LISTED = "(SELECT listed.value FROM json_each(?) AS listed)";
 const STARTS_WITH = "key >= ? AND key < ? || char(1114111)";
 
@@ -51,7 +56,9 @@ async function prepare(database: SqliteDatabase): Promise<SqliteDatabase> {
   const [stored] = await database.getAllAsync<{ user_version: number }>("PRAGMA user_version", []);
   const format = stored?.user_version ?? 0;
   if (format > STORAGE_FORMAT) throw new NewerFormatError();
-  await database.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL");
+  await database.execAsync(
+    `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA journal_size_limit = ${MOST_LOG_BYTES}`,
+  );
   if (format === 0) await atomically(database, () => database.execAsync(SCHEMA));
   return database;
 }
@@ -76,10 +83,19 @@ async function readBodies(database: SqliteDatabase): Promise<string[]> {
   }
 }
 
+/** What a transaction leaves to be tidied. */
+interface Footprint {
+  cleared: boolean;
+  length: number;
+}
+
 // Rows go in as one JSON parameter: a statement a row is several times as slow.
-function transactionOn(database: SqliteDatabase, onCleared: () => void): Transaction {
-  const run = async (sql: string, list: unknown[]): Promise<void> =>
-    void (await database.runAsync(sql, [JSON.stringify(list)]));
+function transactionOn(database: SqliteDatabase, footprint: Footprint): Transaction {
+  async function run(sql: string, list: unknown[]): Promise<void> {
+    const text = JSON.stringify(list);
+    footprint.length += text.length;
+    await database.runAsync(sql, [text]);
+  }
   return {
     async read(ids) {
       const rows = await database.getAllAsync<Row>(`SELECT * FROM records WHERE id IN ${LISTED}`, [
@@ -94,7 +110,10 @@ function transactionOn(database: SqliteDatabase, onCleared: () => void): Transac
         rows.map(({ id, body, changed, ownEdit }) => [keyOf(id), body, changed, ownEdit]),
       ),
     drop: (ids) => run(`DELETE FROM records WHERE id IN ${LISTED}`, ids.map(keyOf)),
-    clear: () => database.execAsync("DELETE FROM records; DELETE FROM memos").then(onCleared),
+    async clear() {
+      footprint.cleared = true;
+      await database.execAsync("DELETE FROM records; DELETE FROM memos");
+    },
     async changedIds() {
       const [all] = await database.getAllAsync<{ ids: string | null }>(
         "SELECT group_concat(id) AS ids FROM records WHERE changed",
@@ -102,7 +121,10 @@ function transactionOn(database: SqliteDatabase, onCleared: () => void): Transac
       );
       return JSON.parse(`[${all?.ids ?? ""}]`);
     },
-    flagAll: () => database.execAsync("UPDATE records SET changed = 1 WHERE NOT changed"),
+    async flagAll() {
+      footprint.length = Infinity;
+      await database.execAsync("UPDATE records SET changed = 1 WHERE NOT changed");
+    },
     async readMetadata(prefix) {
       const rows = await database.getAllAsync<{ value: string }>(
         `SELECT value FROM memos WHERE ${STARTS_WITH}`,
@@ -133,16 +155,28 @@ export function createSqliteStorage(open: () => Promise<SqliteDatabase>): Record
   const connect = untilItWorks(async () => prepare(await open()));
   // The connection is shared, so a statement outside the queue would join another's transaction.
   const inTurn = createQueue();
+  /** The size limit acts only at a later write. Nobody waits for this, and a failure loses nothing. */
+  function trimLogNext(database: SqliteDatabase): void {
+    inTurn(() => database.execAsync("PRAGMA wal_checkpoint(TRUNCATE)")).catch(() => undefined);
+  }
   return {
-    readBodies: () => inTurn(async () => readBodies(await connect())),
+    readBodies: () =>
+      inTurn(async () => {
+        const database = await connect();
+        trimLogNext(database);
+        return readBodies(database);
+      }),
     transact: (work) =>
       inTurn(async () => {
         const database = await connect();
-        let cleared = false;
-        const transaction = transactionOn(database, () => (cleared = true));
-        const result = await atomically(database, () => work(transaction));
-        if (cleared) await removeTraces(database);
-        return result;
+        const footprint = { cleared: false, length: 0 };
+        try {
+          const result = await atomically(database, () => work(transactionOn(database, footprint)));
+          if (footprint.cleared) await removeTraces(database);
+          return result;
+        } finally {
+          if (footprint.length > BULK_LENGTH) trimLogNext(database);
+        }
       }),
   };
 }
