@@ -1,4 +1,5 @@
 import { cashWarning, paymentsIn } from "@/domain/statistics/cash";
+import { removeAllCopies } from "@/services/files/cachedCopies";
 
 import { unsyncedWarning } from "./accountActions";
 import { errorLog, orToast } from "./errors";
@@ -23,6 +24,7 @@ export async function askAndEraseDevice(): Promise<void> {
   await orToast("erase", async () => {
     await account.eraseDevice();
     await errorLog.clear();
+    await removeAllCopies();
     showToast("All local data deleted");
   });
 }

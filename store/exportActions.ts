@@ -8,7 +8,8 @@ import { type Day, dayAt, nowAt } from "@/domain/time";
 import { writeBackup } from "@/domain/transfer/backup";
 import { clientCalendar, ownCalendar, wholeCalendar } from "@/domain/transfer/calendarFile";
 import { deviceRegion } from "@/services/deviceConventions";
-import type { OutgoingFile } from "@/services/files/outgoingFile";
+import type { OutgoingFile, Saving } from "@/services/files/outgoingFile";
+import { saveFile } from "@/services/files/saveFile";
 import { shareFile } from "@/services/files/shareFile";
 import { sharePdf } from "@/services/files/sharePdf";
 
@@ -17,25 +18,37 @@ import { currentFormats } from "./formats";
 import { currentStudio, planner } from "./planner";
 import { showToast } from "./toasts";
 
-async function send(
+async function makeFile(
   subject: string,
   type: OutgoingFile["type"],
   write: (studio: Studio) => Promise<OutgoingFile["text"]>,
-): Promise<void> {
-  await shareFile({
+): Promise<OutgoingFile> {
+  return {
     name: `shutterday-${subject}-${dayAt(new Date())}`,
     type,
     text: await write(currentStudio()),
-  });
+  };
 }
 
-const exportFile: typeof send = (...file) => orToast("export", () => send(...file));
+const exportFile = (...file: Parameters<typeof makeFile>): Promise<void> =>
+  orToast("export", async () => shareFile(await makeFile(...file)));
+
+const makeBackup = (): Promise<OutgoingFile> =>
+  makeFile("backup", "json", async () =>
+    writeBackup(await planner.everything(), new Date().toISOString()),
+  );
+
+/** A browser shows its own download. */
+const BACKUP_NEWS: Partial<Record<Saving, string>> = {
+  saved: "Backup saved",
+  savedTooLargeToRead: "Backup saved, but it is too large to import on a phone or tablet.",
+};
 
 export function exportBackup(): Promise<void> {
   return orToast("export", async () => {
-    await send("backup", "json", async () =>
-      writeBackup(await planner.everything(), new Date().toISOString()),
-    );
+    const saving = await saveFile(makeBackup);
+    if (saving === "cancelled") return;
+    if (BACKUP_NEWS[saving]) showToast(BACKUP_NEWS[saving]);
     // The file is made, so a failure here must not be reported as a failed export.
     await planner.flags
       .set({ onlyHereSince: null })

@@ -35,6 +35,8 @@ export type Source =
 export interface ChosenFile {
   name: string;
   size: number;
+  /** The largest size that this device can hold as text. */
+  mostReadable: number;
   bytes(): Promise<Uint8Array>;
 }
 
@@ -53,7 +55,9 @@ const wrongFile = (): Refusal =>
 function decode(bytes: Uint8Array): string {
   try {
     return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-  } catch {
+  } catch (error) {
+    // Bad bytes are a TypeError. Anything else, such as a lack of memory, is not the file's fault.
+    if (!isObject(error) || error.name !== "TypeError") throw error;
     throw new Refusal(
       'This file is not UTF-8 text, so names could come out garbled. If it is a spreadsheet, save it as "CSV UTF-8" and choose it again.',
     );
@@ -178,6 +182,10 @@ export async function openSource(file: ChosenFile, studio: Studio): Promise<Sour
   const limit = /\.json$/i.test(file.name) ? MOST_MEGABYTES.backup : MOST_MEGABYTES.other;
   if (file.size > limit * 1e6)
     throw new Refusal(`This file is too large. The limit is ${limit} MB.`);
+  if (file.size > file.mostReadable)
+    throw new Refusal(
+      `This backup is too large for a phone or tablet, which can open ${file.mostReadable / 1e6} MB. Import it in the web app on a computer.`,
+    );
   const bytes = await file.bytes();
   const container = containerOf(bytes);
   if (container) {

@@ -34,6 +34,10 @@ const KNOWN_CAUSES = [
     reason: "There is no free space left on this device. Make some room, then try again.",
   },
   {
+    sign: /OutOfMemoryError|Cannot allocate|allocation failed|String length exceeds limit/,
+    reason: "This device does not have enough memory for it.",
+  },
+  {
     sign: /AsyncRequireError/,
     reason: "A part of the app could not be loaded. Check your connection, then reload the page.",
   },

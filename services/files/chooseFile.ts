@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 
 import type { ChosenFile } from "@/domain/importing/source";
 
-import { contentOf } from "./pickedContent";
+import { contentOf, MOST_READABLE_BYTES } from "./pickedContent";
 
 /** Any type may be chosen, since phones and mail apps label these files in many ways. */
 export async function chooseFile(): Promise<ChosenFile | undefined> {
@@ -11,10 +11,5 @@ export async function chooseFile(): Promise<ChosenFile | undefined> {
   const copyToCacheDirectory = Platform.OS !== "android";
   const picked = (await getDocumentAsync({ base64: false, copyToCacheDirectory })).assets?.[0];
   if (!picked) return undefined;
-  const content = contentOf(picked);
-  return {
-    name: picked.name,
-    size: content.size,
-    bytes: async () => new Uint8Array(await content.arrayBuffer()),
-  };
+  return { name: picked.name, mostReadable: MOST_READABLE_BYTES, ...contentOf(picked) };
 }

@@ -16,6 +16,8 @@ export interface OutgoingFile {
   text: string | string[];
 }
 
+export type Saving = "cancelled" | "downloaded" | "saved" | "savedTooLargeToRead";
+
 /** The pieces, in groups that are each quick to join and encode. */
 export const portionsOf = (text: OutgoingFile["text"]): string[][] =>
   inBatches([text].flat(), PORTION, ({ length }) => length);

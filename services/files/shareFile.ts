@@ -1,11 +1,9 @@
-import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import { FILE_TYPES, type OutgoingFile, portionsOf } from "./outgoingFile";
+import { FILE_TYPES, type OutgoingFile } from "./outgoingFile";
+import { writeToCache } from "./writeToCache";
 
-export async function shareFile({ name, type, text }: OutgoingFile): Promise<void> {
-  const file = new File(Paths.cache, `${name}.${type}`);
-  file.create({ overwrite: true });
-  for (const portion of portionsOf(text)) await file.write(portion.join(""), { append: true });
-  await shareAsync(file.uri, FILE_TYPES[type]);
+/** Ends the same way whether the user sent the file or backed out. */
+export async function shareFile(file: OutgoingFile): Promise<void> {
+  await shareAsync((await writeToCache(file)).uri, FILE_TYPES[file.type]);
 }
