@@ -47,7 +47,14 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       "import/no-restricted-paths": ["error", { zones }],
-      "no-restricted-properties": ["error", { property: "toSorted", message: "Hermes lacks it." }],
+      "no-restricted-properties": [
+        "error",
+        { property: "toSorted", message: "Hermes lacks it." },
+        ...["getDate", "getDay", "getHours", "setDate", "setHours", "toJSDate"].map((property) => ({
+          property,
+          message: "Hermes gets local time wrong. Use domain/time.ts.",
+        })),
+      ],
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
     },

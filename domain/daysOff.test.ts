@@ -82,6 +82,7 @@ test("hours become whole days and back, and only the fields on show are checked"
 });
 
 test("hours off are exported with their times", async () => {
+  process.env.TZ = "Europe/Stockholm";
   const file = (await wholeCalendar(studioOf(dentist))).join("");
-  assert.match(file, /DTSTART:20270612T140000\r\nDTEND:20270612T150000\r\n/);
+  assert.match(file, /DTSTART:20270612T120000Z\r\nDTEND:20270612T130000Z\r\n/);
 });

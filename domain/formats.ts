@@ -1,7 +1,15 @@
 import { withPlainDigits } from "@/utils/text";
 
 import { type Hundredths, toAmount } from "./money";
-import { clockAt, type ClockTime, type Day, dayAt, daysBetween, type Month, noonOf } from "./time";
+import {
+  clockAt,
+  type ClockTime,
+  type Day,
+  dayAt,
+  daysBetween,
+  type Month,
+  weekdayOf,
+} from "./time";
 
 /** What the device says of how its owner writes numbers and dates. */
 export interface Conventions {
@@ -66,7 +74,7 @@ const MONTHS =
 const NEAR_DAYS = ["Yesterday", "Today", "Tomorrow"];
 const UNBREAKABLE_SPACE = "\u00A0";
 
-const weekdayName = (day: Day): string => WEEKDAYS[noonOf(day).getDay()] ?? "";
+const weekdayName = (day: Day): string => WEEKDAYS[weekdayOf(day)] ?? "";
 const monthName = (day: Day | Month): string => MONTHS[Number(day.slice(5, 7)) - 1] ?? "";
 const shortMonth = (day: Day | Month): string => monthName(day).slice(0, 3);
 
@@ -108,9 +116,12 @@ function moneyFormats(locale: string, currency: string): MoneyFormats {
 export function createFormats(conventions: Conventions, chosenCurrency?: string): Formats {
   const { firstWeekday, uses24Hours } = conventions;
   const locale = `${conventions.languageTag.split("-u-")[0]}-u-ca-gregory-nu-latn`;
+  // The sample is in the twenties of November in every zone.
   const dayLeads = withPlainDigits(
-    new Intl.DateTimeFormat(locale, { day: "numeric", month: "long" }).format(noonOf("2027-11-22")),
-  ).startsWith("22");
+    new Intl.DateTimeFormat(locale, { day: "numeric", month: "long" }).format(
+      Date.UTC(2027, 10, 25),
+    ),
+  ).startsWith("2");
   const comma = dayLeads ? "" : ",";
 
   function dayAndMonth(day: Day, name = monthName(day)): string {

@@ -1,7 +1,6 @@
 import { addMonths } from "date-fns/addMonths";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
-import { endOfMonth } from "date-fns/endOfMonth";
+
+import { instantsFrom, leadAt } from "./places/zones";
 
 /** A wall-clock date, `2027-06-12`. It does not move with the time zone, and sorts as text. */
 export type Day = string;
@@ -24,33 +23,38 @@ const TYPED_CLOCK_PATTERN =
 
 const twoDigits = (value: number): string => String(value).padStart(2, "0");
 
-/** The day that the device's calendar shows at an instant. */
-export function dayAt(instant: Date): Day {
-  const month = twoDigits(instant.getMonth() + 1);
-  return `${instant.getFullYear()}-${month}-${twoDigits(instant.getDate())}`;
+// Days are counted in UTC, since a local `Date` on Hermes can change its zone between two calls.
+const utcMidnight = (day: Day): number =>
+  Date.UTC(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8)));
+
+function utcDay(instant: number): Day {
+  const date = new Date(instant);
+  const month = twoDigits(date.getUTCMonth() + 1);
+  return `${date.getUTCFullYear()}-${month}-${twoDigits(date.getUTCDate())}`;
 }
+
+/** The day that it is at an instant, in a zone or else on the device. */
+export const dayIn = (zone: string | undefined, instant: number): Day =>
+  utcDay(instant + leadAt(instant, zone));
+
+export const timeIn = (zone: string | undefined, instant: number): ClockTime =>
+  clockAtMinute(Math.floor((instant + leadAt(instant, zone)) / MINUTE_IN_MS));
+
+/** The day that the device's calendar shows at an instant. */
+export const dayAt = (instant: Date): Day => dayIn(undefined, instant.getTime());
 
 /** The device's day on which a record was made, where that is known. */
 export const madeOn = ({ createdAt }: { createdAt?: string }): Day | undefined =>
   createdAt && Date.parse(createdAt) ? dayAt(new Date(createdAt)) : undefined;
 
-export function clockAt(instant: Date): ClockTime {
-  return clockAtMinute(instant.getHours() * 60 + instant.getMinutes());
-}
-
-/** Local noon, which exists on every day, whereas a clock change can skip midnight. */
-export const noonOf = (day: Day): Date => noonAfter(day, 0);
-
-function noonAfter(day: Day, days: number): Date {
-  return new Date(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8) + days, 12);
-}
+export const clockAt = (instant: Date): ClockTime => timeIn(undefined, instant.getTime());
 
 /** The instant at which the device's clock shows this day and time. */
-export function instantOf(day: Day, time: ClockTime): Date {
-  const instant = noonOf(day);
-  instant.setHours(0, minuteOfDay(time));
-  return instant;
-}
+export const instantOf = (day: Day, time: ClockTime): Date =>
+  new Date(instantsFrom(utcMidnight(day))(minuteOfDay(time)));
+
+/** Local noon, which exists on every day, whereas a clock change can skip midnight. */
+export const noonOf = (day: Day): Date => instantOf(day, "12:00");
 
 /** The present, for rules that go by the hour. The days are the device's. */
 export interface Now {
@@ -70,7 +74,7 @@ const knownDays = new Set<unknown>();
 export function isDay(value: unknown): value is Day {
   if (knownDays.has(value)) return true;
   if (typeof value !== "string" || !DAY_PATTERN.test(value)) return false;
-  const exists = value.slice(8) <= "28" || dayAt(noonOf(value)) === value;
+  const exists = value.slice(8) <= "28" || utcDay(utcMidnight(value)) === value;
   if (exists) knownDays.add(value);
   return exists;
 }
@@ -90,11 +94,11 @@ export function isClockTime(value: unknown): value is ClockTime {
 }
 
 export function daysAfter(day: Day, count: number): Day {
-  return dayAt(noonAfter(day, count));
+  return utcDay(utcMidnight(day) + count * DAY_IN_MS);
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(noonOf(to), noonOf(from));
+  return (utcMidnight(to) - utcMidnight(from)) / DAY_IN_MS;
 }
 
 export function monthContaining(day: Day): Month {
@@ -103,22 +107,30 @@ export function monthContaining(day: Day): Month {
 
 /** The same day of another month, or the last day of one that is too short. */
 export function dayMonthsAfter(day: Day, count: number): Day {
-  return dayAt(addMonths(noonOf(day), count));
+  const month = monthsAfter(monthContaining(day), count);
+  return `${month}-${twoDigits(Math.min(Number(day.slice(8)), lengthOfMonth(month)))}`;
 }
 
 export function monthsAfter(month: Month, count: number): Month {
-  return monthContaining(dayMonthsAfter(`${month}-01`, count));
+  // The middle of a month is in that month in every zone.
+  return monthContaining(utcDay(addMonths(utcMidnight(`${month}-15`), count).getTime()));
+}
+
+function lengthOfMonth(month: Month): number {
+  return new Date(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)), 0)).getUTCDate();
 }
 
 export function daysOfMonth(month: Month): Day[] {
-  const start = noonOf(`${month}-01`);
-  return eachDayOfInterval({ start, end: endOfMonth(start) }).map(dayAt);
+  return Array.from({ length: lengthOfMonth(month) }, (_, at) => `${month}-${twoDigits(at + 1)}`);
 }
+
+/** Sunday is 0. */
+export const weekdayOf = (day: Day): number => new Date(utcMidnight(day)).getUTCDay();
 
 /** A month as rows of seven, with null for the days of its neighbours. Sunday is weekday 0. */
 export function weeksOfMonth(month: Month, firstWeekday: number): (Day | null)[][] {
   const days = daysOfMonth(month);
-  const blanks = (noonOf(`${month}-01`).getDay() - firstWeekday + 7) % 7;
+  const blanks = (weekdayOf(`${month}-01`) - firstWeekday + 7) % 7;
   return Array.from({ length: Math.ceil((blanks + days.length) / 7) }, (_, week) =>
     Array.from({ length: 7 }, (_, column) => days[week * 7 + column - blanks] ?? null),
   );

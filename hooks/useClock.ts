@@ -1,5 +1,4 @@
 import { useSyncExternalStore } from "react";
-import { AppState } from "react-native";
 
 import {
   clockAt,
@@ -10,32 +9,26 @@ import {
   type Now,
   nowAt,
 } from "@/domain/time";
-
-/** Calls back as each minute turns, and on return to the foreground, where timers were frozen. */
-function watchClock(onTick: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout>;
-  function tick(): void {
-    clearTimeout(timer);
-    timer = setTimeout(tick, MINUTE_IN_MS - (Date.now() % MINUTE_IN_MS));
-    onTick();
-  }
-  tick();
-  const foreground = AppState.addEventListener("change", tick);
-  return () => {
-    clearTimeout(timer);
-    foreground.remove();
-  };
-}
+import { currentZone, watchClock } from "@/services/clock";
 
 export function useToday(): Day {
   return useSyncExternalStore(watchClock, () => dayAt(new Date()));
 }
 
-const thisMinute = (): number => Math.floor(Date.now() / MINUTE_IN_MS) * MINUTE_IN_MS;
+let latest: { zone: string | undefined; now: Now } | undefined;
+
+/** The same object until the minute or the zone changes. */
+function thisMinute(): Now {
+  const instant = Math.floor(Date.now() / MINUTE_IN_MS) * MINUTE_IN_MS;
+  const zone = currentZone.getState();
+  if (latest?.now.instant !== instant || latest.zone !== zone)
+    latest = { zone, now: nowAt(new Date(instant)) };
+  return latest.now;
+}
 
 /** Changes every minute, so a long list asks for it once, and not in each row. */
 export function useNow(): Now {
-  return nowAt(new Date(useSyncExternalStore(watchClock, thisMinute)));
+  return useSyncExternalStore(watchClock, thisMinute);
 }
 
 export function useTimeOfDay(): ClockTime {

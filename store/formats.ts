@@ -1,13 +1,16 @@
 import { createFormats, type Formats } from "@/domain/formats";
+import { currentZone } from "@/services/clock";
 import { deviceConventions } from "@/services/deviceConventions";
 
 import { planner } from "./planner";
 
-const byCurrency = new Map<string | undefined, Formats>();
+const made = new Map<string, Formats>();
 
-export function formatsFor(currency: string | undefined): Formats {
-  const formats = byCurrency.get(currency) ?? createFormats(deviceConventions(), currency);
-  byCurrency.set(currency, formats);
+/** Each zone gets its own, so that a time that was drawn in another is drawn again. */
+export function formatsFor(currency: string | undefined, zone = currentZone.getState()): Formats {
+  const key = `${zone} ${currency}`;
+  const formats = made.get(key) ?? createFormats(deviceConventions(), currency);
+  made.set(key, formats);
   return formats;
 }
 

@@ -1,6 +1,8 @@
 import { AppState } from "react-native";
 
+import { readDeviceZone } from "@/services/clock";
 import { watchUncaughtErrors } from "@/services/errors/uncaught";
+import { removeOldCopies } from "@/services/files/cachedCopies";
 import { watchSmallStorage } from "@/services/sync/otherTabs";
 import { presence, watchPresence } from "@/services/sync/presence";
 import { createPostponer } from "@/utils/postponer";
@@ -23,6 +25,7 @@ export async function openApp(drawn?: Promise<void>): Promise<void> {
   await planner.open(drawn);
   if (!isOpen()) return;
   void warmUp(currentStudio);
+  inBackground(removeOldCopies());
   // If this fails, the sync after it fails too, and says so.
   await account.open().catch((error: unknown) => errorLog.record("sync", error));
   inBackground(issuer.resume());
@@ -48,6 +51,7 @@ function logErrors(): void {
 /** Called once, at launch. */
 export function startApp(): void {
   logErrors();
+  readDeviceZone();
   inBackground(watchPresence());
   keepInStep({ planner, sync, autoSync, services, presence });
   watchSmallStorage(() => inBackground(planner.flags.load().then(sync.refresh)));

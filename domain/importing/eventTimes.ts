@@ -6,17 +6,18 @@ import { clockIn } from "../places/clocks";
 import { isKnownZone } from "../places/zones";
 import type { Span } from "../shoots/slots";
 import {
-  clockAt,
   type ClockTime,
   type Day,
   DAY_IN_MS,
-  dayAt,
+  dayIn,
   daysAfter,
   daysBetween,
   HOUR_IN_MS,
   isDay,
   MINUTE_IN_MS,
+  timeIn,
 } from "../time";
+import { BOOKED_ZONE } from "../transfer/eventIds";
 import type { Zones } from "./calendarZones";
 import { Unreadable } from "./parsedFile";
 import { LAST_YEAR } from "./recurrence";
@@ -50,19 +51,27 @@ export function momentsIn(event: ICAL.Component, name: string, usualZone = ""): 
 
 export const writtenDay = ({ time }: Moment): Day => time.toString().slice(0, 10);
 
-/** In milliseconds. */
-export function instantAt({ time, zoneName }: Moment, zones: Zones): number {
-  if (!zoneName || time.isDate || time.zone === ICAL.Timezone.utcTimezone)
-    return time.toJSDate().getTime();
+/** In milliseconds. A date, or a time with no zone, is on the device's clock. */
+export function instantAt(moment: Moment, zones: Zones): number {
+  const { time, zoneName } = moment;
+  const onClockIn = (name?: string): number =>
+    clockIn(name, writtenDay(moment)).instantOf(time.hour * 60 + time.minute) + time.second * 1000;
+  if (time.zone === ICAL.Timezone.utcTimezone) return time.toUnixTime() * 1000;
+  if (!zoneName || time.isDate) return onClockIn();
   const zone = zones.get(zoneName);
   if (zone && time.year <= LAST_YEAR)
-    return Object.assign(time.clone(), { zone }).toJSDate().getTime();
+    return Object.assign(time.clone(), { zone }).toUnixTime() * 1000;
   const [offset, hours = "+00", minutes = "00"] = FIXED_OFFSET.exec(zoneName) ?? [];
   if (offset) return Date.parse(`${time.toString()}${hours}:${minutes}`);
   if (!isKnownZone(zoneName))
     throw new Unreadable(`Its time zone, ${excerpt(zoneName, 40)}, is unknown or damaged.`);
-  const clock = clockIn(zoneName, writtenDay({ time, zoneName }));
-  return clock.instantOf(time.hour * 60 + time.minute) + time.second * 1000;
+  return onClockIn(zoneName);
+}
+
+/** The app's own events name the clock that they were booked by, and keep their times on any device. */
+function bookedZoneOf(event: ICAL.Component): string | undefined {
+  const zone = event.getFirstPropertyValue(BOOKED_ZONE);
+  return typeof zone === "string" && isKnownZone(zone) ? zone : undefined;
 }
 
 export function startOf(event: ICAL.Component): Moment {
@@ -92,17 +101,18 @@ export function daysOf(event: ICAL.Component, first: Moment, zones: Zones): Timi
     return wholeDays(writtenDay(first), days > 1 ? days : 1);
   }
 
-  const start = new Date(instantAt(first, zones));
+  const start = instantAt(first, zones);
   const length = to ? instantAt(to, zones) - instantAt(from, zones) : duration;
   const lasts = length >= MINUTE_IN_MS ? Math.min(length, 2 * MOST_DAYS * DAY_IN_MS) : HOUR_IN_MS;
-  const end = new Date(start.getTime() + lasts);
-  const [date, lastDate] = [dayAt(start), dayAt(end)];
+  const zone = bookedZoneOf(event);
+  const [date, lastDate] = [dayIn(zone, start), dayIn(zone, start + lasts)];
+  const [begins, ends] = [timeIn(zone, start), timeIn(zone, start + lasts)];
   if (!isDay(date)) throw new Unreadable("It has no date.");
-  if (lasts < DAY_IN_MS) return [timing(date, clockAt(start), clockAt(end))];
+  if (lasts < DAY_IN_MS) return [timing(date, begins, ends)];
   return [
-    timing(date, clockAt(start), "00:00"),
+    timing(date, begins, "00:00"),
     ...wholeDays(daysAfter(date, 1), daysBetween(date, lastDate) - 1),
     // An end in the small hours belongs to the evening before.
-    ...(clockAt(end) > WHOLE_DAY.start ? [timing(lastDate, WHOLE_DAY.start, clockAt(end))] : []),
+    ...(ends > WHOLE_DAY.start ? [timing(lastDate, WHOLE_DAY.start, ends)] : []),
   ];
 }

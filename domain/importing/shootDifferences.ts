@@ -237,7 +237,7 @@ export function shootDifferences(pair: Pair): Difference[] {
   const { shoot, entry } = pair;
   const by = (...rules: ((pair: Pair) => Difference | undefined)[]): Difference[] =>
     rules.flatMap((rule) => rule(pair) ?? []);
-  // The app's own event is one slot, in the zone of its place, and the shoot knows the rest better.
+  // The app's own event is one span, in the zone of its place, and the shoot knows the rest better.
   if (shootIdInUid(entry.uid) === shoot.id)
     return shoot.coordinates || shoot.slots.length > 1 ? [] : by(time);
   const { price: _price, deposit: _deposit, status: _status, notes, ...others } = entry.fields;

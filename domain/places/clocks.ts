@@ -1,8 +1,8 @@
 import type { Coordinates } from "../records";
 import { endMinute, lengthOf, type Span, startMinute } from "../shoots/slots";
-import { type Day, DAY_IN_MS, MINUTE_IN_MS } from "../time";
+import { type Day, MINUTE_IN_MS } from "../time";
 import { zoneOf } from "./borders";
-import { deviceOffsetAt, isKnownZone, offsetAt } from "./zones";
+import { instantsFrom, isKnownZone, leadAt } from "./zones";
 
 /** Turns minutes on the clock face, counted from a day's 00:00, into instants and back. */
 export interface Clock {
@@ -20,20 +20,13 @@ export interface Period {
 }
 
 export function clockIn(zone: string | undefined, day: Day): Clock {
-  const leadAt = (instant: number): number =>
-    (zone ? offsetAt(zone, instant) : deviceOffsetAt(instant)) * MINUTE_IN_MS;
   const midnight = Date.parse(`${day}T00:00:00Z`);
-  const [before, after] = [leadAt(midnight - DAY_IN_MS), leadAt(midnight + 3 * DAY_IN_MS)];
   return {
     zone,
-    instantOf(minute) {
-      const shown = midnight + minute * MINUTE_IN_MS;
-      const hasChanged = before !== after && leadAt(shown - Math.max(before, after)) === after;
-      return shown - (hasChanged ? after : before);
-    },
+    instantOf: instantsFrom(midnight, zone),
     minuteAt(instant) {
       const whole = Math.round(instant / MINUTE_IN_MS) * MINUTE_IN_MS;
-      return (whole + leadAt(whole) - midnight) / MINUTE_IN_MS;
+      return (whole + leadAt(whole, zone) - midnight) / MINUTE_IN_MS;
     },
   };
 }

@@ -1,6 +1,6 @@
-import { capitalised } from "@/utils/text";
+import { millisecondsInDay, millisecondsInMinute, millisecondsInWeek } from "date-fns/constants";
 
-import { MINUTE_IN_MS } from "../time";
+import { capitalised } from "@/utils/text";
 
 /** Hermes takes its zones from the system, and an old Android has not heard of these renamings. */
 const OLDER_NAMES: Record<string, string> = {
@@ -46,10 +46,65 @@ export function offsetAt(zone: string, instant: number): number {
     formatterFor(zone)?.format(instant).match(/\d+/g)?.map(Number) ?? [];
   // Hermes writes the hour after midnight as 24.
   const shown = Date.UTC(year, month - 1, day, hour % 24, minute);
-  return shown / MINUTE_IN_MS - Math.floor(instant / MINUTE_IN_MS);
+  return shown / millisecondsInMinute - Math.floor(instant / millisecondsInMinute);
 }
 
-export const deviceOffsetAt = (instant: number): number => -new Date(instant).getTimezoneOffset();
+type Offsets = (instant: number) => number;
+
+/** `Intl` is too slow on phones to ask for every stamp, and in most weeks no clock changes. */
+function rememberedOffsets(zone: string): Offsets {
+  const known = new Map<number, number>();
+  function atStartOf(unit: number, instant: number): number {
+    const start = instant - (instant % unit);
+    let offset = known.get(start);
+    if (offset === undefined) known.set(start, (offset = offsetAt(zone, start)));
+    return offset;
+  }
+  return (instant) => {
+    const offset = atStartOf(millisecondsInWeek, instant);
+    const holds = offset === atStartOf(millisecondsInWeek, instant + millisecondsInWeek);
+    return holds ? offset : atStartOf(millisecondsInMinute, instant);
+  };
+}
+
+let device: { zone: string; offsets: Offsets } | undefined;
+
+export const deviceZone = (): string | undefined => device?.zone;
+
+/**
+ * Hermes's `Date` keeps the offset that it first read, after a flight too, and applies it to every
+ * year. So the device's clock goes by its zone's name, and by `Date` only while it has none.
+ */
+export function setDeviceZone(zone: string | undefined): void {
+  if (zone === device?.zone) return;
+  device = zone && isKnownZone(zone) ? { zone, offsets: rememberedOffsets(zone) } : undefined;
+}
+
+const LAST_INSTANT = Date.UTC(9999, 0);
+
+export const deviceOffsetAt: Offsets = (instant) =>
+  // `Intl` throws for a damaged stamp, where `Date` gives NaN.
+  device && instant >= 0 && instant < LAST_INSTANT
+    ? device.offsets(instant)
+    : -new Date(instant).getTimezoneOffset();
+
+/** Milliseconds ahead of UTC, in a zone or else on the device. */
+export const leadAt = (instant: number, zone?: string): number =>
+  (zone ? offsetAt(zone, instant) : deviceOffsetAt(instant)) * millisecondsInMinute;
+
+/**
+ * Turns minutes on the clock face into instants, for the day that starts at `midnight` in UTC and the
+ * next. A time that is skipped or repeated is read as before the change.
+ */
+export function instantsFrom(midnight: number, zone?: string): (minute: number) => number {
+  const before = leadAt(midnight - millisecondsInDay, zone);
+  const after = leadAt(midnight + 3 * millisecondsInDay, zone);
+  return (minute) => {
+    const shown = midnight + minute * millisecondsInMinute;
+    const hasChanged = before !== after && leadAt(shown - Math.max(before, after), zone) === after;
+    return shown - (hasChanged ? after : before);
+  };
+}
 
 export function agreesWithDevice(zone: string, instant: number): boolean {
   return offsetAt(zone, instant) === deviceOffsetAt(instant);

@@ -1,14 +1,11 @@
-import { addMonths } from "date-fns/addMonths";
-
 import type { Formats } from "../formats";
 import {
   type Day,
-  dayAt,
+  dayMonthsAfter,
   daysAfter,
   daysBetween,
   monthContaining,
   monthsAfter,
-  noonOf,
 } from "../time";
 
 export type PeriodKind = "month" | "year" | "custom";
@@ -64,7 +61,7 @@ export function stepped(period: Period, step: number): Period {
   const [steps, dayAfter] = [(period.origin?.steps ?? 0) + step, daysAfter(to, 1)];
   const moved = (day: Day): Day =>
     from.slice(8) === dayAfter.slice(8)
-      ? dayAt(addMonths(noonOf(day), steps * (monthCount({ from, to: dayAfter }) - 1)))
+      ? dayMonthsAfter(day, steps * (monthCount({ from, to: dayAfter }) - 1))
       : daysAfter(day, steps * daysBetween(from, dayAfter));
   return {
     kind: period.kind,

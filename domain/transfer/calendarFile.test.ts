@@ -1,11 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { deviceWith } from "@/dev/testing/device";
-import { importInto } from "@/dev/testing/importing";
-import { client, shoot, slots, studioOf } from "@/dev/testing/records";
+import ICAL from "ical.js";
 
-import { clientCalendar, wholeCalendar } from "./calendarFile";
+import { deviceWith } from "@/dev/testing/device";
+import { importAnew, importInto } from "@/dev/testing/importing";
+import { client, record, shoot, slots, studioOf } from "@/dev/testing/records";
+
+import { setDeviceZone } from "../places/zones";
+import { clockAtMinute } from "../time";
+import { clientCalendar, ownCalendar, wholeCalendar } from "./calendarFile";
 
 const amara = client("Amara Okafor");
 const coordinates = { latitude: 40.78, longitude: -73.97 };
@@ -35,12 +39,89 @@ test("a booking with coordinates is written as the moment it takes place, on any
   }
 });
 
-test("where the zone is not known, none is guessed", () => {
+test("a booking with no known zone of its own is written by the device's clock", () => {
+  process.env.TZ = "Europe/Stockholm";
   for (const place of [undefined, { ...coordinates, zone: "Europe/Atlantis" }])
     assert.deepEqual(timesIn(clientCalendar(studioOf(), { ...wedding, coordinates: place })), [
-      "20270612T200000",
-      "20270613T010000",
+      "20270612T180000Z",
+      "20270612T230000Z",
     ]);
+});
+
+test("the app's own event keeps its booked times on a device in another zone", async (context) => {
+  context.after(() => setDeviceZone(undefined));
+  for (const place of [undefined, coordinates]) {
+    const booked = { ...wedding, coordinates: place };
+    setDeviceZone("Europe/Stockholm");
+    const file = ownCalendar(studioOf(amara), booked);
+    setDeviceZone("Pacific/Auckland");
+    assert.match((await importAnew(file)).shoots.join(), /^2027-06-12 20:00-01:00\+1 Amara/);
+    assert.deepEqual((await importInto(await deviceWith([amara, booked]), file)).offered, []);
+  }
+});
+
+const headshots = shoot(amara, {
+  slots: Array.from({ length: 20 }, (_, order) => ({
+    id: `slot-${order}`,
+    start: clockAtMinute(540 + order * 15),
+    end: clockAtMinute(550 + order * 15),
+    label: `Sitter ${order + 1}`,
+    order,
+  })),
+});
+const valuesIn = (file, name) =>
+  new ICAL.Component(ICAL.parse(file))
+    .getAllSubcomponents("vevent")
+    .map((event) => event.getFirstPropertyValue(name));
+
+test("twenty slots are one event that lists them, with no names in the client's", async () => {
+  process.env.TZ = "Europe/Stockholm";
+  const [own, theirs] = [ownCalendar, clientCalendar].map((write) =>
+    write(studioOf(amara), headshots),
+  );
+  for (const file of [own, theirs]) {
+    assert.deepEqual(valuesIn(file, "uid"), [`${headshots.id}/slot-0@shutterday`]);
+    assert.deepEqual(timesIn(file), ["20270612T070000Z", "20270612T115500Z"]);
+  }
+  assert.match(valuesIn(own, "description")[0], /^09:00–09:10 Sitter 1\n.*13:55 Sitter 20$/s);
+  assert.match(valuesIn(theirs, "description")[0], /^([\d:–]+\n){19}13:45–13:55$/);
+  assert.equal((await importAnew(own)).shoots.length, 1);
+});
+
+test("a file from 1.0, with an event a slot, is still known as its shoot", async () => {
+  const events = headshots.slots.map(
+    ({ id, start }) =>
+      `BEGIN:VEVENT\nUID:${headshots.id}/${id}@shutterday\nSUMMARY:Portrait: Amara Okafor\nDTSTART:20270612T${start.replace(":", "")}00\nEND:VEVENT\n`,
+  );
+  const device = await deviceWith([amara, headshots]);
+  const before = device.studio().shoot.rows();
+  const { studio, offered } = await importInto(device, [
+    "BEGIN:VCALENDAR\n",
+    ...events,
+    "END:VCALENDAR",
+  ]);
+  assert.deepEqual([studio.shoot.rows(), offered], [before, []]);
+});
+
+test("an event's sequence passes 1.0's, and grows when its client or type is renamed or deleted", () => {
+  const on = (day) => ({ updatedAt: `2028-01-0${day}T00:00:00.000Z` });
+  const type = record("shootType", { name: "Newborn" });
+  const booked = { ...shoot(amara, { typeId: type.id }), ...on(1) };
+  const [married, baby] = [
+    { ...amara, name: "Amara Lind", ...on(2) },
+    { ...type, name: "Baby", ...on(3) },
+  ];
+  let last = (Date.parse(booked.updatedAt) - Date.UTC(2020, 0)) / 1000;
+  for (const records of [
+    [amara, type],
+    [married, type],
+    [married, baby],
+    [{ ...married, deleted: true, ...on(4) }, baby],
+  ]) {
+    const [sequence] = valuesIn(ownCalendar(studioOf(...records), booked), "sequence");
+    assert.ok(sequence > last);
+    last = sequence;
+  }
 });
 
 test("a shoot abroad is known again in its own file, though it falls on another day here", async () => {

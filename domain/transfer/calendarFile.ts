@@ -1,18 +1,21 @@
 import ICAL from "ical.js";
 
+import { sortedBy } from "@/utils/collections";
 import { inSlices } from "@/utils/slices";
 
 import { clientNameOf } from "../clients/clientList";
 import { hoursOf } from "../daysOff";
 import { clockOf, periodOf } from "../places/clocks";
+import { deviceZone } from "../places/zones";
 import type { Booking, DayOff, Envelope, MiniDay, Shoot, ShootStatus, Slot } from "../records";
 import { shootsIn } from "../shoots/shootList";
 import { shootTitle, typeOf } from "../shoots/shootTypes";
 import type { Span } from "../shoots/slots";
-import { wholeSpan } from "../shoots/slots";
+import { startMinute, wholeSpan } from "../shoots/slots";
 import type { Studio } from "../studio";
+import { timeOf } from "../sync/history";
 import { daysAfter } from "../time";
-import { eventUid, NO_SHOOT } from "./eventIds";
+import { BOOKED_ZONE, eventUid, NO_SHOOT } from "./eventIds";
 
 const STATUSES: Record<ShootStatus, string> = {
   planned: "TENTATIVE",
@@ -23,6 +26,8 @@ const STATUSES: Record<ShootStatus, string> = {
 
 /** A calendar takes a changed event only if its sequence number has grown. */
 const SEQUENCE_EPOCH = Date.parse("2020-01-01T00:00:00Z");
+/** Raise it when the same record comes to be written as a different event. */
+const EVENT_EDITION = 1;
 
 type Property = [name: string, parameters: object, type: string, value: string | number];
 
@@ -31,49 +36,71 @@ const text = (name: string, value: string | undefined): Property[] =>
 
 const inUtc = (instant: number): string => `${new Date(instant).toISOString().slice(0, 19)}Z`;
 
-function eventFor(record: Envelope, part: string, properties: Property[]): string {
-  const changed = Date.parse(record.updatedAt) || 0;
+/** `named` are the other records that the event's text comes from. */
+function eventFor(
+  record: Envelope,
+  part: string,
+  properties: Property[],
+  named: Envelope[] = [],
+): string {
+  const changed = Math.max(...[record, ...named].map(timeOf));
+  const seconds = Math.max(Math.floor((changed - SEQUENCE_EPOCH) / 1000), 0);
   const identity: Property[] = [
     ...text("uid", eventUid(record.id, part)),
     ["dtstamp", {}, "date-time", inUtc(changed)],
-    ["sequence", {}, "integer", Math.max(Math.floor((changed - SEQUENCE_EPOCH) / 1000), 0)],
+    ["sequence", {}, "integer", seconds + EVENT_EDITION],
   ];
   return ICAL.stringify(["vevent", [...identity, ...properties], []]);
 }
 
-/** With no coordinates the zone is unknown, so the times stay the same on any clock. */
+/** In UTC, since calendars disagree on what a time without a zone means. */
 function timesOf(
   { date, coordinates }: Pick<Booking, "date" | "coordinates">,
   span: Span,
 ): Property[] {
-  const clock = coordinates && clockOf(coordinates, date);
-  const period = clock?.zone && periodOf(span, clock);
-  const [start, end] = period
-    ? [inUtc(period.from), inUtc(period.to)]
-    : [
-        `${date}T${span.start}:00`,
-        `${span.endsNextDay ? daysAfter(date, 1) : date}T${span.end}:00`,
-      ];
-  return [
-    ["dtstart", {}, "date-time", start],
-    ["dtend", {}, "date-time", end],
+  const clock = clockOf(coordinates, date);
+  const { from, to } = periodOf(span, clock);
+  const times: Property[] = [
+    ["dtstart", {}, "date-time", inUtc(from)],
+    ["dtend", {}, "date-time", inUtc(to)],
   ];
+  const zone = clock.zone ?? deviceZone();
+  return zone ? [[BOOKED_ZONE, {}, "unknown", zone], ...times] : times;
 }
 
-function slotEvent(shoot: Shoot, slot: Slot, title: string, description?: string): string {
-  return eventFor(shoot, slot.id, [
-    ...timesOf(shoot, slot),
+/** The client and the type, also once they are deleted, which changes the title too. */
+function namedBy(studio: Studio, shoot: Shoot): Envelope[] {
+  const deleted = [shoot.clientId, shoot.typeId].map(
+    (id) => studio.trash.get(id) ?? studio.purgedOwners.get(id),
+  );
+  return [studio.client.get(shoot.clientId), typeOf(studio, shoot), ...deleted].flatMap(
+    (record) => record ?? [],
+  );
+}
+
+function timetableOf(slots: (Span & Pick<Slot, "label">)[]): string | undefined {
+  if (slots.length === 1) return slots[0]?.label;
+  return sortedBy(slots, startMinute)
+    .map(({ start, end, label = "" }) => `${start}–${end} ${label}`.trim())
+    .join("\n");
+}
+
+/** It has the first slot's id, so that it replaces that slot's event in a calendar that has one. */
+function shootEvent(studio: Studio, shoot: Shoot, title: string, description?: string): string {
+  const properties = [
+    ...timesOf(shoot, wholeSpan(shoot.slots)),
     ...text("summary", title),
     ...text("location", shoot.location),
     ...text("description", description),
     ...text("status", STATUSES[shoot.status]),
-  ]);
+  ];
+  return eventFor(shoot, shoot.slots[0]?.id ?? "", properties, namedBy(studio, shoot));
 }
 
 /** Without the shoot's notes: they are private, and calendars get shared. */
-function ownEvents(studio: Studio, shoot: Shoot): string[] {
+function ownEvent(studio: Studio, shoot: Shoot): string {
   const title = `${typeOf(studio, shoot).name}: ${clientNameOf(studio, shoot)}`;
-  return shoot.slots.map((slot) => slotEvent(shoot, slot, title, slot.label));
+  return shootEvent(studio, shoot, title, timetableOf(shoot.slots));
 }
 
 function miniDayEvent(day: MiniDay): string {
@@ -100,17 +127,15 @@ function dayOffEvent(dayOff: DayOff): string {
 const OPENING = "BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Shutterday//EN\r\n";
 const CLOSING = "END:VCALENDAR\r\n";
 
-const writeCalendar = (events: string[]): string => OPENING + events.join("") + CLOSING;
-
 export const ownCalendar = (studio: Studio, shoot: Shoot): string =>
-  writeCalendar(ownEvents(studio, shoot));
+  OPENING + ownEvent(studio, shoot) + CLOSING;
 
 /** The file's text, in pieces. Each run is joined at once, which frees its many small strings. */
 export async function wholeCalendar(studio: Studio): Promise<string[]> {
   return [
     OPENING,
     ...(await inSlices(shootsIn(studio), (run) =>
-      run.flatMap((shoot) => ownEvents(studio, shoot)).join(""),
+      run.map((shoot) => ownEvent(studio, shoot)).join(""),
     )),
     ...(await inSlices(studio.miniDay.rows(), (run) => run.map(miniDayEvent).join(""))),
     ...(await inSlices(studio.dayOff.rows(), (run) => run.map(dayOffEvent).join(""))),
@@ -120,7 +145,6 @@ export async function wholeCalendar(studio: Studio): Promise<string[]> {
 
 /** Without slot labels either, which can name other people. */
 export function clientCalendar(studio: Studio, shoot: Shoot): string {
-  return writeCalendar(
-    shoot.slots.map((slot) => slotEvent(shoot, slot, shootTitle(studio, shoot))),
-  );
+  const times = timetableOf(shoot.slots.map(({ start, end }) => ({ start, end })));
+  return OPENING + shootEvent(studio, shoot, shootTitle(studio, shoot), times) + CLOSING;
 }

@@ -9,3 +9,6 @@ export const shootIdInUid = (uid = ""): string | undefined =>
 export const NO_SHOOT = "day";
 
 export const isNoShoot = (uid: string): boolean => uid.endsWith(eventUid("", NO_SHOOT));
+
+/** The property of an event that names the zone whose clock its booking keeps. */
+export const BOOKED_ZONE = "x-shutterday-zone";

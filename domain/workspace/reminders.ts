@@ -1,5 +1,4 @@
 import { addHours } from "date-fns/addHours";
-import { startOfHour } from "date-fns/startOfHour";
 import { object, type ObjectSchema, string } from "yup";
 
 import { oncePer, sortedBy } from "@/utils/collections";
@@ -60,7 +59,10 @@ export const reminderFormSchema: ObjectSchema<ReminderForm> = object({
   shootId: string().defined(),
 });
 
-export const nextWholeHour = (now: Date): string => startOfHour(addHours(now, 1)).toISOString();
+export function nextWholeHour(now: Date): string {
+  const later = addHours(now, 1);
+  return instantOf(dayAt(later), `${clockAt(later).slice(0, 2)}:00`).toISOString();
+}
 
 export function reminderToForm(reminder: Partial<Reminder> & { dueAt: string }): ReminderForm {
   const due = new Date(reminder.dueAt);
