@@ -96,8 +96,17 @@ const ENTRIES = {
   newTypeName: ["Newborn", "Newborn", (studio, saved) => typeOf(studio, saved).name],
   date: ["2027-09-01", "2027-09-01"],
   slots: [
-    [{ id: "late", start: "22:00", end: "01:00", endsNextDay: true, label: "Party" }],
-    [{ id: "late", start: "22:00", end: "01:00", endsNextDay: true, label: "Party", order: 0 }],
+    [{ id: booked.slots[0].id, start: "22:00", end: "01:00", endsNextDay: true, label: "Party" }],
+    [
+      {
+        id: booked.slots[0].id,
+        start: "22:00",
+        end: "01:00",
+        endsNextDay: true,
+        label: "Party",
+        order: 0,
+      },
+    ],
   ],
   location: ["Pier 4", "Pier 4"],
   coordinates: ["59.327, 18.114", { latitude: 59.327, longitude: 18.114 }],

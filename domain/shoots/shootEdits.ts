@@ -26,6 +26,7 @@ import type { Content, Payment, Shoot, ShootStatus } from "../records";
 import { settingsOf } from "../settings";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
+import { keepingEventId } from "../transfer/eventIds";
 import { adjustPaid, dayPaid } from "./amountPaid";
 import { companionsOf } from "./bookingForm";
 import { knowingly } from "./overlaps";
@@ -122,6 +123,7 @@ export function changeShoot(opened: OpenedShoot, form: ShootForm, currency: stri
     const { shoot, payments } = opened;
     const { fields, companions } = readForm(studio, form, currency, context);
     const changed = differences(shootFromForm(opened.form, currency), fields);
+    if (changed.slots) changed.slots = keepingEventId(shoot.slots, changed.slots);
     keepTotalInBounds(studio, { ...(studio.shoot.get(shoot.id) ?? shoot), ...changed });
     // A due date that came from the old type goes with it.
     if (changed.typeId && shoot.dueDays === usualDueDays(studio, shoot.typeId)) {

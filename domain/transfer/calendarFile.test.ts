@@ -5,9 +5,10 @@ import ICAL from "ical.js";
 
 import { deviceWith } from "@/dev/testing/device";
 import { importAnew, importInto } from "@/dev/testing/importing";
-import { client, record, shoot, slots, studioOf } from "@/dev/testing/records";
+import { client, formats, record, shoot, slots, studioOf } from "@/dev/testing/records";
 
 import { setDeviceZone } from "../places/zones";
+import { changeShoot, openShoot } from "../shoots/shootEdits";
 import { clockAtMinute } from "../time";
 import { clientCalendar, ownCalendar, wholeCalendar } from "./calendarFile";
 
@@ -86,6 +87,22 @@ test("twenty slots are one event that lists them, with no names in the client's"
   assert.match(valuesIn(own, "description")[0], /^09:00–09:10 Sitter 1\n.*13:55 Sitter 20$/s);
   assert.match(valuesIn(theirs, "description")[0], /^([\d:–]+\n){19}13:45–13:55$/);
   assert.equal((await importAnew(own)).shoots.length, 1);
+});
+
+test("an event keeps its id when the first slot is removed, or an earlier one is added", async () => {
+  const device = await deviceWith([amara, headshots]);
+  const early = { id: "early", start: "08:00", end: "08:10", label: "" };
+  for (const edit of [(typed) => typed.slice(1), (typed) => [...typed, early]]) {
+    const opened = openShoot(device.studio(), headshots.id, formats);
+    await device.apply(
+      changeShoot(opened, { ...opened.form, slots: edit(opened.form.slots) }, "£"),
+    );
+    const saved = device.studio().shoot.get(headshots.id);
+    assert.deepEqual(valuesIn(ownCalendar(device.studio(), saved), "uid"), [
+      `${headshots.id}/slot-0@shutterday`,
+    ]);
+    assert.equal(new Set(saved.slots.map(({ id }) => id)).size, saved.slots.length);
+  }
 });
 
 test("a file from 1.0, with an event a slot, is still known as its shoot", async () => {

@@ -1,6 +1,18 @@
+import type { Slot } from "../records";
+
 /** The same at every export, so that a calendar updates the event instead of doubling it. */
 export const eventUid = (shootId: string, slotId: string): string =>
   `${shootId}/${slotId}@shutterday`;
+
+/** A shoot's event is known by its first slot's id, so that id passes to whichever slot is first. */
+export function keepingEventId(before: Slot[], after: Slot[]): Slot[] {
+  const [known, first] = [before[0]?.id, after[0]?.id];
+  if (!known || !first) return after;
+  return after.map((slot, position) => {
+    if (position === 0) return { ...slot, id: known };
+    return slot.id === known ? { ...slot, id: first } : slot;
+  });
+}
 
 export const shootIdInUid = (uid = ""): string | undefined =>
   /^(.+)\/[^/]*@shutterday$/.exec(uid)?.[1];
