@@ -28,6 +28,9 @@ interface OpenMenuProps extends Omit<ActionsMenuProps, "renderButton"> {
   onClose(): void;
 }
 
+/** While a menu grows, a quick tap begins on one item and ends on another. */
+const AT_ONCE = { animation: { scale: 0 } };
+
 function OpenMenu({ label, actions, onClose }: OpenMenuProps): ReactElement {
   const palette = usePalette();
   // Paper lets Back leave the page as well, and can stop listening once it is drawn again.
@@ -51,6 +54,7 @@ function OpenMenu({ label, actions, onClose }: OpenMenuProps): ReactElement {
       <Menu
         visible
         mode="flat"
+        theme={AT_ONCE}
         anchor={<View style={styles.anchor} />}
         contentStyle={[styles.menu, { borderColor: palette.outline }]}
         onDismiss={onClose}
