@@ -74,11 +74,9 @@ for (const [name, tapTwice] of Object.entries(HANDS)) {
       await expect(app.field("Item")).toHaveCount(3);
     });
 
-    test("on Delete neither answers its question nor undoes it", async ({ app, page }) => {
-      // So tall that the shade, which backs out, comes to lie where Delete was.
-      await page.setViewportSize({ width: 390, height: 1600 });
+    test("on Delete neither answers its question nor undoes it", async ({ app }) => {
       await app.open("/clients", [mara, client("Ines Duarte")]);
-      await app.tap("Mara Lind");
+      await app.tapAll("Mara Lind", "More actions");
       await doubleTap(app.button(/^Delete/), app.sheet());
       await app.text(/^Delete.*\?$/).click();
       await doubleTap(app.button(/^Delete/, app.sheet()), app.heading("Clients"));

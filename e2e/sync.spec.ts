@@ -122,11 +122,12 @@ test("account tasks show that they are working, and find out what a timeout left
   await expect(app.button("Sign in")).toBeVisible();
 });
 
-test("a device left open gets another's edit within a minute, unless it is hidden", async ({
+test("where a device can't wait for news, it gets an edit within a minute, unless it is hidden", async ({
   standIn,
   page,
 }) => {
   const [phone, tablet] = [await standIn.device(), new Driver(page)];
+  await page.route("**/sync/wait", (route) => route.fulfill({ status: 404 }));
   await page.clock.install();
   await tablet.open(`${standIn.url}/settings`);
   await tablet.tap("Sign in");
@@ -136,15 +137,16 @@ test("a device left open gets another's edit within a minute, unless it is hidde
 
   let calls = 0;
   page.on("request", (request) => request.url().endsWith("/sync") && calls++);
-  for (const value of ["hidden", "visible"]) {
-    await page.evaluate(
-      (value) => Object.defineProperty(document, "visibilityState", { value, configurable: true }),
-      value,
-    );
-    await page.clock.fastForward("01:00");
-  }
+  await page.clock.fastForward("01:00");
   await expect(tablet.choice("Dark")).toBeChecked();
   await expect(tablet.text("No changes waiting")).toBeVisible();
+  await page.evaluate(() => {
+    Object.defineProperty(document, "visibilityState", { value: "hidden" });
+    document.dispatchEvent(new Event("visibilitychange"));
+  });
+  await page.clock.fastForward("01:00");
+  await Promise.all([phone.page.waitForResponse("**/sync"), phone.choice("Light").click()]);
+  await expect(tablet.choice("Dark")).toBeChecked();
   expect(calls).toBe(1);
 });
 
