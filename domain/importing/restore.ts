@@ -1,7 +1,7 @@
 import { mapInSlices } from "@/utils/slices";
 
 import { BUILT_INS } from "../builtIns";
-import { isPermanent } from "../invoices/permanence";
+import { asPermitted, isPermanent } from "../invoices/permanence";
 import { isInternal } from "../kinds/kinds";
 import type { Envelope } from "../records";
 import { isDamaged } from "../recordShapes";
@@ -30,6 +30,13 @@ function problemWith(value: unknown): string | undefined {
   return isDamaged(value as Envelope) ? "Some of its details are damaged." : undefined;
 }
 
+/** What is here stays if the backup's stamp is from a fast clock, or if it alters an issued invoice. */
+function trustedVersion(record: Envelope, here: Envelope | undefined, now: number): Envelope {
+  if (isFromTheFuture(record, now)) return here ?? asIfMadeAt(record, new Date(now).toISOString());
+  if (!here || !isPermanent(here.kind) || isDamaged(here)) return record;
+  return sameContent(asPermitted(here, record), record) ? record : here;
+}
+
 export async function planRestore(
   records: unknown[],
   stored: Envelope[],
@@ -54,10 +61,7 @@ export async function planRestore(
   const onDevice = new Map(stored.map((record) => [record.id, record]));
   await mapInSlices([...inBackup.values()], (record) => {
     const held = onDevice.get(record.id) ?? BUILT_INS.get(record.id);
-    // A stamp from a fast clock says nothing of what is newer, so what is here stays.
-    const trusted = isFromTheFuture(record, now)
-      ? (onDevice.get(record.id) ?? asIfMadeAt(record, new Date(now).toISOString()))
-      : record;
+    const trusted = trustedVersion(record, onDevice.get(record.id), now);
     const merged = merge(held && mended(held, trusted), trusted);
     const shown = held?.deleted === false ? held : undefined;
     if (merged !== held) plan.arriving.push(trusted);

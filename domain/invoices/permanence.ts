@@ -1,4 +1,5 @@
 import type { Envelope, Invoice } from "../records";
+import { isDamaged } from "../recordShapes";
 
 export const isPermanent = (kind: string): boolean => kind === "invoice";
 
@@ -16,4 +17,20 @@ export function asPermitted(stored: Envelope, edited: Envelope): Envelope {
     ...(issued.pending && { mark, pending }),
   };
   return permitted;
+}
+
+function firmnessOf(version: Envelope): number {
+  if (version.deleted || isDamaged(version)) return 0;
+  return (version as Invoice).pending ? 1 : 2;
+}
+
+/**
+ * The version of an invoice that holds whatever the stamps say: a whole one over a deleted or damaged
+ * one, and a final number over one to come. Undefined if they are alike in that, or no invoices.
+ */
+export function firmerOf(a: Envelope, b: Envelope): Envelope | undefined {
+  if (!isPermanent(a.kind) || a.kind !== b.kind) return undefined;
+  const lead = firmnessOf(a) - firmnessOf(b);
+  if (lead === 0) return undefined;
+  return lead > 0 ? a : b;
 }

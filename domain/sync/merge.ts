@@ -1,6 +1,8 @@
 import { canonicalJson, fieldOf, sameJson } from "@/utils/json";
+import { isText } from "@/utils/shape";
 
 import { isChecklist, type StampedItem, stampedItems, withItems } from "../checklists/items";
+import { firmerOf } from "../invoices/permanence";
 import type { Checklist, Envelope, Version } from "../records";
 import { isDamaged } from "../recordShapes";
 import { isTombstone } from "./deletes";
@@ -64,6 +66,14 @@ function mergeItems(winner: Checklist, loser: Checklist, arranged: Envelope): Ch
   return (sameJson(merged, stampedItems(winner)) ? winner : withItems(winner, merged)).items;
 }
 
+/** An invoice still follows a shoot that was merged meanwhile. */
+function asIssued(issued: Envelope, winner: Envelope, loser: Envelope): Envelope {
+  const shootId = fieldOf(chooser(winner, loser)("shootId"), "shootId");
+  return mixed(winner, loser, (name) =>
+    name === "shootId" && isText(shootId) ? shootId : fieldOf(issued, name),
+  );
+}
+
 /**
  * What two versions of a record come to, the same on every device and on the server: each field has
  * its newer value. It gives back one of the two objects themselves unless they had to be mixed.
@@ -72,6 +82,8 @@ export function merge(held: Envelope | undefined, arriving: Envelope): Envelope 
   if (!held) return arriving;
   if (sameJson(held, arriving)) return held;
   const [winner, loser] = ranked(held, arriving);
+  const issued = firmerOf(winner, loser);
+  if (issued) return asIssued(issued, winner, loser);
   if (isTombstone(winner) || isTombstone(loser) || winner.kind !== loser.kind) return winner;
   const sourceOf =
     isDamaged(winner) && !isDamaged(loser) ? chooser(loser, winner) : chooser(winner, loser);
