@@ -14,7 +14,6 @@ export interface ClientForm {
   social: string;
   birthday: string;
   notes: string;
-  /** These two are for invoices, and no import fills them. */
   address?: string;
   taxNumber?: string;
 }

@@ -136,6 +136,8 @@ const withGapsFilled = (client: ClientForm, other: ClientForm): ClientForm => ({
   email: client.email || other.email,
   social: client.social || other.social,
   birthday: client.birthday || other.birthday,
+  address: client.address || other.address,
+  taxNumber: client.taxNumber || other.taxNumber,
   notes: client.notes || other.notes,
 });
 

@@ -49,6 +49,12 @@ export const COLUMNS = {
     headings: "(social( media)?|instagram|insta|ig|facebook|tiktok)( handle)?|handle",
   },
   birthday: { label: "Birthday", headings: `${WHOSE}(birth ?(day|date)|date of birth|dob)` },
+  address: {
+    label: "Client's address",
+    headings:
+      "((client|customer|contact)s?|billing|invoice|postal|mailing|home) address|address 1 formatted",
+  },
+  taxNumber: { label: "Tax number", headings: `${WHOSE}((tax|vat|gst) (number|no|id)|abn)` },
   clientKey: { label: "Client key", headings: "client key" },
   shootKey: { label: "Shoot key", headings: "shoot key", onlyShoots: true },
   clientNotes: { label: "About the client", headings: "about the client", onlyShoots: true },

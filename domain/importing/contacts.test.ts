@@ -101,6 +101,10 @@ test("a group is no client, and an address is no name for someone who has one", 
 
 for (const [lines, expected] of [
   ["BDAY;X-APPLE-OMIT-YEAR=1604:1604-05-09", { birthday: "--05-09" }],
+  [
+    "ADR:;;Pier 4;Bristol;;BS1 4RN;\nADR:;;Mill Lane;Bath;;;",
+    { address: "Pier 4\nBristol\nBS1 4RN", notes: "Address: Mill Lane, Bath" },
+  ],
   ["BDAY;value=date:19880509", { birthday: "1988-05-09" }],
   ["BDAY;VALUE=text:in spring", { notes: "Birthday: in spring" }],
   ["X-SOCIALPROFILE;type=instagram;x-user=eva.ek:", { social: "@eva.ek" }],
@@ -115,8 +119,8 @@ for (const [lines, expected] of [
 ]) {
   test(`${lines.split("\n")[0]} is kept`, async () => {
     const { studio } = await importAnew(card("3.0", "FN:Eva", lines));
-    const [{ social, birthday, notes }] = studio.client.rows();
-    assert.deepEqual(JSON.parse(JSON.stringify({ social, birthday, notes })), expected);
+    const [{ social, birthday, address, notes }] = studio.client.rows();
+    assert.deepEqual(JSON.parse(JSON.stringify({ social, birthday, address, notes })), expected);
   });
 }
 

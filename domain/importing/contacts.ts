@@ -117,8 +117,8 @@ function readCard(block: string, place: string): ParsedEntry {
     ]
       .flat()
       .map((part) => [part].flat().join(" ").trim());
-  const all = (name: string): string[] =>
-    card.getAllProperties(name).map((property) => partsOf(property).filter(Boolean).join(", "));
+  const all = (name: string, between = ", "): string[] =>
+    card.getAllProperties(name).map((property) => partsOf(property).filter(Boolean).join(between));
 
   const [family, given, middle, prefix, suffix] = partsOf(card.getFirstProperty("n"));
   const phones = sortedBy(card.getAllProperties("tel"), (tel) =>
@@ -131,7 +131,8 @@ function readCard(block: string, place: string): ParsedEntry {
     emails: all("email"),
     socials: handlesIn(lines),
     birthday: lines.find(({ name }) => name === "BDAY")?.value.trim(),
-    notes: [...all("note"), ...all("adr").map((address) => address && `Address: ${address}`)],
+    addresses: all("adr", "\n"),
+    notes: all("note"),
   });
   const remarks = [
     readable.length < toParse.length && "One damaged detail is left out.",

@@ -25,6 +25,8 @@ const FREE_TEXT: Mapping = [
   "lastName",
   "company",
   "social",
+  "address",
+  "taxNumber",
   "type",
   "location",
   "slots",
@@ -96,7 +98,11 @@ export function guessLayout(table: Table): Layout {
   alone("depositPaidOn", "depositPaid");
   alone("balancePaidOn", "balancePaid");
   alone("paidOn", "paid", ["paymentStatus", "depositPaid", "balancePaid"]);
-  return { subject: guessSubject(mapping), mapping, leftoversToNotes: false };
+  const subject = guessSubject(mapping);
+  // A bare "Address" is a shoot's place, unless there are no shoots.
+  const saysAddress = /^\W*address\W*$/i.test(header[mapping.indexOf("location")] ?? "");
+  reconsider("location", "address", () => subject === "clients" && saysAddress);
+  return { subject, mapping, leftoversToNotes: false };
 }
 
 export function holdsShootsOrClients(name: string, table: Table): boolean {

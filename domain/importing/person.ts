@@ -17,6 +17,9 @@ export interface PersonDetails {
   socials: string[];
   /** As it is written. One that can't be read goes to the notes. */
   birthday?: string;
+  /** Postal ones, with their line breaks. */
+  addresses?: string[];
+  taxNumber?: string;
   notes: string[];
 }
 
@@ -34,12 +37,14 @@ function distinct(texts: string[], keyOf: (text: string) => string): string[] {
   return Array.from(groupBy(present, keyOf).values(), ([first = ""]) => first);
 }
 
-/** A client has one phone, address and handle. Any others go to the notes. */
+/** A client has one phone, e-mail, address and handle. Any others go to the notes. */
 export function clientFrom({ names, company, notes, ...details }: PersonDetails): ClientForm {
   const [phone = "", ...otherPhones] = distinct(details.phones, normalizePhone);
   const [social = "", ...otherSocials] = distinct(details.socials, String);
-  const emails = distinct(details.emails, (address) => address.toLowerCase());
+  const emails = distinct(details.emails, (email) => email.toLowerCase());
   const email = emails.find(isRoughlyAnAddress) ?? "";
+  const addresses = distinct(details.addresses ?? [], String);
+  const address = addresses.find((text) => !lengthProblem(text, TEXT_LIMITS.line)) ?? "";
   const birthday = readBirthday(details.birthday ?? "") ?? "";
   // Some address books show an address in place of a name that they have.
   const name = [...sortedBy(names, (text) => Number(emails.includes(text))), company, email, phone]
@@ -53,10 +58,15 @@ export function clientFrom({ names, company, notes, ...details }: PersonDetails)
     email: within(TEXT_LIMITS.line, "e-mail address", email),
     social: within(TEXT_LIMITS.line, "social handle", social),
     birthday,
+    address,
+    taxNumber: withoutStrayMarks(details.taxNumber ?? ""),
     notes: joinNotes([
       ...notes,
       details.birthday && !birthday ? `Birthday: ${details.birthday}` : "",
       company && company !== name ? `Company: ${company}` : "",
+      ...addresses
+        .filter((other) => other !== address)
+        .map((other) => `Address: ${other.replace(/\n/g, ", ")}`),
       ...otherPhones.map((other) => `Other phone: ${other}`),
       ...emails.filter((other) => other !== email).map((other) => `Other e-mail: ${other}`),
       ...otherSocials.map((other) => `Other handle: ${other}`),

@@ -84,6 +84,8 @@ export function clientIn(row: SheetRow, notes: string[]): ClientForm {
     emails: fitting(TEXT_LIMITS.line, valuesIn(row.all("email")).flatMap(addressesIn)),
     socials: fitting(TEXT_LIMITS.line, row.all("social")),
     birthday: row.one("birthday"),
+    addresses: fitting(TEXT_LIMITS.line, row.all("address")),
+    taxNumber: fitting(TEXT_LIMITS.name, row.all("taxNumber"))[0],
     notes: [...notes, ...overlong],
   });
   if (!name || !isOwnKey(row.one("clientKey"))) return client;

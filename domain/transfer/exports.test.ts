@@ -12,6 +12,8 @@ import { clientsCsv, paymentsCsv, shootsCsv } from "./spreadsheets";
 const sum = client("=1+1", {
   phone: "+46 70 111 22 33",
   social: "@sum",
+  address: "Pier 4\nBristol",
+  taxNumber: "0123456789",
   notes: 'Says "hi";\nthen, leaves',
 });
 const evas = ["0701", "0702"].map((phone) => client("Eva Berg", { phone }));

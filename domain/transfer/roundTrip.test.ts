@@ -75,6 +75,8 @@ const anyClient = fc.record({
   phone: maybeOneOf("+46 70 111 22 33", "0701", "٠٧٧"),
   email: maybeOneOf("eva@example.com", "Eva@example,com"),
   social: maybe(line),
+  address: maybe(prose),
+  taxNumber: maybe(line),
   notes: maybe(prose),
 });
 const anyMiniDay = booking({

@@ -89,6 +89,8 @@ export function shootsCsv(studio: Studio, formats: Formats): Promise<string[]> {
       "Social handle": ({ client }) => asText(client?.social),
       "About the client": ({ clientNotes }) => asText(clientNotes),
       Birthday: ({ client }) => asText(client?.birthday),
+      "Client address": ({ client }) => asText(client?.address),
+      "Client tax number": ({ client }) => asText(client?.taxNumber),
       "Client key": ({ client }) => client && clientKeyOf(studio, client),
       "Shoot key": ({ booking }) => bookingKeyOf(booking),
     },

@@ -31,6 +31,8 @@ export function clientsCsv(studio: Studio, formats: Formats): Promise<string[]> 
       "Social handle": ({ social }) => asText(social),
       Notes: ({ notes }) => asText(notes),
       Birthday: ({ birthday }) => asText(birthday),
+      Address: ({ address }) => asText(address),
+      "Tax number": ({ taxNumber }) => asText(taxNumber),
       "Client key": (client) => clientKeyOf(studio, client),
     },
     formats,
