@@ -248,12 +248,16 @@ export interface Enquiry extends Envelope {
   notes?: string;
   /** Read it with `outcomeOf`. */
   outcome?: Outcome;
-  /** The shoot that it became, or that was postponed. */
+  /** The shoot that it became, or that was postponed. Read it with `shootOfEnquiry`. */
   shootId?: string;
   /** Set if it stands for a postponed shoot: the status which that had. */
   postponedAs?: "planned" | "confirmed";
   /** The mini-session day on whose waiting list it is. */
   miniDayId?: string;
+  /** Until then, Today leaves out a slot that has opened for them. */
+  offerPutOffUntil?: Day;
+  /** The client's shoots on its day that are known to be other jobs. */
+  otherShootIds?: string[];
   quotedOn?: Day;
   createdAt?: Stamp;
 }
@@ -337,6 +341,8 @@ export interface Invoice extends Envelope, Numbering {
   credits?: { invoiceId: string; number: string; issuedOn: Day };
   seller: Party;
   buyer: Party;
+  /** What the shoot's client was called, who may not be the buyer. It is not printed. */
+  clientName?: string;
   /** The client's own, such as an order number. */
   reference?: string;
   shootDate: Day;

@@ -15,9 +15,8 @@ import { Caption } from "../Txt";
 export function BillingLinks({ shoot }: { shoot: Shoot }): ReactElement | null {
   const navigation = useAppNavigation();
   const { studio, formats } = useSurroundings();
-  const billing = billingOf(studio, shoot);
-  const { unbilled, overbilled, moved, retaxed } = billing;
-  const mismatch = mismatchInWords(billing, shoot, formats);
+  const { unbilled, overbilled, moved, retaxed } = billingOf(studio, shoot);
+  const mismatch = mismatchInWords(studio, shoot, formats);
   const outdated = retaxed[0] ?? moved[0];
   const keepsTax = retaxed.length === 0;
   if (!mismatch && unbilled === 0) return null;

@@ -15,5 +15,8 @@ export const postponementOf = (studio: Studio, { id }: Shoot): Enquiry | undefin
 export const isPostponed = (studio: Studio, shoot: Shoot): boolean =>
   !isActive(shoot) && postponementOf(studio, shoot) !== undefined;
 
+export const isCancelledForGood = (studio: Studio, shoot: Shoot): boolean =>
+  !isActive(shoot) && !isPostponed(studio, shoot);
+
 export const shownStatusOf = (studio: Studio, shoot: Shoot): ShownStatus =>
   isPostponed(studio, shoot) ? "postponed" : shoot.status;

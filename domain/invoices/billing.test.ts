@@ -22,8 +22,8 @@ import { AUTOMATIC } from "../sync/history";
 import { bringBack } from "../sync/versions";
 import { daysAfter } from "../time";
 import { undoOf } from "../undo";
-import { billingOf } from "./billing";
 import { storeInvoice } from "./invoiceEdits";
+import { findInvoices } from "./invoiceList";
 import { invoicesOf } from "./invoices";
 import { mismatchInWords } from "./invoicesInWords";
 
@@ -39,7 +39,7 @@ const printed = (invoice) =>
     formatsOfInvoice(invoice),
     paperFor(invoice.region),
   );
-const mismatchOf = ({ studio, shoot }) => mismatchInWords(billingOf(studio, shoot), shoot, formats);
+const mismatchOf = ({ studio, shoot }) => mismatchInWords(studio, shoot, formats);
 
 test("tax is worked out once, on the sum", () => {
   for (const [price, extra, quantity, rate, expected] of [
@@ -67,7 +67,7 @@ test("included tax shows with the amount before it, and no tax shows none", () =
   assert.doesNotMatch(printed(billedJob({ price: 3999 }).invoice()), /tax|VAT/i);
 });
 
-test("what is free, cancelled or not yet priced can't be invoiced", () => {
+test("what is free, cancelled unpaid or not yet priced can't be invoiced", () => {
   const free = billedJob({});
   free.sell("Hours", 64.22, { quantity: 2.25 });
   free.sell("On the house", -144.5);
@@ -185,11 +185,75 @@ test("a cancellation is credited but for what is kept, and nothing of it is owed
   assert.deepEqual(job.states(invoice), ["void"]);
 });
 
-test("what two offline devices both billed is credited once", () => {
+test("a deposit that is kept after a cancellation can be invoiced, and the rest if it is on again", () => {
+  const job = billedJob({ price: 1000, deposit: 240, tax: vat(20), date: "2027-05-01" });
+  job.pay(300);
+  job.change({ status: "cancelled" });
+  const kept = job.invoice(inDays(30));
+  assert.deepEqual(
+    [linesIn(kept), kept.taxAmount, kept.total, invoiceAsDocument(kept).balance.label],
+    [[["Cancelled booking", 1, 250]], 50, 300, "Paid in full"],
+  );
+  assert.deepEqual([mismatchOf(job), job.draft(), ...job.states(kept)], ["", undefined, "paid"]);
+  job.change({ status: "planned" });
+  const rest = job.invoice();
+  assert.deepEqual(
+    [rest.total, rest.taxAmount, ...job.states(kept, rest)],
+    [900, 150, "paid", "open"],
+  );
+});
+
+test("a postponed shoot whose price falls is credited the difference, not as a cancellation", () => {
+  const job = billedJob({ price: 1000 });
+  job.invoice();
+  job.change({ status: "cancelled", price: 900 });
+  job.add("enquiry", { clientId: job.buyer.id, postponedAs: "confirmed", followUpOn: TODAY });
+  assert.equal(mismatchOf(job), "You have invoiced £100 more than the total.");
+  assert.deepEqual(linesIn(job.credit()), [["Portrait photography", 1, -100]]);
+});
+
+test("what is no longer sold comes off its own invoice, also before it is credited", () => {
+  const job = billedJob({ price: 1000 });
+  const first = job.invoice(inDays(30));
+  const album = job.sell("Album", 300);
+  const second = job.invoice(inDays(7));
+  job.change({ deleted: true }, album);
+  assert.deepEqual([job.standing(first).remaining, ...job.states(second)], [100_000, "void"]);
+});
+
+test("a discount is one credit note if any invoice is large enough for it", () => {
+  const job = billedJob({ price: 1000 });
+  job.invoice();
+  job.sell("Album", 300);
+  job.invoice();
+  job.sell("Goodwill", -400);
+  assert.deepEqual([linesIn(job.credit()), job.credit()], [[["Goodwill", 1, -400]], undefined]);
+});
+
+test("a reissue goes to whoever was billed, until the client has another name", () => {
+  const job = billedJob({ price: 1000 });
+  const { id } = job.invoice({ name: "Northwind Holdings" });
+  assert.equal(job.draft({}, id).buyer.name, "Northwind Holdings");
+  job.change({ name: "Southwind Ltd" }, job.buyer);
+  assert.equal(job.draft({}, id).buyer.name, "Southwind Ltd");
+});
+
+test("what two offline devices both billed is owed once, and credited once", () => {
   const job = billedJob({ price: 500 });
   const [here, there] = [job.draft(), job.draft()].map(job.store);
+  assert.deepEqual(
+    [mismatchOf(job), ...job.states(here, there)],
+    ["You have invoiced £500 more than the total.", "open", "void"],
+  );
   job.credit();
   assert.deepEqual([mismatchOf(job), ...job.states(here, there)], ["", "open", "credited"]);
+});
+
+test("one payment lists only one of two such invoices as paid", () => {
+  const job = billedJob({ price: 500 });
+  const [here] = [job.draft(), job.draft()].map(job.store);
+  job.pay(500);
+  assert.deepEqual(findInvoices(job.studio, { filter: "paid", query: "" }, at("12:00")), [here]);
 });
 
 test("an issued invoice stays as it is, whatever is done to it or around it", () => {

@@ -1,7 +1,7 @@
 // How what a shoot was billed stands against what it now comes to.
 import { sameJson } from "@/utils/json";
 
-import { shownStatusOf } from "../enquiries/postponed";
+import { isCancelledForGood, isPostponed } from "../enquiries/postponed";
 import { excess, type Hundredths, NO_MONEY, total } from "../money";
 import { balanceOf, lacksPrice } from "../payments/balance";
 import type { Invoice, Shoot } from "../records";
@@ -21,20 +21,22 @@ export interface Billing {
   retaxed: Invoice[];
 }
 
-export const canBeInvoiced = (shoot: Shoot): boolean => isActive(shoot) && !lacksPrice(shoot);
+/** A cancelled shoot can be, for the money that is kept. A postponed one has no date to put on it. */
+export const canBeInvoiced = (studio: Studio, shoot: Shoot): boolean =>
+  !isPostponed(studio, shoot) && !lacksPrice(shoot);
 
 export function billingOf(studio: Studio, shoot: Shoot): Billing {
   const [standing, balance] = [billedFor(studio, shoot.id), balanceOf(studio, shoot)];
   const invoices = standing.map(({ invoice }) => invoice);
   const billed = total(standing, (each) => each.total);
   // A postponed shoot is expected back, so its invoices are not to be credited yet.
-  const owed = shownStatusOf(studio, shoot) === "cancelled" ? balance.received : balance.total;
-  const reissuable = canBeInvoiced(shoot) && owed > 0 ? invoices : [];
+  const owed = isCancelledForGood(studio, shoot) ? balance.received : balance.total;
+  const reissuable = canBeInvoiced(studio, shoot) && owed > 0 ? invoices : [];
   return {
     billed,
-    unbilled: canBeInvoiced(shoot) ? excess(owed, billed) : NO_MONEY,
+    unbilled: canBeInvoiced(studio, shoot) ? excess(owed, billed) : NO_MONEY,
     overbilled: excess(billed, owed),
-    moved: reissuable.filter(({ shootDate }) => shootDate !== shoot.date),
+    moved: reissuable.filter(({ shootDate }) => isActive(shoot) && shootDate !== shoot.date),
     retaxed: reissuable.filter(({ tax }) => !sameJson(tax ?? null, shoot.tax ?? null)),
   };
 }

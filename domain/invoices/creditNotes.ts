@@ -1,15 +1,22 @@
+import { isCancelledForGood } from "../enquiries/postponed";
 import { type Hundredths, minus, negated, toAmount, total } from "../money";
 import { balanceOf } from "../payments/balance";
 import { taxIn } from "../payments/bill";
 import { partsOf } from "../payments/due";
 import type { Invoice, InvoiceLine, Shoot } from "../records";
-import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
 import { billingOf } from "./billing";
 import { type Billed, billedBy, billedFor, fullNumber, type InvoiceDraft } from "./invoices";
 import { paidOf } from "./invoiceState";
-import { billedLines, linesBetween, PRICE_LINE, refundLine, soldLines, sumOfLines } from "./lines";
+import {
+  billedLines,
+  firmestFirst,
+  linesBetween,
+  linesLeft,
+  PRICE_LINE,
+  sumOfLines,
+} from "./lines";
 
 /** By how much an invoice is lowered. */
 interface Credit {
@@ -74,7 +81,6 @@ function cancellationCredit(studio: Studio, shoot: Shoot, today: Day): InvoiceDr
   return undefined;
 }
 
-/** It lowers the newest invoice that billed what has fallen, or else the newest of all. */
 function loweringCredit(
   studio: Studio,
   shoot: Shoot,
@@ -82,13 +88,8 @@ function loweringCredit(
   today: Day,
 ): InvoiceDraft | undefined {
   const [standing, balance] = [billedFor(studio, shoot.id), balanceOf(studio, shoot)];
-  const wanted = [...soldLines(studio, shoot), refundLine(balance, shoot.tax)];
-  const lines = linesBetween(billedLines(standing), wanted);
-  const fallen = lines.flatMap(({ sourceId, amount }) => (amount < 0 ? sourceId : []));
-  const concerned = standing.filter(({ invoice }) =>
-    invoice.lines.some(({ sourceId }) => fallen.includes(sourceId)),
-  );
-  const lowered = concerned.at(-1) ?? standing.at(-1);
+  const lines = linesLeft(studio, shoot, standing);
+  const lowered = firmestFirst(studio, shoot, standing, overbilled).at(-1);
   if (!lowered) return undefined;
   const tax = minus(
     total(standing, (each) => each.tax),
@@ -104,7 +105,7 @@ export function nextCredit(studio: Studio, shootId: string, today: Day): Invoice
   if (!shoot) return undefined;
   const { overbilled, retaxed } = billingOf(studio, shoot);
   if (overbilled === 0 || retaxed.length > 0) return undefined;
-  return isActive(shoot)
-    ? loweringCredit(studio, shoot, overbilled, today)
-    : cancellationCredit(studio, shoot, today);
+  return isCancelledForGood(studio, shoot)
+    ? cancellationCredit(studio, shoot, today)
+    : loweringCredit(studio, shoot, overbilled, today);
 }

@@ -2,18 +2,21 @@ import { sortedBy } from "@/utils/collections";
 import { unlessBlank } from "@/utils/text";
 
 import { sellerOf } from "../documents/parts";
-import { minus, toAmount, total } from "../money";
+import { isCancelledForGood } from "../enquiries/postponed";
+import { type Hundredths, minus, NO_MONEY, toAmount, total, upTo } from "../money";
 import { balanceOf } from "../payments/balance";
+import { taxIn } from "../payments/bill";
 import { DAYS_FOR_DEPOSIT, type Part, partsOf } from "../payments/due";
-import type { Invoice, InvoicePart } from "../records";
+import type { Invoice, InvoiceLine, InvoicePart, Shoot } from "../records";
 import { settingsOf } from "../settings";
+import { shootTitle } from "../shoots/shootTypes";
 import { type Studio, withRecords } from "../studio";
 import { type Day, daysAfter, earlierDay, laterDay } from "../time";
 import { billingOf, replacedInvoices } from "./billing";
 import { daysToPayIn, type InvoiceForm } from "./invoiceForm";
 import { billedFor, type InvoiceDraft } from "./invoices";
 import { paidOf } from "./invoiceState";
-import { billedLines, linesBetween, refundLine, soldLines } from "./lines";
+import { linesLeft, PRICE_LINE, sumOfLines } from "./lines";
 
 /** What the form is opened for. */
 export interface InvoiceTask {
@@ -44,6 +47,30 @@ function fixed(parts: Part[], daysToPay: number | undefined, today: Day): Invoic
   return sortedBy(dated, ({ dueOn }) => dueOn);
 }
 
+/** What an unbilled amount is made up of. */
+function chargeFor(
+  studio: Studio,
+  shoot: Shoot,
+  unbilled: Hundredths,
+): { lines: InvoiceLine[]; tax: Hundredths; parts: Part[] } {
+  const [standing, balance] = [billedFor(studio, shoot.id), balanceOf(studio, shoot)];
+  const parts = partsOf(studio, shoot).filter(({ invoiceId }) => !invoiceId);
+  const billedTax = total(standing, ({ tax }) => tax);
+  if (!isCancelledForGood(studio, shoot))
+    return { lines: linesLeft(studio, shoot, standing), tax: minus(balance.tax, billedTax), parts };
+
+  const tax = minus(taxIn(balance.received, shoot.tax), billedTax);
+  const line = {
+    sourceId: PRICE_LINE,
+    title: "Cancelled booking",
+    description: `${shootTitle(studio, shoot)}: the payments that are kept`,
+    quantity: 1,
+    amount: toAmount(sumOfLines({ total: unbilled, tax }, shoot.tax)),
+  };
+  const kept = upTo(unbilled, parts).map((part) => ({ ...part, unpaid: NO_MONEY }));
+  return { lines: [line], tax, parts: kept };
+}
+
 /** An invoice for all that the shoot has not been billed for. Undefined where there is nothing. */
 export function draftInvoice(
   present: Studio,
@@ -61,10 +88,7 @@ export function draftInvoice(
   const { unbilled } = billingOf(studio, shoot);
   if (unbilled === 0) return undefined;
 
-  const [standing, balance] = [billedFor(studio, shootId), balanceOf(studio, shoot)];
-  const parts = partsOf(studio, shoot).filter(({ invoiceId }) => !invoiceId);
-  const wanted = [...soldLines(studio, shoot), refundLine(balance, shoot.tax)];
-  const billedTax = total(standing, ({ tax }) => tax);
+  const { lines, tax, parts } = chargeFor(studio, shoot, unbilled);
   const daysToPay = daysToPayIn(form);
   return {
     ...spelling,
@@ -76,12 +100,13 @@ export function draftInvoice(
       address: unlessBlank(form.address),
       taxNumber: unlessBlank(form.taxNumber),
     },
+    clientName: studio.client.get(shoot.clientId)?.name,
     reference: unlessBlank(form.reference),
     shootDate: shoot.date,
     location: shoot.location,
-    lines: linesBetween(billedLines(standing), wanted),
+    lines,
     tax: shoot.tax,
-    taxAmount: toAmount(minus(balance.tax, billedTax)),
+    taxAmount: toAmount(tax),
     total: toAmount(unbilled),
     prepaid: toAmount(paidOf(parts)),
     parts: fixed(parts, daysToPay, today),

@@ -53,15 +53,16 @@ export function invoiceFormSchema(studio: Studio): ObjectSchema<InvoiceForm> {
   });
 }
 
-/** A shoot's later invoice starts with the reference and the terms of the one before. */
+/** A shoot's later invoice starts with the name, the reference and the terms of the one before. */
 export function invoiceToForm(studio: Studio, shoot: Shoot, reissuedId?: string): InvoiceForm {
   const client = studio.client.get(shoot.clientId);
   const earlier = invoicesOf(studio, shoot.id).filter((invoice) => !isCreditNote(invoice));
   const reissued = earlier.find(({ id }) => id === reissuedId);
   const model = reissued ?? earlier.at(-1);
   const buyer = client ?? model?.buyer;
+  const isSameClient = model?.clientName === client?.name;
   return {
-    name: buyer?.name ?? "",
+    name: (isSameClient ? model?.buyer : buyer)?.name ?? "",
     address: buyer?.address ?? "",
     taxNumber: buyer?.taxNumber ?? "",
     reference: model?.reference ?? "",

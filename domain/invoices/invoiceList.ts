@@ -3,13 +3,13 @@ import { ordering } from "@/utils/indexes";
 import { matches, searchable, termsOf } from "@/utils/search";
 
 import { type Hundredths, NO_MONEY, toHundredths, total } from "../money";
+import { balanceOf } from "../payments/balance";
 import { unpaidIn } from "../payments/unpaid";
 import type { Invoice } from "../records";
 import type { DayRange } from "../shoots/shootList";
 import { isActive } from "../shoots/status";
 import { derivedFrom, type Studio } from "../studio";
 import type { Now } from "../time";
-import { isCreditNote } from "./invoices";
 import { invoiceStanding, type InvoiceState } from "./invoiceState";
 import { placeInSeries, shownNumber } from "./numbers";
 
@@ -53,14 +53,19 @@ export function invoicesMatching(invoices: Invoice[], query: string): Invoice[] 
 
 /** All others are paid. They are nearly all of a long list, so their payment plans are never worked out. */
 export const possiblyUnpaid = derivedFrom(["shoot", "extra", "payment", "invoice"], (studio) => {
-  const invoices = studio.invoice.rows();
-  const owingOrCredited = new Set([
-    ...unpaidIn(studio).map(({ id }) => id),
-    ...invoices.filter(isCreditNote).map(({ shootId }) => shootId),
-  ]);
-  return invoices.filter((invoice) => {
-    const shoot = studio.shoot.get(invoice.shootId);
-    return !shoot || !isActive(shoot) || invoice.total <= 0 || owingOrCredited.has(shoot.id);
+  const owing = new Set(unpaidIn(studio).map(({ id }) => id));
+  const byShoot = groupBy(studio.invoice.rows(), ({ shootId }) => shootId);
+  return Array.from(byShoot).flatMap(([shootId, invoices]) => {
+    const shoot = studio.shoot.get(shootId);
+    if (
+      !shoot ||
+      !isActive(shoot) ||
+      owing.has(shootId) ||
+      invoices.some((each) => each.total <= 0)
+    )
+      return invoices;
+    const billed = total(invoices, (each) => toHundredths(each.total));
+    return billed > balanceOf(studio, shoot).total ? invoices : [];
   });
 });
 

@@ -7,7 +7,7 @@ import type { Studio } from "../studio";
 import type { Day, Now } from "../time";
 import { billedBy, isCreditNote } from "./invoices";
 
-/** One is void if its shoot was cancelled before it was paid, or is deleted. A credit note is "credited". */
+/** One is void if it is no longer owed, though neither paid nor credited. A credit note is "credited". */
 export type InvoiceState = "open" | "partly paid" | "overdue" | "paid" | "credited" | "void";
 
 export interface InvoiceStanding {
@@ -48,7 +48,7 @@ export function invoiceStanding(studio: Studio, invoice: Invoice, now: Now): Inv
 
   const parts = partsOf(studio, shoot).filter(({ invoiceId }) => invoiceId === invoice.id);
   const [paid, open] = [paidOf(parts), parts.filter(({ unpaid }) => unpaid > 0)];
-  if (!open[0]) return { ...settled, paid, state: "paid" };
+  if (!open[0]) return { ...settled, paid, state: paid > 0 ? "paid" : "void" };
   if (!isActive(shoot)) return { ...settled, paid, state: "void" };
 
   const owed = { ...settled, paid, remaining: unpaidOf(open), dueOn: open[0].dueOn };

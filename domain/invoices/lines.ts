@@ -1,7 +1,8 @@
-import { groupBy } from "@/utils/collections";
+import { groupBy, sortedBy } from "@/utils/collections";
 import { dotted } from "@/utils/text";
 
 import { type Hundredths, minus, toAmount, total } from "../money";
+import { balanceOf } from "../payments/balance";
 import { type Bill, extrasOf, lineTotal } from "../payments/bill";
 import type { InvoiceLine, Shoot, Tax } from "../records";
 import { shootTitle } from "../shoots/shootTypes";
@@ -33,7 +34,7 @@ export function soldLines(studio: Studio, shoot: Shoot): InvoiceLine[] {
   ];
 }
 
-export function refundLine(bill: Bill, tax: Tax | undefined): InvoiceLine {
+function refundLine(bill: Bill, tax: Tax | undefined): InvoiceLine {
   const amount = toAmount(minus(sumOfLines(bill, tax), bill.sum));
   return { sourceId: "refunds", title: "Refunded", quantity: 1, amount };
 }
@@ -69,4 +70,32 @@ export function linesBetween(billed: InvoiceLine[], wanted: InvoiceLine[]): Invo
     const description = isAltered ? "Change from what was invoiced before" : line.description;
     return lineFor(change, { ...line, description }, countOf(now) - countOf(before));
   });
+}
+
+/** The lines that turn what these invoices bill into what the shoot now comes to. */
+export function linesLeft(studio: Studio, shoot: Shoot, standing: Billed[]): InvoiceLine[] {
+  const wanted = [...soldLines(studio, shoot), refundLine(balanceOf(studio, shoot), shoot.tax)];
+  return linesBetween(billedLines(standing), wanted);
+}
+
+/**
+ * What is overbilled comes off the last of these: one that billed what has fallen, then one that is
+ * large enough to take it all, then the newest.
+ */
+export function firmestFirst(
+  studio: Studio,
+  shoot: Shoot,
+  standing: Billed[],
+  overbilled: Hundredths,
+): Billed[] {
+  if (overbilled === 0) return standing;
+  const fallen = linesLeft(studio, shoot, standing).flatMap(({ sourceId, amount }) =>
+    amount < 0 ? sourceId : [],
+  );
+  const hasFallen = ({ invoice }: Billed): boolean =>
+    invoice.lines.some(({ sourceId }) => fallen.includes(sourceId));
+  return sortedBy(
+    standing,
+    (each) => 2 * Number(hasFallen(each)) + Number(each.total >= overbilled),
+  );
 }

@@ -1,6 +1,8 @@
 import { sortedBy } from "@/utils/collections";
 
+import { isCancelledForGood } from "../enquiries/postponed";
 import { type Billed, billedFor } from "../invoices/invoices";
+import { firmestFirst } from "../invoices/lines";
 import { excess, type Hundredths, lesser, minus, toHundredths, total, upTo } from "../money";
 import type { Invoice, Payment, Shoot } from "../records";
 import type { Studio } from "../studio";
@@ -60,7 +62,14 @@ function paidOff(agreed: AgreedPart[], payments: Payment[], received: Hundredths
 export function asInvoiced(studio: Studio, shoot: Shoot, plan: Part[], balance: Balance): Part[] {
   const invoices = billedFor(studio, shoot.id);
   if (invoices.length === 0) return plan;
-  const billed = invoices.flatMap(billedParts);
+  const overbilled = excess(
+    total(invoices, (each) => each.total),
+    balance.total,
+  );
+  const billed = upTo(
+    balance.total,
+    firmestFirst(studio, shoot, invoices, overbilled).flatMap(billedParts),
+  );
   const lastAddedAt = [...invoices.map(({ invoice }) => invoice), ...extrasFor(studio, shoot.id)]
     .map(({ createdAt = "" }) => createdAt)
     .sort()
@@ -69,6 +78,9 @@ export function asInvoiced(studio: Studio, shoot: Shoot, plan: Part[], balance: 
     ...part,
     addedAt: studio.extra.get(part.id)?.createdAt ?? lastAddedAt,
   }));
-  const parts = upTo(balance.total, inDateOrder([...billed, ...rest]));
+  // Nothing more falls due after a cancellation, so what is kept goes to the invoices first.
+  const parts = isCancelledForGood(studio, shoot)
+    ? [...inDateOrder(billed), ...rest.map((part) => ({ ...part, addedAt: lastAddedAt }))]
+    : inDateOrder([...billed, ...rest]);
   return paidOff(parts, paymentsOf(studio, shoot.id), balance.received);
 }

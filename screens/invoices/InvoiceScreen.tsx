@@ -16,13 +16,14 @@ import { Caption } from "@/components/Txt";
 import { formatsOfInvoice, invoiceAsDocument } from "@/domain/documents/invoice";
 import { canBeInvoiced } from "@/domain/invoices/billing";
 import { billedBy, fullNumber, isCreditNote, natureOf } from "@/domain/invoices/invoices";
-import { progressInWords } from "@/domain/invoices/invoicesInWords";
+import { progressInWords, whyVoid } from "@/domain/invoices/invoicesInWords";
 import { invoiceStanding } from "@/domain/invoices/invoiceState";
 import { useNow } from "@/hooks/useClock";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { askAndCancelInvoice } from "@/store/billingActions";
 import { CAN_MAIL_INVOICES, mailInvoice, shareInvoice } from "@/store/invoiceSending";
+import { dotted } from "@/utils/text";
 
 export function InvoiceScreen({ navigation, route }: RouteProps<"Invoice">): ReactElement {
   const [studio, now] = [useStudio(), useNow()];
@@ -40,7 +41,7 @@ export function InvoiceScreen({ navigation, route }: RouteProps<"Invoice">): Rea
             <MoreActions
               actions={[
                 shoot &&
-                  canBeInvoiced(shoot) && {
+                  canBeInvoiced(studio, shoot) && {
                     label: "Reissue",
                     icon: "refresh-circle",
                     onPress: () =>
@@ -62,7 +63,12 @@ export function InvoiceScreen({ navigation, route }: RouteProps<"Invoice">): Rea
       {!isCreditNote(invoice) && (
         <Row wrap role="group" aria-label="State">
           <InvoiceTag state={standing.state} />
-          <Caption>{progressInWords(standing, formats)}</Caption>
+          <Caption>
+            {dotted(
+              progressInWords(standing, formats),
+              standing.state === "void" && whyVoid(studio, shoot),
+            )}
+          </Caption>
         </Row>
       )}
       <ActionTiles

@@ -61,7 +61,7 @@ function InvoiceEditor({
         <NothingHere
           icon="document-text"
           title="Nothing to invoice"
-          sentence={whyNothingToInvoice(shoot)}
+          sentence={whyNothingToInvoice(studio, shoot)}
         />
       )}
     </FormPage>
