@@ -1,4 +1,4 @@
-import { client, record } from "@/dev/testing/records";
+import { client, enquiry, record } from "@/dev/testing/records";
 
 import { expect, test } from "./support/app";
 
@@ -27,7 +27,7 @@ test("an enquiry for next August changes no total, and is quoted, followed up an
   await expect(app.field("Message")).toHaveValue(/12 August 2028.*Full day.*£3,000.*£750/s);
   await app.choice("PDF").click();
   await app.tap("Share PDF");
-  await expect(app.text(/^Quote.* today$/)).toBeVisible();
+  await expect(app.text("Quoted today")).toBeVisible();
   await app.tap("Lena Voss");
   await expect(app.group("Total booked")).toContainText("£0");
 
@@ -54,4 +54,13 @@ test("an enquiry for next August changes no total, and is quoted, followed up an
   await app.tap("Lena Voss");
   await expect(app.group("Total booked")).toContainText("£3,000");
   await expect(app.group("Enquiries")).toContainText("Booked");
+});
+
+test("booking an enquiry that has no date asks for the day first", async ({ app }) => {
+  const lena = client("Lena Voss");
+  const asked = enquiry(lena);
+  await app.open(`/enquiries/${asked.id}`, [lena, asked]);
+  await app.tapAll("Book this shoot", "Saturday 26 June 2027", "Save");
+  await expect(app.heading("Shoot")).toBeVisible();
+  await expect(app.text("Saturday 26 June 2027")).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { clientNameOf } from "@/domain/clients/clientList";
 import { type Edit, remove, together } from "@/domain/edits";
-import { shootOnDayAskedFor } from "@/domain/enquiries/enquiryBooking";
+import { shootOfEnquiry, shootsOnDayAskedFor } from "@/domain/enquiries/enquiries";
 import { closeAsBooked, closeAsLost, reopen } from "@/domain/enquiries/enquiryEdits";
 import { excess, NO_MONEY } from "@/domain/money";
 import { balanceOf, paymentsOf } from "@/domain/payments/balance";
@@ -19,7 +19,7 @@ import { askAboutPayments } from "./shootQuestions";
 /** Resolves with whether a shoot has yet to be booked. If it is there already, the enquiry is closed. */
 export async function confirmNotYetBooked(enquiry: Enquiry): Promise<boolean> {
   const studio = currentStudio();
-  const shoot = shootOnDayAskedFor(studio, enquiry);
+  const [shoot] = shootsOnDayAskedFor(studio, enquiry);
   if (!shoot) return true;
   const answer = await ask({
     title: "Is it booked already?",
@@ -58,7 +58,7 @@ function askAboutBookedShoot(shoot: Shoot): Promise<Edit | undefined> {
 }
 
 export async function askAndReopen(enquiry: Enquiry): Promise<void> {
-  const shoot = currentStudio().shoot.get(enquiry.shootId);
+  const shoot = shootOfEnquiry(currentStudio(), enquiry);
   const along = shoot && isStillToDo(shoot) ? await askAboutBookedShoot(shoot) : together();
   if (along) await perform(together(reopen(enquiry), along), "Enquiry reopened");
 }

@@ -13,6 +13,7 @@ import { CardList } from "../CardList";
 import { RowCard } from "../FlatCard";
 import { IconRow, rowStyle } from "../IconRow";
 import { NothingHere } from "../NothingHere";
+import { RowSection } from "../Section";
 import { SheetSearch } from "../SheetSearch";
 import { Stack } from "../Stack";
 import { Tappable } from "../Tappable";
@@ -50,12 +51,20 @@ export function ClientChooser({
 }: ClientChooserProps & {
   newClientFields?: ReactNode;
   /** Above the list, until something is typed. */
-  proposals?: ReactNode;
+  proposals?: { title: string; clients: ReadonlySet<Client> };
 }): ReactElement {
   const studio = useStudio();
   const [typed, setTyped] = useState("");
   const name = withoutStrayMarks(typed).trim();
   const clients = findClients(studio, name);
+  const proposed = name === "" && proposals && proposals.clients.size > 0 && proposals;
+  const proposedRows = proposed && (
+    <RowSection title={proposed.title}>
+      {Array.from(proposed.clients, (client) => (
+        <ClientChoiceRow key={client.id} client={client} onPick={onPick} />
+      ))}
+    </RowSection>
+  );
   const [namesake, another] = clientsNamed(studio, name);
   const addNew = (): void => onPick({ clientId: newId(), newClientName: name });
   const addRow = name !== "" && (
@@ -95,13 +104,14 @@ export function ClientChooser({
         onSubmitEditing={takeTheObvious}
       />
       <CardList
-        items={clients}
+        items={proposed ? clients.filter((client) => !proposed.clients.has(client)) : clients}
         resetKey={name}
         renderRow={(client) => <ClientChoiceRow client={client} onPick={onPick} />}
-        intro={name === "" ? proposals : addFirst && addRow}
+        intro={name === "" ? proposedRows : addFirst && addRow}
         outro={!addFirst && addRow}
         empty={
-          name === "" && (
+          name === "" &&
+          !proposed && (
             <NothingHere
               compact
               icon="people"

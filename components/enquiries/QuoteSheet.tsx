@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { dayAskedFor } from "@/domain/enquiries/enquiries";
 import {
   lastDayProblem,
   MOST_OFFERS,
@@ -69,7 +70,9 @@ export function QuoteSheet({ enquiry, onClose }: QuoteSheetProps): ReactElement 
   const studioName = useSetting("studioName");
   const [form, setForm] = useState<keyof typeof FORMS>("message");
   const [chosenIds, setChosenIds] = useState<string[]>();
-  const [standsUntil, setStandsUntil] = useState(() => proposedLastDay(enquiry, today));
+  const [standsUntil, setStandsUntil] = useState(() =>
+    proposedLastDay({ date: dayAskedFor(studio, enquiry) }, today),
+  );
   const [rewording, setRewording] = useState<string>();
   const [textThatLeft, setTextThatLeft] = useState<string>();
   const [isGreeting, setIsGreeting] = useState(false);

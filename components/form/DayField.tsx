@@ -18,14 +18,25 @@ interface DayChooserProps {
   onPick(day: Day): void;
 }
 
-function DayChooser({ chosen, none, onPick }: DayChooserProps): ReactElement {
+interface DaySheetProps extends DayChooserProps {
+  title: string;
+  onClose(): void;
+}
+
+export function DaySheet({ title, chosen, none, onPick, onClose }: DaySheetProps): ReactElement {
   const today = useToday();
   const [month, setMonth] = useState(monthContaining(chosen || today));
+
+  function pick(day: Day): void {
+    onClose();
+    onPick(day);
+  }
+
   return (
-    <>
-      <MonthCard month={month} onMonthChange={setMonth} chosen={chosen} onPick={onPick} inSheet />
-      <PillButton label={none ?? "Today"} onPress={() => onPick(none ? "" : today)} />
-    </>
+    <Sheet title={title} onClose={onClose}>
+      <MonthCard month={month} onMonthChange={setMonth} chosen={chosen} onPick={pick} inSheet />
+      <PillButton label={none ?? "Today"} onPress={() => pick(none ? "" : today)} />
+    </Sheet>
   );
 }
 
@@ -46,16 +57,7 @@ export function DayButton({ chosen, none, onPick, ...field }: DayButtonProps): R
       placeholder={none}
       shown={chosen ? inWords(chosen) : undefined}
       renderSheet={(close) => (
-        <Sheet title={field.label} onClose={close}>
-          <DayChooser
-            chosen={chosen}
-            none={none}
-            onPick={(day) => {
-              close();
-              onPick(day);
-            }}
-          />
-        </Sheet>
+        <DaySheet title={field.label} chosen={chosen} none={none} onPick={onPick} onClose={close} />
       )}
     />
   );

@@ -7,9 +7,8 @@ import type { ClientChoice } from "@/domain/shoots/shootForm";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { askAndBookMiniSlot } from "@/store/shootActions";
 
-import { ClientChoiceRow, ClientChooser } from "../clients/ClientChooser";
+import { ClientChooser } from "../clients/ClientChooser";
 import { NewClientPhone } from "../clients/NewClientPhone";
-import { RowSection } from "../Section";
 import { Sheet } from "../Sheet";
 
 interface BookSlotSheetProps {
@@ -33,15 +32,7 @@ export function BookSlotSheet({ day, slot, onClose }: BookSlotSheetProps): React
     <Sheet title={`Book ${formats.timeSpan(slot)}`} tall onClose={onClose}>
       <ClientChooser
         onPick={book}
-        proposals={
-          waiting.size > 0 && (
-            <RowSection title="Waiting list">
-              {Array.from(waiting, (client) => (
-                <ClientChoiceRow key={client.id} client={client} onPick={book} />
-              ))}
-            </RowSection>
-          )
-        }
+        proposals={{ title: "Waiting list", clients: waiting }}
         newClientFields={<NewClientPhone control={control} name="newClientPhone" onPick={book} />}
       />
     </Sheet>

@@ -1,6 +1,6 @@
 import { type ReactElement, useDeferredValue } from "react";
 
-import { openings } from "@/domain/enquiries/waitingList";
+import { openingsToShow } from "@/domain/enquiries/waitingList";
 import { attentionSummaries } from "@/domain/followUp/attention";
 import { ATTENTION_KINDS } from "@/domain/followUp/attentionKinds";
 import { NEW_STUDIO } from "@/domain/studio";
@@ -36,7 +36,7 @@ export function NeedsAttention(): ReactElement {
           onPress={() => navigation.navigate("Attention", { about })}
         />
       ))}
-      {openings(studio, now).map((opening) => (
+      {openingsToShow(studio, now).map((opening) => (
         <OpeningRow key={opening.day.id} opening={opening} />
       ))}
       {backupIsDue && <BackupNudge />}

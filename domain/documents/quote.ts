@@ -1,6 +1,7 @@
 import { onLines } from "@/utils/text";
 
 import type { Surroundings } from "../describe";
+import { dayAskedFor } from "../enquiries/enquiries";
 import { includedIn, type Quote, taxOnOffer, workAskedFor } from "../enquiries/quotes";
 import { durationInWords } from "../time";
 import type { ClientDocument } from "./document";
@@ -10,7 +11,7 @@ export function quoteAsDocument(
   { enquiry, offers, standsUntil }: Quote,
   { studio, formats, today }: Surroundings,
 ): ClientDocument {
-  const client = studio.client.get(enquiry.clientId);
+  const [client, day] = [studio.client.get(enquiry.clientId), dayAskedFor(studio, enquiry)];
   const { exactMoney, fullDay, shortDay } = formats;
   return {
     title: "Quote",
@@ -20,7 +21,7 @@ export function quoteAsDocument(
     subject: {
       heading: "Shoot",
       lead: workAskedFor(studio, enquiry),
-      text: enquiry.date && fullDay(enquiry.date),
+      text: day && fullDay(day),
     },
     choices: offers.map((offer) => ({
       label: offer.name,

@@ -166,6 +166,23 @@ for (const [story, wish, booking, closes] of [
   });
 }
 
+test("a shoot that reaches its day some other way answers it, until it is reopened", async () => {
+  const device = await deviceWith([lena, asked, shoot(lena, { date: DAY })]);
+  assert.deepEqual(openIds(device), []);
+  await device.apply(reopen(asked));
+  assert.deepEqual(openIds(device), [asked.id]);
+});
+
+test("a shoot that they had before they asked, or that answers another enquiry, leaves it open", async () => {
+  const booked = shoot(lena, { date: DAY });
+  const device = await deviceWith([lena, booked]);
+  const form = newEnquiryForm({ date: DAY, clientId: lena.id }, around(device.studio()));
+  await device.apply(saveEnquiry("second", undefined, form, "£"));
+  assert.deepEqual(openIds(device), ["second"]);
+  const answered = enquiry(lena, { outcome: "booked", shootId: booked.id });
+  assert.deepEqual(openEnquiries(studioOf(lena, booked, answered, asked)), [asked]);
+});
+
 test("one on a waiting list moves with its day, and is closed by a slot there", async () => {
   const waiting = enquiry(lena, { date: "2027-08-07", miniDayId: minis.id });
   const device = await deviceWith([lena, minis, waiting]);

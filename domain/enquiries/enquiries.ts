@@ -1,7 +1,7 @@
 import { groupBy, sortedBy } from "@/utils/collections";
 
 import { pointingBy } from "../kinds/pointers";
-import type { Enquiry, MiniDay, Outcome } from "../records";
+import type { Enquiry, MiniDay, Outcome, Shoot } from "../records";
 import { isActive } from "../shoots/status";
 import { derivedFrom, type Studio } from "../studio";
 import { type Day, daysAfter, laterDay } from "../time";
@@ -11,13 +11,42 @@ const DAYS_TO_FOLLOW_UP = 3;
 export type Stage = "due" | "waiting" | Outcome;
 
 const forClient = pointingBy("enquiry", "clientId");
+const forShoot = pointingBy("enquiry", "shootId");
+const shootsFor = pointingBy("shoot", "clientId");
 
 export const usualFollowUp = (today: Day): Day => daysAfter(today, DAYS_TO_FOLLOW_UP);
 
-/** None while it is open. A postponed shoot that is on again has answered its enquiry. */
-export function outcomeOf(studio: Studio, { outcome, shootId }: Enquiry): Outcome | undefined {
-  const shoot = studio.shoot.get(shootId);
-  return shoot && isActive(shoot) ? "booked" : (outcome ?? undefined);
+/** The client's shoots on the very day that they ask for. */
+export function shootsOnDayAskedFor(
+  studio: Studio,
+  enquiry: Pick<Enquiry, "clientId" | "miniDayId" | "date">,
+): Shoot[] {
+  const day = dayAskedFor(studio, enquiry);
+  return shootsFor(studio, enquiry.clientId).filter(
+    (shoot) => shoot.date === day && isActive(shoot),
+  );
+}
+
+/** To store when a day is asked for, so that what they had booked by then doesn't answer it. */
+export function otherShootIdsOf(
+  ...asked: Parameters<typeof shootsOnDayAskedFor>
+): string[] | undefined {
+  const ids = shootsOnDayAskedFor(...asked).map(({ id }) => id);
+  return ids.length > 0 ? ids : undefined;
+}
+
+/** The one that it names, or else one that came onto its day by a move, a sync or an import. */
+export function shootOfEnquiry(studio: Studio, enquiry: Enquiry): Shoot | undefined {
+  if (enquiry.shootId || enquiry.outcome) return studio.shoot.get(enquiry.shootId);
+  return shootsOnDayAskedFor(studio, enquiry).find(
+    ({ id }) => !enquiry.otherShootIds?.includes(id) && forShoot(studio, id).length === 0,
+  );
+}
+
+/** None while it is open. A shoot that is on has answered it, a postponed one included. */
+export function outcomeOf(studio: Studio, enquiry: Enquiry): Outcome | undefined {
+  const shoot = shootOfEnquiry(studio, enquiry);
+  return shoot && isActive(shoot) ? "booked" : (enquiry.outcome ?? undefined);
 }
 
 /** Someone on a waiting list is left in peace until their day is over. */

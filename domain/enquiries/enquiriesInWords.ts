@@ -57,7 +57,7 @@ export const followUpInWords = (enquiry: Enquiry, around: Surroundings): string 
     : `Follow up ${whenInWords(laterDay(enquiry.followUpOn, around.today), around)}`;
 
 export const quotedInWords = ({ quotedOn }: Enquiry, around: Surroundings): string | undefined =>
-  quotedOn && `Quote sent ${whenInWords(quotedOn, around)}`;
+  quotedOn && `Quoted ${whenInWords(quotedOn, around)}`;
 
 /** `Lena Voss has asked`, `3 people have asked`. Undefined for nobody. */
 export function whoHasAsked(studio: Studio, enquiries: readonly Enquiry[]): string | undefined {

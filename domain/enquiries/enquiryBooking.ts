@@ -1,13 +1,10 @@
 import { filledBy } from "../priceList/filling";
 import { packageNamed } from "../priceList/packages";
-import type { Enquiry, Shoot } from "../records";
+import type { Enquiry } from "../records";
 import { type Occasion, proposedBooking } from "../shoots/proposals";
 import { newShootForm, type ShootForm } from "../shoots/shootForm";
-import { shootsOfClient } from "../shoots/shootList";
 import { typeOf } from "../shoots/shootTypes";
-import { isActive } from "../shoots/status";
-import type { Studio } from "../studio";
-import { dayAt } from "../time";
+import type { Day } from "../time";
 import { dayAskedFor } from "./enquiries";
 
 /** The price is the one that they were told. The price list adds the deposit and the length. */
@@ -15,10 +12,11 @@ export function enquiryToShootForm(
   occasion: Occasion,
   enquiry: Enquiry,
   slotId: string,
+  dayIfUndated: Day,
 ): ShootForm {
-  const { studio, formats, now } = occasion;
+  const { studio, formats } = occasion;
   const clientId = studio.client.get(enquiry.clientId)?.id ?? "";
-  const date = dayAskedFor(studio, enquiry) ?? dayAt(now);
+  const date = dayAskedFor(studio, enquiry) ?? dayIfUndated;
   const proposed = proposedBooking(occasion, { date, clientId, slotId });
   const type = typeOf(studio, { typeId: enquiry.typeId ?? proposed.typeId });
   const listed = enquiry.package && packageNamed(studio, type, enquiry.package.name);
@@ -27,11 +25,4 @@ export function enquiryToShootForm(
   const booking = { ...proposed, typeId: type.id, package: enquiry.package };
   const form = newShootForm(booking, clientId, formats);
   return { ...form, ...filledBy(offer, form, formats), notes: enquiry.notes ?? "" };
-}
-
-/** A shoot of theirs on that very day. It may have been moved there, or booked on another device. */
-export function shootOnDayAskedFor(studio: Studio, enquiry: Enquiry): Shoot | undefined {
-  return shootsOfClient(studio, enquiry.clientId).find(
-    (shoot) => isActive(shoot) && shoot.date === dayAskedFor(studio, enquiry),
-  );
 }

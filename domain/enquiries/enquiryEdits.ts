@@ -3,7 +3,13 @@ import type { Enquiry, Shoot } from "../records";
 import { typeOf } from "../shoots/shootTypes";
 import type { Studio } from "../studio";
 import { type Day, laterDay } from "../time";
-import { dayAskedFor, openEnquiriesOfClient, outcomeOf, usualFollowUp } from "./enquiries";
+import {
+  dayAskedFor,
+  openEnquiriesOfClient,
+  otherShootIdsOf,
+  outcomeOf,
+  usualFollowUp,
+} from "./enquiries";
 
 export function followUpLater(enquiry: Enquiry, followUpOn: Day): Edit {
   return () => [update(enquiry, { followUpOn })];
@@ -23,6 +29,7 @@ export function reopen(enquiry: Enquiry): Edit {
     update(enquiry, {
       outcome: undefined,
       shootId: outcomeOf(studio, enquiry) === "booked" ? undefined : enquiry.shootId,
+      otherShootIds: otherShootIdsOf(studio, enquiry),
       followUpOn: laterDay(enquiry.followUpOn, usualFollowUp(today)),
     }),
   ];

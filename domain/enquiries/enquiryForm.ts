@@ -20,7 +20,7 @@ import { priceToForm } from "../shoots/priceForm";
 import { type ClientChoice, clientChoiceRules } from "../shoots/shootForm";
 import { derivedFrom, type Studio } from "../studio";
 import { type Day, isDay } from "../time";
-import { dayAskedFor, usualFollowUp } from "./enquiries";
+import { dayAskedFor, otherShootIdsOf, usualFollowUp } from "./enquiries";
 
 const USUAL_SOURCES = ["Instagram", "Web search", "A friend"];
 
@@ -116,6 +116,7 @@ function fromForm(
     notes: unlessBlank(form.notes),
     // Another date takes it off the day's waiting list.
     miniDayId: minis && minis.date !== form.askedFor ? undefined : unlessBlank(form.miniDayId),
+    otherShootIds: otherShootIdsOf(studio, { clientId: form.clientId, date: form.askedFor }),
   };
 }
 

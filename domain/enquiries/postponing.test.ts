@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { billedJob } from "@/dev/testing/billing";
 import { deviceWith } from "@/dev/testing/device";
 import {
   at,
@@ -16,6 +17,7 @@ import { inBothOrders } from "@/dev/testing/world";
 
 import { statementOf } from "../documents/statement";
 import { remove, together, update } from "../edits";
+import { billingOf } from "../invoices/billing";
 import { POSTPONED } from "../messages/builtInMessages";
 import { fittingMessageId } from "../messages/fitting";
 import { messagesFor } from "../messages/messageList";
@@ -178,3 +180,41 @@ inBothOrders(
       assert.deepEqual([...standing(studio), current(studio).date], ["confirmed", 0, "2028-05-20"]);
   },
 );
+
+test("an invoice rests while its shoot is postponed, and a reissue gives it the new date", async () => {
+  const job = billedJob({ id: wedding.id, price: 1000, deposit: 200, date: wedding.date });
+  job.pay(200);
+  const invoice = job.invoice();
+  const device = await deviceWith([job.buyer, job.shoot, ...job.studio.payment.rows(), invoice]);
+  const inJuly = (issued) => [
+    job.standing(issued, "2027-07-01").state,
+    standingOf(job.studio, job.shoot, at("12:00", "2027-07-01")).overdue,
+  ];
+
+  await device.apply(postpone(job.shoot));
+  job.studio = device.studio();
+  assert.deepEqual(
+    [inJuly(invoice), job.draft(), job.credit()],
+    [["void", 0], undefined, undefined],
+  );
+
+  await device.apply(rebook({ date: "2027-09-04" }));
+  job.studio = device.studio();
+  assert.deepEqual(inJuly(invoice), ["overdue", 80_000]);
+  assert.deepEqual(
+    billingOf(job.studio, job.shoot).moved.map(({ id }) => id),
+    [invoice.id],
+  );
+
+  const again = job.invoice({}, invoice.id);
+  assert.deepEqual(
+    [
+      again.shootDate,
+      again.prepaid,
+      job.standing(again).dueOn,
+      inJuly(again),
+      ...job.states(invoice),
+    ],
+    ["2027-09-04", 200, "2027-09-04", ["partly paid", 0], "credited"],
+  );
+});

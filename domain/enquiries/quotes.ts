@@ -12,7 +12,7 @@ import { settingsOf } from "../settings";
 import { offeredTypes, shootTitle, typeOf } from "../shoots/shootTypes";
 import type { Studio } from "../studio";
 import { type Day, daysAfter, durationInWords, earlierDay, laterDay } from "../time";
-import { usualFollowUp } from "./enquiries";
+import { dayAskedFor, usualFollowUp } from "./enquiries";
 import { letterTo } from "./letter";
 
 export const MOST_OFFERS = 3;
@@ -78,7 +78,7 @@ export function proposedOffers(offers: Offer[]): string[] {
 }
 
 /** Two weeks on, unless the shoot would be sooner. */
-export function proposedLastDay({ date }: Enquiry, today: Day): Day {
+export function proposedLastDay({ date }: Pick<Enquiry, "date">, today: Day): Day {
   const usual = daysAfter(today, DAYS_AN_OFFER_STANDS);
   return date && date >= today ? earlierDay(date, usual) : usual;
 }
@@ -109,6 +109,7 @@ export function quoteMessage(
   { studio, formats }: Surroundings,
 ): string {
   const { money, fullDay } = formats;
+  const day = dayAskedFor(studio, enquiry);
   const paragraphOf = (offer: Offer): string =>
     onLines(
       `${offer.name}${offer.minutes ? ` (${durationInWords(offer.minutes)})` : ""}: ${money(offer.bill.total)}`,
@@ -119,7 +120,7 @@ export function quoteMessage(
   return letterTo(
     studio,
     enquiry,
-    `Thank you for asking! Here is your quote${enquiry.date ? ` for ${fullDay(enquiry.date)}` : ""}.`,
+    `Thank you for asking! Here is your quote${day ? ` for ${fullDay(day)}` : ""}.`,
     ...offers.map(paragraphOf),
     `This offer stands until ${fullDay(standsUntil)}. To book, just reply here.`,
   );

@@ -6,12 +6,21 @@ import { editDay, miniDay } from "@/dev/testing/miniDays";
 import { at, client, formats, record, shoot, slots, studioOf, TODAY } from "@/dev/testing/records";
 import { inBothOrders } from "@/dev/testing/world";
 
+import { quoteAsDocument } from "../documents/quote";
 import { remove } from "../edits";
 import { launchRecordsOf } from "../launchRecords";
 import { bookMiniSlot } from "../miniDays/miniDayEdits";
 import { moveToStatus } from "../shoots/shootEdits";
 import { dayAskedFor, dueEnquiries } from "./enquiries";
-import { openingInWords, openings, slotOffer, waitingListOf } from "./waitingList";
+import { closeAsLost } from "./enquiryEdits";
+import { quoteMessage } from "./quotes";
+import {
+  openingInWords,
+  openingsToShow,
+  putOffOpening,
+  slotOffer,
+  waitingListOf,
+} from "./waitingList";
 
 const day = miniDay("autumn", { date: "2027-10-02", slots: slots("10:00-10:20") });
 const [berg, ada, bo] = [client("Berg"), client("Ada Ek"), client("Bo")];
@@ -25,7 +34,9 @@ const cancelled = { ...family, status: "cancelled" };
 
 const bookAda = bookMiniSlot(day, day.slots[0], { clientId: ada.id, newClientName: "" }, formats);
 const offered = (studio, now = at("12:00")) =>
-  openings(studio, now).map((opening) => Object.values(openingInWords(opening, studio)).join(": "));
+  openingsToShow(studio, now).map((opening) =>
+    Object.values(openingInWords(opening, studio)).join(": "),
+  );
 const TO_ADA = ["1 slot open at Minis: Ada Ek is first of 2 waiting"];
 
 test("those who wait are not followed up until their day is over or deleted", async () => {
@@ -44,6 +55,22 @@ test("a slot that opens is offered to whoever asked first, until it begins", () 
     slotOffer(first, day, day.slots, { studio, formats, today: TODAY }),
     /^Hi Ada,.*Minis on Saturday 2 October.\nTime: 10:00–10:20\nPlace: Meadow/s,
   );
+});
+
+test("an open slot that is put off returns on its day, or when the first in line says no", async () => {
+  const { studio, apply } = await deviceWith(STUDIO);
+  await apply(moveToStatus(family, "cancelled"));
+  await apply(putOffOpening(openingsToShow(studio(), at("12:00"))[0], "2027-06-13"));
+  assert.deepEqual([offered(studio()), offered(studio(), at("08:00", "2027-06-13"))], [[], TO_ADA]);
+  await apply(closeAsLost(first));
+  assert.deepEqual(offered(studio()), ["1 slot open at Minis: Bo is waiting"]);
+});
+
+test("a quote for someone who waits has the date that the day has moved to", () => {
+  const quote = { enquiry: { ...first, date: "2027-09-25" }, offers: [], standsUntil: TODAY };
+  const around = { studio: studioOf(...STUDIO), formats, today: TODAY };
+  assert.match(quoteMessage(quote, around), /quote for Saturday 2 October/);
+  assert.match(quoteAsDocument(quote, around).subject.text, /2 October/);
 });
 
 test("the launch cache offers just what the whole studio does", () => {

@@ -3,11 +3,12 @@ import { counted, listed, onLines } from "@/utils/text";
 
 import { clientNameOf } from "../clients/clientList";
 import type { Surroundings } from "../describe";
+import { type Edit, update } from "../edits";
 import { miniDaysIn } from "../miniDays/miniDays";
 import { slotsStillOpen } from "../miniDays/openTimes";
 import type { Enquiry, MiniDay, Slot } from "../records";
 import type { Studio } from "../studio";
-import type { Now } from "../time";
+import type { Day, Now } from "../time";
 import { openEnquiries } from "./enquiries";
 import { letterTo } from "./letter";
 
@@ -26,7 +27,7 @@ export const waitingListOf = (studio: Studio, { id }: MiniDay): Enquiry[] =>
     (enquiry) => (enquiry.createdAt ?? "") + enquiry.id,
   );
 
-/** Soonest first. */
+/** Soonest first. Those that are put off are among them. */
 export function openings(studio: Studio, now: Now): Opening[] {
   return miniDaysIn(studio, { from: now.today }).flatMap((day) => {
     const list = waitingListOf(studio, day);
@@ -34,6 +35,14 @@ export function openings(studio: Studio, now: Now): Opening[] {
     const slots = slotsStillOpen(studio, day, now.instant);
     return slots.length > 0 ? { day, slots, first: list[0], waiting: list.length } : [];
   });
+}
+
+export const openingsToShow = (studio: Studio, now: Now): Opening[] =>
+  openings(studio, now).filter(({ first }) => (first.offerPutOffUntil ?? "") <= now.today);
+
+/** It is kept with whoever is first, so the next in line comes up as soon as they have answered. */
+export function putOffOpening({ first }: Opening, until: Day): Edit {
+  return () => [update(first, { offerPutOffUntil: until })];
 }
 
 export function openingInWords(

@@ -1,7 +1,7 @@
 import { groupBy, sortedBy } from "@/utils/collections";
 import { withCommas } from "@/utils/text";
 
-import { allEnquiries, outcomeOf } from "../enquiries/enquiries";
+import { allEnquiries, outcomeOf, shootOfEnquiry } from "../enquiries/enquiries";
 import { totalsOf } from "../payments/balance";
 import type { Enquiry } from "../records";
 import { typeKey } from "../shoots/shootTypes";
@@ -26,7 +26,7 @@ export function sharesBySource(studio: Studio, { from, to }: Period): SourceShar
   const bySource = groupBy(sortedBy(received, askedAt), ({ source }) => typeKey(source ?? ""));
   const shares = Array.from(bySource.values(), (group): SourceShare => {
     const booked = group.filter((enquiry) => outcomeOf(studio, enquiry) === "booked");
-    const shoots = new Set(booked.flatMap(({ shootId }) => studio.shoot.get(shootId) ?? []));
+    const shoots = new Set(booked.flatMap((enquiry) => shootOfEnquiry(studio, enquiry) ?? []));
     return {
       name: group[0]?.source?.trim() || "No source",
       count: group.length,

@@ -12,6 +12,7 @@ import { TopBar } from "@/components/page/TopBar";
 import { RowSection } from "@/components/Section";
 import { ShootRow } from "@/components/shoots/ShootRow";
 import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
+import { shootOfEnquiry } from "@/domain/enquiries/enquiries";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 
@@ -19,7 +20,7 @@ export function EnquiryScreen({ navigation, route }: RouteProps<"Enquiry">): Rea
   const studio = useStudio();
   const enquiry = studio.enquiry.get(route.params.id);
   if (!enquiry) return <GonePage thing="enquiry" />;
-  const shoot = studio.shoot.get(enquiry.shootId);
+  const shoot = shootOfEnquiry(studio, enquiry);
 
   return (
     <ScrollPage

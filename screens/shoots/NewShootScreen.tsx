@@ -32,8 +32,8 @@ export function NewShootScreen({
         ...copyToForm(studio, original, formats, newId),
         date: dayForCopy(occasion, original),
       };
-    if (enquiry) return enquiryToShootForm(occasion, enquiry, newId());
     const date = isDay(params?.date) ? params.date : dayAt(occasion.now);
+    if (enquiry) return enquiryToShootForm(occasion, enquiry, newId(), date);
     const clientId = studio.client.get(params?.clientId)?.id ?? "";
     const booking = proposedBooking(occasion, { date, clientId, slotId: newId() });
     return newShootForm(booking, clientId, formats);
