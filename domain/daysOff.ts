@@ -39,7 +39,10 @@ export function whenOff(timeOff: TimeOff, formats: Formats): string {
   return spoken(formats.dayRange(timeOff), hours && formats.timeSpan(hours));
 }
 
-const daysOffIn = (studio: Studio, days: Days): DayOff[] =>
+export const timeOffTitle = ({ reason }: DayOff): string =>
+  reason ? `Time off: ${reason}` : "Time off";
+
+export const daysOffIn = (studio: Studio, days: Days): DayOff[] =>
   byEnd(studio.dayOff, { from: days.from }).filter(({ from }) => from <= days.to);
 
 /** Whole days first, then hours in their order. */

@@ -486,6 +486,8 @@ export interface Settings {
   tax?: Tax;
   /** Where the light is worked out for a shoot that has no coordinates. */
   home?: Coordinates & { name?: string };
+  /** Stands for the one device that keeps the shoots in its calendar. Empty if none does. */
+  calendarKeeper: string;
 }
 
 /** Carries one setting, so that devices which change different ones do not undo each other. */

@@ -17,6 +17,7 @@ export const DEFAULT_SETTINGS: Settings = {
   studioDetails: "",
   howToPay: "",
   defaultTravelMinutes: 0,
+  calendarKeeper: "",
 } satisfies Record<keyof Settings, unknown>;
 
 const LONGEST_SYMBOL = 5;

@@ -5,6 +5,7 @@ import { unsyncedWarning } from "./accountActions";
 import { errorLog, orToast } from "./errors";
 import { exportBackup } from "./exportActions";
 import { currentFormats } from "./formats";
+import { askAndStopKeeping } from "./phoneCalendar/calendarActions";
 import { account, currentStudio } from "./planner";
 import { ask } from "./questions";
 import { showToast } from "./toasts";
@@ -20,7 +21,7 @@ export async function askAndEraseDevice(): Promise<void> {
     ],
   });
   if (answer === "export") return exportBackup();
-  if (!answer) return;
+  if (!answer || !(await askAndStopKeeping())) return;
   await orToast("erase", async () => {
     await account.eraseDevice();
     await errorLog.clear();

@@ -1,12 +1,23 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { CalendarAccount } from "@/domain/phoneCalendar/calendars";
 import type { Stamp } from "@/domain/records";
 import type { Day } from "@/domain/time";
 import type { SmallStorage } from "@/services/storage/smallStorage";
 import { parseJson } from "@/utils/json";
 import { createQueue } from "@/utils/queue";
 
+import type { CalendarTrouble } from "./phoneCalendar/troubles";
+
 const KEY = "shutterday.device";
+
+/** The phone's calendar in which this device was told to keep the shoots. */
+export interface KeptCalendar {
+  /** It does so while the setting `calendarKeeper` says the same. */
+  keeper: string;
+  key: string;
+  account: CalendarAccount;
+}
 
 /** What belongs to this device and never syncs. */
 export interface Flags {
@@ -21,6 +32,11 @@ export interface Flags {
   backupPutOffUntil: Day | null;
   /** Stands for this device in the stamps of its edits. */
   deviceId: string | null;
+  keptCalendar: KeptCalendar | null;
+  /** The keys of the calendars whose events count as busy times. */
+  busyCalendars: string[];
+  /** Stored, so that it is explained only once. */
+  calendarTrouble: CalendarTrouble | null;
 }
 
 export const NEW_FLAGS: Flags = {
@@ -30,6 +46,9 @@ export const NEW_FLAGS: Flags = {
   onlyHereSince: null,
   backupPutOffUntil: null,
   deviceId: null,
+  keptCalendar: null,
+  busyCalendars: [],
+  calendarTrouble: null,
 };
 
 export interface DeviceFlags {

@@ -9,6 +9,7 @@ import { createPostponer } from "@/utils/postponer";
 
 import { errorLog, inBackground } from "./errors";
 import { watchForRepeatedNumbers } from "./invoiceActions";
+import { keepPhoneCalendar } from "./phoneCalendar/calendarKeeper";
 import { account, autoSync, currentStudio, issuer, planner, services, sync } from "./planner";
 import { keepInStep } from "./sync/keepInStep";
 import { warmUp } from "./warmUp";
@@ -57,5 +58,6 @@ export function startApp(): void {
   watchSmallStorage(() => inBackground(planner.flags.load().then(sync.refresh)));
   keepLaunchCacheFresh();
   watchForRepeatedNumbers();
+  keepPhoneCalendar();
   void openApp(new Promise((resolve) => (onFirstScreen = resolve)));
 }

@@ -12,6 +12,7 @@ import { counted, excerpt, listed, onLines } from "@/utils/text";
 
 import { currentFormats } from "./formats";
 import { commit, perform, whyNotSaved } from "./perform";
+import { busyTimesAround } from "./phoneCalendar/otherCalendars";
 import { currentStudio } from "./planner";
 import { askToConfirm } from "./questions";
 import { askAboutMove } from "./shootQuestions";
@@ -23,8 +24,10 @@ const families = ({ length }: unknown[]): string => counted(length, "family", "f
 async function confirmMoves(edit: Edit): Promise<Edit | undefined> {
   const [studio, now] = [currentStudio(), new Date()];
   const changes = edit(studio, { today: dayAt(now), now: now.toISOString(), newId });
-  const { moves, lines, warnings } = previewMoves(studio, changes, currentFormats());
+  const { moves, lines } = previewMoves(studio, changes, currentFormats());
   if (lines.length === 0) return edit;
+  const busyTimes = await busyTimesAround(moves.map(({ to }) => to.date));
+  const { warnings } = previewMoves(studio, changes, currentFormats(), busyTimes);
   const verb = moves.length > 0 ? "Move" : "Change";
   const agreed = await askToConfirm({
     title: `${verb} ${moves.length > 0 ? families(moves) : "the day"}?`,

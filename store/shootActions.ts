@@ -7,6 +7,7 @@ import { paymentsOf } from "@/domain/payments/balance";
 import type { KnownRecord, MiniDay, Shoot, ShootStatus, Slot } from "@/domain/records";
 import { clashWarnings } from "@/domain/shoots/clashes";
 import {
+  daysRestoredWith,
   miniSlotWarnings,
   paymentsLoweredByForm,
   priceCutByForm,
@@ -31,6 +32,7 @@ import { restoreDeleted } from "@/domain/trash";
 import { offerCredit } from "./billingActions";
 import { currentFormats } from "./formats";
 import { perform } from "./perform";
+import { busyTimesAround } from "./phoneCalendar/otherCalendars";
 import { currentStudio } from "./planner";
 import { confirmDelete } from "./questions";
 import { askAboutRunSheet } from "./runSheetQuestions";
@@ -143,7 +145,9 @@ export async function changeStatus(
 ): Promise<void> {
   await unlessUnderWay(`${status} ${shoot.id}`, async () => {
     const restores = !isActive(shoot) && isActive({ status });
-    const warnings = restores ? clashWarnings(currentStudio(), shoot, currentFormats()) : [];
+    const warnings = restores
+      ? clashWarnings(currentStudio(), shoot, currentFormats(), await busyTimesAround([shoot.date]))
+      : [];
     if (!(await confirmDespite(warnings, "Restore")) || !(await confirmStatus(shoot, status)))
       return false;
     const along = await askAboutPayments(
@@ -172,7 +176,8 @@ export function askAndDeleteShoot(shoot: Shoot): Promise<boolean> {
 }
 
 export async function askAndRestore(record: KnownRecord, confirmation: string): Promise<void> {
-  const warnings = restoreWarnings(currentStudio(), record, currentFormats());
+  const busyTimes = await busyTimesAround(daysRestoredWith(currentStudio(), record));
+  const warnings = restoreWarnings(currentStudio(), record, currentFormats(), busyTimes);
   if (await confirmDespite(warnings, "Restore"))
     await perform(knowingly(restoreDeleted(record)), confirmation);
 }
@@ -185,8 +190,9 @@ export function askAndBookMiniSlot(
 ): Promise<boolean> {
   return unlessUnderWay(`book ${day.id} ${slot.id}`, async () => {
     const formats = currentFormats();
+    const busyTimes = await busyTimesAround([day.date]);
     const agreed = await confirmDespite(
-      miniSlotWarnings(currentStudio(), day, slot, formats, client.clientId),
+      miniSlotWarnings(currentStudio(), day, slot, formats, client.clientId, busyTimes),
       "Book",
     );
     return (

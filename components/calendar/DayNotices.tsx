@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 
 import { clientNameOf } from "@/domain/clients/clientList";
-import { daysOffOn, hoursOf } from "@/domain/daysOff";
+import { daysOffOn, hoursOf, timeOffTitle } from "@/domain/daysOff";
 import type { Formats } from "@/domain/formats";
 import { miniDaysOn } from "@/domain/miniDays/miniDays";
 import type { DayOff } from "@/domain/records";
@@ -64,7 +64,7 @@ export function DayRows({ day, children }: { day: Day; children?: ReactNode }): 
           <IconRow
             key={dayOff.id}
             icon="cafe"
-            title={dayOff.reason ? `Time off: ${dayOff.reason}` : "Time off"}
+            title={timeOffTitle(dayOff)}
             detail={dayOffDetail(dayOff, formats)}
             onPress={() => setEditing(dayOff)}
           />

@@ -20,6 +20,7 @@ import { Sheet } from "../Sheet";
 import { Agenda } from "../shoots/Agenda";
 import { Stack } from "../Stack";
 import { Caption, Txt } from "../Txt";
+import { BusyRows } from "./BusyRows";
 import { DayActions } from "./DayActions";
 import { DayNotices } from "./DayNotices";
 
@@ -62,6 +63,7 @@ export function DayView({ day, onClose }: DayViewProps): ReactElement {
           <EnquiryRow key={enquiry.id} enquiry={enquiry} under="day" />
         ))}
       </RowCard>
+      <BusyRows day={day} />
       <DayActions day={day} />
     </>
   );

@@ -4,6 +4,7 @@ import { type Control, useWatch } from "react-hook-form";
 import { availabilityOn } from "@/domain/enquiries/availability";
 import type { EnquiryForm } from "@/domain/enquiries/enquiryForm";
 import { usePalette } from "@/hooks/usePalette";
+import { useBusyTimes } from "@/hooks/usePhoneCalendar";
 import { useSurroundings } from "@/hooks/useSurroundings";
 
 import { DayField } from "../form/DayField";
@@ -22,7 +23,9 @@ export function AskedForField({ control, isWaiting }: AskedForFieldProps): React
   const { tones } = usePalette();
   const around = useSurroundings();
   const [day, clientId] = useWatch({ control, name: ["askedFor", "clientId"] });
-  const availability = day && !isWaiting ? availabilityOn(day, clientId, around) : undefined;
+  const busyTimes = useBusyTimes(day);
+  const availability =
+    day && !isWaiting && busyTimes ? availabilityOn(day, clientId, around, busyTimes) : undefined;
   return (
     <Stack gap="sm">
       <DayField control={control} name="askedFor" label="Date" none="No date yet" />

@@ -7,6 +7,7 @@ import { followUpInWords, quotedInWords, wishInWords } from "@/domain/enquiries/
 import { followUpLater } from "@/domain/enquiries/enquiryEdits";
 import { toHundredths } from "@/domain/money";
 import type { Enquiry } from "@/domain/records";
+import { useBusyTimes } from "@/hooks/usePhoneCalendar";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { perform } from "@/store/perform";
 
@@ -22,8 +23,11 @@ export function EnquiryCard({ enquiry }: { enquiry: Enquiry }): ReactElement {
   const isOpen = !outcomeOf(studio, enquiry);
   const day = dayAskedFor(studio, enquiry);
   const minis = isOpen && dayWaitedFor(studio, enquiry, around.today);
+  const busyTimes = useBusyTimes(isOpen ? day : undefined);
   const availability =
-    day && isOpen && !minis ? availabilityOn(day, enquiry.clientId, around) : undefined;
+    day && isOpen && !minis && busyTimes
+      ? availabilityOn(day, enquiry.clientId, around, busyTimes)
+      : undefined;
   const wish = wishInWords(studio, enquiry);
   const price = enquiry.price ? formats.money(toHundredths(enquiry.price)) : "";
   return (

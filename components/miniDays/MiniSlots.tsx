@@ -5,6 +5,7 @@ import type { MiniDay, Slot } from "@/domain/records";
 import { clashWarningsOf } from "@/domain/shoots/clashes";
 import { type Appointment, appointmentsOf, nextAppointment } from "@/domain/shoots/schedule";
 import { useNow } from "@/hooks/useClock";
+import { useBusyTimes } from "@/hooks/usePhoneCalendar";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { groupBy } from "@/utils/collections";
 
@@ -16,6 +17,7 @@ import { FamilyRow, UnbookedRow } from "./MiniSlotRows";
 export function MiniSlots({ day }: { day: MiniDay }): ReactElement {
   const { studio, formats, today } = useSurroundings();
   const now = useNow();
+  const busyTimes = useBusyTimes(day.date);
   const [booking, setBooking] = useState<Slot>();
   const { rows, leftBehind, doneOnOtherDates, cancelled } = lineUpOf(studio, day);
   const waiting = familiesToCome(studio, day);
@@ -33,7 +35,7 @@ export function MiniSlots({ day }: { day: MiniDay }): ReactElement {
   return (
     <>
       {day.date >= today && (
-        <Warnings sentences={clashWarningsOf(studio, [day, ...waiting], formats)} />
+        <Warnings sentences={clashWarningsOf(studio, [day, ...waiting], formats, busyTimes)} />
       )}
       <RowSection title="Not moved with the day">
         {appointmentsOf(leftBehind).map(familyRow)}

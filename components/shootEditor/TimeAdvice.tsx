@@ -6,6 +6,7 @@ import { readMinutes } from "@/domain/inputRules";
 import { readCoordinates } from "@/domain/places/coordinates";
 import { clashWarnings } from "@/domain/shoots/clashes";
 import { useFormats } from "@/hooks/useFormats";
+import { useBusyTimes } from "@/hooks/usePhoneCalendar";
 import { useStudio } from "@/hooks/usePlanner";
 
 import { FieldWarning } from "../form/FieldWarning";
@@ -39,7 +40,7 @@ export function ClashWarning({
     coordinates: readCoordinates(coordinates),
     travelMinutes: readMinutes(travel) ?? 0,
   };
-  const sentences = clashWarnings(useStudio(), draft, useFormats());
+  const sentences = clashWarnings(useStudio(), draft, useFormats(), useBusyTimes(date));
   return (
     <KeptInView>
       {sentences.length > 0 && (

@@ -4,8 +4,11 @@ import { balanceOf } from "@/domain/payments/balance";
 import type { Shoot } from "@/domain/records";
 import { isActive } from "@/domain/shoots/status";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useKeepsCalendar } from "@/hooks/usePhoneCalendar";
 import { useSetting, useStudio } from "@/hooks/usePlanner";
+import { deviceCalendars } from "@/services/phoneCalendar/deviceCalendars";
 import { exportCalendar, exportClientCalendar, exportStatement } from "@/store/exportActions";
+import { addToCalendar } from "@/store/phoneCalendar/calendarActions";
 
 import { IconRow } from "../IconRow";
 import { RowSection } from "../Section";
@@ -15,6 +18,7 @@ export function ShareSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }
   const navigation = useAppNavigation();
   const studioName = useSetting("studioName");
   const studio = useStudio();
+  const keepsCalendar = useKeepsCalendar();
   const { paidAmount, remaining } = balanceOf(studio, shoot);
   const notice = isActive(shoot) ? "Confirmation" : "Cancellation";
   const closeAnd = (send: (shoot: Shoot) => Promise<void>) => (): void => {
@@ -45,11 +49,22 @@ export function ShareSheet({ shoot, onClose }: { shoot: Shoot; onClose(): void }
         )}
       </RowSection>
       <RowSection title="For you">
-        <IconRow
-          icon="download"
-          title="Export to your calendar"
-          onPress={closeAnd(exportCalendar)}
-        />
+        {deviceCalendars ? (
+          isActive(shoot) && (
+            <IconRow
+              icon="calendar-number"
+              title="Add to calendar"
+              detail={keepsCalendar ? "A copy, besides the one that Shutterday keeps" : undefined}
+              onPress={closeAnd(addToCalendar)}
+            />
+          )
+        ) : (
+          <IconRow
+            icon="download"
+            title="Export to your calendar"
+            onPress={closeAnd(exportCalendar)}
+          />
+        )}
       </RowSection>
     </Sheet>
   );

@@ -9,6 +9,10 @@ jest.mock("expo-contacts/legacy", () => ({
 }));
 jest.mock("expo-sms", () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
 jest.mock("expo-mail-composer", () => ({ isAvailableAsync: jest.fn(), composeAsync: jest.fn() }));
+jest.mock("expo-calendar/legacy", () => {
+  const phone = require("./phoneCalendars").phoneWithCalendars(require("react-native").Platform.OS);
+  return { ...phone.library, phone };
+});
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-linking", () => ({ createURL: (path) => `shutterday:/${path}` }));

@@ -1,9 +1,10 @@
 import { onLines, spoken } from "@/utils/text";
 
 import { clientNameOf } from "../clients/clientList";
-import { daysOffOn, hoursOf } from "../daysOff";
+import { daysOffOn, hoursOf, timeOffTitle } from "../daysOff";
 import type { Surroundings } from "../describe";
 import { miniDayOf, miniDaysOn } from "../miniDays/miniDays";
+import { busyInWords, busyOn, type BusyTime } from "../phoneCalendar/busyTimes";
 import type { Booking } from "../records";
 import { runningInto } from "../shoots/schedule";
 import { firstStart, shootsOn } from "../shoots/shootList";
@@ -30,10 +31,7 @@ function commitmentsOn(day: Day, { studio, formats }: Surroundings): string[] {
   return [
     ...daysOffOn(studio, day).map((off) => {
       const span = hoursOf(off);
-      return spoken(
-        `Time off${off.reason ? `: ${off.reason}` : ""}`,
-        span && formats.timeSpan(span),
-      );
+      return spoken(timeOffTitle(off), span && formats.timeSpan(span));
     }),
     ...runningInto(studio, day).map(
       ({ shoot, slot }) =>
@@ -47,10 +45,18 @@ function commitmentsOn(day: Day, { studio, formats }: Surroundings): string[] {
 }
 
 /** The answer to a client who asks whether the photographer is free on a day. */
-export function availabilityOn(day: Day, askerId: string, around: Surroundings): Availability {
+export function availabilityOn(
+  day: Day,
+  askerId: string,
+  around: Surroundings,
+  busyTimes: BusyTime[] = [],
+): Availability {
   const { studio, today } = around;
   if (day < today) return { isClear: false, words: "This day has passed" };
-  const taken = commitmentsOn(day, around);
+  const taken = [
+    ...commitmentsOn(day, around),
+    ...busyOn(busyTimes, day).map((busy) => busyInWords(busy, day, around.formats)),
+  ];
   const further = taken.splice(MOST_COMMITMENTS).length;
   const rivals = whoHasAsked(
     studio,

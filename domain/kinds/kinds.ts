@@ -386,6 +386,7 @@ const DESCRIPTIONS: { [K in Kind]: KindDescription<RecordOf<K>, Content<RecordOf
       appearance: maybe(field(oneOf(APPEARANCES), "word")("Appearance")),
       currency: maybe(text("Currency symbol")),
       defaultTravelMinutes: maybe(count("Default travel minutes")),
+      calendarKeeper: bookkeeping,
     },
     onToday: "all",
   },

@@ -4,6 +4,7 @@ import { excerpt, listed, spoken } from "@/utils/text";
 import { clientNameOf } from "../clients/clientList";
 import type { Change } from "../edits";
 import type { Formats } from "../formats";
+import type { BusyTime } from "../phoneCalendar/busyTimes";
 import { degreesInWords } from "../places/coordinates";
 import type { MiniDay, Shoot } from "../records";
 import { rehearse } from "../rehearsal";
@@ -71,7 +72,12 @@ function stayingInWords(studio: Studio, after: Studio, id: string, formats: Form
 }
 
 /** Read off the changes themselves, so that what is shown is what gets stored. */
-export function previewMoves(studio: Studio, changes: Change[], formats: Formats): MovePreview {
+export function previewMoves(
+  studio: Studio,
+  changes: Change[],
+  formats: Formats,
+  busyTimes?: BusyTime[],
+): MovePreview {
   const after = rehearse(studio, changes);
   const ids = [...new Set(changes.map(({ id }) => id))];
   const moves = sortedBy(
@@ -92,6 +98,7 @@ export function previewMoves(studio: Studio, changes: Change[], formats: Formats
       after,
       moves.map(({ to }) => to),
       formats,
+      busyTimes,
     ),
   };
 }

@@ -5,6 +5,7 @@ import { daysOffMetBy, whenOff } from "../daysOff";
 import { openEnquiriesOn } from "../enquiries/enquiries";
 import { whoHasAsked } from "../enquiries/enquiriesInWords";
 import type { Formats } from "../formats";
+import { type BusyTime, busyWarnings } from "../phoneCalendar/busyTimes";
 import { type Clock, clockOf, type Period, periodOf } from "../places/clocks";
 import { zoneInWords } from "../places/zones";
 import type { Studio } from "../studio";
@@ -109,13 +110,19 @@ function enquiryWarnings(studio: Studio, booking: TimedBooking): string[] {
 }
 
 /** What stands in the way of a booking that is being typed. Never a block. */
-export function clashWarnings(studio: Studio, draft: TimedBooking, formats: Formats): string[] {
+export function clashWarnings(
+  studio: Studio,
+  draft: TimedBooking,
+  formats: Formats,
+  busyTimes: BusyTime[] = [],
+): string[] {
   const own = clashesAround(studio, draft.date, draft).filter(({ earlier, later }) =>
     [earlier.id, later.id].includes(draft.id),
   );
   return theFirstFew([
     ...timeOffWarnings(studio, draft, formats),
     ...own.map((clash) => inWords(clash, formats, draft.id)),
+    ...busyWarnings(busyTimes, draft, formats),
     ...enquiryWarnings(studio, draft),
   ]);
 }
@@ -125,6 +132,7 @@ export function clashWarningsOf(
   studio: Studio,
   bookings: TimedBooking[],
   formats: Formats,
+  busyTimes: BusyTime[] = [],
 ): string[] {
   if (!bookings[0]) return [];
   const own = clashesAround(studio, bookings[0].date).filter(({ earlier, later }) =>
@@ -133,6 +141,7 @@ export function clashWarningsOf(
   return theFirstFew([
     ...bookings.flatMap((booking) => timeOffWarnings(studio, booking, formats)),
     ...own.map((clash) => inWords(clash, formats)),
+    ...bookings.flatMap((booking) => busyWarnings(busyTimes, booking, formats)),
   ]);
 }
 

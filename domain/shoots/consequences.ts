@@ -7,6 +7,7 @@ import { typedMoney } from "../inputRules";
 import { excess, type Hundredths, minus, NO_MONEY, plus, toHundredths } from "../money";
 import { balanceOf, netPaid } from "../payments/balance";
 import { refundOf } from "../payments/paymentEdits";
+import type { BusyTime } from "../phoneCalendar/busyTimes";
 import type { KnownRecord, MiniDay, Reminder, Shoot, ShootStatus, Slot } from "../records";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
@@ -83,18 +84,29 @@ export const completesEarly = (
   today: Day,
 ): boolean => status === "completed" && date > today;
 
+/** The days on which restoring this record books something. */
+export function daysRestoredWith(studio: Studio, record: KnownRecord): Day[] {
+  const returning = record.kind === "client" ? shootsDeletedWith(studio, record.id) : [record];
+  return returning.flatMap((each) => ("slots" in each ? each.date : []));
+}
+
 /** What its editor would warn of, were this deleted record entered anew. */
-export function restoreWarnings(studio: Studio, record: KnownRecord, formats: Formats): string[] {
+export function restoreWarnings(
+  studio: Studio,
+  record: KnownRecord,
+  formats: Formats,
+  busyTimes?: BusyTime[],
+): string[] {
   switch (record.kind) {
     case "shoot":
-      return isActive(record) ? clashWarnings(studio, record, formats) : [];
+      return isActive(record) ? clashWarnings(studio, record, formats, busyTimes) : [];
     case "miniDay":
-      return clashWarnings(studio, { ...record, miniDayId: record.id }, formats);
+      return clashWarnings(studio, { ...record, miniDayId: record.id }, formats, busyTimes);
     case "dayOff":
       return dayOffWarnings(studio, record);
     case "client": {
       const clashes = shootsDeletedWith(studio, record.id).flatMap((shoot) =>
-        restoreWarnings(studio, shoot, formats).map(
+        restoreWarnings(studio, shoot, formats, busyTimes).map(
           (sentence) => `${formats.shortDay((shoot as Shoot).date)}: ${sentence}`,
         ),
       );
@@ -113,7 +125,8 @@ export function miniSlotWarnings(
   slot: Slot,
   formats: Formats,
   clientId?: string,
+  busyTimes?: BusyTime[],
 ): string[] {
   const draft = { ...day, id: slot.id, miniDayId: day.id, slots: [slot], clientId };
-  return clashWarnings(studio, draft, formats);
+  return clashWarnings(studio, draft, formats, busyTimes);
 }

@@ -4,6 +4,7 @@ import { RowCard } from "@/components/FlatCard";
 import { IconRow } from "@/components/IconRow";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TopBar } from "@/components/page/TopBar";
+import { CalendarSettings } from "@/components/phoneCalendar/CalendarSettings";
 import { RowSection, Section } from "@/components/Section";
 import { Segments } from "@/components/Segments";
 import { BookingSettings } from "@/components/settings/BookingSettings";
@@ -30,6 +31,7 @@ export function AppSettingsScreen({ navigation }: RouteProps<"Settings">): React
         />
       </Section>
       <BookingSettings />
+      <CalendarSettings />
       <SyncSection />
       <RowSection title="Your data">
         <IconRow

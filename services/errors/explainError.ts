@@ -15,6 +15,7 @@ export const ACTIVITIES = {
   share: "The text could not be shared",
   openLink: "The link could not be opened",
   readContact: "The contact could not be read",
+  calendar: "Your calendar could not be reached",
   locate: "Your position could not be found",
   erase: "Your data could not be deleted",
   tidy: "Tidying up in the background failed",
