@@ -20,11 +20,7 @@ export function BusyCalendarsSheet({ calendars, onClose }: BusyCalendarsSheetPro
   const picked = useFlag("busyCalendars");
   const byAccount = groupBy(calendars, ({ account }) => account.name);
   return (
-    <Sheet
-      title="Busy times"
-      subtitle="Tick the calendars to check bookings against."
-      onClose={onClose}
-    >
+    <Sheet title="Busy times" subtitle="Tick the calendars that count." onClose={onClose}>
       {calendars.length === 0 && (
         <NothingHere
           compact

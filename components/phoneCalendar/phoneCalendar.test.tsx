@@ -26,6 +26,7 @@ const user = userEvent.setup();
 const tap = async (name, role = "button") => user.press(await screen.findByRole(role, { name }));
 const theSwitch = () => screen.findByLabelText("Shoots in your calendar");
 const flip = async (on) => fireEvent(await theSwitch(), "change", { nativeEvent: { value: on } });
+const isOn = async () => (await theSwitch()).props[isIos ? "value" : "on"];
 const titles = () => phone.eventsOf("Shutterday").map(({ title }) => title);
 const calendarShows = (...all) => waitFor(() => expect(titles()).toEqual(all), PATIENTLY);
 const comeBack = () =>
@@ -78,7 +79,7 @@ test("granted: the calendar follows a cancel and its Undo, and turning off remov
   await flip(false);
   await tap("Remove them");
   await calendarShows("Buy batteries");
-  expect(await theSwitch()).not.toBeChecked();
+  expect(await isOn()).toBe(false);
 });
 
 test("refused: it says why, and stays off", async () => {
@@ -87,7 +88,7 @@ test("refused: it says why, and stays off", async () => {
   await flip(true);
   await tap("Open settings");
   expect(Linking.openSettings).toHaveBeenCalled();
-  expect(await theSwitch()).not.toBeChecked();
+  expect(await isOn()).toBe(false);
   expect(phone.calls).toEqual(["requestCalendarPermissionsAsync"]);
 });
 

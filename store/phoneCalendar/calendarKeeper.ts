@@ -19,7 +19,7 @@ export const calendarKeeper =
     calendars: deviceCalendars,
     tell: (trouble) =>
       showToast(TROUBLES[trouble], {
-        label: "Settings",
+        label: "Show",
         run: () => appNavigator.navigate("Settings"),
       }),
     log: (error) => void errorLog.record("calendar", error),

@@ -1,6 +1,6 @@
 /** Why the phone's calendar is not doing what the user chose, and how that is said. */
 export const TROUBLES = {
-  noAccess: "Shutterday may not use your calendars. Allow full access in this device's settings.",
+  noAccess: "Shutterday has no access to your calendars. Allow it in this device's settings.",
   gone: "The Shutterday calendar is no longer on this device, so shoots are not being added.",
   hidden: "The Shutterday calendar can't be updated while it is hidden in your calendar app.",
   handedOver: "This device no longer keeps your shoots in its calendar.",
