@@ -3,6 +3,7 @@ import { mkdirSync, mkdtempSync, rmSync, utimesSync, writeFileSync } from "node:
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { test } from "node:test";
+import { brotliCompressSync } from "node:zlib";
 
 import express from "express";
 
@@ -10,9 +11,10 @@ import { listen } from "@/dev/testing/http";
 
 import { webApp } from "./webApp";
 
-async function startSite(context) {
+async function startSite(context, built = {}) {
   const folder = mkdtempSync(join(tmpdir(), "shutterday-web-"));
   mkdirSync(join(folder, "_expo"));
+  for (const [name, content] of Object.entries(built)) deploy(name, content);
   const { url, close } = await listen(express().set("env", "test").use(webApp(folder)));
   context.after(() => {
     close();
@@ -56,4 +58,20 @@ test("a script is kept for good, and another version's is never answered with th
   assert.match((await fetch(`${url}/_expo/ours.js`)).headers.get("cache-control"), /immutable/);
   const missing = await fetch(`${url}/_expo/newer.js`);
   assert.deepEqual([missing.status, missing.headers.get("cache-control")], [404, null]);
+});
+
+test("a script's compressed copy goes only to a browser that can read it", async (context) => {
+  const { url } = await startSite(context, {
+    "_expo/ours.js": "The script",
+    "_expo/ours.js.br": brotliCompressSync("The script"),
+  });
+  for (const [accepted, sent] of [
+    ["gzip, br", "br"],
+    ["gzip", null],
+  ]) {
+    const reply = await fetch(`${url}/_expo/ours.js`, { headers: { "accept-encoding": accepted } });
+    assert.equal(reply.headers.get("content-encoding"), sent);
+    assert.match(reply.headers.get("content-type"), /javascript; charset=utf-8/i);
+    assert.equal(await reply.text(), "The script");
+  }
 });

@@ -1,4 +1,5 @@
 import express, { type Router } from "express";
+import compressedStatic from "express-static-gzip";
 
 /** Their names hold a hash of their content. */
 const UNCHANGING_FOLDERS = ["/_expo", "/assets"];
@@ -9,7 +10,10 @@ export function webApp(folder: string): Router {
   for (const path of UNCHANGING_FOLDERS) {
     router.use(
       path,
-      express.static(folder + path, { immutable: true, maxAge: "1y", fallthrough: false }),
+      compressedStatic(folder + path, {
+        enableBrotli: true,
+        serveStatic: { immutable: true, maxAge: "1y", fallthrough: false },
+      }),
     );
   }
   // A browser asks for the icon again at every link, also when it is offline.

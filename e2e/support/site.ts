@@ -57,7 +57,8 @@ export const test = base.extend({
   /** A server with a copy of the web app, which can be stopped and given a new version. */
   site: async ({ browserName: _ }, provide, testInfo) => {
     const folder = testInfo.outputPath("web");
-    cpSync("dist/web", folder, { recursive: true });
+    // Compressed copies of the scripts would outlast `publish`.
+    cpSync("dist/web", folder, { recursive: true, filter: (path) => !path.endsWith(".js.br") });
     const requests = [];
     const answer = await standInServing(folder);
     let held;
