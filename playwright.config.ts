@@ -2,19 +2,20 @@ import { availableParallelism } from "node:os";
 
 import { defineConfig } from "@playwright/test";
 
-import { chromiumOptions } from "./dev/chromium";
+import { lightChromiumOptions } from "./dev/chromium";
 
 export default defineConfig({
   testDir: "e2e",
   globalSetup: "./e2e/support/serve.ts",
   fullyParallel: true,
   forbidOnly: true,
-  workers: availableParallelism(),
+  // One more than there are cores, since a test often waits for an animation or a timer.
+  workers: availableParallelism() + 1,
   reporter: "list",
   timeout: 90_000,
   expect: { timeout: 10_000 },
   use: {
-    launchOptions: chromiumOptions(),
+    launchOptions: lightChromiumOptions(),
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     timezoneId: "Europe/Stockholm",

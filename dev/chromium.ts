@@ -3,16 +3,31 @@ import { delimiter, join } from "node:path";
 
 import type { LaunchOptions } from "@playwright/test";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+const WHOLE_BROWSERS = ["chromium", "chromium-browser", "google-chrome"];
+const ARGUMENTS = ["--disable-quic", "--disable-gpu"];
 
-/** How the tests and the benchmark start the machine's own Chromium. */
-export function chromiumOptions(): LaunchOptions {
+function firstInstalled(names: string[]): string {
   const chosen: string | undefined = process.env.CHROMIUM_PATH;
   const folders: string[] = process.env.PATH?.split(delimiter) ?? [];
-  const onPath = folders.flatMap((folder) => NAMES.map((name) => join(folder, name)));
-  const executablePath = (chosen ? [chosen] : onPath).find(existsSync);
-  if (!executablePath) {
+  const onPath = names.flatMap((name) => folders.map((folder) => join(folder, name)));
+  const program = (chosen ? [chosen] : onPath).find(existsSync);
+  if (!program) {
     throw new Error("Chromium was not found. Install it, or set CHROMIUM_PATH to its program.");
   }
-  return { executablePath, args: ["--disable-quic", "--disable-gpu"] };
+  return program;
 }
+
+/** The machine's own Chromium, as people run it. */
+export const chromiumOptions = (): LaunchOptions => ({
+  executablePath: firstInstalled(WHOLE_BROWSERS),
+  args: ARGUMENTS,
+});
+
+/**
+ * For pages that live a few seconds. The headless shell starts no toolbar for each of them, and
+ * optimising their scripts would take longer than it saves.
+ */
+export const lightChromiumOptions = (): LaunchOptions => ({
+  executablePath: firstInstalled(["chromium-headless-shell", ...WHOLE_BROWSERS]),
+  args: [...ARGUMENTS, "--js-flags=--no-maglev --no-turbofan"],
+});

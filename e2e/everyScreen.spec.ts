@@ -1,11 +1,10 @@
-import { AxeBuilder } from "@axe-core/playwright";
-
 import { sampleStudio } from "@/dev/sampleStudio";
 import { TODAY } from "@/dev/testing/records";
 import { SCREENS } from "@/dev/testing/screens";
 import { inRuns } from "@/utils/collections";
 
 import { expect, test } from "./support/app";
+import { COLOUR_RULES, violationsOn } from "./support/axe";
 
 /** Each sheet and dialog, by its screen and the taps that open it. */
 const OVERLAYS = [
@@ -49,20 +48,20 @@ inRuns(VISITS, 9).forEach((visits, part) =>
       if (request.method() !== "GET" || !request.url().startsWith(baseURL))
         requests.push(request.url());
     });
+    const schemes = ["light", "dark"];
     async function examine(place) {
-      for (const colorScheme of ["light", "dark"] as const) {
+      for (const colorScheme of schemes) {
         await page.emulateMedia({ colorScheme });
         await expect(page.getByRole("heading").first()).toHaveCSS("color", INKS[colorScheme]);
-        const found = (await new AxeBuilder({ page }).setLegacyMode().analyze()).violations;
-        violations.push(
-          ...found.map(({ id, nodes }) => `${place} in ${colorScheme}: ${id} ${nodes[0].html}`),
-        );
+        const found = await violationsOn(page, colorScheme === "dark" ? COLOUR_RULES : {});
+        violations.push(...found.map((violation) => `${place} in ${colorScheme}: ${violation}`));
       }
+      // The next place starts in the scheme that is on, which spares drawing it a third time.
+      schemes.reverse();
     }
 
-    await app.open("/today", sampleStudio(TODAY));
-    for (const [path, ...taps] of visits) {
-      await app.open(path);
+    for (const [position, [path, ...taps]] of visits.entries()) {
+      await app.open(path, position === 0 ? sampleStudio(TODAY) : []);
       if (taps.length === 0) await examine(path);
       for (const name of taps) await app.tap(name).then(() => examine(name));
     }

@@ -1,8 +1,7 @@
-import { AxeBuilder } from "@axe-core/playwright";
-
 import { client, items, record, shoot, template } from "@/dev/testing/records";
 
 import { expect, test } from "./support/app";
+import { violationsOn } from "./support/axe";
 
 const mara = client("Mara Lind");
 const portrait = shoot(mara);
@@ -149,7 +148,7 @@ test("Undo is reached above an open sheet, by finger and by keyboard", async ({ 
   await expect(page.getByRole("status")).toContainText("Time off deleted");
   await app.tap("Monday 21 June 2027");
   await expect(app.button("Close")).toBeFocused();
-  expect((await new AxeBuilder({ page }).setLegacyMode().analyze()).violations).toEqual([]);
+  expect(await violationsOn(page)).toEqual([]);
 });
 
 test("a word in the search bar is selected by a double click, and cleared", async ({

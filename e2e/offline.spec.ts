@@ -1,6 +1,7 @@
 import { readdirSync, renameSync } from "node:fs";
 import { join } from "node:path";
 
+import { chromiumOptions } from "@/dev/chromium";
 import { client, shoot } from "@/dev/testing/records";
 
 import { Driver, expect } from "./support/app";
@@ -96,7 +97,8 @@ test("after one visit, all of the app works with no network", async ({ site, sta
 });
 
 test("it can be installed, and keeps no API call", async ({ site, startBrowser }) => {
-  const app = await visit(startBrowser, `/shoots/${portrait.id}`);
+  // The headless shell installs nothing, and so finds no fault.
+  const app = await visit(() => startBrowser(chromiumOptions()), `/shoots/${portrait.id}`);
 
   await test.step("Chromium would install it, with our name and icon", async () => {
     const { page } = app;

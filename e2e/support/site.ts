@@ -3,7 +3,7 @@ import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:f
 import { createServer } from "node:http";
 import { join } from "node:path";
 
-import { chromiumOptions } from "@/dev/chromium";
+import { lightChromiumOptions } from "@/dev/chromium";
 import { NOW } from "@/dev/testing/records";
 
 import { Driver, expect, test as base } from "./app";
@@ -89,10 +89,10 @@ export const test = base.extend({
   /** Starts a browser process that allows service workers, always on the same profile. */
   startBrowser: async ({ playwright, site }, provide, testInfo) => {
     let browser;
-    await provide(async () => {
+    await provide(async (options = lightChromiumOptions()) => {
       await browser?.close();
       browser = await playwright.chromium.launchPersistentContext(testInfo.outputPath("profile"), {
-        ...chromiumOptions(),
+        ...options,
         baseURL: site.url,
         serviceWorkers: "allow",
       });
