@@ -1,8 +1,8 @@
 import { execFile } from "node:child_process";
-import { join } from "node:path";
+import { resolve } from "node:path";
 import { promisify } from "node:util";
 
-export const EXPO_CLI = join(__dirname, "expo.cjs");
+export const EXPO_CLI = resolve("dev/expo.cjs");
 
 /**
  * `EXPO_OFFLINE` for the bundler. Expo Go on an iPhone opens a project only if the bundler names the
