@@ -23,7 +23,8 @@ async function fillTestAccount(parts: AppParts): Promise<void> {
   const caller = { ip: "stand-in" };
   await signIn.requestCode(TEST_LOGIN, caller);
   const session = await signIn.authenticate(await signIn.verify(TEST_LOGIN, code, caller));
-  const changes = sampleStudio(dayAt(new Date(parts.clock())));
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const changes = sampleStudio(dayAt(new Date(parts.clock())), timeZone);
   if (session.head === 0)
     await exchange(parts.store, session, JSON.stringify({ changes }), parts.clock());
   await parts.store.endSession(session);

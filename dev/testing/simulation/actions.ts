@@ -15,7 +15,7 @@ import { recentlyDeleted, restoreDeleted } from "@/domain/trash";
 import { sampleStudio } from "../../sampleStudio";
 import { TODAY } from "../records";
 
-const sample = sampleStudio(TODAY);
+const sample = sampleStudio(TODAY).filter(({ deleted }) => !deleted);
 const CREATED_KINDS = KINDS.filter(
   (kind) => kind !== "settings" && !isInternal(kind) && !isPermanent(kind),
 );
