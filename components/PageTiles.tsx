@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: "40%",
-    minHeight: 68,
+    paddingVertical: space.sm,
     paddingRight: space.sm,
     borderRadius: radius.card,
   },

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { CalendarAccount } from "@/domain/phoneCalendar/calendars";
 import type { Stamp } from "@/domain/records";
 import type { Day } from "@/domain/time";
+import type { WelcomeStage } from "@/domain/today/welcome";
 import type { SmallStorage } from "@/services/storage/smallStorage";
 import { parseJson } from "@/utils/json";
 import { createQueue } from "@/utils/queue";
@@ -37,6 +38,7 @@ export interface Flags {
   busyCalendars: string[];
   /** Stored, so that it is explained only once. */
   calendarTrouble: CalendarTrouble | null;
+  welcome: WelcomeStage;
 }
 
 export const NEW_FLAGS: Flags = {
@@ -49,6 +51,7 @@ export const NEW_FLAGS: Flags = {
   keptCalendar: null,
   busyCalendars: [],
   calendarTrouble: null,
+  welcome: "new",
 };
 
 export interface DeviceFlags {

@@ -15,6 +15,7 @@ import { NeedsAttention } from "@/components/today/NeedsAttention";
 import { Notices } from "@/components/today/Notices";
 import { ReminderStrip } from "@/components/today/ReminderStrip";
 import { Schedule } from "@/components/today/Schedule";
+import { WelcomeCard } from "@/components/today/WelcomeCard";
 import { nextShoots, shootsIn } from "@/domain/shoots/shootList";
 import { todayPlanOf } from "@/domain/today/todayPlan";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -78,6 +79,7 @@ export function TodayScreen(): ReactElement {
             />
           ))}
         </RowSection>
+        <WelcomeCard />
       </ScrollPage>
     </BesideShoot>
   );
