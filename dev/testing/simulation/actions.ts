@@ -1,7 +1,7 @@
 import { addItems, changeItem } from "@/domain/checklists/itemEdits";
 import { liveItems, stampedItems, withItems } from "@/domain/checklists/items";
 import { deleteClient } from "@/domain/clients/clientEdits";
-import { remove, update } from "@/domain/edits";
+import { Refusal, remove, update } from "@/domain/edits";
 import { isPermanent } from "@/domain/invoices/permanence";
 import { fieldsOf, isInternal, KINDS } from "@/domain/kinds/kinds";
 import { isDepending, isOwning, pointersFrom, sourcesOf } from "@/domain/kinds/pointers";
@@ -66,6 +66,17 @@ async function changeText(turn) {
   noteWrite(turn, record, record, field, value);
 }
 
+/** The app won't restore a refund of more than was paid. */
+function isRefusedRefund(record, studio) {
+  try {
+    restoreDeleted(record)(studio);
+    return false;
+  } catch (error) {
+    if (error instanceof Refusal && record.kind === "payment" && record.amount < 0) return true;
+    throw error;
+  }
+}
+
 /** What a photographer does. Each notes, in `facts`, what must hold because of it. */
 export const ACTIONS = [
   add,
@@ -96,6 +107,7 @@ export const ACTIONS = [
     const { device, facts } = turn;
     const record = turn.oneIn(2) && turn.pick(recentlyDeleted(device.studio));
     if (record) {
+      if (isRefusedRefund(record, device.studio)) return;
       for (const { id } of restoreDeleted(record)(device.studio)) facts.wantedBack.add(id);
       facts.touched.add(record.id);
       return device.apply(restoreDeleted(record));
