@@ -18,18 +18,20 @@ import {
   TODAY,
 } from "@/dev/testing/records";
 
+import { clientNameOf } from "./clients/clientList";
 import { daysOffOn } from "./daysOff";
+import { openEnquiries } from "./enquiries/enquiries";
 import { attentionItems } from "./followUp/attention";
-import { launchRecordsOf } from "./launchRecords";
+import { launchRecordsAfter, launchRecordsOf, UPCOMING_AT_LAUNCH } from "./launchRecords";
 import { bookedInWords, miniDayOf, miniDaysOn } from "./miniDays/miniDays";
 import { balanceOf } from "./payments/balance";
 import { SHOOT_STATUSES } from "./records";
 import { clashesOn } from "./shoots/clashes";
 import { leaveBy, leavingTonight } from "./shoots/departures";
 import { planOf } from "./shoots/schedule";
-import { nextShoots, shootInWords, shootsIn } from "./shoots/shootList";
+import { findShoots, nextShoots, shootInWords, shootsIn } from "./shoots/shootList";
 import { stepsDueBy } from "./steps/steps";
-import { studioOfOnly } from "./studio";
+import { recordsOf, studioOfOnly, withRecords } from "./studio";
 import { daysAfter } from "./time";
 import { todayPlanOf } from "./today/todayPlan";
 import { dueReminders } from "./workspace/reminders";
@@ -55,6 +57,7 @@ const anyShoot = fc
     travelMinutes: fc.nat(90),
     coordinates: maybe(place),
     confirmedOn: day,
+    knownOverlaps: maybe(fc.constant([])),
     dueDays: maybe(fc.integer({ min: -20, max: 20 })),
     turnaroundDays: maybe(fc.nat(30)),
     miniDayId: maybe(fc.constantFrom("mini", "gone")),
@@ -111,6 +114,8 @@ const todayFrom = (studio, today) => [
   new Set(stepsDueBy(studio, today, at("00:30", today)).map(({ list, dueOn }) => list.id + dueOn)),
   attentionItems(studio, at("00:30", today)),
   nextShoots(studio, today),
+  findShoots(studio, "upcoming", "", at("00:30", today)).slice(0, UPCOMING_AT_LAUNCH),
+  openEnquiries(studio).map((each) => [each, clientNameOf(studio, each)]),
 ];
 
 function figuresFrom(studio, booked) {
@@ -118,17 +123,90 @@ function figuresFrom(studio, booked) {
   return [balanceOf(studio, booked), miniDay && bookedInWords(studio, miniDay)];
 }
 
+const DAYS = [TODAY, daysAfter(TODAY, LAST_DAY)];
+
+function assertAnswersAs(studio, records, offset) {
+  const [cache, today] = [studioOfOnly(records), daysAfter(TODAY, offset)];
+  assert.deepEqual(todayFrom(cache, today), todayFrom(studio, today));
+  for (const booked of cache.shoot.rows())
+    assert.deepEqual(figuresFrom(cache, booked), figuresFrom(studio, booked));
+}
+
 test("on each of its days, and for each of its shoots, a cache answers as the studio does", () =>
   fc.assert(
-    fc.property(anyStudio, fc.nat(LAST_DAY), (studio, offset) => {
-      const cache = studioOfOnly(launchRecordsOf(studio, TODAY, daysAfter(TODAY, LAST_DAY)));
-      const today = daysAfter(TODAY, offset);
-      assert.deepEqual(todayFrom(cache, today), todayFrom(studio, today));
-      for (const booked of cache.shoot.rows())
-        assert.deepEqual(figuresFrom(cache, booked), figuresFrom(studio, booked));
-    }),
+    fc.property(anyStudio, fc.nat(LAST_DAY), (studio, offset) =>
+      assertAnswersAs(studio, launchRecordsOf(studio, ...DAYS), offset),
+    ),
     SEEDED,
   ));
+
+/** Each makes the versions to store, from a record that is there and those of a new booking. */
+const WRITES = {
+  book: (_, booking) => booking,
+  delete: (held) => [{ ...held, deleted: !held.deleted }],
+  purge: ({ kind, id, updatedAt }) => [{ kind, id, updatedAt, deleted: true }],
+  rewrite(held, booking) {
+    const { id, clientId, shootId } = held;
+    const { date } = booking.find(({ kind }) => kind === "shoot");
+    const other = booking.find(({ kind }) => kind === held.kind) ?? { ...held, date };
+    return [{ ...other, id, clientId, shootId }];
+  },
+};
+
+const anyWrite = fc.record({
+  deed: fc.constantFrom(...Object.keys(WRITES)),
+  kind: fc.constantFrom(
+    "shoot",
+    "shoot",
+    "payment",
+    "miniDay",
+    "client",
+    "enquiry",
+    "shootChecklist",
+    "reminder",
+  ),
+  which: fc.nat(),
+  booking: anyShoot,
+});
+
+test("so does a cache that has been amended by each write since it was made", () =>
+  fc.assert(
+    fc.property(
+      anyStudio,
+      fc.array(anyWrite, { maxLength: 4 }),
+      fc.nat(LAST_DAY),
+      (first, writes, offset) => {
+        const kept = new Map(launchRecordsOf(first, ...DAYS).map((each) => [each.id, each]));
+        const last = writes.reduce((before, { deed, kind, which, booking }) => {
+          const held = recordsOf(before).filter((each) => each.kind === kind);
+          const written = held.length > 0 ? WRITES[deed](held[which % held.length], booking) : [];
+          const change = { before, written, after: withRecords(before, written) };
+          for (const each of launchRecordsAfter(change, ({ id }) => kept.has(id), ...DAYS))
+            kept.set(each.id, each);
+          return change.after;
+        }, first);
+        assertAnswersAs(last, kept.values(), offset);
+      },
+    ),
+    { ...SEEDED, numRuns: 150 },
+  ));
+
+test("a write brings in what it stirs up far from today: a clash, and an enquiry that is back in sight", () => {
+  const [mara, lena] = [client("Mara Lind"), client("Lena Voss", { deleted: true })];
+  const season = Array.from({ length: 60 }, (_, days) =>
+    shoot(mara, { date: daysAfter(TODAY, days) }),
+  );
+  const before = studioOf(mara, lena, enquiry(lena), ...season);
+  const kept = launchRecordsOf(before, ...DAYS);
+  const written = [
+    shoot(mara, { date: season.at(-1).date, knownOverlaps: [] }),
+    { ...lena, deleted: false },
+  ];
+  const change = { before, written, after: withRecords(before, written) };
+  const added = launchRecordsAfter(change, (each) => kept.includes(each), ...DAYS);
+  assert.equal(added.length, 4);
+  assertAnswersAs(change.after, [...kept, ...added], 0);
+});
 
 test("finished work is left out, but for one shoot that tells a quiet studio from a new one", () => {
   const mara = client("Mara Lind");

@@ -59,15 +59,11 @@ test("a failed read is not taken for an empty app", async ({ app, page }) => {
   await expect(app.group("Planned earnings")).toContainText("£800");
 });
 
-test("Today is right before the rest has been read, and other screens wait", async ({
+test("Today and Shoots are right before the rest has been read, and other screens wait", async ({
   app,
   page,
 }) => {
   await app.open(`/shoots/${portrait.id}`, [mara, portrait]);
-  await app.tap("Edit");
-  await app.type({ Price: "950" });
-  await app.tap("Save");
-  await expect(app.text("Price £950")).toBeVisible();
   const isCached = () =>
     new Promise((resolve) => {
       indexedDB.open("shutterday").onsuccess = ({ target: { result: database } }) => {
@@ -76,6 +72,10 @@ test("Today is right before the rest has been read, and other screens wait", asy
       };
     });
   await expect.poll(() => page.evaluate(isCached)).toBe(true);
+  await app.tap("Edit");
+  await app.type({ Price: "950" });
+  await app.tap("Save");
+  await expect(app.text("Price £950")).toBeVisible();
 
   await page.addInitScript(() => {
     const { getAll } = IDBObjectStore.prototype;
@@ -85,8 +85,15 @@ test("Today is right before the rest has been read, and other screens wait", asy
   });
   await app.open();
   await expect(app.group("Planned earnings")).toContainText("£950");
+  const spinner = page.getByRole("progressbar", { name: "Opening" });
+  await app.tab("Shoots");
+  await expect(page.getByRole("button", { name: /Mara Lind/ })).toContainText("£950");
+  await expect(spinner).toBeVisible();
+  await page.getByRole("radio", { name: "Past" }).click();
+  await expect(page.getByRole("button", { name: /Mara Lind/ })).toBeHidden();
+  await expect(app.text("No past shoots")).toBeHidden();
   await app.tab("Clients");
-  await expect(page.getByRole("progressbar", { name: "Opening" })).toBeVisible();
+  await expect(spinner).toBeVisible();
 });
 
 test("unreadable records are reported and hide no others", async ({ app }) => {

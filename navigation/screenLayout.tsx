@@ -19,7 +19,7 @@ interface ScreenProps {
 function cacheServes({ name, params }: Route<string>, cache: Studio): boolean {
   if (name === "Shoot" || name === "Money" || name === "People")
     return cache.shoot.get((params as AppRoutes["Shoot"]).id) !== undefined;
-  return name === "Tabs" || name === "Today";
+  return name === "Tabs" || name === "Today" || name === "Shoots";
 }
 
 /** No screen is drawn from fewer records than it needs. */

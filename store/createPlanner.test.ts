@@ -97,7 +97,8 @@ test("with all of its bookkeeping garbled a device still saves, caches and erase
   const device = await first.restart();
   await device.apply(() => [update(mara, { name: "Mara Berg" })]);
   await device.renewLaunchCache();
-  assert.match(JSON.stringify(await readLaunchCache(device.services.storage, TODAY)), /Mara Berg/);
+  const { records } = await readLaunchCache(device.services.storage, TODAY);
+  assert.equal(records.get(mara.id).name, "Mara Berg");
   await device.write((writing) => writing.clear());
   assert.deepEqual(await device.everything(), []);
 });

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { type Edit, type LongEdit, Refusal } from "@/domain/edits";
+import type { StudioChange } from "@/domain/launchRecords";
 import type { EditStamp, Envelope, Settings } from "@/domain/records";
 import { areSettings } from "@/domain/recordShapes";
 import { DEFAULT_SETTINGS, settingsOf } from "@/domain/settings";
@@ -9,6 +10,7 @@ import {
   recordsOf,
   type Studio,
   studioOfOnly,
+  withRecords,
   withRecordsInSlices,
 } from "@/domain/studio";
 import { receiptsFor } from "@/domain/sync/revival";
@@ -23,7 +25,11 @@ import { PATCH_LIMIT } from "@/utils/table";
 
 import { createDeviceFlags, type DeviceFlags } from "./deviceFlags";
 import {
+  amendLaunchCache,
   invalidateLaunchCache,
+  isStillStored,
+  type LaunchCache,
+  launchCacheOf,
   readLaunchCache,
   readWriteCount,
   type Validity,
@@ -70,7 +76,7 @@ export interface Planner {
   flags: DeviceFlags;
   /** At launch the kept cache is shown first, and the rest is read once that is `drawn`. */
   open(drawn?: Promise<void>): Promise<void>;
-  /** Lets the next launch start from a cache, unless a record changes before it. */
+  /** Makes the launch cache anew, from today on. Small writes keep it true, and a large one voids it. */
   renewLaunchCache(): Promise<void>;
   /** Resolves, with the edit that would undo this one, once it is stored and on screen. */
   apply(edit: Edit | LongEdit, onProgress?: OnProgress): Promise<Undo>;
@@ -121,6 +127,8 @@ export function createPlanner({
   const inTurn = createQueue();
   const unpublished: Envelope[][] = [];
   let writesInStudio = NaN;
+  /** As this tab last read or wrote it. */
+  let launchCache: LaunchCache | undefined;
   const newDeviceId = (): string => newId().slice(-DEVICE_ID_LENGTH);
   const spareDeviceId = newDeviceId();
   const today = (): Day => dayAt(new Date(now()));
@@ -153,7 +161,11 @@ export function createPlanner({
   async function showLaunchCache(drawn: Promise<void>): Promise<void> {
     const [cache] = await Promise.all([readLaunchCache(storage, today()), loadSmallThings()]);
     if (!cache) return;
-    await publish(studioOfOnly(cache.records), { phase: "cached", validity: cache.validity });
+    launchCache = cache;
+    await publish(studioOfOnly(cache.records.values()), {
+      phase: "cached",
+      validity: cache.validity,
+    });
     await drawn;
   }
 
@@ -174,8 +186,23 @@ export function createPlanner({
 
   async function renewLaunchCache(): Promise<void> {
     const { phase, studio } = state.getState();
-    if (phase === "open" && unpublished.flat().length === 0)
-      await writeLaunchCache(storage, studio, writesInStudio, today());
+    if (phase !== "open" || unpublished.flat().length > 0) return;
+    const renewed = launchCacheOf(studio, today(), newId());
+    launchCache = await storage.transact(async (transaction) => {
+      // Another tab has written, and this studio may not have caught up.
+      if ((await readWriteCount(transaction)) !== writesInStudio) return undefined;
+      await writeLaunchCache(transaction, renewed, launchCache);
+      return renewed;
+    });
+  }
+
+  /** From the studio on screen to what is stored with these effects, if that is a small step. */
+  function smallChangeBy({ records, dropped }: Effects): StudioChange | undefined {
+    const runs = [...unpublished, records];
+    if (dropped || runs.reduce((sum, { length }) => sum + length, 0) > PATCH_LIMIT)
+      return undefined;
+    const [before, written] = [state.getState().studio, runs.flat()];
+    return { before, after: withRecords(before, written), written };
   }
 
   function refuseUnlessOpen(): void {
@@ -187,17 +214,24 @@ export function createPlanner({
     refuseUnlessOpen();
     const effects: Effects = { records: [], flagged: false, dropped: false };
     const changesRecords = (): boolean => effects.dropped || effects.records.length > 0;
-    const result = await storage.transact(async (transaction) => {
+    const [result, cache] = await storage.transact(async (transaction) => {
       // Read first, so that the count carries on past a `clear`.
-      const earlierWrites = await readWriteCount(transaction);
+      const [earlierWrites, isCacheKnown] = await Promise.all([
+        readWriteCount(transaction),
+        launchCache && isStillStored(transaction, launchCache),
+      ]);
+      const known = isCacheKnown ? launchCache : undefined;
       const writing = writingOn(transaction, effects);
       const mayBeWiped = earlierWrites === 0 || earlierWrites < writesInStudio;
       if (mayBeWiped) await storeAgainIfWiped(writing, state.getState().studio);
       const outcome = await work(writing);
-      const writes = Math.max(earlierWrites, writesInStudio || 0) + 1;
-      if (changesRecords()) await invalidateLaunchCache(transaction, writes);
-      return outcome;
+      if (!changesRecords()) return [outcome, known] as const;
+      await invalidateLaunchCache(transaction, Math.max(earlierWrites, writesInStudio || 0) + 1);
+      const change = known && smallChangeBy(effects);
+      const amended = change && (await amendLaunchCache(transaction, known, change, newId()));
+      return [outcome, amended] as const;
     });
+    launchCache = cache;
     if (changesRecords()) writesInStudio++;
     if (effects.dropped) await load();
     else if (options?.unseen) unpublished.push(effects.records);

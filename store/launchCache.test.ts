@@ -3,9 +3,11 @@ import { test } from "node:test";
 
 import { deviceWith } from "@/dev/testing/device";
 import { client, payment, shoot, TODAY } from "@/dev/testing/records";
-import { remove, update } from "@/domain/edits";
+import { openSqlite } from "@/dev/testing/sqlite";
+import { adopt, remove, update } from "@/domain/edits";
 import { setSetting } from "@/domain/settings";
 import { daysAfter } from "@/domain/time";
+import { createSqliteStorage } from "@/services/storage/sqliteStorage";
 
 import { createPlanner } from "./createPlanner";
 
@@ -37,20 +39,72 @@ test("a launch starts from the cache for two weeks, and not on an earlier day", 
   assert.deepEqual([await launch(device, 14), await launch(device, -1)], [undefined, undefined]);
 });
 
-test("after an edit no cache is shown until it has been renewed", async () => {
+test("a launch right after an edit starts from a cache that has it", async () => {
   const device = await deviceWithCache();
   await device.apply(() => [update(mara, { name: "Mara Berg" })]);
+  assert.deepEqual(await launch(device), ["Mara Berg"]);
+});
+
+const longAgo = shoot(eva, { date: "2026-03-02", status: "completed", price: 500 });
+const settled = payment(longAgo, 500);
+
+for (const [deed, change] of Object.entries({
+  "its payment is deleted": () => remove(settled),
+  "its payment goes to another shoot": () => update(settled, { shootId: booked.id }),
+  "its type gets a turnaround": ({ shootType }) =>
+    update(shootType.get(longAgo.typeId), { turnaroundDays: 400 }),
+})) {
+  test(`finished work is in the cache as soon as ${deed}`, async () => {
+    const device = await deviceWith([mara, eva, booked, longAgo, settled]);
+    await device.renewLaunchCache();
+    assert.deepEqual(await launch(device), ["Mara Lind"]);
+    await device.apply((studio) => [change(studio)]);
+    assert.deepEqual((await launch(device)).sort(), ["Eva Berg", "Mara Lind"]);
+  });
+}
+
+test("at whichever statement an edit is cut off, the cache says what the records do", async () => {
+  const seen = new Set();
+  for (let cutAt = 0; !seen.has("Mara Berg"); cutAt++) {
+    const database = await openSqlite();
+    let left = Infinity;
+    const runAsync = (...statement) =>
+      left-- > 0 ? database.runAsync(...statement) : Promise.reject(new Error("Cut off"));
+    const storage = createSqliteStorage(async () => ({ ...database, runAsync }));
+    const device = await deviceWith([mara, booked], { storage });
+    await device.renewLaunchCache();
+    left = cutAt;
+    await Promise.allSettled([device.apply(() => [update(mara, { name: "Mara Berg" })])]);
+    const stored = namesIn((await device.restart()).studio());
+    assert.deepEqual(await launch(device), stored);
+    seen.add(stored[0]);
+  }
+  assert.deepEqual([...seen], ["Mara Lind", "Mara Berg"]);
+});
+
+test("after a large write no cache is shown until it has been renewed", async () => {
+  const device = await deviceWithCache();
+  await device.apply(() => Array.from({ length: 300 }, () => adopt(payment(booked, 1))));
   assert.equal(await launch(device), undefined);
+  await device.renewLaunchCache();
+  assert.deepEqual(await launch(device), ["Mara Lind"]);
+});
+
+test("what a sync has stored and not yet shown is in the cache, and no renewal takes it out", async () => {
+  const device = await deviceWithCache();
+  const arriving = { record: { ...mara, name: "Mara Berg" }, changed: false, ownEdit: null };
+  await device.write((writing) => writing.put([arriving]), { unseen: true });
   await device.renewLaunchCache();
   assert.deepEqual(await launch(device), ["Mara Berg"]);
 });
 
-test("none is made while a sync has stored more than it has shown", async () => {
-  const device = await deviceWithCache();
-  const arriving = { record: payment(booked, 50), changed: false, ownEdit: null };
-  await device.write((writing) => writing.put([arriving]), { unseen: true });
-  await device.renewLaunchCache();
-  assert.equal(await launch(device), undefined);
+test("a tab amends no cache that another has written since", async () => {
+  const behind = await deviceWithCache();
+  const other = await behind.restart();
+  await other.apply(() => [update(booked, { clientId: eva.id })]);
+  await other.renewLaunchCache();
+  await behind.apply(() => [update(mara, { notes: "Twins" })]);
+  assert.equal(await launch(behind), undefined);
 });
 
 for (const [deed, doIt] of Object.entries({

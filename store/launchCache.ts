@@ -1,11 +1,16 @@
-import { LAUNCH_CACHE_EDITION, launchRecordsOf } from "@/domain/launchRecords";
+import {
+  LAUNCH_CACHE_EDITION,
+  launchRecordsAfter,
+  launchRecordsOf,
+  type StudioChange,
+} from "@/domain/launchRecords";
 import type { Envelope } from "@/domain/records";
 import { isEnvelope } from "@/domain/recordShapes";
 import type { Studio } from "@/domain/studio";
 import { type Day, daysAfter, isDay } from "@/domain/time";
 import type { Metadata, RecordStorage, Transaction } from "@/services/storage/recordStorage";
 import { sameJson } from "@/utils/json";
-import { isNumber, shaped } from "@/utils/shape";
+import { isNumber, isText, shaped } from "@/utils/shape";
 
 // The keys are those that the first version stored.
 const VALIDITY = "digest seal";
@@ -21,9 +26,17 @@ export interface Validity {
   edition: number;
   from: Day;
   to: Day;
+  /** New each time that the cache is written, so that a tab can tell whether it is as it left it. */
+  seal: string;
 }
 
-const validityShape = shaped<Validity>({ edition: isNumber, from: isDay, to: isDay });
+export interface LaunchCache {
+  validity: Validity;
+  /** By id. */
+  records: ReadonlyMap<string, Envelope>;
+}
+
+const validityShape = shaped<Validity>({ edition: isNumber, from: isDay, to: isDay, seal: isText });
 const isValidity = (value: unknown): value is Validity => validityShape(value);
 
 /** The last day is spare, for a change of time zone. */
@@ -39,52 +52,96 @@ export async function readWriteCount({ readMetadata }: Transaction): Promise<num
   return Number.isSafeInteger(count) ? (count as number) : 0;
 }
 
+const byId = (records: Envelope[]): Map<string, Envelope> =>
+  new Map(records.map((record) => [record.id, record]));
+
 /** Belongs in every transaction that changes a record. */
 export const invalidateLaunchCache = (
   transaction: Transaction,
   writeCount: number,
 ): Promise<void> => transaction.writeMetadata({ [VALIDITY]: undefined, [WRITE_COUNT]: writeCount });
 
+/** Whether no tab has changed a record or renewed the cache since this one was read or written. */
+export async function isStillStored(
+  { readMetadata }: Transaction,
+  { validity }: LaunchCache,
+): Promise<boolean> {
+  return sameJson(await readMetadata(VALIDITY), [validity]);
+}
+
 export function readLaunchCache(
   storage: RecordStorage,
   today: Day,
-): Promise<{ validity: Validity; records: Envelope[] } | undefined> {
+): Promise<LaunchCache | undefined> {
   return storage.transact(async ({ readMetadata }) => {
     const [validity] = await readMetadata(VALIDITY);
     if (!isValidity(validity) || !holdsOn(validity, today)) return undefined;
     const records = await readMetadata(RECORD);
-    return records.every(isEnvelope) ? { validity, records } : undefined;
+    return records.every(isEnvelope) ? { validity, records: byId(records) } : undefined;
   });
 }
 
-/** Writes only what differs from the last one, so that an edit costs the same at any size. */
-export function writeLaunchCache(
-  storage: RecordStorage,
-  studio: Studio,
-  writesInStudio: number,
-  today: Day,
+function additionsTo(
+  { validity, records }: LaunchCache,
+  change: StudioChange,
+): Envelope[] | undefined {
+  try {
+    return launchRecordsAfter(change, ({ id }) => records.has(id), validity.from, validity.to);
+  } catch {
+    // The save matters more. The renewal meets the same fault, and logs it.
+    return undefined;
+  }
+}
+
+/** Makes the cache that was stored when a transaction began true again, within that transaction. */
+export async function amendLaunchCache(
+  transaction: Transaction,
+  cache: LaunchCache,
+  change: StudioChange,
+  seal: string,
+): Promise<LaunchCache | undefined> {
+  const additions = additionsTo(cache, change);
+  if (!additions || cache.records.size + additions.length > MOST_RECORDS) return undefined;
+  const [validity, records] = [{ ...cache.validity, seal }, new Map(cache.records)];
+  const metadata: Metadata = { [VALIDITY]: validity };
+  for (const record of additions) {
+    metadata[keyOf(record)] = record;
+    records.set(record.id, record);
+  }
+  await transaction.writeMetadata(metadata);
+  return { validity, records };
+}
+
+/** If any is garbled, they are all dropped. */
+async function readSoundRecords(transaction: Transaction): Promise<Envelope[]> {
+  const records = await transaction.readMetadata(RECORD);
+  if (records.every(isEnvelope)) return records;
+  await transaction.dropMetadata(RECORD);
+  return [];
+}
+
+/** None for a studio that needs too large a one. */
+export function launchCacheOf(studio: Studio, today: Day, seal: string): LaunchCache | undefined {
+  const to = daysAfter(today, GOOD_FOR_DAYS);
+  const records = byId(launchRecordsOf(studio, today, to));
+  const validity = { edition: LAUNCH_CACHE_EDITION, from: today, to, seal };
+  return records.size <= MOST_RECORDS ? { validity, records } : undefined;
+}
+
+/** Writes only what differs from the stored one, which need not be read if it is the `last` known. */
+export async function writeLaunchCache(
+  transaction: Transaction,
+  cache: LaunchCache | undefined,
+  last: LaunchCache | undefined,
 ): Promise<void> {
-  const validity: Validity = {
-    edition: LAUNCH_CACHE_EDITION,
-    from: today,
-    to: daysAfter(today, GOOD_FOR_DAYS),
-  };
-  const records = launchRecordsOf(studio, validity.from, validity.to);
-  const worthKeeping = records.length <= MOST_RECORDS;
-  return storage.transact(async (transaction) => {
-    // Another tab has written, and this studio may not have caught up.
-    if ((await readWriteCount(transaction)) !== writesInStudio) return;
-    const { readMetadata, writeMetadata, dropMetadata } = transaction;
-    const metadata: Metadata = { [VALIDITY]: worthKeeping ? validity : undefined };
-    if (worthKeeping) for (const record of records) metadata[keyOf(record)] = record;
-    const earlier = await readMetadata(RECORD);
-    const isSound = earlier.every(isEnvelope);
-    if (!isSound) await dropMetadata(RECORD);
-    for (const kept of isSound ? earlier : []) {
-      const key = keyOf(kept);
-      if (sameJson(kept, metadata[key])) delete metadata[key];
-      else metadata[key] ??= undefined;
-    }
-    await writeMetadata(metadata);
+  const isKnown = last && (await isStillStored(transaction, last));
+  const stored = isKnown ? last.records : byId(await readSoundRecords(transaction));
+  const metadata: Metadata = { [VALIDITY]: cache?.validity };
+  stored.forEach((record, id) => {
+    if (!cache?.records.has(id)) metadata[keyOf(record)] = undefined;
   });
+  cache?.records.forEach((record, id) => {
+    if (!sameJson(stored.get(id), record)) metadata[keyOf(record)] = record;
+  });
+  await transaction.writeMetadata(metadata);
 }

@@ -1,20 +1,21 @@
-import { checklistsOf } from "@/domain/checklists/attachments";
 import { accountOf } from "@/domain/clients/clientHistory";
 import { clientsMatching, findClients } from "@/domain/clients/clientList";
+import { ATTENTION_KINDS } from "@/domain/followUp/attentionKinds";
 import { editingQueue } from "@/domain/followUp/delivery";
 import { invoicesIn, invoicesMatching, possiblyUnpaid } from "@/domain/invoices/invoiceList";
 import { repeatedInvoices } from "@/domain/invoices/numbers";
-import { paymentsOf } from "@/domain/payments/balance";
+import { pointersTo } from "@/domain/kinds/pointers";
 import { unpaidIn } from "@/domain/payments/unpaid";
 import { shootsIn } from "@/domain/shoots/shootList";
 import { shootsMatching } from "@/domain/shoots/shootSearch";
 import { movementsIn } from "@/domain/statistics/cash";
+import { reachOf } from "@/domain/steps/steps";
 import type { Studio } from "@/domain/studio";
 import { nowAt } from "@/domain/time";
 import { notesMatching } from "@/domain/workspace/notes";
 import { findReminders } from "@/domain/workspace/reminders";
 import { dueTodos } from "@/domain/workspace/todos";
-import { inSlices } from "@/utils/slices";
+import { giveWay, inSlices, mapInSlices } from "@/utils/slices";
 
 const PAUSE = 150;
 const ANY_WORD = "a";
@@ -26,10 +27,20 @@ type Rehearsal = (studio: Studio) => unknown;
 const FOR_TODAY: Rehearsal[] = [
   shootsIn,
   editingQueue,
-  (studio) => paymentsOf(studio, ""),
+  // The launch cache follows all of these.
+  ...pointersTo("shoot").map(
+    ({ sources }): Rehearsal =>
+      (studio) =>
+        sources(studio, ""),
+  ),
   unpaidIn,
-  (studio) => checklistsOf(studio, ""),
+  ...Object.values(ATTENTION_KINDS).map(
+    ({ find }): Rehearsal =>
+      (studio) =>
+        find(studio, nowAt(new Date())),
+  ),
   (studio) => findReminders(studio, "open"),
+  (studio) => mapInSlices(studio.shootChecklist.rows(), reachOf),
   (studio) => dueTodos(studio, nowAt(new Date())),
 ];
 
@@ -52,7 +63,11 @@ const FOR_LATER: Rehearsal[] = [
 
 /** Otherwise Today would build them all in one go, while it is being scrolled. */
 export async function prepareToday(studio: Studio): Promise<void> {
-  await inSlices(FOR_TODAY, ([rehearse]) => rehearse?.(studio), 1);
+  for (const rehearse of FOR_TODAY) {
+    await giveWay();
+    await rehearse(studio);
+  }
+  await giveWay();
 }
 
 /** Spares Clients, Cash, Invoices and a first search their wait. One step at a time, so that taps get in between. */

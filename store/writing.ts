@@ -64,7 +64,7 @@ export function writingOn(transaction: Transaction, effects: Effects): Writing {
 
 export type OnProgress = (share: number) => void;
 
-const STEP = 1000;
+const STEP = 400;
 
 /** Works through a long list in parts, so that the screen can answer and show progress between them. */
 export async function inSteps<Item>(

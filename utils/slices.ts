@@ -6,24 +6,33 @@ import {
 import { inRuns } from "./collections";
 
 const RUN_LENGTH = 200;
-const SLICE_MS = 50;
+const SLICE_MS = 30;
 
-/** Works through a list a run at a time, and lets the screen answer whenever that has taken a while. */
+/** Shared by all jobs, since one that follows another runs on in the same slice. */
+let resumedAt = 0;
+
+/** Lets the screen answer, if it has had no turn for a while. */
+export async function giveWay(): Promise<void> {
+  if (performance.now() - resumedAt <= SLICE_MS) return;
+  // Not a timer: in the background Android stops those, and a browser slows them.
+  await new Promise<void>((resume) => scheduleCallback(LowPriority, () => resume()));
+  resumedAt = performance.now();
+}
+
+/** Works through a list a run at a time, and gives way around each. A single run is just done. */
 export async function inSlices<Item, Result>(
   items: readonly Item[],
   work: (run: Item[]) => Result,
   runLength = RUN_LENGTH,
 ): Promise<Result[]> {
+  const runs = inRuns(items, runLength);
+  if (runs.length <= 1) return runs.map((run) => work(run));
   const results: Result[] = [];
-  let resumedAt = performance.now();
-  for (const run of inRuns(items, runLength)) {
-    if (results.length > 0 && performance.now() - resumedAt > SLICE_MS) {
-      // Not a timer: in the background Android stops those, and a browser slows them.
-      await new Promise<void>((resume) => scheduleCallback(LowPriority, () => resume()));
-      resumedAt = performance.now();
-    }
+  for (const run of runs) {
+    await giveWay();
     results.push(work(run));
   }
+  await giveWay();
   return results;
 }
 

@@ -8,6 +8,7 @@ import type { Import } from "@/hooks/useImport";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { planner } from "@/store/planner";
 import { restoreBackup } from "@/store/restoreBackup";
+import { oncePer } from "@/utils/collections";
 import { counted } from "@/utils/text";
 
 import { CardList } from "../CardList";
@@ -22,10 +23,13 @@ interface BackupPreviewProps {
   plan: RestorePlan;
 }
 
-const inWords = (records: Envelope[]): string => tally(records.map(({ kind }) => kind));
+// It goes through a whole backup, and the preview is drawn again at every step of a restore.
+const inWords = oncePer((records: Envelope[]) => tally(records.map(({ kind }) => kind)));
 
-const fitsHeadline = (records: Envelope[]): boolean =>
-  new Set(records.map(({ kind }) => kind)).size <= 2;
+function fitsHeadline(records: Envelope[]): boolean {
+  const kinds = new Set<string>();
+  return records.every(({ kind }) => kinds.add(kind).size <= 2);
+}
 
 const inBrief = (records: Envelope[]): string =>
   fitsHeadline(records) ? inWords(records) : counted(records.length, "entry", "entries");
@@ -39,7 +43,7 @@ export function BackupPreview({ flow, name, plan }: BackupPreviewProps): ReactEl
   const { arriving, added, updated, removed, same, outdated, leftOut } = plan;
   const { studio, formats } = useSurroundings();
   const removedIds = new Set(removed.map(({ id }) => id));
-  const lostPayments = paymentsIn(studio, {}).filter(
+  const lostPayments = (removed.length > 0 ? paymentsIn(studio, {}) : []).filter(
     ({ id, shootId }) => removedIds.has(id) || removedIds.has(shootId),
   );
   const [bringsBack, setBringsBack] = useState(false);

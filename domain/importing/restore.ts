@@ -58,7 +58,8 @@ export async function planRestore(
     else inBackup.set(record.id, merge(inBackup.get(record.id), record));
   });
 
-  const onDevice = new Map(stored.map((record) => [record.id, record]));
+  const onDevice = new Map<string, Envelope>();
+  await mapInSlices(stored, (record) => onDevice.set(record.id, record));
   await mapInSlices([...inBackup.values()], (record) => {
     const held = onDevice.get(record.id) ?? BUILT_INS.get(record.id);
     const trusted = trustedVersion(record, onDevice.get(record.id), now);

@@ -1,4 +1,5 @@
 import { isObject } from "@/utils/json";
+import { inSlices } from "@/utils/slices";
 import { excerpt } from "@/utils/text";
 
 import { Refusal } from "../edits";
@@ -12,6 +13,8 @@ import { readTable, type Table, tableOf } from "./table";
 import { filesIn, limitedUnpacker, type Unpack } from "./zip";
 
 const MOST_MEGABYTES = { backup: 400, other: 100 };
+const BYTES_AT_ONCE = 200_000;
+const LINE_FEED = 10;
 const FIRST_BYTES = { zip: [0x50, 0x4b, 3, 4], oldOffice: [0xd0, 0xcf, 0x11, 0xe0] };
 /** A Mac adds a hidden twin of each file to a zip. */
 const WANTED_IN_ZIP = /(^|\/)[^./][^/]*\.(ics|vcf|[ct]sv|xlsx?|numbers)$/i;
@@ -52,9 +55,22 @@ const wrongFile = (): Refusal =>
     "This is not a file that can be imported. Choose a Shutterday backup, contacts (.vcf), a spreadsheet (.xlsx or .csv), a calendar (.ics) or a zip of those three.",
   );
 
-function decode(bytes: Uint8Array): string {
+/** Each ends where a line does, so that no character is cut in two. */
+function piecesOf(bytes: Uint8Array): Uint8Array[] {
+  const pieces: Uint8Array[] = [];
+  for (let start = 0, end = 0; start < bytes.length; start = end) {
+    end = bytes.indexOf(LINE_FEED, start + BYTES_AT_ONCE);
+    if (end < 0) end = bytes.length;
+    pieces.push(bytes.subarray(start, end));
+  }
+  return pieces;
+}
+
+/** The text, in pieces. */
+async function decode(bytes: Uint8Array): Promise<string[]> {
   try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+    const decoder = new TextDecoder("utf-8", { fatal: true });
+    return await inSlices(piecesOf(bytes), ([piece]) => decoder.decode(piece), 1);
   } catch (error) {
     // Bad bytes are a TypeError. Anything else, such as a lack of memory, is not the file's fault.
     if (!isObject(error) || error.name !== "TypeError") throw error;
@@ -64,9 +80,9 @@ function decode(bytes: Uint8Array): string {
   }
 }
 
-async function readBackup(text: string): Promise<Source> {
-  const backup = await parseBackup(text);
-  if (backup === undefined && /"app"\s*:\s*"shutterday"/.test(text))
+async function readBackup(pieces: string[]): Promise<Source> {
+  const backup = await parseBackup(pieces);
+  if (backup === undefined && /"app"\s*:\s*"shutterday"/.test(pieces.join("")))
     throw new Refusal("This backup is cut off or damaged.");
   if (!isObject(backup) || backup.app !== "shutterday" || typeof backup.format !== "number")
     throw wrongFile();
@@ -90,7 +106,8 @@ function tablePart(name: string, table: Table, hidden = false): Part {
   return { format: "spreadsheet", name, suggested, table };
 }
 
-async function textPart(name: string, raw: string, studio: Studio): Promise<Part> {
+async function textPart(name: string, pieces: string[], studio: Studio): Promise<Part> {
+  const raw = pieces.join("");
   if (!/\S/.test(raw)) throw new Refusal("This file is empty.");
   if (/^\s*(<|%PDF)|\0/.test(raw)) throw wrongFile();
   const text = raw.replace(/\r+\n?/g, "\n");
@@ -159,7 +176,7 @@ async function zipParts(zip: Uint8Array, opening: Opening): Promise<Part[]> {
     const read = async (): Promise<Part[]> =>
       containerOf(bytes) === "workbook"
         ? workbookParts(bytes, opening)
-        : [await textPart(name, decode(bytes), opening.studio)];
+        : [await textPart(name, await decode(bytes), opening.studio)];
     parts.push(...(await orRemark(name, opening, read)));
   }
   return parts;
@@ -193,7 +210,7 @@ export async function openSource(file: ChosenFile, studio: Studio): Promise<Sour
     const read = container === "workbook" ? workbookParts : zipParts;
     return sourceOf(await read(bytes, opening), opening.remarks);
   }
-  const raw = decode(bytes);
-  if (/^\s*(\{|\[\s*[{[\]])/.test(raw)) return readBackup(raw);
-  return sourceOf([await textPart(file.name, raw, studio)], []);
+  const pieces = await decode(bytes);
+  if (/^\s*(\{|\[\s*[{[\]])/.test(pieces[0] ?? "")) return readBackup(pieces);
+  return sourceOf([await textPart(file.name, pieces, studio)], []);
 }

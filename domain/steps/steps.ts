@@ -71,7 +71,7 @@ export const stepsOfShoot = (studio: Studio, { id }: Shoot, now: Now): Step[] =>
     .sort(soonestFirst);
 
 /** How late a list's open steps can fall: in days after its shoot, and by the days that they hold. */
-const reachOf = oncePer(({ items }: ShootChecklist) => {
+export const reachOf = oncePer(({ items }: ShootChecklist) => {
   const reach = { days: 0, day: "" };
   for (const item of items) {
     if (!isOpenStep(item)) continue;

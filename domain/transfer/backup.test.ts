@@ -16,8 +16,10 @@ test("a backup is plain JSON, and reads as that however it was laid out or damag
     JSON.stringify(JSON.parse(text), null, 2),
     text.replaceAll(',"name"', ',\n"name"'),
     text.replace('"Zoë"', "Zoë"),
+    text.replace("},\n", "}\n"),
     text.slice(0, -9),
   ]) {
-    assert.deepEqual(await parseBackup(variant), parseJson(variant));
+    for (const pieces of [[variant], variant.split(""), variant.match(/[^]{1,50}/g)])
+      assert.deepEqual(await parseBackup(pieces), parseJson(variant));
   }
 });

@@ -1,5 +1,5 @@
-import { isObject, parseJson } from "@/utils/json";
-import { mapInSlices } from "@/utils/slices";
+import { isObject, type JsonObject, parseJson } from "@/utils/json";
+import { inSlices, mapInSlices } from "@/utils/slices";
 
 import type { Envelope, Stamp } from "../records";
 
@@ -18,13 +18,34 @@ export async function writeBackup(records: Envelope[], exportedAt: Stamp): Promi
   return [heading.slice(0, -1) + OPENING, ...lines, CLOSING];
 }
 
-/** Gives what `parseJson` would. Text in any other layout is parsed in one go. */
-export async function parseBackup(text: string): Promise<unknown> {
-  const start = text.indexOf(OPENING);
+/** As `split` would give them from the whole text, which takes long to put together. */
+async function linesIn(pieces: string[]): Promise<string[]> {
+  const lines = [""];
+  await inSlices(
+    pieces,
+    ([piece = ""]) =>
+      piece
+        .split("\n")
+        .forEach((line, position) => lines.push(position > 0 ? line : lines.pop() + line)),
+    1,
+  );
+  return lines;
+}
+
+/** Undefined unless the lines are sound, and laid out as `writeBackup` does it. */
+async function parseLines(lines: string[]): Promise<JsonObject | undefined> {
+  const [first, middle] = [`${lines[0]}\n`, lines.slice(1, -1)];
   const heading =
-    start > 0 && text.endsWith(CLOSING) && parseJson(text.slice(0, start) + OPENING + CLOSING);
-  if (!isObject(heading)) return parseJson(text);
-  const lines = text.slice(start + OPENING.length, -CLOSING.length).split(BETWEEN);
-  const records = await mapInSlices(lines, parseJson);
-  return records.includes(undefined) ? parseJson(text) : { ...heading, records };
+    first.endsWith(OPENING) && `\n${lines.at(-1)}` === CLOSING && parseJson(first + CLOSING);
+  if (!isObject(heading)) return undefined;
+  const records = await mapInSlices(middle, (line, position) => {
+    if (position === middle.length - 1) return parseJson(line);
+    return line.endsWith(",") ? parseJson(line.slice(0, -1)) : undefined;
+  });
+  return records.includes(undefined) ? undefined : { ...heading, records };
+}
+
+/** Gives what `parseJson` would for the pieces' text. Any other layout is parsed in one go. */
+export async function parseBackup(pieces: string[]): Promise<unknown> {
+  return (await parseLines(await linesIn(pieces))) ?? parseJson(pieces.join(""));
 }

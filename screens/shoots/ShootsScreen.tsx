@@ -9,14 +9,16 @@ import { AddButton } from "@/components/RoundButton";
 import { SearchBox } from "@/components/SearchBox";
 import { Segments } from "@/components/Segments";
 import { ShootRow } from "@/components/shoots/ShootRow";
+import { Spinner } from "@/components/Spinner";
 import { openEnquiries } from "@/domain/enquiries/enquiries";
 import { enquiriesMatching } from "@/domain/enquiries/enquirySearch";
+import { UPCOMING_AT_LAUNCH } from "@/domain/launchRecords";
 import { findShoots, type ShootFilter } from "@/domain/shoots/shootList";
 import { foundInShoot } from "@/domain/shoots/shootSearch";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useNow } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
-import { useStudio } from "@/hooks/usePlanner";
+import { usePlanner, useStudio } from "@/hooks/usePlanner";
 import { counted } from "@/utils/text";
 
 const FILTERS = { upcoming: "Upcoming", past: "Past", all: "All" };
@@ -33,9 +35,14 @@ export function ShootsScreen(): ReactElement {
   const [typed, setTyped] = useState("");
   const query = typed.trim();
   const [studio, now] = [useStudio(), useNow()];
-  const shoots = findShoots(studio, filter, query, now);
+  const loading = usePlanner(({ phase }) => phase !== "open");
+  // The launch cache has only the top of Upcoming, so every other list waits.
+  const waiting = loading && (filter !== "upcoming" || query !== "");
+  const found = waiting ? [] : findShoots(studio, filter, query, now);
+  const shoots = loading ? found.slice(0, UPCOMING_AT_LAUNCH) : found;
   const other = filter === "past" ? "upcoming" : "past";
-  const hidden = query && filter !== "all" ? findShoots(studio, other, query, now).length : 0;
+  const hidden =
+    !waiting && query && filter !== "all" ? findShoots(studio, other, query, now).length : 0;
   const showHidden =
     hidden > 0
       ? {
@@ -44,7 +51,7 @@ export function ShootsScreen(): ReactElement {
         }
       : undefined;
   const hiddenLink = shoots.length > 0 && showHidden && <LinkButton icon="time" {...showHidden} />;
-  const enquiries = enquiriesMatching(studio, openEnquiries(studio), query);
+  const enquiries = waiting ? [] : enquiriesMatching(studio, openEnquiries(studio), query);
   const add = (): void => navigation.navigate("NewShoot");
   const open = (id: string): void => navigation.navigate("Shoot", { id });
 
@@ -78,8 +85,9 @@ export function ShootsScreen(): ReactElement {
       renderRow={(shoot) => (
         <ShootRow shoot={shoot} found={foundInShoot(studio, shoot, query)} onOpen={open} />
       )}
+      outro={loading && <Spinner />}
       empty={
-        query ? (
+        loading ? null : query ? (
           <NothingHere
             icon="search"
             title={showHidden ? `No ${filter} shoots found` : "No shoots found"}

@@ -1,5 +1,6 @@
 import { type IDBPDatabase, openDB } from "idb";
 
+import { inRuns } from "@/utils/collections";
 import { createQueue } from "@/utils/queue";
 import { untilItWorks } from "@/utils/retryable";
 
@@ -12,6 +13,9 @@ import {
   type Transaction,
   type Written,
 } from "./recordStorage";
+
+/** The screen can answer while IndexedDB works on one run of them. */
+const ENTRIES_AT_ONCE = 100;
 
 async function open(name: string, onClosed: () => void): Promise<IDBPDatabase<Schema>> {
   try {
@@ -65,11 +69,12 @@ function transactionOn(stores: Stores, openRows: OpenRows, written: Written): Tr
     readMetadata: (prefix) => metadata.getAll(startingWith(prefix)),
     dropMetadata: (prefix) => metadata.delete(startingWith(prefix)),
     async writeMetadata(entries) {
-      await Promise.all(
-        Object.entries(entries).map(([key, value]) =>
-          value === undefined ? metadata.delete(key) : metadata.put(value, key),
-        ),
-      );
+      for (const run of inRuns(Object.entries(entries), ENTRIES_AT_ONCE))
+        await Promise.all(
+          run.map(([key, value]) =>
+            value === undefined ? metadata.delete(key) : metadata.put(value, key),
+          ),
+        );
     },
   };
 }

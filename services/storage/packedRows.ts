@@ -33,11 +33,13 @@ export class PackedRows {
   /** Brings the last transaction's directory up to date with what other tabs have done since. */
   static async open(stores: Stores, directory = new PackDirectory()): Promise<PackedRows> {
     const labels = stores.objectStore("labels");
-    const [added, count] = await Promise.all([
-      labels.getAll(IDBKeyRange.lowerBound(directory.lastPack, true)),
-      labels.count(),
-    ]);
-    for (const label of added) directory.add(label);
+    async function addNewLabels(): Promise<void> {
+      const unread = IDBKeyRange.lowerBound(directory.lastPack, true);
+      const added = await labels.getAll(unread, PACKS_A_READ);
+      for (const label of added) directory.add(label);
+      if (added.length === PACKS_A_READ) await addNewLabels();
+    }
+    const [count] = await Promise.all([labels.count(), addNewLabels()]);
     const someWereRemoved = count < directory.labels.size;
     return someWereRemoved ? PackedRows.open(stores) : new PackedRows(stores, directory);
   }
