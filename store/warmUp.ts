@@ -5,11 +5,12 @@ import { editingQueue } from "@/domain/followUp/delivery";
 import { invoicesIn, invoicesMatching, possiblyUnpaid } from "@/domain/invoices/invoiceList";
 import { repeatedInvoices } from "@/domain/invoices/numbers";
 import { pointersTo } from "@/domain/kinds/pointers";
+import { partsOf } from "@/domain/payments/due";
 import { unpaidIn } from "@/domain/payments/unpaid";
 import { shootsIn } from "@/domain/shoots/shootList";
 import { shootsMatching } from "@/domain/shoots/shootSearch";
 import { movementsIn } from "@/domain/statistics/cash";
-import { reachOf } from "@/domain/steps/steps";
+import { byDayReached, byDaysReached, reachOf } from "@/domain/steps/steps";
 import type { Studio } from "@/domain/studio";
 import { nowAt } from "@/domain/time";
 import { notesMatching } from "@/domain/workspace/notes";
@@ -20,6 +21,7 @@ import { giveWay, inSlices, mapInSlices } from "@/utils/slices";
 const PAUSE = 150;
 const ANY_WORD = "a";
 const RECORDS_AT_ONCE = 20;
+const FIRST_STANDINGS = 200;
 
 /** A question whose answer nobody needs. Asking builds the index behind it. */
 type Rehearsal = (studio: Studio) => unknown;
@@ -27,13 +29,20 @@ type Rehearsal = (studio: Studio) => unknown;
 const FOR_TODAY: Rehearsal[] = [
   shootsIn,
   editingQueue,
-  // The launch cache follows all of these.
-  ...pointersTo("shoot").map(
+  // Today and the launch cache follow all of these.
+  ...["shoot", "invoice"].flatMap(pointersTo).map(
     ({ sources }): Rehearsal =>
       (studio) =>
         sources(studio, ""),
   ),
   unpaidIn,
+  // The first time, these rules take several times as long.
+  (studio) =>
+    inSlices(
+      unpaidIn(studio).slice(0, FIRST_STANDINGS),
+      (run) => run.map((shoot) => partsOf(studio, shoot)),
+      RECORDS_AT_ONCE,
+    ),
   ...Object.values(ATTENTION_KINDS).map(
     ({ find }): Rehearsal =>
       (studio) =>
@@ -41,6 +50,8 @@ const FOR_TODAY: Rehearsal[] = [
   ),
   (studio) => findReminders(studio, "open"),
   (studio) => mapInSlices(studio.shootChecklist.rows(), reachOf),
+  (studio) => byDaysReached(studio.shootChecklist),
+  (studio) => byDayReached(studio.shootChecklist),
   (studio) => dueTodos(studio, nowAt(new Date())),
 ];
 

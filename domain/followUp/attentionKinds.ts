@@ -1,4 +1,4 @@
-import { sortedBy } from "@/utils/collections";
+import { oncePer, sortedBy } from "@/utils/collections";
 import { counted, listed, onLines, spoken, withCommas } from "@/utils/text";
 
 import { clientNameOf } from "../clients/clientList";
@@ -65,11 +65,17 @@ const stillOpen = derivedFrom(["shoot"], (studio) => shootsIn(studio).filter(isS
 const sumOf = (findings: { amount: Hundredths }[]): Hundredths =>
   total(findings, ({ amount }) => amount);
 
+/** Two kinds ask for these. */
+const standingsIn = oncePer((studio: Studio) =>
+  oncePer((now: Now) =>
+    unpaidIn(studio).map((shoot) => ({ shoot, ...standingOf(studio, shoot, now) })),
+  ),
+);
+
 function lateMoney(studio: Studio, now: Now, which: "overdue" | "lateDeposit"): LateMoney[] {
-  const late = unpaidIn(studio).flatMap((shoot) => {
-    const { [which]: amount, next } = standingOf(studio, shoot, now);
-    return amount > 0 && next ? { shoot, amount, since: next.dueOn } : [];
-  });
+  const late = standingsIn(studio)(now).flatMap(({ shoot, [which]: amount, next }) =>
+    amount > 0 && next ? { shoot, amount, since: next.dueOn } : [],
+  );
   return sortedBy(late, ({ since }) => since);
 }
 

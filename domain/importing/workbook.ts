@@ -2,7 +2,7 @@ import { strFromU8, strToU8, zipSync } from "fflate";
 import readXlsxFile from "read-excel-file/universal";
 
 import { mapValues } from "@/utils/collections";
-import { mapInSlices } from "@/utils/slices";
+import { giveWay, mapInSlices } from "@/utils/slices";
 import { withCommas } from "@/utils/text";
 
 import { Refusal } from "../edits";
@@ -46,17 +46,24 @@ function textOf(cell: unknown): string {
 /** The sheets that hold anything, with each cell as text. */
 export async function readWorkbook(zip: Uint8Array, unpack: Unpack): Promise<Worksheet[]> {
   const files = mapValues(unpack(zip, NEEDED), (bytes) => strFromU8(bytes));
-  if (Object.values(files).reduce((sum, xml) => sum + areaOf(xml), 0) > MOST_CELLS)
+  let area = 0;
+  for (const xml of Object.values(files)) area += await areaOf(xml);
+  if (area > MOST_CELLS)
     throw new Refusal(
       `This workbook spreads over more than ${withCommas(MOST_CELLS)} cells. Copy the rows that you need into a new one.`,
     );
   const spellings = spellingsIn(files["xl/styles.xml"] ?? "");
   const listed = sheetsIn(files);
-  const prepared = mapValues(files, (xml) =>
-    strToU8(withCellsSpelled(xml, spellings).replace('date1904="true"', 'date1904="1"')),
-  );
+  const prepared: Record<string, Uint8Array> = {};
+  for (const [path, xml] of Object.entries(files)) {
+    const spelled = await withCellsSpelled(xml, spellings);
+    prepared[path] = strToU8(spelled.replace('date1904="true"', 'date1904="1"'));
+    await giveWay();
+  }
   // Packed without compression, it is read without the Worker that phones lack.
-  const sheets = await readXlsxFile(zipSync(prepared, { level: 0 })).catch(() => {
+  const repacked = zipSync(prepared, { level: 0 });
+  await giveWay();
+  const sheets = await readXlsxFile(repacked).catch(() => {
     throw new Refusal("This workbook is damaged. Open it, save it again, and choose the new file.");
   });
 

@@ -1,5 +1,7 @@
 // read-excel-file gives a cell's value without its format, and nothing for an error. So 25% would be
 // a deposit of 0.25, and #REF! a free shoot. Such cells are made text before it reads them.
+import { inSlices } from "@/utils/slices";
+
 import { marksInHeading } from "./currencyMarks";
 import type { CellAddress } from "./mergedCells";
 
@@ -7,6 +9,8 @@ type Spelling = (value: number) => string;
 
 const CELL =
   /<((?:\w+:)?)c(\s[^<>]*)(?<!\/)>\s*(<\1f\b[^<>]*>(?:([^<]*)<\/\1f>)?\s*)?(?:<\1v>([^<]+)<\/\1v>)?/g;
+const ROW_START = /(?=<(?:\w+:)?row\b)/;
+const ROWS_AT_ONCE = 50;
 const BUILT_IN_FORMATS = [
   ["9", "0%"],
   ["10", "0.00%"],
@@ -55,8 +59,8 @@ export function spellingsIn(styles: string): (Spelling | undefined)[] {
   );
 }
 
-export function withCellsSpelled(sheet: string, spellings: (Spelling | undefined)[]): string {
-  return sheet.replace(CELL, (cell, prefix, tag, hasFormula, formula = "", value) => {
+function withRowsSpelled(rows: string, spellings: (Spelling | undefined)[]): string {
+  return rows.replace(CELL, (cell, prefix, tag, hasFormula, formula = "", value) => {
     const type = attribute(tag, "t") || "n";
     let text: string | undefined;
     // The library would also take a date of type "d" to be in the device's zone.
@@ -67,6 +71,18 @@ export function withCellsSpelled(sheet: string, spellings: (Spelling | undefined
       ? `<${prefix}c r="${attribute(tag, "r")}" t="str"><${prefix}v>${text}</${prefix}v>`
       : cell;
   });
+}
+
+const aFewRowsAtATime = <Result>(
+  sheet: string,
+  work: (rows: string) => Result,
+): Promise<Result[]> => inSlices(sheet.split(ROW_START), (run) => work(run.join("")), ROWS_AT_ONCE);
+
+export async function withCellsSpelled(
+  sheet: string,
+  spellings: (Spelling | undefined)[],
+): Promise<string> {
+  return (await aFewRowsAtATime(sheet, (rows) => withRowsSpelled(rows, spellings))).join("");
 }
 
 function addressOf(name: string): CellAddress {
@@ -82,12 +98,14 @@ export const mergedRanges = (sheet: string): [CellAddress, CellAddress][] =>
   });
 
 /** How many cells the library makes for a sheet: all up to the furthest, however few are filled. */
-export function areaOf(sheet: string): number {
+export async function areaOf(sheet: string): Promise<number> {
   let [rows, columns] = [0, 1];
-  for (const [, , tag = ""] of sheet.matchAll(CELL)) {
-    const { row, column } = addressOf(attribute(tag, "r"));
-    [rows, columns] = [Math.max(rows, row), Math.max(columns, column)];
-  }
+  await aFewRowsAtATime(sheet, (part) => {
+    for (const [, , tag = ""] of part.matchAll(CELL)) {
+      const { row, column } = addressOf(attribute(tag, "r"));
+      [rows, columns] = [Math.max(rows, row), Math.max(columns, column)];
+    }
+  });
   return tagsIn(sheet, "row").reduce(
     (most, tag) => Math.max(most, Number(attribute(tag, "r")) || 0),
     rows * columns,

@@ -83,10 +83,10 @@ export const reachOf = oncePer(({ items }: ShootChecklist) => {
   return reach;
 });
 
-const byDaysReached = ordering<ShootChecklist>((list) =>
+export const byDaysReached = ordering<ShootChecklist>((list) =>
   String(Math.ceil(reachOf(list).days)).padStart(4, "0"),
 );
-const byDayReached = ordering<ShootChecklist>((list) => reachOf(list).day);
+export const byDayReached = ordering<ShootChecklist>((list) => reachOf(list).day);
 
 /** All that can have a step on or after this day, found without a look at older work. */
 function listsReaching(studio: Studio, day: Day): ShootChecklist[] {
