@@ -1,4 +1,3 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -6,6 +5,7 @@ import { radius, space } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { usePalette } from "@/hooks/usePalette";
 
+import { Icon } from "./Icon";
 import { Txt } from "./Txt";
 
 const ICONS = { neutral: "information-circle", caution: "warning", bad: "alert-circle" } as const;
@@ -24,7 +24,7 @@ export function Callout({ tone, children }: CalloutProps): ReactElement {
       aria-live={tone === "bad" ? undefined : "polite"}
       style={[styles.callout, { backgroundColor: tint }]}
     >
-      <Ionicons aria-hidden name={ICONS[tone]} size={19} color={ink} />
+      <Icon name={ICONS[tone]} size={19} ink={ink} />
       <Txt variant="caption" fill style={{ color: ink }}>
         {children}
       </Txt>

@@ -140,6 +140,8 @@ export const inter = {
   bold: "Inter_700Bold",
 } as const;
 
+export const ICON_FONT = "ShutterdayIcons";
+
 const capitals = { fontFamily: inter.bold, textTransform: "uppercase" } as const;
 
 export const lettering = {

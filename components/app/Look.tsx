@@ -1,6 +1,5 @@
 import "./animationDriver";
 
-import Ionicons from "@expo/vector-icons/Ionicons";
 import { StatusBar } from "expo-status-bar";
 import { type ComponentProps, type ReactElement, type ReactNode, useEffect } from "react";
 import { useColorScheme } from "react-native";
@@ -12,14 +11,12 @@ import { PaletteContext } from "@/hooks/usePalette";
 import { useSetting } from "@/hooks/usePlanner";
 import { applyAppearance } from "@/services/systemAppearance";
 
-import type { IconName } from "../Icon";
+import { Icon, type IconName } from "../Icon";
 import { LargeTextProvider } from "../LargeText";
 import { paperThemeFor } from "./paperTheme";
 
 const paperSettings: ComponentProps<typeof PaperProvider>["settings"] = {
-  icon: ({ name, color }) => (
-    <Ionicons aria-hidden name={name as IconName} size={18} color={color} />
-  ),
+  icon: ({ name, color }) => <Icon name={name as IconName} size={18} ink={color} />,
 };
 
 /** Gives the chosen appearance to our components, to Paper's and to the system. */
