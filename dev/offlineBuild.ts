@@ -7,10 +7,10 @@ import { generateSW } from "workbox-build";
 const SCRIPTS = "/_expo/static/js/web";
 const API_PATHS = /^\/(account|auth|health|sync)([/?]|$)/i;
 
-/** Lists the scripts that launch doesn't need, for `loadLaterScripts`. */
+/** Lists the scripts that launch doesn't need, for `loadLaterScripts`. `fetchPages` gets its own. */
 function withLaterScripts(page: string, folder: string): string {
   const tags = readdirSync(join(folder, SCRIPTS))
-    .filter((name) => name.endsWith(".js") && !page.includes(name))
+    .filter((name) => name.endsWith(".js") && !page.includes(name) && !name.startsWith("pages-"))
     .map((name) => `<script src="${SCRIPTS}/${name}"></script>`);
   return page.replace("</body>", `<template id="later-scripts">${tags.join("")}</template></body>`);
 }

@@ -42,9 +42,9 @@ test("a part of the app that does not load is named on the crash page, with the 
   page,
 }) => {
   const app = new Driver(page);
-  await app.open("/settings");
-  await page.route("**/ImportFlow-*.js", (route) => route.abort());
-  await app.tap("Import");
+  await page.route("**/pages-*.js", (route) => route.abort());
+  await app.open("/today");
+  await app.tap("New shoot");
   await expect(app.text(/^A part of the app could not be loaded/)).toBeVisible();
   await app.tap("Show error log");
   expect(await sharedLog(app)).toMatch(/A page could not be shown.*\nAsyncRequireError/);

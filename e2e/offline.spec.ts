@@ -56,10 +56,12 @@ test("after one visit, all of the app works with no network", async ({ site, sta
     await app.page.goto("/clients/new", { waitUntil: "commit" });
     await expect.poll(() => site.requests.join()).toContain(".ttf");
     await app.page.waitForTimeout(1000);
-    expect(site.requests.join()).not.toMatch(/service-worker|ImportFlow/);
+    expect(site.requests.join()).not.toMatch(/service-worker|pages-/);
     release();
     await untilKept(app);
-    const large = site.requests.filter((request) => /index-\w+\.js|\.ttf/.test(request));
+    const large = site.requests.filter((request) =>
+      /(index|pages)-\w+\.js|\.ttf|\.woff2/.test(request),
+    );
     expect(large).toEqual([...new Set(large)]);
   });
   site.stop();

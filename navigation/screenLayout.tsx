@@ -9,6 +9,7 @@ import { holdsOn } from "@/store/launchCache";
 
 import { CloseWhenDeleted } from "./CloseWhenDeleted";
 import { HiddenWhenCovered } from "./HiddenWhenCovered";
+import { OnceFetched } from "./laterPages";
 import type { AppRoutes } from "./routes";
 
 interface ScreenProps {
@@ -40,3 +41,10 @@ export const screenLayout = ({ route, children }: ScreenProps): ReactElement => 
     </HiddenWhenCovered>
   </>
 );
+
+/** For the stack, where every screen but the tabs comes from `pages`. */
+export const pageLayout = ({ route, children }: ScreenProps): ReactElement =>
+  screenLayout({
+    route,
+    children: route.name === "Tabs" ? children : <OnceFetched>{children}</OnceFetched>,
+  });

@@ -1,6 +1,7 @@
 import { keepOfflineCopy, loadLaterScripts, untilNewVersion } from "@/services/offlineCopy.web";
 import { overlays } from "@/store/overlays";
 
+import { fetchPages } from "./laterPages.web";
 import { appNavigator } from "./routes";
 import { editorOptions } from "./stackOptions";
 
@@ -35,6 +36,8 @@ async function reloadIntoNewVersion(): Promise<void> {
 
 async function prepareForNoNetwork(): Promise<void> {
   await new Promise((resume) => appNavigator.addListener("ready", resume));
+  // If this fails, the page that is opened first tries again and says so.
+  requestAnimationFrame(() => void fetchPages().catch(() => undefined));
   await new Promise((resume) => setTimeout(resume, AFTER_FIRST_SCREEN));
   loadLaterScripts();
   keepOfflineCopy();

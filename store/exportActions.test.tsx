@@ -12,8 +12,9 @@ import { chooseFile } from "@/services/files/chooseFile";
 import { sharePdf } from "@/services/files/sharePdf";
 
 import { askAndEraseDevice } from "./dataActions";
-import { exportBackup, exportCalendar, exportSpreadsheet } from "./exportActions";
+import { exportBackup, exportCalendar } from "./exportActions";
 import { currentStudio, planner } from "./planner";
+import { exportSpreadsheet } from "./spreadsheetActions";
 import { toasts } from "./toasts";
 
 // Files are in expo-file-system's own stand-in. Sharing resolves with nothing, sent or not.

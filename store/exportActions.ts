@@ -1,8 +1,7 @@
 import type { ClientDocument } from "@/domain/documents/document";
 import { paperFor } from "@/domain/documents/paper";
-import type { Invoice, Shoot } from "@/domain/records";
+import type { Shoot } from "@/domain/records";
 import { type Handout, handoutAsDocument } from "@/domain/runSheets/handout";
-import type { Period } from "@/domain/statistics/period";
 import type { Studio } from "@/domain/studio";
 import { type Day, dayAt, nowAt } from "@/domain/time";
 import { writeBackup } from "@/domain/transfer/backup";
@@ -30,7 +29,7 @@ async function makeFile(
   };
 }
 
-const exportFile = (...file: Parameters<typeof makeFile>): Promise<void> =>
+export const exportFile = (...file: Parameters<typeof makeFile>): Promise<void> =>
   orToast("export", async () => shareFile(await makeFile(...file)));
 
 const makeBackup = (): Promise<OutgoingFile> =>
@@ -66,20 +65,6 @@ export function putOffBackup(until: Day, confirmation: string): Promise<void> {
   });
 }
 
-// The writers and their libraries are loaded only when they are asked for.
-export function exportSpreadsheet(subject: "clients" | "shoots" | "payments"): Promise<void> {
-  return exportFile(subject, "csv", async (studio) =>
-    (await import("@/domain/transfer/spreadsheets"))[`${subject}Csv`](studio, currentFormats()),
-  );
-}
-
-export function exportInvoices(invoices: Invoice[]): Promise<void> {
-  return exportFile("invoices", "csv", async (studio) => {
-    const { invoicesCsv } = await import("@/domain/transfer/spreadsheets");
-    return invoicesCsv(studio, invoices, nowAt(new Date()), currentFormats());
-  });
-}
-
 export function exportCalendar(shoot?: Shoot): Promise<void> {
   return exportFile(shoot ? "shoot" : "calendar", "ics", async (studio) =>
     shoot ? ownCalendar(studio, shoot) : wholeCalendar(studio),
@@ -88,14 +73,6 @@ export function exportCalendar(shoot?: Shoot): Promise<void> {
 
 export function exportClientCalendar(shoot: Shoot): Promise<void> {
   return exportFile("booking", "ics", async (studio) => clientCalendar(studio, shoot));
-}
-
-export function exportCash(period: Period): Promise<void> {
-  return orToast("export", async () => {
-    const { cashCsv } = await import("@/domain/transfer/spreadsheets");
-    const text = await cashCsv(currentStudio(), period, currentFormats());
-    await shareFile({ name: `shutterday-cash-${period.from}-to-${period.to}`, type: "csv", text });
-  });
 }
 
 export async function shareDocument(name: string, content: ClientDocument): Promise<void> {

@@ -72,7 +72,7 @@ function Finished({
   );
 }
 
-export default function ImportFlow({ onDone }: { onDone(): void }): ReactElement {
+export function ImportFlow({ onDone }: { onDone(): void }): ReactElement {
   const flow = useImport();
   const { stage } = flow;
   if (stage.is === "previewing")

@@ -6,7 +6,7 @@ import type { Period } from "@/domain/statistics/period";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
-import { exportCash } from "@/store/exportActions";
+import { exportCash } from "@/store/spreadsheetActions";
 import { capitalised, dotted, onLines } from "@/utils/text";
 
 import { FigureTile, TilePair } from "../FigureTile";

@@ -10,6 +10,7 @@ import { readContacts } from "./contacts";
 import { holdsShootsOrClients } from "./layout";
 import type { ParsedFile } from "./parsedFile";
 import { readTable, type Table, tableOf } from "./table";
+import { readWorkbook } from "./workbook";
 import { filesIn, limitedUnpacker, type Unpack } from "./zip";
 
 const MOST_MEGABYTES = { backup: 400, other: 100 };
@@ -160,7 +161,6 @@ async function orRemark(
 }
 
 async function workbookParts(bytes: Uint8Array, opening: Opening): Promise<Part[]> {
-  const { readWorkbook } = await import("./workbook");
   const parts: Part[] = [];
   for (const { name, rows, hidden } of await readWorkbook(bytes, opening.unpack))
     parts.push(...(await orRemark(name, opening, () => [tablePart(name, tableOf(rows), hidden)])));

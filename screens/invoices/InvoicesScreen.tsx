@@ -18,7 +18,7 @@ import { type Period, periodAround } from "@/domain/statistics/period";
 import { useNow } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
-import { exportInvoices } from "@/store/exportActions";
+import { exportInvoices } from "@/store/spreadsheetActions";
 
 const FILTERS = { all: "All", open: "Open", overdue: "Overdue", paid: "Paid" };
 const NONE_FOUND = {

@@ -5,7 +5,8 @@ import { ScrollPage } from "@/components/page/ScrollPage";
 import { TopBar } from "@/components/page/TopBar";
 import { RowSection } from "@/components/Section";
 import { Caption } from "@/components/Txt";
-import { exportCalendar, exportSpreadsheet } from "@/store/exportActions";
+import { exportCalendar } from "@/store/exportActions";
+import { exportSpreadsheet } from "@/store/spreadsheetActions";
 
 export function ExportScreen(): ReactElement {
   return (
