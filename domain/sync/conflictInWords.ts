@@ -2,7 +2,8 @@ import { fieldOf } from "@/utils/json";
 import { dotted, excerpt } from "@/utils/text";
 
 import { kindName, type Surroundings, titleOf, valueInWords } from "../describe";
-import { fieldsOf, ITEM_FIELDS } from "../kinds/kinds";
+import { fieldsOf } from "../kinds/kinds";
+import { ITEM_FIELDS } from "../kinds/workspace";
 import type { Conflict } from "../records";
 import { rivalOf, subjectOf, withLostValues } from "./earlierVersions";
 

@@ -3,7 +3,8 @@ import { fieldOf, sameJson } from "@/utils/json";
 
 import { isChecklist, stampedItems } from "../checklists/items";
 import type { FieldDescription } from "../kinds/fields";
-import { fieldsOf, groupOf, isInternal, isLongText, ITEM_FIELDS } from "../kinds/kinds";
+import { fieldsOf, groupOf, isInternal, isLongText } from "../kinds/kinds";
+import { ITEM_FIELDS } from "../kinds/workspace";
 import type { Conflict, EditStamp, Envelope, Version } from "../records";
 import { DELETE_REASONS, isTombstone } from "./deletes";
 import { AUTOMATIC, fieldNames, historyOf, knowsOf, stampsIn, timeOf } from "./history";
