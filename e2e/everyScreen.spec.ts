@@ -36,6 +36,8 @@ const INKS = { light: "rgb(26, 26, 26)", dark: "rgb(255, 255, 255)" };
 const VISITS = [...SCREENS.map(([path]) => [path]), ...OVERLAYS];
 
 test.use({ reducedMotion: "reduce" });
+// Each part opens the app many times.
+test.slow();
 
 inRuns(VISITS, 9).forEach((visits, part) =>
   test(`screens and sheets, part ${part + 1}, pass axe in light and dark, and ask for nothing but the app's own files`, async ({
