@@ -153,6 +153,12 @@ export function partsOf(studio: Studio, shoot: Shoot): Part[] {
   return asInvoiced(studio, shoot, filled(agreedParts(studio, shoot, balance), balance), balance);
 }
 
+/** The same, as it would be without any invoice. */
+export function plannedParts(studio: Studio, shoot: Shoot): Part[] {
+  const balance = balanceOf(studio, shoot);
+  return filled(agreedParts(studio, shoot, balance), balance);
+}
+
 /** The day of the part that follows the deposit. */
 export function latestDepositDay(studio: Studio, shoot: Shoot): Day {
   const [, following] = agreedParts(studio, shoot, balanceOf(studio, shoot));

@@ -3,7 +3,17 @@ import { sortedBy } from "@/utils/collections";
 import { isCancelledForGood } from "../enquiries/postponed";
 import { type Billed, billedFor } from "../invoices/invoices";
 import { firmestFirst } from "../invoices/lines";
-import { excess, type Hundredths, lesser, minus, toHundredths, total, upTo } from "../money";
+import {
+  excess,
+  type Hundredths,
+  lesser,
+  minus,
+  NO_MONEY,
+  plus,
+  toHundredths,
+  total,
+  upTo,
+} from "../money";
 import type { Invoice, Payment, Shoot } from "../records";
 import type { Studio } from "../studio";
 import { type Balance, paymentsOf } from "./balance";
@@ -20,8 +30,24 @@ function natureOfPart({ lines }: Invoice, partId: string): Part["what"] {
   return lines.some(({ sourceId }) => sourceId === partId) ? "extra" : "instalment";
 }
 
+/** Nobody is asked for a refund back: what it took off a part of the plan passes to the last part. */
+function withRefundsLast(parts: BilledPart[], plan: Part[], refunded: Hundredths): BilledPart[] {
+  let passed = NO_MONEY;
+  return parts.map((part) => {
+    if (part === parts.at(-1)) return { ...part, amount: plus(part.amount, passed) };
+    const planned = sumOf(plan.filter(({ id }) => id === part.partId));
+    const share = lesser(excess(part.amount, planned), minus(refunded, passed));
+    passed = plus(passed, share);
+    return { ...part, amount: minus(part.amount, share) };
+  });
+}
+
 /** A credit note comes off the last ones. */
-function billedParts({ invoice, total: left }: Billed): BilledPart[] {
+function billedParts(
+  { invoice, total: left }: Billed,
+  plan: Part[],
+  refunded: Hundredths,
+): BilledPart[] {
   const parts = invoice.parts.map((part): BilledPart => ({
     ...part,
     what: natureOfPart(invoice, part.partId),
@@ -29,7 +55,7 @@ function billedParts({ invoice, total: left }: Billed): BilledPart[] {
     invoiceId: invoice.id,
     amount: toHundredths(part.amount),
   }));
-  return upTo(left, parts);
+  return upTo(left, withRefundsLast(parts, plan, refunded));
 }
 
 /** What the plan's parts hold beyond what was billed for them. Where that is too much, the latest count. */
@@ -66,9 +92,13 @@ export function asInvoiced(studio: Studio, shoot: Shoot, plan: Part[], balance: 
     total(invoices, (each) => each.total),
     balance.total,
   );
+  const payments = paymentsOf(studio, shoot.id);
+  const refunded = total(payments, ({ amount }) => excess(NO_MONEY, toHundredths(amount)));
   const billed = upTo(
     balance.total,
-    firmestFirst(studio, shoot, invoices, overbilled).flatMap(billedParts),
+    firmestFirst(studio, shoot, invoices, overbilled).flatMap((each) =>
+      billedParts(each, plan, refunded),
+    ),
   );
   const lastAddedAt = [...invoices.map(({ invoice }) => invoice), ...extrasFor(studio, shoot.id)]
     .map(({ createdAt = "" }) => createdAt)
@@ -82,5 +112,5 @@ export function asInvoiced(studio: Studio, shoot: Shoot, plan: Part[], balance: 
   const parts = isCancelledForGood(studio, shoot)
     ? [...inDateOrder(billed), ...rest.map((part) => ({ ...part, addedAt: lastAddedAt }))]
     : inDateOrder([...billed, ...rest]);
-  return paidOff(parts, paymentsOf(studio, shoot.id), balance.received);
+  return paidOff(parts, payments, balance.received);
 }
