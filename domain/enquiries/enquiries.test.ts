@@ -24,7 +24,7 @@ import { bookMiniSlot } from "../miniDays/miniDayEdits";
 import { clashWarnings } from "../shoots/clashes";
 import { miniSlotWarnings } from "../shoots/consequences";
 import { agendaOfMonth, marksOfMonth } from "../shoots/month";
-import { bookShoot } from "../shoots/shootEdits";
+import { bookShoot, changeShoot, moveToStatus, openShoot } from "../shoots/shootEdits";
 import { newShootForm } from "../shoots/shootForm";
 import { restoreDeleted } from "../trash";
 import { availabilityOn } from "./availability";
@@ -40,6 +40,7 @@ import {
   saveEnquiry,
 } from "./enquiryForm";
 import { enquiriesMatching } from "./enquirySearch";
+import { postpone } from "./postponing";
 
 const [DAY, WEDDING] = ["2027-08-14", "type-wedding"];
 const [lena, mara] = [client("Lena Voss", { phone: "070 111 22 33" }), client("Mara Lind")];
@@ -172,6 +173,27 @@ test("a shoot that reaches its day some other way answers it, until it is reopen
   await device.apply(reopen(asked));
   assert.deepEqual(openIds(device), [asked.id]);
 });
+
+const moveAway =
+  ({ id }) =>
+  (studio, context) => {
+    const opened = openShoot(studio, id, formats);
+    return changeShoot(opened, { ...opened.form, date: "2027-09-04" }, "£")(studio, context);
+  };
+
+for (const [story, typeId, change, reopens] of [
+  ["moves on", WEDDING, moveAway, false],
+  ["is postponed", WEDDING, postpone, false],
+  ["is cancelled", WEDDING, (booked) => moveToStatus(booked, "cancelled"), false],
+  ["is of another type, and moves on", "type-portrait", moveAway, true],
+]) {
+  test(`it ${reopens ? "opens again" : "stays booked"} when the shoot that reached its day ${story}`, async () => {
+    const booked = shoot(lena, { date: DAY, typeId });
+    const device = await deviceWith([lena, asked, booked]);
+    await device.apply(change(booked));
+    assert.equal(openIds(device).includes(asked.id), reopens);
+  });
+}
 
 test("a shoot that they had before they asked, or that answers another enquiry, leaves it open", async () => {
   const booked = shoot(lena, { date: DAY });

@@ -75,7 +75,7 @@ export const dayAskedFor = (
 ): Day | undefined => studio.miniDay.get(miniDayId)?.date ?? date ?? undefined;
 
 /** It goes out of sight with its client, or the shoot that it postpones, and returns with them. */
-const isInSight = (studio: Studio, { clientId, shootId, postponedAs }: Enquiry): boolean =>
+export const isInSight = (studio: Studio, { clientId, shootId, postponedAs }: Enquiry): boolean =>
   !studio.trash.get(clientId) &&
   !studio.purgedOwners.get(clientId) &&
   !(postponedAs && !studio.shoot.get(shootId));

@@ -3,6 +3,7 @@ import { pointingBy } from "../kinds/pointers";
 import type { Enquiry, Shoot, ShootStatus } from "../records";
 import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
+import { isInSight } from "./enquiries";
 
 export type ShownStatus = ShootStatus | "postponed";
 
@@ -12,8 +13,11 @@ const enquiriesAbout = pointingBy("enquiry", "shootId");
 export const postponementOf = (studio: Studio, { id }: Shoot): Enquiry | undefined =>
   enquiriesAbout(studio, id).find(({ postponedAs, outcome }) => postponedAs && !outcome);
 
-export const isPostponed = (studio: Studio, shoot: Shoot): boolean =>
-  !isActive(shoot) && postponementOf(studio, shoot) !== undefined;
+/** Not while its enquiry has gone with a deleted client, since nothing would bring it up again. */
+export function isPostponed(studio: Studio, shoot: Shoot): boolean {
+  const enquiry = isActive(shoot) ? undefined : postponementOf(studio, shoot);
+  return enquiry !== undefined && isInSight(studio, enquiry);
+}
 
 export const isCancelledForGood = (studio: Studio, shoot: Shoot): boolean =>
   !isActive(shoot) && !isPostponed(studio, shoot);

@@ -15,6 +15,7 @@ import {
 } from "@/dev/testing/records";
 import { inBothOrders } from "@/dev/testing/world";
 
+import { deleteClient } from "../clients/clientEdits";
 import { statementOf } from "../documents/statement";
 import { remove, together, update } from "../edits";
 import { billingOf } from "../invoices/billing";
@@ -217,4 +218,23 @@ test("an invoice rests while its shoot is postponed, and a reissue gives it the 
     ],
     ["2027-09-04", 200, "2027-09-04", ["partly paid", 0], "credited"],
   );
+});
+
+test("a postponed shoot that gets another client takes its enquiry along", async () => {
+  const device = await postponed();
+  const opened = openShoot(device.studio(), wedding.id, formats);
+  const form = { ...opened.form, clientId: "eva", newClientName: "Eva Berg" };
+  const askers = () => openEnquiries(device.studio()).map(({ clientId }) => clientId);
+  const undo = await device.apply(changeShoot(opened, form, "£"));
+  assert.deepEqual(askers(), ["eva"]);
+  await device.apply(undo);
+  assert.deepEqual(askers(), [ines.id]);
+});
+
+test("a postponed shoot is plainly cancelled while its client is deleted", async () => {
+  const device = await postponed();
+  await device.apply(deleteClient(ines, { withShoots: false }));
+  assert.deepEqual(standing(device.studio()), ["cancelled", 0]);
+  await device.apply(restoreDeleted(device.studio().trash.get(ines.id)));
+  assert.deepEqual(standing(device.studio()), ["postponed", 1]);
 });

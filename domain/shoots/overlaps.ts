@@ -3,6 +3,7 @@ import { groupBy, oncePer, sortedBy } from "@/utils/collections";
 import { sameJson } from "@/utils/json";
 
 import { type Edit, update } from "../edits";
+import { enquiriesFollowing } from "../enquiries/enquiryEdits";
 import { clockOf, type Period, periodOf } from "../places/clocks";
 import type { Booking, Shoot } from "../records";
 import { rehearse } from "../rehearsal";
@@ -47,12 +48,16 @@ const overlapsOf = (studio: Studio, shoot: Shoot): string[] =>
 
 const timeHeldBy = (shoot?: Shoot): Period[] => (shoot && isActive(shoot) ? periodsOf(shoot) : []);
 
-/** For an edit whose clashes the user was warned of: each shoot that it gives a time remembers them. */
+/**
+ * For an edit whose clashes the user was warned of: each shoot that it gives a time remembers them.
+ * Every move passes through here, so this is also where a shoot takes its enquiries along.
+ */
 export function knowingly(edit: Edit): Edit {
   return (studio, context) => {
     const changes = edit(studio, context);
     const after = rehearse(studio, changes);
-    const placed = [...new Set(changes.flatMap(({ id }) => after.shoot.get(id) ?? []))].filter(
+    const changed = [...new Set(changes.flatMap(({ id }) => after.shoot.get(id) ?? []))];
+    const placed = changed.filter(
       (shoot) =>
         isActive(shoot) && !sameJson(timeHeldBy(studio.shoot.get(shoot.id)), timeHeldBy(shoot)),
     );
@@ -62,6 +67,10 @@ export function knowingly(edit: Edit): Edit {
         id: shoot.id,
         apply: update(shoot, { knownOverlaps: overlapsOf(after, shoot) }).apply,
       })),
+      ...changed.flatMap((shoot) => {
+        const before = studio.shoot.get(shoot.id);
+        return before ? enquiriesFollowing(studio, before, shoot) : [];
+      }),
     ];
   };
 }
