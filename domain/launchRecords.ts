@@ -16,7 +16,7 @@ import { type Day, daysAfter, noonOf, nowAt } from "./time";
 import { dueReminders } from "./workspace/reminders";
 
 /** Raise it when the launch cache has to hold more, so that none from an older version is shown. */
-export const LAUNCH_CACHE_EDITION = 11;
+export const LAUNCH_CACHE_EDITION = 12;
 
 /** How many of the upcoming shoots the cache has without a gap: more than fill any screen. */
 export const UPCOMING_AT_LAUNCH = 20;

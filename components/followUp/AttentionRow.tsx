@@ -28,6 +28,7 @@ export function AttentionRow({ item, secondLine, children }: AttentionRowProps):
   const navigation = useAppNavigation();
   const around = useSurroundings();
   const [{ about, returnsOn }, record] = [item, recordOf(item)];
+  const page = about === "billedTwice" ? "Money" : PAGES[record.kind];
   return (
     <IconRow
       icon={ATTENTION_KINDS[about].icon}
@@ -40,7 +41,7 @@ export function AttentionRow({ item, secondLine, children }: AttentionRowProps):
         ),
         secondLine,
       )}
-      onPress={() => navigation.navigate(PAGES[record.kind], { id: record.id })}
+      onPress={() => navigation.navigate(page, { id: record.id })}
       wholeDetail={Boolean(secondLine)}
       control={children}
     />

@@ -5,6 +5,7 @@ import { clientNameOf } from "../clients/clientList";
 import type { Surroundings } from "../describe";
 import { dueEnquiries } from "../enquiries/enquiries";
 import { askedInWords, enquiryInWords, quotedInWords } from "../enquiries/enquiriesInWords";
+import { type BilledTwice, shootsBilledTwice } from "../invoices/billedTwice";
 import { familiesLeftBehind } from "../miniDays/miniDays";
 import { type Hundredths, total } from "../money";
 import { doubleInWords, likelyDoubles } from "../payments/doubles";
@@ -31,6 +32,7 @@ export interface Findings {
   clash: DoubleBooking;
   leftBehind: { shoot: Shoot; day: MiniDay };
   double: { shoot: Shoot; payment: Payment };
+  billedTwice: BilledTwice;
   balance: LateMoney;
   enquiry: { enquiry: Enquiry };
   delivery: { shoot: Shoot; deadline: Day };
@@ -107,6 +109,14 @@ export const ATTENTION_KINDS: { [Kind in AttentionKind]: Description<Findings[Ki
       }),
     oneInWords: ({ payment }, { formats }) => doubleInWords(payment, formats),
     allInWords: ({ length }) => `${counted(length, "payment")} recorded twice?`,
+  },
+  billedTwice: {
+    heading: "Invoiced twice?",
+    icon: "copy",
+    find: shootsBilledTwice,
+    oneInWords: ({ amount }, { formats }) =>
+      `Its invoices come to ${formats.money(amount)} more than its total`,
+    allInWords: ({ length }) => `${counted(length, "shoot")} invoiced twice?`,
   },
   balance: {
     heading: "Overdue",
