@@ -6,6 +6,7 @@ import { anInvoice, NOW } from "@/dev/testing/records";
 import { planRestore } from "../importing/restore";
 import { merge } from "../sync/merge";
 import { sameContent } from "../sync/versions";
+import { asPermitted } from "./permanence";
 
 const issued = anInvoice();
 const newer = (fields) => ({ ...issued, updatedAt: NOW, ...fields });
@@ -34,4 +35,11 @@ test("a backup can bring an invoice its number, and no other change", async () =
   assert.deepEqual(await restored(newer({ total: 1 }), issued), []);
   assert.deepEqual(await restored(newer({ deleted: true }), issued), []);
   assert.deepEqual(await restored(newer(), { ...issued, pending: true, mark: "K7QM" }), [newer()]);
+});
+
+test("an edit can make a number final, and can't change it afterwards", () => {
+  const final = { ...issued, mark: "K7QM" };
+  assert.ok(sameContent(asPermitted(newer({ pending: true }), final), final));
+  for (const change of [{ mark: "B2CD" }, { pending: true }, { number: "X-9" }, { total: 1 }])
+    assert.deepEqual(asPermitted(final, { ...final, ...change }), final);
 });
