@@ -1,8 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
-import { useStore } from "zustand";
+import { createStore, useStore } from "zustand";
 
-import { lastSave } from "@/store/lastSave";
+/** The records that an editor's page saved last. */
+export const lastSave = createStore<{ ids: string[] }>(() => ({ ids: [] }));
 
 /**
  * The record that an editor saved while it covered this list, for the list to scroll to.

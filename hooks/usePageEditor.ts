@@ -4,11 +4,11 @@ import type { AnyObjectSchema } from "yup";
 import type { Change, Edit } from "@/domain/edits";
 import type { DraftWriter } from "@/store/drafts/createDraftWriter";
 import { drafts } from "@/store/drafts/drafts";
-import { lastSave } from "@/store/lastSave";
 import { offerUndo } from "@/store/perform";
 
 import { type Editor, type EditorOptions, useEditor } from "./useEditor";
 import { useInitialValue } from "./useInitialValue";
+import { lastSave } from "./useJustSaved";
 
 interface EditedThing {
   /** As in "Unsaved shoot". */

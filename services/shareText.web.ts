@@ -1,8 +1,8 @@
+import type { SendResult } from "./sending/byLink";
 import { copyText } from "./sending/copyText";
-import type { Outcome } from "./sending/outcome";
 
 /** Many browsers have no share sheet, and all have a clipboard. */
-export async function shareText(text: string): Promise<Outcome> {
+export async function shareText(text: string): Promise<SendResult> {
   if (!navigator.canShare?.({ text })) return copyText(text);
   try {
     await navigator.share({ text });

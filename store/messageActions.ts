@@ -6,9 +6,8 @@ import {
 } from "@/domain/messages/sentMessages";
 import type { Channel, Client, Message, Shoot } from "@/domain/records";
 import { newId } from "@/services/ids";
-import type { Mail } from "@/services/sending/byLink";
+import type { Mail, SendResult } from "@/services/sending/byLink";
 import { copyText } from "@/services/sending/copyText";
-import type { Outcome } from "@/services/sending/outcome";
 import { sendMail } from "@/services/sending/sendMail";
 import { sendText } from "@/services/sending/sendText";
 import { shareText } from "@/services/shareText";
@@ -20,7 +19,7 @@ import { showToast } from "./toasts";
 /** Its subject and attachments go with an e-mail only. */
 export type Outgoing = Mail & Pick<Client, "phone" | "email">;
 
-const SENDERS: Record<Channel, (outgoing: Outgoing) => Promise<Outcome>> = {
+const SENDERS: Record<Channel, (outgoing: Outgoing) => Promise<SendResult>> = {
   text: ({ phone = "", body }) => sendText(phone, body),
   email: ({ email = "", subject, body, attachments }) =>
     sendMail(email, { subject, body, attachments }),

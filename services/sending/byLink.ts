@@ -3,7 +3,8 @@ import { Linking } from "react-native";
 import { filledMailLink, filledTextLink } from "@/domain/clients/contactLinks";
 import { Refusal } from "@/domain/edits";
 
-import type { Outcome } from "./outcome";
+/** What the system says of a text that it was handed. Mostly it can't tell whether that went. */
+export type SendResult = "sent" | "cancelled" | "unknown" | "copied";
 
 export interface Mail {
   subject: string;
@@ -12,7 +13,7 @@ export interface Mail {
   attachments?: string[];
 }
 
-export async function textByLink(phone: string, body: string): Promise<Outcome> {
+export async function textByLink(phone: string, body: string): Promise<SendResult> {
   await Linking.openURL(filledTextLink(phone, body));
   return "unknown";
 }
@@ -20,7 +21,7 @@ export async function textByLink(phone: string, body: string): Promise<Outcome> 
 export async function mailByLink(
   email: string,
   { subject, body, attachments }: Mail,
-): Promise<Outcome> {
+): Promise<SendResult> {
   if (attachments?.length)
     throw new Refusal("No mail app here can be handed a file. Share the file instead.");
   await Linking.openURL(filledMailLink(email, subject, body));

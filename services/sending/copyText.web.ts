@@ -1,6 +1,6 @@
-import type { Outcome } from "./outcome";
+import type { SendResult } from "./byLink";
 
-export async function copyText(text: string): Promise<Outcome> {
+export async function copyText(text: string): Promise<SendResult> {
   await navigator.clipboard.writeText(text);
   return "copied";
 }

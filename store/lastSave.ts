@@ -1,4 +1,0 @@
-import { createStore } from "zustand";
-
-/** The records that an editor's page saved last. */
-export const lastSave = createStore<{ ids: string[] }>(() => ({ ids: [] }));
