@@ -5,10 +5,10 @@ import { Refusal } from "@/domain/edits";
 import { readMinutes } from "@/domain/inputRules";
 import {
   delayFormSchema,
+  momentsBefore,
   shiftRows,
   squeezeWarning,
   stillToCome,
-  upTo,
 } from "@/domain/runSheets/delays";
 import type { Moment, RunSheet } from "@/domain/runSheets/rows";
 import { clockAtMinute, durationInWords } from "@/domain/time";
@@ -70,7 +70,7 @@ export function LateSheet({ list, shoot, onClose }: RunSheet & { onClose(): void
     initial: { minutes: String(USUAL_DELAY), fixedId: "" },
     async store(form) {
       const by = readMinutes(form.minutes) ?? 0;
-      const rows = upTo(stillToCome(list, shoot, now, by), form.fixedId);
+      const rows = momentsBefore(stillToCome(list, shoot, now, by), form.fixedId);
       if (rows.length === 0) throw new Refusal("No row would move. Choose a later one.");
       await commit(
         shiftRows(list, rows, by),
@@ -83,7 +83,7 @@ export function LateSheet({ list, shoot, onClose }: RunSheet & { onClose(): void
   const [minutes, fixedId] = useWatch({ control, name: ["minutes", "fixedId"] });
   const delay = readMinutes(minutes) ?? 0;
   const coming = stillToCome(list, shoot, now, delay);
-  const moving = upTo(coming, fixedId).length;
+  const moving = momentsBefore(coming, fixedId).length;
   const warning = squeezeWarning(coming, fixedId, delay);
 
   function outcomeOf({ minute }: Moment, position: number): string {

@@ -7,7 +7,7 @@ import type { Payment } from "../records";
 import { derivedFrom, type Studio } from "../studio";
 import { paymentsOf } from "./balance";
 
-export function numberAfter(payments: readonly Payment[], value: Hundredths): number {
+export function nextPaymentNumber(payments: readonly Payment[], value: Hundredths): number {
   const alike = payments.filter(({ amount }) => toHundredths(amount) === value);
   return alike.reduce((last, { number = 0 }) => Math.max(last, number), 0) + 1;
 }
@@ -39,7 +39,7 @@ export const likelyDoubles = (studio: Studio): Payment[] =>
 export function keepBoth(double: Payment): Edit {
   return (studio) => [
     update(double, {
-      number: numberAfter(paymentsOf(studio, double.shootId), toHundredths(double.amount)),
+      number: nextPaymentNumber(paymentsOf(studio, double.shootId), toHundredths(double.amount)),
     }),
   ];
 }

@@ -6,7 +6,7 @@ import type { Payment } from "../records";
 import type { Studio } from "../studio";
 import type { Day } from "../time";
 import { paymentsOf, sumOfAmounts } from "./balance";
-import { numberAfter } from "./doubles";
+import { nextPaymentNumber } from "./doubles";
 
 export const OVER_REFUNDED =
   "More is refunded than was paid. If two devices recorded the same refund, delete one.";
@@ -48,7 +48,7 @@ export function recordPayment(
   return (studio, { today, now }) => {
     const payment = { shootId, amount: toAmount(value), date: today, ...particulars };
     keepRefundsCovered(studio, payment);
-    const number = numberAfter(paymentsOf(studio, shootId), value);
+    const number = nextPaymentNumber(paymentsOf(studio, shootId), value);
     return [create("payment", id, { ...payment, createdAt: now, number })];
   };
 }
@@ -57,7 +57,7 @@ export function correctPayment(opened: Payment, value: Hundredths, particulars: 
   return (studio) => {
     const corrected = { ...opened, ...particulars, amount: toAmount(value) };
     if (value !== toHundredths(opened.amount))
-      corrected.number = numberAfter(paymentsOf(studio, opened.shootId), value);
+      corrected.number = nextPaymentNumber(paymentsOf(studio, opened.shootId), value);
     const held = studio.payment.get(opened.id) ?? opened;
     keepRefundsCovered(studio, { ...held, ...differences(opened, corrected) });
     return [saveFields(opened, opened, corrected)];
@@ -79,7 +79,7 @@ export function refundOf(shootId: string, paid: Hundredths): Edit {
       amount: toAmount(negated(paid)),
       date: today,
       createdAt: now,
-      number: numberAfter(paymentsOf(studio, shootId), negated(paid)),
+      number: nextPaymentNumber(paymentsOf(studio, shootId), negated(paid)),
     }),
   ];
 }

@@ -32,7 +32,7 @@ export function stillToCome(list: ShootChecklist, shoot: Shoot, now: Now, delay:
   );
 }
 
-export function upTo(moments: Moment[], fixedId: string): Moment[] {
+export function momentsBefore(moments: Moment[], fixedId: string): Moment[] {
   const fixed = moments.findIndex(({ item }) => item.id === fixedId);
   return fixed < 0 ? moments : moments.slice(0, fixed);
 }
@@ -43,7 +43,7 @@ export function squeezeWarning(
   fixedId: string,
   delay: number,
 ): string | undefined {
-  const moved = upTo(moments, fixedId);
+  const moved = momentsBefore(moments, fixedId);
   const [last, fixed] = [moved.at(-1), moments[moved.length]];
   if (!last || !fixed || last.minute + delay < fixed.minute) return undefined;
   return `“${last.item.text}” would no longer start before “${fixed.item.text}”.`;

@@ -27,7 +27,14 @@ import { copyToForm } from "../shoots/shootForm";
 import { merge } from "../sync/merge";
 import { briefingOf } from "../today/briefing";
 import { todayPlanOf } from "../today/todayPlan";
-import { minutesMoved, shiftedCopy, shiftRows, squeezeWarning, stillToCome, upTo } from "./delays";
+import {
+  minutesMoved,
+  momentsBefore,
+  shiftedCopy,
+  shiftRows,
+  squeezeWarning,
+  stillToCome,
+} from "./delays";
 import { contactsOf, handoutAsDocument, handoutAsText } from "./handout";
 import { newSheetId, pasteFormSchema, readPaste, savePaste } from "./pasteForm";
 import { destinationAt, progressOn } from "./progress";
@@ -134,7 +141,7 @@ test("running late moves what has not begun, up to a row, and can be undone", as
   const device = await deviceWith([wedding, sheet]);
   const before = shown(device.studio());
   const coming = stillToCome(sheet, wedding, at("13:40"), 20);
-  const undo = await device.apply(shiftRows(sheet, upTo(coming, "item-Dinner"), 20));
+  const undo = await device.apply(shiftRows(sheet, momentsBefore(coming, "item-Dinner"), 20));
   assert.deepEqual(shown(device.studio()).slice(1, 6), [
     "12:45 First look",
     "13:50 Vows @ Chapel",

@@ -2,7 +2,7 @@
 import { type Change, create, type EditContext, Refusal, remove, update } from "../edits";
 import { excess, type Hundredths, lesser, minus, toAmount, toHundredths } from "../money";
 import { netPaid, sumOfAmounts } from "../payments/balance";
-import { numberAfter } from "../payments/doubles";
+import { nextPaymentNumber } from "../payments/doubles";
 import { OVER_REFUNDED } from "../payments/paymentEdits";
 import type { Content, Payment, Shoot } from "../records";
 import { type Day, earlierDay } from "../time";
@@ -65,7 +65,7 @@ export function adjustPaid(
       ...added,
       amount: toAmount(rise),
       createdAt: context.now,
-      number: numberAfter(seen, rise),
+      number: nextPaymentNumber(seen, rise),
     }),
   ];
 }

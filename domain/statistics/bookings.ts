@@ -8,7 +8,7 @@ import { shootsIn } from "../shoots/shootList";
 import { typeOf } from "../shoots/shootTypes";
 import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
-import { type Chart, chartOf, largestFirst, type Share, sharesOf } from "./breakdowns";
+import { breakdownOf, type Chart, chartOf, largestFirst, type Share } from "./breakdowns";
 import type { Period } from "./period";
 
 export interface BookingReport {
@@ -25,7 +25,7 @@ export function bookingReport(studio: Studio, period: Period): BookingReport {
   return {
     totals: totalsOf(studio, shoots),
     chart: chartOf(shoots, period, totalOf),
-    byType: largestFirst(sharesOf(shoots, (shoot) => typeOf(studio, shoot).name, totalOf)),
-    byStatus: sharesOf(inStatusOrder, ({ status }) => capitalised(status), totalOf),
+    byType: largestFirst(breakdownOf(shoots, (shoot) => typeOf(studio, shoot).name, totalOf)),
+    byStatus: breakdownOf(inStatusOrder, ({ status }) => capitalised(status), totalOf),
   };
 }

@@ -15,7 +15,7 @@ export interface Chart {
   columns: { key: string; sum: Hundredths }[];
 }
 
-export function sharesOf<Item>(
+export function breakdownOf<Item>(
   items: Item[],
   nameOf: (item: Item) => string,
   valueOf: (item: Item) => Hundredths,

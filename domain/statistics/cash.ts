@@ -9,7 +9,7 @@ import type { Expense, Payment } from "../records";
 import { type DayRange, shootsOfClient } from "../shoots/shootList";
 import type { Studio } from "../studio";
 import { type Month, monthContaining, monthsAfter } from "../time";
-import { largestFirst, type Share, sharesOf } from "./breakdowns";
+import { breakdownOf, largestFirst, type Share } from "./breakdowns";
 import { type Period, yearBefore } from "./period";
 import { taxNameFor, taxShareOf } from "./taxReceived";
 
@@ -92,7 +92,7 @@ export function cashReport(studio: Studio, period: Period): CashReport {
     })),
     taxName: taxNameFor(studio, current),
     byCategory: largestFirst(
-      sharesOf(
+      breakdownOf(
         expensesIn(studio, period),
         ({ category }) => category,
         ({ amount }) => toHundredths(amount),
