@@ -12,7 +12,6 @@ interface RoundButtonProps extends ButtonAction {
   icon: IconName;
   color?: ColorRole;
   ground?: ColorRole;
-  disabled?: boolean;
 }
 
 export function RoundButton({
@@ -21,14 +20,12 @@ export function RoundButton({
   icon,
   color,
   ground,
-  disabled,
 }: RoundButtonProps): ReactElement {
   const palette = usePalette();
   return (
     <Tappable
       label={label}
       onPress={onPress}
-      disabled={disabled}
       style={[styles.round, ground && { backgroundColor: palette[ground] }]}
     >
       <Icon name={icon} size={color === "quiet" ? 20 : 24} color={color} />

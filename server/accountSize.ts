@@ -14,8 +14,6 @@ const FULL =
   "Your account is full. New work stays on this device until you delete some old shoots or notes.";
 const FULL_OF_DELETED = `Your account is full. New work stays on this device until what you deleted is cleared, within ${KEPT_DAYS} days.`;
 
-export const NO_SIZE: Size = { live: 0, total: 0 };
-
 /** An account's size once this record is stored, in place of the one before it. */
 export function sizeWith(size: Size, stored: Serialised, replaced?: Serialised): Size {
   return {

@@ -46,10 +46,3 @@ export async function mapInSlices<Item, Result>(
   );
   return results;
 }
-
-export async function filterInSlices<Item>(
-  items: readonly Item[],
-  keep: (item: Item) => boolean,
-): Promise<Item[]> {
-  return (await inSlices(items, (run) => run.filter(keep))).flat();
-}

@@ -1,25 +1,24 @@
 import type { ReactElement } from "react";
 
-import type { Appointment, DayPlan } from "@/domain/shoots/schedule";
+import type { DayPlan } from "@/domain/shoots/schedule";
 
 import { Stack } from "../Stack";
 import { SlotCard } from "./SlotCard";
 
 interface AgendaProps {
   plan: DayPlan;
-  isHighlighted?(appointment: Appointment): boolean;
   onOpen(shootId: string): void;
 }
 
 /** A day's slots in time order. */
-export function Agenda({ plan, isHighlighted, onOpen }: AgendaProps): ReactElement {
+export function Agenda({ plan, onOpen }: AgendaProps): ReactElement {
   return (
     <Stack gap="sm">
       {plan.appointments.map((appointment) => (
         <SlotCard
           key={appointment.shoot.id + appointment.slot.id}
           {...appointment}
-          highlighted={isHighlighted?.(appointment) ?? false}
+          highlighted={false}
           onOpen={onOpen}
         />
       ))}

@@ -2,7 +2,6 @@ import { EventEmitter } from "node:events";
 
 import { RateLimiterMemory } from "rate-limiter-flexible";
 
-import { NO_SIZE } from "@/server/accountSize";
 import {
   type AccountStore,
   type DeviceSession,
@@ -15,6 +14,8 @@ import {
   type StoredRecord,
 } from "@/server/store";
 import { sortedBy } from "@/utils/collections";
+
+const NO_SIZE: Size = { live: 0, total: 0 };
 
 interface Account {
   head: number;

@@ -17,10 +17,10 @@ export interface Attachment {
   items: ItemContent[];
 }
 
-const forShoot = pointingBy("shootChecklist", "shootId");
+export const checklistsFor = pointingBy("shootChecklist", "shootId");
 
 export function checklistsOf(studio: Studio, shootId: string): ShootChecklist[] {
-  return sortedBy(forShoot(studio, shootId), ({ title, id }) => `${sortKey(title)}\0${id}`);
+  return sortedBy(checklistsFor(studio, shootId), ({ title, id }) => `${sortKey(title)}\0${id}`);
 }
 
 export function copyOf(list: Checklist, id: string): Attachment {

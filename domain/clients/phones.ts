@@ -17,7 +17,7 @@ export function normalizePhone(phone: string): string {
 }
 
 /** The digits without what only says how to dial: "+", "00", "011" and a trunk "0". */
-export function significantDigits(phone: string): string {
+function significantDigits(phone: string): string {
   return phone
     .replace("(0)", "")
     .replace(/\D/g, "")

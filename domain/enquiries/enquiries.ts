@@ -50,7 +50,7 @@ export function outcomeOf(studio: Studio, enquiry: Enquiry): Outcome | undefined
 }
 
 /** Someone on a waiting list is left in peace until their day is over. */
-export function followUpDayOf(studio: Studio, { followUpOn, miniDayId }: Enquiry): Day {
+function followUpDayOf(studio: Studio, { followUpOn, miniDayId }: Enquiry): Day {
   const minis = studio.miniDay.get(miniDayId);
   return minis ? laterDay(followUpOn, daysAfter(minis.date, 1)) : followUpOn;
 }

@@ -30,7 +30,6 @@ const snoozesOf = pointingBy("snooze", "shootId");
 export const attentionKindNamed = (name: unknown): AttentionKind | undefined =>
   KINDS_IN_ORDER.find((kind) => kind === name);
 
-/** The record that needs the attention. */
 export const recordOf = (finding: Findings[AttentionKind]): Shoot | Enquiry =>
   "enquiry" in finding ? finding.enquiry : finding.shoot;
 

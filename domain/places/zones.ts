@@ -82,7 +82,7 @@ export function setDeviceZone(zone: string | undefined): void {
 
 const LAST_INSTANT = Date.UTC(9999, 0);
 
-export const deviceOffsetAt: Offsets = (instant) =>
+const deviceOffsetAt: Offsets = (instant) =>
   // `Intl` throws for a damaged stamp, where `Date` gives NaN.
   device && instant >= 0 && instant < LAST_INSTANT
     ? device.offsets(instant)

@@ -54,7 +54,6 @@ export function foundInShoot(studio: Studio, shoot: Shoot, query: string): strin
   return person && nameAndRole(person);
 }
 
-/** The name of a linked shoot's client. */
 export function linkedClientText(studio: Studio, { shootId }: { shootId?: string }): Searchable {
   const client = studio.client.get(studio.shoot.get(shootId)?.clientId);
   return client ? nameText(client) : NO_TEXT;

@@ -1,8 +1,7 @@
 import { oncePer } from "@/utils/collections";
 import { ordering } from "@/utils/indexes";
 
-import { checklistsOf } from "../checklists/attachments";
-import { pointingBy } from "../kinds/pointers";
+import { checklistsFor, checklistsOf } from "../checklists/attachments";
 import { PAYMENT_DUE } from "../messages/builtInMessages";
 import { balanceOf } from "../payments/balance";
 import type { ChecklistItem, Shoot, ShootChecklist } from "../records";
@@ -62,8 +61,6 @@ export function stepsOf(studio: Studio, list: ShootChecklist, now: Now): readonl
 export const isOverdue = ({ dueOn, shoot }: Step, now: Now): boolean =>
   dueOn < todayFor(shoot, now);
 
-const forShoot = pointingBy("shootChecklist", "shootId");
-
 /** Those of all its lists, soonest first. */
 export const stepsOfShoot = (studio: Studio, { id }: Shoot, now: Now): Step[] =>
   checklistsOf(studio, id)
@@ -94,7 +91,7 @@ function listsReaching(studio: Studio, day: Day): ShootChecklist[] {
   const shoots = shootsIn(studio, { from: daysAfter(day, longest ? -reachOf(longest).days : 0) });
   return [
     ...new Set([
-      ...shoots.flatMap(({ id }) => forShoot(studio, id)),
+      ...shoots.flatMap(({ id }) => checklistsFor(studio, id)),
       ...byDayReached(studio.shootChecklist, { from: day }),
     ]),
   ];

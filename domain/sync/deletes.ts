@@ -27,8 +27,7 @@ export const isTombstone = (record: { deleted: boolean }): boolean =>
 export const isPartOfDelete = ({ kind, deleted }: Envelope): boolean =>
   deleted || kind === "deleteReceipt";
 
-export const isPurgedOwner = (record: Envelope): boolean =>
-  isTombstone(record) && ownsOthers(record.kind);
+const isPurgedOwner = (record: Envelope): boolean => isTombstone(record) && ownsOthers(record.kind);
 
 /** What this record is hidden with, and purged with. A delete of its own must outlast that. */
 export function ownerIdOf(record: Envelope): string | undefined {
