@@ -7,10 +7,8 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { commit, perform } from "@/store/perform";
 import { capitalised } from "@/utils/text";
 
-import { MoreActions } from "../ActionsMenu";
-import { LinkButton } from "../LinkButton";
+import { EditAndMore } from "../page/EditAndMore";
 import { TopBar } from "../page/TopBar";
-import { Row } from "../Stack";
 import { TitleSheet } from "./TitleSheet";
 
 interface ChecklistBarProps {
@@ -29,19 +27,13 @@ export function ChecklistBar({ list, thing }: ChecklistBarProps): ReactElement {
   return (
     <>
       <TopBar title={list.title}>
-        <Row gap="xs">
-          <LinkButton
-            tight
-            label="Edit"
-            onPress={() => navigation.navigate("EditShootChecklist", { id: list.id })}
-          />
-          <MoreActions
-            actions={[
-              { label: "Rename", icon: "pencil", onPress: () => setRenaming(true) },
-              { label: `Delete ${thing}`, icon: "trash", destroys: true, onPress: deleteList },
-            ]}
-          />
-        </Row>
+        <EditAndMore
+          onEdit={() => navigation.navigate("EditShootChecklist", { id: list.id })}
+          actions={[
+            { label: "Rename", icon: "pencil", onPress: () => setRenaming(true) },
+            { label: `Delete ${thing}`, icon: "trash", destroys: true, onPress: deleteList },
+          ]}
+        />
       </TopBar>
       {renaming && (
         <TitleSheet

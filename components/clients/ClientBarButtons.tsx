@@ -4,22 +4,16 @@ import type { Client } from "@/domain/records";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { askAndDeleteClient } from "@/store/clientActions";
 
-import { MoreActions } from "../ActionsMenu";
-import { LinkButton } from "../LinkButton";
-import { Row } from "../Stack";
+import { EditAndMore } from "../page/EditAndMore";
 import { MergeSheet } from "./MergeSheet";
 
 export function ClientBarButtons({ client }: { client: Client }): ReactElement {
   const navigation = useAppNavigation();
   const [merging, setMerging] = useState(false);
   return (
-    <Row gap="xs">
-      <LinkButton
-        tight
-        label="Edit"
-        onPress={() => navigation.navigate("EditClient", { id: client.id })}
-      />
-      <MoreActions
+    <>
+      <EditAndMore
+        onEdit={() => navigation.navigate("EditClient", { id: client.id })}
         actions={[
           {
             label: "Add enquiry",
@@ -37,6 +31,6 @@ export function ClientBarButtons({ client }: { client: Client }): ReactElement {
         ]}
       />
       {merging && <MergeSheet client={client} onClose={() => setMerging(false)} />}
-    </Row>
+    </>
   );
 }

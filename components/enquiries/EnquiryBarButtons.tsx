@@ -5,9 +5,7 @@ import type { Enquiry } from "@/domain/records";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { perform } from "@/store/perform";
 
-import { MoreActions } from "../ActionsMenu";
-import { LinkButton } from "../LinkButton";
-import { Row } from "../Stack";
+import { EditAndMore } from "../page/EditAndMore";
 
 export function EnquiryBarButtons({ enquiry }: { enquiry: Enquiry }): ReactElement {
   const navigation = useAppNavigation();
@@ -18,15 +16,9 @@ export function EnquiryBarButtons({ enquiry }: { enquiry: Enquiry }): ReactEleme
   }
 
   return (
-    <Row gap="xs">
-      <LinkButton
-        tight
-        label="Edit"
-        onPress={() => navigation.navigate("EditEnquiry", { id: enquiry.id })}
-      />
-      <MoreActions
-        actions={[{ label: "Delete enquiry", icon: "trash", destroys: true, onPress: deleteIt }]}
-      />
-    </Row>
+    <EditAndMore
+      onEdit={() => navigation.navigate("EditEnquiry", { id: enquiry.id })}
+      actions={[{ label: "Delete enquiry", icon: "trash", destroys: true, onPress: deleteIt }]}
+    />
   );
 }

@@ -7,9 +7,7 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { perform } from "@/store/perform";
 import { askAndDeleteShoot, changeStatus } from "@/store/shootActions";
 
-import { MoreActions } from "../ActionsMenu";
-import { LinkButton } from "../LinkButton";
-import { Row } from "../Stack";
+import { EditAndMore } from "../page/EditAndMore";
 
 interface ShootBarButtonsProps {
   shoot: Shoot;
@@ -19,37 +17,31 @@ interface ShootBarButtonsProps {
 export function ShootBarButtons({ shoot, onDeleted }: ShootBarButtonsProps): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <Row gap="xs">
-      <LinkButton
-        tight
-        label="Edit"
-        onPress={() => navigation.navigate("EditShoot", { id: shoot.id })}
-      />
-      <MoreActions
-        actions={[
-          {
-            label: "Duplicate",
-            icon: "copy",
-            onPress: () => navigation.navigate("NewShoot", { copyOf: shoot.id }),
-          },
-          canMoveTo(shoot, "cancelled") && {
-            label: "Postpone, no date yet",
-            icon: "hourglass",
-            onPress: () => perform(postpone(shoot), "Postponed, and listed under Enquiries"),
-          },
-          canMoveTo(shoot, "cancelled") && {
-            label: "Cancel shoot",
-            icon: "close-circle",
-            onPress: () => changeStatus(shoot, "cancelled", "Shoot cancelled"),
-          },
-          {
-            label: "Delete",
-            icon: "trash",
-            destroys: true,
-            onPress: async () => (await askAndDeleteShoot(shoot)) && onDeleted?.(),
-          },
-        ]}
-      />
-    </Row>
+    <EditAndMore
+      onEdit={() => navigation.navigate("EditShoot", { id: shoot.id })}
+      actions={[
+        {
+          label: "Duplicate",
+          icon: "copy",
+          onPress: () => navigation.navigate("NewShoot", { copyOf: shoot.id }),
+        },
+        canMoveTo(shoot, "cancelled") && {
+          label: "Postpone, no date yet",
+          icon: "hourglass",
+          onPress: () => perform(postpone(shoot), "Postponed, and listed under Enquiries"),
+        },
+        canMoveTo(shoot, "cancelled") && {
+          label: "Cancel shoot",
+          icon: "close-circle",
+          onPress: () => changeStatus(shoot, "cancelled", "Shoot cancelled"),
+        },
+        {
+          label: "Delete",
+          icon: "trash",
+          destroys: true,
+          onPress: async () => (await askAndDeleteShoot(shoot)) && onDeleted?.(),
+        },
+      ]}
+    />
   );
 }

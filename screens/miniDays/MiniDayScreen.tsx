@@ -1,18 +1,17 @@
 import type { ReactElement } from "react";
 
-import { MoreActions } from "@/components/ActionsMenu";
 import { WaitingList } from "@/components/enquiries/WaitingList";
 import { FigureTile, TilePair } from "@/components/FigureTile";
 import { RowCard } from "@/components/FlatCard";
 import { IconRow } from "@/components/IconRow";
-import { LinkButton } from "@/components/LinkButton";
 import { MiniDayTiles } from "@/components/miniDays/MiniDayTiles";
 import { MiniSlots } from "@/components/miniDays/MiniSlots";
+import { EditAndMore } from "@/components/page/EditAndMore";
 import { GonePage } from "@/components/page/GonePage";
 import { ScrollPage } from "@/components/page/ScrollPage";
 import { TopBar } from "@/components/page/TopBar";
 import { PlaceRow } from "@/components/places/PlaceRow";
-import { Row, Stack } from "@/components/Stack";
+import { Stack } from "@/components/Stack";
 import { EarlierVersionsLink } from "@/components/sync/EarlierVersionsLink";
 import { Caption, Txt } from "@/components/Txt";
 import { remove } from "@/domain/edits";
@@ -45,18 +44,12 @@ export function MiniDayScreen({ navigation, route }: RouteProps<"MiniDay">): Rea
     <ScrollPage
       header={
         <TopBar title="Mini-sessions">
-          <Row gap="xs">
-            <LinkButton
-              tight
-              label="Edit"
-              onPress={() => navigation.navigate("EditMiniDay", { id })}
-            />
-            <MoreActions
-              actions={[
-                { label: "Delete day", icon: "trash", destroys: true, onPress: askAndDelete },
-              ]}
-            />
-          </Row>
+          <EditAndMore
+            onEdit={() => navigation.navigate("EditMiniDay", { id })}
+            actions={[
+              { label: "Delete day", icon: "trash", destroys: true, onPress: askAndDelete },
+            ]}
+          />
         </TopBar>
       }
     >
