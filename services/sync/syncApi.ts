@@ -1,9 +1,11 @@
-import { type AxiosRequestConfig, create as createClient, isAxiosError } from "axios";
+import type { AxiosRequestConfig } from "axios";
 
 import { Refusal } from "@/domain/edits";
 import { messageText, readMessage, readOutline, type SyncMessage } from "@/domain/sync/message";
 import { isSyncReply, type Pull, type SyncReply } from "@/domain/sync/protocol";
 import { isObject, parseJson } from "@/utils/json";
+
+import type { Reply } from "./http";
 
 const TIMEOUT = 10_000;
 /** The server holds a wait for 50 seconds. */
@@ -60,9 +62,7 @@ const REASONS: Record<number, ServerFailure["reason"]> = {
   429: "limited",
 };
 
-function failureFrom(error: unknown, waited: number): unknown {
-  if (!isAxiosError(error)) return error;
-  const { response } = error;
+function failureFrom(response: Reply | undefined, waited: number): ServerFailure {
   // By the time, since Android reports a timeout as it does any other network error.
   if (!response && waited > TIMEOUT * 0.9)
     return new ServerFailure("slow", "The sync server took too long to answer.");
@@ -93,27 +93,18 @@ export function answerIn(text: string): Answer {
 }
 
 export function createSyncApi(baseURL: string | undefined): SyncApi {
-  const client = createClient({
-    baseURL,
-    timeout: TIMEOUT,
-    headers: { "Content-Type": "application/json" },
-    // Otherwise axios would parse the text again, only to check it.
-    transformRequest: [],
-    responseType: "text",
-  });
-
   async function call(
     url: string,
     token: string | null,
     request: AxiosRequestConfig,
-  ): Promise<{ status: number; data: string }> {
+  ): Promise<Reply> {
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
     const started = performance.now();
-    try {
-      return await client.request({ url, method: "post", headers, ...request });
-    } catch (error) {
-      throw failureFrom(error, performance.now() - started);
-    }
+    // Not part of a browser's first screen. Without the network for it, there is none for the call.
+    const http = await import("./http").catch(() => undefined);
+    const reply = await http?.send({ baseURL, url, timeout: TIMEOUT, headers, ...request });
+    if (reply && reply.status < 300) return reply;
+    throw failureFrom(reply, performance.now() - started);
   }
 
   async function command(...request: Parameters<typeof call>): Promise<void> {
