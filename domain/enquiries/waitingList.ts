@@ -28,7 +28,7 @@ export const waitingListOf = (studio: Studio, { id }: MiniDay): Enquiry[] =>
   );
 
 /** Soonest first. Those that are put off are among them. */
-export function openings(studio: Studio, now: Now): Opening[] {
+function openings(studio: Studio, now: Now): Opening[] {
   return miniDaysIn(studio, { from: now.today }).flatMap((day) => {
     const list = waitingListOf(studio, day);
     if (!list[0]) return [];
