@@ -35,7 +35,7 @@ export function BusyCalendarsSheet({ calendars, onClose }: BusyCalendarsSheetPro
             <TickRow
               key={key}
               title={title}
-              detail={isHidden ? "Can't be read while your calendar app hides it" : undefined}
+              detail={isHidden ? "Can't be read while it is hidden or not synced" : undefined}
               ticked={picked.includes(key)}
               onChange={(ticked) => pickBusyCalendar(key, ticked)}
             />

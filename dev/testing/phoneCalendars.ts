@@ -40,7 +40,7 @@ export function phoneWithCalendars(os) {
     /** Wraps each call, so that a test can fail it before or after it has taken effect. */
     around: (run) => run(),
     addCalendar(title, source = cloud, fields = {}) {
-      const own = isIos ? {} : { name: title, isVisible: true };
+      const own = isIos ? {} : { name: title, isVisible: true, isSynced: true };
       const calendar = {
         id: String(++serial),
         title,
@@ -91,6 +91,7 @@ export function phoneWithCalendars(os) {
           availability: "busy",
           ...stored,
           timeZone: "device",
+          endTimeZone: "device",
           ...given,
           url: undefined,
           status: undefined,
@@ -160,15 +161,15 @@ export function phoneWithCalendars(os) {
       }
       for (const field of ["name", "title", "source", "color", "ownerAccount", "accessLevel"])
         insist(details[field], `Value for field '${field}' is required`);
-      const { title, source, name, isVisible = false } = details;
-      return phone.addCalendar(title, source, { name, isVisible });
+      const { title, source, name, isVisible = false, isSynced = false } = details;
+      return phone.addCalendar(title, source, { name, isVisible, isSynced });
     },
     getEventsAsync(ids, startDate, endDate) {
       insist(ids.length > 0, "getEventsAsync must be called with a non-empty array");
       const from = timeOf(startDate);
       const to = Math.min(timeOf(endDate), isIos ? from + FOUR_YEARS : Infinity);
       const named = phone.calendars.filter(
-        ({ id, isVisible }) => ids.includes(id) && (isIos || isVisible),
+        ({ id, isVisible, isSynced }) => ids.includes(id) && (isIos || (isVisible && isSynced)),
       );
       const searched = isIos && named.length === 0 ? phone.calendars : named;
       return [...phone.events.values()]

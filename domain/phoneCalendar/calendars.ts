@@ -18,7 +18,7 @@ export interface PhoneCalendar {
   title: string;
   account: CalendarAccount;
   isWritable: boolean;
-  /** Android then answers as if it had no events. */
+  /** Unticked, or with its sync off. Android then answers as if it had no events. */
   isHidden: boolean;
 }
 

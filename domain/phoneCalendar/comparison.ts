@@ -9,7 +9,7 @@ import { miniDaysIn } from "../miniDays/miniDays";
 import { shootsIn } from "../shoots/shootList";
 import { isActive } from "../shoots/status";
 import type { Studio } from "../studio";
-import { type Day, dayMonthsAfter, earlierDay } from "../time";
+import { type Day, dayAt, dayMonthsAfter, earlierDay } from "../time";
 import { type CalendarEvent, type FoundEvent, isWholeDays, type WholeDays } from "./calendars";
 import { eventFor, marked, recordIdOf, type Scheduled } from "./events";
 
@@ -74,6 +74,13 @@ function wantedFor(studio: Studio, record: Scheduled, lastDay: Day): CalendarEve
   return takesPlace && record.date <= lastDay ? marked(eventFor(studio, record)) : undefined;
 }
 
+const firstDayOf = ({ when }: CalendarEvent): Day =>
+  isWholeDays(when) ? when.firstDay : dayAt(new Date(when.from));
+
+/** Moved before the days that are read, as by a mistyped year, it would stay there for good. */
+const wouldBeLost = (found: FoundEvent[], wanted: CalendarEvent, firstDay: Day): boolean =>
+  firstDayOf(wanted) < firstDay && found.some((event) => firstDayOf(event) > firstDay);
+
 /** An account's server may tidy the spaces. */
 const sameWords = (a: string, b: string): boolean =>
   a === b || a.replace(/\s/g, "") === b.replace(/\s/g, "");
@@ -113,7 +120,7 @@ export async function correctionsFor(
   agreedWith?: Studio,
 ): Promise<Correction[]> {
   if (SOURCES.every((table) => studio[table] === agreedWith?.[table])) return [];
-  const days = addedDays(today);
+  const [days, { firstDay }] = [addedDays(today), daysToRead(studio, today)];
   const due = [...shootsIn(studio, days), ...miniDaysIn(studio, days), ...daysOffIn(studio, days)];
   const ids = [...own.keys(), ...due.filter(({ id }) => !own.has(id)).map(({ id }) => id)];
 
@@ -122,7 +129,9 @@ export async function correctionsFor(
     if (record ? agreedWith && isUnchanged(record, studio, agreedWith) : !isDeleted(studio, id))
       return undefined;
     const wanted = record && wantedFor(studio, record, days.to);
-    const correction = correctionOf(id, own.get(id) ?? [], wanted);
+    const found = own.get(id) ?? [];
+    const isLost = wanted && wouldBeLost(found, wanted, firstDay);
+    const correction = correctionOf(id, found, isLost ? undefined : wanted);
     return correction.write || correction.remove.length > 0 ? correction : undefined;
   }
   return (

@@ -47,7 +47,7 @@ function calendarOf(calendar: Expo.Calendar): PhoneCalendar {
     title: calendar.title ?? "",
     account,
     isWritable: calendar.allowsModifications,
-    isHidden: calendar.isVisible === false,
+    isHidden: calendar.isVisible === false || calendar.isSynced === false,
   };
 }
 

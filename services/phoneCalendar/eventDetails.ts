@@ -34,7 +34,8 @@ export function queriesFor({ firstDay, lastDay }: WholeDays, isAndroid: boolean)
 function timesOf({ when, zone }: CalendarEvent, isAndroid: boolean): Partial<Event> {
   if (!isWholeDays(when)) {
     const times = { startDate: new Date(when.from), endDate: new Date(when.to) };
-    return zone ? { ...times, timeZone: zone } : times;
+    // Android gives an end without a zone the device's.
+    return zone ? { ...times, timeZone: zone, ...(isAndroid && { endTimeZone: zone }) } : times;
   }
   const [first, next] = [when.firstDay, daysAfter(when.lastDay, 1)];
   if (isAndroid)

@@ -52,7 +52,7 @@ export async function askAboutStrangers(): Promise<void> {
   const agreed = await askToConfirm({
     title: `Remove ${counted(strangers, "unknown event")}?`,
     message:
-      "The Shutterday calendar has events for bookings that are not on this device. If you are about to sign in or restore a backup, leave them, and they will be matched up.",
+      "The Shutterday calendar has events for bookings that are not on this device. If you are about to sign in or restore a backup, leave them, and they will be matched up. Leave them too if someone else keeps their shoots in that calendar.",
     label: "Remove them",
     destroys: true,
     decline: "Leave them",

@@ -159,6 +159,31 @@ for (const os of ["ios", "android"]) {
       assert.deepEqual(shown(), ["Portrait: Mara Lind, 2028-02-01 10:00-11:00"]);
     });
 
+    test("a mistyped year leaves no event behind once it is put right", async () => {
+      const booked = shoot(mara);
+      const { app, shown } = await setUp(booked);
+      await app.change(update(booked, { date: "2017-06-19" }));
+      await app.comeBack();
+      await app.change(update(booked, { date: NEXT_WEEK }));
+      assert.deepEqual(shown(), ["Portrait: Mara Lind, 2027-06-19 10:00-11:00"]);
+    });
+
+    test("a partner's calendar of the same name is not taken for its own", async () => {
+      const { app, phone, own } = await setUp(shoot(mara));
+      const [{ startDate, endDate, notes }] = own();
+      phone.addEvent(phone.addCalendar("Shutterday", phone.calendarNamed("Shutterday").source), {
+        startDate,
+        endDate,
+        notes: `${notes}-theirs`,
+      });
+      phone.calendars.reverse();
+      const before = [...phone.events.values()];
+      await app.keeper.turnOff("leave");
+      await app.turnOn();
+      assert.deepEqual([...phone.events.values()], before);
+      assert.equal(app.keeper.state.getState().strangers, 0);
+    });
+
     test("another device takes over, and the first says so once and writes no more", async () => {
       const booked = shoot(mara);
       const { app, install, shown } = await setUp(booked);
@@ -254,11 +279,21 @@ for (const os of ["ios", "android"]) {
     });
 
     if (os === "android") {
-      test("a hidden calendar, which seems empty, is not filled again", async () => {
-        const { app, phone, own } = await setUp(shoot(mara));
-        phone.calendarNamed("Shutterday").isVisible = false;
-        await app.comeBack();
-        assert.deepEqual([app.told, own().length], [["hidden"], 1]);
+      test("a hidden or unsynced calendar, which seems empty, is not filled again", async () => {
+        for (const setting of ["isVisible", "isSynced"]) {
+          const { app, phone, own } = await setUp(shoot(mara));
+          phone.calendarNamed("Shutterday")[setting] = false;
+          await app.comeBack();
+          assert.deepEqual([app.told, own().length], [["hidden"], 1], setting);
+        }
+      });
+
+      test("a shoot abroad starts and ends in that zone", async () => {
+        const { own } = await setUp(
+          shoot(mara, { coordinates: { latitude: 40.7, longitude: -74 } }),
+        );
+        const [{ timeZone, endTimeZone }] = own();
+        assert.deepEqual([timeZone, endTimeZone], ["America/New_York", "America/New_York"]);
       });
 
       test("on a restored phone, another calendar that has the same number is left alone", async () => {

@@ -140,10 +140,21 @@ export function createCalendarKeeper(
     if (trouble) tell(trouble);
   }
 
+  /** A partner's calendar that is shared into the account has the same name, and other shoots. */
   async function ownCalendarIn(account: CalendarAccount): Promise<PhoneCalendar | undefined> {
-    return (await calendars.list()).find(
+    const named = (await calendars.list()).filter(
       (each) => each.account.id === account.id && each.isWritable && hasOwnName(each),
     );
+    if (named.length < 2) return named[0];
+    const { studio } = planner.state.getState();
+    const weighed = await Promise.all(
+      named.map(async (calendar) => {
+        const own = ownAmong(await calendars.eventsIn([calendar], daysToRead(studio, today())));
+        const strangers = strangersIn(studio, own).length;
+        return { calendar, known: own.size - strangers, strangers };
+      }),
+    );
+    return weighed.sort((a, b) => b.known - a.known || a.strangers - b.strangers)[0]?.calendar;
   }
 
   async function turnOn(account: CalendarAccount): Promise<void> {
