@@ -23,6 +23,10 @@ function timed(span: Span, date: Day, place?: Coordinates): Pick<CalendarEvent, 
   return { when: periodOf(span, clock), zone: clock.zone };
 }
 
+/** As the photographer's own calendar names it. */
+export const ownTitle = (studio: Studio, shoot: Shoot): string =>
+  `${typeOf(studio, shoot).name}: ${clientNameOf(studio, shoot)}`;
+
 /** The link is in the notes too, since only iOS has a field for one. */
 export function eventFor(studio: Studio, record: Scheduled): CalendarEvent {
   const link = SCHEME + PATHS[record.kind] + encodeURIComponent(record.id);
@@ -32,10 +36,7 @@ export function eventFor(studio: Studio, record: Scheduled): CalendarEvent {
     return { title: timeOffTitle(record), location: "", notes: link, link, ...time };
   }
   return {
-    title:
-      record.kind === "shoot"
-        ? `${typeOf(studio, record).name}: ${clientNameOf(studio, record)}`
-        : record.title,
+    title: record.kind === "shoot" ? ownTitle(studio, record) : record.title,
     location: record.location ?? "",
     notes: link,
     link,

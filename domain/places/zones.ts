@@ -51,7 +51,11 @@ export function offsetAt(zone: string, instant: number): number {
 
 type Offsets = (instant: number) => number;
 
-/** `Intl` is too slow on phones to ask for every stamp, and in most weeks no clock changes. */
+const LAST_INSTANT = Date.UTC(9999, 0);
+
+const isOrdinary = (instant: number): boolean => instant >= 0 && instant < LAST_INSTANT;
+
+/** `Intl` is too slow on phones to ask for every record, and in most weeks no clock changes. */
 function rememberedOffsets(zone: string): Offsets {
   const known = new Map<number, number>();
   function atStartOf(unit: number, instant: number): number {
@@ -61,36 +65,42 @@ function rememberedOffsets(zone: string): Offsets {
     return offset;
   }
   return (instant) => {
+    if (!isOrdinary(instant)) return offsetAt(zone, instant);
     const offset = atStartOf(millisecondsInWeek, instant);
     const holds = offset === atStartOf(millisecondsInWeek, instant + millisecondsInWeek);
     return holds ? offset : atStartOf(millisecondsInMinute, instant);
   };
 }
 
-let device: { zone: string; offsets: Offsets } | undefined;
+const offsetsByZone = new Map<string, Offsets>();
 
-export const deviceZone = (): string | undefined => device?.zone;
+function offsetsOf(zone: string): Offsets {
+  let offsets = offsetsByZone.get(zone);
+  if (!offsets) offsetsByZone.set(zone, (offsets = rememberedOffsets(zone)));
+  return offsets;
+}
+
+let device: string | undefined;
+
+export const deviceZone = (): string | undefined => device;
 
 /**
  * Hermes's `Date` keeps the offset that it first read, after a flight too, and applies it to every
  * year. So the device's clock goes by its zone's name, and by `Date` only while it has none.
  */
 export function setDeviceZone(zone: string | undefined): void {
-  if (zone === device?.zone) return;
-  device = zone && isKnownZone(zone) ? { zone, offsets: rememberedOffsets(zone) } : undefined;
+  device = zone && isKnownZone(zone) ? zone : undefined;
 }
-
-const LAST_INSTANT = Date.UTC(9999, 0);
 
 const deviceOffsetAt: Offsets = (instant) =>
   // `Intl` throws for a damaged stamp, where `Date` gives NaN.
-  device && instant >= 0 && instant < LAST_INSTANT
-    ? device.offsets(instant)
+  device && isOrdinary(instant)
+    ? offsetsOf(device)(instant)
     : -new Date(instant).getTimezoneOffset();
 
 /** Milliseconds ahead of UTC, in a zone or else on the device. */
 export const leadAt = (instant: number, zone?: string): number =>
-  (zone ? offsetAt(zone, instant) : deviceOffsetAt(instant)) * millisecondsInMinute;
+  (zone ? offsetsOf(zone)(instant) : deviceOffsetAt(instant)) * millisecondsInMinute;
 
 /**
  * Turns minutes on the clock face into instants, for the day that starts at `midnight` in UTC and the
@@ -107,7 +117,7 @@ export function instantsFrom(midnight: number, zone?: string): (minute: number) 
 }
 
 export function agreesWithDevice(zone: string, instant: number): boolean {
-  return offsetAt(zone, instant) === deviceOffsetAt(instant);
+  return leadAt(instant, zone) === leadAt(instant);
 }
 
 export const isAtSea = (zone: string): boolean => zone.startsWith("Etc/");

@@ -9,7 +9,7 @@ import { client, formats, record, shoot, slots, studioOf } from "@/dev/testing/r
 
 import { setDeviceZone } from "../places/zones";
 import { changeShoot, openShoot } from "../shoots/shootEdits";
-import { clockAtMinute } from "../time";
+import { clockAtMinute, daysAfter } from "../time";
 import { clientCalendar, ownCalendar, wholeCalendar } from "./calendarFile";
 
 const amara = client("Amara Okafor");
@@ -47,6 +47,26 @@ test("a booking with no known zone of its own is written by the device's clock",
       "20270612T180000Z",
       "20270612T230000Z",
     ]);
+});
+
+test("a booking without a place keeps the hour at home in a file sent from a trip", () => {
+  const home = { name: "Stockholm", latitude: 59.33, longitude: 18.07 };
+  const studio = studioOf(record("settings", { id: "settings-home", home }));
+  process.env.TZ = "Pacific/Auckland";
+  const starts = [undefined, coordinates].map(
+    (place) => timesIn(clientCalendar(studio, { ...wedding, coordinates: place }))[0],
+  );
+  assert.deepEqual(starts, ["20270612T180000Z", "20270613T000000Z"]);
+});
+
+test("a year of shoots abroad asks for the zone's offset about once a week", async (context) => {
+  const format = context.mock.getter(Intl.DateTimeFormat.prototype, "format");
+  const shoots = Array.from({ length: 1000 }, (_, n) =>
+    shoot(amara, { coordinates, date: daysAfter("2030-01-01", n % 365) }),
+  );
+  await wholeCalendar(studioOf(amara, ...shoots));
+  const asked = format.mock.callCount();
+  assert.ok(asked > 50 && asked < 120, `${asked} times`);
 });
 
 test("the app's own event keeps its booked times on a device in another zone", async (context) => {

@@ -3,11 +3,21 @@ import ICAL from "ical.js";
 import { sortedBy } from "@/utils/collections";
 import { inSlices } from "@/utils/slices";
 
-import { clientNameOf } from "../clients/clientList";
-import { hoursOf } from "../daysOff";
+import { hoursOf, timeOffTitle } from "../daysOff";
+import { ownTitle } from "../phoneCalendar/events";
 import { clockOf, periodOf } from "../places/clocks";
 import { deviceZone } from "../places/zones";
-import type { Booking, DayOff, Envelope, MiniDay, Shoot, ShootStatus, Slot } from "../records";
+import type {
+  Booking,
+  DayOff,
+  Envelope,
+  MiniDay,
+  SettingRecord,
+  Shoot,
+  ShootStatus,
+  Slot,
+} from "../records";
+import { settingId } from "../settings";
 import { shootsIn } from "../shoots/shootList";
 import { shootTitle, typeOf } from "../shoots/shootTypes";
 import type { Span } from "../shoots/slots";
@@ -36,14 +46,18 @@ const text = (name: string, value: string | undefined): Property[] =>
 
 const inUtc = (instant: number): string => `${new Date(instant).toISOString().slice(0, 19)}Z`;
 
+const homeSetting = (studio: Studio): SettingRecord | undefined =>
+  studio.settings.get(settingId("home"));
+
 /** `named` are the other records that the event's text comes from. */
 function eventFor(
+  studio: Studio,
   record: Envelope,
   part: string,
   properties: Property[],
   named: Envelope[] = [],
 ): string {
-  const changed = Math.max(...[record, ...named].map(timeOf));
+  const changed = Math.max(...[record, homeSetting(studio) ?? record, ...named].map(timeOf));
   const seconds = Math.max(Math.floor((changed - SEQUENCE_EPOCH) / 1000), 0);
   const identity: Property[] = [
     ...text("uid", eventUid(record.id, part)),
@@ -53,12 +67,16 @@ function eventFor(
   return ICAL.stringify(["vevent", [...identity, ...properties], []]);
 }
 
-/** In UTC, since calendars disagree on what a time without a zone means. */
+/**
+ * In UTC, since calendars disagree on what a time without a zone means. With no place it goes by the
+ * clock at home, so that a file sent from a trip gives the same hour.
+ */
 function timesOf(
+  studio: Studio,
   { date, coordinates }: Pick<Booking, "date" | "coordinates">,
   span: Span,
 ): Property[] {
-  const clock = clockOf(coordinates, date);
+  const clock = clockOf(coordinates ?? homeSetting(studio)?.home, date);
   const { from, to } = periodOf(span, clock);
   const times: Property[] = [
     ["dtstart", {}, "date-time", inUtc(from)],
@@ -88,39 +106,38 @@ function timetableOf(slots: (Span & Pick<Slot, "label">)[]): string | undefined 
 /** It has the first slot's id, so that it replaces that slot's event in a calendar that has one. */
 function shootEvent(studio: Studio, shoot: Shoot, title: string, description?: string): string {
   const properties = [
-    ...timesOf(shoot, wholeSpan(shoot.slots)),
+    ...timesOf(studio, shoot, wholeSpan(shoot.slots)),
     ...text("summary", title),
     ...text("location", shoot.location),
     ...text("description", description),
     ...text("status", STATUSES[shoot.status]),
   ];
-  return eventFor(shoot, shoot.slots[0]?.id ?? "", properties, namedBy(studio, shoot));
+  return eventFor(studio, shoot, shoot.slots[0]?.id ?? "", properties, namedBy(studio, shoot));
 }
 
 /** Without the shoot's notes: they are private, and calendars get shared. */
 function ownEvent(studio: Studio, shoot: Shoot): string {
-  const title = `${typeOf(studio, shoot).name}: ${clientNameOf(studio, shoot)}`;
-  return shootEvent(studio, shoot, title, timetableOf(shoot.slots));
+  return shootEvent(studio, shoot, ownTitle(studio, shoot), timetableOf(shoot.slots));
 }
 
-function miniDayEvent(day: MiniDay): string {
-  const times = timesOf(day, wholeSpan(day.slots));
-  return eventFor(day, NO_SHOOT, [
+function miniDayEvent(studio: Studio, day: MiniDay): string {
+  const times = timesOf(studio, day, wholeSpan(day.slots));
+  return eventFor(studio, day, NO_SHOOT, [
     ...times,
     ...text("summary", day.title),
     ...text("location", day.location),
   ]);
 }
 
-function dayOffEvent(dayOff: DayOff): string {
+function dayOffEvent(studio: Studio, dayOff: DayOff): string {
   const hours = hoursOf(dayOff);
   const wholeDays: Property[] = [
     ["dtstart", {}, "date", dayOff.from],
     ["dtend", {}, "date", daysAfter(dayOff.to, 1)],
   ];
-  return eventFor(dayOff, NO_SHOOT, [
-    ...(hours ? timesOf({ date: dayOff.from }, hours) : wholeDays),
-    ...text("summary", dayOff.reason ? `Time off: ${dayOff.reason}` : "Time off"),
+  return eventFor(studio, dayOff, NO_SHOOT, [
+    ...(hours ? timesOf(studio, { date: dayOff.from }, hours) : wholeDays),
+    ...text("summary", timeOffTitle(dayOff)),
   ]);
 }
 
@@ -137,8 +154,12 @@ export async function wholeCalendar(studio: Studio): Promise<string[]> {
     ...(await inSlices(shootsIn(studio), (run) =>
       run.map((shoot) => ownEvent(studio, shoot)).join(""),
     )),
-    ...(await inSlices(studio.miniDay.rows(), (run) => run.map(miniDayEvent).join(""))),
-    ...(await inSlices(studio.dayOff.rows(), (run) => run.map(dayOffEvent).join(""))),
+    ...(await inSlices(studio.miniDay.rows(), (run) =>
+      run.map((day) => miniDayEvent(studio, day)).join(""),
+    )),
+    ...(await inSlices(studio.dayOff.rows(), (run) =>
+      run.map((off) => dayOffEvent(studio, off)).join(""),
+    )),
     CLOSING,
   ];
 }
