@@ -3,7 +3,8 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabRoutes = {
   Today: undefined;
-  Calendar: undefined;
+  /** The id of time off, whose first day opens. */
+  Calendar: { off?: string } | undefined;
   Shoots: undefined;
   Clients: undefined;
   More: undefined;

@@ -2,8 +2,9 @@ import { act, fireEvent, render, screen, userEvent, waitFor } from "@testing-lib
 import { Linking, Platform } from "react-native";
 
 import { Shutterday } from "@/App";
-import { client, enquiry, shoot } from "@/dev/testing/records";
+import { client, enquiry, record, shoot } from "@/dev/testing/records";
 import { update } from "@/domain/edits";
+import { eventFor } from "@/domain/phoneCalendar/events";
 import { bringBack } from "@/domain/sync/versions";
 import { dayAt, daysAfter, instantOf } from "@/domain/time";
 import { presence } from "@/services/sync/presence";
@@ -150,6 +151,14 @@ test("busy times of the picked calendars show on a day, in the editor and on an 
   await act(() => presence.setState({ inFront: false }));
   await comeBack();
   expect(await screen.findByText("You are free")).toBeOnTheScreen();
+});
+
+test("the link in time off's event opens its day", async () => {
+  const off = record("dayOff", { from: later, to: later, reason: "Rome" });
+  await planner.apply(() => [bringBack(off)]);
+  await open(eventFor(currentStudio(), off).link.replace("shutterday://", ""));
+  const day = new RegExp(`^${currentFormats().weekdayAndDay(later)}`);
+  expect(await screen.findByRole("heading", { name: day })).toBeOnTheScreen();
 });
 
 test.each([

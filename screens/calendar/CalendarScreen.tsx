@@ -1,3 +1,4 @@
+import { type RouteProp, useRoute } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -18,6 +19,7 @@ import { useCovered } from "@/hooks/useOverlay";
 import { usePalette } from "@/hooks/usePalette";
 import { useSurroundings } from "@/hooks/useSurroundings";
 import { useTablet, useTwoPanes } from "@/hooks/useWindowShape";
+import type { TabRoutes } from "@/navigation/routes";
 
 /** The page's header, the month's title and weekdays, and the tab bar. */
 const AROUND_THE_WEEKS = 228;
@@ -57,6 +59,14 @@ export function CalendarScreen(): ReactElement {
     setPicked(next);
     setTurnedTo(next && monthContaining(next));
     setSheetOpen(next !== undefined && !twoPanes);
+  }
+
+  const { params } = useRoute<RouteProp<TabRoutes, "Calendar">>();
+  const [followed, setFollowed] = useState<typeof params>();
+  const linked = params?.off ? studio.dayOff.get(params.off) : undefined;
+  if (linked && params !== followed) {
+    setFollowed(params);
+    pick(linked.from);
   }
 
   function headingOf(entry: MonthEntry): string {
