@@ -1,19 +1,22 @@
 import { accountOf } from "@/domain/clients/clientHistory";
 import { clientsMatching, findClients } from "@/domain/clients/clientList";
+import { enquiriesOfClient, listedEnquiries } from "@/domain/enquiries/enquiries";
 import { ATTENTION_KINDS } from "@/domain/followUp/attentionKinds";
 import { editingQueue } from "@/domain/followUp/delivery";
 import { invoicesIn, invoicesMatching, possiblyUnpaid } from "@/domain/invoices/invoiceList";
 import { repeatedInvoices } from "@/domain/invoices/numbers";
 import { pointersTo } from "@/domain/kinds/pointers";
 import { partsOf } from "@/domain/payments/due";
+import { earlierExtras } from "@/domain/payments/extras";
 import { unpaidIn } from "@/domain/payments/unpaid";
+import { startingTypeId } from "@/domain/shoots/proposals";
 import { shootsIn } from "@/domain/shoots/shootList";
 import { shootsMatching } from "@/domain/shoots/shootSearch";
 import { movementsIn } from "@/domain/statistics/cash";
 import { byDayReached, byDaysReached, reachOf } from "@/domain/steps/steps";
 import type { Studio } from "@/domain/studio";
 import { nowAt } from "@/domain/time";
-import { notesMatching } from "@/domain/workspace/notes";
+import { findNotes, notesMatching } from "@/domain/workspace/notes";
 import { findReminders } from "@/domain/workspace/reminders";
 import { dueTodos } from "@/domain/workspace/todos";
 import { giveWay, inSlices, mapInSlices } from "@/utils/slices";
@@ -66,6 +69,11 @@ const FOR_LATER: Rehearsal[] = [
   invoicesIn,
   possiblyUnpaid,
   repeatedInvoices,
+  listedEnquiries,
+  (studio) => enquiriesOfClient(studio, ""),
+  (studio) => findNotes(studio, ""),
+  (studio) => earlierExtras(studio, ""),
+  (studio) => startingTypeId(studio),
   (studio) => readThrough(studio.client.rows(), (run) => clientsMatching(run, ANY_WORD)),
   (studio) => readThrough(studio.shoot.rows(), (run) => shootsMatching(studio, run, ANY_WORD)),
   (studio) => readThrough(studio.note.rows(), (run) => notesMatching(studio, run, ANY_WORD)),
@@ -81,7 +89,7 @@ export async function prepareToday(studio: Studio): Promise<void> {
   await giveWay();
 }
 
-/** Spares Clients, Cash, Invoices and a first search their wait. One step at a time, so that taps get in between. */
+/** Spares the other screens and a first search their wait. One step at a time, so that taps get in between. */
 export async function warmUp(currentStudio: () => Studio): Promise<void> {
   for (const rehearse of FOR_LATER) {
     await new Promise((resolve) => setTimeout(resolve, PAUSE));

@@ -15,8 +15,11 @@ export class LayeredMap<Value> {
   }
 
   values(): Value[] {
-    const all = this.recent.size > 0 ? flattened(this.base, this.recent) : this.base;
-    return Array.from(all.values()).filter((value) => value !== undefined);
+    const { base, recent } = this;
+    const all: (Value | undefined)[] = [];
+    base.forEach((value, key) => all.push(recent.has(key) ? recent.get(key) : value));
+    recent.forEach((value, key) => base.has(key) || all.push(value));
+    return all.filter((value) => value !== undefined);
   }
 
   /** An undefined value removes its key. The changes may be kept, so the caller must leave them be. */

@@ -2,7 +2,7 @@ import { passageFound, termsOf } from "@/utils/search";
 
 import { ownPeopleOf, peopleOfClient } from "../people/people";
 import { nameAndRole } from "../people/peopleInWords";
-import { personFinder } from "../people/personSearch";
+import { likelyOwners, personFinder } from "../people/personSearch";
 import type { Client, Person } from "../records";
 import { shootsOfClient } from "../shoots/shootList";
 import type { Studio } from "../studio";
@@ -25,7 +25,10 @@ export function searchClients(studio: Studio, query: string): Client[] {
   const all = findClients(studio, "");
   if (termsOf(query).length === 0) return all;
   const [direct, personOf] = [new Set(clientsMatching(all, query)), personSearch(studio, query)];
-  return all.filter((client) => direct.has(client) || personOf(client));
+  const likely = new Set(
+    Array.from(likelyOwners(studio, query), (id) => studio.shoot.get(id)?.clientId ?? id),
+  );
+  return all.filter((client) => direct.has(client) || (likely.has(client.id) && personOf(client)));
 }
 
 /** The person or the words of their notes that a search found a client by. */

@@ -7,7 +7,7 @@ import { peopleOf } from "../people/people";
 import { nameAndRole } from "../people/peopleInWords";
 import { FEWEST_DIGITS, likelyOwners, personFinder } from "../people/personSearch";
 import type { Shoot } from "../records";
-import type { Studio } from "../studio";
+import { derivedFrom, type Studio } from "../studio";
 import { typeOf } from "./shootTypes";
 
 const NO_TEXT = searchable([]);
@@ -23,17 +23,18 @@ const textsOnShow = (studio: Studio, shoot: Shoot): Searchable[] => [
   locationText(shoot),
 ];
 
-const textsOf = (studio: Studio, shoot: Shoot): Searchable[] =>
-  textsOnShow(studio, shoot).concat(notesText(shoot));
+const textsIn = derivedFrom(["client", "shootType"], (studio) =>
+  oncePer((shoot: Shoot) => textsOnShow(studio, shoot).concat(notesText(shoot))),
+);
 
 /** By words of their client's name, type, location, notes or a person's name, or by anyone's number. */
 export function shootsMatching(studio: Studio, shoots: Shoot[], query: string): Shoot[] {
   const terms = termsOf(query);
   if (terms.length === 0) return shoots;
   const [findPerson, isTypedNumber] = [personFinder(query), phoneSearch(query, FEWEST_DIGITS)];
-  const owners = likelyOwners(studio, query);
+  const [owners, textsOf] = [likelyOwners(studio, query), textsIn(studio)];
   return shoots.filter((shoot) => {
-    const texts = textsOf(studio, shoot);
+    const texts = textsOf(shoot);
     return (
       matches(terms, ...texts) ||
       isTypedNumber(studio.client.get(shoot.clientId)?.phone) ||
@@ -47,7 +48,7 @@ export function shootsMatching(studio: Studio, shoots: Shoot[], query: string): 
 export function foundInShoot(studio: Studio, shoot: Shoot, query: string): string | undefined {
   const terms = termsOf(query);
   if (terms.length === 0) return undefined;
-  const texts = textsOf(studio, shoot);
+  const texts = textsIn(studio)(shoot);
   if (matches(terms, ...texts))
     return passageFound(terms, shoot.notes, ...textsOnShow(studio, shoot));
   const person = personFinder(query)(peopleOf(studio, shoot), texts);
