@@ -6,13 +6,15 @@ import type { Settings } from "@/domain/records";
 import type { Studio } from "@/domain/studio";
 import type { PlannerState } from "@/store/createPlanner";
 import { currentStudio, planner } from "@/store/planner";
+import { oncePer } from "@/utils/collections";
 import { createPostponer } from "@/utils/postponer";
 
 export function usePlanner<Value>(select: (state: PlannerState) => Value): Value {
   return useStore(planner.state, select);
 }
 
-const inAMoment = createPostponer(600);
+// One for each screen, so that a tap gets in between two that catch up.
+const inAMomentFor = oncePer((_screen: object) => createPostponer(600));
 
 /** A covered screen follows a moment later, or as it is uncovered, so that no save waits for it. */
 export function useStudio(): Studio {
@@ -20,7 +22,7 @@ export function useStudio(): Studio {
   function watch(onChange: () => void): () => void {
     const stops = [
       planner.state.subscribe(() =>
-        screen?.isFocused() === false ? inAMoment(onChange) : onChange(),
+        screen?.isFocused() === false ? inAMomentFor(screen)(onChange) : onChange(),
       ),
       screen?.addListener("focus", onChange),
     ];
