@@ -20,7 +20,8 @@ export type MenuActions = (MenuAction | false | undefined)[];
 
 interface ActionsMenuProps {
   label: string;
-  actions: MenuActions;
+  /** As a function, they are worked out only once the menu opens. */
+  actions: MenuActions | (() => MenuActions);
   renderButton(action: ButtonAction): ReactElement;
 }
 
@@ -61,7 +62,7 @@ function OpenMenu({ label, actions, onClose }: OpenMenuProps): ReactElement {
       >
         <View role="region" aria-label="Menu">
           <View role="menu" aria-label={label}>
-            {actions.map((action) => action && item(action))}
+            {(Array.isArray(actions) ? actions : actions()).map((action) => action && item(action))}
           </View>
         </View>
       </Menu>

@@ -22,12 +22,18 @@ interface RowProps extends StackProps {
 }
 
 /** Children side by side. */
-export function Row({ gap = "sm", wrap, apart, style, ...rest }: RowProps): ReactElement {
+export function Row({ gap = "sm", fill, wrap, apart, style, ...rest }: RowProps): ReactElement {
   return (
-    <Stack
+    <View
       {...rest}
-      gap={gap}
-      style={[styles.inline, wrap && styles.wrap, apart && styles.apart, style]}
+      style={[
+        gaps[gap],
+        fill && styles.fill,
+        styles.inline,
+        wrap && styles.wrap,
+        apart && styles.apart,
+        style,
+      ]}
     />
   );
 }

@@ -19,16 +19,17 @@ interface FamilyMenuProps {
 }
 
 export function FamilyMenu({ day, shoot, name }: FamilyMenuProps): ReactElement {
-  const canSwap = familiesToSwapWith(useStudio(), day, shoot).length > 0;
+  const studio = useStudio();
+  const canSwap = (): boolean => familiesToSwapWith(studio, day, shoot).length > 0;
   const [sheet, setSheet] = useState<"move" | "swap">();
   const close = (): void => setSheet(undefined);
   return (
     <>
       <ActionsMenu
         label={`Actions for ${name}`}
-        actions={[
+        actions={() => [
           { label: "Move", icon: "arrow-forward", onPress: () => setSheet("move") },
-          canSwap && { label: "Swap", icon: "swap-vertical", onPress: () => setSheet("swap") },
+          canSwap() && { label: "Swap", icon: "swap-vertical", onPress: () => setSheet("swap") },
           isLeftBehind(day, shoot) && {
             label: "Keep as private shoot",
             icon: "person",

@@ -15,6 +15,7 @@ import { useFormats } from "@/hooks/useFormats";
 import { usePageEditor } from "@/hooks/usePageEditor";
 import { useSetting, useStudio } from "@/hooks/usePlanner";
 
+import { BelowTheFold } from "../BelowTheFold";
 import { ChoiceField } from "../form/ChoiceField";
 import { DayField } from "../form/DayField";
 import { MoneyField } from "../form/MoneyField";
@@ -128,8 +129,10 @@ export function ShootEditor({
         choices={statuses}
         labels={stored && isPostponed(studio, stored) ? { cancelled: "Postponed" } : undefined}
       />
-      <TextField control={control} name="notes" label="Notes" multiline />
-      <ChecklistField form={form} isNew={isNew} />
+      <BelowTheFold>
+        <TextField control={control} name="notes" label="Notes" multiline />
+        <ChecklistField form={form} isNew={isNew} />
+      </BelowTheFold>
     </FormPage>
   );
 }

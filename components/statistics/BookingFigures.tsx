@@ -9,6 +9,7 @@ import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import { counted } from "@/utils/text";
 
+import { BelowTheFold } from "../BelowTheFold";
 import { FigureTile, TilePair } from "../FigureTile";
 import { RowCard } from "../FlatCard";
 import { IconRow } from "../IconRow";
@@ -51,9 +52,11 @@ export function BookingFigures({ period }: { period: Period }): ReactElement {
         </RowCard>
       )}
       <ColumnChart subject="Booked" chart={chart} />
-      <Breakdown title="By shoot type" shares={byType} thing="shoot" />
-      <Breakdown title="By shoot status" shares={byStatus} thing="shoot" />
-      <SourceFigures period={period} />
+      <BelowTheFold>
+        <Breakdown title="By shoot type" shares={byType} thing="shoot" />
+        <Breakdown title="By shoot status" shares={byStatus} thing="shoot" />
+        <SourceFigures period={period} />
+      </BelowTheFold>
       {totals.count === 0 && (
         <NothingHere
           compact

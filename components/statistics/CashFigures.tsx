@@ -9,6 +9,7 @@ import { useStudio } from "@/hooks/usePlanner";
 import { exportCash } from "@/store/spreadsheetActions";
 import { capitalised, dotted, onLines } from "@/utils/text";
 
+import { BelowTheFold } from "../BelowTheFold";
 import { FigureTile, TilePair } from "../FigureTile";
 import { rowStyle } from "../IconRow";
 import { PillButton } from "../PillButton";
@@ -82,7 +83,9 @@ export function CashFigures({ period }: { period: Period }): ReactElement {
           <MonthRow key={month.month} {...month} compares={compares} taxName={taxName} />
         ))}
       </RowSection>
-      <Breakdown title="Expenses by category" shares={byCategory} thing="expense" />
+      <BelowTheFold>
+        <Breakdown title="Expenses by category" shares={byCategory} thing="expense" />
+      </BelowTheFold>
     </>
   );
 }

@@ -34,3 +34,6 @@ jest.mock("react-native-worklets", () => ({
   ...jest.requireActual("react-native-worklets"),
   getUIRuntimeHolder: () => ({}),
 }));
+
+// Nothing is laid out here, so every view counts as in sight.
+require("react-native").View.prototype.getBoundingClientRect = () => ({ top: 0 });

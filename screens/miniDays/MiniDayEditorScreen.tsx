@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
+import { BelowTheFold } from "@/components/BelowTheFold";
 import { DayField } from "@/components/form/DayField";
 import { TextField } from "@/components/form/TextField";
 import { FormPage } from "@/components/page/FormPage";
@@ -76,8 +77,10 @@ export function MiniDayEditorScreen({
       <ClashWarning form={booking} id={id} miniDayId={id} />
       <PlaceFields form={booking} />
       <PriceFields control={control} label="Price a slot" tax={tax} />
-      <SlotFields form={booking} seriesMinutes={listed?.minutes} />
-      <BookingLight form={booking} />
+      <BelowTheFold>
+        <SlotFields form={booking} seriesMinutes={listed?.minutes} />
+        <BookingLight form={booking} />
+      </BelowTheFold>
     </FormPage>
   );
 }

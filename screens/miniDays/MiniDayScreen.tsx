@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { BelowTheFold } from "@/components/BelowTheFold";
 import { WaitingList } from "@/components/enquiries/WaitingList";
 import { FigureTile, TilePair } from "@/components/FigureTile";
 import { RowCard } from "@/components/FlatCard";
@@ -61,23 +62,25 @@ export function MiniDayScreen({ navigation, route }: RouteProps<"MiniDay">): Rea
       <WaitingList day={day}>
         <MiniSlots day={day} />
       </WaitingList>
-      <TilePair>
-        <FigureTile label="Booked" figure={bookedInWords(studio, day)} />
-        <FigureTile
-          label="Received"
-          figure={formats.money(received)}
-          note={remaining > 0 ? `${formats.money(remaining)} to come` : undefined}
-        />
-      </TilePair>
-      <RowCard>
-        <PlaceRow booking={day} />
-        <IconRow
-          icon="pricetag"
-          title={`${formats.money(toHundredths(day.price))} a slot`}
-          detail={dotted(typeOf(studio, day).name, day.package?.name)}
-        />
-      </RowCard>
-      <EarlierVersionsLink id={id} />
+      <BelowTheFold>
+        <TilePair>
+          <FigureTile label="Booked" figure={bookedInWords(studio, day)} />
+          <FigureTile
+            label="Received"
+            figure={formats.money(received)}
+            note={remaining > 0 ? `${formats.money(remaining)} to come` : undefined}
+          />
+        </TilePair>
+        <RowCard>
+          <PlaceRow booking={day} />
+          <IconRow
+            icon="pricetag"
+            title={`${formats.money(toHundredths(day.price))} a slot`}
+            detail={dotted(typeOf(studio, day).name, day.package?.name)}
+          />
+        </RowCard>
+        <EarlierVersionsLink id={id} />
+      </BelowTheFold>
     </ScrollPage>
   );
 }
