@@ -29,7 +29,7 @@ import { newShootForm } from "../shoots/shootForm";
 import { restoreDeleted } from "../trash";
 import { availabilityOn } from "./availability";
 import { enquiriesOfClient, listedEnquiries, openEnquiries, openEnquiriesOn } from "./enquiries";
-import { askedInWords, followUpInWords } from "./enquiriesInWords";
+import { askedInWords, enquiryInWords, followUpInWords } from "./enquiriesInWords";
 import { enquiryToShootForm } from "./enquiryBooking";
 import { closeAsLost, reopen } from "./enquiryEdits";
 import {
@@ -172,6 +172,17 @@ test("a shoot that reaches its day some other way answers it, until it is reopen
   assert.deepEqual(openIds(device), []);
   await device.apply(reopen(asked));
   assert.deepEqual(openIds(device), [asked.id]);
+});
+
+test("a booked one is listed with its shoot's date, whatever was asked for", () => {
+  const booked = shoot(lena, { date: "2027-10-09", typeId: WEDDING });
+  for (const date of [DAY, undefined]) {
+    const closed = { ...asked, date, outcome: "booked", shootId: booked.id };
+    assert.equal(
+      enquiryInWords(closed, around(studioOf(lena, booked, closed))),
+      "Wedding · 9 Oct 2027",
+    );
+  }
 });
 
 const moveAway =
