@@ -118,7 +118,11 @@ const reachesFar = ({ kind }: Envelope): boolean =>
 /** The others that a new version can bring onto Today, such as the shoot that a payment has left. */
 function stirredBy(record: Envelope, before: Studio, after: Studio): KnownRecord[] {
   const earlier = isKnownKind(record.kind) && before[record.kind].get(record.id);
-  const enquiries = sourcesOf(after, record, ({ from }) => from === "enquiry");
+  // A shoot may have answered an enquiry of its client's that doesn't point to it.
+  const asker = after.client.get(before.shoot.get(record.id)?.clientId);
+  const enquiries = (asker ? [record, asker] : [record]).flatMap((each) =>
+    sourcesOf(after, each, ({ from }) => from === "enquiry"),
+  );
   const day = after.shoot.get(record.id)?.date;
   const near = day
     ? shootsIn(after, { from: daysAfter(day, -CLASH_DAYS), to: daysAfter(day, CLASH_DAYS) })

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { deviceWith } from "@/dev/testing/device";
-import { client, payment, shoot, TODAY } from "@/dev/testing/records";
+import { client, enquiry, payment, shoot, TODAY } from "@/dev/testing/records";
 import { openSqlite } from "@/dev/testing/sqlite";
 import { adopt, remove, update } from "@/domain/edits";
 import { setSetting } from "@/domain/settings";
@@ -10,6 +10,7 @@ import { daysAfter } from "@/domain/time";
 import { createSqliteStorage } from "@/services/storage/sqliteStorage";
 
 import { createPlanner } from "./createPlanner";
+import { readLaunchCache } from "./launchCache";
 
 const [mara, eva] = [client("Mara Lind"), client("Eva Berg")];
 const booked = shoot(mara);
@@ -166,4 +167,14 @@ test("a cache that can't be read is passed over", async () => {
     writeMetadata({ [`digest record "${booked.id}"`]: "garbled" }),
   );
   assert.equal(await launch(device), undefined);
+});
+
+test("an enquiry that opens again as its shoot is deleted is in the cache at once", async () => {
+  const date = daysAfter(TODAY, -60);
+  const answer = shoot(eva, { date, status: "completed" });
+  const device = await deviceWith([mara, eva, booked, answer, enquiry(eva, { date })]);
+  await device.renewLaunchCache();
+  await device.apply(() => [remove(answer)]);
+  const { records } = await readLaunchCache(device.services.storage, TODAY);
+  assert.ok([...records.values()].some(({ kind }) => kind === "enquiry"));
 });
