@@ -134,12 +134,24 @@ function ledger({ heading, entries, sum }: Ledger, { money }: Formats): Markup {
   </section>`;
 }
 
+/** The closing words stay with the last figures, so that they get no page of their own. */
+function ending(content: ClientDocument, formats: Formats): Markup {
+  const sums = sumTable(content.sums, formats);
+  const ledgers = content.ledgers.filter(({ entries }) => entries.length > 0);
+  const closing = content.closing.filter(({ lead, text }) => lead || text).map(passage);
+  if (ledgers.length === 0) return html`<div class="ending">${sums} ${closing}</div>`;
+  return html`${sums}
+    <div class="ending">
+      <div class="columns">${ledgers.map((each) => ledger(each, formats))}</div>
+      ${closing}
+    </div>`;
+}
+
 /** The document as a page to print. Whatever it says stays text. */
 export function layOut(content: ClientDocument, appFormats: Formats, paper: Paper): string {
   const { title, references, sender, recipient, subject, balance } = content;
   // Every amount has its decimals, so that columns line up.
   const formats = { ...appFormats, money: appFormats.exactMoney };
-  const ledgers = content.ledgers.filter(({ entries }) => entries.length > 0);
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -171,10 +183,7 @@ export function layOut(content: ClientDocument, appFormats: Formats, paper: Pape
         }
         ${content.timetable && timetable(content.timetable)}
         ${content.choices && choiceList(content.choices, formats)}
-        ${content.lines.length > 0 && lineTable(content.lines, formats)}
-        ${sumTable(content.sums, formats)}
-        <div class="columns">${ledgers.map((each) => ledger(each, formats))}</div>
-        ${content.closing.filter(({ lead, text }) => lead || text).map(passage)}
+        ${content.lines.length > 0 && lineTable(content.lines, formats)} ${ending(content, formats)}
       </body>
     </html>`.text;
 }

@@ -64,6 +64,7 @@ export const styleFor = (paper: Paper): Markup =>
     }
     section,
     tr,
+    .ending,
     .sums {
       break-inside: avoid;
     }
@@ -155,7 +156,6 @@ export const styleFor = (paper: Paper): Markup =>
     .sums {
       width: calc(50% - 14pt);
       margin: 5pt 0 0 auto;
-      break-before: avoid;
     }
     .sums td {
       padding-block: 1.5pt;
