@@ -39,7 +39,7 @@ export function sampleClients({ all, day }: SampleKit): Envelope[] {
       "client",
       CLIENTS.map((name, number) => ({
         name,
-        phone: `+1 202 555 01${10 + number * 7}`,
+        phone: `+1 202 555 01${10 + ((number * 7) % 90)}`,
         email: `${name.split(" ").at(-1)?.toLowerCase()}@example.com`,
         ...DETAILS[number],
       })),
