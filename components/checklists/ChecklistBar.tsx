@@ -3,7 +3,10 @@ import { type ReactElement, useState } from "react";
 import { renameChecklist } from "@/domain/checklists/attachments";
 import { remove } from "@/domain/edits";
 import type { ShootChecklist } from "@/domain/records";
+import { dayAndClient } from "@/domain/shoots/shootList";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useFormats } from "@/hooks/useFormats";
+import { useStudio } from "@/hooks/usePlanner";
 import { commit, perform } from "@/store/perform";
 import { capitalised } from "@/utils/text";
 
@@ -18,6 +21,8 @@ interface ChecklistBarProps {
 
 export function ChecklistBar({ list, thing }: ChecklistBarProps): ReactElement {
   const navigation = useAppNavigation();
+  const [studio, formats] = [useStudio(), useFormats()];
+  const shoot = studio.shoot.get(list.shootId);
   const [renaming, setRenaming] = useState(false);
 
   async function deleteList(): Promise<void> {
@@ -26,7 +31,7 @@ export function ChecklistBar({ list, thing }: ChecklistBarProps): ReactElement {
 
   return (
     <>
-      <TopBar title={list.title}>
+      <TopBar title={list.title} subtitle={shoot && dayAndClient(studio, shoot, formats)}>
         <EditAndMore
           onEdit={() => navigation.navigate("EditShootChecklist", { id: list.id })}
           actions={[

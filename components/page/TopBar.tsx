@@ -7,22 +7,24 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { LargeText } from "../LargeText";
 import { RoundButton } from "../RoundButton";
 import { Row } from "../Stack";
-import { Txt } from "../Txt";
+import { Caption, Txt } from "../Txt";
 
 /** So many letters leave room for two buttons on either side, on the smallest phone. */
 const SHORT_TITLE = 10;
 
 interface TopBarProps {
   title: string;
+  /** Whose page it is, where the title doesn't say. */
+  subtitle?: string;
   /** An editor is closed, where other pages are left by going back. */
   closes?: boolean;
   /** The button at the right. */
   children?: ReactNode;
 }
 
-export function TopBar({ title, closes, children }: TopBarProps): ReactElement {
+export function TopBar({ title, subtitle, closes, children }: TopBarProps): ReactElement {
   const navigation = useAppNavigation();
-  const isCentred = !use(LargeText) && title.length <= SHORT_TITLE;
+  const isCentred = !use(LargeText) && !subtitle && title.length <= SHORT_TITLE;
   const side = [styles.side, isCentred && styles.equal];
   return (
     <Row style={styles.bar}>
@@ -35,16 +37,22 @@ export function TopBar({ title, closes, children }: TopBarProps): ReactElement {
           />
         </View>
       </View>
-      <Txt
-        role="heading"
-        variant="subheading"
-        centered
-        numberOfLines={1}
-        maxFontSizeMultiplier={TIGHT_SCALE}
-        style={styles.title}
-      >
-        {title}
-      </Txt>
+      <View style={styles.title}>
+        <Txt
+          role="heading"
+          variant="subheading"
+          centered
+          numberOfLines={1}
+          maxFontSizeMultiplier={TIGHT_SCALE}
+        >
+          {title}
+        </Txt>
+        {subtitle ? (
+          <Caption centered numberOfLines={1} maxFontSizeMultiplier={TIGHT_SCALE}>
+            {subtitle}
+          </Caption>
+        ) : null}
+      </View>
       <View style={[side, styles.right]}>{children}</View>
     </Row>
   );

@@ -1,5 +1,5 @@
 import { ordering } from "@/utils/indexes";
-import { capitalised } from "@/utils/text";
+import { capitalised, dotted } from "@/utils/text";
 
 import { clientNameOf } from "../clients/clientList";
 import { shownStatusOf } from "../enquiries/postponed";
@@ -64,6 +64,10 @@ export function shootInWords(
   const mark = isActive(shoot) ? "" : `${capitalised(shownStatusOf(studio, shoot))}: `;
   return `${mark}${clientNameOf(studio, shoot)}, ${formats.shortDay(shoot.date)}`;
 }
+
+/** For one line in a bar: the date leads, since a long name is cut off. */
+export const dayAndClient = (studio: Studio, shoot: Shoot, formats: Formats): string =>
+  dotted(formats.shortDay(shoot.date), clientNameOf(studio, shoot));
 
 function shootsUnder(studio: Studio, filter: ShootFilter, now: Now): Shoot[] {
   if (filter === "all") return shootsIn(studio).reverse();

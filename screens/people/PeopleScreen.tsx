@@ -11,11 +11,13 @@ import { Row } from "@/components/Stack";
 import { ownPeopleOf, peopleOfClient } from "@/domain/people/people";
 import { roleAndAge } from "@/domain/people/peopleInWords";
 import type { Person } from "@/domain/records";
+import { dayAndClient } from "@/domain/shoots/shootList";
+import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 
 export function PeopleScreen({ navigation, route }: RouteProps<"People">): ReactElement {
-  const studio = useStudio();
+  const [studio, formats] = [useStudio(), useFormats()];
   const [editing, setEditing] = useState<{ opened?: Person }>();
   const shoot = studio.shoot.get(route.params.id);
   if (!shoot) return <GonePage thing="shoot" />;
@@ -31,7 +33,7 @@ export function PeopleScreen({ navigation, route }: RouteProps<"People">): React
   );
 
   return (
-    <ScrollPage header={<TopBar title="People" />}>
+    <ScrollPage header={<TopBar title="People" subtitle={dayAndClient(studio, shoot, formats)} />}>
       <RowSection title="Client">
         {client && (
           <PersonRow

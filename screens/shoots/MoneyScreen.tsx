@@ -18,12 +18,14 @@ import { RowSection } from "@/components/Section";
 import { invoicesOf } from "@/domain/invoices/invoices";
 import { balanceOf, paymentsOf } from "@/domain/payments/balance";
 import { removeAllInstalments } from "@/domain/payments/instalments";
+import { dayAndClient } from "@/domain/shoots/shootList";
+import { useFormats } from "@/hooks/useFormats";
 import { useSetting, useStudio } from "@/hooks/usePlanner";
 import type { RouteProps } from "@/navigation/routes";
 import { perform } from "@/store/perform";
 
 export function MoneyScreen({ navigation, route }: RouteProps<"Money">): ReactElement {
-  const studio = useStudio();
+  const [studio, formats] = [useStudio(), useFormats()];
   const usualTax = useSetting("tax");
   const [sheet, setSheet] = useState<"refund" | "terms" | "tax">();
   const close = (): void => setSheet(undefined);
@@ -34,7 +36,7 @@ export function MoneyScreen({ navigation, route }: RouteProps<"Money">): ReactEl
   return (
     <ScrollPage
       header={
-        <TopBar title="Money">
+        <TopBar title="Money" subtitle={dayAndClient(studio, shoot, formats)}>
           <MoreActions
             actions={[
               balance.paidAmount > 0 && {
