@@ -66,7 +66,7 @@ test("a wedding is booked, moved, overdue, paid and delivered, and each report h
 
   await app.goTo("Statistics");
   await expect(app.group("Booked revenue")).toContainText("£3,000");
-  await app.choice("Cash").click();
+  await app.tap("Cash");
   await expect(app.group("June 2027")).toContainText("£2,000 in · £200 out");
   expect(await app.download("Export CSV")).toMatch(/06-06,Payment,2000,.*06-06,Expense,-200,/s);
   await app.tapAll(...Array(6).fill("Previous period"));
@@ -130,7 +130,7 @@ test("a package is discounted, paid in parts, added to and partly refunded, and 
   await app.choice("Year").click();
   await expect(app.group("Booked revenue")).toContainText("£3,500");
   await expect(app.group("Remaining")).toHaveText("Remaining£0");
-  await app.choice("Cash").click();
+  await app.tap("Cash");
   await expect(app.group("January 2027")).toContainText("£800 in");
   await expect(app.group("March 2027")).toContainText("£2,200 in");
   await expect(app.group("November 2027")).toContainText("£600 in · £100 out");

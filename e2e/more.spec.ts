@@ -54,7 +54,8 @@ test("a reminder is shown once saved, whatever the filter, the search or the lis
 
 test("an expense added under last year is shown, in its own year", async ({ app }) => {
   await app.open("/statistics");
-  for (const name of ["Cash", "Year"]) await app.choice(name).click();
+  await app.tap("Cash");
+  await app.choice("Year").click();
   await app.tap("Previous period");
   await app.tap("Add expense");
   await app.type({ Amount: "40", Category: "Props" });
@@ -70,7 +71,7 @@ test("an expense takes three taps from More, and Cash tells the tax apart", asyn
   await app.type({ Amount: "40" });
   await app.choice("Travel").click();
   await app.tapAll("Save", "Statistics");
-  await app.choice("Cash").click();
+  await app.tap("Cash");
   await expect(app.group("VAT received")).toContainText("£50");
   await expect(app.group("Net less VAT")).toContainText("£210");
   await expect(app.group("June 2027")).toContainText("£300 in · £40 out · £50 VAT");

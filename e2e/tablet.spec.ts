@@ -76,7 +76,7 @@ test("Cash opens a payment's shoot beside its figures", async ({ app }) => {
   const [, , forMara, forZoe] = records;
   const paid = [payment(forMara, 200), payment(forZoe, 50, { date: "2027-06-01" })];
   await app.open("/statistics", [...records, ...paid]);
-  await app.choice("Cash").click();
+  await app.tap("Cash");
   await expect(app.group("Remaining balance")).toContainText("£600");
   await app.tap("Zoë Hart, Tuesday 1 June 2027, Payment, £50");
   await expect(app.group("Remaining balance")).toContainText("£300");

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 
-import { ChipGroup, ChoiceChip } from "@/components/ChoiceChip";
+import { LinkButton } from "@/components/LinkButton";
 import { ListPage } from "@/components/page/ListPage";
 import { TopBar } from "@/components/page/TopBar";
 import { BesideShoot } from "@/components/shoots/BesideShoot";
@@ -44,26 +44,21 @@ export function StatisticsScreen(): ReactElement {
     selection.clear();
   }
 
-  function changeView(toCash: boolean): void {
-    setShowsCash(toCash);
+  function changeView(): void {
+    setShowsCash(!showsCash);
     selection.clear();
   }
 
   return (
     <BesideShoot shootId={selection.paneId}>
       <ListPage<Shoot | Movement>
-        header={<TopBar title="Statistics" />}
+        header={
+          <TopBar title={showsCash ? "Cash" : "Statistics"}>
+            <LinkButton tight label={showsCash ? "Bookings" : "Cash"} onPress={changeView} />
+          </TopBar>
+        }
         intro={
           <>
-            <ChipGroup label="View">
-              <ChoiceChip
-                filter
-                label="Bookings"
-                chosen={!showsCash}
-                onPress={() => changeView(false)}
-              />
-              <ChoiceChip filter label="Cash" chosen={showsCash} onPress={() => changeView(true)} />
-            </ChipGroup>
             <PeriodPicker period={period} onChange={changePeriod} />
             {!periodProblem(period) && <Figures period={period} />}
           </>
