@@ -13,12 +13,10 @@ const USUAL_DELAYS = [10, 15, 20, 30].map((minutes) => ({
 }));
 
 /** How late the day is running. `delayRule` checks it, and `readMinutes` reads it. */
-export function DelayField<Form extends FieldValues>(
-  field: Omit<FieldProps<Form>, "label">,
-): ReactElement {
+export function DelayField<Form extends FieldValues>(field: FieldProps<Form>): ReactElement {
   return (
     <>
-      <TextField {...field} label="Minutes late" inputMode="numeric" />
+      <TextField {...field} inputMode="numeric" />
       <Suggestions {...field} label="Usual delays" suggestions={USUAL_DELAYS} />
     </>
   );

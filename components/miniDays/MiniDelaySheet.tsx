@@ -37,7 +37,7 @@ export function MiniDelaySheet({ day, onClose }: { day: MiniDay; onClose(): void
   const { field: from } = useController({ control, name: "from" });
   return (
     <FormSheet title="Running late" saveLabel="See who moves" editor={editor} onClose={onClose}>
-      <DelayField control={control} name="minutes" />
+      <DelayField control={control} name="minutes" label="Minutes late" />
       <Labelled label="Starting with">
         <ChipGroup label="Starting with">
           {[...new Set(waiting.map(({ slot }) => slot.start))].map((start) => (

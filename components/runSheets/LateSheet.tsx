@@ -5,6 +5,7 @@ import { Refusal } from "@/domain/edits";
 import { readMinutes } from "@/domain/inputRules";
 import {
   delayFormSchema,
+  delayInWords,
   momentsBefore,
   shiftRows,
   squeezeWarning,
@@ -65,6 +66,7 @@ function LimitRow({ title, detail, warning, chosen, onPress }: LimitRowProps): R
 export function LateSheet({ list, shoot, onClose }: RunSheet & { onClose(): void }): ReactElement {
   const formats = useFormats();
   const now = useNow();
+  const words = delayInWords(shoot, now);
   const editor = useEditor({
     schema: delayFormSchema,
     initial: { minutes: String(USUAL_DELAY), fixedId: "" },
@@ -92,8 +94,8 @@ export function LateSheet({ list, shoot, onClose }: RunSheet & { onClose(): void
   }
 
   return (
-    <FormSheet title="Running late" saveLabel="Move times" editor={editor} onClose={onClose}>
-      <DelayField control={control} name="minutes" />
+    <FormSheet title={words.action} saveLabel="Move times" editor={editor} onClose={onClose}>
+      <DelayField control={control} name="minutes" label={words.minutes} />
       <Labelled label="Move times until">
         <RowCard>
           <LimitRow

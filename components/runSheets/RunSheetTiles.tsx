@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 
-import { stillToCome } from "@/domain/runSheets/delays";
+import { delayInWords, stillToCome } from "@/domain/runSheets/delays";
 import type { RunSheet } from "@/domain/runSheets/rows";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useNow } from "@/hooks/useClock";
@@ -13,7 +13,8 @@ export function RunSheetTiles({ list, shoot }: RunSheet): ReactElement {
   const navigation = useAppNavigation();
   const [sheet, setSheet] = useState<"late" | "share">();
   const close = (): void => setSheet(undefined);
-  const canRunLate = stillToCome(list, shoot, useNow(), USUAL_DELAY).length > 0;
+  const now = useNow();
+  const canMove = stillToCome(list, shoot, now, USUAL_DELAY).length > 0;
   return (
     <>
       <ActionTiles
@@ -23,7 +24,11 @@ export function RunSheetTiles({ list, shoot }: RunSheet): ReactElement {
             icon: "people",
             onPress: () => navigation.navigate("People", { id: shoot.id }),
           },
-          { label: "Running late", icon: "time", onPress: canRunLate && (() => setSheet("late")) },
+          {
+            label: delayInWords(shoot, now).action,
+            icon: "time",
+            onPress: canMove && (() => setSheet("late")),
+          },
           { label: "Share", icon: "share", onPress: () => setSheet("share") },
         ]}
       />

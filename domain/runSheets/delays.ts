@@ -22,6 +22,12 @@ export const delayFormSchema: ObjectSchema<DelayForm> = object({
   fixedId: string().defined(),
 });
 
+/** Nobody is late before the shoot's day. */
+export const delayInWords = (shoot: Shoot, now: Now): { action: string; minutes: string } =>
+  minuteAtShoot(shoot, now) < 0
+    ? { action: "Move later", minutes: "Minutes later" }
+    : { action: "Running late", minutes: "Minutes late" };
+
 /** Twenty minutes late, a row of ten minutes ago has not begun, unless a tick says that it has. */
 export function stillToCome(list: ShootChecklist, shoot: Shoot, now: Now, delay: number): Moment[] {
   if (!isStillToDo(shoot)) return [];

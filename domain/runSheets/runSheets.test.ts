@@ -28,6 +28,7 @@ import { merge } from "../sync/merge";
 import { briefingOf } from "../today/briefing";
 import { todayPlanOf } from "../today/todayPlan";
 import {
+  delayInWords,
   minutesMoved,
   momentsBefore,
   shiftedCopy,
@@ -279,4 +280,12 @@ test("what is shared has no step from before or after the day", () => {
     assert.match(sent, /Tip the band/);
     assert.doesNotMatch(sent, /Chase|Sell/);
   }
+});
+
+test("a sheet is moved later until the shoot's day, and from then on runs late", () => {
+  const moments = [at("22:00", "2027-06-11"), at("08:00"), at("00:10", TOMORROW)];
+  assert.deepEqual(
+    moments.map((now) => delayInWords(wedding, now).action),
+    ["Move later", "Running late", "Running late"],
+  );
 });
