@@ -25,7 +25,7 @@ test("a company's job is invoiced, goes overdue, and is credited and reissued to
   await app.type({ "Studio name": "Linden Light", "Tax number": "GB123456789" });
   await app.tap("Save");
   await app.type({ Address: "Pier 4", "Their reference": "PO 7731" });
-  await app.choice("In so many days").click();
+  await app.choice("Days from today").click();
   await expect(app.group("To pay")).toHaveText("To pay£173.40Due on 12 July 2027.");
   await app.tap("Issue invoice");
   const first = await pdf();

@@ -13,7 +13,7 @@ import { TextField } from "../form/TextField";
 import { IconRow } from "../IconRow";
 import { FirstNumberField } from "./FirstNumberField";
 
-const TERM_LABELS = { plan: "By the plan", days: "In so many days" };
+const TERM_LABELS = { plan: "By the plan", days: "Days from today" };
 
 export function InvoiceFields({ control }: { control: Control<InvoiceForm> }): ReactElement {
   const navigation = useAppNavigation();

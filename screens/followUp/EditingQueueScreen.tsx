@@ -34,7 +34,7 @@ export function EditingQueueScreen({ navigation }: RouteProps<"EditingQueue">): 
         <NothingHere
           icon="images"
           title="Nothing to deliver"
-          sentence="A completed shoot waits here if it, or its type, has a turnaround."
+          sentence="Completed shoots with a turnaround wait here."
           action={{ label: "Set turnarounds", onPress: () => navigation.navigate("PriceList") }}
         />
       }
