@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     gap: space.xs + 2,
     minHeight: size.target,
     minWidth: size.target,
+    paddingVertical: space.sm,
     maxWidth: "100%",
   },
   label: { flexShrink: 1 },

@@ -2,7 +2,7 @@ import { type ReactElement, use } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { Button } from "react-native-paper";
 
-import { lettering, radius, size, space } from "@/constants/theme";
+import { lettering, radius, size, space, TIGHT_SCALE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { guardedPress } from "@/utils/doubleTap";
 
@@ -27,6 +27,8 @@ interface PillButtonProps extends ButtonAction {
   /** Shares a row's width with one other pill. */
   grow?: boolean;
   disabled?: boolean;
+  /** One of several that stay in sight, where large text must leave room for what scrolls. */
+  tight?: boolean;
 }
 
 export function PillButton({
@@ -37,6 +39,7 @@ export function PillButton({
   icon,
   grow,
   disabled,
+  tight,
 }: PillButtonProps): ReactElement {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
@@ -56,7 +59,12 @@ export function PillButton({
         onPress={onPress}
         style={[styles.wrapping, height, ground, grow && styles.wholeLine]}
       >
-        <Txt variant={main ? "strong" : "control"} color={ink} centered>
+        <Txt
+          variant={main ? "strong" : "control"}
+          color={ink}
+          centered
+          maxFontSizeMultiplier={tight ? TIGHT_SCALE : undefined}
+        >
           {label}
         </Txt>
       </Tappable>

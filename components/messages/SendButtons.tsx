@@ -35,6 +35,7 @@ export function SendButtons({ outgoing, disabled, onGone }: SendButtonsProps): R
   }
   const button = (channel: Channel): ReactElement => (
     <PillButton
+      tight
       main={channel === main}
       label={labels[channel]}
       disabled={disabled}

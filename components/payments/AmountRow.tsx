@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { size, space, type StatusTone } from "@/constants/theme";
@@ -6,6 +6,7 @@ import { usePalette } from "@/hooks/usePalette";
 import { spoken } from "@/utils/text";
 
 import { rowStyle } from "../IconRow";
+import { LargeText } from "../LargeText";
 import { Tappable } from "../Tappable";
 import { Caption, Txt } from "../Txt";
 
@@ -29,9 +30,10 @@ export function AmountRow({
   onPress,
 }: AmountRowProps): ReactElement {
   const { tones } = usePalette();
+  const large = use(LargeText);
   const content = (
     <>
-      <View style={styles.words}>
+      <View style={[styles.words, large && Boolean(detail) && styles.wholeLine]}>
         <Txt variant={isSum ? "strong" : "body"}>{title}</Txt>
         {detail ? <Caption>{detail}</Caption> : null}
       </View>
@@ -61,4 +63,5 @@ const styles = StyleSheet.create({
     rowGap: 0,
   },
   words: { flexGrow: 1, flexBasis: "45%" },
+  wholeLine: { flexBasis: "100%" },
 });

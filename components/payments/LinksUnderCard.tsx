@@ -14,4 +14,4 @@ export function LinksUnderCard({ children }: { children: ReactNode }): ReactElem
 }
 
 // A link's tall target already holds the space around it.
-const styles = StyleSheet.create({ links: { marginTop: -space.sm, marginBottom: -space.md } });
+const styles = StyleSheet.create({ links: { marginVertical: -space.sm } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 
 import type { Surroundings } from "@/domain/describe";
 import { shownStatusOf } from "@/domain/enquiries/postponed";
@@ -31,6 +31,7 @@ import { FieldRow } from "../form/Labelled";
 import { MoneyField } from "../form/MoneyField";
 import { Suggestions } from "../form/Suggestions";
 import { TextField } from "../form/TextField";
+import { LargeText } from "../LargeText";
 import { PillButton } from "../PillButton";
 import { Stack } from "../Stack";
 import { Caption } from "../Txt";
@@ -80,6 +81,10 @@ export function PaymentSheet({ task, onClose }: PaymentSheetProps): ReactElement
       );
   }
 
+  // Stacked, it would part the method from its suggestions.
+  const note = <TextField control={control} name="note" label="Note" placeholder="Optional" />;
+  const large = use(LargeText);
+
   return (
     <FormSheet
       title={`${opened ? "Correct" : "Record"} ${thing}`}
@@ -119,9 +124,10 @@ export function PaymentSheet({ task, onClose }: PaymentSheetProps): ReactElement
       <Stack gap="sm">
         <FieldRow>
           <TextField control={control} name="method" label="Method" placeholder="Optional" />
-          <TextField control={control} name="note" label="Note" placeholder="Optional" />
+          {!large && note}
         </FieldRow>
         <Suggestions control={control} name="method" label="Usual methods" suggestions={METHODS} />
+        {large && note}
         <Caption>The client sees the method, but never the note.</Caption>
       </Stack>
     </FormSheet>

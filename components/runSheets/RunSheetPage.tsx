@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 
 import { progressOn } from "@/domain/runSheets/progress";
 import type { RunSheet } from "@/domain/runSheets/rows";
@@ -11,6 +11,7 @@ import { useStudio } from "@/hooks/usePlanner";
 
 import { ChecklistBar } from "../checklists/ChecklistBar";
 import type { ListSteps } from "../checklists/useListSteps";
+import { LargeText } from "../LargeText";
 import { LinkButton } from "../LinkButton";
 import { ListPage } from "../page/ListPage";
 import { LinksUnderCard } from "../payments/LinksUnderCard";
@@ -28,16 +29,20 @@ export function RunSheetPage({
   const current = progressOn(list, shoot, useNow())?.current;
   // Only on opening, so that the list never moves under a finger.
   const openedAt = useInitialValue(() => current);
+  // With large text they scroll away, or few rows would be in sight.
+  const tiles = <RunSheetTiles list={list} shoot={shoot} />;
+  const large = use(LargeText);
 
   return (
     <ListPage<SheetEntry>
       header={
         <>
           <ChecklistBar list={list} thing="run sheet" />
-          <RunSheetTiles list={list} shoot={shoot} />
+          {!large && tiles}
           {steps.sheet}
         </>
       }
+      intro={large && tiles}
       items={entries}
       scrollTo={openedAt}
       renderRow={(entry) =>

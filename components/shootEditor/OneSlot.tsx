@@ -69,7 +69,7 @@ export function OneSlot({
 
   return (
     <Stack role="group" aria-label={`Slot ${position + 1}`}>
-      <Row style={styles.line}>
+      <Row style={[styles.line, large && styles.roomy]}>
         <Row wrap fill style={styles.fields}>
           <Row wrap gap="xs" style={styles.times}>
             <SlotTime label="Start" time={start.value} onPick={move} />
@@ -128,6 +128,7 @@ export function OneSlot({
 
 const styles = StyleSheet.create({
   line: { gap: 0, paddingLeft: space.snug, paddingRight: space.xs },
+  roomy: { paddingVertical: space.sm },
   fields: { rowGap: 0 },
   times: { maxWidth: "100%" },
   name: { minWidth: 64, fontSize: lettering.caption.fontSize, alignSelf: "center" },
