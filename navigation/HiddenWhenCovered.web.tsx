@@ -8,21 +8,12 @@ import type { ReactElement } from "react";
  */
 export const COVERING: NativeStackNavigationOptions = { presentation: "transparentModal" };
 
-// Contained, so that a change on one screen lays out no other.
-const SHOWN = {
-  display: "flex",
-  flexDirection: "column",
-  flex: 1,
-  minHeight: 0,
-  contain: "strict",
-} as const;
-
-// Every view inherits `visibility`, so it has the whole screen styled anew. Safari 17 knows no other way.
-const HIDDEN = CSS.supports("content-visibility", "hidden")
-  ? ({ ...SHOWN, contentVisibility: "hidden" } as const)
-  : ({ ...SHOWN, visibility: "hidden" } as const);
-
 /** Takes a covered screen out of sight and out of the keyboard's reach. */
 export function HiddenWhenCovered({ children }: { children: ReactElement }): ReactElement {
-  return <div style={useIsFocused() ? SHOWN : HIDDEN}>{children}</div>;
+  const visibility = useIsFocused() ? undefined : "hidden";
+  return (
+    <div style={{ display: "flex", flexDirection: "column", flex: 1, minHeight: 0, visibility }}>
+      {children}
+    </div>
+  );
 }

@@ -9,7 +9,6 @@ import { useFormats } from "@/hooks/useFormats";
 import { useStudio } from "@/hooks/usePlanner";
 import { counted } from "@/utils/text";
 
-import { BelowTheFold } from "../BelowTheFold";
 import { FigureTile, TilePair } from "../FigureTile";
 import { RowCard } from "../FlatCard";
 import { IconRow } from "../IconRow";
@@ -52,11 +51,9 @@ export function BookingFigures({ period }: { period: Period }): ReactElement {
         </RowCard>
       )}
       <ColumnChart subject="Booked" chart={chart} />
-      <BelowTheFold>
-        <Breakdown title="By shoot type" shares={byType} thing="shoot" />
-        <Breakdown title="By shoot status" shares={byStatus} thing="shoot" />
-        <SourceFigures period={period} />
-      </BelowTheFold>
+      <Breakdown title="By shoot type" shares={byType} thing="shoot" />
+      <Breakdown title="By shoot status" shares={byStatus} thing="shoot" />
+      <SourceFigures period={period} />
       {totals.count === 0 && (
         <NothingHere
           compact
