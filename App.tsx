@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { AppFrame } from "@/components/app/AppFrame";
@@ -8,11 +7,12 @@ import { Look } from "@/components/app/Look";
 import { KeyboardRoot } from "@/components/keyboard";
 import { useLaunch } from "@/hooks/useLaunch";
 import { AppStack } from "@/navigation/AppStack";
+import { GestureRoot } from "@/navigation/laterPages";
 
 export function Shutterday(): ReactElement | null {
   if (!useLaunch()) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardRoot>
           <Look>
@@ -26,6 +26,6 @@ export function Shutterday(): ReactElement | null {
           </Look>
         </KeyboardRoot>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,31 +1,8 @@
-import type { ReactElement, Ref } from "react";
+import type { ReactElement } from "react";
 import type { ScrollViewProps, ViewProps } from "react-native";
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from "react-native-keyboard-controller";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 export { KeyboardProvider as KeyboardRoot } from "react-native-keyboard-controller";
-
-/** Leaves room under a focused field for its error. */
-const CLEARANCE = 64;
-
-export interface FormScrollerProps extends ScrollViewProps {
-  ref?: Ref<KeyboardAwareScrollViewRef>;
-}
-
-export type FormScrollerHandle = KeyboardAwareScrollViewRef;
-
-export function FormScroller(props: FormScrollerProps): ReactElement {
-  return (
-    <KeyboardAwareScrollView
-      bottomOffset={CLEARANCE}
-      keyboardDismissMode="interactive"
-      {...props}
-    />
-  );
-}
 
 export function AboveKeyboard(props: ViewProps): ReactElement {
   return <KeyboardAvoidingView behavior="padding" {...props} />;

@@ -1,10 +1,8 @@
 import type { DOMAttributes } from "react";
-import Animated from "react-native-reanimated";
 
 // A browser moves a focused field clear of the keyboard by itself.
 export { Fragment as KeyboardRoot } from "react";
 export { View as AboveKeyboard } from "react-native";
-export const FormScroller = Animated.ScrollView;
 
 /** Here "on-drag" would blur the search box at any scroll, even one that typing caused. */
 export const LIST_KEYBOARD_DISMISSAL = "none";

@@ -7,6 +7,9 @@ import { generateSW } from "workbox-build";
 const SCRIPTS = "/_expo/static/js/web";
 const API_PATHS = /^\/(account|auth|health|sync)([/?]|$)/i;
 
+/** Few studios need Inter's other alphabets and symbols, so each is kept once it has been used. */
+export const RARE_FONTS = /\/inter-(?!latin-)[^/]+\.woff2$/;
+
 /** Lists the scripts that launch doesn't need, for `loadLaterScripts`. `fetchPages` gets its own. */
 function withLaterScripts(page: string, folder: string): string {
   const tags = readdirSync(join(folder, SCRIPTS))
@@ -28,6 +31,10 @@ export async function addServiceWorker(folder: string): Promise<void> {
     globPatterns: ["**"],
     // In place of the default, which leaves out "node_modules" and so the fonts.
     globIgnores: ["index.html", "metadata.json"],
+    manifestTransforms: [
+      (files) => ({ manifest: files.filter(({ url }) => !RARE_FONTS.test(url)) }),
+    ],
+    runtimeCaching: [{ urlPattern: RARE_FONTS, handler: "CacheFirst" }],
     maximumFileSizeToCacheInBytes: 20_000_000,
     // Their names hold a hash, so what launch has just fetched isn't fetched again.
     dontCacheBustURLsMatching: /^(_expo|assets)\//,

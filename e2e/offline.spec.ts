@@ -1,4 +1,4 @@
-import { readdirSync, renameSync } from "node:fs";
+import { readdirSync, readFileSync, renameSync } from "node:fs";
 import { join } from "node:path";
 
 import { chromiumOptions } from "@/dev/chromium";
@@ -98,6 +98,27 @@ test("after one visit, all of the app works with no network", async ({ site, sta
   await test.step("the statement, exports and import work", () => printExportAndImport(app));
 });
 
+test("a tablet's Today needs only the first script, and a sheet waits for the next", async ({
+  site,
+  startBrowser,
+}) => {
+  const app = await startBrowser();
+  await app.page.setViewportSize({ width: 1180, height: 820 });
+  const release = site.holdBack(/pages-/);
+  await app.open("/today", [mara, shoot(mara, { date: "2027-06-12" })]);
+  await app.tap("Share");
+  await expect(app.page.getByRole("dialog").getByLabel("Opening")).toBeVisible();
+  release();
+  await app.tap("Close");
+  await expect(app.page.getByRole("dialog")).toHaveCount(0);
+
+  const withReanimated = readdirSync(site.folder, { recursive: true }).filter(
+    (name) =>
+      name.endsWith(".js") && readFileSync(join(site.folder, name)).includes("[Reanimated]"),
+  );
+  expect(withReanimated).toEqual([expect.stringContaining("pages-")]);
+});
+
 test("it can be installed, and keeps no API call", async ({ site, startBrowser }) => {
   // The headless shell installs nothing, and so finds no fault.
   const app = await visit(() => startBrowser(chromiumOptions()), `/shoots/${portrait.id}`);
@@ -120,6 +141,14 @@ test("it can be installed, and keeps no API call", async ({ site, startBrowser }
       }, src);
       expect(drawn).toBe(sizes);
     }
+  });
+
+  await test.step("another alphabet is kept once it has been shown", async () => {
+    const keptAlphabets = async () =>
+      (await keptPaths(app)).join().match(/(?<=inter-)[a-z-]+(?=-wght)/g);
+    expect(await keptAlphabets()).toEqual(["latin-ext", "latin"]);
+    await app.open("/clients", [client("Ольга Берг")]);
+    await expect.poll(keptAlphabets).toEqual(["cyrillic", "latin-ext", "latin"]);
   });
 
   await test.step("API calls always go to the server", async () => {

@@ -9,7 +9,7 @@ import { BottomTabs } from "./BottomTabs";
 import { pages } from "./laterPages";
 import { links } from "./links";
 import { appNavigator, type AppRoutes } from "./routes";
-import { pageLayout } from "./screenLayout";
+import { screenLayout } from "./screenLayout";
 import { editorOptions, navigationThemeFor, pageOptions } from "./stackOptions";
 
 const Pages = createNativeStackNavigator<AppRoutes>();
@@ -28,7 +28,7 @@ export function AppStack({ ignoreOpeningLink }: { ignoreOpeningLink: boolean }):
       theme={navigationThemeFor(palette)}
       documentTitle={BROWSER_TITLE}
     >
-      <Pages.Navigator screenOptions={pageOptions} screenLayout={pageLayout}>
+      <Pages.Navigator screenOptions={pageOptions} screenLayout={screenLayout}>
         <Pages.Screen name="Tabs" component={BottomTabs} />
         <Pages.Screen name="Shoot" getComponent={() => pages().ShootScreen} />
         <Pages.Screen name="Money" getComponent={() => pages().MoneyScreen} />

@@ -10,12 +10,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "@/components/Icon";
 import { inter, size, space } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
-import { CalendarScreen } from "@/screens/calendar/CalendarScreen";
-import { ClientsScreen } from "@/screens/clients/ClientsScreen";
 import { MoreScreen } from "@/screens/more/MoreScreen";
 import { ShootsScreen } from "@/screens/shoots/ShootsScreen";
 import { TodayScreen } from "@/screens/today/TodayScreen";
 
+import { pages } from "./laterPages";
 import type { TabRoutes } from "./routes";
 import { screenLayout } from "./screenLayout";
 
@@ -58,9 +57,17 @@ export function BottomTabs(): ReactElement {
       }}
     >
       <Tabs.Screen name="Today" component={TodayScreen} options={withIcon("sunny")} />
-      <Tabs.Screen name="Calendar" component={CalendarScreen} options={withIcon("calendar")} />
+      <Tabs.Screen
+        name="Calendar"
+        getComponent={() => pages().CalendarScreen}
+        options={withIcon("calendar")}
+      />
       <Tabs.Screen name="Shoots" component={ShootsScreen} options={withIcon("camera")} />
-      <Tabs.Screen name="Clients" component={ClientsScreen} options={withIcon("people")} />
+      <Tabs.Screen
+        name="Clients"
+        getComponent={() => pages().ClientsScreen}
+        options={withIcon("people")}
+      />
       <Tabs.Screen name="More" component={MoreScreen} options={withIcon("grid")} />
     </Tabs.Navigator>
   );

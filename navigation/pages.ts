@@ -1,10 +1,19 @@
-// Every screen but the tabs. In a browser they are one script, which follows the first screen.
+// All that the first screen does not need. In a browser it is one script, which follows at once.
+// These two are started as it arrives, so that the first sheet does not wait for them.
+import "react-native-gesture-handler";
+import "react-native-reanimated";
+
+export { MonthCard } from "@/components/calendar/MonthCard";
+export { FadingLayer } from "@/components/FadingLayer";
+export { SheetPanel } from "@/components/SheetPanel";
+export { CalendarScreen } from "@/screens/calendar/CalendarScreen";
 export { ChecklistsScreen } from "@/screens/checklists/ChecklistsScreen";
 export { ShootChecklistEditorScreen } from "@/screens/checklists/ShootChecklistEditorScreen";
 export { ShootChecklistScreen } from "@/screens/checklists/ShootChecklistScreen";
 export { TemplateEditorScreen } from "@/screens/checklists/TemplateEditorScreen";
 export { ClientEditorScreen } from "@/screens/clients/ClientEditorScreen";
 export { ClientScreen } from "@/screens/clients/ClientScreen";
+export { ClientsScreen } from "@/screens/clients/ClientsScreen";
 export { EnquiriesScreen } from "@/screens/enquiries/EnquiriesScreen";
 export { EnquiryEditorScreen } from "@/screens/enquiries/EnquiryEditorScreen";
 export { EnquiryScreen } from "@/screens/enquiries/EnquiryScreen";

@@ -12,6 +12,9 @@ import { HiddenWhenCovered } from "./HiddenWhenCovered";
 import { OnceFetched } from "./laterPages";
 import type { AppRoutes } from "./routes";
 
+/** Every other screen comes from `pages`. */
+const IN_FIRST_SCRIPT = new Set(["Tabs", "Today", "Shoots", "More"]);
+
 interface ScreenProps {
   route: Route<string>;
   children: ReactElement;
@@ -37,14 +40,9 @@ export const screenLayout = ({ route, children }: ScreenProps): ReactElement => 
   <>
     <CloseWhenDeleted route={route} />
     <HiddenWhenCovered>
-      <OnceLoaded route={route}>{children}</OnceLoaded>
+      <OnceLoaded route={route}>
+        {IN_FIRST_SCRIPT.has(route.name) ? children : <OnceFetched>{children}</OnceFetched>}
+      </OnceLoaded>
     </HiddenWhenCovered>
   </>
 );
-
-/** For the stack, where every screen but the tabs comes from `pages`. */
-export const pageLayout = ({ route, children }: ScreenProps): ReactElement =>
-  screenLayout({
-    route,
-    children: route.name === "Tabs" ? children : <OnceFetched>{children}</OnceFetched>,
-  });

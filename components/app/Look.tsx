@@ -4,11 +4,11 @@ import { StatusBar } from "expo-status-bar";
 import { type ComponentProps, type ReactElement, type ReactNode, useEffect } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider, ThemeProvider } from "react-native-paper";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { palettes } from "@/constants/theme";
 import { PaletteContext } from "@/hooks/usePalette";
 import { useSetting } from "@/hooks/usePlanner";
+import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { applyAppearance } from "@/services/systemAppearance";
 
 import { Icon, type IconName } from "../Icon";

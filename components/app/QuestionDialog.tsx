@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { Dialog } from "react-native-paper";
-import Animated from "react-native-reanimated";
 import { useStore } from "zustand";
 
 import { largestScale, lettering, radius, space } from "@/constants/theme";
-import { useFadeIn } from "@/hooks/useFadeIn";
 import { type OpenQuestion, questions } from "@/store/questions";
 
+import { FadingLayer } from "../laterParts";
 import { Overlay } from "../Overlay";
 import { PillButton } from "../PillButton";
 import { Txt } from "../Txt";
@@ -19,7 +18,7 @@ function Box({ title, message, answers, decline = "Cancel", answer }: OpenQuesti
   const { width, height } = useWindowDimensions();
   const bounds = { width: Math.min(width - 2 * space.lg, WIDEST), maxHeight: 0.85 * height };
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, useFadeIn()]}>
+    <FadingLayer>
       <Dialog visible onDismiss={() => answer(undefined)} style={[styles.box, bounds]}>
         <ScrollView style={styles.scroller}>
           <Dialog.Title maxFontSizeMultiplier={largestScale.heading} style={styles.title}>
@@ -36,7 +35,7 @@ function Box({ title, message, answers, decline = "Cancel", answer }: OpenQuesti
           </Dialog.Actions>
         </ScrollView>
       </Dialog>
-    </Animated.View>
+    </FadingLayer>
   );
 }
 

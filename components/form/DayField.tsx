@@ -5,7 +5,7 @@ import { type Day, monthContaining } from "@/domain/time";
 import { useToday } from "@/hooks/useClock";
 import { useFormats } from "@/hooks/useFormats";
 
-import { MonthCard } from "../calendar/MonthCard";
+import { MonthCard } from "../laterParts";
 import { PillButton } from "../PillButton";
 import { Sheet } from "../Sheet";
 import type { FieldProps } from "./Labelled";

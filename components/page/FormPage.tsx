@@ -13,7 +13,7 @@ import { Callout } from "../Callout";
 import { DraftNotices } from "../drafts/DraftNotices";
 import { ShownProblems } from "../form/FieldProblem";
 import { useProblemsInView } from "../form/useProblemsInView";
-import { FormScroller, type FormScrollerHandle } from "../keyboard";
+import { FormScroller, type FormScrollerHandle } from "../FormScroller";
 import { LinkButton } from "../LinkButton";
 import { columnStyle, PageFrame } from "./PageFrame";
 import { TopBar } from "./TopBar";

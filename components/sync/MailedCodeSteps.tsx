@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 
-import { FormScroller } from "../keyboard";
+import { FormScroller } from "../FormScroller";
 import { columnStyle } from "../page/PageFrame";
 import { Stack } from "../Stack";
 import { Txt } from "../Txt";
