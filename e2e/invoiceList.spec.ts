@@ -28,8 +28,8 @@ test("of two devices on one account, the one without a connection issues with a 
   const [online, offline] = [await standIn.device(), await standIn.device()];
   await offline.page.route("**/sync", (route) => route.abort());
   for (const [app, id, number] of [
-    [online, "sample-shoot-2", /No\. INV-0042 /],
-    [offline, "sample-shoot-4", /No\. INV-0042-\w{4} /],
+    [online, "sample-shoot-2", /No\. INV-0045 /],
+    [offline, "sample-shoot-4", /No\. INV-0045-\w{4} /],
   ]) {
     await app.open(`/shoots/${id}/money`);
     await app.tapAll("Create invoice", "Issue invoice");

@@ -17,10 +17,11 @@ test("a wedding's confirmation leaves in two taps, as it was reworded on another
   standIn,
 }) => {
   const [tablet, phone] = [await standIn.device(), await standIn.device()];
-  await tablet.goTo("Messages");
-  await tablet.tapAll("Booked", /^Add how to pay/);
+  await tablet.tap("Studio details");
   await tablet.type({ "How to pay": "Account 12 & 34" });
   await tablet.tap("Save");
+  await tablet.goTo("Messages");
+  await tablet.tap("Booked");
   await tablet.field("Text").press("Control+Home");
   await tablet.page.keyboard.type("Hooray, a");
   await tablet.tap("Shoot");
@@ -47,9 +48,17 @@ test("a wedding's confirmation leaves in two taps, as it was reworded on another
   const [link] = await links();
   expect(link.protocol + link.pathname).toBe("sms:+12025550138");
   expect(link.searchParams.get("body")).toMatch(
-    /^Hooray, a wedding! Hi Amara and Tom,.*deposit of £750, due on \w+day \d+ [\w ]+\.\nHow to pay: Account 12 & 34/s,
+    /^Hooray, a wedding! Hi Amara and Tom,.*deposit of \$750, due on \w+day \d+ [\w ]+\.\nHow to pay: Account 12 & 34/s,
   );
   await expect(phone.button("Send “Booked”")).toBeHidden();
+});
+
+test("how to pay can be added from a message that needs it", async ({ app }) => {
+  await app.open("/messages");
+  await app.tapAll("Booked", /^Add how to pay/);
+  await app.type({ "How to pay": "In cash" });
+  await app.tap("Save");
+  await expect(app.group("Preview")).toContainText("How to pay: In cash");
 });
 
 test("a reminder shows in Needs attention until it is taken back, and a greeting stays", async ({

@@ -74,7 +74,8 @@ test("the editor dates a new payment, and asks about a refund and the instalment
   await app.open("/settings");
   const { records } = JSON.parse(await app.download("Export backup"));
   for (const fields of [
-    { price: 900, instalments: [{ ...instalments[0], dueOn: "2027-07-08" }] },
+    // The refund had come off the instalment, and is not asked for again.
+    { price: 900, instalments: [{ ...instalments[0], amount: 300, dueOn: "2027-07-08" }] },
     { amount: 50, date: "2027-06-10" },
     { amount: -100, takesOff: 0 },
   ]) {

@@ -41,7 +41,7 @@ for (const first of [0, 1]) {
     await syncInTurn(devices[first], devices[1 - first], devices[first]);
     for (const app of devices) {
       await app.open("/shoots");
-      await expect(app.button(/Zoë Hart.*(£900.*confirmed|confirmed.*£900)/)).toBeVisible();
+      await expect(app.button(/Zoë Hart.*(\$900.*confirmed|confirmed.*\$900)/)).toBeVisible();
       await app.tab("Today");
       await expect(app.button("Changed in two places")).toBeHidden();
     }
@@ -56,21 +56,21 @@ test("Today reports two prices and a doubled payment until each has been looked 
   await saveShoot(tablet, { Price: "950", "Amount paid": "200" });
   await syncInTurn(phone, tablet);
   await tablet.open("/today");
-  await expect(tablet.button("Changed in two places")).toContainText("Price: £950 replaced £900");
+  await expect(tablet.button("Changed in two places")).toContainText("Price: $950 replaced $900");
   await tablet.tap("Changed in two places");
-  await expect(tablet.text("Earlier: £900")).toBeVisible();
-  await expect(tablet.text("Now: £950")).toBeVisible();
+  await expect(tablet.text("Earlier: $900")).toBeVisible();
+  await expect(tablet.text("Now: $950")).toBeVisible();
   await tablet.button("Bring back").first().click();
-  await expect(tablet.text("Earlier: £900")).toBeHidden();
+  await expect(tablet.text("Earlier: $900")).toBeHidden();
   await tablet.tap("Back");
   await expect(tablet.button("Changed in two places")).toBeHidden();
   await tablet.tap("1 payment recorded twice?");
-  await tablet.tap(/A payment of £200 may be recorded twice/);
+  await tablet.tap(/A payment of \$200 may be recorded twice/);
   await tablet.tap("Delete one");
   await expect(tablet.button("Delete one")).toBeHidden();
   await syncInTurn(tablet, phone);
   await phone.open(ZOE);
-  await expect(phone.group("Remaining balance")).toContainText("£700");
+  await expect(phone.group("Remaining balance")).toContainText("$700");
 });
 
 test("a device that signs in with another chosen currency asks which one holds", async ({
