@@ -7,7 +7,7 @@ import { buildSync } from "esbuild";
 
 const FOLDERS = ["utils", "domain", "services", "store", "server", "dev"];
 const BUNDLES = ".cache/logic";
-const READING_THEIR_OWN_FILES = ["esbuild", "node-pg-migrate", "node-sqlite3-wasm"];
+const READING_THEIR_OWN_FILES = ["esbuild", "node-pg-migrate", "node-sqlite3-wasm", "subset-font"];
 
 const wanted = process.argv.slice(2);
 
