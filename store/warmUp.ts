@@ -1,6 +1,7 @@
 import { accountOf } from "@/domain/clients/clientHistory";
 import { clientsMatching, findClients } from "@/domain/clients/clientList";
 import { enquiriesOfClient, listedEnquiries } from "@/domain/enquiries/enquiries";
+import { enquiriesMatching } from "@/domain/enquiries/enquirySearch";
 import { ATTENTION_KINDS } from "@/domain/followUp/attentionKinds";
 import { editingQueue } from "@/domain/followUp/delivery";
 import { invoicesIn, invoicesMatching, possiblyUnpaid } from "@/domain/invoices/invoiceList";
@@ -59,7 +60,7 @@ const FOR_TODAY: Rehearsal[] = [
 ];
 
 /** Notes can be long, so a search's text is prepared a few records at a time. */
-const readThrough = <Row>(rows: Row[], search: (run: Row[]) => Row[]): Promise<unknown> =>
+const readThrough = <Row>(rows: Row[], search: (run: Row[]) => unknown): Promise<unknown> =>
   inSlices(rows, search, RECORDS_AT_ONCE);
 
 const FOR_LATER: Rehearsal[] = [
@@ -78,6 +79,7 @@ const FOR_LATER: Rehearsal[] = [
   (studio) => readThrough(studio.shoot.rows(), (run) => shootsMatching(studio, run, ANY_WORD)),
   (studio) => readThrough(studio.note.rows(), (run) => notesMatching(studio, run, ANY_WORD)),
   (studio) => readThrough(studio.invoice.rows(), (run) => invoicesMatching(run, ANY_WORD)),
+  (studio) => readThrough(studio.enquiry.rows(), (run) => enquiriesMatching(studio, run, ANY_WORD)),
 ];
 
 /** Otherwise Today would build them all in one go, while it is being scrolled. */

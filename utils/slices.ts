@@ -6,7 +6,7 @@ import {
 import { inRuns } from "./collections";
 
 const RUN_LENGTH = 200;
-const SLICE_MS = 30;
+const SLICE_MS = 12;
 
 /** Shared by all jobs, since one that follows another runs on in the same slice. */
 let resumedAt = 0;
