@@ -5,6 +5,14 @@ import type { LaunchOptions } from "@playwright/test";
 
 const WHOLE_BROWSERS = ["chromium", "chromium-browser", "google-chrome"];
 const ARGUMENTS = ["--disable-quic", "--disable-gpu"];
+/** Optimising such a page's scripts, or collecting its garbage often, takes longer than it saves. */
+const FOR_SHORT_LIVES = [
+  "--no-maglev",
+  "--no-turbofan",
+  "--min-semi-space-size=32",
+  "--initial-old-space-size=256",
+  "--single-threaded-gc",
+];
 
 function firstInstalled(names: string[]): string {
   const chosen: string | undefined = process.env.CHROMIUM_PATH;
@@ -23,11 +31,8 @@ export const chromiumOptions = (): LaunchOptions => ({
   args: ARGUMENTS,
 });
 
-/**
- * For pages that live a few seconds. The headless shell starts no toolbar for each of them, and
- * optimising their scripts would take longer than it saves.
- */
+/** For pages that live a few seconds. The headless shell starts no toolbar for each of them. */
 export const lightChromiumOptions = (): LaunchOptions => ({
   executablePath: firstInstalled(["chromium-headless-shell", ...WHOLE_BROWSERS]),
-  args: [...ARGUMENTS, "--js-flags=--no-maglev --no-turbofan"],
+  args: [...ARGUMENTS, `--js-flags=${FOR_SHORT_LIVES.join(" ")}`],
 });
