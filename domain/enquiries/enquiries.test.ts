@@ -250,6 +250,16 @@ test("closed ones are listed last, and any is found by its client, type, source 
   ]);
 });
 
+test("a booked one is found by the type that its row shows, which is its shoot's", () => {
+  const wedding = shoot(mara, { date: DAY, typeId: WEDDING });
+  const booked = enquiry(mara, { typeId: "type-portrait", shootId: wedding.id });
+  const studio = studioOf(mara, wedding, booked);
+  assert.deepEqual(
+    ["wedding", "portrait"].map((query) => enquiriesMatching(studio, [booked], query)),
+    [[booked], []],
+  );
+});
+
 test("its days are told as a person would", () => {
   const here = around(studioOf());
   assert.deepEqual(

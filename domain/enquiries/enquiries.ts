@@ -49,6 +49,10 @@ export function outcomeOf(studio: Studio, enquiry: Enquiry): Outcome | undefined
   return shoot && isActive(shoot) ? "booked" : (enquiry.outcome ?? undefined);
 }
 
+/** Once it is booked, its shoot says what and when. */
+export const shootBookedFrom = (studio: Studio, enquiry: Enquiry): Shoot | undefined =>
+  outcomeOf(studio, enquiry) === "booked" ? shootOfEnquiry(studio, enquiry) : undefined;
+
 /** Someone on a waiting list is left in peace until their day is over. */
 function followUpDayOf(studio: Studio, { followUpOn, miniDayId }: Enquiry): Day {
   const minis = studio.miniDay.get(miniDayId);

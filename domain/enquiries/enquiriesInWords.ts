@@ -6,7 +6,7 @@ import type { Enquiry } from "../records";
 import { typeOf } from "../shoots/shootTypes";
 import type { Studio } from "../studio";
 import { type Day, daysBetween, laterDay, madeOn } from "../time";
-import { dayAskedFor, dayWaitedFor, outcomeOf, shootOfEnquiry, type Stage } from "./enquiries";
+import { dayAskedFor, dayWaitedFor, shootBookedFrom, type Stage } from "./enquiries";
 
 export const STAGE_NAMES: Record<Stage, string> = {
   due: "To follow up",
@@ -32,10 +32,9 @@ function whenInWords(day: Day, { formats, today }: Surroundings): string {
 export const wishInWords = (studio: Studio, { typeId, package: chosen }: Enquiry): string =>
   dotted(typeId && typeOf(studio, { typeId }).name, chosen?.name);
 
-/** `Wedding · 26 Jun 2027`. Once it is booked, its shoot says what and when. */
+/** `Wedding · 26 Jun 2027`. */
 export function enquiryInWords(enquiry: Enquiry, { studio, formats }: Surroundings): string {
-  const shoot =
-    outcomeOf(studio, enquiry) === "booked" ? shootOfEnquiry(studio, enquiry) : undefined;
+  const shoot = shootBookedFrom(studio, enquiry);
   const [{ typeId }, day] = [shoot ?? enquiry, shoot?.date ?? dayAskedFor(studio, enquiry)];
   return dotted(
     enquiry.postponedAs && "Postponed",

@@ -8,6 +8,7 @@ import type { Enquiry } from "../records";
 import { nameText } from "../shoots/shootSearch";
 import { typeOf } from "../shoots/shootTypes";
 import type { Studio } from "../studio";
+import { shootBookedFrom } from "./enquiries";
 
 const ownText = oncePer(({ source, notes, package: chosen }: Enquiry) =>
   searchable([source, chosen?.name], notes),
@@ -23,7 +24,8 @@ export function enquiriesMatching(
   if (terms.length === 0) return enquiries;
   const isTypedNumber = phoneSearch(query, FEWEST_DIGITS);
   return enquiries.filter((enquiry) => {
-    const [client, { typeId }] = [studio.client.get(enquiry.clientId), enquiry];
+    const client = studio.client.get(enquiry.clientId);
+    const { typeId } = shootBookedFrom(studio, enquiry) ?? enquiry;
     const texts = [ownText(enquiry)];
     if (client) texts.push(detailsText(client));
     if (typeId) texts.push(nameText(typeOf(studio, { typeId })));
