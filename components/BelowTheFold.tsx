@@ -1,13 +1,18 @@
 import {
   type ComponentRef,
+  createContext,
   type ReactElement,
   type ReactNode,
   startTransition,
+  use,
   useLayoutEffect,
   useRef,
   useState,
 } from "react";
 import { Dimensions, View } from "react-native";
+
+/** How far its children are still to slide up, as a sheet's are when they are first measured. */
+export const StillToRise = createContext(0);
 
 interface Screenful {
   /** How many parts to draw for now. */
@@ -22,13 +27,14 @@ interface Screenful {
  */
 export function useFirstScreenful(parts: number, atOnce: number, atFirst = atOnce): Screenful {
   const edge = useRef<ComponentRef<typeof View>>(null);
+  const rise = use(StillToRise);
   const [drawn, setDrawn] = useState(parts > atFirst ? atFirst : Infinity);
   useLayoutEffect(() => {
     if (drawn === Infinity) return;
     const top = edge.current?.getBoundingClientRect().top ?? 0;
-    if (top >= Dimensions.get("window").height) startTransition(() => setDrawn(Infinity));
+    if (top - rise >= Dimensions.get("window").height) startTransition(() => setDrawn(Infinity));
     else setDrawn(drawn + atOnce < parts ? drawn + atOnce : Infinity);
-  }, [drawn, parts, atOnce]);
+  }, [drawn, parts, atOnce, rise]);
   return { drawn, edge: drawn < parts ? <View ref={edge} collapsable={false} /> : null };
 }
 

@@ -15,6 +15,7 @@ import { useFadeIn } from "@/hooks/useFadeIn";
 import { usePalette } from "@/hooks/usePalette";
 
 import { SheetToast } from "./app/ToastBar";
+import { StillToRise } from "./BelowTheFold";
 import { AboveKeyboard } from "./keyboard";
 import { RoundButton } from "./RoundButton";
 import { Scrim } from "./Scrim";
@@ -54,8 +55,8 @@ export function SheetPanel({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const paddingBottom = insets.bottom + space.gutter;
-  const { height } = useWindowDimensions();
-  const drop = useSharedValue(height / 2);
+  const rise = useWindowDimensions().height / 2;
+  const drop = useSharedValue(rise);
   useEffect(() => drop.set(withTiming(0, SLIDE)), [drop]);
 
   const pullDown = usePanGesture({
@@ -122,7 +123,7 @@ export function SheetPanel({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, !pinned && { paddingBottom }]}
             >
-              {children}
+              <StillToRise value={rise}>{children}</StillToRise>
             </ScrollView>
           )}
           {pinned ? (

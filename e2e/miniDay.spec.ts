@@ -1,4 +1,4 @@
-import { miniDay } from "@/dev/testing/miniDays";
+import { miniDay, series } from "@/dev/testing/miniDays";
 import { client, payment, record, shoot } from "@/dev/testing/records";
 
 import { expect, test } from "./support/app";
@@ -115,4 +115,25 @@ test("a booked day runs late, swaps, moves and is rained off, each time saying w
   await app.tap("Minis");
   await expect(app.button("11:00–11:20, Gray, planned, unpaid")).toBeVisible();
   await expect(app.button("11:00–11:20, Berg, cancelled, paid")).toBeVisible();
+});
+
+test("a sheet has all the rows that fit the screen before it slides up", async ({ app, page }) => {
+  const slots = series("10:00", 10).map((span, order) => ({ id: `slot-${order}`, ...span, order }));
+  const families = slots.flatMap((slot) => {
+    const family = client(`Family ${slot.order}`);
+    return [family, shoot(family, { miniDayId: "sat", slots: [slot] })];
+  });
+  await app.open("/mini-sessions/sat", [miniDay("sat", { slots }), ...families]);
+  await app.tap("Actions for Family 0");
+  const rowCounts = await page.evaluateHandle(() => {
+    const counts = [];
+    new MutationObserver(() => {
+      const { length } = document.querySelectorAll("[aria-label^=Swap] [aria-label^=Family]");
+      if (length > 0 && length !== counts.at(-1)) counts.push(length);
+    }).observe(document.body, { subtree: true, childList: true });
+    return counts;
+  });
+  await app.tap("Swap");
+  await expect(app.button("Family 9", app.sheet())).toBeInViewport();
+  expect(await rowCounts.jsonValue()).toEqual([9]);
 });

@@ -6,7 +6,7 @@ import { inPlaceOf, seriesOf } from "@/domain/shoots/slotSeries";
 
 import { formats, record, TODAY } from "./records";
 
-const series = (start, count = 6) =>
+export const series = (start, count = 6) =>
   seriesOf({ start, minutes: "20", pause: "10", count: String(count) });
 
 /** Six slots of 20 minutes, each half hour from 10:00. */
