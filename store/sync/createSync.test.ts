@@ -291,7 +291,7 @@ test("a garbled row holds up no other", async () => {
   assert.equal(titles(tablet), "Second");
 });
 
-test("the spec's bare reply is enough", async () => {
+test("a reply with only the time and the changes is enough", async () => {
   const note = { ...phone.studio.note.get("note"), id: "other", title: "Other" };
   const serverTime = new Date(world.time).toISOString();
   await write(phone, "note", "Second");
